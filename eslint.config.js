@@ -1,0 +1,88 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const reactNative = require('eslint-plugin-react-native');
+const globals = require('globals');
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'tests/**'];
+
+// Each list runs from the bottom up: a folder may import only those before it.
+const SERVER_LAYERS = [
+  'db',
+  'gateways',
+  'http',
+  'notices',
+  'media',
+  'accounts',
+  'shops',
+  'catalogue',
+  'contact',
+  'orders',
+  'business',
+  'moderation',
+  'site',
+];
+const APP_LAYERS = ['utils', 'repositories', 'services', 'contexts', 'hooks', 'screens', 'navigation'];
+
+const forbid = (target, from) => ({ target: `./${target}`, from: from.map(folder => `./${folder}`) });
+const layered = (root, layers) =>
+  layers.slice(0, -1).map((layer, i) =>
+    forbid(
+      `${root}/${layer}`,
+      layers.slice(i + 1).map(above => `${root}/${above}`)
+    )
+  );
+
+const zones = [
+  forbid('contract', ['app', 'server']),
+  forbid('app', ['server']),
+  forbid('server', ['app']),
+  ...layered('server', SERVER_LAYERS),
+  ...layered('app', APP_LAYERS),
+  forbid('app/components', ['app/repositories', 'app/services', 'app/screens', 'app/navigation']),
+  forbid('app/screens', ['app/repositories', 'app/services']),
+];
+
+const TYPED = ['**/*.{ts,tsx}'];
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '**/.expo/', '.data/', 'test-results/'] },
+  expo,
+  { rules: { 'no-console': 'error' } },
+  { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: TYPED,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      // The type checker covers these, and faster.
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: TYPED,
+    ignores: TESTS,
+    settings: { 'import/resolver': { node: { extensions: ['.ts', '.tsx'] } } },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  {
+    files: ['contract/**', 'app/services/**', 'app/repositories/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { paths: ['react'], patterns: ['node:*'] }] },
+  },
+  {
+    files: ['app/**/*.tsx'],
+    ignores: TESTS,
+    plugins: { 'react-native': reactNative },
+    rules: {
+      'react-native/no-inline-styles': 'error',
+      'react-native/no-color-literals': 'error',
+      'react/jsx-no-literals': 'error',
+    },
+  },
+]);
