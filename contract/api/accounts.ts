@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import type { Endpoints } from './endpoint';
+import { city, displayName, id } from './fields';
+import { phone, phoneCode } from './phoneField';
+
+export const user = z.object({
+  id: z.string(),
+  phone: z.string(),
+  /** Empty, like `city`, until the profile is set up. */
+  name: z.string(),
+  city: z.string(),
+  avatarUrl: z.string().nullable(),
+  role: z.enum(['user', 'moderator']),
+  shopId: z.string().nullable(),
+  blockedIds: z.array(z.string()),
+  createdAt: z.string(),
+});
+export type User = z.output<typeof user>;
+
+export const profileChange = z.object({ name: displayName, city, avatarKey: id.nullable() }).partial();
+
+/** With `useCookie`, as on the website, the refresh token travels in an HttpOnly cookie and not in the reply. */
+const tokens = z.object({ accessToken: z.string(), refreshToken: z.string().optional(), user });
+export type Tokens = z.output<typeof tokens>;
+
+const refreshTokenOrCookie = z.object({ refreshToken: z.string().max(200).optional() });
+
+export const accountEndpoints = {
+  'POST /auth/otp/request': {
+    summary: 'Send a sign-in code by SMS',
+    access: 'public',
+    body: z.object({ phone, language: z.enum(['fr', 'en']).default('fr') }),
+    reply: z.object({ phone: z.string(), expiresIn: z.int() }),
+  },
+  'POST /auth/otp/verify': {
+    summary: 'Exchange the code for tokens; the first sign-in creates the user',
+    access: 'public',
+    body: z.object({ phone, code: phoneCode, useCookie: z.boolean().optional() }),
+    reply: tokens,
+  },
+  'POST /auth/refresh': {
+    summary: 'Get new tokens; safe to repeat if the reply was lost',
+    access: 'public',
+    body: refreshTokenOrCookie,
+    reply: tokens,
+  },
+  'POST /auth/sign-out': { summary: 'End this session', access: 'public', body: refreshTokenOrCookie },
+  'GET /me': { summary: 'The signed-in user', access: 'user', reply: user },
+  'PATCH /me': { summary: 'Change name, city or avatar', access: 'user', body: profileChange, reply: user },
+} satisfies Endpoints;

@@ -1,0 +1,17 @@
+import type { z } from 'zod';
+
+export interface Endpoint {
+  summary: string;
+  /** `public` calls also serve guests; a token, if sent, must be valid and personalises the reply. */
+  access: 'public' | 'user' | 'moderator';
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  /** Without one the reply is a 204, or whatever the handler sends itself (a picture, a redirect). */
+  reply?: z.ZodType;
+  /** Answers 201, and takes an Idempotency-Key. */
+  creates?: true;
+}
+
+/** Keyed by method and path, so that the app needs only the table's type and ships none of its schemas. */
+export type Endpoints = Record<`${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`, Endpoint>;

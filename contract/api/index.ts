@@ -1,0 +1,33 @@
+import type { z } from 'zod';
+import { accountEndpoints } from './accounts';
+import { browsingEndpoints } from './browsing';
+import { listingEndpoints } from './listings';
+import { mediaEndpoints } from './media';
+import { moderationEndpoints } from './moderation';
+import { noticeEndpoints } from './notices';
+import { shopEndpoints } from './shops';
+import { systemEndpoints } from './system';
+
+/** The whole API. The server's routes, the OpenAPI document and the app's client all come from it. */
+export const API = {
+  ...systemEndpoints,
+  ...noticeEndpoints,
+  ...mediaEndpoints,
+  ...accountEndpoints,
+  ...shopEndpoints,
+  ...listingEndpoints,
+  ...browsingEndpoints,
+  ...moderationEndpoints,
+};
+
+export type Api = typeof API;
+export type Call = keyof Api;
+
+type Part = 'params' | 'query' | 'body' | 'reply';
+
+/** A part of a call as the client sends it. */
+export type Sent<C extends Call, P extends Part> = Api[C] extends Record<P, infer Schema extends z.ZodType> ? z.input<Schema> : undefined;
+/** A part of a call once read by its schema. */
+export type Parsed<C extends Call, P extends Part> =
+  Api[C] extends Record<P, infer Schema extends z.ZodType> ? z.output<Schema> : undefined;
+export type Reply<C extends Call> = Parsed<C, 'reply'>;

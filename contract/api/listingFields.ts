@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { COLOUR_IDS } from '../catalogue/colours';
+import { CONDITION_IDS } from '../catalogue/conditions';
+import { CATEGORY_IDS } from '../catalogue/table';
+import { LIMITS } from '../limits';
+import { city, currency, id, instant, line, minor, paragraphs } from './fields';
+import { photo } from './media';
+
+export const category = z.enum(CATEGORY_IDS);
+export const condition = z.enum(CONDITION_IDS);
+export const colour = z.enum(COLOUR_IDS);
+const deliveryMode = z.enum(['free', 'paid']);
+
+const typedValue = z.union([line(LIMITS.queryMax), z.number()]);
+
+/** What a seller may send. Everything is optional in a draft; `listingRules` holds what spans fields and what submitting needs. */
+export const listingFields = z
+  .object({
+    title: line(LIMITS.titleMax),
+    description: paragraphs(LIMITS.descriptionMax),
+    category: category.nullable(),
+    kind: line(LIMITS.nameMax).nullable(),
+    attributes: z.record(id, z.union([typedValue, z.array(typedValue.transform(String)).max(60)])),
+    condition: condition.nullable(),
+    brand: line(LIMITS.brandMax).nullable(),
+    colour: colour.nullable(),
+    priceMinor: minor.nullable(),
+    currency,
+    oldPriceMinor: minor.nullable(),
+    discountEndsAt: instant.nullable(),
+    negotiable: z.boolean(),
+    stock: z.int().min(0).max(LIMITS.stockMax),
+    city: city.nullable(),
+    commune: line(LIMITS.nameMax).nullable(),
+    deliveryMode,
+    deliveryFeeMinor: minor,
+    photos: z.array(z.object({ key: id })).max(LIMITS.photosPerListing),
+  })
+  .partial();
+export type ListingFields = z.output<typeof listingFields>;
+
+export const attributes = z.record(z.string(), z.union([z.string(), z.number(), z.array(z.string())]));
+
+/** What one revision of a listing says. */
+export const listingContent = z.object({
+  title: z.string(),
+  description: z.string(),
+  category: category.nullable(),
+  kind: z.string().nullable(),
+  attributes,
+  condition: condition.nullable(),
+  brand: z.string().nullable(),
+  colour: colour.nullable(),
+  priceMinor: z.int().nullable(),
+  currency,
+  oldPriceMinor: z.int().nullable(),
+  discountEndsAt: z.string().nullable(),
+  negotiable: z.boolean(),
+  city: z.string().nullable(),
+  commune: z.string().nullable(),
+  deliveryMode,
+  deliveryFeeMinor: z.int(),
+  photos: z.array(photo),
+});
+export type ListingContent = z.output<typeof listingContent>;

@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import { LANGUAGES } from '../language';
+import { LISTING_STATES } from '../listingStates';
+import type { Endpoints } from './endpoint';
+import { byListingId, currency, pageOf, pageQuery, version } from './fields';
+import { attributes, category, condition, listingContent, listingFields } from './listingFields';
+import { photo } from './media';
+import { shop } from './shops';
+
+const listingState = z.enum(LISTING_STATES);
+
+/** A published listing in a list. Optional fields are left out when they don't apply, to save bytes. */
+export const listingCard = z.object({
+  id: z.string(),
+  version: z.int(),
+  shopId: z.string(),
+  title: z.string(),
+  category,
+  /** The category's leading attributes only. */
+  attributes,
+  condition: condition.optional(),
+  priceMinor: z.int(),
+  currency,
+  oldPriceMinor: z.int().optional(),
+  discountEndsAt: z.string().optional(),
+  city: z.string(),
+  commune: z.string().optional(),
+  photo,
+  verified: z.literal(true).optional(),
+  sold: z.literal(true).optional(),
+});
+export type ListingCard = z.output<typeof listingCard>;
+
+export const listing = listingContent.extend({
+  id: z.string(),
+  /** The same as `id`: short enough to quote in a message. */
+  ref: z.string(),
+  /** Names the revision shown. */
+  version: z.int(),
+  state: listingState,
+  photos: z.array(photo.extend({ order: z.int() })),
+  stock: z.int(),
+  views: z.int(),
+  ratingAvg: z.number(),
+  ratingCount: z.int(),
+  shopId: z.string(),
+  shop,
+  publishedAt: z.string().nullable(),
+  updatedAt: z.string(),
+  /** For the owner and moderators only. */
+  modNote: z.string().nullable().optional(),
+  /** For the owner only: the version of the working copy, newer than `version` while it holds unsubmitted changes. */
+  draftVersion: z.int().optional(),
+});
+export type Listing = z.output<typeof listing>;
+
+const change = listingFields.extend({ version: version.optional() });
+const atVersion = z.object({ version: version.optional() });
+const ownerCall = { access: 'user', params: byListingId, reply: listing } as const;
+
+export const listingEndpoints = {
+  'POST /listings': { summary: 'Start a draft', access: 'user', body: listingFields, reply: listing, creates: true },
+  'GET /listings/:id': { summary: 'A listing, by id or reference', access: 'public', params: byListingId, reply: listing },
+  'PATCH /listings/:id': { ...ownerCall, summary: 'Edit a listing; a published one returns to review', body: change },
+  'DELETE /listings/:id': { summary: 'Delete a draft, or withdraw a listing', access: 'user', params: byListingId },
+  'GET /listings/:id/draft': { ...ownerCall, summary: 'The owner’s working copy' },
+  'PUT /listings/:id/draft': { ...ownerCall, summary: 'Save the working copy; what is published does not change', body: change },
+  'POST /listings/:id/submit': { ...ownerCall, summary: 'Send the working copy to review', body: atVersion },
+  'POST /listings/:id/duplicate': {
+    ...ownerCall,
+    summary: 'Copy a listing as a new draft',
+    body: z.object({ language: z.enum(LANGUAGES).default('en') }),
+    creates: true,
+  },
+  'POST /listings/:id/sold': { ...ownerCall, summary: 'Mark a live listing as sold' },
+  'DELETE /listings/:id/sold': { ...ownerCall, summary: 'Undo marking a listing as sold' },
+  'GET /me/listings': {
+    summary: 'The seller’s listings in every state, last changed first',
+    access: 'user',
+    query: pageQuery.extend({ state: listingState.optional() }),
+    reply: pageOf(listing).extend({ counts: z.record(listingState, z.int()) }),
+  },
+} satisfies Endpoints;

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { LISTING_STATES } from '../listingStates';
+import type { Endpoints } from './endpoint';
+import { id, line, pageOf, pageQuery } from './fields';
+
+/** What a person is told. Each is stored as a notice, and sent over the WebSocket with its `noticeId`. */
+export const noticeEvent = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('listing.state'),
+    id: z.string(),
+    title: z.string(),
+    state: z.enum(LISTING_STATES),
+    modNote: z.string().nullable(),
+  }),
+]);
+export type NoticeEvent = z.output<typeof noticeEvent>;
+
+/** Tells a person's other devices, or the moderators, that what they hold under these API paths is out of date. */
+export interface StaleEvent {
+  type: 'stale';
+  paths: string[];
+}
+
+export type SocketEvent = (NoticeEvent & { noticeId: string }) | StaleEvent;
+
+export const notice = z.object({ id: z.string(), event: noticeEvent, read: z.boolean(), createdAt: z.string() });
+export type Notice = z.output<typeof notice>;
+
+export const noticeEndpoints = {
+  'GET /me/notices': {
+    summary: 'Stored notices, newest first',
+    access: 'user',
+    query: pageQuery,
+    reply: pageOf(notice).extend({ unread: z.int() }),
+  },
+  'POST /me/notices/read': { summary: 'Mark a notice and all older ones as read', access: 'user', body: z.object({ upTo: id }) },
+  'POST /devices': {
+    summary: 'Register a push token',
+    access: 'user',
+    body: z.object({ pushToken: line(200, 1), platform: line(20, 1) }),
+  },
+} satisfies Endpoints;

@@ -1,0 +1,7 @@
+import { readPhone } from '../phone';
+import { readAs } from './fields';
+
+/** Apart from the other fields because it brings libphonenumber's metadata with it. */
+export const phone = readAs(readPhone, 'phone_invalid');
+
+export const phoneCode = readAs(typed => /^\d{6}$/.exec(typed.normalize('NFKC').replace(/[\s\p{Cf}-]/gu, ''))?.[0], 'invalid');

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import type { Endpoints } from './endpoint';
+import { byId, displayName } from './fields';
+import { phone, phoneCode } from './phoneField';
+
+/** Holds no phone number: those come only from the contact calls. */
+export const shop = z.object({
+  id: z.string(),
+  ownerId: z.string(),
+  name: z.string(),
+  city: z.string(),
+  avatarUrl: z.string().nullable(),
+  verified: z.boolean(),
+  sample: z.boolean(),
+  suspended: z.boolean(),
+  followerCount: z.int(),
+  ratingAvg: z.number(),
+  ratingCount: z.int(),
+  hasCallPhone: z.boolean(),
+  hasWhatsappPhone: z.boolean(),
+  createdAt: z.string(),
+});
+export type Shop = z.output<typeof shop>;
+
+/** A number other than the sign-in number comes with the code that was sent to it. */
+export const shopFields = z.object({
+  name: displayName,
+  callPhone: phone.nullish(),
+  callPhoneCode: phoneCode.optional(),
+  whatsappPhone: phone.nullish(),
+  whatsappPhoneCode: phoneCode.optional(),
+});
+
+export const shopEndpoints = {
+  'POST /shops': { summary: 'Open a shop', access: 'user', body: shopFields, reply: shop, creates: true },
+  'GET /shops/:id': { summary: 'A shop’s public profile', access: 'public', params: byId, reply: shop },
+  'PATCH /shops/:id': {
+    summary: 'Rename a shop or change its numbers; null removes one',
+    access: 'user',
+    params: byId,
+    body: shopFields.partial(),
+    reply: shop,
+  },
+} satisfies Endpoints;

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import type { Endpoints } from './endpoint';
+
+const serverInfo = z.object({
+  /** True where sign-in codes and payments are stand-ins. Every screen then shows a "Demo" mark. */
+  demo: z.boolean(),
+  /** Where shared links point. */
+  publicUrl: z.string(),
+});
+export type ServerInfo = z.output<typeof serverInfo>;
+
+export const systemEndpoints = {
+  'GET /health': {
+    summary: '200 when the server and its database are ready',
+    access: 'public',
+    reply: z.object({ status: z.literal('ok') }),
+  },
+  'GET /info': { summary: 'What the app needs to know of this server', access: 'public', reply: serverInfo },
+} satisfies Endpoints;

@@ -1,0 +1,34 @@
+import type { Label } from '../language';
+
+export interface Choice {
+  id: string;
+  label: Label;
+}
+
+interface AttributeBase {
+  name: string;
+  label: Label;
+  /** Shown on the card, and first among the filters. */
+  leading?: boolean;
+}
+
+export type Attribute = AttributeBase &
+  (
+    | { type: 'choice'; choices: Choice[] }
+    | { type: 'choices'; choices: Choice[] }
+    | { type: 'number'; unit: Label; min: number; max: number; usual: number[] }
+    | { type: 'text' }
+    | { type: 'dimensions' }
+  );
+
+export type AttributeValue = string | number | string[];
+export type Attributes = Record<string, AttributeValue>;
+
+export interface CategoryEntry {
+  label: Label;
+  kinds: Choice[];
+  attributes: Attribute[];
+  brands: string[];
+  /** The detail screen also shows the price of `quantity` of this attribute. */
+  unitPrice?: { attribute: string; quantity: number; label: Label };
+}

@@ -1,0 +1,70 @@
+import type { Language } from '../language';
+import { SMALLEST_MINOR, priceText, type Currency } from '../money';
+import { attributeOf } from './attributes';
+import { CATALOGUE, type CategoryId } from './table';
+import type { Attribute, Attributes, AttributeValue, Choice } from './types';
+
+const choiceText = (choices: Choice[], id: string, language: Language): string =>
+  choices.find(choice => choice.id === id)?.label[language] ?? id;
+
+export const kindText = (category: CategoryId, kind: string, language: Language): string =>
+  choiceText(CATALOGUE[category].kinds, kind, language);
+
+export function attributeText(attribute: Attribute, value: AttributeValue, language: Language): string {
+  const figures = language === 'fr' ? String(value).replace(/\./g, ',') : String(value);
+  switch (attribute.type) {
+    case 'choice':
+    case 'choices':
+      return [value]
+        .flat()
+        .map(id => choiceText(attribute.choices, String(id), language))
+        .join(', ');
+    case 'number':
+      return `${figures}\u00A0${attribute.unit[language]}`;
+    case 'dimensions':
+      return `${figures.replace(/x/g, ' × ')}\u00A0cm`;
+    case 'text':
+      return String(value);
+  }
+}
+
+export interface AttributeRow {
+  attribute: Attribute;
+  label: string;
+  text: string;
+}
+
+/** A listing's attributes in the table's order, worded. */
+export const attributeRows = (category: CategoryId, attributes: Attributes, language: Language): AttributeRow[] =>
+  CATALOGUE[category].attributes.flatMap(attribute => {
+    const value = attributes[attribute.name];
+    return value === undefined ? [] : [{ attribute, label: attribute.label[language], text: attributeText(attribute, value, language) }];
+  });
+
+/** The line under a card's title: "128 Go · 8 Go RAM". */
+export const leadingAttributesText = (category: CategoryId, attributes: Attributes, language: Language): string =>
+  attributeRows(category, attributes, language)
+    .filter(row => row.attribute.leading)
+    .map(row => row.text)
+    .join(' · ');
+
+/** The sizes that a buyer picks from. */
+export function offeredSizes(category: CategoryId, attributes: Attributes): Choice[] {
+  const attribute = attributeOf(category, 'sizes');
+  const offered = [attributes.sizes].flat();
+  return attribute?.type === 'choices' ? attribute.choices.filter(({ id }) => offered.includes(id)) : [];
+}
+
+/** "25 000 FC le yard", where the category has a unit price and the listing gives the quantity. */
+export function unitPriceText(
+  item: { category: CategoryId; attributes: Attributes; currency: Currency },
+  priceMinor: number,
+  language: Language
+): string | null {
+  const { unitPrice } = CATALOGUE[item.category];
+  const amount = unitPrice && item.attributes[unitPrice.attribute];
+  if (!unitPrice || typeof amount !== 'number') return null;
+  const step = SMALLEST_MINOR[item.currency];
+  const minor = Math.round((priceMinor * unitPrice.quantity) / amount / step) * step;
+  return `${priceText(minor, item.currency, language)} ${unitPrice.label[language]}`;
+}

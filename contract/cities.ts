@@ -1,0 +1,55 @@
+import { CITY_ROWS, COMMUNE_NAMES } from './cityTable';
+import { fold, nameKey } from './text';
+
+export interface Position {
+  lat: number;
+  lon: number;
+}
+
+export interface Commune {
+  id: string;
+  name: string;
+}
+
+export interface City extends Position {
+  id: string;
+  name: string;
+  province: string;
+  aliases: string[];
+  communes: Commune[];
+}
+
+export const CITIES: readonly City[] = CITY_ROWS.map(([id, name, province, lat, lon, ...aliases]) => ({
+  id,
+  name,
+  province,
+  lat,
+  lon,
+  aliases,
+  communes: (COMMUNE_NAMES[id] ?? []).map(commune => ({ id: fold(commune).replace("'", ''), name: commune })),
+}));
+
+const spellings = (city: City): string[] => [city.name, ...city.aliases].map(nameKey);
+const cityBySpelling = new Map(CITIES.flatMap(city => [city.id, ...spellings(city)].map(spelling => [spelling, city] as const)));
+
+/** By id, name or alias, however typed. */
+export const findCity = (typed: string): City | undefined => cityBySpelling.get(typed) ?? cityBySpelling.get(nameKey(typed));
+
+export const findCommune = (cityId: string, typed: string): Commune | undefined =>
+  findCity(cityId)?.communes.find(commune => commune.id === typed || nameKey(commune.name) === nameKey(typed));
+
+export const citiesMatching = (typed: string): City[] =>
+  CITIES.filter(city => spellings(city).some(spelling => spelling.includes(nameKey(typed))));
+
+/** "Lemba, Kinshasa", or the city alone. */
+export function placeText(cityId: string, communeId?: string | null): string {
+  const city = findCity(cityId)?.name ?? cityId;
+  const commune = communeId ? findCommune(cityId, communeId)?.name : undefined;
+  return commune && commune !== city ? `${commune}, ${city}` : city;
+}
+
+/** Nearest first. The country straddles the equator, so degrees of latitude and longitude are nearly equal. */
+export function citiesByDistance(from: Position): City[] {
+  const distance = (city: City) => Math.hypot(city.lat - from.lat, city.lon - from.lon);
+  return [...CITIES].sort((a, b) => distance(a) - distance(b));
+}

@@ -1,0 +1,66 @@
+/** Every refusal the server can give: its status and its English message. The app words the code in its own language. */
+export const REFUSALS = {
+  invalid: [422, 'Some fields are not valid'],
+  malformed: [400, 'The request could not be read'],
+  signed_out: [401, 'Sign in to continue'],
+  forbidden: [403, 'This account is not allowed to do that'],
+  not_found: [404, 'Not found'],
+  stale_version: [409, 'This was changed since that version was read'],
+  wrong_state: [409, 'That cannot be done in the current state'],
+  key_reused: [409, 'This Idempotency-Key was used for a different request'],
+  too_large: [413, 'The request is too large'],
+  too_many: [429, 'Too many attempts, try again later'],
+  server_fault: [500, 'Something went wrong on the server'],
+  unavailable: [503, 'The service is unavailable, try again shortly'],
+
+  wrong_code: [422, 'That code is not the one we sent'],
+  expired_code: [422, 'That code has expired or was already used, ask for a new one'],
+
+  not_a_picture: [415, 'That file is not a picture that can be read: use JPEG, PNG or WebP'],
+
+  shop_exists: [409, 'This account already has a shop'],
+  shop_required: [409, 'Open a shop first'],
+  shop_suspended: [403, 'This shop is suspended'],
+
+  own_shop: [403, 'That cannot be done for your own shop'],
+} as const satisfies Record<string, readonly [status: number, message: string]>;
+
+export type RefusalCode = keyof typeof REFUSALS;
+
+/** What can be wrong with one field, in a form or in a request. */
+export const FIELD_PROBLEMS = {
+  required: 'is required',
+  invalid: 'is not valid',
+  too_short: 'is too short',
+  too_long: 'is too long',
+  too_small: 'is too small',
+  too_big: 'is too big',
+  too_many_items: 'has too many items',
+  unknown_value: 'is not one of the known values',
+  bad_characters: 'holds characters that cannot be stored',
+
+  phone_invalid: 'is not a mobile number',
+
+  amount_unreadable: 'cannot be read as one amount',
+  amount_zero: 'must be more than zero',
+  amount_too_large: 'is over the limit',
+  amount_whole_francs: 'must be whole francs (a multiple of 100 hundredths)',
+  amount_currency: 'is in the other currency',
+
+  not_in_category: 'does not belong to this category',
+  not_in_city: 'is not in this city',
+  photo_not_yours: 'must be one of your own uploads',
+} as const;
+
+export type FieldProblem = keyof typeof FIELD_PROBLEMS;
+
+/** By dotted path, such as `title` or `attributes.ram`. */
+export type FieldProblems = Record<string, FieldProblem>;
+
+export interface ErrorReply {
+  code: RefusalCode;
+  message: string;
+  fields?: FieldProblems;
+  /** In seconds. */
+  retryAfter?: number;
+}

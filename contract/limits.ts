@@ -1,0 +1,26 @@
+/** Every stated limit on size and rate. docs/limits.md shows the same table. */
+export const LIMITS = {
+  bodyBytes: 256 * 1024,
+  pageDefault: 20,
+  pageMax: 100,
+
+  nameMin: 2,
+  nameMax: 60,
+  noteMax: 1000,
+
+  codeLifeSeconds: 600,
+  codeGuesses: 5,
+  codesPerNumberPerHour: 5,
+
+  photoBytes: 12 * 1024 * 1024,
+  photoPixels: 64_000_000,
+  photoLongEdge: 1600,
+  photosPerListing: 8,
+
+  titleMin: 3,
+  titleMax: 80,
+  descriptionMax: 4000,
+  brandMax: 40,
+  stockMax: 100_000,
+  queryMax: 200,
+} as const;

@@ -1,0 +1,37 @@
+const LIGATURES: Record<string, string> = { œ: 'oe', æ: 'ae', ß: 'ss', ø: 'o' };
+
+/** Lower case without accents, ligatures, styled letters or invisible marks, for comparing what people type. */
+export const fold = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{M}\p{Cf}]/gu, '')
+    .replace(/[œæßø]/g, letter => LIGATURES[letter] ?? letter);
+
+/** A name reduced to its letters and digits: "Mbuji Mayi" and "MBUJI-MAYI " give the same key. */
+export const nameKey = (text: string): string => fold(text).replace(/[^\p{L}\p{N}]+/gu, '');
+
+// Joiners stay, because emoji are built with them. Direction overrides could disguise a text.
+const INVISIBLE = /(?![\n\t\r])\p{Cc}|[\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/gu;
+
+const visible = (text: string): string => text.replace(INVISIBLE, '').normalize('NFC');
+
+export const tidyLine = (text: string): string => visible(text).replace(/\s+/g, ' ').trim();
+
+export const tidyParagraphs = (text: string): string => visible(text).replace(/\r\n?/g, '\n').trim();
+
+export const characterCount = (text: string): number => [...text].length;
+
+// Hermes has no Intl.Segmenter. This keeps flags, joined emoji, skin tones and combining marks whole.
+const CHARACTER = /\p{Regional_Indicator}{2}|[^](?:[\p{M}\p{Emoji_Modifier}\u{E0020}-\u{E007F}]|\u200D[^]?)*/gu;
+
+/** Cuts a text to at most `max` code points, ellipsis included, between two whole characters. */
+export function shorten(text: string, max: number): string {
+  if (characterCount(text) <= max) return text;
+  let kept = '';
+  for (const character of text.match(CHARACTER) ?? []) {
+    if (characterCount(kept + character) >= max) break;
+    kept += character;
+  }
+  return `${kept.trimEnd()}…`;
+}
