@@ -1,0 +1,50 @@
+import fc from 'fast-check';
+import { queryTerms, satisfies } from './query';
+import { indexWords } from './words';
+
+const finds = (query, title) => queryTerms(query).every(term => satisfies(indexWords(title), term));
+
+test.each([
+  ['levis', "Jean Levi's 501"],
+  ["levi's", 'Jean Levis 501'],
+  ['h&m', 'Robe HM'],
+  ['hm', 'Robe H&M'],
+  ['tshirt', 'Tee shirt blanc'],
+  ['wi fi', 'Clé Wifi'],
+  ['mac book', 'MacBook Air'],
+  ['s24', 'Galaxy S 24'],
+  ['galaxy s 24', 'Galaxy S24'],
+  ['128 go', 'iPhone 128G'],
+  ['journaux', 'Porte journal'],
+  ['watches', 'Apple Watch'],
+  ['red dress', 'Robe rouge'],
+  ['chemise blanc', 'Chemises blanches'],
+  ['core i5', 'Intel® Core™I5'],
+  ['lave linge', 'Machine à laver'],
+])('"%s" finds "%s"', (query, title) => expect(finds(query, title)).toBe(true));
+
+test.each([
+  ['iphone 12', 'iPhone 13 128Go'],
+  ['a15', 'iPhone 15 à vendre'],
+  ['galaxy a5', 'Galaxy A54'],
+  ['sams galaxy', 'Samsung Galaxy'],
+  ['4 go', 'Téléphone 4G'],
+  ['taille s', 'Taille standard'],
+])('"%s" does not find "%s"', (query, title) => expect(finds(query, title)).toBe(false));
+
+test('any text is found by itself, in any case and either Unicode form', () => {
+  const text = fc.oneof(fc.fullUnicodeString(), fc.stringOf(fc.constantFrom(..."aàdlsx'- .14é&")));
+  fc.assert(
+    fc.property(text, title => finds(title, title) && finds(title.normalize('NFD'), title)),
+    { seed: 1, numRuns: 2000 }
+  );
+});
+
+test('words hold only letters and digits, so none is an operator', () => {
+  fc.assert(
+    fc.property(fc.fullUnicodeString(), text =>
+      [...indexWords(text), ...queryTerms(text).flatMap(term => term.anyOf.flat())].every(word => /^[\p{L}\p{N}]+$/u.test(word))
+    ),
+    { seed: 2, numRuns: 1000 }
+  );
+});

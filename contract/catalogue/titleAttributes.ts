@@ -1,0 +1,144 @@
+import { fold } from '../text';
+import { readAttributes } from './attributes';
+import type { CategoryId } from './table';
+import type { Attributes, AttributeValue } from './types';
+
+type Found = Record<string, AttributeValue | undefined>;
+
+const firstMatch = (text: string, patterns: Record<string, RegExp>): string | undefined =>
+  Object.keys(patterns).find(id => patterns[id]?.test(text));
+
+const figure = (text: string, pattern: RegExp): number | undefined => {
+  const found = pattern.exec(text)?.[1];
+  return found === undefined ? undefined : Number(found.replace(',', '.'));
+};
+
+const GIGA = '(?:gigas?|g[ob])';
+const RAM_SIZES = [1, 2, 3, 4, 6, 8, 12, 16, 18, 24, 32, 36, 48, 64];
+const STORAGE_SIZES = [8, 16, 32, 64, 120, 128, 160, 240, 250, 256, 320, 480, 500, 512, 750, 1000, 1024, 2000];
+
+const figures = (text: string, pattern: string): number[] =>
+  [...text.matchAll(new RegExp(pattern, 'g'))].flatMap(match => match.slice(1).filter(Boolean).map(Number));
+
+/** Titles give memory as "128Go 8Go RAM", "RAM 8 / 256", "8+256GB" or "ssd 1 tera": of two sizes, the larger is the storage. */
+function memory(title: string): Found {
+  // "(4+4)Go" is real memory plus borrowed storage.
+  const text = title.replace(/[([](\d+) ?\+ ?\d+[)\]]/g, ' $1');
+  const terabytes = figure(text, /(?<![\d.,])(\d) ?(?:t[ob]|tera)\b/);
+  const sizes = [
+    ...figures(text, `(?<![\\d.,])(\\d{1,4}) ?(?:${GIGA}|ssd|hdd|rom|ram)`),
+    ...figures(text, `(?<![\\d.,])(\\d{1,3}) ?[/+] ?(\\d{1,4})(?![\\d.,]| ?mp)`),
+    ...figures(text, '(?:ram|rom|ssd|hdd) ?(\\d{1,4})(?![\\d.,])'),
+    ...figures(text, '(?<![\\w.,])(64|128|256|512)(?:g|\\b)'),
+  ];
+  const largest = Math.max(0, ...sizes.filter(size => STORAGE_SIZES.includes(size)));
+  const named = [
+    ...figures(text, `(?<![\\d.,])(\\d{1,2}) ?(?:${GIGA} ?(?:de )?|g ?)ram|(?<![\\d.,])(\\d{1,2})ram`),
+    ...figures(text, 'ram ?:? ?(\\d{1,2})(?![\\d.,])'),
+  ];
+  const onlyRam = named.length > 0 && named.every(size => size === largest);
+  const storage = terabytes ? terabytes * 1000 : largest > 0 && !onlyRam ? largest : undefined;
+  const isRam = (size: number) => RAM_SIZES.includes(size) && size < (storage ?? Infinity);
+  return { storage, ram: named.find(isRam) ?? (storage ? sizes.find(isRam) : undefined) };
+}
+
+function audience(text: string): string | undefined {
+  const patterns = {
+    children: /\b(enfants?|bebes?|fillettes?|garcons?|kids?)\b/,
+    women: /\b(femmes?|dames?|wom[ae]n|ladies|her)\b/,
+    men: /\b(hommes?|m[ae]n|him)\b/,
+  };
+  const isBoth = /\b(mixtes?|unisexe?s?)\b/.test(text) || (patterns.women.test(text) && patterns.men.test(text));
+  return isBoth ? 'unisex' : firstMatch(text, patterns);
+}
+
+const MATERIALS = {
+  Cuir: /\b(cuir|leather)\b/,
+  Daim: /\bdaim\b/,
+  Coton: /\bcott?on\b/,
+  Soie: /\b(soie|silk)\b/,
+  Lin: /\blin\b/,
+  Laine: /\blaine\b/,
+  Velours: /\bvelours\b/,
+  Satin: /\bsatin\b/,
+  Bois: /\b(bois|wooden)\b/,
+  Inox: /\b(inox|inoxydable|stainless)\b/,
+  Plastique: /\bplasti(que|c)\b/,
+};
+
+/** "taille M", "tailles 38, 40", "pointure 40 à 44". */
+function sizes(text: string, step: number): string[] | undefined {
+  const list = /\b(?:tailles?|pointures?|sizes?) ?:? ?((?:(?:\d{2}|[34]xl|x{0,2}[sl]|m)\b(?:[ ,/-]|\b(?:et|a|au)\b)*)+)/.exec(text)?.[1];
+  if (!list) return undefined;
+  const [, from, to] = /^(\d{2}) ?(?:a|au|-) ?(\d{2})\W*$/.exec(list)?.map(Number) ?? [];
+  if (from && to && to > from) return Array.from({ length: Math.floor((to - from) / step) + 1 }, (_, i) => String(from + i * step));
+  return list.match(/\b(?:\d{2}|[34]xl|x{0,2}[sl]|m)\b/g) ?? undefined;
+}
+
+function processor(text: string): string | undefined {
+  const core = /(?:\b|core?)i ?([3579])(?!\d)/.exec(text)?.[1];
+  const ryzen = /ryzen ?([3579])/.exec(text)?.[1];
+  const apple = /mac/.test(text) ? /\bm[1-4]\b/.exec(text)?.[0] : undefined;
+  if (core) return `i${core}`;
+  return ryzen ? `ryzen${ryzen}` : (apple ?? firstMatch(text, { celeron: /celeron/, pentium: /pentium/, ultra: /core ultra/ }));
+}
+
+const READERS: Record<CategoryId, (text: string) => Found> = {
+  fashion: text => ({ for: audience(text), sizes: sizes(text, 2), material: firstMatch(text, MATERIALS) }),
+  shoes: text => ({ for: audience(text), sizes: sizes(text, 1), material: firstMatch(text, MATERIALS) }),
+  wax: text => ({
+    lengthYards: figure(text, /(\d+(?:[.,]\d)?) ?(?:yards?|yds?)\b/) ?? ((figure(text, /\b(\d) pagnes?\b/) ?? 0) * 2 || undefined),
+    origin: firstMatch(text, {
+      netherlands: /holland/,
+      drc: /\b(congolais|rdc)/,
+      ivory_coast: /ivoir(ien|e)/,
+      ghana: /ghan/,
+      nigeria: /nigeria/,
+      mali: /\bmali(en)?\b/,
+      china: /\bchin(e|ois)/,
+      india: /\bind(e|ien)\b/,
+    }),
+    material: firstMatch(text, MATERIALS),
+  }),
+  phones: text => ({
+    ...memory(text),
+    sim: firstMatch(text, {
+      dual: /(dual|double|\b2 ?x?) ?(sim|puces?)/,
+      esim: /\be-?sim\b/,
+      single: /(single|\bune|\b1 ?x?) ?(sim|puce)/,
+    }),
+    networkLock: firstMatch(text, { unlocked: /debloque|unlocked|tous? reseaux?/ }),
+    batteryHealth: figure(text, /batt\w* ?:? ?(\d{2,3}) ?%/),
+  }),
+  computers: text => ({
+    ...memory(text),
+    processor: processor(text),
+    disk: firstMatch(text, { ssd: /ssd|nvme/, hdd: /hdd/ }),
+    screenInches: figure(text, /(?<![\d.,])(\d{2}(?:[.,]\d)?) ?(?:pouces?|inch|["”“]|''|’’)/),
+    keyboard: firstMatch(text, { azerty: /azerty/, qwerty: /qwerty/ }),
+  }),
+  perfume: text => ({
+    volumeMl: figure(text, /(\d+(?:[.,]\d)?) ?ml\b/),
+    for: audience(text),
+    seal: firstMatch(text, { sealed: /\b(scelle|sealed|sous blister)/, opened: /\b(ouvert|entame|opened)/ }),
+  }),
+  home: text => ({
+    dimensions: /\b\d{2,3}(?: ?(?:cm)? ?[x×*] ?\d{2,3}){1,2}(?!\d| ?mm)/.exec(text)?.[0].replace(/cm/g, ''),
+    powerSource: firstMatch(text, {
+      solar: /\bsola(ire|r)/,
+      gas: /\bga[zs]\b(?! ?r? ?\d{2,3}\b)/,
+      charcoal: /\b(braises?|charbon|makala)\b/,
+      battery: /rechargeable|\ba piles?\b/,
+      mains: /\belectriques?\b/,
+    }),
+    material: firstMatch(text, MATERIALS),
+  }),
+};
+
+/** The attributes that a title states, in stored form. A value that the catalogue would refuse is left out. */
+export function titleAttributes(category: CategoryId, title: string): Attributes {
+  const found = Object.entries(READERS[category](fold(title))).flatMap(([name, value]) =>
+    value === undefined ? [] : [[name, value] as const]
+  );
+  return readAttributes(category, Object.fromEntries(found)).attributes;
+}

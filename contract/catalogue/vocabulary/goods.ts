@@ -1,0 +1,113 @@
+import type { CategoryId } from '../table';
+
+/**
+ * What titles call the goods of each kind. A phrase may stand under several categories; the rest of the title then decides.
+ * The longest phrase wins, so "sac de rangement" is not read as a handbag. "#" stands for any number.
+ */
+export const GOODS: Record<CategoryId, Record<string, string>> = {
+  fashion: {
+    dress: 'robe, dress, gown',
+    top: `chemise, chemisier, t shirt, tshirt, tee shirt, shirt, polo, pull, pullover, sweat, hoodie, debardeur, blouse, crop top, body,
+      tunique, gilet, tricot, cardigan`,
+    trousers: 'pantalon, jean, short, culotte, bermuda, legging, trousers, pants, salopette, combinaison, kaki',
+    skirt: 'jupe, skirt',
+    suit: 'costume, veste, blazer, smoking, blouson, bomber, manteau, jacket, tailleur, doudoune, suit',
+    traditional: `boubou, abaya, djellaba, djalaba, djalabe, jallabe, jalaba, caftan, kaftan, libaya, abacost, dashiki, qamis, kimono, thioup,
+      tenue africaine, tenue traditionnelle, costume africain`,
+    sportswear: 'maillot, survetement, jogging, training, tenue de sport',
+    underwear: 'lingerie, calecon, boxer, slip, soutien gorge, pyjama, nuisette, sous vetement, peignoir, gaine, chaussette',
+    bag: 'sac, sac a main, sac a dos, sacoche, valise, portefeuille, cartable, handbag, sakosi',
+    jewellery: 'montre, bijou, collier, bracelet, bague, boucle d oreille, chainette, parure, pendentif, alliance',
+    wig: 'perruque, meche, tissage, plante cheveux, wig, lace frontal, closure',
+    other: `vetement, habit, tenue, friperie, tombola, elamba, bilamba, casquette, chapeau, bonnet, ceinture, cravate, foulard, echarpe, hijab,
+      lunettes de soleil`,
+  },
+  wax: {
+    wax_print: 'wax, pagne, liputa, maputa, kikwembe, kitenge, ankara',
+    super_wax: 'super wax, superwax, grand super',
+    fancy_print: 'fancy',
+    bazin: 'bazin, basin riche',
+    lace: 'dentelle, guipure',
+    kuba: 'kuba',
+    kente: 'kente, kita, bogolan',
+    other: 'tissu, coupon',
+  },
+  shoes: {
+    trainers: 'basket, sneaker, trainer, ketch, tennis, crampon, chaussure de sport',
+    dress_shoes: 'soulier, derby, richelieu, chaussure de ville',
+    heels: 'talon, escarpin, chaussure a talon, heel',
+    sandals: 'sandale, sandal, babouche, claquette, tong, mule, mapapa, pantoufle, tapette, nu pied, sabot, slipper',
+    boots: 'botte, bottine, boot',
+    loafers: 'mocassin, loafer, ballerine, espadrille',
+    other: 'chaussure, sapatu, shoe',
+  },
+  phones: {
+    smartphone: 'smartphone, smart phone, telephone, phone, tshombo, telephone portable',
+    basic_phone: 'telephone a touche, telephone simple, feature phone, nokia 105, nokia 106, nokia 3310',
+    tablet: 'tablette, tablet, tab, pad #',
+    smartwatch: 'montre connectee, montre intelligente, smartwatch, smart watch, bracelet connecte',
+    accessory: `coque, etui, pochette, fourreau, foureau, antichoc, anti choc, incassable, verre trempe, protege ecran, ecran, chargeur,
+      ecouteur, power bank, powerbank, perche, batterie, cable, earphone, earbud`,
+  },
+  computers: {
+    laptop: 'laptop, ordinateur, ordi, pc, notebook, chromebook, ordinateur portable, pc portable, ultrabook',
+    desktop:
+      'ordinateur de bureau, ordinateur bureau, ordinateur fixe, pc bureau, pc de bureau, unite centrale, desktop, all in one, serveur',
+    monitor: 'moniteur, monitor, ecran',
+    printer: 'imprimante, printer, scanner, photocopieuse, photocopieur',
+    accessory: `souris, mouse, clavier, keyboard, tapis de souris, disque, ssd externe, cle usb, flash drive, flash disk, pen drive, hard drive,
+      carte memoire, memory card, micro sd, carte graphique, carte mere, carte son, carte reseau, barrette, barette, memoire ram, cartouche, toner,
+      encre, ink, cable, adaptateur, adapter, convertisseur, converter, hub, routeur, router, modem, switch, repeteur, cle wifi, pocket wifi,
+      wifi pocket, webcam, casque, headset, microphone, micro cravate, manette, chargeur, charger, batterie, boitier, lecteur, onduleur, licence,
+      antivirus, logiciel, pointeur, connecteur, rallonge usb, station d accueil, laptop stand, support pc, support d ordinateur,
+      support ordinateur, pour ordinateur, pour pc, videoprojecteur, plastifieuse`,
+  },
+  perfume: {
+    eau_de_parfum: 'eau de parfum, edp, extrait de parfum',
+    eau_de_toilette: 'eau de toilette, edt, eau de cologne, cologne',
+    oil: 'huile de parfum, huile parfumee, essence de parfum, musc, attar',
+    mist: 'brume, deodorant, deo, body spray, body mist',
+    gift_set: 'coffret, gift set',
+    other: 'parfum, perfume, malasi',
+  },
+  home: {
+    furniture: `meuble, canape, sofa, salon, fauteuil, chaise, table, tabouret, lit, armoire, garde robe, penderie, placard, commode, etagere,
+      buffet, bibliotheque, coiffeuse, chambre a coucher, salle a manger, pouf, banc, shelf, shelves, rack, chair, wardrobe, shoe rack,
+      etagere a chaussure, range chaussure, porte chaussure, porte manteau, meuble tv`,
+    kitchen: `marmite, casserole, poele, assiette, verre, tasse, bol, couteau, cuillere, fourchette, couvert, thermos, glaciere, moule, plateau,
+      service de table, vaisselle, ustensile, hachoir, rape, theiere, bouteille, gourde, carafe, bocal, mortier, brasero, mbabula, rechaud,
+      fourneau, egouttoir, passoire, spatule, fouet, planche a decouper, eplucheur, coupe legume, presse agrume, knife, bottle, cutlery, pot,
+      sac a repas, lunch box`,
+    appliance: `refrigerateur, frigo, congelateur, climatiseur, climatisation, clim, split, ventilateur, cuisiniere, gaziniere, four, micro onde,
+      machine a laver, lave linge, lave vaisselle, seche linge, fer a repasser, bouilloire, blender, mixeur, batteur, friteuse, cafetiere,
+      machine a cafe, machine a coudre, aspirateur, plaque, hotte, cuiseur, chauffe eau, grille pain, gaufrier, crepiere, moulin, robot,
+      extracteur, fontaine, purificateur, humidificateur, balance, fridge, freezer, fan, kettle, cooker, oven`,
+    tv_audio:
+      'tv, tele, television, televiseur, smart tv, ecran plat, decodeur, home cinema, woofer, baffle, enceinte, barre de son, radio, antenne',
+    bedding: `matelas, drap, couette, couverture, oreiller, taie, coussin, rideau, voilage, tringle, moustiquaire, serviette, literie, couvre lit,
+      housse, parure de lit, pillow, curtain, mattress, towel, blanket`,
+    decoration: `tapis, moquette, horloge, miroir, tableau, vase, statue, papier peint, guirlande, lustre, plafonnier, lampe, veilleuse, bougie,
+      decoration, ornement, sticker, autocollant, fleur artificielle, plante artificielle, diffuseur, cadre, nappe, ballon, clock, lamp, applique`,
+    power: `panneau solaire, kit solaire, lampe solaire, batterie solaire, groupe electrogene, generateur, stabilisateur, regulateur, multiprise,
+      rallonge, ralonge, ampoule, torche, prise, projecteur, interrupteur, flashlight`,
+    other: `rangement, sac de rangement, cintre, panier, boite, poubelle, seau, bassine, balai, serpilliere, brosse, sechoir, crochet, robinet,
+      douche, filtre, pompe, outil, perceuse, tournevis, scie, marteau, pince, meuleuse, fer a souder, ruban, colle, peinture, cadenas, serrure,
+      coffre fort, echelle, tuyau, distributeur, organisateur, organiseur, piege, raquette, gant, ciseau, bache, torchon, storage box, holder`,
+  },
+};
+
+/** Words that lean toward a category without naming the goods. */
+export const HINTS: Record<CategoryId, string> = {
+  fashion: 'ensemble, homme, femme, dame, coton, soie, manche, taille, col, couple, fille, garcon, ete, soiree, brode',
+  wax: '# yard, hollandais',
+  shoes: 'pointure, semelle, montante',
+  phones: `sim, xsim, esim, # puce, mah, mpx, # mp, rom, android, lte, 4 g, 5 g, note #, # pro, # mini, # simple, ultra, gsm, # go, # gb, # giga,
+    xr, face id`,
+  computers: `core, corei, i 3, i 5, i 7, i 9, intel, amd, ryzen, celeron, pentium, dualcore, ssd, hdd, nvme, sata, ddr, gen, generation, rtx, gtx,
+    windows, gamer, gaming, usb, hdmi, vga, rj 45, ethernet, wifi, bluetooth, otg, mbps, ghz, dvd, azerty, tactile, reseau, impression, port, type c`,
+  perfume: '# ml, oud, fragrance, vaporisateur, senteur, sillage',
+  home: `cuisine, kitchen, maison, home, salle de bain, bain, bathroom, toilette, wc, mural, murale, wall, plafond, jardin, porte, fenetre, chambre,
+    menage, nettoyage, electrique, electric, inox, acier, stainless, bois, plastique, silicone, gaz, # feu, btu, # cv, inverter, # kg, # litre,
+    tiroir, led, lumiere, light, solaire, eau, water, machine, gateau, patisserie, cafe, jus, legume, adhesif, pliable, support, kit, # pcs, # cm,
+    rechargeable, multifonction, multifonctionnel, multifunctional, moustique, couture`,
+};

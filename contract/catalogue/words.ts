@@ -1,0 +1,61 @@
+import { fold } from '../text';
+
+/** What stands between a piece and the one before it. `touching` is the seam in "iPhone13". */
+export type Seam = 'apart' | 'touching' | 'hyphen' | 'apostrophe';
+
+export interface Piece {
+  /** A run of letters or a run of digits, folded. */
+  text: string;
+  seam: Seam;
+}
+
+// Longer runs are keyboard mashing or links, and would overflow an index entry.
+const PIECE_MAX = 40;
+
+function seamOf(gap: string): Seam {
+  if (gap === '') return 'touching';
+  if (gap === "'") return 'apostrophe';
+  return /^[-‐‑&.]$/.test(gap) ? 'hyphen' : 'apart';
+}
+
+/** Cuts a listing's text or a query into pieces. Nothing else survives, so no character is ever an operator. */
+export function piecesOf(text: string): Piece[] {
+  // Before folding, which would turn "™" into letters and "´" into a space.
+  const plain = fold(text.replace(/[’‘ʼ´`]/g, "'").replace(/[™℠]/g, ' ')).toLowerCase();
+  const pieces: Piece[] = [];
+  let end = 0;
+  for (const { 0: run, index } of plain.matchAll(/\p{L}+|\p{N}+/gu)) {
+    const text = run.length > PIECE_MAX ? [...run].slice(0, PIECE_MAX).join('') : run;
+    pieces.push({ text, seam: end === 0 ? 'apart' : seamOf(plain.slice(end, index)) });
+    end = index + run.length;
+  }
+  return pieces;
+}
+
+export const isNumber = (word: string): boolean => /^\p{N}/u.test(word);
+
+/** One form for singular and plural. It only ever cuts the end, so the start of a word is also the start of its stem. */
+export const stem = (word: string): string => word.replace(/(?<=\p{L}{3})[sx]+$/u, '');
+
+export const stemsOf = (text: string): string[] => piecesOf(text).map(piece => stem(piece.text));
+
+/** "A15" and "S 24" are model codes: the letter alone would be a small word, and the number alone another phone. */
+export const isModelCode = (letter: Piece, digits: Piece): boolean =>
+  letter.text.length === 1 && !isNumber(letter.text) && isNumber(digits.text);
+
+/** The words under which a text is found: its pieces, and joined forms such as "tshirt", "jadore" and "a15". */
+export function indexWords(text: string): string[] {
+  const words = new Set<string>();
+  let compound = '';
+  piecesOf(text).forEach((piece, i, pieces) => {
+    const before = pieces[i - 1];
+    words.add(stem(piece.text));
+    const joins = before && piece.seam !== 'apart' && !isNumber(piece.text) && !isNumber(before.text);
+    compound = joins && compound.length < PIECE_MAX ? compound + piece.text : piece.text;
+    if (joins) words.add(stem(before.text + piece.text)).add(stem(compound));
+    if (before && isModelCode(before, piece)) words.add(before.text + piece.text);
+    // "128G" is storage; "4G" is a network.
+    if (before && piece.text === 'g' && /^(16|32|64|128|256|512)$/.test(before.text)) words.add('go');
+  });
+  return [...words];
+}
