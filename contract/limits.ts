@@ -7,6 +7,7 @@ export const LIMITS = {
   nameMin: 2,
   nameMax: 60,
   noteMax: 1000,
+  socketsPerUser: 20,
 
   codeLifeSeconds: 600,
   codeGuesses: 5,
@@ -16,6 +17,7 @@ export const LIMITS = {
   photoPixels: 64_000_000,
   photoLongEdge: 1600,
   photosPerListing: 8,
+  photosPerUserPerDay: 5000,
 
   titleMin: 3,
   titleMax: 80,

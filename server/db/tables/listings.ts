@@ -1,0 +1,94 @@
+import type { ListingContent } from '@marketplace/contract/api/listingFields';
+import type { Photo } from '@marketplace/contract/api/media';
+import type { ColourId } from '@marketplace/contract/catalogue/colours';
+import type { ConditionId } from '@marketplace/contract/catalogue/conditions';
+import type { CategoryId } from '@marketplace/contract/catalogue/table';
+import type { Attributes } from '@marketplace/contract/catalogue/types';
+import type { ListingState } from '@marketplace/contract/listingStates';
+import type { Currency } from '@marketplace/contract/money';
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { instant, minorUnits, stamp } from '../columns';
+import { userColumn } from './accounts';
+import { shopColumn } from './shops';
+
+const LIVE = sql`state = 'live'`;
+
+export const listings = pgTable(
+  'listings',
+  {
+    /** Also the short reference. */
+    id: text().primaryKey(),
+    shopId: shopColumn(),
+    state: text().$type<ListingState>().notNull().default('draft'),
+    modNote: text(),
+    workingVersion: integer().notNull().default(1),
+    submittedVersion: integer(),
+    publishedVersion: integer(),
+    submittedAt: instant(),
+    /** First publication: edits never bump a listing. */
+    publishedAt: instant(),
+    /** The seller deleted it. The row stays for orders and reports. */
+    withdrawnAt: instant(),
+    updatedAt: stamp(),
+
+    stock: integer().notNull().default(1),
+    /** Sold because its stock ran out, not by hand. */
+    soldOut: boolean().notNull().default(false),
+    views: integer().notNull().default(0),
+    ratingSum: integer().notNull().default(0),
+    ratingCount: integer().notNull().default(0),
+
+    // Copied from the published revision for lists and search; null until then.
+    title: text(),
+    category: text().$type<CategoryId>(),
+    kind: text(),
+    attributes: jsonb().$type<Attributes>(),
+    condition: text().$type<ConditionId>(),
+    brandKey: text(),
+    colour: text().$type<ColourId>(),
+    priceMinor: minorUnits(),
+    currency: text().$type<Currency>(),
+    oldPriceMinor: minorUnits(),
+    discountEndsAt: instant(),
+    deliveryFeeMinor: minorUnits(),
+    city: text(),
+    commune: text(),
+    cover: jsonb().$type<Photo>(),
+  },
+  t => [
+    index('listings_newest').on(t.publishedAt, t.id).where(LIVE),
+    index('listings_newest_in_city').on(t.city, t.publishedAt, t.id).where(LIVE),
+    index('listings_of_shop').on(t.shopId, t.updatedAt, t.id),
+    index('listings_pending')
+      .on(t.submittedAt, t.id)
+      .where(sql`state = 'pending'`),
+  ]
+);
+export type ListingRow = typeof listings.$inferSelect;
+
+export const listingColumn = () =>
+  text()
+    .notNull()
+    .references(() => listings.id, { onDelete: 'cascade' });
+
+/** A revision never changes once `submittedAt` is set. */
+export const revisions = pgTable(
+  'revisions',
+  {
+    listingId: listingColumn(),
+    version: integer().notNull(),
+    content: jsonb().$type<ListingContent>().notNull(),
+    /** A count that the seller typed, which becomes the listing's stock on submission. */
+    stock: integer(),
+    submittedAt: instant(),
+    /** Set once buyers could see this revision. */
+    approvedAt: instant(),
+  },
+  t => [primaryKey({ columns: [t.listingId, t.version] })]
+);
+export type RevisionRow = typeof revisions.$inferSelect;
+
+export const favourites = pgTable('favourites', { userId: userColumn(), listingId: listingColumn(), createdAt: stamp() }, t => [
+  primaryKey({ columns: [t.userId, t.listingId] }),
+]);

@@ -1,0 +1,39 @@
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { idColumn, instant, stamp } from '../columns';
+import { userColumn } from './accounts';
+
+export const shops = pgTable(
+  'shops',
+  {
+    id: idColumn(),
+    ownerId: userColumn().unique(),
+    name: text().notNull(),
+    callPhone: text(),
+    whatsappPhone: text(),
+    verified: boolean().notNull().default(false),
+    sample: boolean().notNull().default(false),
+    suspendedAt: instant(),
+    followerCount: integer().notNull().default(0),
+    ratingSum: integer().notNull().default(0),
+    ratingCount: integer().notNull().default(0),
+    createdAt: stamp(),
+  },
+  t => [
+    index('shops_suspended')
+      .on(t.id)
+      .where(sql`${t.suspendedAt} is not null`),
+  ]
+);
+export type ShopRow = typeof shops.$inferSelect;
+
+export const shopColumn = () =>
+  text()
+    .notNull()
+    .references(() => shops.id);
+
+const userAndShop = (name: string) =>
+  pgTable(name, { userId: userColumn(), shopId: shopColumn(), createdAt: stamp() }, t => [primaryKey({ columns: [t.userId, t.shopId] })]);
+
+export const follows = userAndShop('follows');
+export const blocks = userAndShop('blocks');

@@ -1,0 +1,30 @@
+import { index, integer, json, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { instant, stamp } from '../columns';
+
+export const storedSettings = pgTable('stored_settings', {
+  name: text().primaryKey(),
+  value: json().notNull(),
+});
+
+export const rateCounts = pgTable('rate_counts', {
+  key: text().primaryKey(),
+  count: integer().notNull(),
+  resetsAt: instant().notNull(),
+});
+
+export const idempotencyKeys = pgTable(
+  'idempotency_keys',
+  {
+    userId: text().notNull(),
+    key: text().notNull(),
+    requestHash: text().notNull(),
+    reply: jsonb(),
+    createdAt: stamp(),
+  },
+  t => [primaryKey({ columns: [t.userId, t.key] }), index().on(t.createdAt)]
+);
+
+export const jobClaims = pgTable('job_claims', {
+  name: text().primaryKey(),
+  dueAt: instant().notNull(),
+});

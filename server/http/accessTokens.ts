@@ -1,0 +1,38 @@
+import { createSecretKey } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { jwtVerify, SignJWT } from 'jose';
+import { sessions, users, type UserRow } from '../db/tables/accounts';
+import type { Context } from './context';
+import { Refusal } from './refusal';
+
+export interface Bearer {
+  userId: string;
+  sessionId: string;
+}
+
+const keyOf = (ctx: Context) => createSecretKey(ctx.settings.secret, 'utf8');
+
+export const signAccessToken = (ctx: Context, { userId, sessionId }: Bearer): Promise<string> =>
+  new SignJWT({ sid: sessionId }).setProtectedHeader({ alg: 'HS256' }).setSubject(userId).setExpirationTime('15m').sign(keyOf(ctx));
+
+export async function readAccessToken(ctx: Context, token: string): Promise<Bearer> {
+  try {
+    const { payload } = await jwtVerify<{ sub: string; sid: string }>(token, keyOf(ctx), { algorithms: ['HS256'] });
+    return { userId: payload.sub, sessionId: payload.sid };
+  } catch {
+    throw new Refusal('signed_out');
+  }
+}
+
+/** Read from the database each time, so that signing out or losing a role takes effect at once. */
+export async function signedInUser(ctx: Context, bearer: Bearer | null): Promise<UserRow> {
+  const [row] = bearer
+    ? await ctx.db
+        .select({ user: users })
+        .from(sessions)
+        .innerJoin(users, eq(users.id, sessions.userId))
+        .where(eq(sessions.id, bearer.sessionId))
+    : [];
+  if (!row) throw new Refusal('signed_out');
+  return row.user;
+}

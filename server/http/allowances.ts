@@ -1,0 +1,31 @@
+import { eq, sql } from 'drizzle-orm';
+import { theRow } from '../db/database';
+import { rateCounts } from '../db/tables/system';
+import type { Context } from './context';
+import { Refusal } from './refusal';
+
+export const HOUR = 3600;
+export const DAY = 24 * HOUR;
+
+/** Counts one use, across processes, and refuses those past `max` in the period. A rollback gives the use back. */
+export async function spendAllowance(ctx: Context, key: string, max: number, seconds: number): Promise<void> {
+  const lapsed = sql`${rateCounts.resetsAt} <= now()`;
+  const { count, resetsAt } = theRow(
+    await ctx.db
+      .insert(rateCounts)
+      .values({ key, count: 1, resetsAt: sql`now() + make_interval(secs => ${seconds})` })
+      .onConflictDoUpdate({
+        target: rateCounts.key,
+        set: {
+          count: sql`case when ${lapsed} then 1 else ${rateCounts.count} + 1 end`,
+          resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${rateCounts.resetsAt} end`,
+        },
+      })
+      .returning()
+  );
+  if (count > max) throw new Refusal('too_many', { retryAfter: Math.max(1, Math.ceil((resetsAt.getTime() - Date.now()) / 1000)) });
+}
+
+export async function resetAllowance(ctx: Context, key: string): Promise<void> {
+  await ctx.db.delete(rateCounts).where(eq(rateCounts.key, key));
+}

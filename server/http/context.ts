@@ -1,0 +1,46 @@
+import { createHmac } from 'node:crypto';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Db } from '../db/database';
+import type { Signals, SignalTable, Topic } from '../db/signals';
+import type { SmsGateway } from '../gateways/sms';
+
+export interface Settings {
+  demo: boolean;
+  secret: string;
+  /** Without a final slash. The demo has none, and answers with whatever address it was reached at. */
+  publicUrl?: string;
+  mediaFolder: string;
+  /** The website's build. */
+  webFolder: string;
+}
+
+/** All that a rule needs. Inside `transaction`, `db` is the transaction: the embedded database would deadlock on any other handle. */
+export interface Context {
+  db: Db;
+  settings: Settings;
+  signals: Signals;
+  sms: SmsGateway;
+  log: FastifyBaseLogger;
+  /** Present inside a transaction. */
+  afterCommit?: (() => void)[];
+}
+
+/** Inside another transaction, the work joins it. */
+export async function transaction<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
+  if (ctx.afterCommit) return work(ctx);
+  const afterCommit: (() => void)[] = [];
+  const result = await ctx.db.transaction(db => work({ ...ctx, db, afterCommit }));
+  for (const step of afterCommit) step();
+  return result;
+}
+
+/** Tells every process once the transaction has committed, and this one before its reply goes out. */
+export async function signal<T extends Topic>(ctx: Context, topic: T, detail: SignalTable[T]): Promise<void> {
+  await ctx.signals.tellOthers(ctx.db, topic, detail);
+  const tell = () => ctx.signals.tellThisProcess(topic, detail);
+  if (ctx.afterCommit) ctx.afterCommit.push(tell);
+  else tell();
+}
+
+export const keyedHash = ({ settings }: Context, ...parts: string[]): string =>
+  createHmac('sha256', settings.secret).update(parts.join('\0')).digest('base64url');

@@ -1,0 +1,63 @@
+import cookie from '@fastify/cookie';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import { PRODUCT_NAME } from '@marketplace/contract/language';
+import { LIMITS } from '@marketplace/contract/limits';
+import { check } from '@marketplace/contract/validation';
+import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import { version } from '../../package.json';
+import { replyWithError } from './errorReplies';
+import { Refusal } from './refusal';
+
+const withoutBlanks = (query: object) => Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
+function readPart(schema: z.ZodType, part: string | undefined, input: object | null) {
+  const { value, problems } = check(schema, part === 'querystring' ? withoutBlanks(input ?? {}) : (input ?? {}));
+  if (!problems) return { value };
+  return { error: part === 'params' ? new Refusal('not_found') : new Refusal('invalid', { fields: problems }) };
+}
+
+/** Fastify with its plugins, speaking the contract's schemas and errors. It has no routes yet. */
+export async function createFramework(logLevel: string): Promise<FastifyInstance> {
+  const app = Fastify({
+    bodyLimit: LIMITS.bodyBytes,
+    frameworkErrors: replyWithError,
+    logger: {
+      level: logLevel,
+      // The route's pattern, never the URL: that may hold a token or a phone number.
+      serializers: { req: (request: FastifyRequest) => ({ method: request.method, route: request.routeOptions.url }) },
+    },
+  });
+  app.setValidatorCompiler<z.ZodType>(
+    ({ schema, httpPart }) =>
+      input =>
+        readPart(schema, httpPart, input)
+  );
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found');
+  });
+
+  // Many clients send a JSON content type with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null, undefined)
+  );
+
+  await app.register(cookie);
+  await app.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 8 } });
+  await app.register(websocket, { options: { maxPayload: 1024 } });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: PRODUCT_NAME, version },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  return app;
+}

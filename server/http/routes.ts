@@ -1,0 +1,109 @@
+import type { Endpoint } from '@marketplace/contract/api/endpoint';
+import { API, type Api, type Call, type Parsed, type Reply } from '@marketplace/contract/api/index';
+import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods } from 'fastify';
+import { z } from 'zod';
+import type { UserRow } from '../db/tables/accounts';
+import { readAccessToken, signedInUser } from './accessTokens';
+import { keyedHash, transaction, type Context } from './context';
+import { earlierReply, onlyOnce } from './idempotency';
+import { Refusal } from './refusal';
+
+export interface Incoming<C extends Call> {
+  params: Parsed<C, 'params'>;
+  query: Parsed<C, 'query'>;
+  body: Parsed<C, 'body'>;
+  /** Null for a guest. */
+  viewerId: string | null;
+  user: Api[C]['access'] extends 'public' ? undefined : UserRow;
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+type Answer<C extends Call> = (Reply<C> extends undefined ? void : Reply<C>) | FastifyReply;
+
+/**
+ * Serves one call of the API table, with its access check and its schemas. A call that `creates` runs in a transaction;
+ * slow work, and whatever must outlast a refusal, goes in `prepare`, which runs before it.
+ */
+export type Route = <C extends Call, Prepared = undefined>(
+  call: C,
+  handle: (ctx: Context, incoming: Incoming<C>, prepared: Prepared) => Promise<Answer<C>>,
+  prepare?: (ctx: Context, incoming: Incoming<C>) => Promise<Prepared>
+) => void;
+
+const creatingHeaders = z.looseObject({ 'idempotency-key': z.string().min(1).max(200).optional() });
+const errorReply = z.object({
+  code: z.string(),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+  retryAfter: z.int().optional(),
+});
+
+const BEARER: Record<string, string[]> = { bearer: [] };
+
+function schemaOf({ summary, access, params, query, body, reply, creates }: Endpoint) {
+  return {
+    summary,
+    security: access === 'public' ? [{}, BEARER] : [BEARER],
+    ...(access === 'moderator' && { description: 'Moderators only.' }),
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    ...(creates && { headers: creatingHeaders }),
+    response: { ...(reply && { [creates ? 201 : 200]: reply }), '4xx': errorReply },
+  };
+}
+
+interface Caller {
+  viewerId: string | null;
+  user?: UserRow;
+}
+
+async function identify(ctx: Context, request: FastifyRequest, access: Endpoint['access']): Promise<Caller> {
+  const { authorization } = request.headers;
+  // Signing in and refreshing must work with the expired token still attached.
+  const bearer =
+    authorization && !request.url.startsWith('/auth/') ? await readAccessToken(ctx, authorization.replace(/^Bearer /i, '')) : null;
+  if (access === 'public') return { viewerId: bearer?.userId ?? null };
+  const user = await signedInUser(ctx, bearer);
+  if (access === 'moderator' && user.role !== 'moderator') throw new Refusal('forbidden');
+  return { viewerId: user.id, user };
+}
+
+export function routeMaker(app: FastifyInstance, ctx: Context): Route {
+  app.decorateRequest('caller');
+  return (call, handle, prepare) => {
+    const endpoint: Endpoint = API[call];
+    const [method, url] = call.split(' ') as [HTTPMethods, string];
+    app.route({
+      method,
+      url,
+      schema: schemaOf(endpoint),
+      onRequest: async request => request.setDecorator('caller', await identify(ctx, request, endpoint.access)),
+      async handler(request, reply) {
+        const { params, query, body } = request;
+        const caller = request.getDecorator<Caller>('caller');
+        const incoming = { ...caller, params, query, body, request, reply } as Incoming<typeof call>;
+        reply.status(endpoint.creates ? 201 : endpoint.reply ? 200 : 204);
+
+        const key = endpoint.creates && request.headers['idempotency-key'];
+        const attempt = key && {
+          userId: caller.viewerId ?? '',
+          key: String(key),
+          requestHash: keyedHash(ctx, call, JSON.stringify([params, body])),
+        };
+        const earlier = attempt && (await earlierReply(ctx, attempt));
+        if (earlier) return earlier;
+
+        const prepared = (await prepare?.(ctx, incoming)) as Parameters<typeof handle>[2];
+        const work = (within: Context) => handle(within, incoming, prepared);
+        if (attempt) return onlyOnce(ctx, attempt, work);
+        return endpoint.creates ? transaction(ctx, work) : work(ctx);
+      },
+    });
+  };
+}
+
+/** Where links to this server point. */
+export const originOf = (ctx: Context, request: FastifyRequest): string =>
+  ctx.settings.publicUrl ?? `${request.protocol}://${request.host}`;

@@ -1,0 +1,26 @@
+import { lt, sql } from 'drizzle-orm';
+import { idempotencyKeys, rateCounts } from '../db/tables/system';
+import { HOUR } from './allowances';
+import type { Area } from './area';
+import { originOf } from './routes';
+
+export const systemArea: Area = {
+  routes(route, app) {
+    route('GET /health', async ctx => {
+      await ctx.db.execute(sql`select 1`);
+      return { status: 'ok' as const };
+    });
+    route('GET /info', async (ctx, { request }) => ({ demo: ctx.settings.demo, publicUrl: originOf(ctx, request) }));
+    app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+  },
+  jobs: [
+    {
+      name: 'forget lapsed counts and keys',
+      everySeconds: HOUR,
+      async run({ db }) {
+        await db.delete(rateCounts).where(lt(rateCounts.resetsAt, sql`now()`));
+        await db.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, sql`now() - interval '30 days'`));
+      },
+    },
+  ],
+};
