@@ -1,0 +1,75 @@
+import type { Tokens } from '@marketplace/contract/api/accounts';
+import { LIMITS } from '@marketplace/contract/limits';
+import { lt, sql } from 'drizzle-orm';
+import type { FastifyReply } from 'fastify';
+import { phoneCodes, sessions } from '../db/tables/accounts';
+import { HOUR } from '../http/allowances';
+import type { Area } from '../http/area';
+import { transaction, type Context } from '../http/context';
+import { originOf } from '../http/routes';
+import { countGuess, redeemCode, sendCode, SIGN_IN_TEXT, signInUse } from './codes';
+import { endSession, openSession, refreshSession, SESSION_SECONDS, type SessionTokens } from './sessions';
+import { changeProfile, presentUser, userWithPhone } from './users';
+
+const COOKIE = 'refresh';
+const COOKIE_SCOPE = { path: '/auth', httpOnly: true, sameSite: 'strict' } as const;
+
+async function handOver(
+  ctx: Context,
+  reply: FastifyReply,
+  { userId, accessToken, refreshToken }: SessionTokens,
+  useCookie?: boolean
+): Promise<Tokens> {
+  const user = await presentUser(ctx, userId);
+  if (!useCookie) return { accessToken, refreshToken, user };
+  reply.setCookie(COOKIE, refreshToken, {
+    ...COOKIE_SCOPE,
+    maxAge: SESSION_SECONDS,
+    secure: originOf(ctx, reply.request).startsWith('https:'),
+  });
+  return { accessToken, user };
+}
+
+export const accountsArea: Area = {
+  routes(route) {
+    route('POST /auth/otp/request', async (ctx, { body }) => {
+      await sendCode(ctx, signInUse(body.phone), SIGN_IN_TEXT[body.language]);
+      return { phone: body.phone, expiresIn: LIMITS.codeLifeSeconds };
+    });
+
+    route('POST /auth/otp/verify', async (ctx, { body, reply }) => {
+      const use = signInUse(body.phone);
+      await countGuess(ctx, use);
+      const tokens = await transaction(ctx, async tx => {
+        await redeemCode(tx, use, body.code);
+        return openSession(tx, (await userWithPhone(tx, body.phone)).id);
+      });
+      return handOver(ctx, reply, tokens, body.useCookie);
+    });
+
+    route('POST /auth/refresh', async (ctx, { body, request, reply }) =>
+      handOver(ctx, reply, await refreshSession(ctx, body.refreshToken ?? request.cookies[COOKIE]), !body.refreshToken)
+    );
+
+    route('POST /auth/sign-out', async (ctx, { body, request, reply }) => {
+      await endSession(ctx, body.refreshToken ?? request.cookies[COOKIE]);
+      reply.clearCookie(COOKIE, COOKIE_SCOPE);
+    });
+
+    route('GET /me', (ctx, { user }) => presentUser(ctx, user.id));
+
+    route('PATCH /me', async (ctx, { user, body }) => {
+      await changeProfile(ctx, user.id, body);
+      return presentUser(ctx, user.id);
+    });
+  },
+  jobs: [
+    {
+      name: 'forget expired codes and sessions',
+      everySeconds: HOUR,
+      async run({ db }) {
+        for (const table of [phoneCodes, sessions]) await db.delete(table).where(lt(table.expiresAt, sql`now()`));
+      },
+    },
+  ],
+};

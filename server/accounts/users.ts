@@ -1,0 +1,43 @@
+import type { User } from '@marketplace/contract/api/accounts';
+import type { Parsed } from '@marketplace/contract/api/index';
+import { eq } from 'drizzle-orm';
+import { theRow } from '../db/database';
+import { users, type UserRow } from '../db/tables/accounts';
+import { blocks, shops } from '../db/tables/shops';
+import { signal, type Context } from '../http/context';
+import { avatarUrlOf, ownPhotos } from '../media/photos';
+import { markStale } from '../notices/notify';
+
+/** Creates the user if the number is new. */
+export async function userWithPhone(ctx: Context, phone: string, set: Partial<UserRow> = {}): Promise<UserRow> {
+  const values = { ...set, phone };
+  return theRow(await ctx.db.insert(users).values(values).onConflictDoUpdate({ target: users.phone, set: values }).returning());
+}
+
+export async function presentUser({ db }: Context, userId: string): Promise<User> {
+  const { user, shopId } = theRow(
+    await db.select({ user: users, shopId: shops.id }).from(users).leftJoin(shops, eq(shops.ownerId, users.id)).where(eq(users.id, userId))
+  );
+  const blocked = await db.select({ shopId: blocks.shopId }).from(blocks).where(eq(blocks.userId, userId));
+  const { id, phone, name, city, role } = user;
+  return {
+    id,
+    phone,
+    name,
+    city,
+    role,
+    shopId,
+    avatarUrl: avatarUrlOf(user.avatarKey),
+    blockedIds: blocked.map(row => row.shopId),
+    createdAt: user.createdAt.toISOString(),
+  };
+}
+
+export async function changeProfile(ctx: Context, userId: string, change: Parsed<'PATCH /me', 'body'>): Promise<void> {
+  if (Object.keys(change).length === 0) return;
+  if (change.avatarKey) await ownPhotos(ctx, userId, [change.avatarKey], 'avatarKey');
+  await ctx.db.update(users).set(change).where(eq(users.id, userId));
+  await markStale(ctx, userId, '/me');
+  // A shop shows its owner's city and avatar.
+  if (await ctx.db.$count(shops, eq(shops.ownerId, userId))) await signal(ctx, 'catalogue', null);
+}

@@ -1,0 +1,21 @@
+import { accountsArea } from './accounts/routes';
+import { listingsArea } from './catalogue/listingRoutes';
+import type { Area } from './http/area';
+import { systemArea } from './http/system';
+import { mediaArea } from './media/routes';
+import { moderationArea } from './moderation/routes';
+import { noticesArea } from './notices/routes';
+import { shopsArea } from './shops/routes';
+import { siteArea } from './site/routes';
+
+export const AREAS: Area[] = [
+  systemArea,
+  noticesArea,
+  mediaArea,
+  accountsArea,
+  shopsArea,
+  listingsArea,
+  // The catalogue, then what builds on it.
+  moderationArea,
+  siteArea,
+];

@@ -1,0 +1,77 @@
+import type { ListingContent, ListingFields } from '@marketplace/contract/api/listingFields';
+import { label, type Language } from '@marketplace/contract/language';
+import { BLANK_LISTING, copyTitle, settleListing } from '@marketplace/contract/listingRules';
+import { REFERENCE_ALPHABET, REFERENCE_LENGTH } from '@marketplace/contract/references';
+import { eq } from 'drizzle-orm';
+import { randomText } from '../db/columns';
+import { listings, revisions } from '../db/tables/listings';
+import { transaction, type Context } from '../http/context';
+import { refuseProblems, refuseStale } from '../http/refusal';
+import { ownPhotos } from '../media/photos';
+import { markStale } from '../notices/notify';
+import { ownShop } from '../shops/queries';
+import { isRevision, lockOwnListing, revisionOf, stateAfter, stockWith, type LockedListing } from './listingRows';
+
+export type ListingChange = ListingFields & { version?: number };
+
+const COPY_PREFIX = label('Copie de', 'Copy of');
+
+async function withChange(ctx: Context, userId: string, base: ListingContent, change: ListingChange): Promise<ListingContent> {
+  const { photos, stock: _stock, version: _version, ...wording } = change;
+  const attached = photos
+    ? await ownPhotos(
+        ctx,
+        userId,
+        photos.map(({ key }) => key),
+        'photos'
+      )
+    : base.photos;
+  const { content, problems } = settleListing({ ...base, ...wording, photos: attached });
+  // A kind, attribute or commune left over from the former category or city is dropped; one sent now is refused.
+  const isLeftOver = (path: string) => /^(kind|attributes|commune)/.test(path) && !(path.replace(/\..*/, '') in change);
+  refuseProblems(Object.fromEntries(Object.entries(problems).filter(([path]) => !isLeftOver(path))));
+  return content;
+}
+
+async function insertWithNewReference(ctx: Context, shopId: string): Promise<string> {
+  const id = randomText(REFERENCE_ALPHABET, REFERENCE_LENGTH);
+  const inserted = await ctx.db.insert(listings).values({ id, shopId }).onConflictDoNothing().returning({ id: listings.id });
+  return inserted.length ? id : insertWithNewReference(ctx, shopId);
+}
+
+/** Gives the new draft's id. */
+export const createListing = (ctx: Context, userId: string, fields: ListingFields): Promise<string> =>
+  transaction(ctx, async tx => {
+    const shop = await ownShop(tx, userId);
+    const content = await withChange(tx, userId, BLANK_LISTING, fields);
+    const listingId = await insertWithNewReference(tx, shop.id);
+    await tx.db.insert(revisions).values({ listingId, version: 1, content, stock: fields.stock });
+    await markStale(tx, userId, '/me/listings');
+    return listingId;
+  });
+
+/** Changes the working copy only. Each save has a new version, so that a second device's stale save is noticed. */
+export const saveDraft = (ctx: Context, userId: string, id: string, change: ListingChange): Promise<LockedListing> =>
+  transaction(ctx, async tx => {
+    const { listing, shop } = await lockOwnListing(tx, userId, id);
+    stateAfter(listing, 'autosave');
+    refuseStale(change.version, listing.workingVersion);
+    const working = await revisionOf(tx, id, listing.workingVersion);
+    const next = { version: working.version + 1, content: await withChange(tx, userId, working.content, change), stock: change.stock };
+    if (working.submittedAt) await tx.db.insert(revisions).values({ listingId: id, ...next });
+    else await tx.db.update(revisions).set(next).where(isRevision(id, working.version));
+
+    // Buyers see `updatedAt`, so a private change to a published listing leaves it alone.
+    const set = { workingVersion: next.version, ...(!listing.publishedAt && { updatedAt: new Date() }) };
+    await tx.db.update(listings).set(set).where(eq(listings.id, id));
+    await markStale(tx, userId, '/me/listings');
+    return { listing: { ...listing, ...set }, shop };
+  });
+
+export const duplicateListing = (ctx: Context, userId: string, id: string, language: Language): Promise<string> =>
+  transaction(ctx, async tx => {
+    const { listing } = await lockOwnListing(tx, userId, id);
+    const working = await revisionOf(tx, id, listing.workingVersion);
+    const title = copyTitle(working.content.title, COPY_PREFIX[language]);
+    return createListing(tx, userId, { ...working.content, title, stock: Math.max(stockWith(listing, working), 1) });
+  });

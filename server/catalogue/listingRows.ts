@@ -1,0 +1,62 @@
+import { isPublicState, listingStateAfter, type ListingAction, type ListingState } from '@marketplace/contract/listingStates';
+import { and, eq } from 'drizzle-orm';
+import { theRow } from '../db/database';
+import { listings, revisions, type ListingRow, type RevisionRow } from '../db/tables/listings';
+import { shops, type ShopRow } from '../db/tables/shops';
+import { signal, type Context } from '../http/context';
+import { found, Refusal } from '../http/refusal';
+import { markStale, MODERATORS } from '../notices/notify';
+import { isListingShop } from './cards';
+
+export interface LockedListing {
+  listing: ListingRow;
+  shop: ShopRow;
+}
+
+/** Every change to a listing starts here, inside a transaction. */
+export async function lockListing(ctx: Context, id: string): Promise<LockedListing> {
+  const rows = await ctx.db
+    .select({ listing: listings, shop: shops })
+    .from(listings)
+    .innerJoin(shops, isListingShop)
+    .where(eq(listings.id, id))
+    .for('no key update', { of: listings });
+  return found(rows[0]);
+}
+
+export async function lockOwnListing(ctx: Context, userId: string, id: string): Promise<LockedListing> {
+  const locked = await lockListing(ctx, id);
+  return found(locked.shop.ownerId === userId && !locked.listing.withdrawnAt ? locked : undefined);
+}
+
+export function stateAfter({ state }: ListingRow, action: ListingAction): ListingState {
+  const next = listingStateAfter(state, action);
+  if (!next) throw new Refusal('wrong_state');
+  return next;
+}
+
+/** Writes the change and tells whoever shows this listing: public caches, the seller's devices, the moderators' queue. */
+export async function changeListing(ctx: Context, { listing, shop }: LockedListing, set: Partial<ListingRow>): Promise<LockedListing> {
+  const changed = theRow(
+    await ctx.db
+      .update(listings)
+      .set({ ...set, updatedAt: new Date() })
+      .where(eq(listings.id, listing.id))
+      .returning()
+  );
+  const states = [listing.state, changed.state];
+  if (states.some(isPublicState)) await signal(ctx, 'catalogue', null);
+  if (states.includes('pending')) await markStale(ctx, MODERATORS, '/moderation');
+  await markStale(ctx, shop.ownerId, '/me/listings', `/listings/${listing.id}`);
+  return { listing: changed, shop };
+}
+
+export const isRevision = (listingId: string, version: number) => and(eq(revisions.listingId, listingId), eq(revisions.version, version));
+
+export async function revisionOf(ctx: Context, listingId: string, version: number): Promise<RevisionRow> {
+  return theRow(await ctx.db.select().from(revisions).where(isRevision(listingId, version)));
+}
+
+/** The count typed into an unsubmitted revision, or else the listing's own. */
+export const stockWith = (listing: ListingRow, revision: RevisionRow): number =>
+  (revision.submittedAt ? null : revision.stock) ?? listing.stock;

@@ -1,0 +1,79 @@
+import type { Listing } from '@marketplace/contract/api/listings';
+import { isPublicState } from '@marketplace/contract/listingStates';
+import { and, eq, isNull, or, sql, type SQLWrapper } from 'drizzle-orm';
+import { users } from '../db/tables/accounts';
+import { listings, revisions, type ListingRow, type RevisionRow } from '../db/tables/listings';
+import { shops } from '../db/tables/shops';
+import type { Context } from '../http/context';
+import { found } from '../http/refusal';
+import { isShopOwner, presentShop, ratingOf, shopProfileColumns, type ShopProfileRow } from '../shops/queries';
+import { asPublished, isListingShop } from './cards';
+import { stockWith } from './listingRows';
+import { offerNow } from './offers';
+import { visibleTo } from './visibility';
+
+/** The revision that a listing's state is about. */
+const versionInForce = sql`case
+  when ${listings.state} in ('live', 'sold') then ${listings.publishedVersion}
+  when ${listings.state} in ('pending', 'removed') then ${listings.submittedVersion}
+  else ${listings.workingVersion} end`;
+
+export interface ListingView extends ShopProfileRow {
+  listing: ListingRow;
+  revision: RevisionRow;
+}
+
+/** Listings with their shop and one revision each. Add the `where`. */
+export const selectListingViews = (ctx: Context, version: SQLWrapper = versionInForce) =>
+  ctx.db
+    .select({ listing: listings, revision: revisions, ...shopProfileColumns })
+    .from(listings)
+    .innerJoin(revisions, and(eq(revisions.listingId, listings.id), eq(revisions.version, version)))
+    .innerJoin(shops, isListingShop)
+    .innerJoin(users, isShopOwner);
+
+export const ownedBy = (userId: string) => and(eq(shops.ownerId, userId), isNull(listings.withdrawnAt));
+
+/** What the revision says, with the listing's stock and counts. */
+export function presentRevision(view: ListingView): Listing {
+  const { listing, revision } = view;
+  return {
+    ...revision.content,
+    photos: revision.content.photos.map((photo, order) => ({ ...photo, order })),
+    id: listing.id,
+    ref: listing.id,
+    version: revision.version,
+    state: listing.state,
+    stock: stockWith(listing, revision),
+    views: listing.views,
+    ...ratingOf(listing),
+    shopId: listing.shopId,
+    shop: presentShop(view),
+    publishedAt: listing.publishedAt?.toISOString() ?? null,
+    updatedAt: listing.updatedAt.toISOString(),
+  };
+}
+
+const ownerFields = ({ listing }: ListingView) => ({ modNote: listing.modNote, draftVersion: listing.workingVersion });
+
+/** A published listing carries today's price, which a promotion may have changed since its revision. */
+export function presentListing(view: ListingView, viewerId: string | null): Listing {
+  const offer = isPublicState(view.listing.state) && offerNow(asPublished(view.listing));
+  return {
+    ...presentRevision(view),
+    ...(offer && { ...offer, oldPriceMinor: offer.oldPriceMinor ?? null, discountEndsAt: offer.discountEndsAt ?? null }),
+    ...(view.shop.ownerId === viewerId && ownerFields(view)),
+  };
+}
+
+export async function listingSeenBy(ctx: Context, viewerId: string | null, id: string): Promise<Listing> {
+  const [view] = await selectListingViews(ctx).where(
+    and(eq(listings.id, id), or(visibleTo(viewerId, 'lookup'), viewerId ? ownedBy(viewerId) : undefined))
+  );
+  return presentListing(found(view), viewerId);
+}
+
+export async function workingCopy(ctx: Context, userId: string, id: string): Promise<Listing> {
+  const view = found((await selectListingViews(ctx, listings.workingVersion).where(and(eq(listings.id, id), ownedBy(userId))))[0]);
+  return { ...presentRevision(view), ...ownerFields(view) };
+}

@@ -1,0 +1,34 @@
+import type { Parsed, Reply } from '@marketplace/contract/api/index';
+import { LISTING_STATES, type ListingState } from '@marketplace/contract/listingStates';
+import { and, count, eq, isNull } from 'drizzle-orm';
+import { listings } from '../db/tables/listings';
+import type { Context } from '../http/context';
+import { pageByTime } from '../http/paging';
+import { findOwnShop } from '../shops/queries';
+import { presentListing, selectListingViews } from './listingViews';
+
+export async function ownListings(
+  ctx: Context,
+  userId: string,
+  query: Parsed<'GET /me/listings', 'query'>
+): Promise<Reply<'GET /me/listings'>> {
+  const pager = pageByTime('newest', listings.updatedAt, listings.id, query);
+  const shop = await findOwnShop(ctx, userId);
+  const kept = and(eq(listings.shopId, shop?.id ?? ''), isNull(listings.withdrawnAt));
+  const [views, tallies] = await Promise.all([
+    selectListingViews(ctx)
+      .where(and(kept, query.state && eq(listings.state, query.state), pager.after))
+      .orderBy(...pager.order)
+      .limit(pager.take),
+    ctx.db.select({ state: listings.state, total: count() }).from(listings).where(kept).groupBy(listings.state),
+  ]);
+  const counts = Object.fromEntries(LISTING_STATES.map(state => [state, tallies.find(tally => tally.state === state)?.total ?? 0]));
+  return {
+    ...pager.page(
+      views,
+      ({ listing }) => [listing.updatedAt, listing.id],
+      view => presentListing(view, userId)
+    ),
+    counts: counts as Record<ListingState, number>,
+  };
+}

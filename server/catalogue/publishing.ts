@@ -1,0 +1,36 @@
+import type { ListingContent } from '@marketplace/contract/api/listingFields';
+import { nameKey } from '@marketplace/contract/text';
+import { revisions, type ListingRow } from '../db/tables/listings';
+import { theRow } from '../db/database';
+import type { Context } from '../http/context';
+import { changeListing, isRevision, stateAfter, type LockedListing } from './listingRows';
+
+/** The fields that lists and search read from the listing's own row. */
+export function publishedColumns(content: ListingContent) {
+  const { title, category, kind, attributes, condition, colour, priceMinor, currency, oldPriceMinor, deliveryFeeMinor, city, commune } =
+    content;
+  return {
+    ...{ title, category, kind, attributes, condition, colour, priceMinor, currency, oldPriceMinor, deliveryFeeMinor, city, commune },
+    brandKey: content.brand && nameKey(content.brand),
+    discountEndsAt: content.discountEndsAt ? new Date(content.discountEndsAt) : null,
+    cover: content.photos[0],
+  } satisfies Partial<ListingRow>;
+}
+
+/** Shows buyers the submitted revision `version`. */
+export async function publishRevision(ctx: Context, locked: LockedListing, version: number): Promise<LockedListing> {
+  const { listing } = locked;
+  const approvedState = stateAfter(listing, 'approve');
+  const now = new Date();
+  const { content } = theRow(await ctx.db.update(revisions).set({ approvedAt: now }).where(isRevision(listing.id, version)).returning());
+  // A payment begun before the edit may have taken the last unit meanwhile.
+  const soldOut = listing.stock < 1;
+  return changeListing(ctx, locked, {
+    ...publishedColumns(content),
+    state: soldOut ? 'sold' : approvedState,
+    soldOut,
+    modNote: null,
+    publishedVersion: version,
+    publishedAt: listing.publishedAt ?? now,
+  });
+}

@@ -1,0 +1,29 @@
+import { and, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { listings } from '../db/tables/listings';
+import { reports } from '../db/tables/reports';
+import { blocks, shops } from '../db/tables/shops';
+
+type Viewer = string | SQLWrapper | null;
+
+/** The shop is neither suspended nor blocked by the viewer. */
+export const shopOpenTo = (viewerId: Viewer, shopId: SQLWrapper): SQL =>
+  and(
+    sql`not exists (select from ${shops} as suspended where suspended.id = ${shopId} and suspended.suspended_at is not null)`,
+    viewerId ? sql`not exists (select from ${blocks} where ${blocks.userId} = ${viewerId} and ${blocks.shopId} = ${shopId})` : undefined
+  ) as SQL;
+
+/**
+ * Who may see a listing, other than as its owner or a moderator. Every list and lookup goes through this.
+ * `browse` is feed, search and the like: live listings that the viewer has not reported. `lookup` is a link, a shop page,
+ * favourites or the cart, where sold and reported ones stay.
+ */
+export const visibleTo = (viewerId: Viewer, scope: 'browse' | 'lookup'): SQL =>
+  and(
+    // Literals, so that the planner can match the partial indexes.
+    scope === 'browse' ? sql`${listings.state} = 'live'` : sql`${listings.state} in ('live', 'sold')`,
+    isNull(listings.withdrawnAt),
+    shopOpenTo(viewerId, listings.shopId),
+    viewerId && scope === 'browse'
+      ? sql`not exists (select from ${reports} where ${reports.reporterId} = ${viewerId} and ${reports.targetId} = ${listings.id})`
+      : undefined
+  ) as SQL;

@@ -1,0 +1,49 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { Photo } from '@marketplace/contract/api/media';
+import { photoPath, type PhotoSize } from '@marketplace/contract/references';
+import { and, eq, inArray } from 'drizzle-orm';
+import { newId } from '../db/columns';
+import { media } from '../db/tables/media';
+import type { Context } from '../http/context';
+import { Refusal } from '../http/refusal';
+import { renderPicture } from './pictures';
+
+/** Within the media folder. */
+export const photoFile = (key: string, size: PhotoSize): string =>
+  path.join(key.slice(0, 2), `${key}-${size}.${size === 'share' ? 'jpg' : 'webp'}`);
+
+export const avatarUrlOf = (key: string | null): string | null => key && photoPath(key, 'thumb');
+
+/** The files reach the disk before the row exists, so a stored key always has its pictures. */
+export async function writePhotoFiles(ctx: Context, upload: Buffer): Promise<Photo> {
+  const { files, ...facts } = await renderPicture(upload);
+  const key = newId();
+  await Promise.all(
+    files.map(async ({ size, bytes }) => {
+      const file = path.join(ctx.settings.mediaFolder, photoFile(key, size));
+      await mkdir(path.dirname(file), { recursive: true });
+      await writeFile(file, bytes, { flush: true });
+    })
+  );
+  return { key, ...facts };
+}
+
+export async function recordPhoto(ctx: Context, ownerId: string, photo: Photo): Promise<Photo> {
+  await ctx.db.insert(media).values({ ...photo, ownerId });
+  return photo;
+}
+
+/** The photos in the order of `keys`. A key that is not this person's upload is a problem at `field`. */
+export async function ownPhotos(ctx: Context, ownerId: string, keys: string[], field: string): Promise<Photo[]> {
+  const { key, width, height, placeholder } = media;
+  const rows = await ctx.db
+    .select({ key, width, height, placeholder })
+    .from(media)
+    .where(and(eq(media.ownerId, ownerId), inArray(key, keys)));
+  return keys.map(wanted => {
+    const photo = rows.find(row => row.key === wanted);
+    if (!photo) throw new Refusal('invalid', { fields: { [field]: 'photo_not_yours' } });
+    return photo;
+  });
+}

@@ -1,0 +1,55 @@
+import { LIMITS } from '@marketplace/contract/limits';
+import { PHOTO_SIZES, type PhotoSize } from '@marketplace/contract/references';
+import sharp, { type Sharp } from 'sharp';
+import { Refusal } from '../http/refusal';
+
+const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
+
+const within = (edge: number) => ({ width: edge, height: edge, fit: 'inside', withoutEnlargement: true }) as const;
+
+const RENDITIONS: Record<PhotoSize, (picture: Sharp) => Sharp> = {
+  // Cards crop their picture, so it is the short edge that must be long enough.
+  thumb: picture => picture.resize({ ...within(360), fit: 'outside' }).webp({ quality: 60, effort: 2 }),
+  medium: picture => picture.resize(within(800)).webp({ quality: 68, effort: 2 }),
+  full: picture => picture.webp({ quality: 75, effort: 1 }),
+  // WhatsApp previews only a JPEG at least 300 px wide and under 300 KB.
+  share: picture => picture.resize(600, 600, { fit: 'contain', background: 'white' }).jpeg({ quality: 72 }),
+};
+
+export interface Renditions {
+  width: number;
+  height: number;
+  placeholder: string;
+  files: { size: PhotoSize; bytes: Buffer }[];
+}
+
+const refuseUnreadable = (): never => {
+  throw new Refusal('not_a_picture');
+};
+
+/** Upright pixels only: going through them leaves every tag behind, GPS above all. */
+async function decode(upload: Buffer) {
+  const picture = sharp(upload, { limitInputPixels: false, failOn: 'error' });
+  const { format, width, height } = await picture.metadata().catch(refuseUnreadable);
+  if (!ACCEPTED_FORMATS.includes(format)) refuseUnreadable();
+  if (width * height > LIMITS.photoPixels) throw new Refusal('too_large', { fields: { file: 'too_big' } });
+  return picture
+    .autoOrient()
+    .resize(within(LIMITS.photoLongEdge))
+    .flatten({ background: 'white' })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(refuseUnreadable);
+}
+
+export async function renderPicture(upload: Buffer): Promise<Renditions> {
+  if (upload.length === 0) refuseUnreadable();
+  const { data, info } = await decode(upload);
+  const pixels = () => sharp(data, { raw: info });
+  const [average, files] = await Promise.all([
+    pixels().resize(1, 1, { fit: 'fill' }).raw().toBuffer(),
+    Promise.all(PHOTO_SIZES.map(async size => ({ size, bytes: await RENDITIONS[size](pixels()).toBuffer() }))),
+  ]);
+  return { width: info.width, height: info.height, placeholder: `#${average.toString('hex', 0, 3)}`, files };
+}

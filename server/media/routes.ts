@@ -1,0 +1,33 @@
+import fastifyStatic from '@fastify/static';
+import type { Photo } from '@marketplace/contract/api/media';
+import { LIMITS } from '@marketplace/contract/limits';
+import type { FastifyRequest } from 'fastify';
+import { DAY, spendAllowance } from '../http/allowances';
+import type { Area } from '../http/area';
+import { Refusal } from '../http/refusal';
+import { photoFile, recordPhoto, writePhotoFiles } from './photos';
+
+async function uploadedFile(request: FastifyRequest): Promise<Buffer> {
+  const part = request.isMultipart() ? await request.file() : undefined;
+  if (part?.fieldname !== 'file') throw new Refusal('invalid', { fields: { file: 'required' } });
+  return part.toBuffer();
+}
+
+export const mediaArea: Area = {
+  async routes(route, app, { settings }) {
+    await app.register(fastifyStatic, { root: settings.mediaFolder, serve: false });
+
+    route(
+      'POST /media',
+      (ctx, { user }, photo: Photo) => recordPhoto(ctx, user.id, photo),
+      async (ctx, { user, request }) => {
+        await spendAllowance(ctx, `photos:${user.id}`, LIMITS.photosPerUserPerDay, DAY);
+        return writePhotoFiles(ctx, await uploadedFile(request));
+      }
+    );
+
+    route('GET /media/:key/:size', async (_ctx, { params, reply }) =>
+      reply.status(200).sendFile(photoFile(params.key, params.size), { maxAge: '1y', immutable: true })
+    );
+  },
+};

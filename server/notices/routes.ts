@@ -1,0 +1,48 @@
+import { and, eq, lte, not } from 'drizzle-orm';
+import { devices, notices } from '../db/tables/notices';
+import type { Area } from '../http/area';
+import { pageByTime } from '../http/paging';
+import { found } from '../http/refusal';
+import { markStale } from './notify';
+import { serveSocket } from './socket';
+
+const unreadOf = (userId: string) => and(eq(notices.userId, userId), not(notices.read));
+
+export const noticesArea: Area = {
+  routes(route, app, serverContext) {
+    serveSocket(app, serverContext);
+
+    route('GET /me/notices', async ({ db }, { user, query }) => {
+      const pager = pageByTime('newest', notices.createdAt, notices.id, query);
+      const rows = await db
+        .select()
+        .from(notices)
+        .where(and(eq(notices.userId, user.id), pager.after))
+        .orderBy(...pager.order)
+        .limit(pager.take);
+      const page = pager.page(
+        rows,
+        row => [row.createdAt, row.id],
+        row => ({ ...row, createdAt: row.createdAt.toISOString() })
+      );
+      return { ...page, unread: await db.$count(notices, unreadOf(user.id)) };
+    });
+
+    route('POST /me/notices/read', async (ctx, { user, body }) => {
+      const [newest] = await ctx.db
+        .select()
+        .from(notices)
+        .where(and(eq(notices.id, body.upTo), eq(notices.userId, user.id)));
+      await ctx.db
+        .update(notices)
+        .set({ read: true })
+        .where(and(unreadOf(user.id), lte(notices.createdAt, found(newest).createdAt)));
+      await markStale(ctx, user.id, '/me/notices');
+    });
+
+    route('POST /devices', async ({ db }, { user, body }) => {
+      const device = { ...body, userId: user.id };
+      await db.insert(devices).values(device).onConflictDoUpdate({ target: devices.pushToken, set: device });
+    });
+  },
+};

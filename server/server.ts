@@ -1,0 +1,39 @@
+import { mkdir } from 'node:fs/promises';
+import type { FastifyInstance } from 'fastify';
+import { AREAS } from './areas';
+import type { Database } from './db/database';
+import { openSignals } from './db/signals';
+import type { Context } from './http/context';
+import { createFramework } from './http/framework';
+import { startJobs } from './http/jobs';
+import { routeMaker } from './http/routes';
+
+export interface ServerParts extends Omit<Context, 'db' | 'signals' | 'log' | 'afterCommit'> {
+  database: Database;
+  logLevel: string;
+}
+
+export interface Marketplace {
+  app: FastifyInstance;
+  ctx: Context;
+}
+
+/** The whole server, ready to listen. Closing `app` stops its jobs and closes the database. */
+export async function buildServer({ database, logLevel, ...parts }: ServerParts): Promise<Marketplace> {
+  await mkdir(parts.settings.mediaFolder, { recursive: true });
+  const app = await createFramework(logLevel);
+  const ctx: Context = { ...parts, db: database.db, signals: await openSignals(database), log: app.log };
+
+  const route = routeMaker(app, ctx);
+  for (const area of AREAS) await area.routes(route, app, ctx);
+
+  const stopJobs = startJobs(
+    ctx,
+    AREAS.flatMap(area => area.jobs ?? [])
+  );
+  app.addHook('onClose', async () => {
+    await stopJobs();
+    await database.close();
+  });
+  return { app, ctx };
+}

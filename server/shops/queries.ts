@@ -1,0 +1,57 @@
+import type { Shop } from '@marketplace/contract/api/shops';
+import { eq } from 'drizzle-orm';
+import { users } from '../db/tables/accounts';
+import { shops, type ShopRow } from '../db/tables/shops';
+import type { Context } from '../http/context';
+import { found, Refusal } from '../http/refusal';
+import { avatarUrlOf } from '../media/photos';
+
+/** Select these from `shops` joined to `users` on `isShopOwner`. */
+export const shopProfileColumns = { shop: shops, owner: { city: users.city, avatarKey: users.avatarKey } };
+export const isShopOwner = eq(users.id, shops.ownerId);
+
+export interface ShopProfileRow {
+  shop: ShopRow;
+  owner: { city: string; avatarKey: string | null };
+}
+
+export const ratingOf = ({ ratingSum, ratingCount }: { ratingSum: number; ratingCount: number }) => ({
+  ratingAvg: ratingCount ? Math.round((ratingSum * 100) / ratingCount) / 100 : 0,
+  ratingCount,
+});
+
+export const presentShop = ({ shop, owner }: ShopProfileRow): Shop => ({
+  id: shop.id,
+  ownerId: shop.ownerId,
+  name: shop.name,
+  city: owner.city,
+  avatarUrl: avatarUrlOf(owner.avatarKey),
+  verified: shop.verified,
+  sample: shop.sample,
+  suspended: shop.suspendedAt !== null,
+  followerCount: shop.followerCount,
+  ...ratingOf(shop),
+  hasCallPhone: shop.callPhone !== null,
+  hasWhatsappPhone: shop.whatsappPhone !== null,
+  createdAt: shop.createdAt.toISOString(),
+});
+
+/** A suspended shop is there for its owner only. */
+export async function shopSeenBy(ctx: Context, viewerId: string | null, shopId: string): Promise<Shop> {
+  const [row] = await ctx.db.select(shopProfileColumns).from(shops).innerJoin(users, isShopOwner).where(eq(shops.id, shopId));
+  return presentShop(found(row && (!row.shop.suspendedAt || row.shop.ownerId === viewerId) ? row : undefined));
+}
+
+export async function findOwnShop(ctx: Context, userId: string): Promise<ShopRow | undefined> {
+  return (await ctx.db.select().from(shops).where(eq(shops.ownerId, userId)))[0];
+}
+
+export async function ownShop(ctx: Context, userId: string): Promise<ShopRow> {
+  const shop = await findOwnShop(ctx, userId);
+  if (!shop) throw new Refusal('shop_required');
+  return shop;
+}
+
+export function refuseSuspended(shop: ShopRow): void {
+  if (shop.suspendedAt) throw new Refusal('shop_suspended');
+}

@@ -1,0 +1,48 @@
+import type { Parsed } from '@marketplace/contract/api/index';
+import { and, eq } from 'drizzle-orm';
+import type { UserRow } from '../db/tables/accounts';
+import { shops, type ShopRow } from '../db/tables/shops';
+import { signal, transaction, type Context } from '../http/context';
+import { found, Refusal } from '../http/refusal';
+import { markStale } from '../notices/notify';
+import { refuseSuspended } from './queries';
+
+type ShopChange = Parsed<'PATCH /shops/:id', 'body'>;
+
+/** Nobody can publish a stranger's number. */
+function refuseUnprovenNumbers(user: UserRow, change: ShopChange): void {
+  for (const field of ['callPhone', 'whatsappPhone'] as const) {
+    if (change[field] && change[field] !== user.phone) throw new Refusal('invalid', { fields: { [`${field}Code`]: 'required' } });
+  }
+}
+
+export async function openShop(ctx: Context, user: UserRow, fields: Parsed<'POST /shops', 'body'>): Promise<ShopRow> {
+  refuseUnprovenNumbers(user, fields);
+  const { name, callPhone, whatsappPhone } = fields;
+  const [shop] = await ctx.db.insert(shops).values({ ownerId: user.id, name, callPhone, whatsappPhone }).onConflictDoNothing().returning();
+  if (!shop) throw new Refusal('shop_exists');
+  await markStale(ctx, user.id, '/me');
+  return shop;
+}
+
+export const changeShop = (ctx: Context, user: UserRow, shopId: string, change: ShopChange): Promise<void> =>
+  transaction(ctx, async tx => {
+    const shop = found(
+      (
+        await tx.db
+          .select()
+          .from(shops)
+          .where(and(eq(shops.id, shopId), eq(shops.ownerId, user.id)))
+          .for('no key update')
+      )[0]
+    );
+    refuseSuspended(shop);
+    refuseUnprovenNumbers(user, change);
+    const { name = shop.name, callPhone, whatsappPhone } = change;
+    // The badge vouched for the old name.
+    await tx.db
+      .update(shops)
+      .set({ name, callPhone, whatsappPhone, verified: shop.verified && name === shop.name })
+      .where(eq(shops.id, shopId));
+    await signal(tx, 'catalogue', null);
+  });

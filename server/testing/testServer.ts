@@ -1,0 +1,70 @@
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { Client } from 'pg';
+import { WebSocket } from 'ws';
+import { newId } from '../db/columns';
+import { openEmbedded } from '../db/embedded';
+import { openPostgres } from '../db/postgres';
+import { buildDemoServer } from '../demo/demoServer';
+import { peopleAt } from './people';
+
+const { TEST_DATABASE_URL } = process.env;
+
+/** Races need real connections: the embedded database has only one. */
+export const onPostgres = TEST_DATABASE_URL ? test : test.skip;
+
+async function administer(statement) {
+  const client = new Client({ connectionString: TEST_DATABASE_URL });
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** A new database on the PostgreSQL at TEST_DATABASE_URL. */
+export async function scratchPostgres() {
+  const name = `test_${newId()}`;
+  await administer(`create database ${name}`);
+  return { url: new URL(`/${name}`, TEST_DATABASE_URL).href, drop: () => administer(`drop database ${name} with (force)`) };
+}
+
+/** The real server on a free port, with an empty database: PostgreSQL if TEST_DATABASE_URL is set, else the embedded one. */
+export async function startTestServer() {
+  const folder = await mkdtemp(path.join(tmpdir(), 'marketplace-'));
+  const postgres = TEST_DATABASE_URL ? await scratchPostgres() : undefined;
+  const database = await (postgres ? openPostgres(postgres.url) : openEmbedded());
+  const folders = { mediaFolder: path.join(folder, 'media'), webFolder: folder };
+  const { app, ctx } = await buildDemoServer(database, folders, 'error');
+  const url = await app.listen({ port: 0, host: '127.0.0.1' });
+
+  /** Opens a person's WebSocket. `next` waits for the first event not yet taken that has this type. */
+  async function listen(person) {
+    const socket = new WebSocket(`${url.replace('http', 'ws')}/ws?token=${person.accessToken}`);
+    const events = [];
+    socket.on('message', data => events.push(JSON.parse(String(data))));
+    await once(socket, 'open');
+    async function next(type) {
+      while (!events.some(event => event.type === type)) await once(socket, 'message');
+      return events.splice(
+        events.findIndex(event => event.type === type),
+        1
+      )[0];
+    }
+    return { socket, events, next };
+  }
+
+  async function stop() {
+    await app.close();
+    await postgres?.drop();
+    await rm(folder, { recursive: true });
+  }
+  return { ...peopleAt(url), app, ctx, databaseUrl: postgres?.url, listen, stop };
+}
+
+/** One server for a test file. Its members are there once the tests run. */
+export function serverForTests() {
+  const market = {} as Awaited<ReturnType<typeof startTestServer>>;
+  beforeAll(async () => void Object.assign(market, await startTestServer()));
+  afterAll(() => market.stop());
+  return market;
+}
