@@ -47,7 +47,9 @@ const TYPED = ['**/*.{ts,tsx}'];
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', '.data/', 'test-results/'] },
   expo,
-  { rules: { 'no-console': 'error' } },
+  { settings: { 'import/ignore': ['node_modules'] }, rules: { 'no-console': 'error' } },
+  // Only Metro inlines environment variables.
+  { ignores: ['app/**'], rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' } },
   { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
   {
     files: TYPED,
