@@ -1,0 +1,48 @@
+import { listingFields } from '@marketplace/contract/api/listingFields';
+import { CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
+import { settleListing, BLANK_LISTING } from '@marketplace/contract/listingRules';
+import { LISTING_STATES } from '@marketplace/contract/listingStates';
+import { priceNow } from '@marketplace/contract/pricing';
+import { photoPath } from '@marketplace/contract/references';
+import { desc, eq } from 'drizzle-orm';
+import { listings } from '../db/tables/listings';
+import { shops } from '../db/tables/shops';
+import { serverForTests } from '../testing/testServer';
+import { planListings } from './listingPlans';
+import { DEMO_SIGN_INS, loadSamples } from './samples';
+import { SAMPLE_SHOPS } from './sampleShops';
+
+const market = serverForTests();
+
+test('every sample listing is one that the API would accept', () => {
+  for (const { fields } of planListings(SAMPLE_SHOPS)) {
+    const { problems } = settleListing({ ...BLANK_LISTING, ...listingFields.parse(fields) });
+    expect([fields.title, problems]).toEqual([fields.title, {}]);
+  }
+});
+
+test('the samples load once, even after an interruption, and cover every category and state', async () => {
+  const { db } = market.ctx;
+  const interrupt = () => {
+    throw new Error('Interrupted');
+  };
+  await expect(loadSamples(market.ctx, interrupt)).rejects.toThrow('Interrupted');
+  expect(await db.$count(shops)).toBe(0);
+
+  await loadSamples(market.ctx);
+  await loadSamples(market.ctx);
+  expect(await db.$count(listings)).toBe(planListings(SAMPLE_SHOPS).length);
+  expect((await db.select().from(shops)).map(shop => shop.sample)).toEqual(SAMPLE_SHOPS.map(() => true));
+
+  const live = await db.select().from(listings).where(eq(listings.state, 'live')).orderBy(desc(listings.publishedAt));
+  expect(live.length).toBeGreaterThan(180);
+  expect(new Set(live.slice(0, 14).map(listing => listing.category))).toEqual(new Set(CATEGORY_IDS));
+  const tomorrow = Date.now() + 24 * 3_600_000;
+  expect(live.some(listing => priceNow(listing).discount && !priceNow(listing, tomorrow).discount)).toBe(true);
+  expect((await fetch(market.url + photoPath(live[0].cover.key, 'thumb'))).headers.get('content-type')).toBe('image/webp');
+
+  const { counts } = await (await market.signIn(DEMO_SIGN_INS.seller)).get('/me/listings');
+  expect(LISTING_STATES.filter(state => !counts[state])).toEqual([]);
+  const queue = await (await market.moderator()).get('/moderation/listings');
+  expect(queue.items.length).toBeGreaterThan(2);
+}, 300_000);
