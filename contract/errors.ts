@@ -22,6 +22,13 @@ export const REFUSALS = {
   shop_required: [409, 'Open a shop first'],
   shop_suspended: [403, 'This shop is suspended'],
 
+  out_of_stock: [409, 'Not enough of this item is available'],
+  total_changed: [409, 'The total is no longer the one that was shown'],
+  cart_empty: [409, 'The cart is empty'],
+  cart_full: [409, 'The cart holds as many lines as it can'],
+  unpaid_order: [409, 'This order has not been paid yet'],
+  already_reviewed: [409, 'This order line already has its review'],
+
   own_shop: [403, 'That cannot be done for your own shop'],
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
@@ -46,6 +53,12 @@ export const FIELD_PROBLEMS = {
   amount_too_large: 'is over the limit',
   amount_whole_francs: 'must be whole francs (a multiple of 100 hundredths)',
   amount_currency: 'is in the other currency',
+
+  unavailable: 'is no longer on sale',
+  out_of_stock: 'is out of stock',
+  size_gone: 'is no longer offered in this size',
+  price_changed: 'has a new price or delivery fee',
+  not_offered: 'is not offered by this server',
 
   not_in_category: 'does not belong to this category',
   not_in_city: 'is not in this city',

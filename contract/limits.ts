@@ -25,4 +25,8 @@ export const LIMITS = {
   brandMax: 40,
   stockMax: 100_000,
   queryMax: 200,
+
+  cartLines: 100,
+  addressMax: 300,
+  chargesPerBuyerPerHour: 60,
 } as const;

@@ -5,6 +5,7 @@ import { listingEndpoints } from './listings';
 import { mediaEndpoints } from './media';
 import { moderationEndpoints } from './moderation';
 import { noticeEndpoints } from './notices';
+import { orderEndpoints } from './orders';
 import { shopEndpoints } from './shops';
 import { systemEndpoints } from './system';
 
@@ -17,6 +18,7 @@ export const API = {
   ...shopEndpoints,
   ...listingEndpoints,
   ...browsingEndpoints,
+  ...orderEndpoints,
   ...moderationEndpoints,
 };
 

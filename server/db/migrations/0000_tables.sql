@@ -99,6 +99,70 @@ CREATE TABLE "notices" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "cart_lines" (
+	"user_id" text NOT NULL,
+	"listing_id" text NOT NULL,
+	"size" text DEFAULT '' NOT NULL,
+	"qty" integer NOT NULL,
+	"seen_terms" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "cart_lines_user_id_listing_id_size_pk" PRIMARY KEY("user_id","listing_id","size")
+);
+--> statement-breakpoint
+CREATE TABLE "charges" (
+	"reference" text PRIMARY KEY NOT NULL,
+	"order_id" text NOT NULL,
+	"operator" text NOT NULL,
+	"phone" text NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"started_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"ask_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "order_lines" (
+	"order_id" text NOT NULL,
+	"listing_id" text NOT NULL,
+	"size" text DEFAULT '' NOT NULL,
+	"title" text NOT NULL,
+	"photo" jsonb,
+	"price_minor" bigint NOT NULL,
+	"qty" integer NOT NULL,
+	CONSTRAINT "order_lines_order_id_listing_id_size_pk" PRIMARY KEY("order_id","listing_id","size")
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" text PRIMARY KEY NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"buyer_id" text NOT NULL,
+	"shop_id" text NOT NULL,
+	"currency" text NOT NULL,
+	"delivery_fee_minor" bigint NOT NULL,
+	"total_minor" bigint NOT NULL,
+	"address" text NOT NULL,
+	"city" text NOT NULL,
+	"phone" text NOT NULL,
+	"status" text DEFAULT 'placed' NOT NULL,
+	"history" jsonb NOT NULL,
+	"stock_claim" text NOT NULL,
+	"pay_method" text NOT NULL,
+	"pay_status" text NOT NULL,
+	"payment_ref" text,
+	"paid_at" timestamp (3) with time zone,
+	"refund_due_minor" bigint DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" text PRIMARY KEY NOT NULL,
+	"order_id" text NOT NULL,
+	"listing_id" text NOT NULL,
+	"size" text DEFAULT '' NOT NULL,
+	"buyer_id" text NOT NULL,
+	"stars" integer NOT NULL,
+	"text" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" text PRIMARY KEY NOT NULL,
 	"reporter_id" text NOT NULL,
@@ -170,6 +234,16 @@ ALTER TABLE "revisions" ADD CONSTRAINT "revisions_listing_id_listings_id_fk" FOR
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cart_lines" ADD CONSTRAINT "cart_lines_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cart_lines" ADD CONSTRAINT "cart_lines_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -184,6 +258,14 @@ CREATE INDEX "listings_pending" ON "listings" USING btree ("submitted_at","id") 
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "notices_user_id_created_at_id_index" ON "notices" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id") WHERE not "notices"."read";--> statement-breakpoint
+CREATE UNIQUE INDEX "charges_one_under_way" ON "charges" USING btree ("order_id") WHERE state = 'pending';--> statement-breakpoint
+CREATE INDEX "charges_to_ask" ON "charges" USING btree ("ask_at") WHERE ask_at is not null;--> statement-breakpoint
+CREATE INDEX "order_lines_listing_id_index" ON "order_lines" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "orders_buyer_id_created_at_id_index" ON "orders" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_shop_id_created_at_id_index" ON "orders" USING btree ("shop_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_holding" ON "orders" USING btree ("id") WHERE stock_claim = 'held';--> statement-breakpoint
+CREATE UNIQUE INDEX "reviews_order_id_listing_id_size_index" ON "reviews" USING btree ("order_id","listing_id","size");--> statement-breakpoint
+CREATE INDEX "reviews_listing_id_created_at_id_index" ON "reviews" USING btree ("listing_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_target_id_index" ON "reports" USING btree ("reporter_id","target_id");--> statement-breakpoint
 CREATE INDEX "shops_suspended" ON "shops" USING btree ("id") WHERE "shops"."suspended_at" is not null;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");

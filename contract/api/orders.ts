@@ -1,0 +1,152 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { ORDER_SIDES, ORDER_STATUSES, PAY_STATUSES } from '../orderStates';
+import { OPERATORS, PAY_METHODS } from '../payMethods';
+import type { Endpoints } from './endpoint';
+import { byId, byListingId, city, currency, id, line, listingId, note, pageOf, pageQuery, paragraphs, version } from './fields';
+import { photo } from './media';
+import { phone } from './phoneField';
+
+export const orderStatus = z.enum(ORDER_STATUSES);
+export const payStatus = z.enum(PAY_STATUSES);
+export const orderSide = z.enum(ORDER_SIDES);
+export const payMethod = z.enum(PAY_METHODS);
+
+/** A size's id or label. */
+const typedSize = line(LIMITS.nameMax).nullish();
+const totalsByCurrency = z.partialRecord(currency, z.int().min(0));
+const stars = z.int().min(1).max(5);
+
+const itemLine = z.object({
+  listingId: z.string(),
+  size: z.string().nullable(),
+  title: z.string(),
+  photo: photo.nullable(),
+  priceMinor: z.int(),
+  qty: z.int(),
+});
+
+const cartLine = itemLine.extend({
+  /** The most that this line can hold, given the stock and the listing's other sizes in the cart. */
+  maxQty: z.int(),
+  /** Stops the checkout. Such a line is left out of the totals. */
+  problem: z.enum(['unavailable', 'out_of_stock', 'size_gone']).optional(),
+  /** The price or the delivery fee is no longer what it was when the buyer last set this line. */
+  priceChanged: z.literal(true).optional(),
+});
+export type CartLine = z.output<typeof cartLine>;
+
+/** What will be one order: one seller, one currency. */
+const cartGroup = z.object({
+  shopId: z.string(),
+  shopName: z.string(),
+  currency,
+  lines: z.array(cartLine),
+  deliveryFeeMinor: z.int(),
+  totalMinor: z.int(),
+});
+export type CartGroup = z.output<typeof cartGroup>;
+
+const cart = z.object({ groups: z.array(cartGroup), totals: totalsByCurrency });
+export type Cart = z.output<typeof cart>;
+
+const orderLine = itemLine.extend({ review: z.object({ stars, text: z.string().nullable() }).nullable() });
+export type OrderLine = z.output<typeof orderLine>;
+
+export const order = z.object({
+  id: z.string(),
+  version: z.int(),
+  /** Which side the caller is on. */
+  side: orderSide,
+  buyerId: z.string(),
+  buyerName: z.string(),
+  shopId: z.string(),
+  shopName: z.string(),
+  /** Null if the shop publishes no number. */
+  shopPhone: z.string().nullable(),
+  lines: z.array(orderLine),
+  deliveryFeeMinor: z.int(),
+  totalMinor: z.int(),
+  currency,
+  address: z.string(),
+  city: z.string(),
+  phone: z.string(),
+  payMethod,
+  payStatus,
+  /** The reference of the attempt that paid, or else of the latest one. */
+  paymentRef: z.string().nullable(),
+  /** A charge awaits the payer's approval. */
+  charging: z.boolean(),
+  refundDue: z.boolean(),
+  refundDueMinor: z.int(),
+  status: orderStatus,
+  history: z.array(z.object({ status: orderStatus, at: z.string() })),
+  createdAt: z.string(),
+});
+export type Order = z.output<typeof order>;
+
+export const checkoutFields = z.object({
+  address: paragraphs(LIMITS.addressMax, 1),
+  city,
+  phone,
+  payMethod,
+  /** The cart's `totals` as the buyer saw them. */
+  expectedTotals: totalsByCurrency.optional(),
+});
+
+const review = z.object({
+  id: z.string(),
+  listingId: z.string(),
+  buyerName: z.string(),
+  stars,
+  text: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type Review = z.output<typeof review>;
+
+export const reviewFields = z.object({ orderId: id, listingId, size: typedSize, stars, text: note.nullish() });
+
+const orderCall = { access: 'user', params: byId, reply: order } as const;
+
+export const orderEndpoints = {
+  'GET /cart': { summary: 'The cart, priced now and grouped as its orders will be', access: 'user', reply: cart },
+  'PUT /cart/:listingId': {
+    summary: 'Set the quantity of a listing in one size; 0 removes the line',
+    access: 'user',
+    params: z.object({ listingId }),
+    body: z.object({ qty: z.int().min(0).max(LIMITS.stockMax), size: typedSize }),
+    reply: cart,
+  },
+  'POST /orders': {
+    summary: 'Check the whole cart out, as one order for each seller and currency',
+    access: 'user',
+    body: checkoutFields,
+    reply: z.object({ orders: z.array(order) }),
+    creates: true,
+  },
+  'GET /orders': {
+    summary: 'Purchases, or with `side=seller` sales, newest first',
+    access: 'user',
+    query: pageQuery.extend({ side: orderSide.default('buyer') }),
+    reply: pageOf(order),
+  },
+  'GET /orders/:id': { ...orderCall, summary: 'An order, for its buyer or its seller' },
+  'POST /orders/:id/pay': {
+    ...orderCall,
+    summary: 'Charge the order’s number, or `phone`; while a charge is under way, no other starts',
+    body: z.object({ operator: z.enum(OPERATORS), phone: phone.optional() }),
+  },
+  'PATCH /orders/:id/status': {
+    ...orderCall,
+    summary: 'Advance or cancel an order',
+    body: z.object({ status: orderStatus, version: version.optional() }),
+  },
+  'POST /reviews': { summary: 'Review a line of a received order', access: 'user', body: reviewFields, reply: review, creates: true },
+  'GET /listings/:id/reviews': {
+    summary: 'A listing’s reviews, newest first',
+    access: 'public',
+    params: byListingId,
+    query: pageQuery,
+    reply: pageOf(review),
+  },
+} satisfies Endpoints;

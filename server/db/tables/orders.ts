@@ -1,0 +1,126 @@
+import type { Photo } from '@marketplace/contract/api/media';
+import type { Currency } from '@marketplace/contract/money';
+import type { OrderStatus, PayStatus } from '@marketplace/contract/orderStates';
+import type { Operator, PayMethod } from '@marketplace/contract/payMethods';
+import { sql } from 'drizzle-orm';
+import { index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { idColumn, instant, minorUnits, stamp } from '../columns';
+import { userColumn } from './accounts';
+import { listingColumn } from './listings';
+import { shopColumn } from './shops';
+
+/** Empty for an item without sizes, since it is part of a key. */
+const sizeColumn = () => text().notNull().default('');
+
+export const cartLines = pgTable(
+  'cart_lines',
+  {
+    userId: userColumn(),
+    listingId: listingColumn(),
+    size: sizeColumn(),
+    qty: integer().notNull(),
+    /** Price, currency and delivery fee when the buyer last set the line, to point out a change. Never charged. */
+    seenTerms: text().notNull(),
+    createdAt: stamp(),
+  },
+  t => [primaryKey({ columns: [t.userId, t.listingId, t.size] })]
+);
+export type CartLineRow = typeof cartLines.$inferSelect;
+
+export const orders = pgTable(
+  'orders',
+  {
+    id: idColumn(),
+    version: integer().notNull().default(1),
+    buyerId: userColumn(),
+    shopId: shopColumn(),
+    currency: text().$type<Currency>().notNull(),
+    deliveryFeeMinor: minorUnits().notNull(),
+    totalMinor: minorUnits().notNull(),
+    address: text().notNull(),
+    city: text().notNull(),
+    phone: text().notNull(),
+    status: text().$type<OrderStatus>().notNull().default('placed'),
+    history: jsonb().$type<{ status: OrderStatus; at: string }[]>().notNull(),
+    /** `held` keeps the units from other buyers while a charge is under way; `taken` has subtracted them from the listings. */
+    stockClaim: text().$type<'none' | 'held' | 'taken'>().notNull(),
+    payMethod: text().$type<PayMethod>().notNull(),
+    payStatus: text().$type<PayStatus>().notNull(),
+    paymentRef: text(),
+    /** When the mobile money or the cash came in. It stays set on a cancelled order, whose total is then due back. */
+    paidAt: instant(),
+    /** What the seller owes the buyer: the total of a cancelled order that was paid, and any second payment. */
+    refundDueMinor: minorUnits().notNull().default(0),
+    createdAt: stamp(),
+  },
+  t => [
+    index().on(t.buyerId, t.createdAt, t.id),
+    index().on(t.shopId, t.createdAt, t.id),
+    index('orders_holding')
+      .on(t.id)
+      .where(sql`stock_claim = 'held'`),
+  ]
+);
+export type OrderRow = typeof orders.$inferSelect;
+
+const orderColumn = () =>
+  text()
+    .notNull()
+    .references(() => orders.id);
+
+/** What was bought, as it was then. */
+export const orderLines = pgTable(
+  'order_lines',
+  {
+    orderId: orderColumn(),
+    listingId: listingColumn(),
+    size: sizeColumn(),
+    title: text().notNull(),
+    photo: jsonb().$type<Photo>(),
+    priceMinor: minorUnits().notNull(),
+    qty: integer().notNull(),
+  },
+  t => [primaryKey({ columns: [t.orderId, t.listingId, t.size] }), index().on(t.listingId)]
+);
+export type OrderLineRow = typeof orderLines.$inferSelect;
+
+/** One attempt to take an order's total by mobile money. */
+export const charges = pgTable(
+  'charges',
+  {
+    reference: idColumn(),
+    orderId: orderColumn(),
+    operator: text().$type<Operator>().notNull(),
+    phone: text().notNull(),
+    /** An `expired` charge may still turn out `paid`. */
+    state: text().$type<'pending' | 'paid' | 'failed' | 'expired'>().notNull().default('pending'),
+    startedAt: stamp(),
+    /** When to ask the gateway again; null once there is nothing left to ask. */
+    askAt: instant(),
+  },
+  t => [
+    uniqueIndex('charges_one_under_way')
+      .on(t.orderId)
+      .where(sql`state = 'pending'`),
+    index('charges_to_ask')
+      .on(t.askAt)
+      .where(sql`ask_at is not null`),
+  ]
+);
+export type ChargeRow = typeof charges.$inferSelect;
+
+export const reviews = pgTable(
+  'reviews',
+  {
+    id: idColumn(),
+    orderId: orderColumn(),
+    listingId: listingColumn(),
+    size: sizeColumn(),
+    buyerId: userColumn(),
+    stars: integer().notNull(),
+    text: text(),
+    createdAt: stamp(),
+  },
+  t => [uniqueIndex().on(t.orderId, t.listingId, t.size), index().on(t.listingId, t.createdAt, t.id)]
+);
+export type ReviewRow = typeof reviews.$inferSelect;
