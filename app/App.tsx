@@ -1,0 +1,28 @@
+import './locales';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashGuard } from './components/CrashGuard';
+import { ServicesContext } from './contexts/services';
+import { useLaunch } from './hooks/useLaunch';
+import { AppNavigation } from './navigation/AppNavigation';
+import { createAppServices, type AppServices } from './services/appServices';
+
+export function App({ services: given }: { services?: AppServices }) {
+  const [services] = useState(() => given ?? createAppServices());
+  const launch = useLaunch(services);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="auto" />
+      <CrashGuard>
+        <ServicesContext value={services}>
+          <PersistQueryClientProvider client={services.queryClient} persistOptions={services.queryStorage}>
+            {launch && <AppNavigation opensOnSignIn={launch.opensOnSignIn} />}
+          </PersistQueryClientProvider>
+        </ServicesContext>
+      </CrashGuard>
+    </SafeAreaProvider>
+  );
+}

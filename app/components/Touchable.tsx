@@ -1,0 +1,21 @@
+import type { Ref } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
+}
+
+/** Anything that can be pressed: a button unless given another role, dimmed while pressed or disabled. */
+export function Touchable({ style, disabled, ...props }: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      {...props}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.45 } });

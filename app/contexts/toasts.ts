@@ -1,0 +1,15 @@
+import { create } from 'zustand';
+import { failureText } from '../utils/failure';
+
+export interface ToastMessage {
+  text: string;
+  tone?: 'neutral' | 'success' | 'danger';
+  actions?: { label: string; onPress: () => void }[];
+}
+
+/** One toast at a time: the latest replaces the one before. */
+export const useCurrentToast = create<{ toast: ToastMessage | null }>(() => ({ toast: null }));
+
+export const showToast = (toast: ToastMessage): void => useCurrentToast.setState({ toast });
+export const hideToast = (): void => useCurrentToast.setState({ toast: null });
+export const showFailure = (error: unknown): void => showToast({ text: failureText(error), tone: 'danger' });

@@ -1,0 +1,27 @@
+import { useContext, useEffect, useState } from 'react';
+import { ScreenPlaceContext } from '../../contexts/screenPlace';
+import { useWrite } from '../api/useWrite';
+import { meaningOf } from './noticeTable';
+import { NOTICES_PATH, useNotices } from './useNotices';
+
+/** Seeing the list marks it read; what was unread stays marked as new until the screen is left. */
+export function useNoticesScreen() {
+  const pages = useNotices();
+  const { focused } = useContext(ScreenPlaceContext);
+  const { mutate: markRead } = useWrite('POST /me/notices/read', { refreshes: [NOTICES_PATH], showsOwnError: true });
+
+  const [newIds, setNewIds] = useState<string[]>([]);
+  const arrivals = pages.items.filter(({ id, read }) => !read && !newIds.includes(id));
+  if (arrivals.length > 0) setNewIds([...newIds, ...arrivals.map(({ id }) => id)]);
+
+  const newestUnreadId = pages.items.find(({ read }) => !read)?.id;
+  useEffect(() => {
+    if (focused && newestUnreadId) markRead({ body: { upTo: newestUnreadId } });
+  }, [focused, newestUnreadId, markRead]);
+
+  const items = pages.items.flatMap(({ id, event, createdAt }) => {
+    const meaning = meaningOf(event);
+    return meaning ? { ...meaning, id, createdAt, isNew: newIds.includes(id) } : [];
+  });
+  return { ...pages, items };
+}

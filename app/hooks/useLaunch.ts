@@ -1,0 +1,28 @@
+import { changeLanguage } from 'i18next';
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { deviceLanguage } from '../locales';
+import { chosenLanguage, hasLaunched } from '../repositories/preferences';
+import type { AppServices } from '../services/appServices';
+import { watchDevice } from '../services/network/watchDevice';
+import { log } from '../utils/log';
+
+interface Launch {
+  opensOnSignIn: boolean;
+}
+
+async function launch({ session }: AppServices): Promise<Launch> {
+  watchDevice();
+  const [language, launchedBefore] = await Promise.all([chosenLanguage.read(), hasLaunched.read(), session.restore()]);
+  await changeLanguage(language ?? deviceLanguage());
+  hasLaunched.write(true).catch(log.warn);
+  // The website opens on its content; a fresh phone app opens on sign-in.
+  return { opensOnSignIn: Platform.OS !== 'web' && !launchedBefore && !session.store.getState().user };
+}
+
+/** Reads what the device remembers. It never waits for the network. */
+export function useLaunch(services: AppServices): Launch | undefined {
+  const [launched, setLaunched] = useState<Launch>();
+  useEffect(() => void launch(services).then(setLaunched), [services]);
+  return launched;
+}

@@ -1,0 +1,58 @@
+import type { FieldProblem, RefusalCode } from '@marketplace/contract/errors';
+
+export const errors = {
+  unexpected: 'Something went wrong. Try again.',
+
+  refusal: {
+    network: 'No connection. Check your network and try again.',
+    timeout: 'The network is too slow. Try again.',
+
+    invalid: 'Some fields need correcting.',
+    malformed: 'The request could not be read. Try again.',
+    signed_out: 'Sign in to continue.',
+    forbidden: 'Your account is not allowed to do that.',
+    not_found: 'This is no longer available.',
+    stale_version: 'This has changed in the meantime. Check it and try again.',
+    wrong_state: 'That is no longer possible.',
+    key_reused: 'This was already sent with other details. Try again.',
+    too_large: 'That is too large to send.',
+    too_many: 'Too many attempts. Try again later.',
+    server_fault: 'Something went wrong on our side. Try again.',
+    unavailable: 'The service is unavailable. Try again shortly.',
+
+    wrong_code: 'Wrong code. Check the SMS and try again.',
+    expired_code: 'This code has expired. Ask for a new one.',
+
+    not_a_picture: 'This file is not a picture we can read. Use JPEG, PNG or WebP.',
+
+    shop_exists: 'You already have a shop.',
+    shop_required: 'Open your shop first.',
+    shop_suspended: 'This shop is suspended.',
+
+    own_shop: 'You cannot do that for your own shop.',
+  } satisfies Record<RefusalCode | 'network' | 'timeout', string>,
+
+  field: {
+    required: 'This is required.',
+    invalid: 'This is not valid.',
+    too_short: 'This is too short.',
+    too_long: 'This is too long.',
+    too_small: 'This is too small.',
+    too_big: 'This is too large.',
+    too_many_items: 'There are too many.',
+    unknown_value: 'Choose from the list.',
+    bad_characters: 'This has characters that cannot be saved.',
+
+    phone_invalid: 'Enter a valid mobile number, such as 081 234 5678.',
+
+    amount_unreadable: 'Enter one amount, such as 25,000.',
+    amount_zero: 'The amount must be more than zero.',
+    amount_too_large: 'This amount is too large.',
+    amount_whole_francs: 'Francs have no decimals.',
+    amount_currency: 'This amount is in the other currency.',
+
+    not_in_category: 'This does not belong to the category.',
+    not_in_city: 'This is not in the chosen city.',
+    photo_not_yours: 'Add this photo again.',
+  } satisfies Record<FieldProblem, string>,
+};

@@ -1,0 +1,23 @@
+import type { account as english } from '../en/account';
+import type { Wording } from '../wording';
+
+export const account: Wording<typeof english> = {
+  guestHeadline: 'Bienvenue',
+  guestHint: 'Connectez-vous pour vendre, commander et retrouver vos favoris sur tous vos appareils.',
+  sections: { buying: 'Acheter', selling: 'Vendre', staff: 'Modération', general: 'Mon compte' },
+  moderator: 'Modérateur',
+  editProfile: 'Modifier le profil',
+  name: 'Nom affiché',
+  addPhoto: 'Ajouter une photo',
+  changePhoto: 'Changer la photo',
+  removePhoto: 'Retirer la photo',
+  photoUnreadable: 'Cette image est illisible. Choisissez-en une autre.',
+  settings: 'Paramètres',
+  language: 'Langue',
+  deviceLanguage: 'Celle de l’appareil',
+  signOut: 'Se déconnecter',
+  signOutQuestion: 'Se déconnecter ?',
+  signOutHint: 'Vos données seront effacées de cet appareil, y compris les brouillons pas encore synchronisés.',
+  discardQuestion: 'Abandonner vos modifications ?',
+  discard: 'Abandonner',
+};

@@ -1,0 +1,59 @@
+import type { errors as english } from '../en/errors';
+import type { Wording } from '../wording';
+
+export const errors: Wording<typeof english> = {
+  unexpected: 'Un problème est survenu. Réessayez.',
+
+  refusal: {
+    network: 'Pas de connexion. Vérifiez votre réseau et réessayez.',
+    timeout: 'Le réseau est trop lent. Réessayez.',
+
+    invalid: 'Certains champs sont à corriger.',
+    malformed: 'La demande n’a pas pu être lue. Réessayez.',
+    signed_out: 'Connectez-vous pour continuer.',
+    forbidden: 'Votre compte ne permet pas cette action.',
+    not_found: 'Ce contenu n’est plus disponible.',
+    stale_version: 'Ce contenu a changé entre-temps. Vérifiez-le et réessayez.',
+    wrong_state: 'Cette action n’est plus possible.',
+    key_reused: 'Cette demande a déjà été envoyée avec d’autres informations. Réessayez.',
+    too_large: 'C’est trop volumineux pour être envoyé.',
+    too_many: 'Trop de tentatives. Réessayez plus tard.',
+    server_fault: 'Un problème est survenu de notre côté. Réessayez.',
+    unavailable: 'Le service est indisponible. Réessayez dans un instant.',
+
+    wrong_code: 'Code incorrect. Vérifiez le SMS et réessayez.',
+    expired_code: 'Ce code a expiré. Demandez-en un nouveau.',
+
+    not_a_picture: 'Ce fichier n’est pas une image lisible. Utilisez JPEG, PNG ou WebP.',
+
+    shop_exists: 'Vous avez déjà une boutique.',
+    shop_required: 'Ouvrez d’abord votre boutique.',
+    shop_suspended: 'Cette boutique est suspendue.',
+
+    own_shop: 'Impossible pour votre propre boutique.',
+  },
+
+  field: {
+    required: 'Ce champ est obligatoire.',
+    invalid: 'Cette valeur n’est pas valide.',
+    too_short: 'C’est trop court.',
+    too_long: 'C’est trop long.',
+    too_small: 'Cette valeur est trop petite.',
+    too_big: 'Cette valeur est trop grande.',
+    too_many_items: 'Il y en a trop.',
+    unknown_value: 'Choisissez dans la liste.',
+    bad_characters: 'Certains caractères ne peuvent pas être enregistrés.',
+
+    phone_invalid: 'Saisissez un numéro mobile valide, par exemple 081 234 5678.',
+
+    amount_unreadable: 'Saisissez un seul montant, par exemple 25 000.',
+    amount_zero: 'Le montant doit être supérieur à zéro.',
+    amount_too_large: 'Ce montant est trop élevé.',
+    amount_whole_francs: 'Les francs s’écrivent sans décimales.',
+    amount_currency: 'Ce montant est dans l’autre devise.',
+
+    not_in_category: 'Cette valeur ne correspond pas à la catégorie.',
+    not_in_city: 'Cette commune n’est pas dans la ville choisie.',
+    photo_not_yours: 'Ajoutez cette photo à nouveau.',
+  },
+};

@@ -1,0 +1,46 @@
+import { useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { DemoMark } from '../components/DemoMark';
+import { OfflineBanner } from '../components/OfflineBanner';
+import { ToastHost } from '../components/ToastHost';
+import { useLiveUpdates } from '../hooks/notices/useLiveUpdates';
+import { useSessionEffects } from '../hooks/session/useSessionEffects';
+import { themedStyles } from '../hooks/useTheme';
+import { useWidth } from '../hooks/useWidth';
+import { loadDeferred } from '../screens/deferred';
+import { TopBar } from './TopBar';
+
+// Long enough for the first screen's photos to have the network to themselves.
+const PREFETCH_AFTER_MS = 3000;
+
+/** What is there on every screen, and what runs for as long as the app does. */
+export function AppFrame({ currentScreen, children }: { currentScreen: string | undefined; children: ReactNode }) {
+  const styles = useStyles();
+  const { isDesktop } = useWidth();
+  useSessionEffects();
+  useLiveUpdates();
+
+  useEffect(() => {
+    const timer = setTimeout(loadDeferred, PREFETCH_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.app}>
+      <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
+        <View style={styles.fill}>
+          <OfflineBanner />
+          {isDesktop && <TopBar currentScreen={currentScreen} />}
+          <View role="main" style={styles.fill}>
+            {children}
+          </View>
+          <DemoMark />
+          <ToastHost />
+        </View>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(colours => ({ app: { flex: 1, backgroundColor: colours.surface }, fill: { flex: 1 } }));

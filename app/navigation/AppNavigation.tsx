@@ -1,0 +1,78 @@
+import { PRODUCT_NAME } from '@marketplace/contract/language';
+import {
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationState,
+} from '@react-navigation/native';
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
+import { useScheme } from '../hooks/useTheme';
+import { useWords } from '../hooks/useWords';
+import { PALETTES } from '../utils/theme';
+import { AppFrame } from './AppFrame';
+import { createLinking, type RootParams } from './linking';
+import { STACK_ROUTES } from './routeLists';
+import { ScreenSlot } from './ScreenSlot';
+import { Tabs } from './Tabs';
+
+const { Navigator, Screen } = createNativeStackNavigator();
+
+// On the website an opaque screen removes the ones beneath from the layout, and their lists lose their place.
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+};
+
+const PAGE_TITLE = {
+  formatter: (options?: { title?: string }) =>
+    options?.title && options.title !== PRODUCT_NAME ? `${options.title} · ${PRODUCT_NAME}` : PRODUCT_NAME,
+};
+
+function screenInFront({ routes, index }: NavigationState): string | undefined {
+  const route = routes[index];
+  return route?.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Home') : route?.name;
+}
+
+export function AppNavigation({ opensOnSignIn }: { opensOnSignIn: boolean }) {
+  const root = useNavigationContainerRef<RootParams>();
+  const [linking] = useState(createLinking);
+  const { language } = useWords();
+  const scheme = useScheme();
+
+  const theme = useMemo(() => {
+    const { primary, background, surface, text, border } = PALETTES[scheme];
+    return {
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, primary, background, card: surface, text, border },
+    };
+  }, [scheme]);
+
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
+
+  function greet() {
+    // A shared link opens on its content, even on a first launch.
+    if (opensOnSignIn && root.getCurrentRoute()?.name === 'Home') root.navigate('SignIn');
+  }
+
+  return (
+    <NavigationContainer ref={root} linking={linking} theme={theme} documentTitle={PAGE_TITLE} onReady={greet}>
+      <Navigator
+        screenOptions={SCREEN_OPTIONS}
+        layout={({ state, children }) => <AppFrame currentScreen={screenInFront(state)}>{children}</AppFrame>}
+      >
+        <Screen name="Tabs" component={Tabs} />
+        {STACK_ROUTES.map(route => (
+          <Screen key={route.name} name={route.name}>
+            {() => <ScreenSlot route={route} />}
+          </Screen>
+        ))}
+      </Navigator>
+    </NavigationContainer>
+  );
+}

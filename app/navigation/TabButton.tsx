@@ -1,0 +1,81 @@
+import {
+  mdiAccount,
+  mdiAccountOutline,
+  mdiCart,
+  mdiCartOutline,
+  mdiHome,
+  mdiHomeOutline,
+  mdiMagnify,
+  mdiPlusCircle,
+  mdiPlusCircleOutline,
+} from '@mdi/js';
+import { View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { CountBadge } from '../components/CountBadge';
+import { Icon } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import type { TabName } from '../hooks/useGo';
+import { themedStyles } from '../hooks/useTheme';
+import { useWords } from '../hooks/useWords';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../utils/theme';
+import type { NamedRoute } from './routeLists';
+
+const ICONS: Record<TabName, [resting: string, current: string]> = {
+  Home: [mdiHomeOutline, mdiHome],
+  Search: [mdiMagnify, mdiMagnify],
+  Sell: [mdiPlusCircleOutline, mdiPlusCircle],
+  Cart: [mdiCartOutline, mdiCart],
+  Account: [mdiAccountOutline, mdiAccount],
+};
+
+const useNoBadge = () => 0;
+
+interface Props {
+  route: NamedRoute<TabName>;
+  isCurrent: boolean;
+  /** The label beside the icon, as in the desktop's bar. */
+  inline?: boolean;
+  onPress: () => void;
+}
+
+export function TabButton({ route: { name, useBadge = useNoBadge }, isCurrent, inline, onPress }: Props) {
+  const styles = useStyles();
+  const { t } = useWords();
+  const count = useBadge();
+  const label = t(`common.tabs.${name}`);
+  const ink = isCurrent ? 'primary' : 'muted';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isCurrent}
+      aria-label={count ? t('common.withCount', { label, count }) : label}
+      onPress={onPress}
+      style={inline ? [styles.inline, isCurrent && styles.current] : styles.stacked}
+    >
+      <View style={!inline && [styles.capsule, isCurrent && styles.current]}>
+        <Icon path={ICONS[name][isCurrent ? 1 : 0]} colour={ink} />
+        {!inline && <CountBadge count={count} style={styles.badge} />}
+      </View>
+      <AppText variant={inline ? 'label' : 'tag'} colour={ink} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
+        {label}
+      </AppText>
+      {inline && <CountBadge count={count} />}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(colours => ({
+  stacked: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: SPACE.xxs },
+  capsule: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
+  inline: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.md,
+  },
+  current: { backgroundColor: colours.primarySoft },
+  badge: { position: 'absolute', top: -3, left: 32 },
+}));

@@ -1,0 +1,58 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { Platform, View } from 'react-native';
+import { useKeyboardShown } from '../hooks/useKeyboardShown';
+import { themedStyles } from '../hooks/useTheme';
+import { useWidth } from '../hooks/useWidth';
+import { useWords } from '../hooks/useWords';
+import { TAB_ROUTES } from './routeLists';
+import { OUT_OF_REACH, ScreenSlot } from './ScreenSlot';
+import { TabButton } from './TabButton';
+
+const { Navigator, Screen } = createBottomTabNavigator();
+
+export function Tabs() {
+  return (
+    <Navigator
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      detachInactiveScreens={Platform.OS !== 'web'}
+      screenOptions={{ headerShown: false }}
+      tabBar={props => <BottomBar {...props} />}
+    >
+      {TAB_ROUTES.map(route => (
+        <Screen key={route.name} name={route.name}>
+          {() => <ScreenSlot route={route} />}
+        </Screen>
+      ))}
+    </Navigator>
+  );
+}
+
+function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  const { t } = useWords();
+  const { isDesktop } = useWidth();
+  const keyboardShown = useKeyboardShown();
+  const isCovered = !useIsFocused();
+  if (isDesktop || keyboardShown) return null;
+
+  function press(index: number) {
+    const { key, name, params } = state.routes[index]!;
+    // `useScrollToTop` listens for this.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    if (index !== state.index) navigation.navigate(name, params);
+  }
+
+  const clearOfHomeBar = { paddingBottom: insets.bottom };
+  return (
+    <View role="tablist" aria-label={t('common.mainMenu')} style={[styles.bar, clearOfHomeBar, isCovered && OUT_OF_REACH]}>
+      {TAB_ROUTES.map((route, index) => (
+        <TabButton key={route.name} route={route} isCurrent={index === state.index} onPress={() => press(index)} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colours => ({
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colours.border, backgroundColor: colours.surface },
+}));

@@ -1,0 +1,21 @@
+import { getStateFromPath, type LinkingOptions, type NavigatorScreenParams, type ParamListBase } from '@react-navigation/native';
+import { serverUrl } from '../utils/serverUrl';
+import { STACK_ROUTES, TAB_ROUTES, type NamedRoute } from './routeLists';
+
+export type RootParams = { Tabs: NavigatorScreenParams<ParamListBase>; SignIn: undefined };
+
+const pathsOf = (routes: NamedRoute[]) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+
+export const createLinking = (): LinkingOptions<RootParams> => ({
+  prefixes: ['marchecongo://', serverUrl()],
+  // `initialRouteName` puts Home beneath a screen that was opened by its link.
+  config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(TAB_ROUTES) }, ...pathsOf(STACK_ROUTES) } },
+  getStateFromPath(path, config) {
+    try {
+      return getStateFromPath(path, config);
+    } catch {
+      // A link cut short in the middle of a %-escape cannot be decoded.
+      return getStateFromPath('/not-found', config);
+    }
+  },
+});

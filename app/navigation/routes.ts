@@ -1,0 +1,27 @@
+import type { ComponentType } from 'react';
+import { useUnreadCount } from '../hooks/notices/useNotices';
+import type { ScreenName } from '../hooks/useGo';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { deferredScreen } from '../screens/deferred';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { NotFoundScreen } from '../screens/NotFoundScreen';
+
+export interface Route {
+  /** One of the website's own paths, which never collide with the API's: item/…, shop/…, browse…, sign-in, my/…, staff/… */
+  path: string;
+  screen: ComponentType;
+  /** Anyone else is asked to sign in, at the same address. */
+  needs?: 'account' | 'moderator';
+  /** For a tab: the number on its icon. */
+  useBadge?: () => number;
+}
+
+/** Every screen. Those named in `TAB_NAMES` are tabs, and the others open on top of them. */
+export const ROUTES: Partial<Record<ScreenName, Route>> = {
+  Home: { path: '', screen: HomeScreen },
+  Account: { path: 'my/account', screen: AccountScreen, useBadge: useUnreadCount },
+
+  Notices: { path: 'my/notices', screen: deferredScreen('NoticesScreen'), needs: 'account' },
+
+  NotFound: { path: '*', screen: NotFoundScreen },
+};

@@ -1,0 +1,22 @@
+declare global {
+  /**
+   * Every screen's parameters. They are its website address, so they are strings only.
+   * Global, as the hooks that navigate may not import from this folder.
+   */
+  interface ScreenParams {
+    Home: undefined;
+    Search: Record<string, string | undefined> | undefined;
+    Sell: undefined;
+    Cart: undefined;
+    Account: undefined;
+
+    SignIn: undefined;
+    Profile: undefined;
+    Preferences: undefined;
+    Notices: undefined;
+
+    NotFound: undefined;
+  }
+}
+
+export {};

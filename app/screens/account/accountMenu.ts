@@ -1,0 +1,38 @@
+import type { User } from '@marketplace/contract/api/accounts';
+import { mdiBellOutline, mdiCogOutline } from '@mdi/js';
+import type { ParseKeys } from 'i18next';
+import { useUnreadCount } from '../../hooks/notices/useNotices';
+import type { Destination } from '../../hooks/useGo';
+
+export const MENU_SECTIONS = ['staff', 'buying', 'selling', 'general'] as const;
+
+export interface MenuEntry {
+  label: ParseKeys;
+  icon: string;
+  opens: Destination | ((user: User | null) => Destination);
+  /** By default, anyone signed in. */
+  shownTo?: 'everyone' | 'seller' | 'moderator';
+  useBadge?: () => number;
+}
+
+export const ACCOUNT_MENU: Record<(typeof MENU_SECTIONS)[number], MenuEntry[]> = {
+  staff: [
+    // Moderators' tools.
+  ],
+  buying: [
+    // What a buyer keeps and follows.
+  ],
+  selling: [
+    // A seller's shop and business.
+  ],
+  general: [
+    { label: 'notices.title', icon: mdiBellOutline, opens: ['Notices'], useBadge: useUnreadCount },
+    { label: 'account.settings', icon: mdiCogOutline, opens: ['Preferences'], shownTo: 'everyone' },
+  ],
+};
+
+export function isShown({ shownTo }: MenuEntry, user: User | null): boolean {
+  if (shownTo === 'seller') return Boolean(user?.shopId);
+  if (shownTo === 'moderator') return user?.role === 'moderator';
+  return shownTo === 'everyone' || user !== null;
+}

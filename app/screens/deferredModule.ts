@@ -1,0 +1,5 @@
+// The one module that the website loads after its first screen. Whatever needs zod, libphonenumber, gesture-handler or
+// reanimated belongs here, and so does any screen that a visitor does not land on. A second lazy module would put the
+// code that the two share back into the first download.
+
+export { NoticesScreen } from './account/NoticesScreen';

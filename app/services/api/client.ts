@@ -1,0 +1,36 @@
+import type { Call, Reply } from '@marketplace/contract/api/index';
+import type { Photo } from '@marketplace/contract/api/media';
+import { failedWith } from '../../utils/failure';
+import type { Session } from '../session/session';
+import type { CallInput, LastArgument, LooseInput } from './calls';
+import { pictureForm } from './pictureForm';
+import type { CallOptions, Transport } from './transport';
+
+// A 1600 px photo on a weak 3G uplink.
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+export interface ApiClient {
+  call<C extends Call>(call: C, ...input: LastArgument<CallInput<C> & CallOptions>): Promise<Reply<C>>;
+  /** For generic code whose own signature has already checked the input. */
+  send<C extends Call>(call: C, input?: LooseInput & CallOptions): Promise<Reply<C>>;
+  /** Takes the `file:`, `blob:` or `data:` address of a picture. */
+  upload(uri: string, options?: CallOptions): Promise<Photo>;
+}
+
+export function createApiClient(transport: Transport, session: Session): ApiClient {
+  async function send<C extends Call>(call: C, input: LooseInput & CallOptions = {}): Promise<Reply<C>> {
+    const token = await session.accessToken();
+    try {
+      return await transport(call, input, token);
+    } catch (error) {
+      if (!token || !failedWith(error, 'signed_out')) throw error;
+      return transport(call, input, await session.accessToken(token));
+    }
+  }
+
+  return {
+    call: (call, ...[input]) => send(call, input),
+    send,
+    upload: async (uri, options) => send('POST /media', { timeoutMs: UPLOAD_TIMEOUT_MS, ...options, body: await pictureForm(uri) }),
+  };
+}

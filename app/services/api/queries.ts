@@ -1,0 +1,41 @@
+import { QueryClient, type InfiniteData, type Query, type QueryFilters } from '@tanstack/react-query';
+import { CallFailure } from '../../utils/failure';
+import { pathOf, type LooseInput, type ReadCall } from './calls';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: CallFailure;
+  }
+}
+
+const FRESH_MS = 30_000;
+const RETRIES = 2;
+const PAGES_WORTH_REFETCHING = 3;
+
+/** Keys start with the concrete path, so that a write or the socket can name what is out of date by path. */
+export const replyKey = (call: ReadCall, input: LooseInput = {}) => [pathOf(call, input.params), input.query ?? {}, 'reply'] as const;
+export const pagesKey = (call: ReadCall, input: LooseInput = {}) => [pathOf(call, input.params), input.query ?? {}, 'pages'] as const;
+
+/** '/listings' matches '/listings' and '/listings/K7QD2MXB', but not '/listings-old'. */
+export const underPaths = (paths: readonly string[]): QueryFilters => ({
+  predicate: ({ queryKey: [path] }) => paths.some(prefix => `${path}/`.startsWith(`${prefix}/`)),
+});
+
+/** A list refetches every page it holds, which for a long scroll costs too much to do unasked. */
+export const isCheapToRefetch = (query: Pick<Query, 'state'>): boolean =>
+  ((query.state.data as Partial<InfiniteData<unknown>> | null | undefined)?.pages?.length ?? 0) <= PAGES_WORTH_REFETCHING;
+
+export const createQueryClient = (): QueryClient =>
+  new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: FRESH_MS,
+        // A timeout has already kept the person waiting: show the retry button.
+        retry: (failures, error) => failures < RETRIES && error instanceof CallFailure && error.isPassing && error.code !== 'timeout',
+        refetchOnWindowFocus: isCheapToRefetch,
+        refetchOnReconnect: isCheapToRefetch,
+      },
+      // Offline, a write fails at once and says so, rather than being sent later unannounced.
+      mutations: { networkMode: 'always' },
+    },
+  });

@@ -1,0 +1,11 @@
+import { clearPersonalValues } from '../../repositories/storedValue';
+
+/** What erases a person's data from the device. An area that keeps any outside `personalValue` adds its eraser here. */
+const ERASERS: (() => Promise<void> | void)[] = [
+  // Every `personalValue`.
+  clearPersonalValues,
+];
+
+export async function erasePersonalData(): Promise<void> {
+  await Promise.all(ERASERS.map(erase => erase()));
+}

@@ -1,0 +1,36 @@
+import type { ErrorReply, FieldProblem, FieldProblems, RefusalCode } from '@marketplace/contract/errors';
+import { t } from 'i18next';
+import { en } from '../locales/en';
+
+export type FailureCode = RefusalCode | 'network' | 'timeout';
+
+/** What every call to the server rejects with. */
+export class CallFailure extends Error {
+  readonly fields: FieldProblems;
+
+  constructor(
+    readonly code: FailureCode,
+    /** Absent when no reply came, so that the write may or may not have happened. */
+    readonly status?: number,
+    readonly reply?: ErrorReply
+  ) {
+    super(reply?.message ?? code);
+    this.name = 'CallFailure';
+    this.fields = reply?.fields ?? {};
+  }
+
+  /** The same call may succeed later. */
+  get isPassing(): boolean {
+    return this.status === undefined || this.status >= 500;
+  }
+}
+
+export const failedWith = (error: unknown, ...codes: FailureCode[]): error is CallFailure =>
+  error instanceof CallFailure && codes.includes(error.code);
+
+/** One sentence for any error. A newer server may send a code that this build has no words for. */
+export const failureText = (error: unknown): string =>
+  error instanceof CallFailure && error.code in en.errors.refusal ? t(`errors.refusal.${error.code}`) : t('errors.unexpected');
+
+export const problemText = (problem: FieldProblem | null | undefined): string | undefined =>
+  problem ? t(`errors.field.${problem in en.errors.field ? problem : 'invalid'}`) : undefined;
