@@ -2,6 +2,11 @@
 export const REFERENCE_ALPHABET = '23456789BCDFGHJKMNPQRSTVWXZ';
 export const REFERENCE_LENGTH = 8;
 
+const REFERENCE = new RegExp(`\\b[${REFERENCE_ALPHABET}]{${REFERENCE_LENGTH}}\\b`, 'i');
+
+/** The reference in a query, a pasted link or a quoted message. */
+export const findReference = (text: string): string | undefined => REFERENCE.exec(text)?.[0].toUpperCase();
+
 export const itemPath = (ref: string): string => `/item/${ref}`;
 export const shopPath = (shopId: string): string => `/shop/${shopId}`;
 

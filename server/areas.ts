@@ -1,4 +1,5 @@
 import { accountsArea } from './accounts/routes';
+import { browsingArea } from './catalogue/browsing/routes';
 import { listingsArea } from './catalogue/listingRoutes';
 import type { Area } from './http/area';
 import { systemArea } from './http/system';
@@ -15,6 +16,7 @@ export const AREAS: Area[] = [
   accountsArea,
   shopsArea,
   listingsArea,
+  browsingArea,
   // The catalogue, then what builds on it.
   moderationArea,
   siteArea,

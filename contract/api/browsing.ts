@@ -40,7 +40,7 @@ export const searchQuery = searchFilters.extend({
 const facets = z.object({
   /** Null, with no options, when there are too many matches to count exactly. */
   total: z.int().nullable(),
-  /** By filter name (`brand`, `attr.ram`…), then by value: what choosing that value would give. */
+  /** By filter name (`brand`, `attr.ram`…), then by value: what choosing that value would give. A filter with too many is left out. */
   options: z.record(z.string(), z.record(z.string(), z.int())),
 });
 export type Facets = z.output<typeof facets>;
@@ -75,13 +75,13 @@ export const browsingEndpoints = {
   'GET /suggestions/search': {
     summary: 'Completions of a query',
     access: 'public',
-    query: z.object({ q: line(LIMITS.queryMax) }),
+    query: z.object({ q: line(LIMITS.queryMax).default('') }),
     reply: z.object({ items: z.array(z.string()) }),
   },
   'GET /suggestions/listing': {
     summary: 'Category, kind, brand, colour and attributes read from a title',
     access: 'public',
-    query: z.object({ title: line(LIMITS.queryMax) }),
+    query: z.object({ title: line(LIMITS.queryMax).default('') }),
     reply: listingSuggestion,
   },
   'GET /listings/:id/similar': { summary: 'Similar listings', access: 'public', params: byListingId, query: pageQuery, reply: cardPage },

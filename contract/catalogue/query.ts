@@ -28,6 +28,8 @@ const synonymLines = [
 
 const synonyms = new Map(synonymLines.flatMap(line => line.map(words => [words.join(' '), line] as const)));
 
+export const isSmallWord = (word: string): boolean => smallWords.has(word);
+
 /** Whether the catalogue's own vocabulary holds this word, which is then never a typing slip. */
 export const isVocabulary = (word: string): boolean => synonyms.has(stem(word)) || smallWords.has(word);
 
@@ -48,6 +50,7 @@ const formsOf = (word: string): string[] =>
 const mayJoin = (first: Piece, second: Piece): boolean =>
   !isNumber(first.text) &&
   !isNumber(second.text) &&
+  stem(first.text + second.text) !== stem(first.text) &&
   (second.seam !== 'apart' || first.text.length === 1 || second.text.length === 1 || first.text.length + second.text.length <= 5);
 
 /** Binds "a15" into one piece, and drops the "s" of "Levi's". */
@@ -61,10 +64,10 @@ function bindPieces(pieces: Piece[]): Piece[] {
 }
 
 /**
- * Reads a query with the same folding as a listing. The last word is also a prefix, unless it holds digits: "iphone 12" must not
- * find "128 Go". `openNumber` lifts that for a model code or a long number, as a second try when the exact one finds nothing.
+ * Reads a query with the same folding as a listing. The last word is also a prefix, unless it is one letter ("taille S") or holds
+ * digits ("iphone 12" must not find "128 Go"). `unfinished` lifts that for all but short numbers, for a second try.
  */
-export function queryTerms(text: string, { openNumber = false } = {}): Term[] {
+export function queryTerms(text: string, { unfinished = false } = {}): Term[] {
   const pieces = bindPieces(piecesOf(text));
   const last = pieces.at(-1);
   const all = pieces.map((piece, i): Term => {
@@ -72,7 +75,8 @@ export function queryTerms(text: string, { openNumber = false } = {}): Term[] {
     const words = formsOf(piece.text);
     if (before && mayJoin(before, piece)) words.push(stem(before.text + piece.text));
     if (after && mayJoin(piece, after)) words.push(stem(piece.text + after.text));
-    const isOpen = piece === last && (/\p{N}/u.test(piece.text) ? openNumber && piece.text.length >= 3 : piece.text.length > 1);
+    const isOpen =
+      piece === last && (/\p{N}/u.test(piece.text) ? unfinished && piece.text.length >= 3 : unfinished || piece.text.length > 1);
     return { typed: piece.text, anyOf: words.map(word => [word]), ...(isOpen && { prefix: piece.text }) };
   });
 

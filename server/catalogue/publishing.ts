@@ -4,6 +4,8 @@ import { revisions, type ListingRow } from '../db/tables/listings';
 import { theRow } from '../db/database';
 import type { Context } from '../http/context';
 import { changeListing, isRevision, stateAfter, type LockedListing } from './listingRows';
+import { rememberWords } from './search/knownWords';
+import { tokenVector } from './search/tokens';
 
 /** The fields that lists and search read from the listing's own row. */
 export function publishedColumns(content: ListingContent) {
@@ -11,9 +13,11 @@ export function publishedColumns(content: ListingContent) {
     content;
   return {
     ...{ title, category, kind, attributes, condition, colour, priceMinor, currency, oldPriceMinor, deliveryFeeMinor, city, commune },
+    brand: content.brand,
     brandKey: content.brand && nameKey(content.brand),
     discountEndsAt: content.discountEndsAt ? new Date(content.discountEndsAt) : null,
     cover: content.photos[0],
+    tokens: tokenVector(content),
   } satisfies Partial<ListingRow>;
 }
 
@@ -23,6 +27,7 @@ export async function publishRevision(ctx: Context, locked: LockedListing, versi
   const approvedState = stateAfter(listing, 'approve');
   const now = new Date();
   const { content } = theRow(await ctx.db.update(revisions).set({ approvedAt: now }).where(isRevision(listing.id, version)).returning());
+  await rememberWords(ctx.db, [content]);
   // A payment begun before the edit may have taken the last unit meanwhile.
   const soldOut = listing.stock < 1;
   return changeListing(ctx, locked, {

@@ -32,6 +32,11 @@ CREATE TABLE "favourites" (
 	CONSTRAINT "favourites_user_id_listing_id_pk" PRIMARY KEY("user_id","listing_id")
 );
 --> statement-breakpoint
+CREATE TABLE "known_words" (
+	"stem" text PRIMARY KEY NOT NULL,
+	"spelling" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "listings" (
 	"id" text PRIMARY KEY NOT NULL,
 	"shop_id" text NOT NULL,
@@ -54,6 +59,7 @@ CREATE TABLE "listings" (
 	"kind" text,
 	"attributes" jsonb,
 	"condition" text,
+	"brand" text,
 	"brand_key" text,
 	"colour" text,
 	"price_minor" bigint,
@@ -63,7 +69,8 @@ CREATE TABLE "listings" (
 	"delivery_fee_minor" bigint,
 	"city" text,
 	"commune" text,
-	"cover" jsonb
+	"cover" jsonb,
+	"tokens" "tsvector"
 );
 --> statement-breakpoint
 CREATE TABLE "revisions" (
@@ -251,8 +258,18 @@ ALTER TABLE "follows" ADD CONSTRAINT "follows_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "follows" ADD CONSTRAINT "follows_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shops" ADD CONSTRAINT "shops_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "known_words_trigrams" ON "known_words" USING gin ("stem" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "listings_newest" ON "listings" USING btree ("published_at","id") WHERE state = 'live';--> statement-breakpoint
 CREATE INDEX "listings_newest_in_city" ON "listings" USING btree ("city","published_at","id") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_newest_in_category" ON "listings" USING btree ("category","published_at","id") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_newest_in_city_category" ON "listings" USING btree ("city","category","published_at","id") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_newest_deals" ON "listings" USING btree ("published_at","id") WHERE state = 'live' and old_price_minor is not null;--> statement-breakpoint
+CREATE INDEX "listings_newest_deals_in_city" ON "listings" USING btree ("city","published_at","id") WHERE state = 'live' and old_price_minor is not null;--> statement-breakpoint
+CREATE INDEX "listings_by_price" ON "listings" USING btree ("currency","price_minor","id") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_by_price_in_category" ON "listings" USING btree ("category","currency","price_minor","id") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_by_old_price" ON "listings" USING btree ("currency","old_price_minor","id") WHERE state = 'live' and discount_ends_at is not null;--> statement-breakpoint
+CREATE INDEX "listings_tokens" ON "listings" USING gin ("tokens") WITH (fastupdate=off) WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_shown_in_shop" ON "listings" USING btree ("shop_id","published_at","id") WHERE state in ('live', 'sold');--> statement-breakpoint
 CREATE INDEX "listings_of_shop" ON "listings" USING btree ("shop_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "listings_pending" ON "listings" USING btree ("submitted_at","id") WHERE state = 'pending';--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint

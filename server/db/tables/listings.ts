@@ -7,12 +7,16 @@ import type { Attributes } from '@marketplace/contract/catalogue/types';
 import type { ListingState } from '@marketplace/contract/listingStates';
 import type { Currency } from '@marketplace/contract/money';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, customType, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant, minorUnits, stamp } from '../columns';
 import { userColumn } from './accounts';
 import { shopColumn } from './shops';
 
 const LIVE = sql`state = 'live'`;
+const LIVE_WITH_OLD_PRICE = sql`state = 'live' and old_price_minor is not null`;
+const LIVE_WITH_DISCOUNT_END = sql`state = 'live' and discount_ends_at is not null`;
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 export const listings = pgTable(
   'listings',
@@ -45,6 +49,7 @@ export const listings = pgTable(
     kind: text(),
     attributes: jsonb().$type<Attributes>(),
     condition: text().$type<ConditionId>(),
+    brand: text(),
     brandKey: text(),
     colour: text().$type<ColourId>(),
     priceMinor: minorUnits(),
@@ -55,10 +60,24 @@ export const listings = pgTable(
     city: text(),
     commune: text(),
     cover: jsonb().$type<Photo>(),
+    /** Its words and filter values; see catalogue/search/tokens.ts. */
+    tokens: tsvector(),
   },
   t => [
     index('listings_newest').on(t.publishedAt, t.id).where(LIVE),
     index('listings_newest_in_city').on(t.city, t.publishedAt, t.id).where(LIVE),
+    index('listings_newest_in_category').on(t.category, t.publishedAt, t.id).where(LIVE),
+    index('listings_newest_in_city_category').on(t.city, t.category, t.publishedAt, t.id).where(LIVE),
+    index('listings_newest_deals').on(t.publishedAt, t.id).where(LIVE_WITH_OLD_PRICE),
+    index('listings_newest_deals_in_city').on(t.city, t.publishedAt, t.id).where(LIVE_WITH_OLD_PRICE),
+    index('listings_by_price').on(t.currency, t.priceMinor, t.id).where(LIVE),
+    index('listings_by_price_in_category').on(t.category, t.currency, t.priceMinor, t.id).where(LIVE),
+    index('listings_by_old_price').on(t.currency, t.oldPriceMinor, t.id).where(LIVE_WITH_DISCOUNT_END),
+    // Without a pending list, which every search would have to read through.
+    index('listings_tokens').using('gin', t.tokens).with({ fastupdate: 'off' }).where(LIVE),
+    index('listings_shown_in_shop')
+      .on(t.shopId, t.publishedAt, t.id)
+      .where(sql`state in ('live', 'sold')`),
     index('listings_of_shop').on(t.shopId, t.updatedAt, t.id),
     index('listings_pending')
       .on(t.submittedAt, t.id)
@@ -91,4 +110,9 @@ export type RevisionRow = typeof revisions.$inferSelect;
 
 export const favourites = pgTable('favourites', { userId: userColumn(), listingId: listingColumn(), createdAt: stamp() }, t => [
   primaryKey({ columns: [t.userId, t.listingId] }),
+]);
+
+/** Every word ever published, for correcting typing slips. A word is only ever shown once a visible listing is found with it. */
+export const knownWords = pgTable('known_words', { stem: text().primaryKey(), spelling: text().notNull() }, t => [
+  index('known_words_trigrams').using('gin', t.stem.op('gin_trgm_ops')).with({ fastupdate: 'off' }),
 ]);

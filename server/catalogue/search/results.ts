@@ -1,0 +1,56 @@
+import type { Parsed, Reply } from '@marketplace/contract/api/index';
+import { findReference } from '@marketplace/contract/references';
+import { and, eq } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { listings } from '../../db/tables/listings';
+import { shops } from '../../db/tables/shops';
+import { cardColumns, isListingShop, presentCard } from '../cards';
+import { visibleTo } from '../visibility';
+import { chosen, priceRanges, readChoices } from './filters';
+import type { Order } from './orders';
+import { READERS } from './readings';
+import { readBookmark, stagedPage } from './stages';
+import { allOf, anywhere, inTitle, without } from './tokens';
+
+type SearchQuery = Parsed<'GET /search', 'query'>;
+
+const CAPITAL = 'kinshasa';
+// With no rate set, dollars sort after every price in francs.
+const NO_RATE = 1e12;
+
+function orderOf({ sort, near, city }: SearchQuery, cdfPerUsd: number | undefined): Order {
+  if (sort === 'price_asc' || sort === 'price_desc') return { by: sort, cdfPerUsd: cdfPerUsd ?? NO_RATE };
+  return sort === 'nearest' && !city ? { by: 'nearest', city: near ?? CAPITAL } : { by: 'newest' };
+}
+
+/** Filters don't apply: whoever types a reference wants that listing. */
+export async function cardByReference(db: Db, viewerId: string | null, q: string) {
+  const reference = findReference(q);
+  if (!reference) return undefined;
+  const isIt = and(eq(listings.id, reference), visibleTo(viewerId, 'browse'));
+  const [row] = await db.select(cardColumns).from(listings).innerJoin(shops, isListingShop).where(isIt);
+  return row && presentCard(row);
+}
+
+export async function searchListings(db: Db, viewerId: string | null, query: SearchQuery, rateNow?: number): Promise<Reply<'GET /search'>> {
+  const { q = '', sort = 'relevance', discounted, limit } = query;
+  const choices = readChoices(query);
+  const from = readBookmark(query.cursor);
+  const referenced = !from && (await cardByReference(db, viewerId, q));
+  if (referenced) return { items: [referenced], nextCursor: null, byReference: true };
+
+  // Later pages keep the first one's reading and rate, or a change of either would repeat or skip listings.
+  const [firstReader, firstRate] = from?.memo ?? [];
+  const cdfPerUsd = firstRate && firstRate >= 1 ? firstRate : rateNow;
+  const narrowed = { discounted, prices: priceRanges(query, cdfPerUsd) };
+  for (const [reader, read] of READERS.entries()) {
+    const reading = from && reader !== firstReader ? undefined : await read(db, viewerId, q);
+    if (!reading) continue;
+    const [title, all] = [inTitle(reading.terms), anywhere(reading.terms)];
+    const matches = sort === 'relevance' && all ? [title, allOf(all, without(title))] : [all];
+    const stages = matches.map(match => ({ ...chosen(choices, match), ...narrowed }));
+    const page = await stagedPage(db, { viewerId, stages, order: orderOf(query, cdfPerUsd), from, limit, memo: [reader, cdfPerUsd ?? 0] });
+    if (page.items.length > 0) return { ...page, correctedTo: reading.correctedTo };
+  }
+  return { items: [], nextCursor: null };
+}

@@ -1,0 +1,55 @@
+import { CURRENCY_IDS, type Currency } from '@marketplace/contract/money';
+import { and, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import { unseen } from '../../db/prepared';
+import { listings } from '../../db/tables/listings';
+import { isDiscountedSql, priceNowSql } from '../offers';
+import { visibleTo } from '../visibility';
+
+export type PriceRanges = Record<Currency, [min: number, max: number]>;
+
+/** Which live listings a list holds. */
+export interface Selection {
+  /** Words and filter values, as tsquery text. */
+  match: string;
+  /** These two repeat what `match` says, because they have indexes in the order of the list. */
+  city?: string;
+  category?: string;
+  discounted?: boolean;
+  prices?: PriceRanges;
+}
+
+export function selectionShape(viewerId: string | null, { match, city, category, discounted, prices }: Selection) {
+  return { viewer: !!viewerId, match: !!match, city: !!city, category: !!category, discounted: !!discounted, prices: !!prices };
+}
+export type SelectionShape = ReturnType<typeof selectionShape>;
+
+export function selectionValues(viewerId: string | null, { match, city, category, prices }: Selection): Record<string, unknown> {
+  const [minCDF, maxCDF] = prices?.CDF ?? [];
+  const [minUSD, maxUSD] = prices?.USD ?? [];
+  return { viewerId, match, city, category, minCDF, maxCDF, minUSD, maxUSD };
+}
+
+const isLive = sql`${listings.state} = 'live'`;
+
+/** The part of the selection that the ordered indexes hold. */
+export const indexedSql = (shape: SelectionShape): SQL =>
+  and(
+    isLive,
+    shape.city ? sql`${listings.city} = ${unseen('city', 'text')}` : undefined,
+    shape.category ? sql`${listings.category} = ${unseen('category', 'text')}` : undefined,
+    shape.discounted ? isNotNull(listings.oldPriceMinor) : undefined
+  ) as SQL;
+
+function inPriceRange(unit: Currency): SQL | undefined {
+  const range = sql`between ${unseen(`min${unit}`, 'bigint')} and ${unseen(`max${unit}`, 'bigint')}`;
+  return and(sql`${listings.currency} = ${sql.raw(`'${unit}'`)}`, sql`${priceNowSql} ${range}`);
+}
+
+/** The whole selection, with who may see what. */
+export const selectedSql = (shape: SelectionShape): SQL =>
+  and(
+    shape.match ? sql`${listings.tokens} @@ ${unseen('match', 'tsquery')}` : undefined,
+    shape.discounted ? isDiscountedSql : undefined,
+    shape.prices ? or(...CURRENCY_IDS.map(inPriceRange)) : undefined,
+    visibleTo(shape.viewer ? unseen('viewerId', 'text') : null, 'browse')
+  ) as SQL;
