@@ -1,3 +1,5 @@
+import { LIMITS } from './limits';
+
 /** Every refusal the server can give: its status and its English message. The app words the code in its own language. */
 export const REFUSALS = {
   invalid: [422, 'Some fields are not valid'],
@@ -17,6 +19,10 @@ export const REFUSALS = {
   expired_code: [422, 'That code has expired or was already used, ask for a new one'],
 
   not_a_picture: [415, 'That file is not a picture that can be read: use JPEG, PNG or WebP'],
+  photo_heic: [415, 'That is a HEIC picture, which cannot be read here: convert it to JPEG'],
+  photo_damaged: [415, 'That picture is damaged or incomplete'],
+  photo_too_many_bytes: [413, `That file is over ${LIMITS.photoBytes / 2 ** 20} MB`],
+  photo_too_many_pixels: [413, `That picture has more than ${LIMITS.photoPixels / 1e6} million pixels`],
 
   shop_exists: [409, 'This account already has a shop'],
   shop_required: [409, 'Open a shop first'],

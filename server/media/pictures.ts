@@ -1,3 +1,5 @@
+import type { RefusalCode } from '@marketplace/contract/errors';
+import { isHeic } from '@marketplace/contract/heic';
 import { LIMITS } from '@marketplace/contract/limits';
 import { PHOTO_SIZES, type PhotoSize } from '@marketplace/contract/references';
 import sharp, { type Sharp } from 'sharp';
@@ -23,16 +25,18 @@ export interface Renditions {
   files: { size: PhotoSize; bytes: Buffer }[];
 }
 
-const refuseUnreadable = (): never => {
-  throw new Refusal('not_a_picture');
+const refuse = (code: RefusalCode) => (): never => {
+  throw new Refusal(code);
 };
 
 /** Upright pixels only: going through them leaves every tag behind, GPS above all. */
 async function decode(upload: Buffer) {
+  if (upload.length === 0) throw new Refusal('not_a_picture');
+  if (isHeic(upload)) throw new Refusal('photo_heic');
   const picture = sharp(upload, { limitInputPixels: false, failOn: 'error' });
-  const { format, width, height } = await picture.metadata().catch(refuseUnreadable);
-  if (!ACCEPTED_FORMATS.includes(format)) refuseUnreadable();
-  if (width * height > LIMITS.photoPixels) throw new Refusal('too_large', { fields: { file: 'too_big' } });
+  const { format, width, height } = await picture.metadata().catch(refuse('not_a_picture'));
+  if (!ACCEPTED_FORMATS.includes(format)) throw new Refusal('not_a_picture');
+  if (width * height > LIMITS.photoPixels) throw new Refusal('photo_too_many_pixels');
   return picture
     .autoOrient()
     .resize(within(LIMITS.photoLongEdge))
@@ -40,11 +44,10 @@ async function decode(upload: Buffer) {
     .toColourspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true })
-    .catch(refuseUnreadable);
+    .catch(refuse('photo_damaged'));
 }
 
 export async function renderPicture(upload: Buffer): Promise<Renditions> {
-  if (upload.length === 0) refuseUnreadable();
   const { data, info } = await decode(upload);
   const pixels = () => sharp(data, { raw: info });
   const [average, files] = await Promise.all([

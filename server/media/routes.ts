@@ -10,7 +10,9 @@ import { photoFile, recordPhoto, writePhotoFiles } from './photos';
 async function uploadedFile(request: FastifyRequest): Promise<Buffer> {
   const part = request.isMultipart() ? await request.file() : undefined;
   if (part?.fieldname !== 'file') throw new Refusal('invalid', { fields: { file: 'required' } });
-  return part.toBuffer();
+  return part.toBuffer().catch(() => {
+    throw new Refusal(part.file.truncated ? 'photo_too_many_bytes' : 'malformed');
+  });
 }
 
 export const mediaArea: Area = {
