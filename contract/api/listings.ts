@@ -54,6 +54,15 @@ export const listing = listingContent.extend({
 });
 export type Listing = z.output<typeof listing>;
 
+export const listingDefaults = listingContent.pick({
+  city: true,
+  commune: true,
+  currency: true,
+  deliveryMode: true,
+  deliveryFeeMinor: true,
+});
+export type ListingDefaults = z.output<typeof listingDefaults>;
+
 const change = listingFields.extend({ version: version.optional() });
 const atVersion = z.object({ version: version.optional() });
 const ownerCall = { access: 'user', params: byListingId, reply: listing } as const;
@@ -65,6 +74,7 @@ export const listingEndpoints = {
   'DELETE /listings/:id': { summary: 'Delete a draft, or withdraw a listing', access: 'user', params: byListingId },
   'GET /listings/:id/draft': { ...ownerCall, summary: 'The owner’s working copy' },
   'PUT /listings/:id/draft': { ...ownerCall, summary: 'Save the working copy; what is published does not change', body: change },
+  'DELETE /listings/:id/draft': { ...ownerCall, summary: 'Drop the changes made since the last submission' },
   'POST /listings/:id/submit': { ...ownerCall, summary: 'Send the working copy to review', body: atVersion },
   'POST /listings/:id/duplicate': {
     ...ownerCall,
@@ -74,6 +84,11 @@ export const listingEndpoints = {
   },
   'POST /listings/:id/sold': { ...ownerCall, summary: 'Mark a live listing as sold' },
   'DELETE /listings/:id/sold': { ...ownerCall, summary: 'Undo marking a listing as sold' },
+  'GET /me/listing-defaults': {
+    summary: 'Place, currency and delivery of the seller’s last submitted listing, for the next one',
+    access: 'user',
+    reply: listingDefaults,
+  },
   'GET /me/listings': {
     summary: 'The seller’s listings in every state, last changed first',
     access: 'user',

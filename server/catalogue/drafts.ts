@@ -2,11 +2,11 @@ import type { ListingContent, ListingFields } from '@marketplace/contract/api/li
 import { label, type Language } from '@marketplace/contract/language';
 import { BLANK_LISTING, copyTitle, settleListing } from '@marketplace/contract/listingRules';
 import { REFERENCE_ALPHABET, REFERENCE_LENGTH } from '@marketplace/contract/references';
-import { eq } from 'drizzle-orm';
+import { eq, max } from 'drizzle-orm';
 import { randomText } from '../db/columns';
 import { listings, revisions } from '../db/tables/listings';
 import { transaction, type Context } from '../http/context';
-import { refuseProblems, refuseStale } from '../http/refusal';
+import { Refusal, refuseProblems, refuseStale } from '../http/refusal';
 import { ownPhotos } from '../media/photos';
 import { markStale } from '../notices/notify';
 import { ownShop } from '../shops/queries';
@@ -50,6 +50,15 @@ export const createListing = (ctx: Context, userId: string, fields: ListingField
     return listingId;
   });
 
+/** Counts discarded revisions too, so that a version never names two different copies. */
+async function nextVersion(ctx: Context, id: string): Promise<number> {
+  const [last] = await ctx.db
+    .select({ version: max(revisions.version) })
+    .from(revisions)
+    .where(eq(revisions.listingId, id));
+  return (last?.version ?? 0) + 1;
+}
+
 /** Changes the working copy only. Each save has a new version, so that a second device's stale save is noticed. */
 export const saveDraft = (ctx: Context, userId: string, id: string, change: ListingChange): Promise<LockedListing> =>
   transaction(ctx, async tx => {
@@ -57,7 +66,11 @@ export const saveDraft = (ctx: Context, userId: string, id: string, change: List
     stateAfter(listing, 'autosave');
     refuseStale(change.version, listing.workingVersion);
     const working = await revisionOf(tx, id, listing.workingVersion);
-    const next = { version: working.version + 1, content: await withChange(tx, userId, working.content, change), stock: change.stock };
+    const next = {
+      version: await nextVersion(tx, id),
+      content: await withChange(tx, userId, working.content, change),
+      stock: change.stock,
+    };
     if (working.submittedAt) await tx.db.insert(revisions).values({ listingId: id, ...next });
     else await tx.db.update(revisions).set(next).where(isRevision(id, working.version));
 
@@ -66,6 +79,15 @@ export const saveDraft = (ctx: Context, userId: string, id: string, change: List
     await tx.db.update(listings).set(set).where(eq(listings.id, id));
     await markStale(tx, userId, '/me/listings');
     return { listing: { ...listing, ...set }, shop };
+  });
+
+/** Makes the last submitted revision the working copy again. */
+export const discardChanges = (ctx: Context, userId: string, id: string): Promise<void> =>
+  transaction(ctx, async tx => {
+    const { listing } = await lockOwnListing(tx, userId, id);
+    if (!listing.submittedVersion) throw new Refusal('wrong_state');
+    await tx.db.update(listings).set({ workingVersion: listing.submittedVersion }).where(eq(listings.id, id));
+    await markStale(tx, userId, '/me/listings');
   });
 
 export const duplicateListing = (ctx: Context, userId: string, id: string, language: Language): Promise<string> =>

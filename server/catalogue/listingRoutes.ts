@@ -1,9 +1,9 @@
 import type { Area } from '../http/area';
 import { transaction, type Context } from '../http/context';
-import { createListing, duplicateListing, saveDraft } from './drafts';
+import { createListing, discardChanges, duplicateListing, saveDraft } from './drafts';
 import { editListing, markSold, submitListing, undoSold, withdrawListing } from './lifecycle';
 import { listingSeenBy, workingCopy } from './listingViews';
-import { ownListings } from './ownListings';
+import { listingDefaultsOf, ownListings } from './ownListings';
 
 async function listingAfter(ctx: Context, userId: string, id: string, change: Promise<void>) {
   await change;
@@ -14,6 +14,7 @@ export const listingsArea: Area = {
   routes(route) {
     route('GET /listings/:id', (ctx, { viewerId, params }) => listingSeenBy(ctx, viewerId, params.id));
     route('GET /me/listings', (ctx, { user, query }) => ownListings(ctx, user.id, query));
+    route('GET /me/listing-defaults', (ctx, { user }) => listingDefaultsOf(ctx, user));
 
     route('POST /listings', async (ctx, { user, body }) => workingCopy(ctx, user.id, await createListing(ctx, user.id, body)));
     route('POST /listings/:id/duplicate', async (ctx, { user, params, body }) =>
@@ -27,6 +28,11 @@ export const listingsArea: Area = {
         return workingCopy(tx, user.id, params.id);
       })
     );
+
+    route('DELETE /listings/:id/draft', async (ctx, { user, params }) => {
+      await discardChanges(ctx, user.id, params.id);
+      return workingCopy(ctx, user.id, params.id);
+    });
 
     route('PATCH /listings/:id', (ctx, { user, params: { id }, body }) =>
       listingAfter(ctx, user.id, id, editListing(ctx, user.id, id, body))

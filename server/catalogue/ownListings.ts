@@ -1,7 +1,11 @@
 import type { Parsed, Reply } from '@marketplace/contract/api/index';
+import type { ListingDefaults } from '@marketplace/contract/api/listings';
+import { BLANK_LISTING } from '@marketplace/contract/listingRules';
 import { LISTING_STATES, type ListingState } from '@marketplace/contract/listingStates';
-import { and, count, eq, isNull } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, isNull } from 'drizzle-orm';
+import type { UserRow } from '../db/tables/accounts';
 import { listings } from '../db/tables/listings';
+import { shops } from '../db/tables/shops';
 import type { Context } from '../http/context';
 import { pageByTime } from '../http/paging';
 import { findOwnShop } from '../shops/queries';
@@ -31,4 +35,12 @@ export async function ownListings(
     ),
     counts: counts as Record<ListingState, number>,
   };
+}
+
+export async function listingDefaultsOf(ctx: Context, user: UserRow): Promise<ListingDefaults> {
+  const [last] = await selectListingViews(ctx, listings.submittedVersion)
+    .where(and(eq(shops.ownerId, user.id), isNotNull(listings.submittedAt)))
+    .orderBy(desc(listings.submittedAt))
+    .limit(1);
+  return last?.revision.content ?? { ...BLANK_LISTING, city: user.city || null };
 }
