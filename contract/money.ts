@@ -31,8 +31,10 @@ export function readAmount(typed: string, currency: Currency): { minor: number }
   if (!text) return { problem: 'required' };
   if (SIGNS[currency === 'CDF' ? 'USD' : 'CDF'].test(text)) return { problem: 'amount_currency' };
 
-  const [, whole, groupMark, decimalMark, decimals = '', thousands] = AMOUNT.exec(text.replace(SIGNS[currency], '').trim()) ?? [];
-  if (!whole || (groupMark && groupMark === decimalMark)) return { problem: 'amount_unreadable' };
+  // A sign goes before or after the figure: taking it out of "12$50" would read 1,250 dollars.
+  const [figure = '', ...rest] = text.split(SIGNS[currency]).filter(Boolean);
+  const [, whole, groupMark, decimalMark, decimals = '', thousands] = AMOUNT.exec(figure.trim()) ?? [];
+  if (!whole || rest.length > 0 || (groupMark && groupMark === decimalMark)) return { problem: 'amount_unreadable' };
 
   const minor = Number(whole.replace(/\D/g, '') + decimals.padEnd(2, '0')) * (thousands ? 1000 : 1);
   const problem = amountProblem(minor, currency);
