@@ -27,6 +27,7 @@ export const REFUSALS = {
   shop_exists: [409, 'This account already has a shop'],
   shop_required: [409, 'Open a shop first'],
   shop_suspended: [403, 'This shop is suspended'],
+  contact_needs_account: [429, 'Many shops were contacted from this address today: sign in to go on'],
 
   out_of_stock: [409, 'Not enough of this item is available'],
   total_changed: [409, 'The total is no longer the one that was shown'],

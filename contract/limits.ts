@@ -12,6 +12,9 @@ export const LIMITS = {
   codeLifeSeconds: 600,
   codeGuesses: 5,
   codesPerNumberPerHour: 5,
+  shopCodesPerUserPerDay: 10,
+  shopsContactedPerAccountPerDay: 500,
+  shopsContactedPerAddressPerDay: 3000,
 
   photoBytes: 12 * 1024 * 1024,
   photoPixels: 64_000_000,

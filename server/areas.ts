@@ -1,6 +1,7 @@
 import { accountsArea } from './accounts/routes';
 import { browsingArea } from './catalogue/browsing/routes';
 import { listingsArea } from './catalogue/listingRoutes';
+import { contactArea } from './contact/routes';
 import type { Area } from './http/area';
 import { systemArea } from './http/system';
 import { mediaArea } from './media/routes';
@@ -18,6 +19,7 @@ export const AREAS: Area[] = [
   listingsArea,
   browsingArea,
   // The catalogue, then what builds on it.
+  contactArea,
   moderationArea,
   siteArea,
 ];

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { accountEndpoints } from './accounts';
 import { browsingEndpoints } from './browsing';
+import { contactEndpoints } from './contact';
 import { listingEndpoints } from './listings';
 import { mediaEndpoints } from './media';
 import { moderationEndpoints } from './moderation';
@@ -18,6 +19,7 @@ export const API = {
   ...shopEndpoints,
   ...listingEndpoints,
   ...browsingEndpoints,
+  ...contactEndpoints,
   ...orderEndpoints,
   ...moderationEndpoints,
 };

@@ -51,6 +51,8 @@ export const listing = listingContent.extend({
   modNote: z.string().nullable().optional(),
   /** For the owner only: the version of the working copy, newer than `version` while it holds unsubmitted changes. */
   draftVersion: z.int().optional(),
+  /** For the owner only: people who tapped Call or WhatsApp, each once a day. */
+  taps: z.object({ call: z.int(), whatsapp: z.int() }).optional(),
 });
 export type Listing = z.output<typeof listing>;
 

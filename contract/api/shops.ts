@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LANGUAGES } from '../language';
 import type { Endpoints } from './endpoint';
 import { byId, displayName } from './fields';
 import { phone, phoneCode } from './phoneField';
@@ -33,6 +34,12 @@ export const shopFields = z.object({
 
 export const shopEndpoints = {
   'POST /shops': { summary: 'Open a shop', access: 'user', body: shopFields, reply: shop, creates: true },
+  'POST /shops/number-code': {
+    summary: 'Send the SMS code that lets a shop show a number other than the sign-in number',
+    access: 'user',
+    body: z.object({ phone, language: z.enum(LANGUAGES).default('fr') }),
+    reply: z.object({ phone: z.string(), expiresIn: z.int() }),
+  },
   'GET /shops/:id': { summary: 'A shop’s public profile', access: 'public', params: byId, reply: shop },
   'PATCH /shops/:id': {
     summary: 'Rename a shop or change its numbers; null removes one',

@@ -54,7 +54,11 @@ export function presentRevision(view: ListingView): Listing {
   };
 }
 
-const ownerFields = ({ listing }: ListingView) => ({ modNote: listing.modNote, draftVersion: listing.workingVersion });
+const ownerFields = ({ listing }: ListingView) => ({
+  modNote: listing.modNote,
+  draftVersion: listing.workingVersion,
+  taps: { call: listing.callTaps, whatsapp: listing.whatsappTaps },
+});
 
 /** A published listing carries today's price, which a promotion may have changed since its revision. */
 export function presentListing(view: ListingView, viewerId: string | null): Listing {

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 import { theRow } from '../db/database';
 import { rateCounts } from '../db/tables/system';
 import type { Context } from './context';
@@ -24,6 +24,17 @@ export async function spendAllowance(ctx: Context, key: string, max: number, sec
       .returning()
   );
   if (count > max) throw new Refusal('too_many', { retryAfter: Math.max(1, Math.ceil((resetsAt.getTime() - Date.now()) / 1000)) });
+}
+
+/** True for the first use of a key in the period, across processes. */
+export async function isFirstUse(ctx: Context, key: string, seconds: number): Promise<boolean> {
+  const resetsAt = sql`now() + make_interval(secs => ${seconds})`;
+  const marked = await ctx.db
+    .insert(rateCounts)
+    .values({ key, count: 1, resetsAt })
+    .onConflictDoUpdate({ target: rateCounts.key, set: { resetsAt }, setWhere: lte(rateCounts.resetsAt, sql`now()`) })
+    .returning();
+  return marked.length > 0;
 }
 
 export async function resetAllowance(ctx: Context, key: string): Promise<void> {

@@ -1,14 +1,36 @@
+import { LIMITS } from '@marketplace/contract/limits';
 import type { Area } from '../http/area';
-import { shopSeenBy } from './queries';
+import { Refusal } from '../http/refusal';
+import { countNumberGuesses, sendNumberCode, type Proof } from './numberCodes';
+import { findOwnShop, shopSeenBy } from './queries';
 import { changeShop, openShop } from './rules';
 
 export const shopsArea: Area = {
   routes(route) {
-    route('POST /shops', async (ctx, { user, body }) => shopSeenBy(ctx, user.id, (await openShop(ctx, user, body)).id));
     route('GET /shops/:id', (ctx, { viewerId, params }) => shopSeenBy(ctx, viewerId, params.id));
-    route('PATCH /shops/:id', async (ctx, { user, params, body }) => {
-      await changeShop(ctx, user, params.id, body);
-      return shopSeenBy(ctx, user.id, params.id);
+
+    route('POST /shops/number-code', async (ctx, { user, body }) => {
+      await sendNumberCode(ctx, user, body.phone, body.language);
+      return { phone: body.phone, expiresIn: LIMITS.codeLifeSeconds };
     });
+
+    route(
+      'POST /shops',
+      async (ctx, { user, body }, proofs: Proof[]) => shopSeenBy(ctx, user.id, (await openShop(ctx, user, body, proofs)).id),
+      (ctx, { user, body }) => countNumberGuesses(ctx, user, body)
+    );
+
+    route(
+      'PATCH /shops/:id',
+      async (ctx, { user, params, body }, proofs: Proof[]) => {
+        await changeShop(ctx, user, params.id, body, proofs);
+        return shopSeenBy(ctx, user.id, params.id);
+      },
+      async (ctx, { user, params, body }) => {
+        // Somebody else's shop is a 404, whatever the change says.
+        if ((await findOwnShop(ctx, user.id))?.id !== params.id) throw new Refusal('not_found');
+        return countNumberGuesses(ctx, user, body);
+      }
+    );
   },
 };

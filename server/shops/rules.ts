@@ -5,27 +5,19 @@ import { shops, type ShopRow } from '../db/tables/shops';
 import { signal, transaction, type Context } from '../http/context';
 import { found, Refusal } from '../http/refusal';
 import { markStale } from '../notices/notify';
+import { redeemNumberCodes, type Proof, type ShopChange } from './numberCodes';
 import { refuseSuspended } from './queries';
 
-type ShopChange = Parsed<'PATCH /shops/:id', 'body'>;
-
-/** Nobody can publish a stranger's number. */
-function refuseUnprovenNumbers(user: UserRow, change: ShopChange): void {
-  for (const field of ['callPhone', 'whatsappPhone'] as const) {
-    if (change[field] && change[field] !== user.phone) throw new Refusal('invalid', { fields: { [`${field}Code`]: 'required' } });
-  }
-}
-
-export async function openShop(ctx: Context, user: UserRow, fields: Parsed<'POST /shops', 'body'>): Promise<ShopRow> {
-  refuseUnprovenNumbers(user, fields);
+export async function openShop(ctx: Context, user: UserRow, fields: Parsed<'POST /shops', 'body'>, proofs: Proof[]): Promise<ShopRow> {
   const { name, callPhone, whatsappPhone } = fields;
   const [shop] = await ctx.db.insert(shops).values({ ownerId: user.id, name, callPhone, whatsappPhone }).onConflictDoNothing().returning();
   if (!shop) throw new Refusal('shop_exists');
+  await redeemNumberCodes(ctx, proofs);
   await markStale(ctx, user.id, '/me');
   return shop;
 }
 
-export const changeShop = (ctx: Context, user: UserRow, shopId: string, change: ShopChange): Promise<void> =>
+export const changeShop = (ctx: Context, user: UserRow, shopId: string, change: ShopChange, proofs: Proof[]): Promise<void> =>
   transaction(ctx, async tx => {
     const shop = found(
       (
@@ -37,7 +29,7 @@ export const changeShop = (ctx: Context, user: UserRow, shopId: string, change: 
       )[0]
     );
     refuseSuspended(shop);
-    refuseUnprovenNumbers(user, change);
+    await redeemNumberCodes(tx, proofs);
     const { name = shop.name, callPhone, whatsappPhone } = change;
     // The badge vouched for the old name.
     await tx.db
@@ -45,4 +37,5 @@ export const changeShop = (ctx: Context, user: UserRow, shopId: string, change: 
       .set({ name, callPhone, whatsappPhone, verified: shop.verified && name === shop.name })
       .where(eq(shops.id, shopId));
     await signal(tx, 'catalogue', null);
+    await markStale(tx, user.id, '/shops');
   });

@@ -52,6 +52,8 @@ CREATE TABLE "listings" (
 	"stock" integer DEFAULT 1 NOT NULL,
 	"sold_out" boolean DEFAULT false NOT NULL,
 	"views" integer DEFAULT 0 NOT NULL,
+	"call_taps" integer DEFAULT 0 NOT NULL,
+	"whatsapp_taps" integer DEFAULT 0 NOT NULL,
 	"rating_sum" integer DEFAULT 0 NOT NULL,
 	"rating_count" integer DEFAULT 0 NOT NULL,
 	"title" text,

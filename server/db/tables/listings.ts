@@ -40,6 +40,8 @@ export const listings = pgTable(
     /** Sold because its stock ran out, not by hand. */
     soldOut: boolean().notNull().default(false),
     views: integer().notNull().default(0),
+    callTaps: integer().notNull().default(0),
+    whatsappTaps: integer().notNull().default(0),
     ratingSum: integer().notNull().default(0),
     ratingCount: integer().notNull().default(0),
 

@@ -1,0 +1,57 @@
+import type { ShopNumbers } from '@marketplace/contract/api/contact';
+import { LIMITS } from '@marketplace/contract/limits';
+import { phoneText } from '@marketplace/contract/phone';
+import { and, eq, or } from 'drizzle-orm';
+import { isListingShop } from '../catalogue/cards';
+import { ownedBy } from '../catalogue/listingViews';
+import { shopOpenTo, visibleTo } from '../catalogue/visibility';
+import { listings } from '../db/tables/listings';
+import { shops, type ShopRow } from '../db/tables/shops';
+import { DAY, spendAllowance } from '../http/allowances';
+import { keyedHash, transaction, type Context } from '../http/context';
+import { found, Refusal } from '../http/refusal';
+import { addressOf, isFirstToday, type Visitor } from '../http/visitors';
+
+const present = ({ callPhone, whatsappPhone }: Pick<ShopRow, 'callPhone' | 'whatsappPhone'>): ShopNumbers => ({
+  callPhone,
+  whatsappPhone,
+  written: { callPhone: callPhone && phoneText(callPhone), whatsappPhone: whatsappPhone && phoneText(whatsappPhone) },
+});
+
+/** Keeps the numbers from being harvested. A shop already seen today is free, and a refused one is not marked as seen. */
+async function spendOnShop(ctx: Context, { viewerId, request }: Visitor, shopId: string): Promise<void> {
+  const asker = viewerId ?? addressOf(request);
+  const max = viewerId ? LIMITS.shopsContactedPerAccountPerDay : LIMITS.shopsContactedPerAddressPerDay;
+  try {
+    await transaction(ctx, async tx => {
+      if (await isFirstToday(tx, 'numbers', asker, shopId)) await spendAllowance(tx, `numbers:${keyedHash(tx, asker)}`, max, DAY);
+    });
+  } catch (error) {
+    throw !viewerId && error instanceof Refusal ? new Refusal('contact_needs_account', error.reply) : error;
+  }
+}
+
+async function reveal(ctx: Context, visitor: Visitor, shop: ShopRow): Promise<ShopNumbers> {
+  if (shop.ownerId !== visitor.viewerId && (shop.callPhone || shop.whatsappPhone)) await spendOnShop(ctx, visitor, shop.id);
+  return present(shop);
+}
+
+export async function numbersOfShop(ctx: Context, visitor: Visitor, shopId: string): Promise<ShopNumbers> {
+  const { viewerId } = visitor;
+  const [shop] = await ctx.db
+    .select()
+    .from(shops)
+    .where(and(eq(shops.id, shopId), or(shopOpenTo(viewerId, shops.id), viewerId ? eq(shops.ownerId, viewerId) : undefined)));
+  return reveal(ctx, visitor, found(shop));
+}
+
+export async function numbersOfListing(ctx: Context, visitor: Visitor, listingId: string): Promise<ShopNumbers> {
+  const { viewerId } = visitor;
+  const [row] = await ctx.db
+    .select({ state: listings.state, shop: shops })
+    .from(listings)
+    .innerJoin(shops, isListingShop)
+    .where(and(eq(listings.id, listingId), or(visibleTo(viewerId, 'lookup'), viewerId ? ownedBy(viewerId) : undefined)));
+  const { state, shop } = found(row);
+  return state === 'sold' ? present({ callPhone: null, whatsappPhone: null }) : reveal(ctx, visitor, shop);
+}

@@ -1,0 +1,17 @@
+import type { Area } from '../http/area';
+import { numbersOfListing, numbersOfShop } from './numbers';
+import { countTap } from './taps';
+
+export const contactArea: Area = {
+  routes(route) {
+    route('GET /listings/:id/contact', (ctx, incoming) => {
+      incoming.reply.header('cache-control', 'no-store');
+      return numbersOfListing(ctx, incoming, incoming.params.id);
+    });
+    route('GET /shops/:id/contact', (ctx, incoming) => {
+      incoming.reply.header('cache-control', 'no-store');
+      return numbersOfShop(ctx, incoming, incoming.params.id);
+    });
+    route('POST /listings/:id/taps', (ctx, incoming) => countTap(ctx, incoming, incoming.params.id, incoming.body));
+  },
+};

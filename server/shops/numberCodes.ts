@@ -1,0 +1,59 @@
+import type { Parsed } from '@marketplace/contract/api/index';
+import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
+import { LIMITS } from '@marketplace/contract/limits';
+import { numbersToConfirm, type NumberField } from '@marketplace/contract/shopNumbers';
+import { countGuess, redeemCode, sendCode, type CodeUse } from '../accounts/codes';
+import type { UserRow } from '../db/tables/accounts';
+import type { ShopRow } from '../db/tables/shops';
+import { DAY, spendAllowance } from '../http/allowances';
+import type { Context } from '../http/context';
+import { Refusal } from '../http/refusal';
+import { findOwnShop, refuseSuspended } from './queries';
+
+export type ShopChange = Parsed<'PATCH /shops/:id', 'body'>;
+
+// In the GSM alphabet. It says what the code is for, because whoever asked for it may not own the number.
+const TEXT: Record<Language, (code: string) => string> = {
+  fr: code => `${code} est le code pour afficher ce numéro dans votre boutique ${PRODUCT_NAME}. Ne le donnez à personne.`,
+  en: code => `${code} is the code to show this number in your ${PRODUCT_NAME} shop. Do not give it to anyone.`,
+};
+
+const codeUseFor = (user: UserRow, phone: string): CodeUse => ({ phone, purpose: `shop of ${user.id}` });
+
+export async function sendNumberCode(ctx: Context, user: UserRow, phone: string, language: Language): Promise<void> {
+  const shop = await findOwnShop(ctx, user.id);
+  if (shop) refuseSuspended(shop);
+  await spendAllowance(ctx, `shop-codes:${user.id}`, LIMITS.shopCodesPerUserPerDay, DAY);
+  await sendCode(ctx, codeUseFor(user, phone), TEXT[language]);
+}
+
+export interface Proof {
+  field: `${NumberField}Code`;
+  use: CodeUse;
+  code: string;
+}
+
+/** A number given for both fields takes its code in either. */
+const proofsIn = (user: UserRow, shop: ShopRow | undefined, change: ShopChange): Proof[] =>
+  numbersToConfirm(change, [user.phone, shop?.callPhone, shop?.whatsappPhone]).map(({ phone, fields }) => {
+    const field = `${fields.find(name => change[`${name}Code`]) ?? fields[0]}Code` as const;
+    const code = change[field];
+    if (!code) throw new Refusal('invalid', { fields: { [field]: 'required' } });
+    return { field, use: codeUseFor(user, phone), code };
+  });
+
+/** Runs before the transaction, so that a wrong guess stays counted. */
+export async function countNumberGuesses(ctx: Context, user: UserRow, change: ShopChange): Promise<Proof[]> {
+  const proofs = proofsIn(user, await findOwnShop(ctx, user.id), change);
+  for (const { use } of proofs) await countGuess(ctx, use);
+  return proofs;
+}
+
+/** Nobody can publish a stranger's number. */
+export async function redeemNumberCodes(ctx: Context, proofs: Proof[]): Promise<void> {
+  for (const { field, use, code } of proofs) {
+    await redeemCode(ctx, use, code).catch((error: unknown) => {
+      throw error instanceof Refusal ? new Refusal(error.reply.code, { fields: { [field]: 'invalid' } }) : error;
+    });
+  }
+}
