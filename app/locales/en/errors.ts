@@ -29,6 +29,13 @@ export const errors = {
     shop_required: 'Open your shop first.',
     shop_suspended: 'This shop is suspended.',
 
+    out_of_stock: 'An item is no longer available in that quantity.',
+    total_changed: 'The total has changed. Check it and confirm again.',
+    cart_empty: 'Your cart is empty.',
+    cart_full: 'Your cart is full. Remove an item first.',
+    unpaid_order: 'This order has not been paid yet.',
+    already_reviewed: 'You have already reviewed this item.',
+
     own_shop: 'You cannot do that for your own shop.',
   } satisfies Record<RefusalCode | 'network' | 'timeout', string>,
 
@@ -50,6 +57,12 @@ export const errors = {
     amount_too_large: 'This amount is too large.',
     amount_whole_francs: 'Francs have no decimals.',
     amount_currency: 'This amount is in the other currency.',
+
+    unavailable: 'No longer on sale.',
+    out_of_stock: 'Out of stock.',
+    size_gone: 'No longer offered in this size.',
+    price_changed: 'The price or delivery fee has changed.',
+    not_offered: 'This is not offered here.',
 
     not_in_category: 'This does not belong to the category.',
     not_in_city: 'This is not in the chosen city.',

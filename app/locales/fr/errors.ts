@@ -30,6 +30,13 @@ export const errors: Wording<typeof english> = {
     shop_required: 'Ouvrez d’abord votre boutique.',
     shop_suspended: 'Cette boutique est suspendue.',
 
+    out_of_stock: 'Un article n’est plus disponible dans cette quantité.',
+    total_changed: 'Le total a changé. Vérifiez-le et confirmez à nouveau.',
+    cart_empty: 'Votre panier est vide.',
+    cart_full: 'Votre panier est plein. Retirez d’abord un article.',
+    unpaid_order: 'Cette commande n’est pas encore payée.',
+    already_reviewed: 'Vous avez déjà donné votre avis sur cet article.',
+
     own_shop: 'Impossible pour votre propre boutique.',
   },
 
@@ -51,6 +58,12 @@ export const errors: Wording<typeof english> = {
     amount_too_large: 'Ce montant est trop élevé.',
     amount_whole_francs: 'Les francs s’écrivent sans décimales.',
     amount_currency: 'Ce montant est dans l’autre devise.',
+
+    unavailable: 'N’est plus en vente.',
+    out_of_stock: 'Rupture de stock.',
+    size_gone: 'N’est plus proposé dans cette taille.',
+    price_changed: 'Le prix ou les frais de livraison ont changé.',
+    not_offered: 'Ce choix n’est pas proposé ici.',
 
     not_in_category: 'Cette valeur ne correspond pas à la catégorie.',
     not_in_city: 'Cette commune n’est pas dans la ville choisie.',
