@@ -21,6 +21,9 @@ export const ROUTES: Partial<Record<ScreenName, Route>> = {
   Home: { path: '', screen: HomeScreen },
   Account: { path: 'my/account', screen: AccountScreen, useBadge: useUnreadCount },
 
+  SignIn: { path: 'sign-in', screen: deferredScreen('SignInScreen') },
+  Profile: { path: 'my/profile', screen: deferredScreen('ProfileScreen'), needs: 'account' },
+  Preferences: { path: 'my/settings', screen: deferredScreen('PreferencesScreen') },
   Notices: { path: 'my/notices', screen: deferredScreen('NoticesScreen'), needs: 'account' },
 
   NotFound: { path: '*', screen: NotFoundScreen },

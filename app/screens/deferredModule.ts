@@ -3,3 +3,6 @@
 // code that the two share back into the first download.
 
 export { NoticesScreen } from './account/NoticesScreen';
+export { PreferencesScreen } from './account/PreferencesScreen';
+export { ProfileScreen } from './account/ProfileScreen';
+export { SignInScreen } from './signIn/SignInScreen';

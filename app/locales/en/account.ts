@@ -9,6 +9,7 @@ export const account = {
   changePhoto: 'Change photo',
   removePhoto: 'Remove photo',
   photoUnreadable: 'This picture could not be read. Choose another.',
+  nameLength: 'Use between {{min}} and {{max}} characters.',
   settings: 'Settings',
   language: 'Language',
   deviceLanguage: 'Same as the device',

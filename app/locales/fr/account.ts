@@ -12,6 +12,7 @@ export const account: Wording<typeof english> = {
   changePhoto: 'Changer la photo',
   removePhoto: 'Retirer la photo',
   photoUnreadable: 'Cette image est illisible. Choisissez-en une autre.',
+  nameLength: 'Saisissez entre {{min}} et {{max}} caractères.',
   settings: 'Paramètres',
   language: 'Langue',
   deviceLanguage: 'Celle de l’appareil',

@@ -1,0 +1,23 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWords } from '../hooks/useWords';
+import { ConfirmSheet } from './ConfirmSheet';
+
+/** While `active`, asks before its screen is left, so that typed text is not lost by a slip. */
+export function DiscardGuard({ active }: { active: boolean }) {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(active, ({ data }) => setLeaving(data.action));
+
+  return (
+    <ConfirmSheet
+      visible={leaving !== undefined}
+      title={t('account.discardQuestion')}
+      confirmLabel={t('account.discard')}
+      danger
+      onConfirm={() => leaving && navigation.dispatch(leaving)}
+      onClose={() => setLeaving(undefined)}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { useServices } from '../../contexts/services';
+import { useGo } from '../useGo';
+import { hasProfile, useUser } from './useUser';
+import { takeWaitingAction } from './useWithAccount';
+
+/** Leaves the sign-in screen once the person has an account and a profile, and finishes what they came for. */
+export function useReturnAfterSignIn(): void {
+  const go = useGo();
+  const user = useUser();
+  const { session } = useServices();
+  const isComplete = hasProfile(user);
+
+  useEffect(() => {
+    const { user: signedIn } = session.store.getState();
+    if (!isComplete || !signedIn) return;
+    const action = takeWaitingAction();
+    go.back();
+    action?.(signedIn);
+  }, [isComplete, session, go]);
+
+  // Someone who turns back no longer wants it done.
+  useEffect(() => () => void takeWaitingAction(), []);
+}

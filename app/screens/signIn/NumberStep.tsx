@@ -1,0 +1,63 @@
+import { mdiLockOutline } from '@mdi/js';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { FieldFrame } from '../../components/FieldFrame';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { TextField } from '../../components/TextField';
+import type { PhoneSignIn } from '../../hooks/session/usePhoneSignIn';
+import { useGo } from '../../hooks/useGo';
+import { useWords } from '../../hooks/useWords';
+import { CategoryBand } from './CategoryBand';
+import { StepHeading } from './StepHeading';
+
+export function NumberStep({ signIn }: { signIn: PhoneSignIn }) {
+  const { t } = useWords();
+  const go = useGo();
+  return (
+    <>
+      <CategoryBand />
+      <StepHeading headline={t('signIn.headline')} intro={t('signIn.intro')} />
+      <FieldFrame label={t('signIn.phone')} error={signIn.error}>
+        <Row>
+          <TextField
+            label={t('signIn.countryCode')}
+            hideLabel
+            value={signIn.callingCode}
+            onChangeText={signIn.editCallingCode}
+            inputMode="tel"
+            autoComplete="tel-country-code"
+            maxLength={5}
+            style={styles.callingCode}
+          />
+          <TextField
+            label={t('signIn.phone')}
+            hideLabel
+            value={signIn.number}
+            onChangeText={signIn.editNumber}
+            onSubmitEditing={signIn.sendCode}
+            inputMode="tel"
+            autoComplete="tel-national"
+            placeholder="081 234 5678"
+            style={styles.number}
+          />
+        </Row>
+      </FieldFrame>
+      {signIn.waitText && <Callout tone="warning" text={signIn.waitText} />}
+      <Column gap="sm">
+        <Button label={t('signIn.sendCode')} busy={signIn.isSending} disabled={Boolean(signIn.waitText)} onPress={signIn.sendCode} />
+        <Button label={t('signIn.browseFirst')} variant="plain" onPress={go.back} />
+      </Column>
+      <Row align="flex-start">
+        <Icon path={mdiLockOutline} size={16} colour="muted" />
+        <AppText variant="caption" colour="muted" grow>
+          {t('signIn.privacy')}
+        </AppText>
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ callingCode: { flex: 1 }, number: { flex: 3 } });

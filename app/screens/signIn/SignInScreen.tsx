@@ -1,0 +1,52 @@
+import type { User } from '@marketplace/contract/api/accounts';
+import { Brand } from '../../components/Brand';
+import { Button } from '../../components/Button';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { usePhoneSignIn } from '../../hooks/session/usePhoneSignIn';
+import { useProfileForm } from '../../hooks/session/useProfileForm';
+import { useReturnAfterSignIn } from '../../hooks/session/useReturnAfterSignIn';
+import { hasProfile, useUser } from '../../hooks/session/useUser';
+import { useWidth } from '../../hooks/useWidth';
+import { useWords } from '../../hooks/useWords';
+import { ProfileFields } from '../account/ProfileFields';
+import { CodeStep } from './CodeStep';
+import { NumberStep } from './NumberStep';
+import { StepHeading } from './StepHeading';
+
+/** Number, code and, on a first sign-in, profile: one screen, so that one step back returns to where the person was. */
+export function SignInScreen() {
+  const { t } = useWords();
+  const { isDesktop } = useWidth();
+  const user = useUser();
+  const signIn = usePhoneSignIn();
+  useReturnAfterSignIn();
+
+  function step() {
+    if (user) return hasProfile(user) ? null : <ProfileStep user={user} />;
+    return signIn.sentTo ? <CodeStep signIn={signIn} phone={signIn.sentTo} /> : <NumberStep signIn={signIn} />;
+  }
+
+  return (
+    <ScreenFrame
+      title={t('signIn.title')}
+      bar={!isDesktop && <Brand />}
+      width="narrow"
+      plain
+      onBack={signIn.sentTo && !user ? signIn.changeNumber : undefined}
+    >
+      {step()}
+    </ScreenFrame>
+  );
+}
+
+function ProfileStep({ user }: { user: User }) {
+  const { t } = useWords();
+  const form = useProfileForm(user);
+  return (
+    <>
+      <StepHeading headline={t('signIn.profileHeadline')} intro={t('signIn.profileIntro')} />
+      <ProfileFields form={form} />
+      <Button label={t('common.continue')} busy={form.isSaving} onPress={form.save} />
+    </>
+  );
+}

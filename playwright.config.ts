@@ -1,0 +1,24 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+const installedChromium = (process.env.PATH ?? '')
+  .split(path.delimiter)
+  .map(folder => path.join(folder, 'chromium'))
+  .find(existsSync);
+
+export default defineConfig({
+  testDir: 'tests',
+  testMatch: '*.spec.ts',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? installedChromium },
+    viewport: { width: 360, height: 740 },
+    locale: 'en-GB',
+    timezoneId: 'Africa/Kinshasa',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,98 @@
+import { DESKTOP, expect, expectAccessible, shown, test } from './support/fixtures';
+
+test('Back, Forward and reload follow the address', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await expect(page).toHaveURL('/my/account');
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await expect(page).toHaveURL('/my/settings');
+  await expect(page).toHaveTitle('Settings · Marché Congo');
+  await expect(page.getByRole('tab')).toHaveCount(0);
+
+  await page.goBack();
+  await expect(page.getByRole('tab', { name: 'Account', selected: true })).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+  await page.goForward();
+  await page.goForward();
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
+
+test('a link opens with Home beneath it, which loads only when reached', async ({ page }) => {
+  const feedCalls = [];
+  page.on('request', request => request.url().includes('/feed') && feedCalls.push(request));
+  await page.goto('/my/settings');
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  expect(feedCalls).toEqual([]);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page).toHaveURL('/');
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+});
+
+test('an unknown address offers the way home', async ({ page }) => {
+  await page.goto('/my/nothing-here');
+  await expect(shown(page, 'Page not found')).toBeVisible();
+  await page.getByRole('button', { name: 'Go to Home' }).click();
+  await expect(page).toHaveURL('/');
+});
+
+test('the language follows the device until one is chosen', async ({ openAs }) => {
+  const page = await openAs(null, '/my/settings', { locale: 'sw-CD' });
+  await expect(page.getByRole('heading', { name: 'Paramètres' })).toBeVisible();
+  await page.getByRole('radio', { name: 'English' }).click();
+  await page.reload();
+  await expect(page.getByRole('radio', { name: 'English' })).toBeChecked();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'en');
+});
+
+test('on a desktop in the dark theme, the tabs stay above every screen and a sheet keeps the keyboard', async ({ market, openAs }) => {
+  const page = await openAs(await market.buyer(), '/my/profile', { ...DESKTOP, colorScheme: 'dark' });
+  const city = page.getByRole('button', { name: /^City/ });
+  await city.press('Enter');
+  const sheet = page.getByRole('dialog', { name: 'City' });
+  await sheet.getByRole('textbox').fill("l'shi");
+  await expect(sheet.getByRole('radio')).toHaveText([/Lubumbashi/]);
+  await expectAccessible(page);
+  for (let presses = 0; presses < 5; presses++) await page.keyboard.press('Tab');
+  await expect(sheet.locator(':focus')).toHaveCount(1);
+  await page.keyboard.press('Escape');
+  await expect(city).toBeFocused();
+
+  await city.press('Enter');
+  await sheet.getByRole('radio', { name: /^Goma/ }).press('Space');
+  await expect(city).toHaveAccessibleName('City, Goma');
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page).toHaveURL('/my/account');
+});
+
+test('a notice arrives at once, and one missed offline is there on reconnecting', async ({ market, openAs }) => {
+  const seller = await market.seller();
+  const page = await openAs(seller, '/my/account');
+  await market.publish(seller, { title: 'Pagne du matin' });
+  await expect(page.getByRole('status')).toContainText('“Pagne du matin” is live.');
+  await page.getByRole('status').getByRole('button', { name: 'Close' }).click();
+
+  await page.context().setOffline(true);
+  await expect(shown(page, 'Offline')).toBeVisible();
+  await market.publish(seller, { title: 'Pagne du soir' });
+  await page.context().setOffline(false);
+  await expect(page.getByRole('tab', { name: 'Account (2)' })).toBeVisible();
+
+  await page.getByRole('button', { name: /^Notifications/ }).click();
+  await expect(shown(page, '“Pagne du soir” is live.')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('tab', { name: 'Account', exact: true })).toBeVisible();
+});
+
+test('screens that failed to download can be retried', async ({ page }) => {
+  // The first attempt is the screen's own, and the second the prefetch.
+  let attempts = 0;
+  await page.route('**/deferredModule-*', route => (++attempts <= 2 ? route.abort() : route.continue()));
+  await page.goto('/my/settings');
+  await expect.poll(() => attempts).toBe(2);
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
