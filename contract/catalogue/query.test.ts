@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { queryTerms, satisfies } from './query';
 import { indexWords } from './words';
 
-const finds = (query, title) => queryTerms(query).every(term => satisfies(indexWords(title), term));
+const finds = (query, title) => queryTerms(query).every(term => satisfies(new Set(indexWords(title)), term));
 
 test.each([
   ['levis', "Jean Levi's 501"],

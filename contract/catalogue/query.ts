@@ -93,5 +93,8 @@ export function queryTerms(text: string, { unfinished = false } = {}): Term[] {
 }
 
 /** The same test that the database makes, for a listing whose words are at hand. */
-export const satisfies = (words: readonly string[], { anyOf, prefix }: Term): boolean =>
-  anyOf.some(all => all.every(word => words.includes(word))) || (prefix !== undefined && words.some(word => word.startsWith(prefix)));
+export function satisfies(words: ReadonlySet<string>, { anyOf, prefix }: Term): boolean {
+  if (anyOf.some(all => all.every(word => words.has(word)))) return true;
+  if (prefix) for (const word of words) if (word.startsWith(prefix)) return true;
+  return false;
+}

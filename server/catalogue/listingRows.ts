@@ -7,6 +7,7 @@ import { signal, type Context } from '../http/context';
 import { found, Refusal } from '../http/refusal';
 import { markStale, MODERATORS } from '../notices/notify';
 import { isListingShop } from './cards';
+import { changeOf } from './search/tokens';
 
 export interface LockedListing {
   listing: ListingRow;
@@ -45,7 +46,7 @@ export async function changeListing(ctx: Context, { listing, shop }: LockedListi
       .returning()
   );
   const states = [listing.state, changed.state];
-  if (states.some(isPublicState)) await signal(ctx, 'catalogue', null);
+  if (states.some(isPublicState)) await signal(ctx, 'catalogue', changeOf(listing.tokens, changed.tokens));
   if (states.includes('pending')) await markStale(ctx, MODERATORS, '/moderation');
   await markStale(ctx, shop.ownerId, '/me/listings', `/listings/${listing.id}`);
   return { listing: changed, shop };

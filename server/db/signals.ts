@@ -7,8 +7,8 @@ import type { Database, Db } from './database';
 export interface SignalTable {
   /** `to` is a user's id, or `moderators`. */
   socket: { to: string; event: SocketEvent };
-  /** Something that public replies show has changed: a listing, a shop or the exchange rate. */
-  catalogue: null;
+  /** Something that public replies show has changed: one listing, which had or has these search tokens, or (null) anything. */
+  catalogue: { tokens: string[] } | null;
   /** What this person may see has changed: a block or a report. */
   viewer: { userId: string };
   signedOut: { sessionId: string };

@@ -1,4 +1,6 @@
+import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
+import etag from '@fastify/etag';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
@@ -48,6 +50,8 @@ export async function createFramework(logLevel: string): Promise<FastifyInstance
     body ? parseJson(request, body, done) : done(null, undefined)
   );
 
+  await app.register(etag, { weak: true });
+  await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
   await app.register(cookie);
   await app.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 8 } });
   await app.register(websocket, { options: { maxPayload: 1024 } });

@@ -85,6 +85,8 @@ export function routeMaker(app: FastifyInstance, ctx: Context): Route {
         const caller = request.getDecorator<Caller>('caller');
         const incoming = { ...caller, params, query, body, request, reply } as Incoming<typeof call>;
         reply.status(endpoint.creates ? 201 : endpoint.reply ? 200 : 204);
+        // A device may keep a reply, but asks each time whether its ETag still holds.
+        if (method === 'GET') reply.header('cache-control', 'private, no-cache');
 
         const key = endpoint.creates && request.headers['idempotency-key'];
         const attempt = key && {

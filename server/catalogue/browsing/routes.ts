@@ -1,33 +1,59 @@
+import type { PageQuery } from '@marketplace/contract/api/fields';
+import { queryTerms } from '@marketplace/contract/catalogue/query';
 import { readTitle } from '@marketplace/contract/catalogue/titleReading';
-import { readSetting, writeSetting } from '../../db/storedSettings';
+import { findReference } from '@marketplace/contract/references';
 import type { Area } from '../../http/area';
-import { signal, transaction } from '../../http/context';
 import { found } from '../../http/refusal';
 import { completeQuery } from '../search/completions';
 import { countFacets } from '../search/facets';
+import { readChoices, tagGroups } from '../search/filters';
 import { searchListings } from '../search/results';
+import { exchangeRateOf, setExchangeRate } from './exchangeRate';
 import { cityFirst, shopListings, similarListings } from './lists';
+import { ANY_LISTING, replyCache, type Answer } from './replyCache';
 
 export const browsingArea: Area = {
-  routes(route, _app, { db }) {
-    const rate = () => readSetting(db, 'cdfPerUsd');
+  routes(route, _app, ctx) {
+    const { db } = ctx;
+    const rate = exchangeRateOf(ctx);
+    const cached = replyCache(ctx);
 
-    route('GET /feed', (_ctx, { viewerId, query }) => cityFirst(db, viewerId, query));
-    route('GET /deals', (_ctx, { viewerId, query }) => cityFirst(db, viewerId, { ...query, discounted: true }));
-    route('GET /search', async (_ctx, { viewerId, query }) => searchListings(db, viewerId, query, await rate()));
-    route('GET /search/facets', async (_ctx, { viewerId, query }) => countFacets(db, viewerId, query, await rate()));
-    route('GET /suggestions/search', async (_ctx, { viewerId, query }) => ({ items: await completeQuery(db, viewerId, query.q) }));
-    route('GET /suggestions/listing', async (_ctx, { query }) => readTitle(query.title));
-    route('GET /listings/:id/similar', (ctx, { viewerId, params, query }) => similarListings(ctx, viewerId, params.id, query));
-    route('GET /shops/:id/listings', (ctx, { viewerId, params, query }) => shopListings(ctx, viewerId, params.id, query));
+    async function cityPage(viewerId: string | null, query: PageQuery & { city?: string; discounted?: boolean }): Promise<Answer> {
+      const body = await cityFirst(db, viewerId, query);
+      const { city } = query;
+      const isAllInCity = city && body.nextCursor && body.items.every(card => card.city === city);
+      return { body, cards: body.items, concern: isAllInCity ? { terms: [], tags: tagGroups({ city: [city] }) } : ANY_LISTING };
+    }
+    route('GET /feed', (_ctx, incoming) => cached(incoming, viewerId => cityPage(viewerId, incoming.query)));
+    route('GET /deals', (_ctx, incoming) => cached(incoming, viewerId => cityPage(viewerId, { ...incoming.query, discounted: true })));
 
-    route('GET /exchange-rate', async () => ({ cdfPerUsd: found(await rate()) }));
-    route('PUT /moderation/exchange-rate', (ctx, { body }) =>
-      transaction(ctx, async tx => {
-        await writeSetting(tx.db, 'cdfPerUsd', body.cdfPerUsd);
-        await signal(tx, 'catalogue', null);
-        return body;
+    route('GET /search', (_ctx, incoming) =>
+      cached(incoming, async viewerId => {
+        const { query } = incoming;
+        const { body, terms } = await searchListings(db, viewerId, query, await rate());
+        const concern = findReference(query.q ?? '') ? ANY_LISTING : { terms, tags: tagGroups(readChoices(query)) };
+        return { body, cards: body.items, concern };
       })
     );
+    route('GET /search/facets', (_ctx, incoming) =>
+      cached(incoming, async viewerId => ({ body: await countFacets(db, viewerId, incoming.query, await rate()), concern: ANY_LISTING }))
+    );
+    route('GET /suggestions/search', (_ctx, incoming) =>
+      cached(incoming, async viewerId => {
+        const { q } = incoming.query;
+        const concern = { terms: queryTerms(q, { unfinished: true }), tags: [] };
+        return { body: { items: await completeQuery(db, viewerId, q) }, concern };
+      })
+    );
+
+    route('GET /suggestions/listing', async (_ctx, { query }) => readTitle(query.title));
+    route('GET /listings/:id/similar', (_ctx, { viewerId, params, query }) => similarListings(ctx, viewerId, params.id, query));
+    route('GET /shops/:id/listings', (_ctx, { viewerId, params, query }) => shopListings(ctx, viewerId, params.id, query));
+
+    route('GET /exchange-rate', async () => ({ cdfPerUsd: found(await rate()) }));
+    route('PUT /moderation/exchange-rate', async (_ctx, { body }) => {
+      await setExchangeRate(ctx, body.cdfPerUsd);
+      return body;
+    });
   },
 };

@@ -1,4 +1,5 @@
 import type { Parsed, Reply } from '@marketplace/contract/api/index';
+import type { Term } from '@marketplace/contract/catalogue/query';
 import { findReference } from '@marketplace/contract/references';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../db/database';
@@ -32,12 +33,18 @@ export async function cardByReference(db: Db, viewerId: string | null, q: string
   return row && presentCard(row);
 }
 
-export async function searchListings(db: Db, viewerId: string | null, query: SearchQuery, rateNow?: number): Promise<Reply<'GET /search'>> {
+export interface Results {
+  body: Reply<'GET /search'>;
+  /** The query's words if they found something as typed. Otherwise none, as any listing may change how the query is read. */
+  terms: Term[];
+}
+
+export async function searchListings(db: Db, viewerId: string | null, query: SearchQuery, rateNow?: number): Promise<Results> {
   const { q = '', sort = 'relevance', discounted, limit } = query;
   const choices = readChoices(query);
   const from = readBookmark(query.cursor);
   const referenced = !from && (await cardByReference(db, viewerId, q));
-  if (referenced) return { items: [referenced], nextCursor: null, byReference: true };
+  if (referenced) return { body: { items: [referenced], nextCursor: null, byReference: true }, terms: [] };
 
   // Later pages keep the first one's reading and rate, or a change of either would repeat or skip listings.
   const [firstReader, firstRate] = from?.memo ?? [];
@@ -50,7 +57,7 @@ export async function searchListings(db: Db, viewerId: string | null, query: Sea
     const matches = sort === 'relevance' && all ? [title, allOf(all, without(title))] : [all];
     const stages = matches.map(match => ({ ...chosen(choices, match), ...narrowed }));
     const page = await stagedPage(db, { viewerId, stages, order: orderOf(query, cdfPerUsd), from, limit, memo: [reader, cdfPerUsd ?? 0] });
-    if (page.items.length > 0) return { ...page, correctedTo: reading.correctedTo };
+    if (page.items.length > 0) return { body: { ...page, correctedTo: reading.correctedTo }, terms: reader === 0 ? reading.terms : [] };
   }
-  return { items: [], nextCursor: null };
+  return { body: { items: [], nextCursor: null }, terms: [] };
 }

@@ -55,7 +55,7 @@ export async function correctedQuery(db: Db, viewerId: string | null, q: string)
   if (ids.length === 0) return undefined;
   const found = await db.select({ tokens: listings.tokens }).from(listings).where(inArray(listings.id, ids)).orderBy(listings.id);
   const readings = found.map(({ tokens }) => {
-    const words = tokensIn(tokens);
+    const words = new Set(tokensIn(tokens));
     const slips = terms.filter(term => !satisfies(words, term));
     const mended = new Map(slips.map(({ typed }) => [typed, candidates.get(typed)?.find(near => satisfies(words, near))?.typed]));
     return fold(q).replace(/\p{L}+/gu, word => mended.get(word) ?? word);

@@ -31,6 +31,15 @@ export function tokenVector(listing: Searchable): string {
 
 export const tokensIn = (vector: string | null): string[] => (vector ? vector.slice(1, -1).split("' '") : []);
 
+// PostgreSQL refuses a notification of 8,000 bytes.
+const SIGNAL_MAX_BYTES = 7000;
+
+/** What caches are told about a listing that had one vector and now has the other. */
+export function changeOf(before: string | null, after: string | null): { tokens: string[] } | null {
+  const tokens = [...new Set([...tokensIn(before), ...tokensIn(after)])].filter(token => !token.startsWith(TITLE_MARK));
+  return Buffer.byteLength(JSON.stringify(tokens)) > SIGNAL_MAX_BYTES ? null : { tokens };
+}
+
 // The rest writes tsquery text. An empty string asks for nothing.
 
 const joined = (operator: string, parts: string[]): string => {

@@ -1,0 +1,96 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { eq } from 'drizzle-orm';
+import { openPostgres } from '../../db/postgres';
+import { listings } from '../../db/tables/listings';
+import { buildDemoServer } from '../../demo/demoServer';
+import { caller } from '../../testing/people';
+import { onPostgres, serverForTests } from '../../testing/testServer';
+
+const market = serverForTests();
+
+/** Whether each kind of list shows the listing, asked twice so that the second reply is a kept one. */
+async function showing(person, { id, title }) {
+  const lists = ['/feed?city=goma', '/deals', `/search?q=${title}`, `/search?q=${title}z`, `/search?q=${id}`, '/search?category=wax'];
+  const read = async () => [
+    ...(await Promise.all(lists.map(async path => (await person.get(path)).items.some(card => card.id === id)))),
+    (await person.get(`/search/facets?q=${title}`)).total === 1,
+    (await person.get(`/suggestions/search?q=${title}`)).items.length === 1,
+  ];
+  return [...new Set([...(await read()), ...(await read())])];
+}
+
+const fields = title => ({ title, category: 'wax', city: 'goma', oldPriceMinor: 5_000_000 });
+
+test('a publication, a sale, its undoing and a withdrawal each show on the very next request', async () => {
+  const seller = await market.seller();
+  const listing = await market.submit(seller, fields('okapi'));
+  expect(await showing(market.guest, listing)).toEqual([false]);
+  await market.approve(listing);
+  expect(await showing(market.guest, listing)).toEqual([true]);
+  await seller.post(`/listings/${listing.id}/sold`);
+  expect(await showing(market.guest, listing)).toEqual([false]);
+  await seller.delete(`/listings/${listing.id}/sold`);
+  expect(await showing(market.guest, listing)).toEqual([true]);
+  await seller.delete(`/listings/${listing.id}`);
+  expect(await showing(market.guest, listing)).toEqual([false]);
+});
+
+test('a listing with too many words to name in a signal is dropped all the same', async () => {
+  const seller = await market.seller();
+  const description = Array.from({ length: 1900 }, (_, i) => String.fromCodePoint(0x4e00 + i)).join(' ');
+  const listing = await market.publish(seller, { ...fields('bonobo'), description });
+  expect(await showing(market.guest, listing)).toEqual([true]);
+  await seller.post(`/listings/${listing.id}/sold`);
+  expect(await showing(market.guest, listing)).toEqual([false]);
+});
+
+test('a reply is kept through changes that do not concern it', async () => {
+  const seller = await market.seller();
+  const { id } = await market.publish(seller, fields('gorille'));
+  await market.guest.get('/search?q=gorille');
+  await market.ctx.db.update(listings).set({ title: 'changed without a signal' }).where(eq(listings.id, id));
+  await market.publish(seller, fields('pangolin'));
+  expect((await market.guest.get('/search?q=gorille')).items).toMatchObject([{ title: 'gorille' }]);
+});
+
+test('a kept card loses its discount when that ends', async () => {
+  const endsAt = Date.now() + 3000;
+  await market.publish(await market.seller(), { ...fields('calao'), discountEndsAt: new Date(endsAt).toISOString() });
+  await market.guest.get('/search?q=calao');
+  await sleep(endsAt - Date.now() + 50);
+  const [card] = (await market.guest.get('/search?q=calao')).items;
+  expect([card.priceMinor, card.oldPriceMinor]).toEqual([5_000_000, undefined]);
+});
+
+test('twenty cards are compressed into 3 KB, and cost nothing when unchanged', async () => {
+  const seller = await market.seller();
+  for (let i = 0; i < 21; i++) {
+    const photos = [{ key: (await seller.upload()).key }];
+    await market.publish(seller, { ...fields(`Vlisco ${i * 7919} motif ${(i * 104729).toString(36)}`), city: 'bunia', photos });
+  }
+  for (const encoding of ['br', 'gzip']) {
+    const { headers, body } = await market.guest.send('GET', '/feed?city=bunia', undefined, { 'accept-encoding': encoding });
+    expect([headers.get('content-encoding'), body.items.length]).toEqual([encoding, 20]);
+    expect(Number(headers.get('content-length'))).toBeLessThan(3000);
+  }
+  for (const url of ['/feed?city=bunia', `/shops/${seller.shop.id}/listings`]) {
+    const { headers } = await market.app.inject({ url });
+    const again = await market.app.inject({ url, headers: { 'if-none-match': headers.etag, 'accept-encoding': 'br' } });
+    expect([again.statusCode, again.body, headers['cache-control']]).toEqual([304, '', 'private, no-cache']);
+  }
+});
+
+onPostgres('another process hears of a sale', async () => {
+  const { app } = await buildDemoServer(await openPostgres(market.databaseUrl), market.ctx.settings, 'error');
+  try {
+    const elsewhere = caller(await app.listen({ port: 0, host: '127.0.0.1' }));
+    const seller = await market.seller();
+    const listing = await market.publish(seller, fields('leopard'));
+    expect(await showing(elsewhere, listing)).toEqual([true]);
+    await seller.post(`/listings/${listing.id}/sold`);
+    await sleep(1000);
+    expect(await showing(elsewhere, listing)).toEqual([false]);
+  } finally {
+    await app.close();
+  }
+});

@@ -1,0 +1,36 @@
+import { hash } from 'node:crypto';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import type { FastifyReply } from 'fastify';
+
+const COMPRESS_FROM_BYTES = 1024;
+
+const COMPRESSORS = {
+  br: (bytes: Buffer) => brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } }),
+  gzip: (bytes: Buffer) => gzipSync(bytes),
+};
+type Encoding = keyof typeof COMPRESSORS;
+
+// A weighted encoding ("br;q=0.5") is left to the compression plugin to negotiate.
+const ACCEPTED = { br: /\bbr\s*(,|$)/, gzip: /\bgzip\s*(,|$)/ };
+
+/** A JSON reply that will be sent many times, so is serialised, hashed and compressed only once. */
+export interface PackedReply {
+  bytes: Buffer;
+  etag: string;
+  compressed: Partial<Record<Encoding, Buffer>>;
+}
+
+export function packReply(body: unknown): PackedReply {
+  const bytes = Buffer.from(JSON.stringify(body));
+  return { bytes, etag: `W/"${hash('sha1', bytes, 'base64')}"`, compressed: {} };
+}
+
+export function sendPacked(reply: FastifyReply, { bytes, etag, compressed }: PackedReply): FastifyReply {
+  const accepted = (bytes.length >= COMPRESS_FROM_BYTES && reply.request.headers['accept-encoding']) || '';
+  const encoding = ACCEPTED.br.test(accepted) ? 'br' : ACCEPTED.gzip.test(accepted) ? 'gzip' : undefined;
+  reply.header('content-type', 'application/json; charset=utf-8').header('etag', etag);
+  if (!encoding) return reply.send(bytes);
+  // Copied, since zlib's result is a slice that keeps a 16 KB block alive.
+  compressed[encoding] ??= Buffer.from(COMPRESSORS[encoding](bytes));
+  return reply.header('content-encoding', encoding).header('vary', 'accept-encoding').send(compressed[encoding]);
+}
