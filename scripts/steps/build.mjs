@@ -1,0 +1,47 @@
+import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { inRoot, mustRun } from './shell.mjs';
+import { whenStale } from './staleness.mjs';
+
+const COMMON_INPUTS = ['contract', 'package.json', 'package-lock.json', 'scripts/steps/build.mjs'];
+const SERVER = { label: 'Building the server', inputs: ['server', ...COMMON_INPUTS], output: 'dist/server' };
+const WEBSITE = { label: 'Building the website (a minute or two the first time)', inputs: ['app', ...COMMON_INPUTS], output: 'dist/web' };
+
+export const buildServer = () =>
+  whenStale(SERVER, async () => {
+    const esbuild = await import('esbuild');
+    const { dependencies } = JSON.parse(await readFile(inRoot('package.json'), 'utf8'));
+    await rm(inRoot(SERVER.output), { recursive: true, force: true });
+    await esbuild.build({
+      entryPoints: [inRoot('server/cli/main.ts')],
+      outfile: inRoot(SERVER.output, 'marketplace.js'),
+      banner: { js: '#!/usr/bin/env node' },
+      bundle: true,
+      platform: 'node',
+      target: 'node20.19',
+      external: Object.keys(dependencies),
+    });
+    await cp(inRoot('server/db/migrations'), inRoot(SERVER.output, 'migrations'), { recursive: true });
+  });
+
+async function precompress(file) {
+  const bytes = await readFile(file);
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+}
+
+export const buildWebsite = () =>
+  whenStale(WEBSITE, async () => {
+    const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' };
+    mustRun('expo', ['export', '--platform', 'web', '--output-dir', `../${WEBSITE.output}`], { cwd: inRoot('app'), env });
+    const files = await readdir(inRoot(WEBSITE.output), { recursive: true });
+    await Promise.all(
+      files.filter(file => /\.(js|css|html|json|svg|ico)$/.test(file)).map(file => precompress(inRoot(WEBSITE.output, file)))
+    );
+  });
+
+export async function build() {
+  await buildServer();
+  await buildWebsite();
+}
