@@ -53,6 +53,8 @@ export const listing = listingContent.extend({
   draftVersion: z.int().optional(),
   /** For the owner only: people who tapped Call or WhatsApp, each once a day. */
   taps: z.object({ call: z.int(), whatsapp: z.int() }).optional(),
+  /** For the owner only: the working copy is newer than the last submission. */
+  hasUnsubmittedChanges: z.boolean().optional(),
 });
 export type Listing = z.output<typeof listing>;
 

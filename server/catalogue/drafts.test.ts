@@ -23,7 +23,8 @@ test('discarding changes restores what was submitted, and their version is never
   const listing = await market.publish(seller, { stock: 3 });
   const path = `/listings/${listing.id}/draft`;
   const dropped = await seller.put(path, { title: 'Robe bleue', stock: 9 });
-  expect(await seller.delete(path)).toMatchObject({ title: 'Robe rouge', stock: 3, state: 'live', draftVersion: listing.version });
+  expect(dropped.hasUnsubmittedChanges).toBe(true);
+  expect(await seller.delete(path)).toMatchObject({ title: 'Robe rouge', stock: 3, state: 'live', hasUnsubmittedChanges: false });
   await seller.put(path, { title: 'Robe verte' });
   expect((await seller.send('PUT', path, { title: 'Robe noire', version: dropped.version })).status).toBe(409);
 });

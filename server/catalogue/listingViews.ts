@@ -57,6 +57,7 @@ export function presentRevision(view: ListingView): Listing {
 const ownerFields = ({ listing }: ListingView) => ({
   modNote: listing.modNote,
   draftVersion: listing.workingVersion,
+  hasUnsubmittedChanges: listing.workingVersion > (listing.submittedVersion ?? Infinity),
   taps: { call: listing.callTaps, whatsapp: listing.whatsappTaps },
 });
 
