@@ -24,6 +24,10 @@ export const errors = {
     expired_code: 'This code has expired. Ask for a new one.',
 
     not_a_picture: 'This file is not a picture we can read. Use JPEG, PNG or WebP.',
+    photo_heic: 'This photo is in the iPhone’s HEIC format, which cannot be read here. Choose a JPEG, or add it from the phone app.',
+    photo_damaged: 'This photo is damaged or incomplete. Add it again.',
+    photo_too_many_bytes: 'This file is over 12 MB. Choose a smaller one.',
+    photo_too_many_pixels: 'This picture has more than 64 million pixels. Choose a smaller one.',
 
     shop_exists: 'You already have a shop.',
     shop_required: 'Open your shop first.',

@@ -25,6 +25,10 @@ export const errors: Wording<typeof english> = {
     expired_code: 'Ce code a expiré. Demandez-en un nouveau.',
 
     not_a_picture: 'Ce fichier n’est pas une image lisible. Utilisez JPEG, PNG ou WebP.',
+    photo_heic: 'Cette photo est au format HEIC de l’iPhone, illisible ici. Choisissez un JPEG, ou ajoutez-la depuis l’application.',
+    photo_damaged: 'Cette photo est abîmée ou incomplète. Ajoutez-la à nouveau.',
+    photo_too_many_bytes: 'Ce fichier dépasse 12 Mo. Choisissez-en un plus léger.',
+    photo_too_many_pixels: 'Cette image dépasse 64 millions de pixels. Choisissez-en une plus petite.',
 
     shop_exists: 'Vous avez déjà une boutique.',
     shop_required: 'Ouvrez d’abord votre boutique.',
