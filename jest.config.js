@@ -1,3 +1,5 @@
+const onPhone = require('./app/testing/jestProject');
+
 const onNode = name => ({
   displayName: name,
   roots: [`<rootDir>/${name}`],
@@ -7,5 +9,5 @@ const onNode = name => ({
 
 module.exports = {
   testTimeout: 60_000,
-  projects: [onNode('contract'), onNode('server')],
+  projects: [onNode('contract'), onNode('server'), onPhone('android'), onPhone('ios')],
 };

@@ -1,0 +1,38 @@
+const path = require('node:path');
+
+const app = path.resolve(__dirname, '..');
+const packageFile = (name, file) => path.join(path.dirname(require.resolve(`${name}/package.json`)), file);
+
+/** Runs the app's tests on that platform's code paths. */
+module.exports = platform => {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, babelOptions] = preset.transform['\\.[jt]sx?$'];
+  return {
+    ...preset,
+    displayName: platform,
+    roots: [app],
+    testMatch: ['**/*.test.ts?(x)'],
+    resolver: packageFile('react-native-worklets', 'jest/resolver.js'),
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': [
+        transformer,
+        { ...babelOptions, configFile: path.join(app, 'babel.config.js'), plugins: [require.resolve('./importAsRequire')] },
+      ],
+    },
+    transformIgnorePatterns: ['/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|standard-navigation))'],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^axios$': packageFile('axios', 'dist/node/axios.cjs'),
+      // Its build is marked as ES modules, which Jest will not transform once they are enabled for the embedded database.
+      '^@react-navigation/([\\w-]+)$': '<rootDir>/node_modules/@react-navigation/$1/src/index.tsx',
+      '^ws$': require.resolve('ws'),
+      '^react-native-gesture-handler/ReanimatedSwipeable$': packageFile(
+        'react-native-gesture-handler',
+        'src/components/ReanimatedSwipeable'
+      ),
+    },
+    setupFiles: [require.resolve('./nodeNetwork.js'), ...preset.setupFiles, packageFile('react-native-gesture-handler', 'jestSetup.js')],
+    setupFilesAfterEnv: [require.resolve('./device.js')],
+  };
+};

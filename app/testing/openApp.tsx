@@ -1,0 +1,53 @@
+import NetInfo from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { App } from '../App';
+import { hideToast } from '../contexts/toasts';
+import { hasLaunched } from '../repositories/preferences';
+import { loadDeferred } from '../screens/deferred';
+import { createAppServices } from '../services/appServices';
+import { serverUrl } from '../utils/serverUrl';
+
+const closers = new Set<() => void>();
+
+afterEach(() => {
+  closers.forEach(close => close());
+  onlineManager.setOnline(true);
+});
+
+/**
+ * Starts the whole app, at `path` as if by a link. `as` signs that person in first; without it the device's storage decides,
+ * so `close()` and a second `openApp()` are a restart.
+ */
+export async function openApp({ as = undefined, path = undefined, firstLaunch = false } = {}) {
+  const services = createAppServices();
+  if (as) {
+    await services.api.call('POST /auth/otp/request', { body: { phone: as.phone } });
+    await services.session.signIn(as.phone, '123456');
+  }
+  if (!firstLaunch) await hasLaunched.write(true);
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? serverUrl(path) : null);
+  await loadDeferred();
+
+  const view = render(<App services={services} />);
+  function close() {
+    closers.delete(close);
+    view.unmount();
+    services.queryClient
+      .getMutationCache()
+      .getAll()
+      .forEach(mutation => mutation.destroy());
+    services.queryClient.clear();
+    hideToast();
+  }
+  closers.add(close);
+  await waitFor(() => expect(screen.UNSAFE_getByProps({ role: 'main' })).toBeTruthy());
+  return { ...services, close };
+}
+
+/** Has the phone report that its connection came or went. */
+export function setConnected(isConnected: boolean) {
+  const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
+  act(() => listener({ isConnected }));
+}
