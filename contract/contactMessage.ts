@@ -13,7 +13,7 @@ export const CONTACT_LABELS = {
   call: label('Appeler', 'Call'),
   whatsapp: label('WhatsApp'),
   safety: label('Voyez l’article avant d’envoyer de l’argent.', 'See the item before you send any money.'),
-  askOnWhatsapp: label('Demander sur WhatsApp', 'Ask on WhatsApp'),
+  askSeller: label('Une question au vendeur', 'Ask the seller'),
   available: label('Toujours disponible\u00A0?', 'Still available?'),
   last_price: label('Dernier prix\u00A0?', 'Last price?'),
   delivery: label('Livraison chez moi\u00A0?', 'Delivery to my city?'),

@@ -2,6 +2,7 @@ import { changeLanguage } from 'i18next';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { deviceLanguage } from '../locales';
+import { loadContactBook } from '../repositories/contactBook';
 import { chosenLanguage, hasLaunched } from '../repositories/preferences';
 import type { AppServices } from '../services/appServices';
 import { watchDevice } from '../services/network/watchDevice';
@@ -13,7 +14,7 @@ interface Launch {
 
 async function launch({ session }: AppServices): Promise<Launch> {
   watchDevice();
-  const [language, launchedBefore] = await Promise.all([chosenLanguage.read(), hasLaunched.read(), session.restore()]);
+  const [language, launchedBefore] = await Promise.all([chosenLanguage.read(), hasLaunched.read(), session.restore(), loadContactBook()]);
   await changeLanguage(language ?? deviceLanguage());
   hasLaunched.write(true).catch(log.warn);
   // The website opens on its content; a fresh phone app opens on sign-in.

@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { DemoMark } from '../components/DemoMark';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { ToastHost } from '../components/ToastHost';
+import { useTapDelivery } from '../hooks/contact/useTapDelivery';
 import { useLiveUpdates } from '../hooks/notices/useLiveUpdates';
 import { useSessionEffects } from '../hooks/session/useSessionEffects';
 import { themedStyles } from '../hooks/useTheme';
@@ -20,6 +21,7 @@ export function AppFrame({ currentScreen, children }: { currentScreen: string | 
   const { isDesktop } = useWidth();
   useSessionEffects();
   useLiveUpdates();
+  useTapDelivery();
 
   useEffect(() => {
     const timer = setTimeout(loadDeferred, PREFETCH_AFTER_MS);

@@ -24,6 +24,7 @@ export const ROUTES: Partial<Record<ScreenName, Route>> = {
   SignIn: { path: 'sign-in', screen: deferredScreen('SignInScreen') },
   Profile: { path: 'my/profile', screen: deferredScreen('ProfileScreen'), needs: 'account' },
   Preferences: { path: 'my/settings', screen: deferredScreen('PreferencesScreen') },
+  ShopSettings: { path: 'my/shop', screen: deferredScreen('ShopSettingsScreen'), needs: 'account' },
   Notices: { path: 'my/notices', screen: deferredScreen('NoticesScreen'), needs: 'account' },
 
   NotFound: { path: '*', screen: NotFoundScreen },

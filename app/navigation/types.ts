@@ -14,6 +14,7 @@ declare global {
     Profile: undefined;
     Preferences: undefined;
     Notices: undefined;
+    ShopSettings: undefined;
 
     NotFound: undefined;
   }

@@ -5,4 +5,5 @@
 export { NoticesScreen } from './account/NoticesScreen';
 export { PreferencesScreen } from './account/PreferencesScreen';
 export { ProfileScreen } from './account/ProfileScreen';
+export { ShopSettingsScreen } from './shop-setup/ShopSettingsScreen';
 export { SignInScreen } from './signIn/SignInScreen';

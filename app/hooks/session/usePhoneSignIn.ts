@@ -9,7 +9,7 @@ import { useCountdown } from '../useCountdown';
 import { useWords } from '../useWords';
 
 export const CODE_DIGITS = 6;
-const RESEND_AFTER_SECONDS = 30;
+export const RESEND_AFTER_SECONDS = 30;
 
 /** The number, then its code. */
 export function usePhoneSignIn() {

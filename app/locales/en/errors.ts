@@ -32,6 +32,7 @@ export const errors = {
     shop_exists: 'You already have a shop.',
     shop_required: 'Open your shop first.',
     shop_suspended: 'This shop is suspended.',
+    contact_needs_account: 'Many sellers were contacted from your network today. Sign in to go on.',
 
     out_of_stock: 'An item is no longer available in that quantity.',
     total_changed: 'The total has changed. Check it and confirm again.',

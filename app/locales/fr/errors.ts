@@ -33,6 +33,7 @@ export const errors: Wording<typeof english> = {
     shop_exists: 'Vous avez déjà une boutique.',
     shop_required: 'Ouvrez d’abord votre boutique.',
     shop_suspended: 'Cette boutique est suspendue.',
+    contact_needs_account: 'Beaucoup de vendeurs ont été contactés depuis votre réseau aujourd’hui. Connectez-vous pour continuer.',
 
     out_of_stock: 'Un article n’est plus disponible dans cette quantité.',
     total_changed: 'Le total a changé. Vérifiez-le et confirmez à nouveau.',

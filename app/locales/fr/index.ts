@@ -1,13 +1,17 @@
 import { account } from './account';
 import { common } from './common';
+import { contact } from './contact';
 import { errors } from './errors';
 import { notices } from './notices';
+import { shopSetup } from './shopSetup';
 import { signIn } from './signIn';
 
 export const fr = {
   account,
   common,
+  contact,
   errors,
   notices,
+  shopSetup,
   signIn,
 };

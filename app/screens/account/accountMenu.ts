@@ -1,5 +1,5 @@
 import type { User } from '@marketplace/contract/api/accounts';
-import { mdiBellOutline, mdiCogOutline } from '@mdi/js';
+import { mdiBellOutline, mdiCogOutline, mdiStoreEditOutline } from '@mdi/js';
 import type { ParseKeys } from 'i18next';
 import { useUnreadCount } from '../../hooks/notices/useNotices';
 import type { Destination } from '../../hooks/useGo';
@@ -24,6 +24,7 @@ export const ACCOUNT_MENU: Record<(typeof MENU_SECTIONS)[number], MenuEntry[]> =
   ],
   selling: [
     // A seller's shop and business.
+    { label: 'shopSetup.edit', icon: mdiStoreEditOutline, opens: ['ShopSettings'], shownTo: 'seller' },
   ],
   general: [
     { label: 'notices.title', icon: mdiBellOutline, opens: ['Notices'], useBadge: useUnreadCount },

@@ -1,9 +1,11 @@
+import { eraseContactBook } from '../../repositories/contactBook';
 import { clearPersonalValues } from '../../repositories/storedValue';
 
 /** What erases a person's data from the device. An area that keeps any outside `personalValue` adds its eraser here. */
 const ERASERS: (() => Promise<void> | void)[] = [
   // Every `personalValue`.
   clearPersonalValues,
+  eraseContactBook,
 ];
 
 export async function erasePersonalData(): Promise<void> {

@@ -1,0 +1,35 @@
+import { priceText, type Currency } from '@marketplace/contract/money';
+import { priceNow, type Offer } from '@marketplace/contract/pricing';
+import { itemPath, shopPath } from '@marketplace/contract/references';
+import { setStringAsync } from 'expo-clipboard';
+import { showFailure, showToast } from '../../contexts/toasts';
+import { outsideApps } from '../../services/contact/outsideApps';
+import { useWords } from '../useWords';
+import { useSiteOrigin } from './useSiteOrigin';
+
+interface SharedItem extends Omit<Offer, 'priceMinor'> {
+  id: string;
+  title: string;
+  priceMinor: number | null;
+  currency: Currency;
+}
+
+/** The system's share sheet, or a copied link where there is none. */
+export function useShareLink() {
+  const { t, language } = useWords();
+  const origin = useSiteOrigin();
+
+  async function share(title: string, path: string) {
+    const link = origin + path;
+    if (await outsideApps.share({ title, link })) return;
+    showToast((await setStringAsync(link)) ? { text: t('contact.linkCopied'), tone: 'success' } : { text: link });
+  }
+
+  return {
+    shareItem({ priceMinor, ...item }: SharedItem): void {
+      const price = priceMinor ? ` · ${priceText(priceNow({ ...item, priceMinor }).priceMinor, item.currency, language)}` : '';
+      share(item.title + price, itemPath(item.id)).catch(showFailure);
+    },
+    shareShop: (shop: { id: string; name: string }): void => void share(shop.name, shopPath(shop.id)).catch(showFailure),
+  };
+}

@@ -1,0 +1,23 @@
+export const contact = {
+  showNumber: 'See the number',
+  sellerNumber: 'Seller’s number',
+  forBoth: 'Calls and WhatsApp',
+  forCalls: 'Calls',
+  forWhatsapp: 'WhatsApp',
+  sameNetwork: 'The call costs less from your {{network}} SIM, if you have one.',
+  noDialer: 'Dial this number on your phone.',
+  copy: 'Copy',
+  copied: 'Copied',
+  numberRemoved: 'The seller has removed this number.',
+  noWhatsapp: 'WhatsApp did not open',
+  noWhatsappHint: 'You can send the seller the same message by SMS.',
+  sendSms: 'Send an SMS',
+  retryWhatsapp: 'Try WhatsApp again',
+  linkCopied: 'Link copied',
+
+  recent: 'Recently contacted',
+  recentHint: 'Items that you call or write about stay here, so that you can reach the seller again or report a problem.',
+  last: { call: 'Call, {{age}}', whatsapp: 'WhatsApp, {{age}}' },
+  unreachable: 'This seller can no longer be reached.',
+  removed: 'Removed from the list',
+};

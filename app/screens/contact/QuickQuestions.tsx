@@ -1,0 +1,33 @@
+import { CONTACT_LABELS, QUESTION_IDS } from '@marketplace/contract/contactMessage';
+import { mdiDialpad, mdiWhatsapp } from '@mdi/js';
+import { Chip, ChipRow } from '../../components/Chip';
+import { Panel } from '../../components/Panel';
+import { itemTarget } from '../../hooks/contact/contactTarget';
+import { useContact } from '../../hooks/contact/useContact';
+import { useWords } from '../../hooks/useWords';
+import type { ItemContactProps } from './ContactBar';
+import { ContactSheets } from './ContactSheets';
+
+/** Ready questions for WhatsApp, and the way to the seller's number. */
+export function QuickQuestions({ item, size }: ItemContactProps) {
+  const { t, language } = useWords();
+  const contact = useContact(itemTarget(item, size));
+  if (!contact.canReach) return null;
+  return (
+    <Panel title={CONTACT_LABELS.askSeller[language]} gap="xs">
+      <ChipRow>
+        {contact.canWhatsapp &&
+          QUESTION_IDS.map(id => (
+            <Chip key={id} icon={mdiWhatsapp} label={CONTACT_LABELS[id][language]} onPress={() => contact.whatsapp(id)} />
+          ))}
+        <Chip
+          icon={mdiDialpad}
+          label={t('contact.showNumber')}
+          aria-busy={contact.waitingFor === 'numbers'}
+          onPress={contact.showNumbers}
+        />
+      </ChipRow>
+      <ContactSheets contact={contact} />
+    </Panel>
+  );
+}

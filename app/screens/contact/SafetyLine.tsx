@@ -1,0 +1,21 @@
+import { CONTACT_LABELS } from '@marketplace/contract/contactMessage';
+import { mdiShieldCheckOutline } from '@mdi/js';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Layout';
+import { useWords } from '../../hooks/useWords';
+
+export function SafetyLine() {
+  const { language } = useWords();
+  return (
+    <Row gap="xs" justify="center">
+      <Icon path={mdiShieldCheckOutline} size={16} colour="muted" />
+      <AppText variant="caption" colour="muted" style={styles.text}>
+        {CONTACT_LABELS.safety[language]}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flexShrink: 1 } });
