@@ -1,5 +1,5 @@
 import { readAmount, writeAmount, type AmountProblem, type Currency } from '@marketplace/contract/money';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useWords } from '../hooks/useWords';
 import { problemText } from '../utils/failure';
 import { TextField, type TextFieldProps } from './TextField';
@@ -19,7 +19,7 @@ export function AmountField({ value, currency, onChange, error, onBlur, ...props
   const { language } = useWords();
   // What was typed stands for as long as it means the value held.
   const [typed, setTyped] = useState<{ text: string; minor: number | null; problem?: AmountProblem; left?: boolean }>();
-  const current = typed?.minor === value ? typed : undefined;
+  const current = typed?.minor === (value || null) ? typed : undefined;
 
   function read(text: string) {
     const reading = readAmount(text, currency);
@@ -28,6 +28,11 @@ export function AmountField({ value, currency, onChange, error, onBlur, ...props
     setTyped({ text, minor, problem });
     onChange(minor, problem);
   }
+
+  // "12.50" is no amount in francs, but becomes one when the seller switches to dollars.
+  const readAgain = useEffectEvent(() => current?.problem && read(current.text));
+  // eslint-disable-next-line react-hooks/set-state-in-effect
+  useEffect(() => void readAgain(), [currency]);
 
   return (
     <TextField

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { FrameWidthContext } from '../contexts/screenPlace';
 import { useWords } from '../hooks/useWords';
 import { failureText } from '../utils/failure';
@@ -37,6 +37,8 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> 
 const idOf = (item: unknown, index: number) => String((item as { id?: string }).id ?? index);
 // New rows at the top are meant to be seen, not scrolled past.
 const STAY_AT_TOP = { disabled: true };
+// In a browser any scroll counts as a drag, even that of a list getting shorter as someone types.
+const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 /** An endless list with pull to refresh and all its states. It fills a `ScreenFrame` that has `scrolls={false}`. */
 export function PagedList<Item>({ pages, renderItem, header, empty, skeleton, gap = 'sm', padding = 'md', ...props }: Props<Item>) {
@@ -71,7 +73,7 @@ export function PagedList<Item>({ pages, renderItem, header, empty, skeleton, ga
       refreshing={isPulled && !pages.isPaused}
       onRefresh={pull}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode={DISMISS_KEYBOARD}
       maintainVisibleContentPosition={STAY_AT_TOP}
       contentContainerStyle={StyleSheet.flatten([styles.content, content])}
       {...props}

@@ -31,8 +31,13 @@ export function useGo() {
     const toTab = (screen: TabName, params?: object) => root?.dispatch(CommonActions.navigate('Tabs', { screen, params }, { pop: true }));
     const move =
       (action: (name: string, params?: object) => StackActionType) =>
-      (...[name, params]: Destination) =>
-        isTabName(name) ? toTab(name, params) : root?.dispatch(action(name, params));
+      (...[name, params]: Destination) => {
+        if (isTabName(name)) return toTab(name, params);
+        const current = root?.getCurrentRoute();
+        // A second tap, on a slow phone, must not open the screen twice.
+        const isOpen = current?.name === name && JSON.stringify(current.params) === JSON.stringify(params);
+        if (!isOpen) root?.dispatch(action(name, params));
+      };
 
     return {
       /** Opens a screen on top of this one, or returns to a tab. */

@@ -19,7 +19,7 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid #1565c0;
         outline-offset: -2px;
       }
@@ -27,7 +27,7 @@
         body {
           background: #121212;
         }
-        :focus-visible {
+        :where(:focus-visible) {
           outline-color: #90caf9;
         }
       }

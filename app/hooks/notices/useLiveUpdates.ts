@@ -30,10 +30,10 @@ export function useLiveUpdates(): void {
     return socket.connect(() => {
       // Events sent while the socket was down are gone.
       if (connectedFor.current === userId) void queryClient.invalidateQueries({ predicate: isCheapToRefetch });
-      else registerDevice().catch(log.warn);
+      else Promise.all([registerDevice(), refresh([NOTICES_PATH])]).catch(log.warn);
       connectedFor.current = userId;
     });
-  }, [userId, online, api, socket, push, queryClient]);
+  }, [userId, online, api, socket, push, queryClient, refresh]);
 
   useEffect(
     () =>
