@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
+import phoneApp from '../contract/phoneApp.json';
 
-const APP_ID = 'cd.marchecongo.app';
 const BLUE = '#1565C0';
 
 const PURPOSES = {
@@ -28,13 +28,14 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   locales: { fr: { ios: PURPOSES.fr }, en: { ios: PURPOSES.en } },
   ios: {
-    bundleIdentifier: APP_ID,
+    bundleIdentifier: phoneApp.id,
     supportsTablet: true,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
-    infoPlist: { CFBundleDevelopmentRegion: 'fr', CFBundleAllowMixedLocalizations: true },
+    // Asking about `tel` tells a cancelled call from a device with no dialer.
+    infoPlist: { CFBundleDevelopmentRegion: 'fr', CFBundleAllowMixedLocalizations: true, LSApplicationQueriesSchemes: ['tel'] },
   },
   android: {
-    package: APP_ID,
+    package: phoneApp.id,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', monochromeImage: './assets/monochrome-icon.png', backgroundColor: BLUE },
     // Finding the city needs no more than a coarse position.
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.ACCESS_FINE_LOCATION'],
@@ -44,7 +45,7 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: ['/item/', '/shop/', '/browse'].map(pathPrefix => ({ scheme: 'https', host: linkHost, pathPrefix })),
+            data: phoneApp.linkPaths.map(pathPrefix => ({ scheme: 'https', host: linkHost, pathPrefix })),
           },
         ]
       : undefined,

@@ -9,6 +9,7 @@ export const findReference = (text: string): string | undefined => REFERENCE.exe
 
 export const itemPath = (ref: string): string => `/item/${ref}`;
 export const shopPath = (shopId: string): string => `/shop/${shopId}`;
+export const categoryPath = (category: string): string => `/browse/${category}`;
 
 export const PHOTO_SIZES = ['thumb', 'medium', 'full', 'share'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];

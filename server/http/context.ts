@@ -12,6 +12,9 @@ export interface Settings {
   mediaFolder: string;
   /** The website's build. */
   webFolder: string;
+  /** Who signed the phone app. With these, Android and iOS let it open the site's links. */
+  androidCertificates?: string[];
+  appleTeamId?: string;
 }
 
 /** All that a rule needs. Inside `transaction`, `db` is the transaction: the embedded database would deadlock on any other handle. */

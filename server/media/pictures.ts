@@ -7,6 +7,8 @@ import { Refusal } from '../http/refusal';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 
+export const SHARE_EDGE = 600;
+
 const within = (edge: number) => ({ width: edge, height: edge, fit: 'inside', withoutEnlargement: true }) as const;
 
 const RENDITIONS: Record<PhotoSize, (picture: Sharp) => Sharp> = {
@@ -15,7 +17,7 @@ const RENDITIONS: Record<PhotoSize, (picture: Sharp) => Sharp> = {
   medium: picture => picture.resize(within(800)).webp({ quality: 68, effort: 2 }),
   full: picture => picture.webp({ quality: 75, effort: 1 }),
   // WhatsApp previews only a JPEG at least 300 px wide and under 300 KB.
-  share: picture => picture.resize(600, 600, { fit: 'contain', background: 'white' }).jpeg({ quality: 72 }),
+  share: picture => picture.resize(SHARE_EDGE, SHARE_EDGE, { fit: 'contain', background: 'white' }).jpeg({ quality: 72 }),
 };
 
 export interface Renditions {
