@@ -10,6 +10,7 @@ const installedChromium = (process.env.PATH ?? '')
 export default defineConfig({
   testDir: 'tests',
   testMatch: '*.spec.ts',
+  globalSetup: './tests/support/buildProduct.mjs',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

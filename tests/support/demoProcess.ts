@@ -6,6 +6,7 @@ import path from 'node:path';
 
 const ROOT = path.resolve(__dirname, '../..');
 
+export const AS_BUILT = ['dist/server/marketplace.js'];
 export const FROM_SOURCE = ['--import', 'tsx', 'server/cli/main.ts'];
 
 /** Runs `marketplace demo` on a free port with a data folder of its own. */

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { peopleAt } from '../../server/testing/people';
-import { FROM_SOURCE, startDemo } from './demoProcess';
+import { AS_BUILT, startDemo } from './demoProcess';
 
 export { expect };
 
@@ -16,7 +16,7 @@ export const test = base.extend<{ openAs: OpenAs }, { site: string; market: Mark
 
   market: [
     async ({ site }, provide) => {
-      const demo = await startDemo(FROM_SOURCE, { samples: site === 'samples' });
+      const demo = await startDemo(AS_BUILT, { samples: site === 'samples' });
       await provide(peopleAt(demo.url));
       await demo.stop();
     },

@@ -17,4 +17,6 @@ export function CategoryBand() {
   );
 }
 
-const styles = StyleSheet.create({ band: { width: '100%', maxWidth: 360, alignSelf: 'center', paddingVertical: SPACE.md } });
+const styles = StyleSheet.create({
+  band: { width: '100%', maxWidth: 360, alignSelf: 'center', overflow: 'hidden', paddingVertical: SPACE.md },
+});
