@@ -37,6 +37,8 @@ export const REFUSALS = {
   already_reviewed: [409, 'This order line already has its review'],
 
   own_shop: [403, 'That cannot be done for your own shop'],
+  already_decided: [409, 'A moderator has already decided this'],
+  already_answered: [409, 'This decision has already been answered'],
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type RefusalCode = keyof typeof REFUSALS;

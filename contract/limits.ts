@@ -32,4 +32,7 @@ export const LIMITS = {
   cartLines: 100,
   addressMax: 300,
   chargesPerBuyerPerHour: 60,
+
+  reportsPerUserPerDay: 30,
+  changesPerReportPerDay: 20,
 } as const;

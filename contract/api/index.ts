@@ -7,6 +7,7 @@ import { mediaEndpoints } from './media';
 import { moderationEndpoints } from './moderation';
 import { noticeEndpoints } from './notices';
 import { orderEndpoints } from './orders';
+import { reportEndpoints } from './reports';
 import { shopEndpoints } from './shops';
 import { systemEndpoints } from './system';
 
@@ -21,6 +22,7 @@ export const API = {
   ...browsingEndpoints,
   ...contactEndpoints,
   ...orderEndpoints,
+  ...reportEndpoints,
   ...moderationEndpoints,
 };
 

@@ -1,27 +1,166 @@
 import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { LISTING_STATES } from '../listingStates';
+import { DEALINGS } from '../reporting';
 import type { Endpoints } from './endpoint';
-import { byListingId, note, pageOf, pageQuery, problem, version } from './fields';
+import { byId, byListingId, currency, id, line, note, pageOf, pageQuery, paragraphs, problem, version } from './fields';
+import { listingContent } from './listingFields';
 import { listing } from './listings';
+import { photo } from './media';
+import { caseOutcome, namedTarget, reportReason, sellerDecision } from './reports';
+import { shop } from './shops';
 
-const pendingListing = listing.extend({ submittedAt: z.string() });
+/** A hint for the moderator, never a decision. */
+const flag = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('removed_photo'), photoKey: z.string(), removedKey: z.string(), listingId: z.string(), caseId: z.string() }),
+  z.object({ kind: z.literal('suspended_number'), shopId: z.string(), shopName: z.string() }),
+  z.object({ kind: z.literal('open_case'), caseId: z.string() }),
+]);
+export type Flag = z.output<typeof flag>;
+
+const pendingListing = listing.extend({
+  submittedAt: z.string(),
+  /** What buyers last saw, when this is an edit. */
+  published: listingContent.nullable(),
+  flags: z.array(flag),
+});
 export type PendingListing = z.output<typeof pendingListing>;
 
-export const listingDecision = z
+const shopDetails = z.object({ name: z.string(), callPhone: z.string().nullable(), whatsappPhone: z.string().nullable() });
+
+/** A target as it stood at one moment. */
+const evidence = z.object({
+  shop: shopDetails.extend({ avatarUrl: z.string().nullable() }),
+  /** Names and numbers that the shop had dropped shortly before. */
+  formerly: z.array(shopDetails.extend({ until: z.string() })),
+  listing: listingContent.extend({ version: z.int() }).nullable(),
+  /** For a shop: what it had on show. */
+  goods: z.array(z.object({ id: z.string(), title: z.string(), description: z.string(), priceMinor: z.int(), currency, photo })),
+  services: z.array(z.object({ title: z.string(), description: z.string(), pricesMinor: z.array(z.int()), currency })),
+});
+export type Evidence = z.output<typeof evidence>;
+
+const loggedDecision = sellerDecision.omit({ canAnswer: true }).extend({
+  caseId: z.string().nullable(),
+  moderator: z.object({ id: z.string(), name: z.string() }),
+});
+export type LoggedDecision = z.output<typeof loggedDecision>;
+
+const shopRecord = shop.extend({
+  liveListings: z.int(),
+  removedListings: z.int(),
+  openCases: z.int(),
+  dismissedCases: z.int(),
+  corrections: z.int(),
+  suspensions: z.int(),
+});
+export type ShopRecord = z.output<typeof shopRecord>;
+
+const caseSummary = namedTarget.extend({
+  id: z.string(),
+  version: z.int(),
+  status: z.enum(['open', 'resolved']),
+  /** The gravest one given. */
+  reason: reportReason,
+  reporterCount: z.int(),
+  /** Of those, how many had contacted or ordered from the seller. */
+  dealtCount: z.int(),
+  /** The seller's answer awaits a decision. */
+  answered: z.boolean(),
+  openedAt: z.string().nullable(),
+});
+export type CaseSummary = z.output<typeof caseSummary>;
+
+const caseReport = z.object({
+  id: z.string(),
+  reporter: z.object({ id: z.string(), name: z.string() }),
+  reason: reportReason,
+  note: z.string().nullable(),
+  dealing: z.enum(DEALINGS),
+  status: z.enum(['open', 'resolved']),
+  evidence,
+  createdAt: z.string(),
+});
+export type CaseReport = z.output<typeof caseReport>;
+
+const caseFile = caseSummary.extend({
+  /** The open ones first, and of those the ones with a note. `GET /moderation/cases/:id/reports` pages through all. */
+  reports: z.array(caseReport),
+  reportCount: z.int(),
+  now: evidence,
+  listingState: z.enum([...LISTING_STATES, 'withdrawn']).nullable(),
+  shop: shopRecord,
+  decisions: z.array(loggedDecision),
+});
+export type CaseFile = z.output<typeof caseFile>;
+
+const noteRequired = { ...problem('required'), path: ['note'] };
+
+const listingDecision = z
   .object({ decision: z.enum(['approve', 'needs_fix']), version, note: note.optional() })
-  .refine(body => body.decision === 'approve' || body.note, { ...problem('required'), path: ['note'] });
+  .refine(body => body.decision !== 'needs_fix' || body.note, noteRequired);
+
+const caseDecision = z
+  .object({ outcome: caseOutcome, version, note: note.optional() })
+  .refine(body => body.outcome !== 'needs_fix' || body.note, noteRequired);
+
+const access = 'moderator';
 
 export const moderationEndpoints = {
-  'GET /moderation/listings': {
-    summary: 'Pending listings, oldest first',
-    access: 'moderator',
-    query: pageQuery,
-    reply: pageOf(pendingListing),
-  },
+  'GET /moderation/waiting': { summary: 'How much awaits a decision', access, reply: z.object({ listings: z.int(), cases: z.int() }) },
+  'GET /moderation/listings': { summary: 'Pending listings, oldest first', access, query: pageQuery, reply: pageOf(pendingListing) },
+  'GET /moderation/listings/:id': { summary: 'One pending listing', access, params: byListingId, reply: pendingListing },
   'POST /moderation/listings/:id/decision': {
     summary: 'Approve the version seen, or ask for a correction',
-    access: 'moderator',
+    access,
     params: byListingId,
     body: listingDecision,
     reply: listing,
+  },
+
+  'GET /moderation/cases': { summary: 'Open cases, most dangerous first', access, query: pageQuery, reply: pageOf(caseSummary) },
+  'GET /moderation/cases/:id': { summary: 'A case, with its reports and their evidence', access, params: byId, reply: caseFile },
+  'GET /moderation/cases/:id/reports': {
+    summary: 'Every report of a case, newest first',
+    access,
+    params: byId,
+    query: pageQuery,
+    reply: pageOf(caseReport),
+  },
+  'POST /moderation/cases/:id/decision': {
+    summary: 'Settle the version of a case that was seen',
+    access,
+    params: byId,
+    body: caseDecision,
+    reply: caseFile,
+  },
+
+  'GET /moderation/decisions': {
+    summary: 'The log of decisions, newest first',
+    access,
+    query: pageQuery.extend({ shopId: id.optional() }),
+    reply: pageOf(loggedDecision),
+  },
+  'POST /moderation/decisions/:id/reversal': {
+    summary: 'Undo a removal or a suspension',
+    access,
+    params: byId,
+    body: z.object({ note: paragraphs(LIMITS.noteMax, 1) }),
+    reply: loggedDecision,
+  },
+
+  'GET /moderation/shops': {
+    summary: 'Shops, newest first, by part of their name',
+    access,
+    query: pageQuery.extend({ q: line(LIMITS.queryMax).optional() }),
+    reply: pageOf(shop),
+  },
+  'GET /moderation/shops/:id': { summary: 'A shop and its record', access, params: byId, reply: shopRecord },
+  'PUT /moderation/shops/:id/badge': {
+    summary: 'Grant or withdraw the verified badge; a 409 if `name` is no longer the shop’s',
+    access,
+    params: byId,
+    body: z.object({ verified: z.boolean(), name: line(LIMITS.nameMax).optional(), note: note.optional() }),
+    reply: shopRecord,
   },
 } satisfies Endpoints;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LISTING_STATES } from '../listingStates';
+import { CASE_OUTCOMES, DECISION_ACTIONS, REPORT_REASONS } from '../reporting';
 import type { Endpoints } from './endpoint';
 import { id, line, pageOf, pageQuery } from './fields';
 
@@ -11,7 +12,19 @@ export const noticeEvent = z.discriminatedUnion('type', [
     title: z.string(),
     state: z.enum(LISTING_STATES),
     modNote: z.string().nullable(),
+    /** Both are there when the state was decided in a case. */
+    decisionId: z.string().optional(),
+    reason: z.enum(REPORT_REASONS).optional(),
   }),
+  z.object({
+    type: z.literal('shop.decision'),
+    decisionId: z.string(),
+    title: z.string(),
+    action: z.enum(DECISION_ACTIONS),
+    reason: z.enum(REPORT_REASONS).optional(),
+    note: z.string().nullable(),
+  }),
+  z.object({ type: z.literal('report.decided'), reportId: z.string(), title: z.string(), outcome: z.enum(CASE_OUTCOMES) }),
 ]);
 export type NoticeEvent = z.output<typeof noticeEvent>;
 

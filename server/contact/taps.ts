@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { isListingShop } from '../catalogue/cards';
 import { visibleTo } from '../catalogue/visibility';
 import { listings } from '../db/tables/listings';
-import { shops } from '../db/tables/shops';
+import { contactedShops, shops } from '../db/tables/shops';
 import { transaction, type Context } from '../http/context';
 import { found } from '../http/refusal';
 import { isFirstToday, personOf, type Visitor } from '../http/visitors';
@@ -18,11 +18,13 @@ export interface Tap {
 /** Counts once a person a day, so the app may send the same tap again after losing the network. */
 export async function countTap(ctx: Context, visitor: Visitor, listingId: string, { channel, deviceId }: Tap): Promise<void> {
   const [shop] = await ctx.db
-    .select({ ownerId: shops.ownerId })
+    .select({ id: shops.id, ownerId: shops.ownerId })
     .from(listings)
     .innerJoin(shops, isListingShop)
     .where(and(eq(listings.id, listingId), visibleTo(visitor.viewerId, 'lookup')));
-  if (found(shop).ownerId === visitor.viewerId) return;
+  const { id: shopId, ownerId } = found(shop);
+  if (ownerId === visitor.viewerId) return;
+  if (visitor.viewerId) await ctx.db.insert(contactedShops).values({ userId: visitor.viewerId, shopId }).onConflictDoNothing();
 
   const counter = COUNTERS[channel];
   await transaction(ctx, async tx => {

@@ -15,8 +15,10 @@ export const photoFile = (key: string, size: PhotoSize): string =>
 
 export const avatarUrlOf = (key: string | null): string | null => key && photoPath(key, 'thumb');
 
+export type StoredPhoto = Photo & { fingerprint: string };
+
 /** The files reach the disk before the row exists, so a stored key always has its pictures. */
-export async function writePhotoFiles(ctx: Context, upload: Buffer): Promise<Photo> {
+export async function writePhotoFiles(ctx: Context, upload: Buffer): Promise<StoredPhoto> {
   const { files, ...facts } = await renderPicture(upload);
   const key = newId();
   await Promise.all(
@@ -29,8 +31,8 @@ export async function writePhotoFiles(ctx: Context, upload: Buffer): Promise<Pho
   return { key, ...facts };
 }
 
-export async function recordPhoto(ctx: Context, ownerId: string, photo: Photo): Promise<Photo> {
-  await ctx.db.insert(media).values({ ...photo, ownerId });
+export async function recordPhoto(ctx: Context, ownerId: string, { fingerprint, ...photo }: StoredPhoto): Promise<Photo> {
+  await ctx.db.insert(media).values({ ...photo, fingerprint, ownerId });
   return photo;
 }
 

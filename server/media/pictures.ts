@@ -4,6 +4,7 @@ import { LIMITS } from '@marketplace/contract/limits';
 import { PHOTO_SIZES, type PhotoSize } from '@marketplace/contract/references';
 import sharp, { type Sharp } from 'sharp';
 import { Refusal } from '../http/refusal';
+import { fingerprintOf } from './fingerprints';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 
@@ -24,6 +25,7 @@ export interface Renditions {
   width: number;
   height: number;
   placeholder: string;
+  fingerprint: string;
   files: { size: PhotoSize; bytes: Buffer }[];
 }
 
@@ -56,5 +58,6 @@ export async function renderPicture(upload: Buffer): Promise<Renditions> {
     pixels().resize(1, 1, { fit: 'fill' }).raw().toBuffer(),
     Promise.all(PHOTO_SIZES.map(async size => ({ size, bytes: await RENDITIONS[size](pixels()).toBuffer() }))),
   ]);
-  return { width: info.width, height: info.height, placeholder: `#${average.toString('hex', 0, 3)}`, files };
+  const fingerprint = await fingerprintOf(pixels(), average);
+  return { width: info.width, height: info.height, placeholder: `#${average.toString('hex', 0, 3)}`, fingerprint, files };
 }

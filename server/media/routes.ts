@@ -1,11 +1,10 @@
 import fastifyStatic from '@fastify/static';
-import type { Photo } from '@marketplace/contract/api/media';
 import { LIMITS } from '@marketplace/contract/limits';
 import type { FastifyRequest } from 'fastify';
 import { DAY, spendAllowance } from '../http/allowances';
 import type { Area } from '../http/area';
 import { Refusal } from '../http/refusal';
-import { photoFile, recordPhoto, writePhotoFiles } from './photos';
+import { photoFile, recordPhoto, writePhotoFiles, type StoredPhoto } from './photos';
 
 async function uploadedFile(request: FastifyRequest): Promise<Buffer> {
   const part = request.isMultipart() ? await request.file() : undefined;
@@ -21,7 +20,7 @@ export const mediaArea: Area = {
 
     route(
       'POST /media',
-      (ctx, { user }, photo: Photo) => recordPhoto(ctx, user.id, photo),
+      (ctx, { user }, photo: StoredPhoto) => recordPhoto(ctx, user.id, photo),
       async (ctx, { user, request }) => {
         await spendAllowance(ctx, `photos:${user.id}`, LIMITS.photosPerUserPerDay, DAY);
         return writePhotoFiles(ctx, await uploadedFile(request));

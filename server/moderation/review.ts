@@ -2,29 +2,61 @@ import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { Listing } from '@marketplace/contract/api/listings';
 import type { PendingListing } from '@marketplace/contract/api/moderation';
-import { and, eq, isNull, sql } from 'drizzle-orm';
-import { changeListing, lockListing, stateAfter } from '../catalogue/listingRows';
-import { presentRevision, selectListingViews } from '../catalogue/listingViews';
+import { and, count, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { isListingShop } from '../catalogue/cards';
+import { changeListing, isRevision, lockListing, stateAfter } from '../catalogue/listingRows';
+import { presentRevision, selectListingViews, type ListingView } from '../catalogue/listingViews';
 import { publishRevision } from '../catalogue/publishing';
 import { theRow } from '../db/database';
-import { listings } from '../db/tables/listings';
+import { listings, revisions } from '../db/tables/listings';
 import { shops } from '../db/tables/shops';
 import { transaction, type Context } from '../http/context';
 import { pageByTime } from '../http/paging';
-import { Refusal, refuseStale } from '../http/refusal';
+import { found, Refusal, refuseStale } from '../http/refusal';
 import { notify } from '../notices/notify';
+import { refuseOwnShop } from './caseRows';
+import { namedListing } from './evidence';
+import { flaggerFor } from './flags';
+import { logDecision } from './log';
 
-export async function pendingListings(ctx: Context, query: PageQuery): Promise<Page<PendingListing>> {
+const AWAITS_REVIEW = and(sql`${listings.state} = 'pending'`, isNull(listings.withdrawnAt), isNull(shops.suspendedAt));
+
+export async function countPending({ db }: Context): Promise<number> {
+  return theRow(await db.select({ pending: count() }).from(listings).innerJoin(shops, isListingShop).where(AWAITS_REVIEW)).pending;
+}
+
+async function publishedRevisions({ db }: Context, views: ListingView[]) {
+  const wanted = views.flatMap(({ listing }) => (listing.publishedVersion ? [isRevision(listing.id, listing.publishedVersion)] : []));
+  return wanted.length
+    ? db
+        .select()
+        .from(revisions)
+        .where(or(...wanted))
+    : [];
+}
+
+export async function pendingListings(ctx: Context, moderatorId: string, query: PageQuery, only?: SQL): Promise<Page<PendingListing>> {
   const pager = pageByTime('oldest', listings.submittedAt, listings.id, query);
   const views = await selectListingViews(ctx, listings.submittedVersion)
-    .where(and(sql`${listings.state} = 'pending'`, isNull(listings.withdrawnAt), isNull(shops.suspendedAt), pager.after))
+    .where(and(AWAITS_REVIEW, only, pager.after))
     .orderBy(...pager.order)
     .limit(pager.take);
+  const [published, flagsOf] = await Promise.all([publishedRevisions(ctx, views), flaggerFor(ctx, views)]);
   return pager.page(
     views,
     ({ listing }) => [listing.submittedAt, listing.id],
-    view => ({ ...presentRevision(view), submittedAt: (view.listing.submittedAt ?? view.listing.updatedAt).toISOString() })
+    view => ({
+      ...presentRevision(view),
+      submittedAt: (view.listing.submittedAt ?? view.listing.updatedAt).toISOString(),
+      published: published.find(({ listingId }) => listingId === view.listing.id)?.content ?? null,
+      // A moderator who sells is not told that their own shop has been reported.
+      flags: view.shop.ownerId === moderatorId ? [] : flagsOf(view),
+    })
   );
+}
+
+export async function pendingListing(ctx: Context, moderatorId: string, id: string): Promise<PendingListing> {
+  return found((await pendingListings(ctx, moderatorId, { limit: 1 }, eq(listings.id, id))).items[0]);
 }
 
 type Decision = Parsed<'POST /moderation/listings/:id/decision', 'body'>;
@@ -33,8 +65,8 @@ export const decideListing = (ctx: Context, moderatorId: string, id: string, { d
   transaction(ctx, async tx => {
     const locked = await lockListing(tx, id);
     if (!locked.listing.submittedVersion) throw new Refusal('not_found');
-    if (locked.shop.ownerId === moderatorId) throw new Refusal('own_shop');
-    if (locked.listing.state !== 'pending' || locked.listing.withdrawnAt) throw new Refusal('wrong_state');
+    refuseOwnShop(locked.shop, moderatorId);
+    if (locked.listing.state !== 'pending' || locked.listing.withdrawnAt || locked.shop.suspendedAt) throw new Refusal('wrong_state');
     refuseStale(version, locked.listing.submittedVersion);
 
     const { listing } =
@@ -42,6 +74,7 @@ export const decideListing = (ctx: Context, moderatorId: string, id: string, { d
         ? await publishRevision(tx, locked, version)
         : await changeListing(tx, locked, { state: stateAfter(locked.listing, 'needs_fix'), modNote: note });
     const decided = presentRevision(theRow(await selectListingViews(tx, listings.submittedVersion).where(eq(listings.id, id))));
+    await logDecision(tx, { ...namedListing(listing, decided), moderatorId, action: decision, note });
     await notify(tx, locked.shop.ownerId, {
       type: 'listing.state',
       id,

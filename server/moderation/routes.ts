@@ -1,9 +1,45 @@
+import { DAY } from '../http/allowances';
 import type { Area } from '../http/area';
-import { decideListing, pendingListings } from './review';
+import { blockedShops, blockShop, unblockShop } from './blocks';
+import { caseFileOf, caseReports, openCases, waitingCounts } from './cases';
+import { forgetOldDetails } from './evidence';
+import { decisionLog } from './log';
+import { fileReport, ownOpenReports, ownReports, takeBackReport } from './reports';
+import { decideListing, pendingListing, pendingListings } from './review';
+import { answerDecision, sellerDecisions } from './sellerDecisions';
+import { findShops, setBadge, shopRecordOf } from './shopRecords';
+import { decideCase, reverseDecision } from './verdicts';
 
 export const moderationArea: Area = {
   routes(route) {
-    route('GET /moderation/listings', (ctx, { query }) => pendingListings(ctx, query));
+    route('POST /reports', (ctx, { user, body }) => fileReport(ctx, user.id, body));
+    route('DELETE /reports/:id', (ctx, { user, params }) => takeBackReport(ctx, user.id, params.id));
+    route('GET /me/reports', (ctx, { user, query }) => ownReports(ctx, user.id, query));
+    route('GET /me/reports/open', (ctx, { user }) => ownOpenReports(ctx, user.id));
+
+    route('GET /me/blocks', (ctx, { user, query }) => blockedShops(ctx, user.id, query));
+    route('PUT /me/blocks/:shopId', (ctx, { user, params }) => blockShop(ctx, user.id, params.shopId));
+    route('DELETE /me/blocks/:shopId', (ctx, { user, params }) => unblockShop(ctx, user.id, params.shopId));
+
+    route('GET /me/decisions', (ctx, { user, query }) => sellerDecisions(ctx, user.id, query));
+    route('POST /me/decisions/:id/answer', (ctx, { user, params, body }) => answerDecision(ctx, user.id, params.id, body.answer));
+
+    route('GET /moderation/waiting', (ctx, { user }) => waitingCounts(ctx, user.id));
+    route('GET /moderation/listings', (ctx, { user, query }) => pendingListings(ctx, user.id, query));
+    route('GET /moderation/listings/:id', (ctx, { user, params }) => pendingListing(ctx, user.id, params.id));
     route('POST /moderation/listings/:id/decision', (ctx, { user, params, body }) => decideListing(ctx, user.id, params.id, body));
+
+    route('GET /moderation/cases', (ctx, { user, query }) => openCases(ctx, user.id, query));
+    route('GET /moderation/cases/:id', (ctx, { user, params }) => caseFileOf(ctx, user.id, params.id));
+    route('GET /moderation/cases/:id/reports', (ctx, { user, params, query }) => caseReports(ctx, user.id, params.id, query));
+    route('POST /moderation/cases/:id/decision', (ctx, { user, params, body }) => decideCase(ctx, user.id, params.id, body));
+
+    route('GET /moderation/decisions', (ctx, { query }) => decisionLog(ctx, query));
+    route('POST /moderation/decisions/:id/reversal', (ctx, { user, params, body }) => reverseDecision(ctx, user.id, params.id, body.note));
+
+    route('GET /moderation/shops', (ctx, { query }) => findShops(ctx, query));
+    route('GET /moderation/shops/:id', (ctx, { params }) => shopRecordOf(ctx, params.id));
+    route('PUT /moderation/shops/:id/badge', (ctx, { user, params, body }) => setBadge(ctx, user.id, params.id, body));
   },
+  jobs: [{ name: 'forget former shop details', everySeconds: DAY, run: forgetOldDetails }],
 };

@@ -5,13 +5,16 @@ import { shops, type ShopRow } from '../db/tables/shops';
 import { signal, transaction, type Context } from '../http/context';
 import { found, Refusal } from '../http/refusal';
 import { markStale } from '../notices/notify';
+import { rememberDetails } from './formerDetails';
 import { redeemNumberCodes, type Proof, type ShopChange } from './numberCodes';
 import { refuseSuspended } from './queries';
+import { refuseSuspendedSignIn } from './suspendedNumbers';
 
 export async function openShop(ctx: Context, user: UserRow, fields: Parsed<'POST /shops', 'body'>, proofs: Proof[]): Promise<ShopRow> {
   const { name, callPhone, whatsappPhone } = fields;
   const [shop] = await ctx.db.insert(shops).values({ ownerId: user.id, name, callPhone, whatsappPhone }).onConflictDoNothing().returning();
   if (!shop) throw new Refusal('shop_exists');
+  await refuseSuspendedSignIn(ctx, user.phone);
   await redeemNumberCodes(ctx, proofs);
   await markStale(ctx, user.id, '/me');
   return shop;
@@ -30,6 +33,7 @@ export const changeShop = (ctx: Context, user: UserRow, shopId: string, change: 
     );
     refuseSuspended(shop);
     await redeemNumberCodes(tx, proofs);
+    await rememberDetails(tx, shop, change);
     const { name = shop.name, callPhone, whatsappPhone } = change;
     // The badge vouched for the old name.
     await tx.db

@@ -10,6 +10,8 @@ export const media = pgTable(
     width: integer().notNull(),
     height: integer().notNull(),
     placeholder: text().notNull(),
+    /** A perceptual hash: see media/fingerprints.ts. */
+    fingerprint: text(),
     createdAt: stamp(),
   },
   t => [index().on(t.ownerId)]

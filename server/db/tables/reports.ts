@@ -1,15 +1,116 @@
-import { index, pgTable, text } from 'drizzle-orm/pg-core';
-import { idColumn, stamp } from '../columns';
+import type { Evidence } from '@marketplace/contract/api/moderation';
+import type { ListingState } from '@marketplace/contract/listingStates';
+import type { CaseOutcome, Dealing, DecisionAction, ReportReason, TargetType } from '@marketplace/contract/reporting';
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { idColumn, instant, stamp } from '../columns';
 import { userColumn } from './accounts';
+import { shopColumn } from './shops';
+
+/** The title and picture are copies, so that a seller's edits cannot disguise an entry in a list. */
+const targetColumns = () => ({
+  targetType: text().$type<TargetType>().notNull(),
+  targetId: text().notNull(),
+  shopId: shopColumn(),
+  title: text().notNull(),
+  pictureUrl: text(),
+});
+
+/** One for each target ever reported. A later report, or the seller's answer, opens it again. */
+export const cases = pgTable(
+  'cases',
+  {
+    id: idColumn(),
+    ...targetColumns(),
+    version: integer().notNull().default(0),
+    /** Null while nothing awaits a decision. */
+    openedAt: instant(),
+    answered: boolean().notNull().default(false),
+    // A tally of the open reports, so that the queue is one walk along an index.
+    reason: text().$type<ReportReason>().notNull(),
+    reporterCount: integer().notNull().default(0),
+    dealtCount: integer().notNull().default(0),
+    /** The lowest comes first. */
+    rank: integer().notNull().default(0),
+  },
+  t => [
+    uniqueIndex().on(t.targetId),
+    index().on(t.shopId),
+    index('cases_queue')
+      .on(t.rank, t.openedAt, t.id)
+      .where(sql`${t.openedAt} is not null`),
+  ]
+);
+export type CaseRow = typeof cases.$inferSelect;
+
+export const decisions = pgTable(
+  'decisions',
+  {
+    id: idColumn(),
+    moderatorId: userColumn(),
+    action: text().$type<DecisionAction>().notNull(),
+    ...targetColumns(),
+    caseId: text().references(() => cases.id),
+    reason: text().$type<ReportReason>(),
+    note: text(),
+    sellerTold: boolean().notNull().default(false),
+    answer: text(),
+    /** What a removed listing returns to if the removal is reversed. */
+    formerState: text().$type<ListingState>(),
+    reversed: boolean().notNull().default(false),
+    createdAt: stamp(),
+  },
+  t => [index().on(t.createdAt, t.id), index().on(t.shopId, t.createdAt, t.id), index().on(t.caseId)]
+);
+export type DecisionRow = typeof decisions.$inferSelect;
 
 export const reports = pgTable(
   'reports',
   {
     id: idColumn(),
     reporterId: userColumn(),
-    targetType: text().$type<'listing' | 'shop'>().notNull(),
-    targetId: text().notNull(),
+    ...targetColumns(),
+    caseId: text()
+      .notNull()
+      .references(() => cases.id),
+    reason: text().$type<ReportReason>().notNull(),
+    note: text(),
+    dealing: text().$type<Dealing>().notNull(),
+    evidence: jsonb().$type<Evidence>().notNull(),
+    /** Both null while the report is open. */
+    outcome: text().$type<CaseOutcome>(),
+    decisionId: text().references(() => decisions.id),
     createdAt: stamp(),
   },
-  t => [index().on(t.reporterId, t.targetId)]
+  t => [
+    index().on(t.reporterId, t.targetId),
+    index().on(t.caseId, t.createdAt, t.id),
+    uniqueIndex('reports_one_open')
+      .on(t.caseId, t.reporterId)
+      .where(sql`${t.outcome} is null`),
+  ]
+);
+export type ReportRow = typeof reports.$inferSelect;
+
+/** Photos that evidence shows. Their files stay, whatever their owner deletes. */
+export const keptPhotos = pgTable('kept_photos', { key: text().primaryKey() });
+
+export const removedPhotos = pgTable(
+  'removed_photos',
+  { listingId: text().notNull(), key: text().notNull(), caseId: text().notNull(), fingerprint: text().notNull() },
+  t => [primaryKey({ columns: [t.listingId, t.key] }), index().on(t.fingerprint)]
+);
+
+/** Keyed hashes, so that a suspension can outlive the account without keeping its numbers. */
+export const suspendedNumbers = pgTable(
+  'suspended_numbers',
+  { hash: text().notNull(), shopId: shopColumn(), isSignIn: boolean().notNull() },
+  t => [primaryKey({ columns: [t.hash, t.shopId] })]
+);
+
+/** A cheat may change name and numbers between the call and the report. */
+export const formerShopDetails = pgTable(
+  'former_shop_details',
+  { shopId: shopColumn(), name: text().notNull(), callPhone: text(), whatsappPhone: text(), until: stamp() },
+  t => [index().on(t.shopId, t.until)]
 );

@@ -37,3 +37,5 @@ const userAndShop = (name: string) =>
 
 export const follows = userAndShop('follows');
 export const blocks = userAndShop('blocks');
+/** Who has tapped Call or WhatsApp for which shop. It only gives weight to their reports. */
+export const contactedShops = userAndShop('contacted_shops');

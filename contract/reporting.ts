@@ -1,0 +1,23 @@
+/** Gravest first. */
+export const REPORT_REASONS = ['scam', 'prohibited', 'wrong_info', 'other'] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+export const TARGET_TYPES = ['listing', 'shop'] as const;
+export type TargetType = (typeof TARGET_TYPES)[number];
+
+/** How far a reporter had gone with the seller. */
+export const DEALINGS = ['none', 'contacted', 'ordered'] as const;
+export type Dealing = (typeof DEALINGS)[number];
+
+export const CASE_OUTCOMES = ['dismiss', 'needs_fix', 'remove', 'suspend'] as const;
+export type CaseOutcome = (typeof CASE_OUTCOMES)[number];
+
+/** What the log records. `uphold` closes a case and leaves an earlier decision standing. */
+export const DECISION_ACTIONS = [...CASE_OUTCOMES, 'uphold', 'reverse', 'approve', 'verify', 'unverify'] as const;
+export type DecisionAction = (typeof DECISION_ACTIONS)[number];
+
+export const isSanction = (action: DecisionAction): boolean => action === 'needs_fix' || action === 'remove' || action === 'suspend';
+export const isReversible = (action: DecisionAction): boolean => action === 'remove' || action === 'suspend';
+
+export const outcomesFor = (targetType: TargetType): CaseOutcome[] =>
+  CASE_OUTCOMES.filter(outcome => targetType === 'listing' || outcome !== 'remove');

@@ -1,0 +1,59 @@
+import type { Page, PageQuery } from '@marketplace/contract/api/fields';
+import type { BlockedShop } from '@marketplace/contract/api/reports';
+import { and, eq, sql } from 'drizzle-orm';
+import { users } from '../db/tables/accounts';
+import { blocks, follows, shops } from '../db/tables/shops';
+import { signal, transaction, type Context } from '../http/context';
+import { pageByTime } from '../http/paging';
+import { avatarUrlOf } from '../media/photos';
+import { markStale } from '../notices/notify';
+import { isShopOwner } from '../shops/queries';
+import { refuseOwnShop } from './caseRows';
+import { subjectOf } from './evidence';
+import { LISTING_PATHS } from './reports';
+
+async function tellOwnDevices(ctx: Context, userId: string, ...paths: string[]): Promise<void> {
+  await signal(ctx, 'viewer', { userId });
+  await markStale(ctx, userId, '/me', '/cart', ...paths);
+}
+
+export const blockShop = (ctx: Context, userId: string, shopId: string): Promise<void> =>
+  transaction(ctx, async tx => {
+    refuseOwnShop((await subjectOf(tx, { targetType: 'shop', targetId: shopId })).shop, userId);
+    await tx.db.insert(blocks).values({ userId, shopId }).onConflictDoNothing();
+    const ended = await tx.db
+      .delete(follows)
+      .where(and(eq(follows.userId, userId), eq(follows.shopId, shopId)))
+      .returning();
+    if (ended.length) {
+      await tx.db
+        .update(shops)
+        .set({ followerCount: sql`${shops.followerCount} - 1` })
+        .where(eq(shops.id, shopId));
+      await signal(tx, 'catalogue', null);
+    }
+    // The apps drop the shop from their long lists themselves, once `/me` names it.
+    await tellOwnDevices(tx, userId, '/listings', '/shops');
+  });
+
+export async function unblockShop(ctx: Context, userId: string, shopId: string): Promise<void> {
+  await ctx.db.delete(blocks).where(and(eq(blocks.userId, userId), eq(blocks.shopId, shopId)));
+  await tellOwnDevices(ctx, userId, '/services', ...LISTING_PATHS);
+}
+
+export async function blockedShops({ db }: Context, userId: string, query: PageQuery): Promise<Page<BlockedShop>> {
+  const pager = pageByTime('newest', blocks.createdAt, blocks.shopId, query);
+  const rows = await db
+    .select({ id: shops.id, name: shops.name, avatarKey: users.avatarKey, createdAt: blocks.createdAt })
+    .from(blocks)
+    .innerJoin(shops, eq(shops.id, blocks.shopId))
+    .innerJoin(users, isShopOwner)
+    .where(and(eq(blocks.userId, userId), pager.after))
+    .orderBy(...pager.order)
+    .limit(pager.take);
+  return pager.page(
+    rows,
+    row => [row.createdAt, row.id],
+    ({ id, name, avatarKey, createdAt }) => ({ id, name, avatarUrl: avatarUrlOf(avatarKey), createdAt: createdAt.toISOString() })
+  );
+}

@@ -1,0 +1,108 @@
+import { id, type Page, type PageQuery } from '@marketplace/contract/api/fields';
+import type { Reply } from '@marketplace/contract/api/index';
+import type { CaseFile, CaseReport, CaseSummary } from '@marketplace/contract/api/moderation';
+import { and, desc, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { revisionOf } from '../catalogue/listingRows';
+import { users } from '../db/tables/accounts';
+import { cases, decisions, reports, type CaseRow, type ReportRow } from '../db/tables/reports';
+import { shops } from '../db/tables/shops';
+import type { Context } from '../http/context';
+import { cursorTime, pageByTime, pageFrom, readCursor } from '../http/paging';
+import { found } from '../http/refusal';
+import { evidenceOf, namedTargetOf, subjectOf } from './evidence';
+import { readLog } from './log';
+import { countPending } from './review';
+import { shopRecordOf } from './shopRecords';
+
+const SHOWN_IN_FILE = 50;
+const queuePosition = z.tuple([z.int32(), cursorTime, id]);
+
+/** A moderator who also sells must not learn who reported their shop. */
+const isOthersCase = (moderatorId: string) =>
+  ne(cases.shopId, sql`coalesce((select own.id from ${shops} as own where own.owner_id = ${moderatorId}), '')`);
+
+const presentCase = (row: CaseRow): CaseSummary => ({
+  ...namedTargetOf(row),
+  id: row.id,
+  version: row.version,
+  status: row.openedAt ? 'open' : 'resolved',
+  reason: row.reason,
+  reporterCount: row.reporterCount,
+  dealtCount: row.dealtCount,
+  answered: row.answered,
+  openedAt: row.openedAt?.toISOString() ?? null,
+});
+
+export const waitingCounts = async (ctx: Context, moderatorId: string): Promise<Reply<'GET /moderation/waiting'>> => ({
+  listings: await countPending(ctx),
+  cases: await ctx.db.$count(cases, and(isNotNull(cases.openedAt), isOthersCase(moderatorId))),
+});
+
+export async function openCases({ db }: Context, moderatorId: string, { cursor, limit }: PageQuery): Promise<Page<CaseSummary>> {
+  const at = cursor ? readCursor(queuePosition, cursor) : undefined;
+  const after = at && sql`(${cases.rank}, ${cases.openedAt}, ${cases.id}) > (${at[0]}, ${at[1]}::timestamptz, ${at[2]})`;
+  const rows = await db
+    .select()
+    .from(cases)
+    .where(and(isNotNull(cases.openedAt), isOthersCase(moderatorId), after))
+    .orderBy(cases.rank, cases.openedAt, cases.id)
+    .limit(limit + 1);
+  return pageFrom(rows, limit, row => [row.rank, row.openedAt?.getTime(), row.id], presentCase);
+}
+
+async function caseSeenBy({ db }: Context, moderatorId: string, caseId: string): Promise<CaseRow> {
+  const rows = await db
+    .select()
+    .from(cases)
+    .where(and(eq(cases.id, caseId), isOthersCase(moderatorId)));
+  return found(rows[0]);
+}
+
+const selectReports = ({ db }: Context) =>
+  db
+    .select({ report: reports, reporter: { id: users.id, name: users.name } })
+    .from(reports)
+    .innerJoin(users, eq(users.id, reports.reporterId));
+
+const presentCaseReport = ({ report, reporter }: { report: ReportRow; reporter: CaseReport['reporter'] }): CaseReport => ({
+  id: report.id,
+  reporter,
+  reason: report.reason,
+  note: report.note,
+  dealing: report.dealing,
+  status: report.outcome ? 'resolved' : 'open',
+  evidence: report.evidence,
+  createdAt: report.createdAt.toISOString(),
+});
+
+export async function caseReports(ctx: Context, moderatorId: string, caseId: string, query: PageQuery): Promise<Page<CaseReport>> {
+  await caseSeenBy(ctx, moderatorId, caseId);
+  const pager = pageByTime('newest', reports.createdAt, reports.id, query);
+  const rows = await selectReports(ctx)
+    .where(and(eq(reports.caseId, caseId), pager.after))
+    .orderBy(...pager.order)
+    .limit(pager.take);
+  return pager.page(rows, ({ report }) => [report.createdAt, report.id], presentCaseReport);
+}
+
+export async function caseFileOf(ctx: Context, moderatorId: string, caseId: string): Promise<CaseFile> {
+  // The version is read first: a report that lands meanwhile makes it stale, and is never settled unseen.
+  const row = await caseSeenBy(ctx, moderatorId, caseId);
+  const shown = await selectReports(ctx)
+    .where(eq(reports.caseId, caseId))
+    .orderBy(desc(isNull(reports.outcome)), isNull(reports.note), reports.createdAt, reports.id)
+    .limit(SHOWN_IN_FILE);
+  const subject = await subjectOf(ctx, row);
+  const { listing } = subject;
+  const latest = listing && (await revisionOf(ctx, listing.id, found(listing.submittedVersion)));
+  return {
+    ...presentCase(row),
+    reports: shown.map(presentCaseReport),
+    reportCount: await ctx.db.$count(reports, eq(reports.caseId, caseId)),
+    now: await evidenceOf(ctx, subject, latest),
+    listingState: listing ? (listing.withdrawnAt && listing.state !== 'removed' ? 'withdrawn' : listing.state) : null,
+    shop: await shopRecordOf(ctx, row.shopId),
+    decisions: (await readLog(ctx, eq(decisions.caseId, caseId), { limit: SHOWN_IN_FILE })).items,
+  };
+}

@@ -1,0 +1,12 @@
+import type { Dealing } from '@marketplace/contract/reporting';
+import { and, eq } from 'drizzle-orm';
+import { orders } from '../db/tables/orders';
+import { contactedShops } from '../db/tables/shops';
+import type { Context } from '../http/context';
+
+export async function dealingOf({ db }: Context, buyerId: string, shopId: string): Promise<Dealing> {
+  if (await db.$count(orders, and(eq(orders.buyerId, buyerId), eq(orders.shopId, shopId)))) return 'ordered';
+  return (await db.$count(contactedShops, and(eq(contactedShops.userId, buyerId), eq(contactedShops.shopId, shopId))))
+    ? 'contacted'
+    : 'none';
+}

@@ -1,0 +1,115 @@
+import type { Evidence } from '@marketplace/contract/api/moderation';
+import type { NamedTarget, Target } from '@marketplace/contract/api/reports';
+import { photoPath } from '@marketplace/contract/references';
+import { and, desc, eq, gt, isNotNull, lt, sql } from 'drizzle-orm';
+import { asPublished, isListingShop } from '../catalogue/cards';
+import { offerNow } from '../catalogue/offers';
+import { users } from '../db/tables/accounts';
+import { listings, revisions, type ListingRow, type RevisionRow } from '../db/tables/listings';
+import { formerShopDetails, keptPhotos } from '../db/tables/reports';
+import { shops } from '../db/tables/shops';
+import type { Context } from '../http/context';
+import { found } from '../http/refusal';
+import { avatarUrlOf } from '../media/photos';
+import { isShopOwner, shopProfileColumns, type ShopProfileRow } from '../shops/queries';
+
+const GOODS_KEPT = 24;
+const FORMER_DETAILS_KEPT = 20;
+const FORMER_DETAILS_SINCE = sql`now() - interval '90 days'`;
+
+export interface Subject extends ShopProfileRow {
+  listing?: ListingRow;
+}
+
+/** The rows behind a target, in whatever state they are now. A listing that was never published is nobody's to know of. */
+export async function subjectOf({ db }: Context, { targetType, targetId }: Target): Promise<Subject> {
+  const rows =
+    targetType === 'shop'
+      ? await db.select(shopProfileColumns).from(shops).innerJoin(users, isShopOwner).where(eq(shops.id, targetId))
+      : await db
+          .select({ listing: listings, ...shopProfileColumns })
+          .from(listings)
+          .innerJoin(shops, isListingShop)
+          .innerJoin(users, isShopOwner)
+          .where(and(eq(listings.id, targetId.toUpperCase()), isNotNull(listings.publishedAt)));
+  return found(rows[0]);
+}
+
+/** A promotion changes the published price without making a revision. */
+function listingAsShown(listing: ListingRow, { content, version }: RevisionRow): Evidence['listing'] {
+  if (version !== listing.publishedVersion) return { ...content, version };
+  const { priceMinor, oldPriceMinor = null, discountEndsAt = null } = offerNow(asPublished(listing));
+  return { ...content, version, priceMinor, oldPriceMinor, discountEndsAt };
+}
+
+/** Withdrawn listings count too: emptying the shop hides nothing. */
+async function goodsOf({ db }: Context, shopId: string): Promise<Evidence['goods']> {
+  const rows = await db
+    .select({ listing: listings, description: sql<string>`${revisions.content} ->> 'description'` })
+    .from(listings)
+    .innerJoin(revisions, and(eq(revisions.listingId, listings.id), eq(revisions.version, listings.publishedVersion)))
+    .where(eq(listings.shopId, shopId))
+    .orderBy(desc(listings.updatedAt), desc(listings.id))
+    .limit(GOODS_KEPT);
+  return rows.map(({ listing, description }) => {
+    const row = asPublished(listing);
+    return { id: row.id, title: row.title, description, priceMinor: offerNow(row).priceMinor, currency: row.currency, photo: row.cover };
+  });
+}
+
+async function formerDetailsOf({ db }: Context, shopId: string): Promise<Evidence['formerly']> {
+  const rows = await db
+    .select()
+    .from(formerShopDetails)
+    .where(and(eq(formerShopDetails.shopId, shopId), gt(formerShopDetails.until, FORMER_DETAILS_SINCE)))
+    // The oldest, or a burst of renamings would push out what the buyer saw.
+    .orderBy(formerShopDetails.until)
+    .limit(FORMER_DETAILS_KEPT);
+  return rows.map(({ name, callPhone, whatsappPhone, until }) => ({ name, callPhone, whatsappPhone, until: until.toISOString() }));
+}
+
+export async function forgetOldDetails({ db }: Context): Promise<void> {
+  await db.delete(formerShopDetails).where(lt(formerShopDetails.until, FORMER_DETAILS_SINCE));
+}
+
+/** `revision` is the one to show of a listing. */
+export async function evidenceOf(ctx: Context, { shop, owner, listing }: Subject, revision?: RevisionRow): Promise<Evidence> {
+  return {
+    shop: { name: shop.name, callPhone: shop.callPhone, whatsappPhone: shop.whatsappPhone, avatarUrl: avatarUrlOf(owner.avatarKey) },
+    formerly: await formerDetailsOf(ctx, shop.id),
+    listing: listing && revision ? listingAsShown(listing, revision) : null,
+    goods: listing ? [] : await goodsOf(ctx, shop.id),
+    services: [],
+  };
+}
+
+export async function keepPhotos({ db }: Context, keys: (string | null)[]): Promise<void> {
+  // In one order, so that two reports never wait on each other.
+  const rows = keys.flatMap(key => key ?? []).sort();
+  if (rows.length)
+    await db
+      .insert(keptPhotos)
+      .values(rows.map(key => ({ key })))
+      .onConflictDoNothing();
+}
+
+export const namedListing = (
+  { id, shopId }: Pick<ListingRow, 'id' | 'shopId'>,
+  { title, photos: [cover] }: { title: string; photos: { key: string }[] }
+): NamedTarget => ({ targetType: 'listing', targetId: id, shopId, title, pictureUrl: cover ? photoPath(cover.key, 'thumb') : null });
+
+export const namedShop = ({ shop, owner }: ShopProfileRow): NamedTarget => ({
+  targetType: 'shop',
+  targetId: shop.id,
+  shopId: shop.id,
+  title: shop.name,
+  pictureUrl: avatarUrlOf(owner.avatarKey),
+});
+
+export const namedTargetOf = ({ targetType, targetId, shopId, title, pictureUrl }: NamedTarget): NamedTarget => ({
+  targetType,
+  targetId,
+  shopId,
+  title,
+  pictureUrl,
+});

@@ -1,0 +1,67 @@
+import type { Flag } from '@marketplace/contract/api/moderation';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import type { ListingView } from '../catalogue/listingViews';
+import { theRow } from '../db/database';
+import { users } from '../db/tables/accounts';
+import { media } from '../db/tables/media';
+import { cases, removedPhotos, suspendedNumbers } from '../db/tables/reports';
+import { shops } from '../db/tables/shops';
+import type { Context } from '../http/context';
+import { findLookalike } from '../media/fingerprints';
+import { numberHash } from '../shops/suspendedNumbers';
+
+type Flagger = (view: ListingView) => Flag[];
+
+const photoKeysOf = ({ revision }: ListingView) => revision.content.photos.map(({ key }) => key);
+
+/** Nearness has no index, so all the removed fingerprints come as one string and are scanned here. */
+async function removedPhotoFlagger({ db }: Context, views: ListingView[]): Promise<Flagger> {
+  const { all } = theRow(await db.select({ all: sql<string | null>`string_agg(${removedPhotos.fingerprint}, '')` }).from(removedPhotos));
+  const known = Buffer.from(all ?? '', 'hex');
+  const photos = await db
+    .select({ key: media.key, fingerprint: media.fingerprint })
+    .from(media)
+    .where(inArray(media.key, views.flatMap(photoKeysOf)));
+  const lookalikes = new Map(photos.map(({ key, fingerprint }) => [key, fingerprint && findLookalike(fingerprint, known)]));
+  const matched = [...lookalikes.values()].flatMap(fingerprint => fingerprint || []);
+  const removed = await db.select().from(removedPhotos).where(inArray(removedPhotos.fingerprint, matched));
+  return view =>
+    photoKeysOf(view).flatMap(photoKey => {
+      const match = removed.find(({ fingerprint }) => fingerprint === lookalikes.get(photoKey));
+      return match ? { kind: 'removed_photo', photoKey, removedKey: match.key, listingId: match.listingId, caseId: match.caseId } : [];
+    });
+}
+
+async function suspendedNumberFlagger(ctx: Context, views: ListingView[]): Promise<Flagger> {
+  const ownerIds = views.map(({ shop }) => shop.ownerId);
+  const owners = await ctx.db.select({ id: users.id, phone: users.phone }).from(users).where(inArray(users.id, ownerIds));
+  const hashesOf = ({ shop }: ListingView) =>
+    [shop.callPhone, shop.whatsappPhone, owners.find(({ id }) => id === shop.ownerId)?.phone].flatMap(phone =>
+      phone ? numberHash(ctx, phone) : []
+    );
+  const matches = await ctx.db
+    .select({ hash: suspendedNumbers.hash, shopId: shops.id, shopName: shops.name })
+    .from(suspendedNumbers)
+    .innerJoin(shops, eq(shops.id, suspendedNumbers.shopId))
+    .where(inArray(suspendedNumbers.hash, views.flatMap(hashesOf)));
+  return view => {
+    const match = matches.find(({ hash }) => hashesOf(view).includes(hash));
+    return match ? [{ kind: 'suspended_number', shopId: match.shopId, shopName: match.shopName }] : [];
+  };
+}
+
+/** An edit may be a seller tidying up a listing that has just been reported. */
+async function openCaseFlagger({ db }: Context, views: ListingView[]): Promise<Flagger> {
+  const targetsOf = ({ listing }: ListingView) => [listing.id, listing.shopId];
+  const open = await db
+    .select({ id: cases.id, targetId: cases.targetId })
+    .from(cases)
+    .where(and(inArray(cases.targetId, views.flatMap(targetsOf)), isNotNull(cases.openedAt)));
+  return view => open.filter(({ targetId }) => targetsOf(view).includes(targetId)).map(({ id }) => ({ kind: 'open_case', caseId: id }));
+}
+
+/** Worked out as the queue is read, so a listing submitted before its twin was removed is flagged too. */
+export async function flaggerFor(ctx: Context, views: ListingView[]): Promise<Flagger> {
+  const flaggers = await Promise.all([removedPhotoFlagger, suspendedNumberFlagger, openCaseFlagger].map(make => make(ctx, views)));
+  return view => flaggers.flatMap(flagger => flagger(view));
+}

@@ -1,0 +1,64 @@
+import type { ListingState } from '@marketplace/contract/listingStates';
+import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { changeListing, stateAfter, type LockedListing } from '../catalogue/listingRows';
+import { theRow } from '../db/database';
+import { users } from '../db/tables/accounts';
+import { revisions } from '../db/tables/listings';
+import { media } from '../db/tables/media';
+import { formerShopDetails, removedPhotos, suspendedNumbers } from '../db/tables/reports';
+import { shops } from '../db/tables/shops';
+import { signal, type Context } from '../http/context';
+import { numberHash } from '../shops/suspendedNumbers';
+import { keepPhotos } from './evidence';
+
+/** Remembers the photos of every version, since the one that was reported may have been replaced. */
+export async function removeListing(ctx: Context, locked: LockedListing, caseId: string, modNote: string | null): Promise<void> {
+  const listingId = locked.listing.id;
+  await changeListing(ctx, locked, { state: stateAfter(locked.listing, 'remove'), modNote });
+  const versions = await ctx.db
+    .select({ content: revisions.content })
+    .from(revisions)
+    .where(and(eq(revisions.listingId, listingId), isNotNull(revisions.submittedAt)));
+  const keys = [...new Set(versions.flatMap(({ content }) => content.photos.map(({ key }) => key)))];
+  const photos = await ctx.db.select({ key: media.key, fingerprint: media.fingerprint }).from(media).where(inArray(media.key, keys));
+  const rows = photos.flatMap(({ key, fingerprint }) => (fingerprint ? { listingId, caseId, key, fingerprint } : []));
+  if (rows.length) await ctx.db.insert(removedPhotos).values(rows);
+  await keepPhotos(ctx, keys);
+}
+
+/** Gives the state that it is now in. Orders may have changed the stock meanwhile. */
+export async function restoreListing(ctx: Context, locked: LockedListing, formerState: ListingState): Promise<ListingState> {
+  const { id, stock, soldOut } = locked.listing;
+  const followsStock = formerState === 'live' || (formerState === 'sold' && soldOut);
+  const set = followsStock ? ({ state: stock > 0 ? 'live' : 'sold', soldOut: stock < 1 } as const) : { state: formerState };
+  await changeListing(ctx, locked, { ...set, modNote: null });
+  await ctx.db.delete(removedPhotos).where(eq(removedPhotos.listingId, id));
+  return set.state;
+}
+
+/** False if the shop was suspended already. */
+export async function suspendShop(ctx: Context, shopId: string): Promise<boolean> {
+  const [shop] = await ctx.db
+    .update(shops)
+    .set({ suspendedAt: new Date() })
+    .where(and(eq(shops.id, shopId), isNull(shops.suspendedAt)))
+    .returning();
+  if (!shop) return false;
+  const owner = theRow(await ctx.db.select().from(users).where(eq(users.id, shop.ownerId)));
+  const former = await ctx.db.select().from(formerShopDetails).where(eq(formerShopDetails.shopId, shopId));
+  const shown = [shop, ...former].flatMap(details => [details.callPhone ?? [], details.whatsappPhone ?? []].flat());
+  const rows = [...new Set([owner.phone, ...shown])].map(phone => ({
+    shopId,
+    hash: numberHash(ctx, phone),
+    isSignIn: phone === owner.phone,
+  }));
+  await ctx.db.insert(suspendedNumbers).values(rows);
+  await signal(ctx, 'catalogue', null);
+  return true;
+}
+
+export async function reinstateShop(ctx: Context, shopId: string): Promise<void> {
+  await ctx.db.update(shops).set({ suspendedAt: null }).where(eq(shops.id, shopId));
+  await ctx.db.delete(suspendedNumbers).where(eq(suspendedNumbers.shopId, shopId));
+  await signal(ctx, 'catalogue', null);
+}

@@ -1,0 +1,80 @@
+import type { Page } from '@marketplace/contract/api/fields';
+import type { Parsed } from '@marketplace/contract/api/index';
+import type { ShopRecord } from '@marketplace/contract/api/moderation';
+import type { Shop } from '@marketplace/contract/api/shops';
+import type { DecisionAction } from '@marketplace/contract/reporting';
+import { fold } from '@marketplace/contract/text';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { users } from '../db/tables/accounts';
+import { listings } from '../db/tables/listings';
+import { cases, decisions } from '../db/tables/reports';
+import { shops } from '../db/tables/shops';
+import { signal, transaction, type Context } from '../http/context';
+import { pageByTime } from '../http/paging';
+import { found, Refusal } from '../http/refusal';
+import { isShopOwner, presentShop, shopProfileColumns } from '../shops/queries';
+import { refuseOwnShop } from './caseRows';
+import { namedShop } from './evidence';
+import { logDecision } from './log';
+import { tellSeller } from './sellerDecisions';
+
+export async function shopRecordOf({ db }: Context, shopId: string): Promise<ShopRecord> {
+  const standing = (action: DecisionAction) =>
+    db.$count(
+      decisions,
+      and(eq(decisions.shopId, shopId), eq(decisions.action, action), isNotNull(decisions.caseId), eq(decisions.reversed, false))
+    );
+  const [row] = await db
+    .select({
+      ...shopProfileColumns,
+      liveListings: db.$count(listings, and(eq(listings.shopId, shopId), eq(listings.state, 'live'), isNull(listings.withdrawnAt))),
+      openCases: db.$count(cases, and(eq(cases.shopId, shopId), isNotNull(cases.openedAt))),
+      removedListings: standing('remove'),
+      dismissedCases: standing('dismiss'),
+      corrections: standing('needs_fix'),
+      suspensions: db.$count(decisions, and(eq(decisions.shopId, shopId), eq(decisions.action, 'suspend'))),
+    })
+    .from(shops)
+    .innerJoin(users, isShopOwner)
+    .where(eq(shops.id, shopId));
+  const { shop, owner, ...record } = found(row);
+  return { ...presentShop({ shop, owner }), ...record };
+}
+
+const foldedName = sql`lower(regexp_replace(normalize(${shops.name}, nfkd), '[\\u0300-\\u036f]', '', 'g'))`;
+
+export async function findShops({ db }: Context, { q, ...query }: Parsed<'GET /moderation/shops', 'query'>): Promise<Page<Shop>> {
+  const pager = pageByTime('newest', shops.createdAt, shops.id, query);
+  const rows = await db
+    .select(shopProfileColumns)
+    .from(shops)
+    .innerJoin(users, isShopOwner)
+    .where(and(q ? sql`strpos(${foldedName}, ${fold(q)}) > 0` : undefined, pager.after))
+    .orderBy(...pager.order)
+    .limit(pager.take);
+  return pager.page(rows, ({ shop }) => [shop.createdAt, shop.id], presentShop);
+}
+
+type BadgeChange = Parsed<'PUT /moderation/shops/:id/badge', 'body'>;
+
+export const setBadge = (ctx: Context, moderatorId: string, shopId: string, { verified, name, note }: BadgeChange): Promise<ShopRecord> =>
+  transaction(ctx, async tx => {
+    const rows = await tx.db
+      .select(shopProfileColumns)
+      .from(shops)
+      .innerJoin(users, isShopOwner)
+      .where(eq(shops.id, shopId))
+      .for('no key update', { of: shops });
+    const profile = found(rows[0]);
+    refuseOwnShop(profile.shop, moderatorId);
+    // The badge vouches for the name that the moderator checked.
+    if (verified && name !== undefined && name !== profile.shop.name) throw new Refusal('stale_version');
+    if (verified && profile.shop.suspendedAt) throw new Refusal('wrong_state');
+    if (verified !== profile.shop.verified) {
+      await tx.db.update(shops).set({ verified }).where(eq(shops.id, shopId));
+      const action = verified ? 'verify' : 'unverify';
+      await tellSeller(tx, profile.shop, await logDecision(tx, { ...namedShop(profile), moderatorId, action, note, sellerTold: true }));
+      await signal(tx, 'catalogue', null);
+    }
+    return shopRecordOf(tx, shopId);
+  });

@@ -1,0 +1,105 @@
+import type { Parsed } from '@marketplace/contract/api/index';
+import type { CaseFile, LoggedDecision } from '@marketplace/contract/api/moderation';
+import type { ListingState } from '@marketplace/contract/listingStates';
+import { isReversible, isSanction, outcomesFor, type CaseOutcome, type DecisionAction } from '@marketplace/contract/reporting';
+import { and, eq } from 'drizzle-orm';
+import { changeListing, lockListing, stateAfter } from '../catalogue/listingRows';
+import { theRow } from '../db/database';
+import { decisions, reports, type CaseRow } from '../db/tables/reports';
+import { transaction, type Context } from '../http/context';
+import { found, Refusal, refuseProblems, refuseStale } from '../http/refusal';
+import { notify } from '../notices/notify';
+import { isOpenReportOf, lockCase, recount, refuseOwnShop } from './caseRows';
+import { caseFileOf } from './cases';
+import { namedShop, namedTargetOf, subjectOf } from './evidence';
+import { logDecision, readLog } from './log';
+import { reinstateShop, removeListing, restoreListing, suspendShop } from './sanctions';
+import { tellSeller } from './sellerDecisions';
+
+interface Effect {
+  action: DecisionAction;
+  /** The listing's states, when the decision changed it. */
+  formerState?: ListingState;
+  state?: ListingState;
+}
+
+/** A sanction already in force is upheld, not given again, so each has one entry to answer and to reverse. */
+async function carryOut(ctx: Context, row: CaseRow, outcome: CaseOutcome, note: string | null): Promise<Effect> {
+  if (outcome === 'dismiss') return { action: row.answered ? 'uphold' : 'dismiss' };
+  if (outcome === 'suspend') return { action: (await suspendShop(ctx, row.shopId)) ? 'suspend' : 'uphold' };
+  // Asking again, after an answer and with no new report, would give the seller a second answer.
+  const correction = row.reporterCount === 0 ? 'uphold' : 'needs_fix';
+  if (row.targetType === 'shop') return { action: correction };
+
+  const locked = await lockListing(ctx, row.targetId);
+  const formerState = locked.listing.state;
+  if (outcome === 'remove') {
+    if (formerState === 'removed') return { action: 'uphold' };
+    await removeListing(ctx, locked, row.id, note);
+    return { action: 'remove', formerState, state: 'removed' };
+  }
+  const state = formerState === 'needs_fix' ? formerState : stateAfter(locked.listing, 'needs_fix');
+  await changeListing(ctx, locked, { state, modNote: note });
+  return { action: correction, state };
+}
+
+async function settleReports(ctx: Context, caseId: string, outcome: CaseOutcome, decisionId: string): Promise<void> {
+  const settled = await ctx.db
+    .update(reports)
+    .set({ outcome, decisionId })
+    .where(isOpenReportOf(caseId))
+    .returning({ reportId: reports.id, reporterId: reports.reporterId, title: reports.title });
+  for (const { reporterId, ...report } of settled) await notify(ctx, reporterId, { type: 'report.decided', ...report, outcome });
+}
+
+type Verdict = Parsed<'POST /moderation/cases/:id/decision', 'body'>;
+
+export const decideCase = (ctx: Context, moderatorId: string, caseId: string, { outcome, version, note }: Verdict): Promise<CaseFile> =>
+  transaction(ctx, async tx => {
+    const row = await lockCase(tx, caseId);
+    const subject = await subjectOf(tx, row);
+    refuseOwnShop(subject.shop, moderatorId);
+    if (!row.openedAt) throw new Refusal('already_decided');
+    refuseStale(version, row.version);
+    if (!outcomesFor(row.targetType).includes(outcome)) refuseProblems({ outcome: 'unknown_value' });
+
+    const { action, formerState, state } = await carryOut(tx, row, outcome, note || null);
+    // News of a dismissed report would change nothing for the seller, and set them guessing at who sent it.
+    const sellerTold = isSanction(action) || row.answered;
+    const target = outcome === 'suspend' ? namedShop(subject) : namedTargetOf(row);
+    const decision = await logDecision(tx, { ...target, moderatorId, caseId, action, reason: row.reason, note, formerState, sellerTold });
+    if (sellerTold) await tellSeller(tx, subject.shop, decision, state);
+    await settleReports(tx, caseId, outcome, decision.id);
+    await recount(tx, { ...row, answered: false });
+    return caseFileOf(tx, moderatorId, caseId);
+  });
+
+export const reverseDecision = (ctx: Context, moderatorId: string, id: string, note: string): Promise<LoggedDecision> =>
+  transaction(ctx, async tx => {
+    const original = found((await tx.db.select().from(decisions).where(eq(decisions.id, id)))[0]);
+    const { shop } = await subjectOf(tx, { targetType: 'shop', targetId: original.shopId });
+    refuseOwnShop(shop, moderatorId);
+    if (!original.caseId || !isReversible(original.action)) throw new Refusal('wrong_state');
+    const row = await lockCase(tx, original.caseId);
+    const [undone] = await tx.db
+      .update(decisions)
+      .set({ reversed: true })
+      .where(and(eq(decisions.id, id), eq(decisions.reversed, false)))
+      .returning();
+    if (!undone) throw new Refusal('already_decided');
+
+    const { formerState } = undone;
+    const state = formerState ? await restoreListing(tx, await lockListing(tx, undone.targetId), formerState) : undefined;
+    if (!formerState) await reinstateShop(tx, shop.id);
+    const reversal = await logDecision(tx, {
+      ...namedTargetOf(undone),
+      moderatorId,
+      caseId: row.id,
+      action: 'reverse',
+      note,
+      sellerTold: true,
+    });
+    await tellSeller(tx, shop, reversal, state);
+    await recount(tx, { ...row, answered: row.answered && undone.answer === null });
+    return theRow((await readLog(tx, eq(decisions.id, reversal.id), { limit: 1 })).items);
+  });
