@@ -10,6 +10,7 @@ import { useSessionEffects } from '../hooks/session/useSessionEffects';
 import { themedStyles } from '../hooks/useTheme';
 import { useWidth } from '../hooks/useWidth';
 import { loadDeferred } from '../screens/deferred';
+import { ReportHost } from '../screens/reports/ReportHost';
 import { TopBar } from './TopBar';
 
 // Long enough for the first screen's photos to have the network to themselves.
@@ -39,6 +40,7 @@ export function AppFrame({ currentScreen, children }: { currentScreen: string | 
           </View>
           <DemoMark />
           <ToastHost />
+          <ReportHost currentScreen={currentScreen} />
         </View>
       </SafeAreaView>
     </KeyboardAvoidingView>

@@ -16,6 +16,10 @@ declare global {
     Notices: undefined;
     ShopSettings: undefined;
 
+    OwnReports: undefined;
+    BlockedShops: undefined;
+    Decisions: undefined;
+
     NotFound: undefined;
   }
 }

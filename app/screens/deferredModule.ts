@@ -5,5 +5,8 @@
 export { NoticesScreen } from './account/NoticesScreen';
 export { PreferencesScreen } from './account/PreferencesScreen';
 export { ProfileScreen } from './account/ProfileScreen';
+export { BlockedShopsScreen } from './reports/BlockedShopsScreen';
+export { DecisionsScreen } from './reports/DecisionsScreen';
+export { OwnReportsScreen } from './reports/OwnReportsScreen';
 export { ShopSettingsScreen } from './shop-setup/ShopSettingsScreen';
 export { SignInScreen } from './signIn/SignInScreen';

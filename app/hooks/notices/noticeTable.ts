@@ -1,5 +1,6 @@
 import type { NoticeEvent } from '@marketplace/contract/api/notices';
-import { mdiTagOutline } from '@mdi/js';
+import type { ReportReason } from '@marketplace/contract/reporting';
+import { mdiFlagCheckered, mdiShieldCheckOutline, mdiTagOutline } from '@mdi/js';
 import { t } from 'i18next';
 import type { Tone } from '../../utils/theme';
 import type { Destination } from '../useGo';
@@ -18,13 +19,31 @@ export interface NoticeMeaning {
 
 type Table = { [Type in NoticeEvent['type']]: (event: Extract<NoticeEvent, { type: Type }>) => NoticeMeaning };
 
+const reasonAndNote = (reason: ReportReason | undefined, note: string | null) =>
+  [reason && t('reports.because', { reason: t(`reports.reason.${reason}`) }), note].filter(Boolean).join('\n');
+
 const NOTICES: Table = {
-  'listing.state': ({ id, title, state, modNote }) => ({
+  'listing.state': ({ id, title, state, modNote, decisionId, reason }) => ({
     text: t(`notices.listing.${state}`, { title }),
-    detail: modNote,
+    detail: reasonAndNote(reason, modNote),
     icon: mdiTagOutline,
     tone: state === 'live' ? 'success' : state === 'needs_fix' || state === 'removed' ? 'warning' : 'info',
     refreshes: ['/me/listings', `/listings/${id}`],
+    ...(decisionId && { opens: ['Decisions'] }),
+  }),
+  'shop.decision': ({ title, action, reason, note }) => ({
+    text: t('reports.decisionNotice', { action: t(`reports.action.${action}`), title }),
+    detail: reasonAndNote(reason, note),
+    icon: mdiShieldCheckOutline,
+    tone: action === 'verify' || action === 'reverse' ? 'success' : 'warning',
+    opens: ['Decisions'],
+    refreshes: ['/me/decisions'],
+  }),
+  'report.decided': ({ title, outcome }) => ({
+    text: t('reports.decided', { title, outcome: t(`reports.outcome.${outcome}`).toLowerCase() }),
+    icon: mdiFlagCheckered,
+    opens: ['OwnReports'],
+    refreshes: ['/me/reports', '/listings', '/shops'],
   }),
 };
 

@@ -42,6 +42,8 @@ export const errors = {
     already_reviewed: 'You have already reviewed this item.',
 
     own_shop: 'You cannot do that for your own shop.',
+    already_decided: 'A moderator has already decided this.',
+    already_answered: 'You have already answered this decision.',
   } satisfies Record<RefusalCode | 'network' | 'timeout', string>,
 
   field: {

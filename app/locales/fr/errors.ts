@@ -43,6 +43,8 @@ export const errors: Wording<typeof english> = {
     already_reviewed: 'Vous avez déjà donné votre avis sur cet article.',
 
     own_shop: 'Impossible pour votre propre boutique.',
+    already_decided: 'La modération a déjà pris une décision.',
+    already_answered: 'Vous avez déjà répondu à cette décision.',
   },
 
   field: {

@@ -3,6 +3,7 @@ import { common } from './common';
 import { contact } from './contact';
 import { errors } from './errors';
 import { notices } from './notices';
+import { reports } from './reports';
 import { shopSetup } from './shopSetup';
 import { signIn } from './signIn';
 
@@ -12,6 +13,7 @@ export const fr = {
   contact,
   errors,
   notices,
+  reports,
   shopSetup,
   signIn,
 };

@@ -1,6 +1,6 @@
 import { LANGUAGES, type Language } from '@marketplace/contract/language';
 import { phoneText } from '@marketplace/contract/phone';
-import { mdiAccountEditOutline, mdiCellphone, mdiLogout } from '@mdi/js';
+import { mdiAccountCancelOutline, mdiAccountEditOutline, mdiCellphone, mdiLogout } from '@mdi/js';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ChoiceRow } from '../../components/ChoiceRow';
@@ -29,6 +29,7 @@ export function PreferencesScreen() {
         <Panel rows>
           <ListRow icon={mdiCellphone} title={phoneText(user.phone)} subtitle={t('signIn.phone')} />
           <ListRow icon={mdiAccountEditOutline} title={t('account.editProfile')} onPress={() => go.to('Profile')} />
+          <ListRow icon={mdiAccountCancelOutline} title={t('reports.blockedSellers')} onPress={() => go.to('BlockedShops')} />
         </Panel>
       )}
       <Panel rows title={t('account.language')}>

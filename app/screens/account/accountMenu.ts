@@ -1,5 +1,5 @@
 import type { User } from '@marketplace/contract/api/accounts';
-import { mdiBellOutline, mdiCogOutline, mdiStoreEditOutline } from '@mdi/js';
+import { mdiBellOutline, mdiCogOutline, mdiFlagOutline, mdiShieldCheckOutline, mdiStoreEditOutline } from '@mdi/js';
 import type { ParseKeys } from 'i18next';
 import { useUnreadCount } from '../../hooks/notices/useNotices';
 import type { Destination } from '../../hooks/useGo';
@@ -21,10 +21,12 @@ export const ACCOUNT_MENU: Record<(typeof MENU_SECTIONS)[number], MenuEntry[]> =
   ],
   buying: [
     // What a buyer keeps and follows.
+    { label: 'reports.mine', icon: mdiFlagOutline, opens: ['OwnReports'] },
   ],
   selling: [
     // A seller's shop and business.
     { label: 'shopSetup.edit', icon: mdiStoreEditOutline, opens: ['ShopSettings'], shownTo: 'seller' },
+    { label: 'reports.decisions', icon: mdiShieldCheckOutline, opens: ['Decisions'], shownTo: 'seller' },
   ],
   general: [
     { label: 'notices.title', icon: mdiBellOutline, opens: ['Notices'], useBadge: useUnreadCount },

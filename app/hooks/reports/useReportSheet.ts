@@ -1,0 +1,109 @@
+import type { ReportReason } from '@marketplace/contract/reporting';
+import { t } from 'i18next';
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useServices } from '../../contexts/services';
+import { showToast } from '../../contexts/toasts';
+import { replyKey } from '../../services/api/queries';
+import { BROWSING_PATHS } from '../../services/reports/cachedLists';
+import { failedWith, failureText, problemText } from '../../utils/failure';
+import { useWrite } from '../api/useWrite';
+import { useWithAccount } from '../session/useWithAccount';
+import { useBlocking } from '../useBlocking';
+import { useReporting, useReportSheetState, type OpenReport, type ReportTarget } from '../useReporting';
+
+const OPEN_REPORTS = replyKey('GET /me/reports/open');
+
+const setVisible = (visible: boolean) => useReportSheetState.setState({ visible });
+
+export type ReportSheetModel = ReturnType<typeof useReportSheet>;
+
+/** "Sent" shows only for a report that the server has confirmed. */
+export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
+  const { queryClient, refresh } = useServices();
+  const withAccount = useWithAccount();
+  const { report, isOwn } = useReporting(target);
+  const visible = useReportSheetState(state => state.visible);
+  const [note, setNote] = useState<string>();
+  const [isWriting, setWriting] = useState(false);
+
+  async function remember(confirmed?: OpenReport) {
+    // A fetch begun before the write would answer with the older list.
+    await queryClient.cancelQueries({ queryKey: OPEN_REPORTS });
+    queryClient.setQueryData<{ items: OpenReport[] }>(OPEN_REPORTS, held => ({
+      items: [...(held?.items ?? []).filter(({ targetId }) => targetId !== target.id), ...(confirmed ? [confirmed] : [])],
+    }));
+    void refresh(['/me/reports', ...(confirmed ? [] : BROWSING_PATHS)]);
+  }
+
+  const sending = useWrite('POST /reports', {
+    showsOwnError: true,
+    async onSuccess(confirmed) {
+      await remember(confirmed);
+      setWriting(false);
+      if (useReportSheetState.getState().visible) AccessibilityInfo.announceForAccessibility(t('reports.sent'));
+      else showToast({ text: t('reports.sent'), tone: 'success' });
+    },
+    // Someone who closed the sheet meanwhile must not be left believing that it went.
+    onError: () => useReportSheetState.setState({ target, visible: true }),
+  });
+
+  async function finishUndo() {
+    await remember();
+    setVisible(false);
+    setNote(undefined);
+    showToast({ text: t('reports.undone') });
+  }
+  const undoing = useWrite('DELETE /reports/:id', {
+    showsOwnError: true,
+    onSuccess: finishUndo,
+    // An earlier attempt worked, and its reply was lost.
+    onError: error => failedWith(error, 'not_found') && finishUndo(),
+  });
+
+  const blocking = useBlocking(report?.shopId ?? '', {
+    showsOwnError: true,
+    onBlocked() {
+      setVisible(false);
+      onBlocked();
+    },
+  });
+
+  const post = (said: { reason: ReportReason; note?: string }) =>
+    sending.mutate({ body: { targetType: target.type, targetId: target.id, version: target.version, ...said } });
+
+  const followUpError = blocking.error ?? (failedWith(undoing.error, 'not_found') ? null : undoing.error);
+  const { error } = sending;
+  return {
+    visible: visible && !isOwn,
+    report,
+    /** The reason being sent, or the one kept after a failure. */
+    chosen: sending.isPending || error ? sending.variables?.body.reason : undefined,
+    isSending: sending.isPending,
+    sendError:
+      error && (error.code === 'too_many' && !report ? t('reports.dailyCap') : (problemText(error.fields.note) ?? failureText(error))),
+    followUpError: followUpError && failureText(followUpError),
+    isUndoing: undoing.isPending,
+    blocking,
+    isWriting,
+    setWriting,
+    note: note ?? report?.note ?? '',
+    setNote,
+    close() {
+      setVisible(false);
+      undoing.reset();
+      blocking.forgetError();
+    },
+    send(reason: ReportReason) {
+      if (sending.isPending) return;
+      // Sign-in, if it is needed, opens beneath the sheet.
+      setVisible(false);
+      withAccount(() => {
+        setVisible(true);
+        post({ reason });
+      });
+    },
+    sendNote: () => report && post({ reason: report.reason, note }),
+    undo: () => report && undoing.mutate({ params: { id: report.id } }),
+  };
+}

@@ -1,0 +1,52 @@
+import type { SellerDecision } from '@marketplace/contract/api/reports';
+import { mdiReplyOutline, mdiShieldCheckOutline } from '@mdi/js';
+import { Button } from '../../components/Button';
+import { PagedList } from '../../components/PagedList';
+import { Panel } from '../../components/Panel';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { usePages } from '../../hooks/api/usePages';
+import { useAnswer } from '../../hooks/reports/useAnswer';
+import { useWords } from '../../hooks/useWords';
+import { dateTimeText } from '../../utils/time';
+import { DecisionSummary } from './DecisionSummary';
+import { NoteSheet } from './NoteSheet';
+
+export function DecisionsScreen() {
+  const { t } = useWords();
+  const pages = usePages('GET /me/decisions');
+  return (
+    <ScreenFrame title={t('reports.decisions')} scrolls={false}>
+      <PagedList
+        pages={pages}
+        empty={{ icon: mdiShieldCheckOutline, title: t('reports.noDecisions'), hint: t('reports.noDecisionsHint') }}
+        renderItem={decision => (
+          <Panel gap="sm">
+            <DecisionSummary decision={decision} caption={dateTimeText(decision.createdAt)} answerTitle={t('reports.yourAnswer')} />
+            {decision.canAnswer && <AnswerButton key={decision.id} decision={decision} />}
+          </Panel>
+        )}
+      />
+    </ScreenFrame>
+  );
+}
+
+function AnswerButton({ decision }: { decision: SellerDecision }) {
+  const { t } = useWords();
+  const { isAsking, setAsking, write, send } = useAnswer(decision.id);
+  return (
+    <>
+      <Button label={t('reports.answer')} icon={mdiReplyOutline} variant="tonal" onPress={() => setAsking(true)} />
+      <NoteSheet
+        visible={isAsking}
+        title={decision.title}
+        message={t('reports.answerHint')}
+        label={t('reports.yourAnswer')}
+        required
+        confirmLabel={t('reports.sendAnswer')}
+        write={write}
+        onConfirm={send}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}

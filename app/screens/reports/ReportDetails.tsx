@@ -1,0 +1,28 @@
+import { LIMITS } from '@marketplace/contract/limits';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Layout';
+import { TextField } from '../../components/TextField';
+import type { ReportSheetModel } from '../../hooks/reports/useReportSheet';
+import { useWords } from '../../hooks/useWords';
+
+export function ReportDetails({ sheet }: { sheet: ReportSheetModel }) {
+  const { t } = useWords();
+  return (
+    <>
+      <TextField
+        label={t('reports.details')}
+        hint={t('reports.detailsHint')}
+        error={sheet.sendError ?? undefined}
+        value={sheet.note}
+        onChangeText={sheet.setNote}
+        maxLength={LIMITS.noteMax}
+        multiline
+        autoFocus
+      />
+      <Column gap="sm">
+        <Button label={t('reports.sendDetails')} busy={sheet.isSending} onPress={sheet.sendNote} />
+        <Button label={t('common.back')} variant="plain" onPress={() => sheet.setWriting(false)} />
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import { Sheet } from '../../components/Sheet';
+import { useHiddenListings } from '../../hooks/reports/useHiddenListings';
+import { useReportSheet } from '../../hooks/reports/useReportSheet';
+import { useUser } from '../../hooks/session/useUser';
+import { useGo } from '../../hooks/useGo';
+import { useReportSheetState, type ReportTarget } from '../../hooks/useReporting';
+import { useWords } from '../../hooks/useWords';
+import { ReasonList } from './ReasonList';
+import { ReportDetails } from './ReportDetails';
+import { ReportReceipt } from './ReportReceipt';
+
+/** The app's one report sheet. It is in the first download, so that it opens at once and without a network. */
+export function ReportHost({ currentScreen }: { currentScreen: string | undefined }) {
+  const go = useGo();
+  const userId = useUser()?.id;
+  const target = useReportSheetState(state => state.target);
+  useHiddenListings();
+  // What someone had chosen or typed goes when they sign out.
+  useEffect(() => (userId ? () => useReportSheetState.setState({ target: null }) : undefined), [userId]);
+
+  // A blocked seller's listing no longer opens, so there is nothing to stay for.
+  return target && <ReportSheet key={target.id} target={target} onBlocked={() => currentScreen === 'Item' && go.back()} />;
+}
+
+function ReportSheet({ target, onBlocked }: { target: ReportTarget; onBlocked: () => void }) {
+  const { t } = useWords();
+  const sheet = useReportSheet(target, onBlocked);
+  const { report, isWriting } = sheet;
+  const title = report ? t(isWriting ? 'reports.addDetails' : 'reports.sent') : t(`reports.sheetTitle.${target.type}`);
+  return (
+    <Sheet visible={sheet.visible} title={title} onClose={sheet.close} flush={!report}>
+      {!report && <ReasonList sheet={sheet} subject={target.title} />}
+      {report && (isWriting ? <ReportDetails sheet={sheet} /> : <ReportReceipt sheet={sheet} report={report} />)}
+    </Sheet>
+  );
+}
