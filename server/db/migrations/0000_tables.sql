@@ -91,6 +91,7 @@ CREATE TABLE "media" (
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
 	"placeholder" text NOT NULL,
+	"fingerprint" text,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -172,12 +173,84 @@ CREATE TABLE "reviews" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "cases" (
+	"id" text PRIMARY KEY NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" text NOT NULL,
+	"shop_id" text NOT NULL,
+	"title" text NOT NULL,
+	"picture_url" text,
+	"version" integer DEFAULT 0 NOT NULL,
+	"opened_at" timestamp (3) with time zone,
+	"answered" boolean DEFAULT false NOT NULL,
+	"reason" text NOT NULL,
+	"reporter_count" integer DEFAULT 0 NOT NULL,
+	"dealt_count" integer DEFAULT 0 NOT NULL,
+	"rank" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "decisions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"moderator_id" text NOT NULL,
+	"action" text NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" text NOT NULL,
+	"shop_id" text NOT NULL,
+	"title" text NOT NULL,
+	"picture_url" text,
+	"case_id" text,
+	"reason" text,
+	"note" text,
+	"seller_told" boolean DEFAULT false NOT NULL,
+	"answer" text,
+	"former_state" text,
+	"reversed" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "former_shop_details" (
+	"shop_id" text NOT NULL,
+	"name" text NOT NULL,
+	"call_phone" text,
+	"whatsapp_phone" text,
+	"until" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "kept_photos" (
+	"key" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "removed_photos" (
+	"listing_id" text NOT NULL,
+	"key" text NOT NULL,
+	"case_id" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	CONSTRAINT "removed_photos_listing_id_key_pk" PRIMARY KEY("listing_id","key")
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" text PRIMARY KEY NOT NULL,
 	"reporter_id" text NOT NULL,
 	"target_type" text NOT NULL,
 	"target_id" text NOT NULL,
+	"shop_id" text NOT NULL,
+	"title" text NOT NULL,
+	"picture_url" text,
+	"case_id" text NOT NULL,
+	"reason" text NOT NULL,
+	"note" text,
+	"dealing" text NOT NULL,
+	"evidence" jsonb NOT NULL,
+	"outcome" text,
+	"decision_id" text,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "suspended_numbers" (
+	"hash" text NOT NULL,
+	"shop_id" text NOT NULL,
+	"is_sign_in" boolean NOT NULL,
+	CONSTRAINT "suspended_numbers_hash_shop_id_pk" PRIMARY KEY("hash","shop_id")
 );
 --> statement-breakpoint
 CREATE TABLE "blocks" (
@@ -185,6 +258,13 @@ CREATE TABLE "blocks" (
 	"shop_id" text NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "blocks_user_id_shop_id_pk" PRIMARY KEY("user_id","shop_id")
+);
+--> statement-breakpoint
+CREATE TABLE "contacted_shops" (
+	"user_id" text NOT NULL,
+	"shop_id" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "contacted_shops_user_id_shop_id_pk" PRIMARY KEY("user_id","shop_id")
 );
 --> statement-breakpoint
 CREATE TABLE "follows" (
@@ -253,9 +333,20 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_shop_id_shops_id_fk" FOREIGN KEY ("s
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cases" ADD CONSTRAINT "cases_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "decisions" ADD CONSTRAINT "decisions_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "decisions" ADD CONSTRAINT "decisions_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "decisions" ADD CONSTRAINT "decisions_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "former_shop_details" ADD CONSTRAINT "former_shop_details_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_decision_id_decisions_id_fk" FOREIGN KEY ("decision_id") REFERENCES "public"."decisions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suspended_numbers" ADD CONSTRAINT "suspended_numbers_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacted_shops" ADD CONSTRAINT "contacted_shops_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacted_shops" ADD CONSTRAINT "contacted_shops_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shops" ADD CONSTRAINT "shops_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -285,6 +376,16 @@ CREATE INDEX "orders_shop_id_created_at_id_index" ON "orders" USING btree ("shop
 CREATE INDEX "orders_holding" ON "orders" USING btree ("id") WHERE stock_claim = 'held';--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_order_id_listing_id_size_index" ON "reviews" USING btree ("order_id","listing_id","size");--> statement-breakpoint
 CREATE INDEX "reviews_listing_id_created_at_id_index" ON "reviews" USING btree ("listing_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "cases_target_id_index" ON "cases" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "cases_shop_id_index" ON "cases" USING btree ("shop_id");--> statement-breakpoint
+CREATE INDEX "cases_queue" ON "cases" USING btree ("rank","opened_at","id") WHERE "cases"."opened_at" is not null;--> statement-breakpoint
+CREATE INDEX "decisions_created_at_id_index" ON "decisions" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "decisions_shop_id_created_at_id_index" ON "decisions" USING btree ("shop_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "decisions_case_id_index" ON "decisions" USING btree ("case_id");--> statement-breakpoint
+CREATE INDEX "former_shop_details_shop_id_until_index" ON "former_shop_details" USING btree ("shop_id","until");--> statement-breakpoint
+CREATE INDEX "removed_photos_fingerprint_index" ON "removed_photos" USING btree ("fingerprint");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_target_id_index" ON "reports" USING btree ("reporter_id","target_id");--> statement-breakpoint
+CREATE INDEX "reports_case_id_created_at_id_index" ON "reports" USING btree ("case_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_one_open" ON "reports" USING btree ("case_id","reporter_id") WHERE "reports"."outcome" is null;--> statement-breakpoint
 CREATE INDEX "shops_suspended" ON "shops" USING btree ("id") WHERE "shops"."suspended_at" is not null;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");
