@@ -37,6 +37,8 @@ const zones = [
   forbid('app', ['server']),
   forbid('server', ['app']),
   ...layered('server', SERVER_LAYERS),
+  // What `serve` runs must never reach a stand-in.
+  ...[...SERVER_LAYERS, 'areas.ts', 'server.ts', 'cli/realServer.ts'].map(part => forbid(`server/${part}`, ['server/demo'])),
   ...layered('app', APP_LAYERS),
   forbid('app/components', ['app/repositories', 'app/services', 'app/screens', 'app/navigation']),
   forbid('app/screens', ['app/repositories', 'app/services']),

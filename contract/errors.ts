@@ -17,6 +17,8 @@ export const REFUSALS = {
 
   wrong_code: [422, 'That code is not the one we sent'],
   expired_code: [422, 'That code has expired or was already used, ask for a new one'],
+  sms_country: [422, 'Codes cannot be sent to numbers in that country'],
+  sms_unavailable: [503, 'The code could not be sent, try again in a few minutes'],
 
   not_a_picture: [415, 'That file is not a picture that can be read: use JPEG, PNG or WebP'],
   photo_heic: [415, 'That is a HEIC picture, which cannot be read here: convert it to JPEG'],

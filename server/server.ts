@@ -11,6 +11,8 @@ import { routeMaker } from './http/routes';
 export interface ServerParts extends Omit<Context, 'db' | 'signals' | 'log' | 'afterCommit'> {
   database: Database;
   logLevel: string;
+  /** Only these may say, in X-Forwarded-For, whom a request is from. */
+  trustedProxies?: string[];
 }
 
 export interface Marketplace {
@@ -19,9 +21,9 @@ export interface Marketplace {
 }
 
 /** The whole server, ready to listen. Closing `app` stops its jobs and closes the database. */
-export async function buildServer({ database, logLevel, ...parts }: ServerParts): Promise<Marketplace> {
+export async function buildServer({ database, logLevel, trustedProxies, ...parts }: ServerParts): Promise<Marketplace> {
   await mkdir(parts.settings.mediaFolder, { recursive: true });
-  const app = await createFramework(logLevel);
+  const app = await createFramework(logLevel, trustedProxies);
   const ctx: Context = { ...parts, db: database.db, signals: await openSignals(database), log: app.log };
 
   const route = routeMaker(app, ctx);

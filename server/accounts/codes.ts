@@ -5,6 +5,7 @@ import { phoneCodes } from '../db/tables/accounts';
 import { HOUR, resetAllowance, spendAllowance } from '../http/allowances';
 import { keyedHash, type Context } from '../http/context';
 import { Refusal } from '../http/refusal';
+import { chargeText, deliverText } from './texts';
 
 /** A code proves a number for one purpose: one sent to confirm a shop's number signs nobody in. */
 export interface CodeUse {
@@ -28,13 +29,14 @@ const unexpired = ({ phone, purpose }: CodeUse) =>
 
 export async function sendCode(ctx: Context, use: CodeUse, word: (code: string) => string): Promise<void> {
   await spendAllowance(ctx, sendsKey(ctx, use), LIMITS.codesPerNumberPerHour, HOUR);
+  await chargeText(ctx, use.phone);
   const code = ctx.sms.newCode();
   const set = { codeHash: hashOf(ctx, use, code), expiresAt: sql`now() + make_interval(secs => ${LIMITS.codeLifeSeconds})` };
   await ctx.db
     .insert(phoneCodes)
     .values({ ...use, ...set })
     .onConflictDoUpdate({ target: [phoneCodes.phone, phoneCodes.purpose], set });
-  await ctx.sms.send(use.phone, word(code));
+  await deliverText(ctx, use.phone, word(code), sendsKey(ctx, use));
 }
 
 /** Call it before the transaction that redeems the code, or a wrong guess would be rolled back uncounted. */

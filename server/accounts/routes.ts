@@ -9,6 +9,7 @@ import { transaction, type Context } from '../http/context';
 import { originOf } from '../http/routes';
 import { countGuess, redeemCode, sendCode, SIGN_IN_TEXT, signInUse } from './codes';
 import { endSession, openSession, refreshSession, SESSION_SECONDS, type SessionTokens } from './sessions';
+import { countCodeRequest } from './texts';
 import { changeProfile, presentUser, userWithPhone } from './users';
 
 const COOKIE = 'refresh';
@@ -32,7 +33,8 @@ async function handOver(
 
 export const accountsArea: Area = {
   routes(route) {
-    route('POST /auth/otp/request', async (ctx, { body }) => {
+    route('POST /auth/otp/request', async (ctx, { body, request }) => {
+      await countCodeRequest(ctx, request.ip);
       await sendCode(ctx, signInUse(body.phone), SIGN_IN_TEXT[body.language]);
       return { phone: body.phone, expiresIn: LIMITS.codeLifeSeconds };
     });

@@ -1,12 +1,35 @@
+import { existsSync } from 'node:fs';
 import { program } from 'commander';
-import { runDemo } from './demo';
+import { version } from '../../package.json';
+import { SetupError } from '../db/setupError';
+import type { DemoOptions } from './demo';
 
-program.name('marketplace');
+if (existsSync('.env')) process.loadEnvFile();
+
+// Each command loads only its own code: `serve` never runs the demo's, nor the embedded database.
+program.name('marketplace').description('Settings come from the environment, or from .env in this folder.').version(version);
 program
   .command('demo')
   .description('run with sample shops and stand-ins for SMS and mobile money')
   .option('--empty', 'load no samples')
   .option('--lan', 'let phones on the same network connect')
-  .action(runDemo);
+  .action(async (options: DemoOptions) => (await import('./demo')).runDemo(options));
+program
+  .command('serve')
+  .description('run for real users, on PostgreSQL and Kannel')
+  .action(async () => (await import('./serve')).runServe());
+program
+  .command('backup <file>')
+  .description('copy the database and photos into a new file; the server may be running')
+  .action(async (file: string) => (await import('./backup')).runBackup(file));
+program
+  .command('restore <file>')
+  .description('load a backup into an empty database and photo folder')
+  .action(async (file: string) => (await import('./backup')).runRestore(file));
 
-void program.parseAsync();
+program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+  // The system's own refusals, such as a folder that cannot be written to, already name their cause.
+  const explainsItself = error instanceof SetupError || error.syscall;
+  if (!explainsItself) throw error;
+  process.stderr.write(`${error.message}\n`, () => process.exit(1));
+});

@@ -5,6 +5,7 @@ import { storedSettings } from './tables/system';
 interface Stored {
   cdfPerUsd: number;
   demoSecret: string;
+  madeBy: 'demo' | 'serve';
 }
 
 // Wrapped, because drivers disagree on whether a bare JSON string is parsed once or twice.

@@ -1,4 +1,4 @@
-import { eq, lte, sql } from 'drizzle-orm';
+import { eq, inArray, lte, sql } from 'drizzle-orm';
 import { theRow } from '../db/database';
 import { rateCounts } from '../db/tables/system';
 import type { Context } from './context';
@@ -35,6 +35,14 @@ export async function isFirstUse(ctx: Context, key: string, seconds: number): Pr
     .onConflictDoUpdate({ target: rateCounts.key, set: { resetsAt }, setWhere: lte(rateCounts.resetsAt, sql`now()`) })
     .returning();
   return marked.length > 0;
+}
+
+/** Gives back one use of each. */
+export async function refundAllowance(ctx: Context, ...keys: string[]): Promise<void> {
+  await ctx.db
+    .update(rateCounts)
+    .set({ count: sql`${rateCounts.count} - 1` })
+    .where(inArray(rateCounts.key, keys));
 }
 
 export async function resetAllowance(ctx: Context, key: string): Promise<void> {

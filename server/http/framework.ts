@@ -7,11 +7,14 @@ import websocket from '@fastify/websocket';
 import { PRODUCT_NAME } from '@marketplace/contract/language';
 import { LIMITS } from '@marketplace/contract/limits';
 import { check } from '@marketplace/contract/validation';
-import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { version } from '../../package.json';
+import { limitByAddress } from './addressLimits';
+import { drainOnClose } from './draining';
 import { replyWithError } from './errorReplies';
+import { loggerOptions } from './logging';
 import { Refusal } from './refusal';
 
 const withoutBlanks = (query: object) => Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
@@ -23,15 +26,15 @@ function readPart(schema: z.ZodType, part: string | undefined, input: object | n
 }
 
 /** Fastify with its plugins, speaking the contract's schemas and errors. It has no routes yet. */
-export async function createFramework(logLevel: string): Promise<FastifyInstance> {
+export async function createFramework(logLevel: string, trustedProxies: string[] = []): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: LIMITS.bodyBytes,
     frameworkErrors: replyWithError,
-    logger: {
-      level: logLevel,
-      // The route's pattern, never the URL: that may hold a token or a phone number.
-      serializers: { req: (request: FastifyRequest) => ({ method: request.method, route: request.routeOptions.url }) },
-    },
+    logger: loggerOptions(logLevel),
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    requestTimeout: LIMITS.requestSeconds * 1000,
+    // A request that arrives on an open connection during a stop is served like the others under way.
+    return503OnClosing: false,
   });
   app.setValidatorCompiler<z.ZodType>(
     ({ schema, httpPart }) =>
@@ -54,7 +57,9 @@ export async function createFramework(logLevel: string): Promise<FastifyInstance
   await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
   await app.register(cookie);
   await app.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 8 } });
-  await app.register(websocket, { options: { maxPayload: 1024 } });
+  await app.register(websocket, { options: { maxPayload: LIMITS.socketMessageBytes } });
+  await limitByAddress(app);
+  drainOnClose(app);
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

@@ -23,7 +23,7 @@ export function startJobs(ctx: Context, jobs: Job[]): () => Promise<void> {
     try {
       if (await claim(ctx, job)) await job.run(ctx);
     } catch (error) {
-      ctx.log.error({ err: (error as Error).cause ?? error, job: job.name }, 'job failed');
+      ctx.log.error({ err: error, job: job.name }, 'job failed');
     }
     running.delete(job);
   };

@@ -22,6 +22,8 @@ export const errors = {
 
     wrong_code: 'Wrong code. Check the SMS and try again.',
     expired_code: 'This code has expired. Ask for a new one.',
+    sms_country: 'We cannot send codes to numbers in that country. Use another number.',
+    sms_unavailable: 'We could not send the text. Try again in a few minutes.',
 
     not_a_picture: 'This file is not a picture we can read. Use JPEG, PNG or WebP.',
     photo_heic: 'This photo is in the iPhone’s HEIC format, which cannot be read here. Choose a JPEG, or add it from the phone app.',

@@ -23,6 +23,8 @@ export const errors: Wording<typeof english> = {
 
     wrong_code: 'Code incorrect. Vérifiez le SMS et réessayez.',
     expired_code: 'Ce code a expiré. Demandez-en un nouveau.',
+    sms_country: 'Nous ne pouvons pas envoyer de code dans ce pays. Utilisez un autre numéro.',
+    sms_unavailable: 'Le SMS n’a pas pu être envoyé. Réessayez dans quelques minutes.',
 
     not_a_picture: 'Ce fichier n’est pas une image lisible. Utilisez JPEG, PNG ou WebP.',
     photo_heic: 'Cette photo est au format HEIC de l’iPhone, illisible ici. Choisissez un JPEG, ou ajoutez-la depuis l’application.',

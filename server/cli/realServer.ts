@@ -1,0 +1,33 @@
+import sharp from 'sharp';
+import { openPostgres } from '../db/postgres';
+import { claimDatabase } from '../db/purpose';
+import { initialSetting } from '../db/storedSettings';
+import { kannelSms } from '../gateways/kannel';
+import { buildServer, type Marketplace } from '../server';
+import type { ServeSettings } from './serveSettings';
+import { WEB_FOLDER } from './settings';
+
+/** The server for real users. Nothing here or below it imports a stand-in. */
+export async function buildRealServer(settings: ServeSettings): Promise<Marketplace> {
+  // Each upload is decoded once, so libvips' cache would only hold memory.
+  sharp.cache(false);
+  const database = await openPostgres(settings.DATABASE_URL);
+  await claimDatabase(database.db, 'serve');
+  await initialSetting(database.db, 'cdfPerUsd', settings.CDF_PER_USD);
+  return buildServer({
+    database,
+    logLevel: settings.LOG_LEVEL,
+    trustedProxies: settings.TRUSTED_PROXIES,
+    sms: kannelSms(
+      { url: settings.KANNEL_URL, username: settings.KANNEL_USER, password: settings.KANNEL_PASSWORD },
+      { callingCodes: settings.SMS_CALLING_CODES, textsPerDay: settings.SMS_PER_DAY }
+    ),
+    settings: {
+      demo: false,
+      secret: settings.SECRET,
+      publicUrl: settings.PUBLIC_URL,
+      mediaFolder: settings.MEDIA_DIR,
+      webFolder: WEB_FOLDER,
+    },
+  });
+}

@@ -1,0 +1,80 @@
+import { access, constants, mkdir } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
+import path from 'node:path';
+import { browsingEndpoints } from '@marketplace/contract/api/browsing';
+import { z } from 'zod';
+import { withConnection } from '../db/postgres';
+import { SetupError } from '../db/setupError';
+import { count, logLevel, port, readSettings } from './settings';
+
+// Each process may open 11 connections, and PostgreSQL allows 100 unless told otherwise.
+const MOST_WORKERS_BY_DEFAULT = 8;
+
+const list = z.string().transform(text => text.split(/[\s,]+/).filter(Boolean));
+
+const publicUrl = z
+  .url({ protocol: /^https?$/ })
+  .transform(text => new URL(text))
+  .refine(url => url.href === `${url.origin}/`)
+  .refine(url => url.protocol === 'https:' || ['localhost', '127.0.0.1', '[::1]'].includes(url.hostname))
+  .transform(url => url.origin);
+
+const SERVE_SETTINGS = {
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//)
+    .describe('a PostgreSQL address, such as postgres://user:password@localhost/marketplace'),
+  PUBLIC_URL: publicUrl.describe('the https:// address that people open, with no path'),
+  SECRET: z.string().min(32).describe('32 or more random characters, such as "openssl rand -hex 32" prints'),
+  MEDIA_DIR: z
+    .string()
+    .transform(folder => path.resolve(folder))
+    .describe('the folder for photos'),
+  CDF_PER_USD: z.coerce
+    .number()
+    .pipe(browsingEndpoints['GET /exchange-rate'].reply.shape.cdfPerUsd)
+    .describe('the first exchange rate, in francs to the dollar, such as 2850'),
+  KANNEL_URL: z
+    .url({ protocol: /^https?$/ })
+    .refine(text => !text.includes('@'))
+    .describe("the address of Kannel's sendsms, such as http://127.0.0.1:13013/cgi-bin/sendsms"),
+  KANNEL_USER: z.string().describe("the username of Kannel's sendsms-user"),
+  KANNEL_PASSWORD: z.string().describe("the password of Kannel's sendsms-user"),
+  SMS_CALLING_CODES: list
+    .transform(codes => codes.map(code => code.replace(/^(\+|00)/, '')))
+    .pipe(z.array(z.string().regex(/^[1-9]\d{0,2}$/)).min(1))
+    .default(['243'])
+    .describe('the calling codes that texts may go to, such as 243,242'),
+  SMS_PER_DAY: count.default(2000).describe('the most texts to send in 24 hours'),
+  TRUSTED_PROXIES: list
+    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).refine(range => !range.endsWith('/0'))))
+    .default([])
+    .describe("your proxies' IP addresses or ranges, such as 127.0.0.1,10.0.0.0/8"),
+  HOST: z.string().default('127.0.0.1').describe('the address to listen on'),
+  PORT: port,
+  WORKERS: count
+    .max(64)
+    .default(Math.min(availableParallelism(), MOST_WORKERS_BY_DEFAULT))
+    .describe('how many processes to run, from 1 to 64'),
+  LOG_LEVEL: logLevel('info'),
+};
+export type ServeSettings = z.output<z.ZodObject<typeof SERVE_SETTINGS>>;
+
+async function tryFolder(folder: string): Promise<void> {
+  try {
+    await mkdir(folder, { recursive: true });
+    await access(folder, constants.W_OK);
+  } catch (error) {
+    throw new SetupError(`MEDIA_DIR cannot be written to (${(error as Error).message})`);
+  }
+}
+
+/** Reads every setting and tries the database and the folder, so that one message names all that is wrong. */
+export async function checkServeSettings(env: NodeJS.ProcessEnv): Promise<ServeSettings> {
+  const { values, problems } = readSettings(SERVE_SETTINGS, env);
+  const note = (error: Error) => void problems.push(error.message);
+  if (values.DATABASE_URL) await withConnection(values.DATABASE_URL, client => client.query('select 1')).catch(note);
+  if (values.MEDIA_DIR) await tryFolder(values.MEDIA_DIR).catch(note);
+  if (problems.length) throw new SetupError(['Cannot serve until these settings are put right:', ...problems].join('\n  '));
+  return values as ServeSettings;
+}

@@ -1,0 +1,37 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { z } from 'zod';
+import type { Database } from '../db/database';
+import { openPostgres } from '../db/postgres';
+import { SetupError } from '../db/setupError';
+import { requireSettings } from './settings';
+
+export interface Storage {
+  /** Without one, the database is the embedded one in `databaseFolder`. */
+  databaseUrl?: string;
+  databaseFolder: string;
+  mediaFolder: string;
+}
+
+const optional = z.string().optional();
+
+export function demoStorage(): Storage {
+  const { DATABASE_URL, DATA_DIR = '.data/demo' } = requireSettings({ DATABASE_URL: optional, DATA_DIR: optional });
+  return { databaseUrl: DATABASE_URL, databaseFolder: path.resolve(DATA_DIR, 'database'), mediaFolder: path.resolve(DATA_DIR, 'media') };
+}
+
+/** For the commands that work on either: the data of `serve` where its settings are given, else the demo's. */
+export function configuredStorage(): Storage {
+  const { MEDIA_DIR } = requireSettings({ MEDIA_DIR: optional });
+  const storage = demoStorage();
+  return storage.databaseUrl && MEDIA_DIR ? { ...storage, mediaFolder: path.resolve(MEDIA_DIR) } : storage;
+}
+
+export function requireData({ databaseUrl, databaseFolder }: Storage): void {
+  if (databaseUrl || existsSync(databaseFolder)) return;
+  throw new SetupError(`There is no database in ${path.dirname(databaseFolder)}. Set DATABASE_URL, or DATA_DIR for a demo.`);
+}
+
+export async function openDatabase({ databaseUrl, databaseFolder }: Storage): Promise<Database> {
+  return databaseUrl ? openPostgres(databaseUrl) : (await import('../db/embedded')).openEmbedded(databaseFolder);
+}
