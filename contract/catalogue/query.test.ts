@@ -48,3 +48,14 @@ test('words hold only letters and digits, so none is an operator', () => {
     { seed: 2, numRuns: 1000 }
   );
 });
+
+test.each([
+  ['toner pth-28', 'Toner PTH-283A', true],
+  ['msi gl7', 'MSI GL75', true],
+  ['iphone 12', 'iPhone 13 128Go', false],
+  ['iphone12', 'iPhone 13 128Go', false],
+  ['iphone-12', 'iPhone 13 128Go', false],
+  ['tecno pop6', 'Tecno Pop 7 64Go', false],
+])('read as unfinished, "%s" finding "%s" is %s', (query, title, isFound) => {
+  expect(queryTerms(query, { unfinished: true }).every(term => satisfies(new Set(indexWords(title)), term))).toBe(isFound);
+});

@@ -63,9 +63,17 @@ function bindPieces(pieces: Piece[]): Piece[] {
   });
 }
 
+/** Not one letter ("taille S") nor anything with digits: "iphone 12" must not find "128 Go". */
+const isOpenWord = ({ text }: Piece): boolean => /^\p{L}{2,}$/u.test(text);
+
+/** A short number after a word names a model, unlike the tail of a code such as "PTH-28" or "GL7". */
+const isWholeNumber = ({ text, seam }: Piece, before: Piece | undefined): boolean =>
+  /^\p{N}{1,2}$/u.test(text) &&
+  (seam === 'apart' || (!!before && /^\p{L}{4,}$/u.test(before.text)) || (seam === 'touching' && before?.text.length === 3));
+
 /**
- * Reads a query with the same folding as a listing. The last word is also a prefix, unless it is one letter ("taille S") or holds
- * digits ("iphone 12" must not find "128 Go"). `unfinished` lifts that for all but short numbers, for a second try.
+ * Reads a query with the same folding as a listing. Its last word is also a prefix; with `unfinished`, which is for a second try,
+ * so is a last letter, code or long number.
  */
 export function queryTerms(text: string, { unfinished = false } = {}): Term[] {
   const pieces = bindPieces(piecesOf(text));
@@ -75,8 +83,7 @@ export function queryTerms(text: string, { unfinished = false } = {}): Term[] {
     const words = formsOf(piece.text);
     if (before && mayJoin(before, piece)) words.push(stem(before.text + piece.text));
     if (after && mayJoin(piece, after)) words.push(stem(piece.text + after.text));
-    const isOpen =
-      piece === last && (/\p{N}/u.test(piece.text) ? unfinished && piece.text.length >= 3 : unfinished || piece.text.length > 1);
+    const isOpen = piece === last && (isOpenWord(piece) || (unfinished && !isWholeNumber(piece, before)));
     return { typed: piece.text, anyOf: words.map(word => [word]), ...(isOpen && { prefix: piece.text }) };
   });
 
