@@ -1,0 +1,83 @@
+import type { Cart, CartGroup, CartLine } from '@marketplace/contract/api/orders';
+import { offeredSizes } from '@marketplace/contract/catalogue/wording';
+import { MAX_MINOR } from '@marketplace/contract/money';
+import { orderTotals } from '@marketplace/contract/orderTotals';
+import { priceNow } from '@marketplace/contract/pricing';
+import { and, eq, ne } from 'drizzle-orm';
+import { asPublished, isListingShop } from '../catalogue/cards';
+import { shopOpenTo, visibleTo } from '../catalogue/visibility';
+import { listings, type ListingRow } from '../db/tables/listings';
+import { cartLines } from '../db/tables/orders';
+import { shops } from '../db/tables/shops';
+import type { Context } from '../http/context';
+import { heldUnitsSql } from './supply';
+
+export function termsOf(row: ListingRow): string {
+  const listing = asPublished(row);
+  return [priceNow(listing).priceMinor, listing.currency, listing.deliveryFeeMinor].join(' ');
+}
+
+/** Items that a moderator removed, and those of suspended or blocked shops, are not in the cart at all. */
+const selectCartRows = (ctx: Context, userId: string) =>
+  ctx.db
+    .select({
+      line: cartLines,
+      listing: listings,
+      shopName: shops.name,
+      held: heldUnitsSql(ctx),
+      visible: visibleTo(userId, 'lookup').mapWith(Boolean),
+    })
+    .from(cartLines)
+    .innerJoin(listings, eq(listings.id, cartLines.listingId))
+    .innerJoin(shops, isListingShop)
+    .where(and(eq(cartLines.userId, userId), ne(listings.state, 'removed'), shopOpenTo(userId, listings.shopId)))
+    .orderBy(cartLines.createdAt, cartLines.listingId, cartLines.size);
+
+type CartRow = Awaited<ReturnType<typeof selectCartRows>>[number];
+
+function problemOf({ line, listing, visible }: CartRow, maxQty: number): CartLine['problem'] {
+  if (!visible || (listing.state === 'sold' && !listing.soldOut)) return 'unavailable';
+  const { category, attributes } = asPublished(listing);
+  const sizes = offeredSizes(category, attributes).map(({ id }) => id);
+  if (!(sizes.length ? sizes : ['']).includes(line.size)) return 'size_gone';
+  return line.qty > maxQty ? 'out_of_stock' : undefined;
+}
+
+function priceLine(row: CartRow, rows: CartRow[]) {
+  const { line, held } = row;
+  const listing = asPublished(row.listing);
+  const { priceMinor } = priceNow(listing);
+  const inOtherSizes = rows.reduce((sum, other) => sum + (other !== row && other.line.listingId === listing.id ? other.line.qty : 0), 0);
+  // The cap on a line's amount keeps every total an exact integer.
+  const maxQty = Math.max(0, Math.min(listing.stock - held - inOtherSizes, Math.floor(MAX_MINOR[listing.currency] / priceMinor)));
+  return {
+    listingId: listing.id,
+    size: line.size || null,
+    title: listing.title,
+    photo: listing.cover,
+    priceMinor,
+    deliveryFeeMinor: listing.deliveryFeeMinor,
+    qty: line.qty,
+    maxQty,
+    problem: problemOf(row, maxQty),
+    priceChanged: line.seenTerms !== termsOf(listing) || undefined,
+  };
+}
+
+/** The cart at today's prices. Checkout places exactly these groups. */
+export async function cartOf(ctx: Context, userId: string): Promise<Cart> {
+  const rows = await selectCartRows(ctx, userId);
+  const groups: CartGroup[] = [];
+  const totals: Cart['totals'] = {};
+  for (const { listing, shopName } of rows) {
+    const { shopId, currency } = asPublished(listing);
+    if (groups.some(group => group.shopId === shopId && group.currency === currency)) continue;
+    const lines = rows.filter(row => row.listing.shopId === shopId && row.listing.currency === currency).map(row => priceLine(row, rows));
+    const group = { shopId, shopName, currency, lines, ...orderTotals(lines.filter(line => !line.problem)) };
+    groups.push(group);
+    if (group.totalMinor) totals[currency] = (totals[currency] ?? 0) + group.totalMinor;
+  }
+  return { groups, totals };
+}
+
+export const linesOf = ({ groups }: Cart): CartLine[] => groups.flatMap(group => group.lines);

@@ -1,0 +1,68 @@
+import type { Parsed } from '@marketplace/contract/api/index';
+import type { Cart, CartGroup } from '@marketplace/contract/api/orders';
+import type { FieldProblem } from '@marketplace/contract/errors';
+import { CURRENCY_IDS } from '@marketplace/contract/money';
+import { eq } from 'drizzle-orm';
+import { theRow } from '../db/database';
+import { cartLines, orderLines, orders, type CartLineRow } from '../db/tables/orders';
+import { payMethodsOf } from '../gateways/mobileMoney';
+import type { Context } from '../http/context';
+import { Refusal, refuseProblems } from '../http/refusal';
+import { markStale } from '../notices/notify';
+import { linePath, lockCart } from './cart';
+import { cartOf, linesOf } from './cartView';
+import { announce, lockOrder } from './orderRows';
+import { lockDemands, takeStock } from './supply';
+
+type Checkout = Parsed<'POST /orders', 'body'>;
+
+function refuseUnlessAsSeen(cart: Cart, stored: CartLineRow[], expected: Checkout['expectedTotals']): void {
+  const lines = linesOf(cart);
+  const flagged = lines.flatMap(line => (line.problem ? [[linePath(line), line.problem] as const] : []));
+  if (flagged.length) throw new Refusal('out_of_stock', { fields: Object.fromEntries(flagged) });
+
+  const shown = new Set(lines.map(linePath));
+  const changes = Object.fromEntries<FieldProblem>([
+    ...stored.filter(line => !shown.has(linePath(line))).map(line => [linePath(line), 'unavailable'] as const),
+    ...lines.filter(line => line.priceChanged).map(line => [linePath(line), 'price_changed'] as const),
+  ]);
+  if (lines.length === 0) throw new Refusal('cart_empty', { fields: changes });
+  if (expected && CURRENCY_IDS.some(currency => (expected[currency] ?? 0) !== (cart.totals[currency] ?? 0))) {
+    throw new Refusal('total_changed', { fields: changes });
+  }
+}
+
+async function placeOrder(ctx: Context, buyerId: string, group: CartGroup, { address, city, phone, payMethod }: Checkout): Promise<string> {
+  const { shopId, currency, deliveryFeeMinor, totalMinor, lines } = group;
+  const createdAt = new Date();
+  const { id } = theRow(
+    await ctx.db
+      .insert(orders)
+      .values({
+        ...{ buyerId, shopId, currency, deliveryFeeMinor, totalMinor, address, city, phone, payMethod, createdAt },
+        history: [{ status: 'placed', at: createdAt.toISOString() }],
+        ...(payMethod === 'cod' ? { payStatus: 'cod_due', stockClaim: 'taken' } : { payStatus: 'pending', stockClaim: 'none' }),
+      })
+      .returning({ id: orders.id })
+  );
+  await ctx.db.insert(orderLines).values(lines.map(line => ({ ...line, orderId: id, size: line.size ?? '' })));
+  await announce(ctx, await lockOrder(ctx, id), 'order.status', ['seller']);
+  return id;
+}
+
+/** All or nothing, inside the route's transaction. Gives the new orders' ids in the cart's order. */
+export async function checkOut(ctx: Context, buyerId: string, checkout: Checkout): Promise<string[]> {
+  if (!payMethodsOf(ctx.mobileMoney).includes(checkout.payMethod)) refuseProblems({ payMethod: 'not_offered' });
+  const stored = await lockCart(ctx, buyerId);
+  // Locked before pricing, so that neither stock nor price moves between the check and the order.
+  await lockDemands(ctx, stored);
+  const cart = await cartOf(ctx, buyerId);
+  refuseUnlessAsSeen(cart, stored, checkout.expectedTotals);
+
+  if (checkout.payMethod === 'cod') await takeStock(ctx, await lockDemands(ctx, linesOf(cart)));
+  const ids: string[] = [];
+  for (const group of cart.groups) ids.push(await placeOrder(ctx, buyerId, group, checkout));
+  await ctx.db.delete(cartLines).where(eq(cartLines.userId, buyerId));
+  await markStale(ctx, buyerId, '/cart');
+  return ids;
+}

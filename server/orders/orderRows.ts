@@ -1,0 +1,68 @@
+import { ORDER_SIDES, type OrderSide, type OrderStatus } from '@marketplace/contract/orderStates';
+import { eq } from 'drizzle-orm';
+import { theRow } from '../db/database';
+import { orderLines, orders, type OrderRow } from '../db/tables/orders';
+import { shops } from '../db/tables/shops';
+import type { Context } from '../http/context';
+import { found } from '../http/refusal';
+import { markStale, notify } from '../notices/notify';
+import { lockDemands, type Demand } from './supply';
+
+export interface LockedOrder {
+  order: OrderRow;
+  /** Each side's user id. */
+  people: Record<OrderSide, string>;
+}
+
+export const isOrderShop = eq(shops.id, orders.shopId);
+
+/** Every change to an order or its charges starts here, inside a transaction. Its listings are locked after it, never before. */
+export async function lockOrder(ctx: Context, id: string): Promise<LockedOrder> {
+  const rows = await ctx.db
+    .select({ order: orders, seller: shops.ownerId })
+    .from(orders)
+    .innerJoin(shops, isOrderShop)
+    .where(eq(orders.id, id))
+    .for('no key update', { of: orders });
+  const { order, seller } = found(rows[0]);
+  return { order, people: { buyer: order.buyerId, seller } };
+}
+
+export const sideIn = ({ people }: LockedOrder, userId: string): OrderSide => found(ORDER_SIDES.find(side => people[side] === userId));
+
+export async function lockOrderDemands(ctx: Context, orderId: string): Promise<Demand[]> {
+  return lockDemands(ctx, await ctx.db.select().from(orderLines).where(eq(orderLines.orderId, orderId)));
+}
+
+export async function changeOrder(ctx: Context, { order, people }: LockedOrder, set: Partial<OrderRow>): Promise<LockedOrder> {
+  const changed = await ctx.db
+    .update(orders)
+    .set({ ...set, version: order.version + 1 })
+    .where(eq(orders.id, order.id))
+    .returning();
+  return { order: theRow(changed), people };
+}
+
+export const withStatus = ({ history }: OrderRow, status: OrderStatus) => ({
+  status,
+  history: [...history, { status, at: new Date().toISOString() }],
+});
+
+/** Has the open apps of both sides refetch what shows this order. */
+export async function markOrderStale(ctx: Context, { people }: LockedOrder): Promise<void> {
+  await markStale(ctx, people.buyer, '/orders');
+  await markStale(ctx, people.seller, '/orders', '/me/business');
+}
+
+/** Sends a notice of the order as it now stands to the sides that did not make the change. */
+export async function announce(
+  ctx: Context,
+  locked: LockedOrder,
+  type: 'order.status' | 'order.payment',
+  to: readonly OrderSide[]
+): Promise<void> {
+  const { id: orderId, status, payStatus, refundDueMinor, history } = locked.order;
+  const at = (type === 'order.status' && history.at(-1)?.at) || new Date().toISOString();
+  for (const side of to) await notify(ctx, locked.people[side], { type, orderId, status, at, payStatus, refundDue: refundDueMinor > 0 });
+  await markOrderStale(ctx, locked);
+}

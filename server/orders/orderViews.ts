@@ -1,0 +1,65 @@
+import type { Page } from '@marketplace/contract/api/fields';
+import type { Parsed } from '@marketplace/contract/api/index';
+import type { Order } from '@marketplace/contract/api/orders';
+import { and, eq, inArray, or } from 'drizzle-orm';
+import { users } from '../db/tables/accounts';
+import { orderLines, orders, reviews } from '../db/tables/orders';
+import { shops } from '../db/tables/shops';
+import type { Context } from '../http/context';
+import { pageByTime } from '../http/paging';
+import { found } from '../http/refusal';
+import { findOwnShop } from '../shops/queries';
+import { isOrderShop } from './orderRows';
+
+const selectOrders = (ctx: Context) =>
+  ctx.db
+    .select({ order: orders, shop: shops, buyerName: users.name })
+    .from(orders)
+    .innerJoin(shops, isOrderShop)
+    .innerJoin(users, eq(users.id, orders.buyerId));
+
+type OrderView = Awaited<ReturnType<typeof selectOrders>>[number];
+
+/** Fetches the lines of all these orders at once, and gives the function that presents each. */
+async function presenter(ctx: Context, userId: string, views: OrderView[]): Promise<(view: OrderView) => Order> {
+  const ids = views.map(({ order }) => order.id);
+  const lines = await ctx.db
+    .select({ line: orderLines, review: { stars: reviews.stars, text: reviews.text } })
+    .from(orderLines)
+    .leftJoin(
+      reviews,
+      and(eq(reviews.orderId, orderLines.orderId), eq(reviews.listingId, orderLines.listingId), eq(reviews.size, orderLines.size))
+    )
+    .where(inArray(orderLines.orderId, ids))
+    .orderBy(orderLines.title, orderLines.listingId, orderLines.size);
+
+  return ({ order, shop, buyerName }) => ({
+    ...order,
+    side: order.buyerId === userId ? 'buyer' : 'seller',
+    buyerName,
+    shopName: shop.name,
+    shopPhone: shop.callPhone ?? shop.whatsappPhone,
+    lines: lines.filter(({ line }) => line.orderId === order.id).map(({ line, review }) => ({ ...line, size: line.size || null, review })),
+    charging: order.stockClaim === 'held',
+    refundDue: order.refundDueMinor > 0,
+    createdAt: order.createdAt.toISOString(),
+  });
+}
+
+export async function ordersSeenBy(ctx: Context, userId: string, ids: string[]): Promise<Order[]> {
+  const views = await selectOrders(ctx).where(and(inArray(orders.id, ids), or(eq(orders.buyerId, userId), eq(shops.ownerId, userId))));
+  const present = await presenter(ctx, userId, views);
+  return ids.map(id => present(found(views.find(({ order }) => order.id === id))));
+}
+
+export const orderSeenBy = async (ctx: Context, userId: string, id: string): Promise<Order> => found((await ordersSeenBy(ctx, userId, [id]))[0]);
+
+export async function ordersOf(ctx: Context, userId: string, query: Parsed<'GET /orders', 'query'>): Promise<Page<Order>> {
+  const pager = pageByTime('newest', orders.createdAt, orders.id, query);
+  const isOwn = query.side === 'buyer' ? eq(orders.buyerId, userId) : eq(orders.shopId, (await findOwnShop(ctx, userId))?.id ?? '');
+  const views = await selectOrders(ctx)
+    .where(and(isOwn, pager.after))
+    .orderBy(...pager.order)
+    .limit(pager.take);
+  return pager.page(views, ({ order }) => [order.createdAt, order.id], await presenter(ctx, userId, views));
+}

@@ -1,0 +1,31 @@
+import type { Parsed } from '@marketplace/contract/api/index';
+import { awaitsPayment, mayEverSet, nextStatuses, type OrderStatus } from '@marketplace/contract/orderStates';
+import type { OrderRow } from '../db/tables/orders';
+import { transaction, type Context } from '../http/context';
+import { Refusal, refuseStale } from '../http/refusal';
+import { announce, changeOrder, lockOrder, lockOrderDemands, sideIn, withStatus } from './orderRows';
+import { returnStock } from './supply';
+
+/** What a new status means for the order's stock and money. */
+async function consequences(ctx: Context, order: OrderRow, status: OrderStatus): Promise<Partial<OrderRow>> {
+  if (status === 'delivered' && order.payMethod === 'cod') return { payStatus: 'cod_collected', paidAt: new Date() };
+  if (status !== 'cancelled') return {};
+  if (order.stockClaim === 'taken') await returnStock(ctx, await lockOrderDemands(ctx, order.id));
+  return { stockClaim: 'none', refundDueMinor: order.refundDueMinor + (order.paidAt ? order.totalMinor : 0) };
+}
+
+export const moveOrder = (ctx: Context, userId: string, id: string, move: Parsed<'PATCH /orders/:id/status', 'body'>): Promise<void> =>
+  transaction(ctx, async tx => {
+    const { status, version } = move;
+    const locked = await lockOrder(tx, id);
+    const { order } = locked;
+    const side = sideIn(locked, userId);
+    if (!mayEverSet(side, status)) throw new Refusal(status === 'placed' ? 'wrong_state' : 'forbidden');
+    // A repeat of a change whose reply was lost.
+    if (order.status === status) return;
+    refuseStale(version, order.version);
+    if (!nextStatuses(order, side).includes(status)) throw new Refusal(awaitsPayment(order) ? 'unpaid_order' : 'wrong_state');
+
+    const moved = await changeOrder(tx, locked, { ...withStatus(order, status), ...(await consequences(tx, order, status)) });
+    await announce(tx, moved, 'order.status', [side === 'buyer' ? 'seller' : 'buyer']);
+  });
