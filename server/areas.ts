@@ -7,6 +7,7 @@ import { systemArea } from './http/system';
 import { mediaArea } from './media/routes';
 import { moderationArea } from './moderation/routes';
 import { noticesArea } from './notices/routes';
+import { ordersArea } from './orders/routes';
 import { shopsArea } from './shops/routes';
 import { siteArea } from './site/routes';
 
@@ -20,6 +21,7 @@ export const AREAS: Area[] = [
   browsingArea,
   // The catalogue, then what builds on it.
   contactArea,
+  ordersArea,
   moderationArea,
   siteArea,
 ];

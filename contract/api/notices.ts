@@ -1,8 +1,17 @@
 import { z } from 'zod';
 import { LISTING_STATES } from '../listingStates';
 import { CASE_OUTCOMES, DECISION_ACTIONS, REPORT_REASONS } from '../reporting';
+import { ORDER_STATUSES, PAY_STATUSES } from '../orderStates';
 import type { Endpoints } from './endpoint';
 import { id, line, pageOf, pageQuery } from './fields';
+
+const orderNews = z.object({
+  orderId: z.string(),
+  status: z.enum(ORDER_STATUSES),
+  at: z.string(),
+  payStatus: z.enum(PAY_STATUSES),
+  refundDue: z.boolean(),
+});
 
 /** What a person is told. Each is stored as a notice, and sent over the WebSocket with its `noticeId`. */
 export const noticeEvent = z.discriminatedUnion('type', [
@@ -25,6 +34,8 @@ export const noticeEvent = z.discriminatedUnion('type', [
     note: z.string().nullable(),
   }),
   z.object({ type: z.literal('report.decided'), reportId: z.string(), title: z.string(), outcome: z.enum(CASE_OUTCOMES) }),
+  orderNews.extend({ type: z.literal('order.status') }),
+  orderNews.extend({ type: z.literal('order.payment') }),
 ]);
 export type NoticeEvent = z.output<typeof noticeEvent>;
 

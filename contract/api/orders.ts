@@ -19,6 +19,8 @@ const stars = z.int().min(1).max(5);
 
 const itemLine = z.object({
   listingId: z.string(),
+  /** The listing's revision, so that a report can point at what was bought. */
+  version: z.int(),
   size: z.string().nullable(),
   title: z.string(),
   photo: photo.nullable(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { PAY_METHODS } from '../payMethods';
 import type { Endpoints } from './endpoint';
 
 const serverInfo = z.object({
@@ -6,6 +7,8 @@ const serverInfo = z.object({
   demo: z.boolean(),
   /** Where shared links point. */
   publicUrl: z.string(),
+  /** What checkout accepts: cash on delivery, and each operator that has a gateway. */
+  payMethods: z.array(z.enum(PAY_METHODS)),
 });
 export type ServerInfo = z.output<typeof serverInfo>;
 

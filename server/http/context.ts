@@ -2,6 +2,7 @@ import { createHmac } from 'node:crypto';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Db } from '../db/database';
 import type { Signals, SignalTable, Topic } from '../db/signals';
+import type { MobileMoneyGateway } from '../gateways/mobileMoney';
 import type { SmsGateway } from '../gateways/sms';
 
 export interface Settings {
@@ -23,6 +24,8 @@ export interface Context {
   settings: Settings;
   signals: Signals;
   sms: SmsGateway;
+  /** Without one, orders are cash on delivery only. */
+  mobileMoney?: MobileMoneyGateway;
   log: FastifyBaseLogger;
   /** Present inside a transaction. */
   afterCommit?: (() => void)[];

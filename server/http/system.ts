@@ -1,5 +1,6 @@
 import { lt, sql } from 'drizzle-orm';
 import { idempotencyKeys, rateCounts } from '../db/tables/system';
+import { payMethodsOf } from '../gateways/mobileMoney';
 import { HOUR } from './allowances';
 import type { Area } from './area';
 import { originOf } from './routes';
@@ -10,7 +11,11 @@ export const systemArea: Area = {
       await ctx.db.execute(sql`select 1`);
       return { status: 'ok' as const };
     });
-    route('GET /info', async (ctx, { request }) => ({ demo: ctx.settings.demo, publicUrl: originOf(ctx, request) }));
+    route('GET /info', async (ctx, { request }) => ({
+      demo: ctx.settings.demo,
+      publicUrl: originOf(ctx, request),
+      payMethods: payMethodsOf(ctx.mobileMoney),
+    }));
     app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
   },
   jobs: [

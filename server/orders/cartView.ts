@@ -52,6 +52,7 @@ function priceLine(row: CartRow, rows: CartRow[]) {
   const maxQty = Math.max(0, Math.min(listing.stock - held - inOtherSizes, Math.floor(MAX_MINOR[listing.currency] / priceMinor)));
   return {
     listingId: listing.id,
+    version: listing.publishedVersion,
     size: line.size || null,
     title: listing.title,
     photo: listing.cover,

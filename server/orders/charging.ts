@@ -64,7 +64,8 @@ const logSilence = (ctx: Context, { reference }: Charge, error: unknown) =>
 /** The attempt is committed before the gateway hears of it, so no money can move that the database doesn't know to ask about. */
 export async function startCharge(ctx: Context, userId: string, id: string, request: PayRequest): Promise<void> {
   const charge = await openCharge(ctx, userId, id, request);
-  if (charge) await ctx.mobileMoney?.request(charge, AbortSignal.timeout(GATEWAY_TIMEOUT_MS)).catch(error => logSilence(ctx, charge, error));
+  if (charge)
+    await ctx.mobileMoney?.request(charge, AbortSignal.timeout(GATEWAY_TIMEOUT_MS)).catch(error => logSilence(ctx, charge, error));
 }
 
 /** At the next round while the payer is waiting; after expiry at intervals that grow with the charge's age. */

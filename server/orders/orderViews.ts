@@ -52,7 +52,8 @@ export async function ordersSeenBy(ctx: Context, userId: string, ids: string[]):
   return ids.map(id => present(found(views.find(({ order }) => order.id === id))));
 }
 
-export const orderSeenBy = async (ctx: Context, userId: string, id: string): Promise<Order> => found((await ordersSeenBy(ctx, userId, [id]))[0]);
+export const orderSeenBy = async (ctx: Context, userId: string, id: string): Promise<Order> =>
+  found((await ordersSeenBy(ctx, userId, [id]))[0]);
 
 export async function ordersOf(ctx: Context, userId: string, query: Parsed<'GET /orders', 'query'>): Promise<Page<Order>> {
   const pager = pageByTime('newest', orders.createdAt, orders.id, query);

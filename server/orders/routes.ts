@@ -12,7 +12,9 @@ export const ordersArea: Area = {
     route('GET /cart', (ctx, { user }) => cartOf(ctx, user.id));
     route('PUT /cart/:listingId', (ctx, { user, params, body }) => setCartLine(ctx, user.id, { ...params, size: body.size }, body.qty));
 
-    route('POST /orders', async (ctx, { user, body }) => ({ orders: await ordersSeenBy(ctx, user.id, await checkOut(ctx, user.id, body)) }));
+    route('POST /orders', async (ctx, { user, body }) => ({
+      orders: await ordersSeenBy(ctx, user.id, await checkOut(ctx, user.id, body)),
+    }));
     route('GET /orders', (ctx, { user, query }) => ordersOf(ctx, user.id, query));
     route('GET /orders/:id', (ctx, { user, params }) => orderSeenBy(ctx, user.id, params.id));
     route('POST /orders/:id/pay', async (ctx, { user, params, body }) => {
@@ -27,5 +29,5 @@ export const ordersArea: Area = {
     route('POST /reviews', (ctx, { user, body }) => addReview(ctx, user, body));
     route('GET /listings/:id/reviews', (ctx, { viewerId, params, query }) => reviewsOf(ctx, viewerId, params.id, query));
   },
-  jobs: [{ name: 'follow mobile money charges', everySeconds: 1, run: followCharges }],
+  jobs: [{ name: 'follow mobile money charges', everySeconds: 2, run: followCharges }],
 };

@@ -25,7 +25,12 @@ async function tryTakingStock(ctx: Context, { order }: LockedOrder): Promise<boo
 
 async function receiveMoney(ctx: Context, locked: LockedOrder, charge: ChargeRow): Promise<void> {
   const { order } = locked;
-  const paid = !order.paidAt && { payStatus: 'paid' as const, paidAt: new Date(), payMethod: charge.operator, paymentRef: charge.reference };
+  const paid = !order.paidAt && {
+    payStatus: 'paid' as const,
+    paidAt: new Date(),
+    payMethod: charge.operator,
+    paymentRef: charge.reference,
+  };
   const dueBack = { refundDueMinor: order.refundDueMinor + order.totalMinor };
 
   if (!awaitsPayment(order)) return announce(ctx, await changeOrder(ctx, locked, { ...paid, ...dueBack }), 'order.payment', ORDER_SIDES);

@@ -75,6 +75,7 @@ export const orderLines = pgTable(
     orderId: orderColumn(),
     listingId: listingColumn(),
     size: sizeColumn(),
+    version: integer().notNull(),
     title: text().notNull(),
     photo: jsonb().$type<Photo>(),
     priceMinor: minorUnits().notNull(),
