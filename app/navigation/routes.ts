@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { useUnreadCount } from '../hooks/notices/useNotices';
+import { useCartCount } from '../hooks/orders/useCart';
 import type { ScreenName } from '../hooks/useGo';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { deferredScreen } from '../screens/deferred';
@@ -30,6 +31,11 @@ export const ROUTES: Partial<Record<ScreenName, Route>> = {
   OwnReports: { path: 'my/reports', screen: deferredScreen('OwnReportsScreen'), needs: 'account' },
   BlockedShops: { path: 'my/blocked', screen: deferredScreen('BlockedShopsScreen'), needs: 'account' },
   Decisions: { path: 'my/decisions', screen: deferredScreen('DecisionsScreen'), needs: 'account' },
+  Cart: { path: 'my/cart', screen: deferredScreen('CartScreen'), needs: 'account', useBadge: useCartCount },
+  Checkout: { path: 'my/checkout', screen: deferredScreen('CheckoutScreen'), needs: 'account' },
+  Payment: { path: 'my/orders/:id/pay', screen: deferredScreen('PaymentScreen'), needs: 'account' },
+  Orders: { path: 'my/orders', screen: deferredScreen('OrdersScreen'), needs: 'account' },
+  Order: { path: 'my/orders/:id', screen: deferredScreen('OrderScreen'), needs: 'account' },
 
   NotFound: { path: '*', screen: NotFoundScreen },
 };

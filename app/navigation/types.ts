@@ -19,6 +19,11 @@ declare global {
     OwnReports: undefined;
     BlockedShops: undefined;
     Decisions: undefined;
+    Checkout: undefined;
+    /** `among` lists, with commas, the orders of a checkout that made several. */
+    Payment: { id: string; among?: string };
+    Orders: { side?: string } | undefined;
+    Order: { id: string };
 
     NotFound: undefined;
   }

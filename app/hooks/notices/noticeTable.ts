@@ -3,6 +3,7 @@ import type { ReportReason } from '@marketplace/contract/reporting';
 import { mdiFlagCheckered, mdiShieldCheckOutline, mdiTagOutline } from '@mdi/js';
 import { t } from 'i18next';
 import type { Tone } from '../../utils/theme';
+import { orderNotice } from '../orders/orderNotice';
 import type { Destination } from '../useGo';
 
 export interface NoticeMeaning {
@@ -45,6 +46,8 @@ const NOTICES: Table = {
     opens: ['OwnReports'],
     refreshes: ['/me/reports', '/listings', '/shops'],
   }),
+  'order.status': orderNotice,
+  'order.payment': orderNotice,
 };
 
 /** Nothing for a kind of event that a newer server sends and this build does not know. */

@@ -4,6 +4,7 @@ import { contact } from './contact';
 import { errors } from './errors';
 import { notices } from './notices';
 import { reports } from './reports';
+import { orders } from './orders';
 import { shopSetup } from './shopSetup';
 import { signIn } from './signIn';
 
@@ -14,6 +15,7 @@ export const en = {
   errors,
   notices,
   reports,
+  orders,
   shopSetup,
   signIn,
 };

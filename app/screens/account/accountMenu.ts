@@ -1,5 +1,6 @@
 import type { User } from '@marketplace/contract/api/accounts';
 import { mdiBellOutline, mdiCogOutline, mdiFlagOutline, mdiShieldCheckOutline, mdiStoreEditOutline } from '@mdi/js';
+import { mdiBellOutline, mdiCogOutline, mdiStoreEditOutline, mdiPackageVariantClosed, mdiTruckOutline } from '@mdi/js';
 import type { ParseKeys } from 'i18next';
 import { useUnreadCount } from '../../hooks/notices/useNotices';
 import type { Destination } from '../../hooks/useGo';
@@ -22,9 +23,11 @@ export const ACCOUNT_MENU: Record<(typeof MENU_SECTIONS)[number], MenuEntry[]> =
   buying: [
     // What a buyer keeps and follows.
     { label: 'reports.mine', icon: mdiFlagOutline, opens: ['OwnReports'] },
+    { label: 'orders.title', icon: mdiPackageVariantClosed, opens: ['Orders'] },
   ],
   selling: [
     // A seller's shop and business.
+    { label: 'orders.sides.seller', icon: mdiTruckOutline, opens: ['Orders', { side: 'seller' }], shownTo: 'seller' },
     { label: 'shopSetup.edit', icon: mdiStoreEditOutline, opens: ['ShopSettings'], shownTo: 'seller' },
     { label: 'reports.decisions', icon: mdiShieldCheckOutline, opens: ['Decisions'], shownTo: 'seller' },
   ],

@@ -1,0 +1,20 @@
+import type { NoticeEvent } from '@marketplace/contract/api/notices';
+import { orderNumber } from '@marketplace/contract/orderStates';
+import { mdiCashMultiple, mdiPackageVariantClosed } from '@mdi/js';
+import { t } from 'i18next';
+import type { Destination } from '../useGo';
+
+type OrderEvent = Extract<NoticeEvent, { type: 'order.status' | 'order.payment' }>;
+
+export function orderNotice({ type, orderId, status, payStatus, refundDue }: OrderEvent) {
+  const ofPayment = refundDue ? 'refund' : payStatus === 'paid' ? 'paid' : 'failed';
+  const news = type === 'order.payment' ? ofPayment : status;
+  return {
+    text: t(`orders.notice.${news}`, { number: orderNumber(orderId) }),
+    detail: news === 'cancelled' && refundDue ? t('orders.refundDue') : undefined,
+    icon: type === 'order.payment' ? mdiCashMultiple : mdiPackageVariantClosed,
+    tone: ['cancelled', 'failed', 'refund'].includes(news) ? ('warning' as const) : ('info' as const),
+    opens: ['Order', { id: orderId }] satisfies Destination,
+    refreshes: ['/orders'],
+  };
+}

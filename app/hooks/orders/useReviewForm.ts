@@ -1,0 +1,41 @@
+import { reviewFields, type OrderLine } from '@marketplace/contract/api/orders';
+import type { FieldProblems } from '@marketplace/contract/errors';
+import { check } from '@marketplace/contract/validation';
+import { useState } from 'react';
+import { showToast } from '../../contexts/toasts';
+import { failureText } from '../../utils/failure';
+import { useWrite } from '../api/useWrite';
+import { useWords } from '../useWords';
+
+/** Outlives its sheet, so that closing that by a slip loses nothing. */
+export function useReviewForm(orderId: string, { listingId, size }: OrderLine) {
+  const { t } = useWords();
+  const [isOpen, setOpen] = useState(false);
+  const [stars, setStars] = useState<number>();
+  const [text, setText] = useState('');
+  const [problems, setProblems] = useState<FieldProblems>({});
+  const sending = useWrite('POST /reviews', {
+    refreshes: ['/orders', `/listings/${listingId}`, '/shops'],
+    showsOwnError: true,
+    onSuccess() {
+      setOpen(false);
+      showToast({ text: t('orders.reviews.sent') });
+    },
+  });
+
+  function send() {
+    const { value: body, problems: found } = check(reviewFields, { orderId, listingId, size, stars, text });
+    setProblems(found ?? {});
+    if (body) sending.mutate({ body });
+  }
+
+  return {
+    ...{ isOpen, setOpen, stars, text, setText, problems, send },
+    pickStars(count: number) {
+      setStars(count);
+      setProblems(({ stars: _fixed, ...others }) => others);
+    },
+    isSending: sending.isPending,
+    failure: sending.error ? failureText(sending.error) : undefined,
+  };
+}

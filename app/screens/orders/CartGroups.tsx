@@ -1,0 +1,69 @@
+import type { CartGroup, CartLine } from '@marketplace/contract/api/orders';
+import type { Currency } from '@marketplace/contract/money';
+import { mdiMinus, mdiPlus, mdiTrashCanOutline } from '@mdi/js';
+import { AppText } from '../../components/AppText';
+import { Callout } from '../../components/Callout';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
+import { Panel } from '../../components/Panel';
+import { useCartLine } from '../../hooks/orders/useCart';
+import { themedStyles } from '../../hooks/useTheme';
+import { useWords } from '../../hooks/useWords';
+import { lineKey, lineName } from '../../utils/orderWords';
+import { RADIUS } from '../../utils/theme';
+import { LineSummary } from './LineSummary';
+import { Totals } from './Totals';
+
+function LineFlag({ line: { problem, maxQty, priceChanged } }: { line: CartLine }) {
+  const { t } = useWords();
+  if (problem === 'out_of_stock' && maxQty > 0) return <Callout tone="danger" text={t('orders.cart.onlyLeft', { count: maxQty })} />;
+  if (problem) return <Callout tone="danger" text={t(`errors.field.${problem}`)} />;
+  return priceChanged && <Callout tone="warning" text={t('errors.field.price_changed')} />;
+}
+
+function LineControls({ line }: { line: CartLine }) {
+  const styles = useStyles();
+  const { t, language } = useWords();
+  const { qty, isAdjustable, fewer, more, remove } = useCartLine(line);
+  const name = lineName(line, language);
+  return (
+    <Row justify={isAdjustable ? 'space-between' : 'flex-end'}>
+      {isAdjustable && (
+        <Row gap="none" style={styles.stepper}>
+          <IconButton icon={mdiMinus} size={20} label={t('orders.cart.fewer', { name })} disabled={!fewer} onPress={fewer} />
+          <AppText variant="strong" centred role="status" aria-label={t('orders.cart.quantity', { count: qty })} style={styles.count}>
+            {qty}
+          </AppText>
+          <IconButton icon={mdiPlus} size={20} label={t('orders.cart.more', { name })} disabled={!more} onPress={more} />
+        </Row>
+      )}
+      <IconButton icon={mdiTrashCanOutline} colour="muted" label={t('common.removeNamed', { name })} onPress={remove} />
+    </Row>
+  );
+}
+
+function GroupLine({ line, currency, editable }: { line: CartLine; currency: Currency; editable?: boolean }) {
+  return (
+    <Column gap="sm">
+      <LineSummary line={line} currency={currency} />
+      <LineFlag line={line} />
+      {editable && <LineControls line={line} />}
+    </Column>
+  );
+}
+
+export function CartGroups({ groups, editable }: { groups: CartGroup[]; editable?: boolean }) {
+  return groups.map(group => (
+    <Panel key={group.shopId + group.currency} title={group.shopName}>
+      {group.lines.map(line => (
+        <GroupLine key={lineKey(line)} line={line} currency={group.currency} editable={editable} />
+      ))}
+      {group.totalMinor > 0 && <Totals of={group} />}
+    </Panel>
+  ));
+}
+
+const useStyles = themedStyles(colours => ({
+  stepper: { borderRadius: RADIUS.round, backgroundColor: colours.sunken },
+  count: { minWidth: 24 },
+}));

@@ -1,0 +1,56 @@
+import { mdiCartOutline } from '@mdi/js';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryView } from '../../components/QueryView';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { useFreshCart } from '../../hooks/orders/useCart';
+import { useGo } from '../../hooks/useGo';
+import { useOnline } from '../../hooks/useOnline';
+import { useWords } from '../../hooks/useWords';
+import { totalsText } from '../../utils/orderWords';
+import { CartGroups } from './CartGroups';
+import { AmountRow } from './Totals';
+
+export function CartScreen() {
+  const { t, language } = useWords();
+  const go = useGo();
+  const online = useOnline();
+  const { query, isEmpty, isBlocked, isChanging } = useFreshCart();
+
+  const footer = query.data && !isEmpty && (
+    <>
+      {isBlocked ? (
+        <AppText variant="small" colour="danger">
+          {t('orders.cart.blocked')}
+        </AppText>
+      ) : (
+        <AmountRow label={t('orders.total')} amount={totalsText(query.data.totals, language)} strong />
+      )}
+      <Button label={t('orders.cart.checkout')} disabled={isBlocked || !online || isChanging} onPress={() => go.to('Checkout')} />
+    </>
+  );
+
+  return (
+    <ScreenFrame
+      title={t('common.tabs.Cart')}
+      actions={<Button variant="plain" compact label={t('orders.title')} onPress={() => go.to('Orders')} />}
+      footer={footer}
+    >
+      <QueryView query={query}>
+        {({ groups }) =>
+          isEmpty ? (
+            <EmptyState
+              icon={mdiCartOutline}
+              title={t('orders.cart.empty')}
+              hint={t('orders.cart.emptyHint')}
+              action={{ label: t('orders.cart.browse'), onPress: () => go.to('Home') }}
+            />
+          ) : (
+            <CartGroups groups={groups} editable />
+          )
+        }
+      </QueryView>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,89 @@
+import { mdiCartOutline } from '@mdi/js';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { CityPicker } from '../../components/CityPicker';
+import { EmptyState } from '../../components/EmptyState';
+import { Panel } from '../../components/Panel';
+import { QueryView } from '../../components/QueryView';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { SkeletonRows } from '../../components/Skeleton';
+import { TextField } from '../../components/TextField';
+import { useCheckoutForm } from '../../hooks/orders/useCheckoutForm';
+import { useGo } from '../../hooks/useGo';
+import { useWords } from '../../hooks/useWords';
+import { problemText } from '../../utils/failure';
+import { totalsText } from '../../utils/orderWords';
+import { CartGroups } from './CartGroups';
+import { MethodChoice } from './MethodChoice';
+import { AmountRow } from './Totals';
+
+export function CheckoutScreen() {
+  const { t, language } = useWords();
+  const go = useGo();
+  const { query, details, problems, edit, scrollRef, ...form } = useCheckoutForm();
+
+  const footer = query.data && !form.isEmpty && (
+    <>
+      {(form.failure || form.isBlocked) && <Callout tone="danger" text={form.failure ?? t('orders.cart.blocked')} />}
+      {form.isBlocked ? (
+        <Button label={t('orders.checkout.backToCart')} onPress={() => go.to('Cart')} />
+      ) : (
+        <>
+          <AmountRow label={t('orders.total')} amount={totalsText(query.data.totals, language)} strong />
+          <Button label={t('orders.checkout.place')} busy={form.isPlacing} disabled={!form.canPlace} onPress={form.place} />
+        </>
+      )}
+    </>
+  );
+
+  // An order whose reply was lost has emptied the cart, so the way on is the list of orders.
+  const nothingToOrder = form.isPlacing ? (
+    <SkeletonRows />
+  ) : (
+    <EmptyState
+      icon={mdiCartOutline}
+      title={t('errors.refusal.cart_empty')}
+      action={{ label: t('orders.title'), onPress: () => go.replace('Orders') }}
+    />
+  );
+
+  return (
+    <ScreenFrame title={t('orders.cart.checkout')} footer={footer} scrollRef={scrollRef}>
+      <QueryView query={query}>
+        {({ groups }) =>
+          form.isEmpty ? (
+            nothingToOrder
+          ) : (
+            <>
+              <Panel title={t('orders.delivery')}>
+                <TextField
+                  label={t('orders.checkout.address')}
+                  hint={t('orders.checkout.addressHint')}
+                  autoComplete="street-address"
+                  value={details.address}
+                  onChangeText={edit('address')}
+                  error={problemText(problems.address)}
+                />
+                <CityPicker value={details.city} onChange={edit('city')} error={problemText(problems.city)} />
+                <TextField
+                  label={t('orders.checkout.phone')}
+                  hint={t(form.methods.method === 'cod' ? 'orders.checkout.phoneHint' : 'orders.checkout.payerHint')}
+                  inputMode="tel"
+                  autoComplete="tel"
+                  value={details.phone}
+                  onChangeText={edit('phone')}
+                  error={problemText(problems.phone)}
+                />
+              </Panel>
+              <Panel title={t('orders.checkout.method')} gap="xs">
+                <MethodChoice {...form.methods} />
+              </Panel>
+              {groups.length > 1 && <Callout text={t('orders.checkout.split', { count: groups.length })} />}
+              <CartGroups groups={groups} />
+            </>
+          )
+        }
+      </QueryView>
+    </ScreenFrame>
+  );
+}

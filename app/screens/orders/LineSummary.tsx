@@ -1,0 +1,46 @@
+import type { CartLine, OrderLine } from '@marketplace/contract/api/orders';
+import { priceText, type Currency } from '@marketplace/contract/money';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Column, Row } from '../../components/Layout';
+import { Picture } from '../../components/Picture';
+import { Touchable } from '../../components/Touchable';
+import { useGo } from '../../hooks/useGo';
+import { useWords } from '../../hooks/useWords';
+import { sizeText } from '../../utils/orderWords';
+import { RADIUS } from '../../utils/theme';
+
+export function LinePhoto({ photo }: Pick<OrderLine, 'photo'>) {
+  return photo && <Picture photo={photo} size="thumb" style={styles.photo} />;
+}
+
+/** An item in the cart or in an order. Pressing it opens the listing. */
+export function LineSummary({ line, currency, trailing }: { line: CartLine | OrderLine; currency: Currency; trailing?: ReactNode }) {
+  const { language } = useWords();
+  const go = useGo();
+  const each = line.qty > 1 && `${line.qty} × ${priceText(line.priceMinor, currency, language)}`;
+  const details = [sizeText(line.size, language), each].filter(Boolean).join(' · ');
+
+  return (
+    <Row align="flex-start" gap="none">
+      <Touchable role="link" style={styles.link} onPress={() => go.to('Item', { ref: line.listingId })}>
+        <Row gap="md" align="flex-start">
+          <LinePhoto photo={line.photo} />
+          <Column gap="xxs" grow>
+            <AppText numberOfLines={2}>{line.title}</AppText>
+            {details ? (
+              <AppText variant="small" colour="muted">
+                {details}
+              </AppText>
+            ) : null}
+            <AppText variant="strong">{priceText(line.priceMinor * line.qty, currency, language)}</AppText>
+          </Column>
+        </Row>
+      </Touchable>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ link: { flex: 1, minWidth: 0 }, photo: { width: 64, height: 72, borderRadius: RADIUS.md } });

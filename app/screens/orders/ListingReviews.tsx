@@ -1,0 +1,47 @@
+import type { Listing } from '@marketplace/contract/api/listings';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { Column, Row } from '../../components/Layout';
+import { Panel } from '../../components/Panel';
+import { QueryView } from '../../components/QueryView';
+import { usePages } from '../../hooks/api/usePages';
+import { useWords } from '../../hooks/useWords';
+import { dateText } from '../../utils/time';
+import { StarRow } from './StarRow';
+
+const REVIEWS_AT_A_TIME = 5;
+
+/** Draws nothing, and asks the server for nothing, for a listing without reviews. */
+export function ListingReviews({ listing: { id, ratingCount } }: { listing: Pick<Listing, 'id' | 'ratingCount'> }) {
+  const { t } = useWords();
+  const reviews = usePages('GET /listings/:id/reviews', { params: { id }, query: { limit: REVIEWS_AT_A_TIME }, enabled: ratingCount > 0 });
+  if (ratingCount === 0) return null;
+
+  return (
+    <Panel title={t('common.withCount', { label: t('orders.reviews.title'), count: ratingCount })}>
+      <QueryView query={reviews}>
+        {() =>
+          reviews.items.map(({ id: reviewId, buyerName, stars, text, createdAt }) => (
+            <Row key={reviewId} align="flex-start">
+              <Avatar name={buyerName} size={36} />
+              <Column gap="xxs" grow>
+                <AppText variant="label">{buyerName || t('orders.reviews.formerBuyer')}</AppText>
+                <Row wrap>
+                  <StarRow stars={stars} />
+                  <AppText variant="caption" colour="muted">
+                    {dateText(createdAt)}
+                  </AppText>
+                </Row>
+                {text && <AppText>{text}</AppText>}
+              </Column>
+            </Row>
+          ))
+        }
+      </QueryView>
+      {reviews.hasNextPage && (
+        <Button variant="tonal" label={t('orders.reviews.more')} busy={reviews.isFetching} onPress={() => reviews.fetchNextPage()} />
+      )}
+    </Panel>
+  );
+}

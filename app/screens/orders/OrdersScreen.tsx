@@ -1,0 +1,71 @@
+import type { Order } from '@marketplace/contract/api/orders';
+import { priceText } from '@marketplace/contract/money';
+import { ORDER_SIDES, orderNumber } from '@marketplace/contract/orderStates';
+import { AppText } from '../../components/AppText';
+import { Chip, ChipRow } from '../../components/Chip';
+import { Column, Row } from '../../components/Layout';
+import { PagedList } from '../../components/PagedList';
+import { Panel } from '../../components/Panel';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { Touchable } from '../../components/Touchable';
+import { usePages } from '../../hooks/api/usePages';
+import { useGo, useScreenParams } from '../../hooks/useGo';
+import { useWords } from '../../hooks/useWords';
+import { dateText } from '../../utils/time';
+import { LinePhoto } from './LineSummary';
+import { OrderPills } from './OrderPills';
+
+function OrderEntry({ order }: { order: Order }) {
+  const { t, language } = useWords();
+  const go = useGo();
+  const [first, ...others] = order.lines;
+  return (
+    <Touchable role="link" onPress={() => go.to('Order', { id: order.id })}>
+      <Panel gap="sm">
+        <Row wrap justify="space-between">
+          <AppText variant="label">{t('orders.number', { number: orderNumber(order.id) })}</AppText>
+          <AppText variant="caption" colour="muted">
+            {dateText(order.createdAt)}
+          </AppText>
+        </Row>
+        <Row gap="md" align="flex-start">
+          <LinePhoto photo={first?.photo ?? null} />
+          <Column gap="xxs" grow>
+            <AppText numberOfLines={2}>
+              {others.length ? t('orders.andMore', { title: first?.title, count: others.length }) : first?.title}
+            </AppText>
+            <AppText variant="small" colour="muted">
+              {order.side === 'buyer' ? order.shopName : order.buyerName}
+            </AppText>
+            <AppText variant="strong">{priceText(order.totalMinor, order.currency, language)}</AppText>
+          </Column>
+        </Row>
+        <OrderPills order={order} />
+      </Panel>
+    </Touchable>
+  );
+}
+
+export function OrdersScreen() {
+  const { t } = useWords();
+  const [params, setParams] = useScreenParams('Orders');
+  const side = params.side === 'seller' ? 'seller' : 'buyer';
+  const orders = usePages('GET /orders', { query: { side }, persist: true, staleTime: 0 });
+
+  return (
+    <ScreenFrame title={t('orders.title')} scrolls={false}>
+      <PagedList
+        pages={orders}
+        header={
+          <ChipRow>
+            {ORDER_SIDES.map(one => (
+              <Chip key={one} label={t(`orders.sides.${one}`)} selected={one === side} onPress={() => setParams({ side: one })} />
+            ))}
+          </ChipRow>
+        }
+        empty={{ title: t('orders.none'), hint: t(`orders.noneHint.${side}`) }}
+        renderItem={order => <OrderEntry order={order} />}
+      />
+    </ScreenFrame>
+  );
+}

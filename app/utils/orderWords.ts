@@ -1,0 +1,24 @@
+import type { Cart } from '@marketplace/contract/api/orders';
+import { attributeOf } from '@marketplace/contract/catalogue/attributes';
+import { CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
+import type { Language } from '@marketplace/contract/language';
+import { CURRENCY_IDS, priceText } from '@marketplace/contract/money';
+import { t } from 'i18next';
+
+/** A line keeps only its size's id, which names the same size in every category. */
+export function sizeText(sizeId: string | null, language: Language): string | undefined {
+  if (!sizeId) return undefined;
+  const sizes = CATEGORY_IDS.map(category => attributeOf(category, 'sizes')).flatMap(one => (one?.type === 'choices' ? one.choices : []));
+  const size = sizes.find(({ id }) => id === sizeId)?.label[language] ?? sizeId;
+  return sizeId === 'one_size' ? size : t('orders.size', { size });
+}
+
+/** Tells two sizes of one item apart, for a control's label. */
+export const lineName = (line: { title: string; size: string | null }, language: Language): string =>
+  [line.title, sizeText(line.size, language)].filter(Boolean).join(', ');
+
+export const lineKey = (line: { listingId: string; size: string | null }): string => `${line.listingId} ${line.size}`;
+
+/** "73 000 FC + 60 $": currencies are never added together. */
+export const totalsText = (totals: Cart['totals'], language: Language): string =>
+  CURRENCY_IDS.flatMap(currency => (totals[currency] ? priceText(totals[currency], currency, language) : [])).join(' + ');
