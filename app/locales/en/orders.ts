@@ -87,6 +87,9 @@ export const orders = {
   cancelPaidHint: 'This cannot be undone. The order is paid, so the seller will owe the buyer a refund.',
   keep: 'Keep order',
   call: { buyer: 'Call the seller', seller: 'Call the buyer' },
+  noDialer: 'This device cannot call. Dial {{number}} on your phone.',
+  report: 'Report: {{name}}',
+  reported: 'Reported: {{name}}',
   reviews: {
     title: 'Reviews',
     more: 'More reviews',

@@ -101,6 +101,9 @@ export const orders: Wording<typeof english> = {
   cancelPaidHint: 'L’annulation est définitive. La commande est payée : le vendeur devra rembourser l’acheteur.',
   keep: 'Garder la commande',
   call: { buyer: 'Appeler le vendeur', seller: 'Appeler l’acheteur' },
+  noDialer: 'Cet appareil ne peut pas appeler. Composez le {{number}} sur votre téléphone.',
+  report: 'Signaler : {{name}}',
+  reported: 'Signalé : {{name}}',
   reviews: {
     title: 'Avis',
     more: 'Plus d’avis',

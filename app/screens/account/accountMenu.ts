@@ -1,6 +1,13 @@
 import type { User } from '@marketplace/contract/api/accounts';
-import { mdiBellOutline, mdiCogOutline, mdiFlagOutline, mdiShieldCheckOutline, mdiStoreEditOutline } from '@mdi/js';
-import { mdiBellOutline, mdiCogOutline, mdiStoreEditOutline, mdiPackageVariantClosed, mdiTruckOutline } from '@mdi/js';
+import {
+  mdiBellOutline,
+  mdiCogOutline,
+  mdiFlagOutline,
+  mdiShieldCheckOutline,
+  mdiStoreEditOutline,
+  mdiPackageVariantClosed,
+  mdiTruckOutline,
+} from '@mdi/js';
 import type { ParseKeys } from 'i18next';
 import { useUnreadCount } from '../../hooks/notices/useNotices';
 import type { Destination } from '../../hooks/useGo';

@@ -5,8 +5,6 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Column, Row } from '../../components/Layout';
 import { Picture } from '../../components/Picture';
-import { Touchable } from '../../components/Touchable';
-import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
 import { sizeText } from '../../utils/orderWords';
 import { RADIUS } from '../../utils/theme';
@@ -15,16 +13,15 @@ export function LinePhoto({ photo }: Pick<OrderLine, 'photo'>) {
   return photo && <Picture photo={photo} size="thumb" style={styles.photo} />;
 }
 
-/** An item in the cart or in an order. Pressing it opens the listing. */
+/** An item in the cart or in an order. */
 export function LineSummary({ line, currency, trailing }: { line: CartLine | OrderLine; currency: Currency; trailing?: ReactNode }) {
   const { language } = useWords();
-  const go = useGo();
   const each = line.qty > 1 && `${line.qty} × ${priceText(line.priceMinor, currency, language)}`;
   const details = [sizeText(line.size, language), each].filter(Boolean).join(' · ');
 
   return (
     <Row align="flex-start" gap="none">
-      <Touchable role="link" style={styles.link} onPress={() => go.to('Item', { ref: line.listingId })}>
+      <Column style={styles.link}>
         <Row gap="md" align="flex-start">
           <LinePhoto photo={line.photo} />
           <Column gap="xxs" grow>
@@ -37,7 +34,7 @@ export function LineSummary({ line, currency, trailing }: { line: CartLine | Ord
             <AppText variant="strong">{priceText(line.priceMinor * line.qty, currency, language)}</AppText>
           </Column>
         </Row>
-      </Touchable>
+      </Column>
       {trailing}
     </Row>
   );

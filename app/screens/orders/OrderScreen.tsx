@@ -1,43 +1,50 @@
-import type { Order } from '@marketplace/contract/api/orders';
+import type { Order, OrderLine } from '@marketplace/contract/api/orders';
 import { findCity } from '@marketplace/contract/cities';
 import { priceText } from '@marketplace/contract/money';
 import { orderNumber } from '@marketplace/contract/orderStates';
 import { phoneText } from '@marketplace/contract/phone';
-import { mdiAccountOutline, mdiMapMarkerOutline, mdiPhoneOutline, mdiWalletOutline } from '@mdi/js';
-import { Linking } from 'react-native';
+import { mdiAccountOutline, mdiFlag, mdiFlagOutline, mdiMapMarkerOutline, mdiPhoneOutline, mdiWalletOutline } from '@mdi/js';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { useReply } from '../../hooks/api/useReply';
+import { useCallOtherSide } from '../../hooks/orders/useCallOtherSide';
 import { useOrderMoves } from '../../hooks/orders/useOrderMoves';
 import { useGo, useScreenParams } from '../../hooks/useGo';
 import { useOnline } from '../../hooks/useOnline';
+import { useReporting } from '../../hooks/useReporting';
 import { useWords } from '../../hooks/useWords';
-import { lineKey } from '../../utils/orderWords';
+import { lineKey, lineName } from '../../utils/orderWords';
+import { ReportButton } from '../reports/ReportButton';
 import { LineReview } from './LineReview';
 import { LineSummary } from './LineSummary';
 import { OrderPills } from './OrderPills';
 import { Timeline } from './Timeline';
 import { Totals } from './Totals';
 
+/** Reports the listing as it was when bought, whatever has become of it since. */
+function ReportLine({ shopId, line }: { shopId: string; line: OrderLine }) {
+  const { t, language } = useWords();
+  const { report, isOwn, start } = useReporting({ type: 'listing', id: line.listingId, version: line.version, shopId, title: line.title });
+  if (isOwn) return null;
+  const label = t(report ? 'orders.reported' : 'orders.report', { name: lineName(line, language) });
+  return (
+    <IconButton icon={report ? mdiFlag : mdiFlagOutline} size={20} colour={report ? 'danger' : 'muted'} label={label} onPress={start} />
+  );
+}
+
 function Particulars({ order }: { order: Order }) {
   const { t } = useWords();
-  const otherPhone = order.side === 'buyer' ? order.shopPhone : order.phone;
+  const other = useCallOtherSide(order);
   return (
     <Panel rows>
-      {otherPhone && (
-        <ListRow
-          icon={mdiPhoneOutline}
-          title={t(`orders.call.${order.side}`)}
-          subtitle={phoneText(otherPhone)}
-          onPress={() => Linking.openURL(`tel:${otherPhone}`)}
-        />
-      )}
+      {other && <ListRow icon={mdiPhoneOutline} title={t(`orders.call.${order.side}`)} subtitle={other.number} onPress={other.call} />}
       <ListRow icon={mdiAccountOutline} title={order.buyerName} subtitle={order.side === 'buyer' ? phoneText(order.phone) : null} />
       <ListRow icon={mdiMapMarkerOutline} title={order.address} subtitle={findCity(order.city)?.name} />
       <ListRow
@@ -75,7 +82,7 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
       <Panel title={order.shopName}>
         {order.lines.map(line => (
           <Column key={lineKey(line)} gap="sm">
-            <LineSummary line={line} currency={currency} />
+            <LineSummary line={line} currency={currency} trailing={<ReportLine shopId={order.shopId} line={line} />} />
             <LineReview order={order} line={line} />
           </Column>
         ))}
@@ -85,6 +92,7 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
       {moves.canCancel && (
         <Button variant="dangerPlain" label={t('orders.cancel')} disabled={!online} onPress={() => moves.setAskingToCancel(true)} />
       )}
+      <ReportButton variant="plain" target={{ type: 'shop', id: order.shopId, shopId: order.shopId, title: order.shopName }} />
       <ConfirmSheet
         visible={moves.isAskingToCancel && moves.canCancel}
         title={t('orders.cancelQuestion')}
