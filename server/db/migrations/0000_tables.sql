@@ -133,6 +133,7 @@ CREATE TABLE "order_lines" (
 	"order_id" text NOT NULL,
 	"listing_id" text NOT NULL,
 	"size" text DEFAULT '' NOT NULL,
+	"version" integer NOT NULL,
 	"title" text NOT NULL,
 	"photo" jsonb,
 	"price_minor" bigint NOT NULL,
