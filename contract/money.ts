@@ -7,6 +7,8 @@ export type Currency = (typeof CURRENCY_IDS)[number];
 export const MAX_MINOR: Record<Currency, number> = { CDF: 1_000_000_000_000, USD: 500_000_000 };
 export const SMALLEST_MINOR: Record<Currency, number> = { CDF: 100, USD: 1 };
 
+export const CURRENCY_SIGNS: Record<Currency, string> = { CDF: 'FC', USD: '$' };
+
 export type AmountProblem =
   'required' | 'amount_unreadable' | 'amount_zero' | 'amount_too_large' | 'amount_whole_francs' | 'amount_currency';
 
@@ -54,7 +56,7 @@ export function writeAmount(minor: number, language: Language): string {
 export function priceText(minor: number, currency: Currency, language: Language): string {
   const figure = writeAmount(minor, language);
   if (currency === 'USD' && language === 'en') return figure.replace(/^−?/, sign => `${sign}$`);
-  return figure + NO_BREAK_SPACE + (currency === 'CDF' ? 'FC' : '$');
+  return figure + NO_BREAK_SPACE + CURRENCY_SIGNS[currency];
 }
 
 /** For comparing and for the "≈" hint only: nobody is ever charged a converted amount. */

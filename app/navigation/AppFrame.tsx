@@ -11,6 +11,7 @@ import { themedStyles } from '../hooks/useTheme';
 import { useWidth } from '../hooks/useWidth';
 import { loadDeferred } from '../screens/deferred';
 import { ReportHost } from '../screens/reports/ReportHost';
+import { WaitingDrafts } from '../screens/selling/WaitingDrafts';
 import { TopBar } from './TopBar';
 
 // Long enough for the first screen's photos to have the network to themselves.
@@ -40,6 +41,7 @@ export function AppFrame({ currentScreen, children }: { currentScreen: string | 
           </View>
           <DemoMark />
           <ToastHost />
+          <WaitingDrafts />
           <ReportHost currentScreen={currentScreen} />
         </View>
       </SafeAreaView>

@@ -20,11 +20,14 @@ export interface Route {
 /** Every screen. Those named in `TAB_NAMES` are tabs, and the others open on top of them. */
 export const ROUTES: Partial<Record<ScreenName, Route>> = {
   Home: { path: '', screen: HomeScreen },
+  Sell: { path: 'my/sell', screen: deferredScreen('SellScreen') },
   Account: { path: 'my/account', screen: AccountScreen, useBadge: useUnreadCount },
 
   SignIn: { path: 'sign-in', screen: deferredScreen('SignInScreen') },
   Profile: { path: 'my/profile', screen: deferredScreen('ProfileScreen'), needs: 'account' },
   Preferences: { path: 'my/settings', screen: deferredScreen('PreferencesScreen') },
+  MyListings: { path: 'my/listings', screen: deferredScreen('MyListingsScreen'), needs: 'account' },
+  EditListing: { path: 'my/listings/:id/edit', screen: deferredScreen('EditListingScreen'), needs: 'account' },
   ShopSettings: { path: 'my/shop', screen: deferredScreen('ShopSettingsScreen'), needs: 'account' },
   Notices: { path: 'my/notices', screen: deferredScreen('NoticesScreen'), needs: 'account' },
 

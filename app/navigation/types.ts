@@ -15,6 +15,9 @@ declare global {
     Preferences: undefined;
     Notices: undefined;
     ShopSettings: undefined;
+    MyListings: { state?: string } | undefined;
+    /** A listing's id, or that of a draft which only this device holds. */
+    EditListing: { id: string };
 
     OwnReports: undefined;
     BlockedShops: undefined;

@@ -5,6 +5,7 @@ import { errors } from './errors';
 import { notices } from './notices';
 import { reports } from './reports';
 import { orders } from './orders';
+import { selling } from './selling';
 import { shopSetup } from './shopSetup';
 import { signIn } from './signIn';
 
@@ -16,6 +17,7 @@ export const en = {
   notices,
   reports,
   orders,
+  selling,
   shopSetup,
   signIn,
 };

@@ -7,6 +7,7 @@ import {
   mdiStoreEditOutline,
   mdiPackageVariantClosed,
   mdiTruckOutline,
+  mdiViewListOutline,
 } from '@mdi/js';
 import type { ParseKeys } from 'i18next';
 import { useUnreadCount } from '../../hooks/notices/useNotices';
@@ -34,6 +35,7 @@ export const ACCOUNT_MENU: Record<(typeof MENU_SECTIONS)[number], MenuEntry[]> =
   ],
   selling: [
     // A seller's shop and business.
+    { label: 'selling.mine.title', icon: mdiViewListOutline, opens: ['MyListings'], shownTo: 'seller' },
     { label: 'orders.sides.seller', icon: mdiTruckOutline, opens: ['Orders', { side: 'seller' }], shownTo: 'seller' },
     { label: 'shopSetup.edit', icon: mdiStoreEditOutline, opens: ['ShopSettings'], shownTo: 'seller' },
     { label: 'reports.decisions', icon: mdiShieldCheckOutline, opens: ['Decisions'], shownTo: 'seller' },

@@ -1,0 +1,53 @@
+import type { FieldProblems } from '@marketplace/contract/errors';
+import { LIMITS } from '@marketplace/contract/limits';
+import { useMemo, useState } from 'react';
+import { blankForm, readForm } from '../../services/drafts/form';
+import type { DraftForm } from '../../utils/draftTypes';
+import { problemText } from '../../utils/failure';
+import { useReply } from '../api/useReply';
+import { useUser } from '../session/useUser';
+import { useWords } from '../useWords';
+import { useDesk, useShelf } from './useDesk';
+
+export type DraftFormState = ReturnType<typeof useDraftForm>;
+type Edit = Partial<DraftForm> | ((form: DraftForm) => Partial<DraftForm>);
+
+/** A draft's fields and their errors. Until its first edit there is no draft, only the seller's defaults. */
+export function useDraftForm(id: string) {
+  const desk = useDesk();
+  const { t, language } = useWords();
+  const city = useUser()?.city;
+  const draft = useShelf(state => state.drafts[id]);
+  const defaults = useReply('GET /me/listing-defaults', { persist: true, enabled: !draft }).data;
+  const blank = useMemo(() => blankForm(defaults ?? { city }, language), [defaults, city, language]);
+  const form = draft?.form ?? blank;
+  const reading = useMemo(() => readForm(form), [form]);
+  const [typingIn, setTypingIn] = useState<string>();
+  const [showsMissing, setShowsMissing] = useState(false);
+
+  const blocking: FieldProblems = { ...reading.missing, ...reading.problems };
+
+  function errorAt(field: string): string | undefined {
+    const problem = (showsMissing ? blocking : reading.problems)[field];
+    // "25 0" is on its way to "25 000".
+    if (!problem || (field === typingIn && problem !== 'too_long' && !showsMissing)) return undefined;
+    if (field === 'photos') return t('selling.problem.photos');
+    if (field === 'title' && problem !== 'bad_characters')
+      return t('selling.problem.title', { min: LIMITS.titleMin, max: LIMITS.titleMax });
+    if (field === 'stock') return t('selling.problem.stock', { max: LIMITS.stockMax.toLocaleString(language) });
+    return problemText(problem);
+  }
+
+  return {
+    id,
+    draft,
+    form,
+    fields: reading.fields,
+    blocking,
+    errorAt,
+    showMissing: () => setShowsMissing(true),
+    edit: (edit: Edit) => desk.edit(id, blank, typeof edit === 'function' ? edit : () => edit),
+    /** For a text field: its error, which waits while the seller types there. */
+    typing: (field: string) => ({ error: errorAt(field), onFocus: () => setTypingIn(field), onBlur: () => setTypingIn(undefined) }),
+  };
+}

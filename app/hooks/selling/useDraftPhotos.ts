@@ -1,0 +1,90 @@
+import { LIMITS } from '@marketplace/contract/limits';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Linking } from 'react-native';
+import { addressOf, takeIn } from '../../services/drafts/draftPhotos';
+import type { PhotoSource } from '../../services/photos/photoSources';
+import { photosTakenMeanwhile, pickPhotos } from '../../services/photos/pickPhotos';
+import type { DraftPhoto } from '../../utils/draftTypes';
+import { CallFailure, failureText } from '../../utils/failure';
+import { log } from '../../utils/log';
+import type { Retouch } from '../../utils/photoGeometry';
+import { useWords } from '../useWords';
+import { useDesk } from './useDesk';
+import type { DraftFormState } from './useDraftForm';
+
+export type DraftPhotosState = ReturnType<typeof useDraftPhotos>;
+
+export function useDraftPhotos({ id, form, edit }: DraftFormState) {
+  const desk = useDesk();
+  const { t } = useWords();
+  const [preparing, setPreparing] = useState(0);
+  const [denied, setDenied] = useState<PhotoSource>();
+  const [message, setMessage] = useState<string>();
+  const room = LIMITS.photosPerListing - form.photos.length - preparing;
+
+  const arrange = (change: (photos: DraftPhoto[]) => DraftPhoto[]) =>
+    edit(({ photos }) => ({ photos: change(photos).slice(0, LIMITS.photosPerListing) }));
+
+  function report(error: unknown) {
+    if (!(error instanceof CallFailure)) log.warn(error);
+    setMessage(error instanceof CallFailure ? failureText(error) : t('selling.photos.failed'));
+  }
+
+  /** In turn, since decoding several camera pictures at once takes more memory than a small phone has. */
+  async function bringIn(uris: string[]) {
+    if (uris.length > room) setMessage(t('selling.photos.tooMany', { max: LIMITS.photosPerListing }));
+    const kept = uris.slice(0, room);
+    setPreparing(count => count + kept.length);
+    for (const uri of kept) {
+      const photo = await takeIn(uri).catch(report);
+      setPreparing(count => count - 1);
+      if (photo) await arrange(photos => [...photos, photo]).then(desk.sendAll);
+    }
+  }
+
+  async function add(source: PhotoSource) {
+    setMessage(undefined);
+    setDenied(undefined);
+    try {
+      // Android may end the app while the camera is open, so the draft must be on the device by then.
+      if (source === 'camera') await edit({}).then(() => desk.setAwaitingCamera(id, true));
+      const picked = await pickPhotos(source, room);
+      if (picked === 'denied') setDenied(source);
+      else await bringIn(picked);
+    } catch (error) {
+      report(error);
+    }
+    if (source === 'camera') await desk.setAwaitingCamera(id, false);
+  }
+
+  const recover = useEffectEvent(async () => {
+    if (!desk.store.getState().drafts[id]?.awaitingCamera) return;
+    await desk.setAwaitingCamera(id, false);
+    await photosTakenMeanwhile().then(bringIn).catch(report);
+  });
+  useEffect(() => void recover(), []);
+
+  return {
+    photos: form.photos,
+    preparing,
+    isFull: room <= 0,
+    denied,
+    message,
+    add,
+    openSettings: () => Linking.openSettings().catch(log.warn),
+    retry: desk.sendAll,
+    remove: (photo: DraftPhoto) => arrange(photos => photos.filter(other => other.id !== photo.id)),
+    move: (from: number, to: number) =>
+      arrange(photos => {
+        const others = photos.filter((_, index) => index !== from);
+        return [...others.slice(0, to), ...photos.slice(from, from + 1), ...others.slice(to)];
+      }),
+    /** The result takes the photo's place. */
+    async retouch(photo: DraftPhoto, retouch: Retouch) {
+      const source = await addressOf(photo, 'full');
+      if (!source) throw new CallFailure('photo_damaged', 415);
+      const retouched = await takeIn(source, retouch);
+      await arrange(photos => photos.map(other => (other.id === photo.id ? retouched : other)));
+    },
+  };
+}

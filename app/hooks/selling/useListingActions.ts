@@ -1,0 +1,95 @@
+import { isPublicState } from '@marketplace/contract/listingStates';
+import { mdiCheckCircleOutline, mdiContentCopy, mdiPencilOutline, mdiRestore, mdiShareVariantOutline } from '@mdi/js';
+import { useMutation } from '@tanstack/react-query';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useState } from 'react';
+import { useServices } from '../../contexts/services';
+import { showToast } from '../../contexts/toasts';
+import { log } from '../../utils/log';
+import { useWrite } from '../api/useWrite';
+import { useShareLink } from '../contact/useShareLink';
+import { useGo } from '../useGo';
+import { useWords } from '../useWords';
+import { useDesk } from './useDesk';
+import type { OwnItem } from './useMyListingsScreen';
+
+export interface ListingAction {
+  name: 'edit' | 'duplicate' | 'share' | 'markSold' | 'relist';
+  icon: string;
+  run: () => void;
+}
+
+export type ListingActions = ReturnType<typeof useListingActions>;
+
+export const feelSwipe = (): void => void impactAsync(ImpactFeedbackStyle.Light).catch(log.warn);
+
+const pathsOf = ({ id }: { id: string }) => ['/me/listings', `/listings/${id}`];
+
+/** What a seller can do to a line of My listings. The swipe and the buttons both show this list. */
+export function useListingActions() {
+  const desk = useDesk();
+  const go = useGo();
+  const { refresh } = useServices();
+  const { t, language } = useWords();
+  const { shareItem } = useShareLink();
+  const [toDelete, setToDelete] = useState<OwnItem>();
+
+  const relist = useWrite('DELETE /listings/:id/sold', {
+    refreshes: pathsOf,
+    onSuccess: () => showToast({ text: t('selling.mine.relisted') }),
+  });
+  const markSold = useWrite('POST /listings/:id/sold', {
+    refreshes: pathsOf,
+    onSuccess: ({ id }) =>
+      showToast({
+        text: t('selling.mine.markedSold'),
+        actions: [{ label: t('common.undo'), onPress: () => relist.mutate({ params: { id } }) }],
+      }),
+  });
+  const duplicate = useWrite('POST /listings/:id/duplicate', {
+    refreshes: ['/me/listings'],
+    onSuccess: ({ id }) => go.to('EditListing', { id }),
+  });
+  const deletion = useMutation({
+    mutationFn: desk.remove,
+    onSuccess(_reply, id) {
+      setToDelete(undefined);
+      void refresh(pathsOf({ id }));
+    },
+  });
+
+  function actionsFor({ id, state, listing }: OwnItem): ListingAction[] {
+    if (state === 'removed') return [];
+    const params = { id };
+    const edit: ListingAction = { name: 'edit', icon: mdiPencilOutline, run: () => go.to('EditListing', params) };
+    if (!listing) return [edit];
+    const copy: ListingAction = {
+      name: 'duplicate',
+      icon: mdiContentCopy,
+      run: () => duplicate.isPending || duplicate.mutate({ params, body: { language } }),
+    };
+    if (!isPublicState(state)) return [edit, copy];
+    const share: ListingAction = { name: 'share', icon: mdiShareVariantOutline, run: () => shareItem(listing) };
+    if (state === 'live')
+      return [edit, copy, share, { name: 'markSold', icon: mdiCheckCircleOutline, run: () => markSold.mutate({ params }) }];
+    // With no stock left there is nothing to put back: the seller edits the quantity.
+    return [
+      edit,
+      copy,
+      share,
+      ...(listing.stock > 0 ? [{ name: 'relist' as const, icon: mdiRestore, run: () => relist.mutate({ params }) }] : []),
+    ];
+  }
+
+  function open({ id, state }: OwnItem) {
+    if (state === 'removed') go.to('Decisions');
+    else go.to('EditListing', { id });
+  }
+
+  function askToDelete(item: OwnItem | undefined) {
+    deletion.reset();
+    setToDelete(item);
+  }
+
+  return { actionsFor, open, toDelete, askToDelete, deletion };
+}

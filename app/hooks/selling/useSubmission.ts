@@ -1,0 +1,86 @@
+import { useMutation } from '@tanstack/react-query';
+import { useServices } from '../../contexts/services';
+import { showFailure, showToast } from '../../contexts/toasts';
+import type { ConflictChoice } from '../../services/drafts/desk';
+import { differingFields, fieldsOf, isBlank, isSynced } from '../../services/drafts/form';
+import { CallFailure, failureText } from '../../utils/failure';
+import { useOnline } from '../useOnline';
+import { useWords } from '../useWords';
+import { useDesk, useShelf } from './useDesk';
+import type { DraftFormState } from './useDraftForm';
+
+export type SubmissionState = ReturnType<typeof useSubmission>;
+
+interface Options {
+  /** Given the fields that keep the draft from being submitted. */
+  onBlocked: (fields: string[]) => void;
+  onSubmitted: () => void;
+  onDeleted?: () => void;
+}
+
+/** Where a draft stands with the server, and the ways of ending it. */
+export function useSubmission(
+  { id, draft, form, fields, blocking, showMissing }: DraftFormState,
+  { onBlocked, onSubmitted, onDeleted }: Options
+) {
+  const desk = useDesk();
+  const { refresh } = useServices();
+  const { t } = useWords();
+  const online = useOnline();
+  const trouble = useShelf(state => state.troubles[id]);
+  const storageFailed = useShelf(state => state.storageFailed);
+  const synced = draft !== undefined && isSynced(draft);
+  const state = draft?.listing?.state ?? 'draft';
+  const hasChanges = !synced || Boolean(draft.listing?.hasChanges);
+
+  const submission = useMutation({
+    mutationFn: () => desk.submit(id),
+    onError: showFailure,
+    onSuccess(listing) {
+      void refresh(['/me/listings', '/me/listing-defaults', `/listings/${listing.id}`]);
+      onSubmitted();
+      showToast({ text: t('selling.submitted'), tone: 'success' });
+    },
+  });
+  const deletion = useMutation({ mutationFn: () => desk.remove(id), onSuccess: () => onDeleted?.() });
+  const discarding = useMutation({ mutationFn: () => desk.discardChanges(id) });
+
+  function submit() {
+    showMissing();
+    const blocked = [
+      ...Object.keys(blocking),
+      ...(form.photos.some(photo => photo.refusal) ? ['photos'] : []),
+      ...(draft?.conflict ? ['conflict'] : []),
+    ];
+    if (blocked.length > 0) onBlocked(blocked);
+    else submission.mutate();
+  }
+
+  function saveStatus(): 'saved' | 'saving' | 'onDevice' | undefined {
+    if (!draft || isBlank(draft) || (state !== 'draft' && !hasChanges)) return undefined;
+    if (synced) return 'saved';
+    const isOnItsWay =
+      !draft.listing ||
+      differingFields(fields, draft.listing.saved).length > 0 ||
+      form.photos.some(photo => !photo.uploaded && !photo.refusal);
+    return online && isOnItsWay && !trouble && !draft.conflict ? 'saving' : 'onDevice';
+  }
+
+  const isRefused = trouble instanceof CallFailure && !trouble.isPassing;
+  return {
+    state,
+    modNote: draft?.listing?.modNote,
+    hasChanges,
+    online,
+    saveStatus: saveStatus(),
+    isStalled: !online || Boolean(trouble),
+    saveError: storageFailed ? t('selling.storageFailed') : isRefused ? failureText(trouble) : undefined,
+    canSubmit: online && state !== 'removed' && (hasChanges || state === 'needs_fix'),
+    isSubmitting: submission.isPending,
+    submit,
+    deletion,
+    discarding,
+    conflict: draft?.conflict && { theirs: draft.conflict, fields: differingFields(fields, fieldsOf(draft.conflict)) },
+    resolve: (choice: ConflictChoice) => desk.resolve(id, choice),
+  };
+}

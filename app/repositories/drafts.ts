@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Draft } from '../utils/draftTypes';
+import { draftPhotoFiles } from './draftPhotoFiles';
+import { deviceValue, personalValue } from './storedValue';
+
+export const DRAFT_FORMAT = 1;
+
+// One value a draft: any number of them stay under Android's limit for one value, and two browser tabs share no index.
+const PREFIX = 'draft.';
+
+interface Stored {
+  format: number;
+  draft: Draft;
+}
+
+const stored = (id: string) => deviceValue<Stored>(PREFIX + id);
+
+/** Brings a draft of any earlier release to today's shape. One from a later release is left where it is, unread. */
+const upgrade = (value: Stored | null): Draft[] => (value?.format === DRAFT_FORMAT ? [value.draft] : []);
+
+export const storedDraftIds = async (): Promise<string[]> =>
+  (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(PREFIX)).map(key => key.slice(PREFIX.length));
+
+export const readDrafts = async (): Promise<Draft[]> =>
+  (await Promise.all((await storedDraftIds()).map(id => stored(id).read()))).flatMap(upgrade);
+
+export const writeDraft = (draft: Draft): Promise<void> => stored(draft.id).write({ format: DRAFT_FORMAT, draft });
+export const removeDraft = (id: string): Promise<void> => stored(id).clear();
+
+/** The draft that the Sell tab shows. */
+export const sellTabDraftId = personalValue<string>('sellTabDraft');
+
+export async function eraseDrafts(): Promise<void> {
+  await Promise.all([...(await storedDraftIds()).map(removeDraft), draftPhotoFiles.clear()]);
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Column } from '../../../components/Layout';
+import { ScreenFrame } from '../../../components/ScreenFrame';
+import { useDraftForm } from '../../../hooks/selling/useDraftForm';
+import { useDraftPhotos } from '../../../hooks/selling/useDraftPhotos';
+import { useFieldAnchors } from '../../../hooks/selling/useFieldAnchors';
+import { useSubmission } from '../../../hooks/selling/useSubmission';
+import { PhotosPanel } from '../photos/PhotosPanel';
+import { DetailsPanel } from './DetailsPanel';
+import { EditorNotices } from './EditorNotices';
+import { GiveUpButton } from './GiveUpButton';
+import { ItemPanel } from './ItemPanel';
+import { PlacePanel } from './PlacePanel';
+import { PricePanel } from './PricePanel';
+import { SubmitBar } from './SubmitBar';
+
+interface Props {
+  draftId: string;
+  title: string;
+  actions?: ReactNode;
+  onSubmitted: () => void;
+  onDeleted?: () => void;
+}
+
+/** What submitting needs comes first, so that a quick seller can stop after the price. */
+export function ListingEditor({ draftId, title, actions, onSubmitted, onDeleted }: Props) {
+  const editor = useDraftForm(draftId);
+  const album = useDraftPhotos(editor);
+  const { scroller, content, anchor, reveal } = useFieldAnchors();
+  const submission = useSubmission(editor, { onBlocked: reveal, onSubmitted, onDeleted });
+  const panel = { editor, anchor };
+
+  return (
+    <ScreenFrame
+      title={title}
+      actions={actions}
+      scrollRef={scroller}
+      footer={<SubmitBar submission={submission} isPreparing={album.preparing > 0} />}
+    >
+      <View ref={content} style={submission.isSubmitting && styles.frozen}>
+        <View ref={anchor('conflict')} />
+        <Column>
+          <EditorNotices editor={editor} submission={submission} />
+          <View ref={anchor('photos')}>
+            <PhotosPanel album={album} error={editor.errorAt('photos')} isStalled={submission.isStalled} />
+          </View>
+          <ItemPanel {...panel} />
+          <PricePanel {...panel} />
+          <DetailsPanel {...panel} />
+          <PlacePanel {...panel} />
+          {editor.draft && <GiveUpButton submission={submission} />}
+        </Column>
+      </View>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ frozen: { pointerEvents: 'none' } });

@@ -1,0 +1,73 @@
+import { CURRENCY_IDS } from '@marketplace/contract/money';
+import { discountBadge, priceNow } from '@marketplace/contract/pricing';
+import { View } from 'react-native';
+import { ChoiceRow } from '../../../components/ChoiceRow';
+import { Column } from '../../../components/Layout';
+import { Panel } from '../../../components/Panel';
+import { SelectField } from '../../../components/SelectField';
+import { TextField } from '../../../components/TextField';
+import { useNow } from '../../../hooks/useNow';
+import { useWords } from '../../../hooks/useWords';
+import { dateTimeText } from '../../../utils/time';
+import { ChipField } from './ChipField';
+import type { PanelProps } from './panelProps';
+import { PriceInput } from './PriceInput';
+
+const DISCOUNT_DAYS = [1, 3, 7, 30];
+const MINUTE_MS = 60_000;
+const inDays = (days: number) => new Date(Date.now() + days * 24 * 60 * MINUTE_MS).toISOString();
+
+export function PricePanel(props: PanelProps) {
+  const { t } = useWords();
+  const now = useNow(MINUTE_MS);
+  const { form, fields, edit, typing } = props.editor;
+  const { priceMinor, oldPriceMinor, discountEndsAt } = fields;
+  const discount = priceMinor ? priceNow({ priceMinor, oldPriceMinor }).discount : null;
+  const oldPriceHint = discount ? t('selling.oldPriceShown', { badge: discountBadge(discount.percent) }) : t('selling.oldPriceLow');
+
+  return (
+    <Panel>
+      <Column gap="xs">
+        <PriceInput {...props} name="price" />
+        <ChipField
+          label={t('selling.field.currency')}
+          hideLabel
+          options={CURRENCY_IDS.map(value => ({ value, label: t(`selling.currency.${value}`) }))}
+          value={form.currency}
+          onChange={currency => edit({ currency })}
+        />
+        <ChoiceRow
+          kind="switch"
+          flush
+          label={t('selling.field.negotiable')}
+          checked={form.negotiable}
+          onChange={negotiable => edit({ negotiable })}
+        />
+      </Column>
+      <PriceInput {...props} name="oldPrice" optional hint={oldPriceMinor && priceMinor ? oldPriceHint : undefined} />
+      {discount && (
+        <SelectField<string | number | null>
+          label={t('selling.field.discountEndsAt')}
+          hint={discountEndsAt && Date.parse(discountEndsAt) <= now ? t('selling.discountEnded') : undefined}
+          options={[
+            ...(discountEndsAt ? [{ value: discountEndsAt, label: dateTimeText(discountEndsAt) }] : []),
+            { value: null, label: t('selling.discountEnd.never') },
+            ...DISCOUNT_DAYS.map(count => ({ value: count, label: t('selling.discountEnd.in', { count }) })),
+          ]}
+          value={discountEndsAt}
+          onChange={end => edit({ discountEndsAt: typeof end === 'number' ? inDays(end) : end })}
+        />
+      )}
+      <View ref={props.anchor('stock')}>
+        <TextField
+          label={t('selling.field.stock')}
+          inputMode="numeric"
+          selectTextOnFocus
+          value={form.stock}
+          onChangeText={stock => edit({ stock })}
+          {...typing('stock')}
+        />
+      </View>
+    </Panel>
+  );
+}

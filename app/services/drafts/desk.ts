@@ -1,0 +1,138 @@
+import type { Listing } from '@marketplace/contract/api/listings';
+import type { Language } from '@marketplace/contract/language';
+import type { Draft, DraftForm } from '../../utils/draftTypes';
+import { CallFailure, failedWith } from '../../utils/failure';
+import { randomKey } from '../../utils/randomKey';
+import type { ApiClient } from '../api/client';
+import { differingFields, fieldsOf, formOf, isBlank, isSynced, withEdit } from './form';
+import { createOutbox } from './outbox';
+import { detached, knownListing, saveToServer } from './saving';
+import { createShelf } from './shelf';
+
+/** A draft that the server holds too stays on the device this long, to be opened offline. */
+const KEPT_FOR_MS = 14 * 24 * 60 * 60 * 1000;
+
+export type ConflictChoice = 'mine' | 'theirs' | 'both';
+export type DraftDesk = ReturnType<typeof createDraftDesk>;
+
+export const newDraft = (id: string, form: DraftForm): Draft => ({ id, form, creationKey: randomKey(), editedAt: Date.now() });
+
+/** By its own id, or by its listing's. */
+export const findDraft = (drafts: Record<string, Draft>, id: string): Draft | undefined =>
+  drafts[id] ?? Object.values(drafts).find(({ listing }) => listing?.id === id);
+
+/** Everything that a seller can do with drafts. The device has each change first; the server follows when it can. */
+export function createDraftDesk(api: ApiClient, language: () => Language) {
+  const shelf = createShelf();
+  const outbox = createOutbox(api, shelf);
+  const find = (id: string) => findDraft(shelf.store.getState().drafts, id);
+
+  const adopt = (id: string, copy: Listing) =>
+    shelf.change(id, ({ form }) => ({ form: formOf(copy, language(), form.photos), listing: knownListing(copy), conflict: undefined }));
+
+  const started = shelf.loaded.then(async () => {
+    const { drafts, sellTabId } = shelf.store.getState();
+    const isSpent = (draft: Draft) => isBlank(draft) || (isSynced(draft) && Date.now() - draft.editedAt > KEPT_FOR_MS);
+    const spent = Object.values(drafts).filter(draft => draft.id !== sellTabId && isSpent(draft));
+    await Promise.all(spent.map(draft => shelf.forget(draft.id)));
+    outbox.sendAll();
+  });
+
+  async function takeFromServer(id: string) {
+    const listingId = find(id) ? find(id)?.listing?.id : id;
+    if (!listingId) return;
+    const copy = await api.call('GET /listings/:id/draft', { params: { id: listingId } });
+    const draft = find(id);
+    if (!draft?.listing) return shelf.put({ ...newDraft(randomKey(), formOf(copy, language())), listing: knownListing(copy) });
+
+    const { version, saved } = draft.listing;
+    if (isSynced(draft) && differingFields(fieldsOf(copy), saved).length > 0) await adopt(draft.id, copy);
+    // With changes on this side, the version stays, so that the next save meets the other device's.
+    else await shelf.change(draft.id, () => ({ listing: { ...knownListing(copy, saved), ...(!isSynced(draft) && { version }) } }));
+    if (copy.state !== 'draft' && draft.id === shelf.store.getState().sellTabId && isSynced(draft)) shelf.clearSellTab();
+  }
+
+  return {
+    store: shelf.store,
+    started,
+    sendAll: outbox.sendAll,
+    clearSellTab: shelf.clearSellTab,
+
+    /** `blank` is the form to start from, if this is the draft's first edit. */
+    edit(id: string, blank: DraftForm, edit: (form: DraftForm) => Partial<DraftForm>): Promise<void> {
+      const draft = shelf.get(id) ?? newDraft(id, blank);
+      outbox.sendAfterPause();
+      return shelf.put({ ...draft, form: withEdit(draft.form, edit(draft.form)), editedAt: Date.now() });
+    },
+
+    setAwaitingCamera: (id: string, awaitingCamera: boolean) => shelf.change(id, () => ({ awaitingCamera })),
+
+    /** Fetches the working copy of a listing, and takes it unless this device has changes of its own. */
+    async open(id: string): Promise<void> {
+      await started;
+      await outbox
+        .inTurn(() => takeFromServer(id))
+        .catch(async (error: unknown) => {
+          const draft = find(id);
+          if (draft && isSynced(draft) && failedWith(error, 'not_found')) await shelf.forget(draft.id);
+          throw error;
+        });
+    },
+
+    /** Waits for the photos. The draft leaves the device only once the server has confirmed. */
+    async submit(id: string): Promise<Listing> {
+      await outbox.send(id);
+      return outbox.inTurn(async () => {
+        const { listing, conflict, form } = shelf.get(id) ?? {};
+        const refusal = form?.photos.find(photo => photo.refusal)?.refusal;
+        if (refusal || conflict || !listing) throw new CallFailure(refusal ?? 'stale_version', 409);
+        try {
+          const submitted = await api.call('POST /listings/:id/submit', { params: { id: listing.id }, body: { version: listing.version } });
+          await shelf.forget(id);
+          return submitted;
+        } catch (error) {
+          if (failedWith(error, 'stale_version')) await takeFromServer(id);
+          throw error;
+        }
+      });
+    },
+
+    async resolve(id: string, choice: ConflictChoice): Promise<void> {
+      const theirs = shelf.get(id)?.conflict;
+      if (!theirs) return;
+      if (choice === 'theirs') await adopt(id, theirs);
+      else await shelf.change(id, () => (choice === 'both' ? detached() : { listing: knownListing(theirs), conflict: undefined }));
+      outbox.sendAll();
+    },
+
+    /** Goes back to what was last submitted. */
+    discardChanges: (id: string) =>
+      outbox.inTurn(async () => {
+        const listingId = shelf.get(id)?.listing?.id;
+        if (!listingId) return;
+        const copy = await api.call('DELETE /listings/:id/draft', { params: { id: listingId } });
+        await shelf.change(id, () => ({ sending: undefined }));
+        await adopt(id, copy);
+      }),
+
+    /** Deletes a draft or withdraws a listing, here and on the server. */
+    remove: (id: string) =>
+      outbox.inTurn(async () => {
+        const held = find(id);
+        // A creation that was never confirmed may have happened: only its reply tells what to delete.
+        if (held?.sending && !held.listing) await saveToServer(api, shelf, held.id);
+        const listingId = held ? shelf.get(held.id)?.listing?.id : id;
+        if (listingId) {
+          await api.call('DELETE /listings/:id', { params: { id: listingId } }).catch((error: unknown) => {
+            if (!failedWith(error, 'not_found')) throw error;
+          });
+        }
+        if (held) await shelf.forget(held.id);
+      }),
+
+    close() {
+      outbox.close();
+      shelf.close();
+    },
+  };
+}

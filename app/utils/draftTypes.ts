@@ -1,0 +1,56 @@
+import type { ListingContent, ListingFields } from '@marketplace/contract/api/listingFields';
+import type { Listing } from '@marketplace/contract/api/listings';
+import type { Photo } from '@marketplace/contract/api/media';
+import type { ListingState } from '@marketplace/contract/listingStates';
+import type { FailureCode } from './failure';
+
+export interface DraftPhoto {
+  /** Names its file on the device, and is the Idempotency-Key of its upload. */
+  id: string;
+  width: number;
+  height: number;
+  /** False for a photo that another device uploaded. */
+  onDevice: boolean;
+  uploaded?: Photo;
+  /** Why the server will never take it. */
+  refusal?: FailureCode;
+}
+
+/** The editor's fields as typed, so that text which is not yet valid is kept too. */
+export interface DraftForm extends Omit<ListingContent, 'photos' | 'priceMinor' | 'oldPriceMinor' | 'deliveryFeeMinor'> {
+  price: string;
+  oldPrice: string;
+  deliveryFee: string;
+  stock: string;
+  photos: DraftPhoto[];
+}
+
+/** A form as the server stores it. */
+export type DraftFields = Required<ListingFields>;
+
+/** What the device last knew of the listing on the server. */
+export interface KnownListing {
+  id: string;
+  version: number;
+  state: ListingState;
+  modNote: string | null;
+  /** The working copy holds changes that were never submitted. */
+  hasChanges: boolean;
+  saved: DraftFields;
+}
+
+/** Stored on the device as it is: a change to its shape needs a new `DRAFT_FORMAT` and a step in `upgrade`. */
+export interface Draft {
+  id: string;
+  form: DraftForm;
+  editedAt: number;
+  /** The Idempotency-Key that creates its listing. */
+  creationKey: string;
+  listing?: KnownListing;
+  /** A save whose reply has not come. It is repeated unchanged until one does. */
+  sending?: DraftFields;
+  /** Another device's version. Nothing is sent until the seller has chosen. */
+  conflict?: Listing;
+  /** The camera is open for this draft, or was when Android ended the app. */
+  awaitingCamera?: boolean;
+}
