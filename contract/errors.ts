@@ -38,6 +38,9 @@ export const REFUSALS = {
   unpaid_order: [409, 'This order has not been paid yet'],
   already_reviewed: [409, 'This order line already has its review'],
 
+  favourites_full: [409, `An account keeps at most ${LIMITS.favourites} favourites`],
+  follows_full: [409, `An account follows at most ${LIMITS.follows} shops`],
+
   own_shop: [403, 'That cannot be done for your own shop'],
   already_decided: [409, 'A moderator has already decided this'],
   already_answered: [409, 'This decision has already been answered'],

@@ -34,6 +34,8 @@ export const LIMITS = {
   brandMax: 40,
   stockMax: 100_000,
   queryMax: 200,
+  favourites: 2000,
+  follows: 1000,
 
   cartLines: 100,
   addressMax: 300,

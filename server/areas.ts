@@ -1,6 +1,7 @@
 import { accountsArea } from './accounts/routes';
 import { browsingArea } from './catalogue/browsing/routes';
 import { listingsArea } from './catalogue/listingRoutes';
+import { savedArea } from './catalogue/saved/routes';
 import { contactArea } from './contact/routes';
 import type { Area } from './http/area';
 import { systemArea } from './http/system';
@@ -19,6 +20,7 @@ export const AREAS: Area[] = [
   shopsArea,
   listingsArea,
   browsingArea,
+  savedArea,
   // The catalogue, then what builds on it.
   contactArea,
   ordersArea,

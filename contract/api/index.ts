@@ -8,6 +8,7 @@ import { moderationEndpoints } from './moderation';
 import { noticeEndpoints } from './notices';
 import { orderEndpoints } from './orders';
 import { reportEndpoints } from './reports';
+import { savedEndpoints } from './saved';
 import { shopEndpoints } from './shops';
 import { systemEndpoints } from './system';
 
@@ -20,6 +21,7 @@ export const API = {
   ...shopEndpoints,
   ...listingEndpoints,
   ...browsingEndpoints,
+  ...savedEndpoints,
   ...contactEndpoints,
   ...orderEndpoints,
   ...reportEndpoints,

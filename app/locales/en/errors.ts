@@ -43,6 +43,8 @@ export const errors = {
     unpaid_order: 'This order has not been paid yet.',
     already_reviewed: 'You have already reviewed this item.',
 
+    favourites_full: 'Your favourites are full. Remove some to save this one.',
+    follows_full: 'You follow as many shops as an account can. Unfollow one first.',
     own_shop: 'You cannot do that for your own shop.',
     already_decided: 'A moderator has already decided this.',
     already_answered: 'You have already answered this decision.',

@@ -44,6 +44,8 @@ export const errors: Wording<typeof english> = {
     unpaid_order: 'Cette commande n’est pas encore payée.',
     already_reviewed: 'Vous avez déjà donné votre avis sur cet article.',
 
+    favourites_full: 'Vos favoris sont pleins. Retirez-en pour garder celui-ci.',
+    follows_full: 'Vous suivez déjà le maximum de boutiques. Retirez-en une d’abord.',
     own_shop: 'Impossible pour votre propre boutique.',
     already_decided: 'La modération a déjà pris une décision.',
     already_answered: 'Vous avez déjà répondu à cette décision.',
