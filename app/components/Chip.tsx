@@ -1,10 +1,11 @@
-import { mdiClose } from '@mdi/js';
+import { mdiChevronDown, mdiClose } from '@mdi/js';
 import type { ReactNode } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { themedStyles } from '../hooks/useTheme';
 import { useWidth } from '../hooks/useWidth';
 import { useWords } from '../hooks/useWords';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../utils/theme';
+import { toggleState } from '../utils/toggleState';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -19,16 +20,17 @@ interface Props extends Omit<TouchableProps, 'children'> {
   count?: number;
   /** Shows a cross: pressing the chip removes it. */
   removable?: boolean;
+  /** Shows an arrow: pressing the chip opens its choices. */
+  opens?: boolean;
 }
 
-export function Chip({ label, selected, icon, leading, count, removable, style, ...props }: Props) {
+export function Chip({ label, selected, icon, leading, count, removable, opens, style, ...props }: Props) {
   const styles = useStyles();
   const { t } = useWords();
   const isOn = selected || removable;
   const ink = isOn ? 'primary' : 'text';
   const name = count === undefined ? label : t('common.withCount', { label, count });
-  // A button is "pressed" in ARIA and "selected" to TalkBack and VoiceOver.
-  const state = Platform.OS === 'web' ? { 'aria-pressed': selected } : { 'aria-selected': selected };
+  const state = opens ? undefined : toggleState(selected);
 
   return (
     <Touchable aria-label={removable ? t('common.removeNamed', { name }) : name} {...state} {...props} style={[styles.target, style]}>
@@ -43,6 +45,7 @@ export function Chip({ label, selected, icon, leading, count, removable, style, 
             {count}
           </AppText>
         )}
+        {opens && <Icon path={mdiChevronDown} size={16} colour={ink} />}
         {removable && <Icon path={mdiClose} size={16} colour={ink} />}
       </View>
     </Touchable>

@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { DemoMark } from '../components/DemoMark';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { ToastHost } from '../components/ToastHost';
+import { useFavouritesKeptOffline } from '../hooks/browse/useFavouriteLists';
 import { useTapDelivery } from '../hooks/contact/useTapDelivery';
 import { useLiveUpdates } from '../hooks/notices/useLiveUpdates';
 import { useSessionEffects } from '../hooks/session/useSessionEffects';
@@ -24,6 +25,7 @@ export function AppFrame({ currentScreen, children }: { currentScreen: string | 
   useSessionEffects();
   useLiveUpdates();
   useTapDelivery();
+  useFavouritesKeptOffline();
 
   useEffect(() => {
     const timer = setTimeout(loadDeferred, PREFETCH_AFTER_MS);

@@ -5,7 +5,11 @@ import type { ScreenName } from '../hooks/useGo';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { deferredScreen } from '../screens/deferred';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { ItemScreen } from '../screens/item/ItemScreen';
 import { NotFoundScreen } from '../screens/NotFoundScreen';
+import { CategoryScreen } from '../screens/search/CategoryScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { ShopScreen } from '../screens/shop/ShopScreen';
 
 export interface Route {
   /** One of the website's own paths, which never collide with the API's: item/…, shop/…, browse…, sign-in, my/…, staff/… */
@@ -21,7 +25,13 @@ export interface Route {
 export const ROUTES: Partial<Record<ScreenName, Route>> = {
   Home: { path: '', screen: HomeScreen },
   Sell: { path: 'my/sell', screen: deferredScreen('SellScreen') },
+  Search: { path: 'browse', screen: SearchScreen },
   Account: { path: 'my/account', screen: AccountScreen, useBadge: useUnreadCount },
+
+  Category: { path: 'browse/:category', screen: CategoryScreen },
+  Item: { path: 'item/:ref', screen: ItemScreen },
+  Shop: { path: 'shop/:id', screen: ShopScreen },
+  Favourites: { path: 'my/favourites', screen: deferredScreen('FavouritesScreen'), needs: 'account' },
 
   SignIn: { path: 'sign-in', screen: deferredScreen('SignInScreen') },
   Profile: { path: 'my/profile', screen: deferredScreen('ProfileScreen'), needs: 'account' },

@@ -10,6 +10,11 @@ declare global {
     Cart: undefined;
     Account: undefined;
 
+    Category: Record<string, string | undefined> & { category: string };
+    Item: { ref: string };
+    Shop: { id: string };
+    Favourites: { show?: string } | undefined;
+
     SignIn: undefined;
     Profile: undefined;
     Preferences: undefined;

@@ -5,6 +5,8 @@
 export { NoticesScreen } from './account/NoticesScreen';
 export { PreferencesScreen } from './account/PreferencesScreen';
 export { ProfileScreen } from './account/ProfileScreen';
+export { FavouritesScreen } from './favourites/FavouritesScreen';
+export { PhotoCarousel } from './item/PhotoCarousel';
 export { BlockedShopsScreen } from './reports/BlockedShopsScreen';
 export { DecisionsScreen } from './reports/DecisionsScreen';
 export { OwnReportsScreen } from './reports/OwnReportsScreen';

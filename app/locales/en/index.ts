@@ -1,4 +1,5 @@
 import { account } from './account';
+import { browse } from './browse';
 import { common } from './common';
 import { contact } from './contact';
 import { errors } from './errors';
@@ -11,6 +12,7 @@ import { signIn } from './signIn';
 
 export const en = {
   account,
+  browse,
   common,
   contact,
   errors,

@@ -3,6 +3,7 @@ import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { CityPicker } from '../../components/CityPicker';
 import { Column, Row } from '../../components/Layout';
+import { NearestCityRow } from '../../components/NearestCityRow';
 import { TextField } from '../../components/TextField';
 import type { ProfileForm } from '../../hooks/session/useProfileForm';
 import { useWords } from '../../hooks/useWords';
@@ -31,7 +32,19 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
         autoComplete="name"
         autoCapitalize="words"
       />
-      <CityPicker value={form.city} onChange={form.editCity} error={form.cityError} />
+      <CityPicker
+        value={form.city}
+        onChange={form.editCity}
+        error={form.cityError}
+        sheetHeader={close => (
+          <NearestCityRow
+            onFound={city => {
+              form.editCity(city);
+              close();
+            }}
+          />
+        )}
+      />
       {form.saveError && <Callout tone="danger" text={form.saveError} />}
     </Column>
   );

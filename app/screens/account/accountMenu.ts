@@ -8,6 +8,8 @@ import {
   mdiPackageVariantClosed,
   mdiTruckOutline,
   mdiViewListOutline,
+  mdiHeartOutline,
+  mdiStorefrontOutline,
 } from '@mdi/js';
 import type { ParseKeys } from 'i18next';
 import { useUnreadCount } from '../../hooks/notices/useNotices';
@@ -30,6 +32,7 @@ export const ACCOUNT_MENU: Record<(typeof MENU_SECTIONS)[number], MenuEntry[]> =
   ],
   buying: [
     // What a buyer keeps and follows.
+    { label: 'browse.favourites.title', icon: mdiHeartOutline, opens: ['Favourites'] },
     { label: 'reports.mine', icon: mdiFlagOutline, opens: ['OwnReports'] },
     { label: 'orders.title', icon: mdiPackageVariantClosed, opens: ['Orders'] },
   ],
@@ -37,6 +40,7 @@ export const ACCOUNT_MENU: Record<(typeof MENU_SECTIONS)[number], MenuEntry[]> =
     // A seller's shop and business.
     { label: 'selling.mine.title', icon: mdiViewListOutline, opens: ['MyListings'], shownTo: 'seller' },
     { label: 'orders.sides.seller', icon: mdiTruckOutline, opens: ['Orders', { side: 'seller' }], shownTo: 'seller' },
+    { label: 'browse.shop.mine', icon: mdiStorefrontOutline, opens: user => ['Shop', { id: user?.shopId ?? '' }], shownTo: 'seller' },
     { label: 'shopSetup.edit', icon: mdiStoreEditOutline, opens: ['ShopSettings'], shownTo: 'seller' },
     { label: 'reports.decisions', icon: mdiShieldCheckOutline, opens: ['Decisions'], shownTo: 'seller' },
   ],

@@ -1,0 +1,117 @@
+import type { ListingCard } from '@marketplace/contract/api/listings';
+import { CONDITIONS } from '@marketplace/contract/catalogue/conditions';
+import { leadingAttributesText } from '@marketplace/contract/catalogue/wording';
+import { placeText } from '@marketplace/contract/cities';
+import { mdiCheckDecagram } from '@mdi/js';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useShownPrice, type ShownPrice } from '../../hooks/browse/useShownPrice';
+import { themedStyles } from '../../hooks/useTheme';
+import { useWords } from '../../hooks/useWords';
+import { RADIUS, SHADOW, SPACE } from '../../utils/theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Picture } from '../Picture';
+import { PhotoTag } from './PhotoTag';
+
+export interface TileWords {
+  price: ShownPrice;
+  facts: string;
+  place: string;
+  /** All that the card shows, for a screen reader. */
+  spoken: string;
+}
+
+export function useTileWords(card: ListingCard): TileWords {
+  const { t, language } = useWords();
+  const price = useShownPrice(card);
+  const attributes = leadingAttributesText(card.category, card.attributes, language);
+  const facts = [card.condition && CONDITIONS[card.condition][language], attributes].filter(Boolean).join(' · ');
+  const place = placeText(card.city, card.commune);
+  const { discount } = price;
+  const deal = discount ? [t('browse.was', { price: discount.oldText }), discount.badge, discount.timeLeft] : [];
+  const spoken = [card.title, card.sold && t('browse.sold'), price.text, ...deal, facts, place, card.verified && t('browse.verified')];
+  return { price, facts, place, spoken: spoken.filter(Boolean).join(', ') };
+}
+
+export type TileShape = 'full' | 'brief' | 'roomy';
+
+interface Props {
+  card: ListingCard;
+  /** In place of the card's photo, such as one that is not uploaded yet. */
+  picture?: ReactNode;
+  /** `brief` is photo, price and title, for a strip. `roomy` never shortens a line, for a grid of one column. */
+  shape?: TileShape;
+}
+
+/** What a listing's card shows, with nothing to press. */
+export function TileFace(props: Props) {
+  return <WordedFace {...props} words={useTileWords(props.card)} />;
+}
+
+export function WordedFace({ card, picture, shape = 'full', words: { price, facts, place } }: Props & { words: TileWords }) {
+  const styles = useStyles();
+  const { t } = useWords();
+  const discount = card.sold ? undefined : price.discount;
+  const lines = (count: number) => (shape === 'roomy' ? undefined : count);
+
+  return (
+    <View style={styles.tile}>
+      <View style={styles.photo}>
+        {picture ?? <Picture photo={card.photo} size="thumb" style={[StyleSheet.absoluteFill, card.sold && styles.faded]} />}
+        {(card.sold || discount) && (
+          <View style={styles.tags}>
+            {discount ? <PhotoTag deal text={discount.badge} /> : <PhotoTag text={t('browse.sold')} />}
+            {discount?.timeLeft && <PhotoTag text={discount.timeLeft} />}
+          </View>
+        )}
+      </View>
+      <View style={styles.words}>
+        <View style={styles.prices}>
+          <AppText variant={shape === 'brief' ? 'strong' : 'heading'} colour={card.sold ? 'muted' : discount ? 'deal' : 'text'}>
+            {price.text}
+          </AppText>
+          {discount && (
+            <AppText variant="caption" colour="muted" style={styles.struck}>
+              {discount.oldText}
+            </AppText>
+          )}
+          {price.inFrancs && (
+            <AppText variant="caption" colour="muted">
+              {price.inFrancs}
+            </AppText>
+          )}
+        </View>
+        <AppText variant="small" numberOfLines={lines(shape === 'brief' ? 1 : 2)}>
+          {card.title}
+        </AppText>
+        {shape !== 'brief' && (
+          <>
+            {facts !== '' && (
+              <AppText variant="caption" colour="muted" numberOfLines={lines(2)}>
+                {facts}
+              </AppText>
+            )}
+            <View style={styles.place}>
+              <AppText variant="caption" colour="muted" numberOfLines={lines(1)} grow>
+                {place}
+              </AppText>
+              {card.verified && <Icon path={mdiCheckDecagram} size={16} colour="primary" />}
+            </View>
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colours => ({
+  tile: { flexGrow: 1, overflow: 'hidden', borderRadius: RADIUS.lg, backgroundColor: colours.surface, boxShadow: SHADOW.panel },
+  photo: { aspectRatio: 1 },
+  faded: { opacity: 0.5 },
+  tags: { ...StyleSheet.absoluteFill, padding: SPACE.sm, alignItems: 'flex-start', justifyContent: 'space-between' },
+  words: { flexGrow: 1, gap: SPACE.xxs, padding: SPACE.sm },
+  prices: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  struck: { textDecorationLine: 'line-through' },
+  place: { marginTop: 'auto', paddingTop: SPACE.xs, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+}));

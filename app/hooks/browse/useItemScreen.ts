@@ -1,0 +1,66 @@
+import { offeredSizes } from '@marketplace/contract/catalogue/wording';
+import { isPublicState } from '@marketplace/contract/listingStates';
+import { useEffect, useState } from 'react';
+import { useServices } from '../../contexts/services';
+import { deviceId } from '../../repositories/deviceId';
+import { failedWith } from '../../utils/failure';
+import { log } from '../../utils/log';
+import { useReply } from '../api/useReply';
+import { useUser } from '../session/useUser';
+import { useScreenParams } from '../useGo';
+import { useOnline } from '../useOnline';
+import { useWords } from '../useWords';
+import { useOpenedCard } from './useOpenCard';
+
+const RELATED_SHOWN = 10;
+
+function useViewCount(id: string | undefined) {
+  const { api } = useServices();
+  const online = useOnline();
+  useEffect(() => {
+    if (!id || !online) return;
+    deviceId()
+      .then(device => api.call('POST /listings/:id/views', { params: { id }, body: { deviceId: device } }))
+      .catch(log.warn);
+  }, [api, id, online]);
+}
+
+export function useItemScreen() {
+  const [{ ref }] = useScreenParams('Item');
+  const id = ref.toUpperCase();
+  const { language } = useWords();
+  const user = useUser();
+  const card = useOpenedCard(id);
+  const query = useReply('GET /listings/:id', { params: { id }, persist: true, refetchOnMount: 'always' });
+  const isGone = failedWith(query.error, 'not_found', 'invalid');
+  const listing = isGone ? undefined : query.data;
+  const isOwn = Boolean(user?.shopId) && user?.shopId === (listing ?? card)?.shopId;
+  const isPublic = listing ? isPublicState(listing.state) : false;
+  useViewCount(isPublic && !isOwn ? id : undefined);
+
+  const [picked, pickSize] = useState<string>();
+  const [isSizeAsked, setSizeAsked] = useState(false);
+  const sizes = listing?.category ? offeredSizes(listing.category, listing.attributes) : [];
+  const size = sizes.length === 1 ? sizes[0]?.id : sizes.find(choice => choice.id === picked)?.id;
+
+  return {
+    id,
+    query,
+    card: isGone ? undefined : card,
+    listing,
+    isGone,
+    isOwn,
+    isPublic,
+    sizeLabel: sizes.find(choice => choice.id === size)?.label[language],
+    sizing: { sizes, size, pickSize, isMissing: isSizeAsked && !size, ask: () => setSizeAsked(true) },
+  };
+}
+
+export function useRelatedCards(id: string, shopId: string) {
+  const query = { limit: RELATED_SHOWN };
+  const shopCards = useReply('GET /shops/:id/listings', { params: { id: shopId }, query });
+  const similarCards = useReply('GET /listings/:id/similar', { params: { id }, query });
+  const fromShop = (shopCards.data?.items ?? []).filter(card => card.id !== id && !card.sold);
+  const similar = (similarCards.data?.items ?? []).filter(card => !fromShop.some(shown => shown.id === card.id));
+  return shopCards.isLoading || similarCards.isLoading ? { fromShop: [], similar: [] } : { fromShop, similar };
+}

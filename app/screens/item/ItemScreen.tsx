@@ -1,0 +1,106 @@
+import { mdiEyeOffOutline, mdiShareVariantOutline, mdiTagOffOutline } from '@mdi/js';
+import { StyleSheet, View } from 'react-native';
+import { Callout } from '../../components/Callout';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Column } from '../../components/Layout';
+import { HeartButton } from '../../components/listing/HeartButton';
+import { reportTargetOf } from '../../components/listing/ListingTile';
+import { ShopLink } from '../../components/listing/ShopLink';
+import { Panel } from '../../components/Panel';
+import { QueryView } from '../../components/QueryView';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { Skeleton, SkeletonRows } from '../../components/Skeleton';
+import { useItemScreen } from '../../hooks/browse/useItemScreen';
+import { useShareLink } from '../../hooks/contact/useShareLink';
+import { useGo } from '../../hooks/useGo';
+import { useWords } from '../../hooks/useWords';
+import { ContactBar } from '../contact/ContactBar';
+import { QuickQuestions } from '../contact/QuickQuestions';
+import { ReportButton } from '../reports/ReportButton';
+import { ItemDetails } from './ItemDetails';
+import { ItemLayout } from './ItemLayout';
+import { ItemSummary } from './ItemSummary';
+import { PhotoStage } from './PhotoStage';
+import { RelatedItems } from './RelatedItems';
+import { SizeChoice } from './SizeChoice';
+
+export function ItemScreen() {
+  const { t } = useWords();
+  const go = useGo();
+  const { query, card, listing, isGone, isOwn, isPublic, sizing, sizeLabel } = useItemScreen();
+  const { shareItem } = useShareLink();
+  const item = listing ?? card;
+
+  if (isGone) {
+    const action = { label: t('browse.explore'), onPress: () => go.to('Home') };
+    return (
+      <ScreenFrame title={t('common.notFound')}>
+        <EmptyState icon={mdiTagOffOutline} tone="neutral" title={t('browse.item.gone')} hint={t('browse.item.goneHint')} action={action} />
+      </ScreenFrame>
+    );
+  }
+
+  const details = (
+    <QueryView query={query} skeleton={<SkeletonRows count={2} />}>
+      {loaded => <ItemDetails listing={loaded} />}
+    </QueryView>
+  );
+  if (!item && (query.isError || query.isPaused)) return <ScreenFrame title={t('common.loadFailed')}>{details}</ScreenFrame>;
+
+  const isShown = item && (isPublic || !listing);
+  const isOnSale = listing ? listing.state === 'live' : !card?.sold;
+  return (
+    <ScreenFrame
+      title={item?.title ?? t('common.loading')}
+      width="wide"
+      flush
+      bar={<View />}
+      actions={
+        isShown && (
+          <>
+            <ReportButton target={reportTargetOf(item)} style={styles.report} />
+            <IconButton icon={mdiShareVariantOutline} label={t('browse.share')} onPress={() => shareItem(item)} />
+            <HeartButton listing={item} />
+          </>
+        )
+      }
+      footer={item && isOnSale && !isOwn && <ContactBar item={item} size={sizeLabel} />}
+    >
+      <ItemLayout
+        photos={<PhotoStage photos={listing?.photos} cover={card?.photo} />}
+        offer={
+          <>
+            {item ? <ItemSummary item={item} /> : <SummarySkeleton />}
+            {listing && !isPublic && <Callout tone="warning" icon={mdiEyeOffOutline} text={t('browse.item.notPublic')} />}
+            {listing?.state === 'sold' && <Callout tone="neutral" text={t('browse.item.soldHint')} />}
+            {listing?.state === 'live' && <SizeChoice {...sizing} />}
+          </>
+        }
+        seller={
+          listing && (
+            <>
+              <Panel>
+                <ShopLink shop={listing.shop} />
+              </Panel>
+              <QuickQuestions item={listing} size={sizeLabel} />
+            </>
+          )
+        }
+        details={details}
+        related={listing && isPublic && <RelatedItems listing={listing} />}
+      />
+    </ScreenFrame>
+  );
+}
+
+function SummarySkeleton() {
+  return (
+    <Column gap="sm">
+      <Skeleton width="45%" height={28} />
+      <Skeleton width="85%" height={20} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ report: { flexShrink: 1 } });

@@ -1,0 +1,46 @@
+import type { Photo } from '@marketplace/contract/api/media';
+import { PHOTO_STAGE } from '@marketplace/contract/pageLayout';
+import { View } from 'react-native';
+import { themedStyles } from '../../hooks/useTheme';
+import { useWidth } from '../../hooks/useWidth';
+import { CONTENT_WIDTH, RADIUS, SPACE } from '../../utils/theme';
+import { deferredPart } from '../deferred';
+import { WholePhoto } from './WholePhoto';
+
+const Carousel = deferredPart('PhotoCarousel');
+
+export function useStageSize() {
+  const { width, isDesktop } = useWidth();
+  return isDesktop
+    ? {
+        width: Math.round((Math.min(width, CONTENT_WIDTH.wide) - 2 * SPACE.md) * PHOTO_STAGE.desktopShare),
+        height: PHOTO_STAGE.desktopHeight,
+      }
+    : { width, height: Math.min(width, PHOTO_STAGE.phoneMax) };
+}
+
+interface Props {
+  photos: Photo[] | undefined;
+  /** The photo of the card that was tapped. */
+  cover: Photo | undefined;
+}
+
+/** The first photo shows at once, and the carousel takes its place when its code and the other photos have come. */
+export function PhotoStage({ photos, cover }: Props) {
+  const styles = useStyles();
+  const { isDesktop } = useWidth();
+  const size = useStageSize();
+  const first = photos ? photos[0] : cover;
+  const firstPhoto = first && <WholePhoto photo={first} size="medium" held={first.key === cover?.key ? 'thumb' : undefined} />;
+
+  return (
+    <View style={[styles.stage, isDesktop && styles.rounded, size]}>
+      {photos?.length ? <Carousel photos={photos} {...size} firstPhoto={firstPhoto} fallback={firstPhoto} /> : firstPhoto}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colours => ({
+  stage: { overflow: 'hidden', backgroundColor: colours.sunken },
+  rounded: { borderRadius: RADIUS.lg },
+}));

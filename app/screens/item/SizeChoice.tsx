@@ -1,0 +1,30 @@
+import type { Choice } from '@marketplace/contract/catalogue/types';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Chip, ChipRow } from '../../components/Chip';
+import { useWords } from '../../hooks/useWords';
+
+interface Props {
+  sizes: Choice[];
+  size: string | undefined;
+  pickSize: (size: string) => void;
+  /** Something needed a size, and none is picked. */
+  isMissing: boolean;
+}
+
+export function SizeChoice({ sizes, size, pickSize, isMissing }: Props) {
+  const { t, language } = useWords();
+  if (sizes.length === 0) return null;
+  return (
+    <View role="group" aria-label={t('browse.item.size')}>
+      <AppText variant="label" colour={isMissing ? 'danger' : 'text'} role={isMissing ? 'alert' : undefined}>
+        {t(isMissing ? 'browse.item.pickSize' : 'browse.item.size')}
+      </AppText>
+      <ChipRow>
+        {sizes.map(({ id, label }) => (
+          <Chip key={id} label={label[language]} selected={id === size} onPress={() => pickSize(id)} />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { CATALOGUE, CATEGORY_IDS, type CategoryId } from '@marketplace/contract/catalogue/table';
+import { mdiMagnify } from '@mdi/js';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { useResults } from '../../hooks/browse/useResults';
+import { askForSearchFocus } from '../../hooks/browse/useSearchFocus';
+import { useGo, useScreenParams } from '../../hooks/useGo';
+import { useWidth } from '../../hooks/useWidth';
+import { useWords } from '../../hooks/useWords';
+import { oneOf } from '../../utils/searchFilters';
+import { SPACE } from '../../utils/theme';
+import { NotFoundScreen } from '../NotFoundScreen';
+import { OptionChips } from './OptionChips';
+import { ResultsView } from './ResultsView';
+
+const SHORTCUTS = ['kind', 'brand'];
+
+export function CategoryScreen() {
+  const [params] = useScreenParams('Category');
+  const category = oneOf(CATEGORY_IDS, params.category);
+  return category ? <CategoryPage category={category} /> : <NotFoundScreen />;
+}
+
+function CategoryPage({ category }: { category: CategoryId }) {
+  const { t, language } = useWords();
+  const go = useGo();
+  const { isDesktop } = useWidth();
+  const results = useResults(category);
+  const title = CATALOGUE[category].label[language];
+
+  function searchWithin() {
+    go.to('Search', results.filters);
+    askForSearchFocus();
+  }
+
+  // A desktop has them in its sidebar.
+  const shortcuts = results.groups
+    .filter(group => !isDesktop && SHORTCUTS.includes(group.name))
+    .map(group => (
+      <View key={group.name} role="group" aria-label={group.label} style={styles.edgeToEdge}>
+        <OptionChips scrolls whole group={group} results={results} />
+      </View>
+    ));
+
+  return (
+    <ScreenFrame
+      title={title}
+      width="wide"
+      scrolls={false}
+      actions={<IconButton icon={mdiMagnify} label={t('browse.search.within', { category: title })} onPress={searchWithin} />}
+    >
+      <ResultsView results={results} intro={shortcuts} introduced={SHORTCUTS} />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ edgeToEdge: { marginHorizontal: -SPACE.md } });

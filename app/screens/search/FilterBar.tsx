@@ -1,0 +1,75 @@
+import { mdiTuneVariant } from '@mdi/js';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Chip, ChipRow } from '../../components/Chip';
+import { Row } from '../../components/Layout';
+import { Sheet } from '../../components/Sheet';
+import type { Results } from '../../hooks/browse/useResults';
+import { themedStyles } from '../../hooks/useTheme';
+import { useWords } from '../../hooks/useWords';
+import { FilterForm } from './FilterForm';
+
+const QUICK = ['category', 'kind', 'brand', 'city', 'commune'];
+
+/** A phone's filters: all of them in one sheet, and the most used each one tap away. */
+export function FilterBar({ results, except }: { results: Results; except: readonly string[] }) {
+  const styles = useStyles();
+  const { t } = useWords();
+  const [open, setOpen] = useState<{ name?: string; label: string }>();
+  const { groups, active, total } = results;
+  const offered = groups.filter(({ name, leading }) => (leading || QUICK.includes(name)) && !except.includes(name));
+  const isPlace = ({ name }: { name: string }) => name === 'city' || name === 'commune';
+  const quick = [
+    ...offered.filter(group => !isPlace(group)),
+    { name: 'price', label: t('browse.filters.price') },
+    ...offered.filter(isPlace),
+  ];
+  const close = () => setOpen(undefined);
+  const title = t('browse.filters.title');
+
+  return (
+    <View style={styles.bar}>
+      <ChipRow scrolls inset>
+        <Chip icon={mdiTuneVariant} label={title} count={active.length || undefined} onPress={() => setOpen({ label: title })} />
+        {quick.map(({ name, label }) => (
+          <Chip
+            key={name}
+            label={label}
+            opens
+            selected={active.some(filter => filter.name === name)}
+            onPress={() => setOpen({ name, label })}
+          />
+        ))}
+      </ChipRow>
+      {open && (
+        <Sheet
+          visible
+          tall={!open.name}
+          title={open.label}
+          onClose={close}
+          footer={
+            <Row wrap justify="center">
+              {!open.name && active.length > 0 && (
+                <Button compact variant="plain" label={t('browse.filters.clear')} onPress={results.clear} />
+              )}
+              <Button
+                label={total === undefined ? t('browse.filters.showAll') : t('browse.filters.show', { count: total })}
+                onPress={close}
+                style={styles.show}
+              />
+            </Row>
+          }
+        >
+          <FilterForm results={results} only={open.name} />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colours => ({
+  // Covers the title bar's line, so that the two read as one.
+  bar: { marginTop: -1, borderBottomWidth: 1, borderBottomColor: colours.border, backgroundColor: colours.surface },
+  show: { flexGrow: 1 },
+}));

@@ -1,0 +1,55 @@
+import { COLOUR_IDS } from '@marketplace/contract/catalogue/colours';
+import { CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Chip, ChipRow } from '../../components/Chip';
+import { ColourSwatch } from '../../components/listing/ColourSwatch';
+import type { Results } from '../../hooks/browse/useResults';
+import { useWords } from '../../hooks/useWords';
+import { CATEGORY_ICONS } from '../../utils/categoryIcons';
+import type { FilterGroup } from '../../utils/filterGroups';
+import { oneOf, toggled } from '../../utils/searchFilters';
+
+const SHOWN_AT_FIRST = 8;
+
+interface Props {
+  group: FilterGroup;
+  results: Results;
+  /** One line from edge to edge, in place of wrapping. */
+  scrolls?: boolean;
+  /** Holds nothing back behind "more". */
+  whole?: boolean;
+}
+
+export function OptionChips({ group: { name, options }, results, scrolls, whole }: Props) {
+  const { t } = useWords();
+  const [isUnfolded, setUnfolded] = useState(false);
+  const showsAll = whole || isUnfolded || options.length <= SHOWN_AT_FIRST + 1;
+  const shown = options.filter((option, index) => showsAll || index < SHOWN_AT_FIRST || option.selected);
+
+  return (
+    <ChipRow scrolls={scrolls} inset={scrolls}>
+      {shown.map(({ value, ...option }) => {
+        const colour = name === 'colour' ? oneOf(COLOUR_IDS, value) : undefined;
+        const category = name === 'category' ? oneOf(CATEGORY_IDS, value) : undefined;
+        return (
+          <Chip
+            key={value}
+            {...option}
+            icon={category && CATEGORY_ICONS[category]}
+            leading={colour && <ColourSwatch colour={colour} />}
+            onPress={() => results.change(toggled(results.filters, name, value))}
+          />
+        );
+      })}
+      {shown.length < options.length && (
+        <Button
+          compact
+          variant="plain"
+          label={t('browse.filters.more', { count: options.length - shown.length })}
+          onPress={() => setUnfolded(true)}
+        />
+      )}
+    </ChipRow>
+  );
+}

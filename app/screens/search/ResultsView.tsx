@@ -1,0 +1,93 @@
+import { mdiMagnifyClose } from '@mdi/js';
+import { useScrollToTop } from '@react-navigation/native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Chip, ChipRow } from '../../components/Chip';
+import { SectionHeading } from '../../components/listing/SectionHeading';
+import { TileGrid, type TileGridRef } from '../../components/listing/TileGrid';
+import { Panel } from '../../components/Panel';
+import { Spinner } from '../../components/Spinner';
+import { SIDE_WIDTH, WithSidebar } from '../../components/WithSidebar';
+import type { Results } from '../../hooks/browse/useResults';
+import { useWidth } from '../../hooks/useWidth';
+import { useWords } from '../../hooks/useWords';
+import { SPACE } from '../../utils/theme';
+import { FilterBar } from './FilterBar';
+import { FilterForm } from './FilterForm';
+import { SortButton } from './SortButton';
+
+interface Props {
+  results: Results;
+  /** Above the results. */
+  intro?: ReactNode;
+  /** The filters that `intro` already offers. */
+  introduced?: readonly string[];
+  /** Holds the cards back until `intro` has its final size. */
+  isSettling?: boolean;
+  onOpen?: () => void;
+}
+
+/** Filters and their cards, for Search and for a category's page. */
+export function ResultsView({ results, intro, introduced = [], isSettling, onOpen }: Props) {
+  const { t } = useWords();
+  const { isDesktop } = useWidth();
+  const { filters, active, total, correctedTo } = results;
+  const grid = useRef<TileGridRef>(null);
+  useScrollToTop(grid);
+  const searchKey = JSON.stringify(filters);
+  useEffect(() => grid.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
+
+  const clear = { label: t('browse.filters.clear'), onPress: results.clear };
+  const noMatch = { icon: mdiMagnifyClose, title: t('browse.search.noMatch'), hint: t('browse.search.noMatchHint'), action: clear };
+  const isNarrowed = Boolean(filters.q) || active.length > 0;
+
+  const header = (
+    <View style={styles.header}>
+      {intro}
+      {active.length > 0 && (
+        <ChipRow>
+          {active.map(({ name, label, removal }) => (
+            <Chip key={name + label} removable label={label} onPress={() => results.change(removal)} />
+          ))}
+        </ChipRow>
+      )}
+      {correctedTo && <Callout text={t('browse.search.corrected', { typed: filters.q, used: correctedTo })} />}
+      {!isSettling && (
+        <View aria-live="polite">
+          <SectionHeading title={total === undefined ? t('browse.search.results') : t('browse.search.count', { count: total })}>
+            {results.isUpdating && <Spinner />}
+            <SortButton results={results} />
+          </SectionHeading>
+        </View>
+      )}
+    </View>
+  );
+
+  const sidebar = (
+    <Panel title={t('browse.filters.title')} gap="sm">
+      <FilterForm results={results} />
+      {active.length > 0 && results.pages.items.length > 0 && <Button variant="tonal" {...clear} />}
+    </Panel>
+  );
+
+  return (
+    <>
+      {!isDesktop && <FilterBar results={results} except={introduced} />}
+      <WithSidebar sidebar={sidebar}>
+        <TileGrid
+          ref={grid}
+          pages={results.pages}
+          isHeldBack={isSettling}
+          besideWidth={isDesktop ? SIDE_WIDTH : 0}
+          header={header}
+          empty={isNarrowed ? noMatch : undefined}
+          onOpen={onOpen}
+        />
+      </WithSidebar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ header: { marginVertical: -SPACE.sm } });

@@ -1,0 +1,41 @@
+import { mdiHistory } from '@mdi/js';
+import { useCallback } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Chip, ChipRow } from '../../components/Chip';
+import { SectionHeading } from '../../components/listing/SectionHeading';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { useRecentSearches } from '../../hooks/browse/useRecentSearches';
+import { useSearchScreen } from '../../hooks/browse/useSearchScreen';
+import { useWords } from '../../hooks/useWords';
+import { QueryBox } from './QueryBox';
+import { ResultsView } from './ResultsView';
+
+export function SearchScreen() {
+  const { t } = useWords();
+  const results = useSearchScreen();
+  const { recent, add, forget } = useRecentSearches();
+  const { q } = results.filters;
+  const search = (words: string) => results.change({ q: words });
+  // Words that led to a listing were a search, even if Enter was never pressed.
+  const keepSearch = useCallback(() => add(q), [add, q]);
+
+  const intro = !q && results.active.length === 0 && recent.length > 0 && (
+    <View role="group" aria-label={t('browse.search.recent')}>
+      <SectionHeading title={t('browse.search.recent')}>
+        <Button compact variant="plain" label={t('browse.search.forget')} aria-label={t('browse.search.forgetAll')} onPress={forget} />
+      </SectionHeading>
+      <ChipRow>
+        {recent.map(words => (
+          <Chip key={words} icon={mdiHistory} label={words} onPress={() => search(words)} />
+        ))}
+      </ChipRow>
+    </View>
+  );
+
+  return (
+    <ScreenFrame title={q ?? t('common.tabs.Search')} width="wide" scrolls={false} bar={<QueryBox searched={q ?? ''} onSearch={search} />}>
+      <ResultsView results={results} intro={intro} onOpen={keepSearch} />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,78 @@
+import type { Shop } from '@marketplace/contract/api/shops';
+import { mdiAccountCancelOutline, mdiShareVariantOutline } from '@mdi/js';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
+import { SectionHeading } from '../../components/listing/SectionHeading';
+import { TileGrid } from '../../components/listing/TileGrid';
+import { QueryView } from '../../components/QueryView';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { SIDE_WIDTH, WithSidebar } from '../../components/WithSidebar';
+import { useShopScreen } from '../../hooks/browse/useShopScreen';
+import { useShareLink } from '../../hooks/contact/useShareLink';
+import { useWidth } from '../../hooks/useWidth';
+import { useWords } from '../../hooks/useWords';
+import { ShopContact } from '../contact/ShopContact';
+import { BlockButton } from '../reports/BlockButton';
+import { ReportButton } from '../reports/ReportButton';
+import { FollowButton, ShopProfile } from './ShopProfile';
+
+export function ShopScreen() {
+  const { t } = useWords();
+  const { isDesktop } = useWidth();
+  const { shop: query, listings, isOwn, isBlocked } = useShopScreen();
+  const blocked = { icon: mdiAccountCancelOutline, title: t('browse.shop.blocked'), hint: t('browse.shop.blockedHint') };
+
+  const about = (shop: Shop) => (
+    <ShopProfile shop={shop}>
+      {!isBlocked && <ShopContact shop={shop} />}
+      {!isOwn && (
+        <Row wrap justify="center">
+          {!isBlocked && <FollowButton shopId={shop.id} />}
+          <BlockButton shop={shop} />
+        </Row>
+      )}
+    </ShopProfile>
+  );
+
+  return (
+    <ScreenFrame
+      title={query.data?.name ?? t('browse.shop.title')}
+      width="wide"
+      scrolls={false}
+      bar={<View />}
+      actions={query.data && <ShopActions shop={query.data} />}
+    >
+      <QueryView query={query}>
+        {shop => (
+          <WithSidebar sidebar={about(shop)}>
+            <TileGrid
+              pages={listings}
+              besideWidth={isDesktop ? SIDE_WIDTH : 0}
+              empty={isBlocked ? blocked : undefined}
+              header={
+                <Column gap="sm">
+                  {!isDesktop && about(shop)}
+                  <SectionHeading title={t('browse.shop.listings')} />
+                </Column>
+              }
+            />
+          </WithSidebar>
+        )}
+      </QueryView>
+    </ScreenFrame>
+  );
+}
+
+function ShopActions({ shop }: { shop: Shop }) {
+  const { t } = useWords();
+  const { shareShop } = useShareLink();
+  return (
+    <>
+      <ReportButton target={{ type: 'shop', id: shop.id, shopId: shop.id, title: shop.name }} style={styles.report} />
+      <IconButton icon={mdiShareVariantOutline} label={t('browse.share')} onPress={() => shareShop(shop)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ report: { flexShrink: 1 } });

@@ -1,0 +1,12 @@
+import type { CategoryId } from '@marketplace/contract/catalogue/table';
+import { mdiCellphone, mdiLaptop, mdiScent, mdiShoeSneaker, mdiSofaOutline, mdiTextureBox, mdiTshirtCrewOutline } from '@mdi/js';
+
+export const CATEGORY_ICONS: Record<CategoryId, string> = {
+  fashion: mdiTshirtCrewOutline,
+  wax: mdiTextureBox,
+  shoes: mdiShoeSneaker,
+  phones: mdiCellphone,
+  computers: mdiLaptop,
+  perfume: mdiScent,
+  home: mdiSofaOutline,
+};
