@@ -41,6 +41,9 @@ export const REFUSALS = {
   favourites_full: [409, `An account keeps at most ${LIMITS.favourites} favourites`],
   follows_full: [409, `An account follows at most ${LIMITS.follows} shops`],
 
+  too_many_services: [409, `A shop offers ${LIMITS.servicesPerShop} services at most`],
+  already_invoiced: [409, 'This request or order already has its invoice'],
+
   own_shop: [403, 'That cannot be done for your own shop'],
   already_decided: [409, 'A moderator has already decided this'],
   already_answered: [409, 'This decision has already been answered'],
@@ -73,6 +76,13 @@ export const FIELD_PROBLEMS = {
   size_gone: 'is no longer offered in this size',
   price_changed: 'has a new price or delivery fee',
   not_offered: 'is not offered by this server',
+
+  in_the_past: 'must be in the future',
+  repeated: 'is used twice',
+  over_due: 'is more than is due',
+  over_order: 'come to more than the order',
+  in_promotion: 'is already in a promotion',
+  discount_ends_later: 'has its own discount, which ends after this promotion',
 
   not_in_category: 'does not belong to this category',
   not_in_city: 'is not in this city',

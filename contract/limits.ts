@@ -41,6 +41,14 @@ export const LIMITS = {
   addressMax: 300,
   chargesPerBuyerPerHour: 60,
 
+  servicesPerShop: 50,
+  packagesPerService: 10,
+  serviceRequestsPerUserPerDay: 50,
+  invoiceLines: 200,
+  ledgerLabelMax: 160,
+  listingsPerPromotion: 200,
+  promotionPercentMax: 90,
+
   reportsPerUserPerDay: 30,
   changesPerReportPerDay: 20,
 } as const;

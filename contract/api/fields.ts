@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { findCity } from '../cities';
 import type { FieldProblem } from '../errors';
 import { LIMITS } from '../limits';
-import { CURRENCY_IDS, MAX_MINOR } from '../money';
+import { amountProblem, CURRENCY_IDS, MAX_MINOR, type Currency } from '../money';
 import { characterCount, tidyLine, tidyParagraphs } from '../text';
 
 /** Marks a zod check with the problem that it reports. */
@@ -42,11 +42,18 @@ export const byListingId = z.object({ id: listingId });
 
 export const version = z.int32().min(1);
 export const instant = z.iso.datetime({ offset: true }).refine(text => /^2\d{3}/.test(text), problem('invalid'));
+export const futureInstant = instant.refine(text => Date.parse(text) > Date.now(), problem('in_the_past'));
 export const currency = z.enum(CURRENCY_IDS);
 export const minor = z.int().min(0).max(MAX_MINOR.CDF, problem('amount_too_large'));
 export const city = readAs(typed => findCity(typed)?.id, 'unknown_value');
 export const displayName = line(LIMITS.nameMax, LIMITS.nameMin);
 export const note = paragraphs(LIMITS.noteMax);
+
+/** For a refinement: an amount is valid or not only beside its currency. */
+export function checkAmount(context: z.RefinementCtx, path: PropertyKey[], amount: number | null | undefined, unit: Currency): void {
+  const message = typeof amount === 'number' ? amountProblem(amount, unit) : 'required';
+  if (message) context.addIssue({ code: 'custom', message, path });
+}
 
 export const pageQuery = z.object({
   cursor: z.string().max(400).optional(),

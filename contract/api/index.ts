@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { accountEndpoints } from './accounts';
 import { browsingEndpoints } from './browsing';
+import { businessEndpoints } from './business';
 import { contactEndpoints } from './contact';
 import { listingEndpoints } from './listings';
 import { mediaEndpoints } from './media';
@@ -9,6 +10,7 @@ import { noticeEndpoints } from './notices';
 import { orderEndpoints } from './orders';
 import { reportEndpoints } from './reports';
 import { savedEndpoints } from './saved';
+import { serviceEndpoints } from './services';
 import { shopEndpoints } from './shops';
 import { systemEndpoints } from './system';
 
@@ -24,6 +26,8 @@ export const API = {
   ...savedEndpoints,
   ...contactEndpoints,
   ...orderEndpoints,
+  ...serviceEndpoints,
+  ...businessEndpoints,
   ...reportEndpoints,
   ...moderationEndpoints,
 };

@@ -45,6 +45,9 @@ export const errors = {
 
     favourites_full: 'Your favourites are full. Remove some to save this one.',
     follows_full: 'You follow as many shops as an account can. Unfollow one first.',
+    too_many_services: 'You have reached the most services a shop can offer. Delete one first.',
+    already_invoiced: 'This already has its invoice.',
+
     own_shop: 'You cannot do that for your own shop.',
     already_decided: 'A moderator has already decided this.',
     already_answered: 'You have already answered this decision.',
@@ -74,6 +77,13 @@ export const errors = {
     size_gone: 'No longer offered in this size.',
     price_changed: 'The price or delivery fee has changed.',
     not_offered: 'This is not offered here.',
+
+    in_the_past: 'Choose a time that has not passed.',
+    repeated: 'This name is already used.',
+    over_due: 'This is more than is due.',
+    over_order: 'The total is more than the order’s. Put extras on another invoice.',
+    in_promotion: 'Already in a promotion.',
+    discount_ends_later: 'Its own discount ends later. Choose a later end, or leave it out.',
 
     not_in_category: 'This does not belong to the category.',
     not_in_city: 'This is not in the chosen city.',

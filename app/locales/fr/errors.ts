@@ -46,6 +46,9 @@ export const errors: Wording<typeof english> = {
 
     favourites_full: 'Vos favoris sont pleins. Retirez-en pour garder celui-ci.',
     follows_full: 'Vous suivez déjà le maximum de boutiques. Retirez-en une d’abord.',
+    too_many_services: 'Votre boutique a atteint le nombre maximal de services. Supprimez-en un.',
+    already_invoiced: 'Une facture a déjà été émise.',
+
     own_shop: 'Impossible pour votre propre boutique.',
     already_decided: 'La modération a déjà pris une décision.',
     already_answered: 'Vous avez déjà répondu à cette décision.',
@@ -75,6 +78,13 @@ export const errors: Wording<typeof english> = {
     size_gone: 'N’est plus proposé dans cette taille.',
     price_changed: 'Le prix ou les frais de livraison ont changé.',
     not_offered: 'Ce choix n’est pas proposé ici.',
+
+    in_the_past: 'Choisissez un moment à venir.',
+    repeated: 'Ce nom est déjà utilisé.',
+    over_due: 'Ce montant dépasse le reste à payer.',
+    over_order: 'Le total dépasse celui de la commande. Facturez les suppléments à part.',
+    in_promotion: 'Déjà en promotion.',
+    discount_ends_later: 'Sa propre remise finit plus tard. Repoussez la fin, ou retirez cet article.',
 
     not_in_category: 'Cette valeur ne correspond pas à la catégorie.',
     not_in_city: 'Cette commune n’est pas dans la ville choisie.',

@@ -1,0 +1,221 @@
+import { z } from 'zod';
+import { invoiceTotal, LEDGER_METHODS } from '../bookkeeping';
+import { LIMITS } from '../limits';
+import { LISTING_STATES } from '../listingStates';
+import { ORDER_SIDES } from '../orderStates';
+import type { Endpoints } from './endpoint';
+import {
+  byId,
+  byListingId,
+  checkAmount,
+  currency,
+  futureInstant,
+  id,
+  instant,
+  line,
+  listingId,
+  minor,
+  pageOf,
+  pageQuery,
+  problem,
+} from './fields';
+import { photo } from './media';
+
+const totals = z.partialRecord(currency, z.number());
+const method = z.enum(LEDGER_METHODS);
+const label = (min = 0) => line(LIMITS.ledgerLabelMax, min);
+const count = z.int().min(0).max(LIMITS.stockMax);
+
+/** The shop as it was when the document was issued. */
+const issuer = z.object({ name: z.string(), city: z.string(), phone: z.string().nullable() });
+export type Issuer = z.output<typeof issuer>;
+
+export const invoiceFields = z
+  .object({
+    customerName: label(1),
+    currency,
+    lines: z
+      .array(z.object({ label: label(1), qty: count.min(1), unitMinor: minor }))
+      .min(1)
+      .max(LIMITS.invoiceLines),
+    requestId: id.nullish(),
+    orderId: id.nullish(),
+  })
+  .refine(({ requestId, orderId }) => !requestId || !orderId, { ...problem('invalid'), path: ['orderId'] })
+  .superRefine((fields, context) => {
+    // A single line may be free; the invoice may not.
+    fields.lines.forEach(
+      ({ unitMinor }, index) => unitMinor && checkAmount(context, ['lines', index, 'unitMinor'], unitMinor, fields.currency)
+    );
+    checkAmount(context, ['lines'], invoiceTotal(fields.lines), fields.currency);
+  });
+
+export const paymentFields = z
+  .object({ invoiceId: id.nullish(), method, amountMinor: minor, currency, note: label().nullish() })
+  .superRefine((fields, context) => checkAmount(context, ['amountMinor'], fields.amountMinor, fields.currency));
+
+const payment = z.object({
+  id: z.string(),
+  shopId: z.string(),
+  receiptNo: z.string(),
+  issuer,
+  method,
+  amountMinor: z.int(),
+  currency,
+  note: z.string().nullable(),
+  invoiceId: z.string().nullable(),
+  invoiceNumber: z.string().nullable(),
+  customerName: z.string().nullable(),
+  /** What was still due on the invoice just after this payment. */
+  balanceMinor: z.int().nullable(),
+  at: z.string(),
+});
+export type LedgerPayment = z.output<typeof payment>;
+
+const invoiceSummary = z.object({
+  id: z.string(),
+  shopId: z.string(),
+  number: z.string(),
+  customerName: z.string(),
+  currency,
+  totalMinor: z.int(),
+  /** The whole total once the invoice's order is paid. */
+  paidMinor: z.int(),
+  dueMinor: z.int(),
+  /** What may still be recorded. More than is due only when the money came through the order and has no receipt yet. */
+  unreceiptedMinor: z.int(),
+  status: z.enum(['unpaid', 'paid']),
+  /** Its order was cancelled or its request closed, so nothing is due. */
+  cancelled: z.boolean(),
+  requestId: z.string().nullable(),
+  orderId: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type InvoiceSummary = z.output<typeof invoiceSummary>;
+
+const invoice = invoiceSummary.extend({
+  /** Which side the caller is on. */
+  side: z.enum(ORDER_SIDES),
+  issuer,
+  lines: z.array(z.object({ label: z.string(), qty: z.int(), unitMinor: z.int() })),
+  payments: z.array(payment),
+});
+export type Invoice = z.output<typeof invoice>;
+
+export const expenseFields = z
+  .object({ amountMinor: minor, currency, category: line(LIMITS.nameMax, 1), note: label().nullish(), at: instant.optional() })
+  .superRefine((fields, context) => checkAmount(context, ['amountMinor'], fields.amountMinor, fields.currency));
+
+const expense = z.object({
+  id: z.string(),
+  amountMinor: z.int(),
+  currency,
+  category: z.string(),
+  note: z.string().nullable(),
+  at: z.string(),
+});
+export type Expense = z.output<typeof expense>;
+
+const stockItem = z.object({
+  id: z.string(),
+  title: z.string(),
+  photo,
+  state: z.enum(LISTING_STATES),
+  stock: z.int(),
+  /** What it costs now. */
+  priceMinor: z.int(),
+  currency,
+  promoted: z.boolean(),
+});
+export type StockItem = z.output<typeof stockItem>;
+
+/** `seenStock` is the count that was on screen. Only the difference is applied, so a sale made meanwhile stands. */
+export const stockCountFields = z.object({ stock: count, seenStock: z.int32().min(0) });
+
+export const promotionFields = z.object({
+  percent: z.int().min(1).max(LIMITS.promotionPercentMax),
+  endsAt: futureInstant,
+  listingIds: z.array(listingId).min(1).max(LIMITS.listingsPerPromotion),
+});
+
+const promotion = z.object({
+  id: z.string(),
+  percent: z.int(),
+  endsAt: z.string(),
+  listingCount: z.int(),
+  /** Of the first few listings. */
+  titles: z.array(z.string()),
+});
+export type Promotion = z.output<typeof promotion>;
+
+const businessFigures = z.object({
+  views: z.int(),
+  contactTaps: z.int(),
+  /** Orders that are neither cancelled nor waiting for their mobile money. */
+  sales: z.int(),
+  /** Placed, confirmed or shipped. */
+  openOrders: z.int(),
+  openRequests: z.int(),
+  followers: z.int(),
+  activePromotions: z.int(),
+  revenue: totals,
+  expenses: totals,
+});
+export type BusinessFigures = z.output<typeof businessFigures>;
+
+const access = 'user';
+
+export const businessEndpoints = {
+  'GET /me/business': { summary: 'The shop’s figures since it opened', access, reply: businessFigures },
+
+  'POST /invoices': { summary: 'Issue an invoice', access, body: invoiceFields, reply: invoice, creates: true },
+  'GET /invoices': {
+    summary: 'The shop’s invoices, newest first',
+    access,
+    query: pageQuery.extend({ orderId: id.optional() }),
+    reply: pageOf(invoiceSummary),
+  },
+  'GET /invoices/:id': {
+    summary: 'An invoice, for its seller or the client of its request or order',
+    access,
+    params: byId,
+    reply: invoice,
+  },
+
+  'POST /payments': { summary: 'Record money received, and issue its receipt', access, body: paymentFields, reply: payment, creates: true },
+  'GET /payments': { summary: 'The shop’s recorded payments, newest first', access, query: pageQuery, reply: pageOf(payment) },
+
+  'POST /expenses': { summary: 'Record an expense', access, body: expenseFields, reply: expense, creates: true },
+  'GET /expenses': {
+    summary: 'The shop’s expenses, latest date first',
+    access,
+    query: pageQuery,
+    reply: pageOf(expense).extend({ totals }),
+  },
+  'DELETE /expenses/:id': { summary: 'Delete an expense', access, params: byId },
+
+  'GET /me/stock': {
+    summary: 'The shop’s published listings with their counts, newest first',
+    access,
+    query: pageQuery.extend({ q: line(LIMITS.queryMax).optional(), state: z.enum(['live', 'sold']).optional() }),
+    reply: pageOf(stockItem),
+  },
+  'POST /me/stock/:id/counts': {
+    summary: 'Correct a listing’s stock, without a review',
+    access,
+    params: byListingId,
+    body: stockCountFields,
+    reply: z.object({ stock: z.int(), state: z.enum(LISTING_STATES) }),
+    creates: true,
+  },
+
+  'POST /promotions': {
+    summary: 'Discount listings until a date, without a review',
+    access,
+    body: promotionFields,
+    reply: promotion,
+    creates: true,
+  },
+  'GET /promotions': { summary: 'The shop’s running promotions, soonest end first', access, query: pageQuery, reply: pageOf(promotion) },
+  'DELETE /promotions/:id': { summary: 'Stop a promotion and bring the prices back', access, params: byId },
+} satisfies Endpoints;
