@@ -44,6 +44,7 @@ export const ROUTES: Partial<Record<ScreenName, Route>> = {
   OwnReports: { path: 'my/reports', screen: deferredScreen('OwnReportsScreen'), needs: 'account' },
   BlockedShops: { path: 'my/blocked', screen: deferredScreen('BlockedShopsScreen'), needs: 'account' },
   Decisions: { path: 'my/decisions', screen: deferredScreen('DecisionsScreen'), needs: 'account' },
+  Staff: { path: 'staff/:section?/:id?', screen: deferredScreen('StaffScreen'), needs: 'moderator' },
   Cart: { path: 'my/cart', screen: deferredScreen('CartScreen'), needs: 'account', useBadge: useCartCount },
   Checkout: { path: 'my/checkout', screen: deferredScreen('CheckoutScreen'), needs: 'account' },
   Payment: { path: 'my/orders/:id/pay', screen: deferredScreen('PaymentScreen'), needs: 'account' },

@@ -27,6 +27,7 @@ declare global {
     OwnReports: undefined;
     BlockedShops: undefined;
     Decisions: undefined;
+    Staff: { section?: string; id?: string } | undefined;
     Checkout: undefined;
     /** `among` lists, with commas, the orders of a checkout that made several. */
     Payment: { id: string; among?: string };

@@ -21,3 +21,4 @@ export { MyListingsScreen } from './selling/MyListingsScreen';
 export { SellScreen } from './selling/SellScreen';
 export { ShopSettingsScreen } from './shop-setup/ShopSettingsScreen';
 export { SignInScreen } from './signIn/SignInScreen';
+export { StaffScreen } from './staff/StaffScreen';

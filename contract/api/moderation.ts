@@ -36,7 +36,7 @@ const evidence = z.object({
   listing: listingContent.extend({ version: z.int() }).nullable(),
   /** For a shop: what it had on show. */
   goods: z.array(z.object({ id: z.string(), title: z.string(), description: z.string(), priceMinor: z.int(), currency, photo })),
-  services: z.array(z.object({ title: z.string(), description: z.string(), pricesMinor: z.array(z.int()), currency })),
+  services: z.array(z.object({ id: z.string(), title: z.string(), description: z.string(), pricesMinor: z.array(z.int()), currency })),
 });
 export type Evidence = z.output<typeof evidence>;
 

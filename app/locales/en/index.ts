@@ -9,6 +9,7 @@ import { orders } from './orders';
 import { selling } from './selling';
 import { shopSetup } from './shopSetup';
 import { signIn } from './signIn';
+import { staff } from './staff';
 
 export const en = {
   account,
@@ -22,4 +23,5 @@ export const en = {
   selling,
   shopSetup,
   signIn,
+  staff,
 };

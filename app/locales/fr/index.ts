@@ -9,6 +9,7 @@ import { orders } from './orders';
 import { selling } from './selling';
 import { shopSetup } from './shopSetup';
 import { signIn } from './signIn';
+import { staff } from './staff';
 
 export const fr = {
   account,
@@ -22,4 +23,5 @@ export const fr = {
   selling,
   shopSetup,
   signIn,
+  staff,
 };

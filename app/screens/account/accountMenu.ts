@@ -3,6 +3,7 @@ import {
   mdiBellOutline,
   mdiCogOutline,
   mdiFlagOutline,
+  mdiGavel,
   mdiShieldCheckOutline,
   mdiStoreEditOutline,
   mdiPackageVariantClosed,
@@ -13,6 +14,7 @@ import {
 } from '@mdi/js';
 import type { ParseKeys } from 'i18next';
 import { useUnreadCount } from '../../hooks/notices/useNotices';
+import { useWaitingTotal } from '../../hooks/staff/useWaiting';
 import type { Destination } from '../../hooks/useGo';
 
 export const MENU_SECTIONS = ['staff', 'buying', 'selling', 'general'] as const;
@@ -29,6 +31,7 @@ export interface MenuEntry {
 export const ACCOUNT_MENU: Record<(typeof MENU_SECTIONS)[number], MenuEntry[]> = {
   staff: [
     // Moderators' tools.
+    { label: 'staff.title', icon: mdiGavel, opens: ['Staff'], shownTo: 'moderator', useBadge: useWaitingTotal },
   ],
   buying: [
     // What a buyer keeps and follows.

@@ -1,0 +1,95 @@
+import type { CaseFile, LoggedDecision, PendingListing, ShopRecord } from '@marketplace/contract/api/moderation';
+import { outcomesFor, type CaseOutcome, type DecisionAction } from '@marketplace/contract/reporting';
+import { t } from 'i18next';
+import { useState } from 'react';
+import { useServices } from '../../contexts/services';
+import { showToast } from '../../contexts/toasts';
+import { useWrite } from '../api/useWrite';
+
+const MODERATION = ['/moderation'];
+
+export interface Choice {
+  action: DecisionAction;
+  /** `note` is empty for an approval, which asks nothing. */
+  decide: (note: string) => void;
+}
+
+export interface Deciding {
+  choices: Choice[];
+  write: { isPending: boolean; error: unknown; reset: () => void };
+  /** Set while the item is newer than the one that was opened. */
+  acknowledgeChange?: () => void;
+}
+
+/** A decision names the version that the moderator read, which a live update does not advance for them. */
+function useSeenVersion(version: number) {
+  const [seen, setSeen] = useState(version);
+  return { seen, acknowledgeChange: seen === version ? undefined : () => setSeen(version) };
+}
+
+/** A refusal usually means that someone else acted first, so it refetches too. */
+function useSettling(onDecided?: () => void) {
+  const { refresh } = useServices();
+  return {
+    options: { showsOwnError: true, onSettled: () => void refresh(MODERATION) },
+    announce(action: DecisionAction, title: string) {
+      showToast({ text: t('reports.decisionNotice', { action: t(`reports.action.${action}`), title }), tone: 'success' });
+      onDecided?.();
+    },
+  };
+}
+
+export function useListingDecision({ id, title, version }: PendingListing, onDecided: () => void): Deciding {
+  const { seen, acknowledgeChange } = useSeenVersion(version);
+  const { options, announce } = useSettling(onDecided);
+  const write = useWrite('POST /moderation/listings/:id/decision', {
+    ...options,
+    onSuccess: (_, { body }) => announce(body.decision, title),
+  });
+  const choices = (['needs_fix', 'approve'] as const).map(decision => ({
+    action: decision,
+    decide: (note: string) => write.mutate({ params: { id }, body: { decision, version: seen, note } }),
+  }));
+  return { choices, write, acknowledgeChange };
+}
+
+/** A sanction already in force cannot be given twice: choosing its outcome upholds it. */
+function actionFor(outcome: CaseOutcome, file: CaseFile): DecisionAction | undefined {
+  const isRemoved = file.listingState === 'removed';
+  const isAnswerAlone = file.answered && file.reporterCount === 0;
+  const isInForce = { dismiss: isAnswerAlone, needs_fix: false, remove: isRemoved, suspend: file.shop.suspended }[outcome];
+  if (outcome === 'needs_fix' && (isRemoved || isAnswerAlone)) return undefined;
+  return isInForce ? 'uphold' : outcome;
+}
+
+export function useCaseDecision(file: CaseFile, onDecided: () => void): Deciding {
+  const { seen, acknowledgeChange } = useSeenVersion(file.version);
+  const { options, announce } = useSettling(onDecided);
+  const write = useWrite('POST /moderation/cases/:id/decision', {
+    ...options,
+    onSuccess: ({ decisions: [latest] }) => latest && announce(latest.action, latest.title),
+  });
+  const choices = new Map<DecisionAction, Choice>();
+  for (const outcome of outcomesFor(file.targetType)) {
+    const action = actionFor(outcome, file);
+    if (action)
+      choices.set(action, { action, decide: note => write.mutate({ params: { id: file.id }, body: { outcome, version: seen, note } }) });
+  }
+  return { choices: [...choices.values()], write, acknowledgeChange };
+}
+
+export function useReversal({ id, title }: LoggedDecision): Deciding {
+  const { options, announce } = useSettling();
+  const write = useWrite('POST /moderation/decisions/:id/reversal', { ...options, onSuccess: () => announce('reverse', title) });
+  return { choices: [{ action: 'reverse', decide: note => write.mutate({ params: { id }, body: { note } }) }], write };
+}
+
+export function useBadgeDecision({ id, name, verified }: ShopRecord): Deciding {
+  const { options, announce } = useSettling();
+  const write = useWrite('PUT /moderation/shops/:id/badge', {
+    ...options,
+    onSuccess: shop => announce(shop.verified ? 'verify' : 'unverify', name),
+  });
+  const decide = (note: string) => write.mutate({ params: { id }, body: { verified: !verified, name, note } });
+  return { choices: [{ action: verified ? 'unverify' : 'verify', decide }], write };
+}

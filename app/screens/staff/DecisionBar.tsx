@@ -1,0 +1,90 @@
+import type { DecisionAction } from '@marketplace/contract/reporting';
+import { useState, type ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Column, Row } from '../../components/Layout';
+import type { Choice, Deciding } from '../../hooks/staff/useDecisions';
+import { useShortcuts } from '../../hooks/staff/useShortcuts';
+import { useWidth } from '../../hooks/useWidth';
+import { useWords } from '../../hooks/useWords';
+import { failedWith, failureText } from '../../utils/failure';
+import { NoteSheet } from '../reports/NoteSheet';
+
+const LOOKS: Record<DecisionAction, { variant: ComponentProps<typeof Button>['variant']; key?: string }> = {
+  approve: { variant: 'primary', key: 'A' },
+  dismiss: { variant: 'secondary', key: 'D' },
+  needs_fix: { variant: 'secondary', key: 'C' },
+  remove: { variant: 'danger', key: 'R' },
+  suspend: { variant: 'danger', key: 'S' },
+  uphold: { variant: 'primary', key: 'U' },
+  reverse: { variant: 'tonal' },
+  verify: { variant: 'primary' },
+  unverify: { variant: 'secondary' },
+};
+
+/** The buttons of a decision, their keys, and the sheet that asks for its note. An approval asks nothing. */
+export function DecisionBar({ choices, write, acknowledgeChange }: Deciding) {
+  const { t } = useWords();
+  const { isDesktop } = useWidth();
+  const [asked, setAsked] = useState<{ action: Exclude<DecisionAction, 'approve'>; visible: boolean }>();
+  const choice = choices.find(({ action }) => action === asked?.action);
+  const isAsking = Boolean(choice && asked?.visible && !acknowledgeChange);
+
+  function choose({ action, decide }: Choice) {
+    if (write.isPending || acknowledgeChange) return;
+    write.reset();
+    if (action === 'approve') decide('');
+    else setAsked({ action, visible: true });
+  }
+  useShortcuts(Object.fromEntries(choices.map(each => [LOOKS[each.action].key, () => choose(each)])));
+
+  // A stale version has its own message, until the moderator has read the change.
+  const error = failedWith(write.error, 'stale_version') && choices.length > 1 ? null : write.error;
+  const close = () => setAsked(asked && { ...asked, visible: false });
+  return (
+    <Column gap="sm">
+      {error && !isAsking ? <Callout tone="danger" text={failureText(error)} /> : null}
+      {acknowledgeChange ? (
+        <Callout tone="warning" text={t('staff.changed')}>
+          <Button label={t('staff.changedSeen')} variant="secondary" compact onPress={acknowledgeChange} />
+        </Callout>
+      ) : (
+        <Row wrap>
+          {choices.map(each => {
+            const { variant, key } = LOOKS[each.action];
+            const label = t(`staff.do.${each.action}`);
+            return (
+              <Button
+                key={each.action}
+                label={isDesktop && key ? t('staff.withKey', { label, key }) : label}
+                variant={variant}
+                compact
+                busy={write.isPending && each.action === 'approve' && !isAsking}
+                style={styles.choice}
+                onPress={() => choose(each)}
+              />
+            );
+          })}
+        </Row>
+      )}
+      {asked && choice && (
+        <NoteSheet
+          visible={isAsking}
+          title={t(`staff.do.${asked.action}`)}
+          message={t(`staff.effect.${asked.action}`)}
+          label={t(asked.action === 'dismiss' ? 'staff.noteToLog' : 'staff.noteToSeller')}
+          hint={asked.action === 'dismiss' ? undefined : t('staff.noteToSellerHint')}
+          required={asked.action === 'needs_fix' || asked.action === 'reverse'}
+          confirmLabel={t(`staff.do.${asked.action}`)}
+          danger={LOOKS[asked.action].variant === 'danger'}
+          write={{ isPending: write.isPending, error }}
+          onConfirm={choice.decide}
+          onClose={close}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { flexGrow: 1, flexBasis: 140 } });

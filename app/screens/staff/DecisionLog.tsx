@@ -1,0 +1,50 @@
+import type { LoggedDecision } from '@marketplace/contract/api/moderation';
+import { isReversible } from '@marketplace/contract/reporting';
+import { mdiHistory } from '@mdi/js';
+import { Button } from '../../components/Button';
+import { PagedList } from '../../components/PagedList';
+import { Panel } from '../../components/Panel';
+import { FrameWidthContext } from '../../contexts/screenPlace';
+import { usePages } from '../../hooks/api/usePages';
+import { useUser } from '../../hooks/session/useUser';
+import { useReversal } from '../../hooks/staff/useDecisions';
+import { useGo } from '../../hooks/useGo';
+import { useWords } from '../../hooks/useWords';
+import { dateTimeText } from '../../utils/time';
+import { DecisionSummary } from '../reports/DecisionSummary';
+import { DecisionBar } from './DecisionBar';
+
+export function DecisionLog() {
+  const { t } = useWords();
+  const pages = usePages('GET /moderation/decisions');
+  return (
+    <FrameWidthContext value="medium">
+      <PagedList
+        pages={pages}
+        empty={{ icon: mdiHistory, title: t('staff.noDecisions'), hint: t('staff.noDecisionsHint') }}
+        renderItem={decision => <LogEntry key={decision.id} decision={decision} linksToCase />}
+      />
+    </FrameWidthContext>
+  );
+}
+
+export function LogEntry({ decision, linksToCase }: { decision: LoggedDecision; linksToCase?: boolean }) {
+  const { t } = useWords();
+  const go = useGo();
+  const reversal = useReversal(decision);
+  const isOthers = useUser()?.shopId !== decision.shopId;
+  const { caseId, moderator } = decision;
+  return (
+    <Panel gap="sm">
+      <DecisionSummary
+        decision={decision}
+        caption={t('staff.by', { name: moderator.name || moderator.id, date: dateTimeText(decision.createdAt) })}
+        answerTitle={t('staff.sellerAnswer')}
+      />
+      {isOthers && isReversible(decision.action) && !decision.reversed && <DecisionBar {...reversal} />}
+      {isOthers && linksToCase && caseId && (
+        <Button label={t('staff.openCase')} variant="plain" compact onPress={() => go.to('Staff', { section: 'cases', id: caseId })} />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ComponentType } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipRow } from '../../components/Chip';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { useWaiting } from '../../hooks/staff/useWaiting';
+import { useScreenParams } from '../../hooks/useGo';
+import { useWidth } from '../../hooks/useWidth';
+import { useWords } from '../../hooks/useWords';
+import { CONTENT_WIDTH } from '../../utils/theme';
+import { NotFoundScreen } from '../NotFoundScreen';
+import { CaseDesk } from './CaseDesk';
+import { DecisionLog } from './DecisionLog';
+import { ListingDesk } from './ListingDesk';
+import { RateForm } from './RateForm';
+import { ShopDesk } from './ShopDesk';
+
+const SECTIONS = { listings: ListingDesk, cases: CaseDesk, shops: ShopDesk, log: DecisionLog, rate: RateForm } satisfies Record<
+  string,
+  ComponentType
+>;
+const SECTION_NAMES = Object.keys(SECTIONS) as (keyof typeof SECTIONS)[];
+
+export function StaffScreen() {
+  const { t } = useWords();
+  const { isDesktop } = useWidth();
+  const [{ section: asked = 'listings', id }, setParams] = useScreenParams('Staff');
+  const waiting: Partial<Record<string, number>> = useWaiting() ?? {};
+  const section = SECTION_NAMES.find(name => name === asked);
+  if (!section) return <NotFoundScreen />;
+
+  const Section = SECTIONS[section];
+  const showsOneItem = !isDesktop && id !== undefined && section !== 'log' && section !== 'rate';
+  return (
+    <ScreenFrame title={showsOneItem ? t(`staff.detail.${section}`) : t('staff.title')} width="wide" scrolls={false}>
+      <View style={styles.page}>
+        {!showsOneItem && (
+          <ChipRow scrolls inset>
+            {SECTION_NAMES.map(name => (
+              <Chip
+                key={name}
+                label={t(`staff.section.${name}`)}
+                count={waiting[name]}
+                selected={name === section}
+                onPress={() => setParams({ section: name, id: undefined })}
+              />
+            ))}
+          </ChipRow>
+        )}
+        <Section />
+      </View>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1, width: '100%', maxWidth: CONTENT_WIDTH.wide, alignSelf: 'center' } });
