@@ -1,6 +1,7 @@
 import { isSmallWord, queryTerms } from '@marketplace/contract/catalogue/query';
 import { fold, nameKey } from '@marketplace/contract/text';
 import type { Db } from '../../db/database';
+import { wordingOf } from './knownWords';
 import { commonestFirst, newestMatches } from './spelling';
 import { inTitle } from './tokens';
 
@@ -29,7 +30,7 @@ export async function completeQuery(db: Db, viewerId: string | null, q: string):
   const terms = queryTerms(q, { unfinished: true });
   if (!start || terms.length === 0) return [];
 
-  const rows = await newestMatches(db, viewerId, inTitle(terms), TITLES_READ);
+  const rows = await newestMatches(db, viewerId, await wordingOf(db, terms), TITLES_READ, inTitle);
   const spellings = new Map<string, string>();
   for (const ending of commonestFirst(rows.flatMap(row => continuations(row.title ?? '', start)))) {
     const completion = [...typed.filter(word => !ending.split(' ').includes(word)), ending].join(' ');

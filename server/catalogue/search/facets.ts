@@ -1,4 +1,5 @@
 import type { Facets } from '@marketplace/contract/api/browsing';
+import { and } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { preparedByShape } from '../../db/prepared';
 import { listings } from '../../db/tables/listings';
@@ -6,7 +7,7 @@ import { isDiscountedSql } from '../offers';
 import { chosen, priceRanges, readChoices, type Choices, type FilterQuery } from './filters';
 import { READERS } from './readings';
 import { cardByReference } from './results';
-import { selectedSql, selectionShape, selectionValues, type SelectionShape } from './selection';
+import { inPriceBands, selectedSql, selectionShape, selectionValues, type SelectionShape } from './selection';
 import { anywhere, filterValues, tagOf } from './tokens';
 
 /** Counting further would be slow, and a count of part of the matches would be wrong. */
@@ -18,7 +19,7 @@ const readMatches = preparedByShape((db, shape: SelectionShape) =>
   db
     .select({ category, kind, brand, colour, condition, city, commune, attributes, discounted: isDiscountedSql })
     .from(listings)
-    .where(selectedSql(shape))
+    .where(and(selectedSql(shape), inPriceBands(shape)))
     .limit(COUNTED_MAX + 1)
 );
 type Match = Awaited<ReturnType<typeof readMatches>>[number];
@@ -56,7 +57,7 @@ export async function countFacets(db: Db, viewerId: string | null, query: Filter
   for (const read of READERS) {
     const reading = await read(db, viewerId, q);
     if (!reading) continue;
-    const words = anywhere(reading.terms);
+    const words = anywhere(reading.wording.terms);
     const matches = await matching(choices, words);
     if (!counted || matches.length > 0) counted = { words, matches };
     if (matches.length > 0) break;

@@ -6,7 +6,8 @@ import type { FieldProblem, FieldProblems } from '@marketplace/contract/errors';
 import { LIMITS } from '@marketplace/contract/limits';
 import { MAX_MINOR } from '@marketplace/contract/money';
 import { refuseProblems } from '../../http/refusal';
-import type { PriceRanges, Selection } from './selection';
+import type { PriceRanges } from './priceBands';
+import type { Selection } from './selection';
 import { allOf, anyTag, tagOf } from './tokens';
 
 export type FilterQuery = Parsed<'GET /search/facets', 'query'>;

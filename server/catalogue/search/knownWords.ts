@@ -1,32 +1,83 @@
-import type { Searchable } from '@marketplace/contract/catalogue/listingWords';
-import { isCorrectable, oneSlipFrom } from '@marketplace/contract/catalogue/slips';
+import { listingWords, type Searchable } from '@marketplace/contract/catalogue/listingWords';
+import type { Term } from '@marketplace/contract/catalogue/query';
+import { oneSlipFrom } from '@marketplace/contract/catalogue/slips';
 import { piecesOf, stem } from '@marketplace/contract/catalogue/words';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { preparedByShape, unseen } from '../../db/prepared';
 import { knownWords } from '../../db/tables/listings';
 
-export async function rememberWords(db: Db, published: Pick<Searchable, 'title' | 'brand' | 'description'>[]): Promise<void> {
-  const words = published.flatMap(({ title, brand, description }) => piecesOf(`${title} ${brand ?? ''} ${description}`));
-  const spellings = [...new Set(words.map(piece => piece.text))].filter(isCorrectable);
+/** Uses are counted no further: all that matters is whether every match can be fetched cheaply. */
+const RARE_BELOW = 1000;
+
+export async function rememberWords(db: Db, published: Searchable[]): Promise<void> {
+  const words = new Map<string, { spelling: string; uses: number }>();
+  for (const listing of published) {
+    const spellings = new Map(piecesOf(`${listing.description} ${listing.brand} ${listing.title}`).map(({ text }) => [stem(text), text]));
+    for (const word of listingWords(listing).all)
+      words.set(word, { spelling: spellings.get(word) ?? word, uses: (words.get(word)?.uses ?? 0) + 1 });
+  }
+  const rows = JSON.stringify([...words].map(([word, row]) => ({ stem: word, ...row })));
   // In order, so that two approvals at once cannot deadlock.
   await db.execute(sql`
-    insert into ${knownWords} (stem, spelling)
-    select * from unnest(${sql.param(spellings.map(stem))}::text[], ${sql.param(spellings)}::text[]) order by 1, 2
-    on conflict do nothing`);
+    insert into ${knownWords} (stem, spelling, uses)
+    select stem, spelling, uses from json_populate_recordset(null::${knownWords}, ${rows}::text::json) order by stem
+    on conflict (stem) do update set uses = ${knownWords.uses} + excluded.uses where ${knownWords.uses} < ${RARE_BELOW}`);
 }
 
-const withStems = preparedByShape(db =>
-  db
+const COMPLETIONS_MAX = 32;
+
+const lookUp = preparedByShape(db => {
+  const prefix = unseen('prefix', 'text');
+  const starting = db
+    .select()
+    .from(knownWords)
+    .where(sql`${knownWords.stem} ~>=~ ${prefix} and ${knownWords.stem} ~<~ (${prefix} || chr(1114111))`)
+    .limit(sql.placeholder('most'));
+  return db
     .select()
     .from(knownWords)
     .where(sql`${knownWords.stem} = any(${unseen('stems', 'text[]')}::text[])`)
-);
+    .unionAll(starting);
+});
 
-/** The known spelling of each of these words that has one, by stem. */
-export async function knownAmong(db: Db, words: string[]): Promise<Map<string, string>> {
-  const rows = await withStems(db, null, { stems: words.map(stem) });
-  return new Map(rows.map(row => [row.stem, row.spelling]));
+async function knownAmong(db: Db, stems: string[], prefix?: string) {
+  const rows = await lookUp(db, null, { stems, prefix: prefix ?? null, most: COMPLETIONS_MAX + 1 });
+  return new Map(rows.map(row => [row.stem, row]));
+}
+
+export interface Wording {
+  /** The same terms in words that listings hold. The index can skip through a word's entries, but must read all of a prefix's. */
+  terms: Term[];
+  /** The typed words that no listing has ever held. If there is one, nothing matches. */
+  unknown: string[];
+  /** Few listings can match. */
+  rare: boolean;
+}
+
+export async function wordingOf(db: Db, typed: Term[]): Promise<Wording> {
+  if (typed.length === 0) return { terms: [], unknown: [], rare: false };
+  const known = await knownAmong(
+    db,
+    typed.flatMap(term => term.anyOf.flat()),
+    typed.find(term => term.prefix)?.prefix
+  );
+  const terms = typed.map(({ prefix, ...term }): Term => {
+    const anyOf = term.anyOf.filter(words => words.every(word => known.has(word)));
+    if (!prefix) return { ...term, anyOf };
+    const whole = [...known.keys()].filter(word => word.startsWith(prefix));
+    const others = anyOf.filter(([word = '', ...more]) => more.length > 0 || !word.startsWith(prefix));
+    return whole.length > COMPLETIONS_MAX
+      ? { ...term, anyOf: others, prefix }
+      : { ...term, anyOf: [...others, ...whole.map(word => [word])] };
+  });
+  const usesOf = ({ anyOf, prefix }: Term) =>
+    prefix ? Infinity : anyOf.reduce((sum, words) => sum + Math.min(...words.map(word => known.get(word)?.uses ?? 0)), 0);
+  return {
+    terms,
+    unknown: terms.filter(term => usesOf(term) === 0).map(term => term.typed),
+    rare: terms.some(term => usesOf(term) < RARE_BELOW),
+  };
 }
 
 const ALIKE_MIN_LETTERS = 6;
@@ -36,12 +87,11 @@ const ALIKE_MIN_SIMILARITY = 0.45;
 async function alikeWords(db: Db, word: string): Promise<string[]> {
   if (word.length < ALIKE_MIN_LETTERS) return [];
   const similarity = sql`similarity(${knownWords.stem}, ${word})`;
+  const isAlike = sql`${knownWords.stem} % ${word} and ${similarity} >= ${ALIKE_MIN_SIMILARITY}`;
   const rows = await db
     .select()
     .from(knownWords)
-    .where(
-      sql`${knownWords.stem} % ${word} and ${similarity} >= ${ALIKE_MIN_SIMILARITY} and abs(length(${knownWords.stem}) - ${word.length}) <= 2`
-    )
+    .where(sql`${isAlike} and abs(length(${knownWords.stem}) - ${word.length}) <= 2`)
     .orderBy(sql`${similarity} desc`, knownWords.stem)
     .limit(3);
   return rows.map(row => row.spelling);
@@ -49,8 +99,8 @@ async function alikeWords(db: Db, word: string): Promise<string[]> {
 
 /** The words that `typed` may be a slip for. Trigrams alone would miss two swapped letters in a short word. */
 export async function nearWords(db: Db, typed: string, isAlsoKnown: (word: string) => boolean): Promise<string[]> {
-  const slips = oneSlipFrom(typed).filter(word => stem(word) !== stem(typed));
+  const slips = [...new Set(oneSlipFrom(typed).map(stem))].filter(word => word !== stem(typed));
   const known = await knownAmong(db, slips);
-  const near = new Map([...slips.filter(isAlsoKnown).map(word => [stem(word), stem(word)] as const), ...known]);
-  return near.size > 0 ? [...near.values()].sort() : alikeWords(db, typed);
+  const near = slips.flatMap(word => known.get(word)?.spelling ?? (isAlsoKnown(word) ? word : []));
+  return near.length > 0 ? near.sort() : alikeWords(db, typed);
 }

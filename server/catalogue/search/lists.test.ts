@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { listings } from '../../db/tables/listings';
 import { serverForTests } from '../../testing/testServer';
 import { publishedColumns } from '../publishing';
+import { rememberWords } from './knownWords';
 
 const market = serverForTests();
 const RATE = 2500;
@@ -49,6 +50,7 @@ beforeAll(async () => {
     ...{ id: item.id, publishedAt: item.publishedAt, shopId: seller.shop.id, state: 'live', publishedVersion: 1 },
   }));
   for (let i = 0; i < rows.length; i += 200) await market.ctx.db.insert(listings).values(rows.slice(i, i + 200));
+  await rememberWords(market.ctx.db, stock);
   await (await market.moderator()).put('/moderation/exchange-rate', { cdfPerUsd: RATE });
 });
 
@@ -83,6 +85,10 @@ const idsOf = (keep, compare) =>
 const FILTERS = [
   [{}, () => true],
   [{ q: 'itel', category: 'phones' }, item => item.title === 'Itel' && item.category === 'phones'],
+  [
+    { city: 'kinshasa', category: 'phones', limit: 9, 'attr.storage': 64, minPrice: 2800 * RATE },
+    item => item.city === 'kinshasa' && item.category === 'phones' && item.attributes.storage === 64 && francs(item) >= 2800 * RATE,
+  ],
   [{ q: 'occasionnel', limit: 7 }, item => item.description === 'occasionnel'],
   [{ q: 'rarissime', limit: 2 }, item => item.description === 'rarissime'],
   [{ city: 'Goma', 'attr.storage': '64,256 Go' }, item => item.city === 'goma' && item.attributes.storage !== 128],

@@ -1,27 +1,32 @@
 import { queryTerms, type Term } from '@marketplace/contract/catalogue/query';
 import type { Db } from '../../db/database';
+import { wordingOf, type Wording } from './knownWords';
 import { correctedQuery } from './spelling';
 
 export interface Reading {
   terms: Term[];
+  wording: Wording;
   correctedTo?: string;
 }
 
-type Reader = (db: Db, viewerId: string | null, q: string) => Reading | undefined | Promise<Reading | undefined>;
+async function readingOf(db: Db, terms: Term[], correctedTo?: string): Promise<Reading | undefined> {
+  const wording = await wordingOf(db, terms);
+  return wording.unknown.length > 0 ? undefined : { terms, wording, correctedTo };
+}
 
-/** The ways to read a query, each tried only when those before it found nothing. */
-export const READERS: Reader[] = [
-  function asTyped(_db, _viewerId, q) {
+/** The ways to read a query, each tried only when those before it found nothing. One that can find nothing gives no reading. */
+export const READERS: ((db: Db, viewerId: string | null, q: string) => Promise<Reading | undefined>)[] = [
+  async function asTyped(db, _viewerId, q) {
     const terms = queryTerms(q);
     // An emoji alone finds nothing, not everything.
-    return q && terms.length === 0 ? undefined : { terms };
+    return q && terms.length === 0 ? undefined : readingOf(db, terms);
   },
-  function asUnfinished(_db, _viewerId, q) {
+  async function asUnfinished(db, _viewerId, q) {
     const terms = queryTerms(q, { unfinished: true });
-    return terms.at(-1)?.prefix !== queryTerms(q).at(-1)?.prefix ? { terms } : undefined;
+    return terms.at(-1)?.prefix === queryTerms(q).at(-1)?.prefix ? undefined : readingOf(db, terms);
   },
   async function withSlipsMended(db, viewerId, q) {
-    const correctedTo = q && (await correctedQuery(db, viewerId, q));
-    return correctedTo ? { terms: queryTerms(correctedTo), correctedTo } : undefined;
+    const correctedTo = await correctedQuery(db, viewerId, q);
+    return correctedTo ? readingOf(db, queryTerms(correctedTo), correctedTo) : undefined;
   },
 ];

@@ -53,9 +53,10 @@ export async function searchListings(db: Db, viewerId: string | null, query: Sea
   for (const [reader, read] of READERS.entries()) {
     const reading = from && reader !== firstReader ? undefined : await read(db, viewerId, q);
     if (!reading) continue;
-    const [title, all] = [inTitle(reading.terms), anywhere(reading.terms)];
+    const { terms, rare } = reading.wording;
+    const [title, all] = [inTitle(terms), anywhere(terms)];
     const matches = sort === 'relevance' && all ? [title, allOf(all, without(title))] : [all];
-    const stages = matches.map(match => ({ ...chosen(choices, match), ...narrowed }));
+    const stages = matches.map(match => ({ ...chosen(choices, match), ...narrowed, rare }));
     const page = await stagedPage(db, { viewerId, stages, order: orderOf(query, cdfPerUsd), from, limit, memo: [reader, cdfPerUsd ?? 0] });
     if (page.items.length > 0) return { body: { ...page, correctedTo: reading.correctedTo }, terms: reader === 0 ? reading.terms : [] };
   }

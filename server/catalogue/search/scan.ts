@@ -1,13 +1,14 @@
-import { and, sql } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { preparedByShape, unseen } from '../../db/prepared';
 import { listings } from '../../db/tables/listings';
 import { shops } from '../../db/tables/shops';
 import { cardColumns, isListingShop, type CardRow } from '../cards';
-import { ORDER_SQL, orderValues, type Order, type Position } from './orders';
-import { indexedSql, selectedSql, selectionShape, selectionValues, type Selection, type SelectionShape } from './selection';
+import { ORDER_SQL, orderValues, slicesFrom, type Order, type Position } from './orders';
+import { inPriceBands, selectedSql, selectionShape, selectionValues, type Selection, type SelectionShape } from './selection';
+import { hasPrefix } from './tokens';
 
-type Shape = SelectionShape & { by: Order['by']; method: 'walk' | 'gather' };
+type Shape = SelectionShape & { by: Order['by']; method: 'walk' | 'gather' | 'gatherFirst' };
 
 // The subqueries below stand in for the table under its own name, which Drizzle's builder does not allow for bare columns.
 const columns = Object.fromEntries(
@@ -17,23 +18,20 @@ const columns = Object.fromEntries(
   ])
 );
 
+function rowsBy({ by, method, ...shape }: Shape): SQL {
+  const { window, gather, gatherFirst = gather } = ORDER_SQL[by];
+  if (method === 'walk') return sql`select * from (${window(shape)}) as ${listings} where ${selectedSql(shape)}`;
+  return (method === 'gather' ? gather : gatherFirst)(and(selectedSql(shape), inPriceBands(shape)) as SQL);
+}
+
 const readRows = preparedByShape((db, shape: Shape) => {
-  const { orderBy, after, firstRows } = ORDER_SQL[shape.by];
-  const selected = selectedSql(shape);
-  // "offset 0" stops the planner from walking an ordered index instead, which could read the whole table for one rare match.
-  const rows =
-    shape.method === 'walk'
-      ? sql`select * from (${firstRows(indexedSql(shape))}) as ${listings} where ${selected}`
-      : sql`select * from ${listings} where ${and(selected, sql`(${after}) is true`)} offset 0`;
-  const page = sql`select * from (${rows}) as ${listings} order by ${orderBy} limit ${unseen('take', 'int')}`;
+  const { orderBy } = ORDER_SQL[shape.by];
+  const page = sql`select * from (${rowsBy(shape)}) as ${listings} order by ${orderBy} limit ${unseen('take', 'int')}`;
   return db
     .select({ listing: columns })
     .from(sql`(${page}) as ${listings}`)
     .orderBy(orderBy);
 });
-
-const FIRST_WINDOW = 400;
-const WIDEST_WINDOW = 12_000;
 
 export interface Scan {
   viewerId: string | null;
@@ -49,14 +47,20 @@ export interface Scan {
  */
 export async function scanCards(db: Db, { viewerId, selection, order, after, take }: Scan): Promise<CardRow[]> {
   const values = { ...selectionValues(viewerId, selection), ...orderValues(order, after), take };
-  const read = async (method: Shape['method'], window?: number) => {
-    const rows = await readRows(db, { ...selectionShape(viewerId, selection), by: order.by, method }, { ...values, window });
+  const read = async (method: Shape['method'], more?: object) => {
+    const rows = await readRows(db, { ...selectionShape(viewerId, selection), by: order.by, method }, { ...values, ...more });
     return rows.map(row => row.listing as CardRow);
   };
 
-  const first = await read('walk', FIRST_WINDOW);
+  if (selection.rare) return read('gather');
+
+  const [perRow, widest] = ORDER_SQL[order.by].windowSizes;
+  const first = await read('walk', { window: perRow * take });
   if (first.length === take) return first;
-  const likelyWindow = Math.ceil((2 * FIRST_WINDOW * take) / first.length);
-  const second = likelyWindow <= WIDEST_WINDOW ? await read('walk', likelyWindow) : [];
-  return second.length === take ? second : read('gather');
+  const window = Math.ceil((2 * perRow * take * take) / first.length);
+  const second = window <= widest ? await read('walk', { window }) : [];
+  if (second.length === take) return second;
+  // Each reading of the index would go through all of a prefix's entries again.
+  const slices = hasPrefix(selection.match) ? undefined : slicesFrom(order, after);
+  return read(slices ? 'gatherFirst' : 'gather', { slices });
 }

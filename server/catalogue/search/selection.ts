@@ -1,11 +1,10 @@
 import { CURRENCY_IDS, type Currency } from '@marketplace/contract/money';
 import { and, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import { unseen } from '../../db/prepared';
-import { listings } from '../../db/tables/listings';
+import { listings, PRICE_BANDS } from '../../db/tables/listings';
 import { isDiscountedSql, priceNowSql } from '../offers';
 import { visibleTo } from '../visibility';
-
-export type PriceRanges = Record<Currency, [min: number, max: number]>;
+import { bandsOf, type PriceRanges } from './priceBands';
 
 /** Which live listings a list holds. */
 export interface Selection {
@@ -16,6 +15,8 @@ export interface Selection {
   category?: string;
   discounted?: boolean;
   prices?: PriceRanges;
+  /** Known to match few listings. */
+  rare?: boolean;
 }
 
 export function selectionShape(viewerId: string | null, { match, city, category, discounted, prices }: Selection) {
@@ -26,13 +27,13 @@ export type SelectionShape = ReturnType<typeof selectionShape>;
 export function selectionValues(viewerId: string | null, { match, city, category, prices }: Selection): Record<string, unknown> {
   const [minCDF, maxCDF] = prices?.CDF ?? [];
   const [minUSD, maxUSD] = prices?.USD ?? [];
-  return { viewerId, match, city, category, minCDF, maxCDF, minUSD, maxUSD };
+  return { viewerId, match, city, category, minCDF, maxCDF, minUSD, maxUSD, bands: prices && bandsOf(prices) };
 }
 
 const isLive = sql`${listings.state} = 'live'`;
 
 /** The part of the selection that the ordered indexes hold. */
-export const indexedSql = (shape: SelectionShape): SQL =>
+export const indexedSql = (shape: Partial<SelectionShape>): SQL =>
   and(
     isLive,
     shape.city ? sql`${listings.city} = ${unseen('city', 'text')}` : undefined,
@@ -44,6 +45,10 @@ function inPriceRange(unit: Currency): SQL | undefined {
   const range = sql`between ${unseen(`min${unit}`, 'bigint')} and ${unseen(`max${unit}`, 'bigint')}`;
   return and(sql`${listings.currency} = ${sql.raw(`'${unit}'`)}`, sql`${priceNowSql} ${range}`);
 }
+
+/** Repeats the price ranges in a form that the token index can use. Only worth asking where that index is read. */
+export const inPriceBands = (shape: SelectionShape): SQL | undefined =>
+  shape.prices ? sql`${PRICE_BANDS} && ${unseen('bands', 'int[]')}` : undefined;
 
 /** The whole selection, with who may see what. */
 export const selectedSql = (shape: SelectionShape): SQL =>

@@ -1,11 +1,10 @@
 import { isVocabulary, queryTerms, satisfies, type Term } from '@marketplace/contract/catalogue/query';
 import { isCorrectable } from '@marketplace/contract/catalogue/slips';
-import { stem } from '@marketplace/contract/catalogue/words';
 import { fold } from '@marketplace/contract/text';
 import { inArray } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { listings } from '../../db/tables/listings';
-import { knownAmong, nearWords } from './knownWords';
+import { nearWords, wordingOf, type Wording } from './knownWords';
 import { scanCards } from './scan';
 import { anywhere, tokensIn } from './tokens';
 
@@ -13,18 +12,21 @@ const SUSPECTS_MAX = 6;
 const KNOWN_SUSPECT_MIN_LETTERS = 5;
 const SAMPLE = 10;
 
-export const newestMatches = (db: Db, viewerId: string | null, match: string, take: number) =>
-  scanCards(db, { viewerId, selection: { match }, order: { by: 'newest' }, take });
+export async function newestMatches(db: Db, viewerId: string | null, { terms, unknown, rare }: Wording, take: number, where = anywhere) {
+  return unknown.length > 0 ? [] : scanCards(db, { viewerId, selection: { match: where(terms), rare }, order: { by: 'newest' }, take });
+}
+
+const isSuspect = (word: string): boolean => isCorrectable(word) && !isVocabulary(word);
 
 /** The words that may be slips: those no listing ever held; failing that, long ones, which a seller may once have mistyped too. */
 async function suspectsAmong(db: Db, viewerId: string | null, terms: Term[]): Promise<string[]> {
-  const words = terms.map(term => term.typed).filter(word => isCorrectable(word) && !isVocabulary(word));
-  const known = await knownAmong(db, words);
-  const unknown = words.filter(word => !known.has(stem(word)));
-  const long = words.filter(word => word.length >= KNOWN_SUSPECT_MIN_LETTERS);
-  const suspects = unknown.length > 0 ? unknown : long;
+  const words = terms.map(term => term.typed).filter(isSuspect);
+  if (words.length === 0) return [];
+  const wording = await wordingOf(db, terms);
+  if (wording.unknown.length > 0) return wording.unknown.filter(isSuspect);
   // If the words do find something, it is the filters that left nothing.
-  return suspects.length > 0 && (await newestMatches(db, viewerId, anywhere(terms), 1)).length === 0 ? suspects : [];
+  const isFound = (await newestMatches(db, viewerId, wording, 1)).length > 0;
+  return isFound ? [] : words.filter(word => word.length >= KNOWN_SUSPECT_MIN_LETTERS);
 }
 
 export function commonestFirst(texts: string[]): string[] {
@@ -51,7 +53,7 @@ export async function correctedQuery(db: Db, viewerId: string | null, q: string)
   if (candidates.size === 0) return undefined;
 
   const loosened = terms.map(term => ({ ...term, anyOf: [term, ...(candidates.get(term.typed) ?? [])].flatMap(one => one.anyOf) }));
-  const ids = (await newestMatches(db, viewerId, anywhere(loosened), SAMPLE)).map(row => row.id);
+  const ids = (await newestMatches(db, viewerId, await wordingOf(db, loosened), SAMPLE)).map(row => row.id);
   if (ids.length === 0) return undefined;
   const found = await db.select({ tokens: listings.tokens }).from(listings).where(inArray(listings.id, ids)).orderBy(listings.id);
   const readings = found.map(({ tokens }) => {

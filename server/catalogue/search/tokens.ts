@@ -53,7 +53,7 @@ export const anyTag = (tags: string[]): string => joined('|', tags.map(quoted));
 
 function termsQuery(terms: Term[], mark: string): string {
   const alternatives = ({ anyOf, prefix }: Term) => [
-    ...anyOf.filter(([word, ...more]) => more.length > 0 || word !== prefix).map(words => allOf(...words.map(word => quoted(mark + word)))),
+    ...anyOf.map(words => allOf(...words.map(word => quoted(mark + word)))),
     prefix ? `${quoted(mark + prefix)}:*` : '',
   ];
   return allOf(...terms.map(term => joined('|', alternatives(term))));
@@ -61,3 +61,4 @@ function termsQuery(terms: Term[], mark: string): string {
 
 export const anywhere = (terms: Term[]): string => termsQuery(terms, '');
 export const inTitle = (terms: Term[]): string => termsQuery(terms, TITLE_MARK);
+export const hasPrefix = (match: string): boolean => match.includes(':*');

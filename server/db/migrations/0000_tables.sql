@@ -125,7 +125,8 @@ CREATE TABLE "favourites" (
 --> statement-breakpoint
 CREATE TABLE "known_words" (
 	"stem" text PRIMARY KEY NOT NULL,
-	"spelling" text NOT NULL
+	"spelling" text NOT NULL,
+	"uses" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "listings" (
@@ -469,6 +470,7 @@ CREATE INDEX "promotions_ends_at_index" ON "promotions" USING btree ("ends_at");
 CREATE INDEX "service_requests_shop_id_created_at_id_index" ON "service_requests" USING btree ("shop_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "service_requests_buyer_id_created_at_id_index" ON "service_requests" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "services_shop_id_created_at_id_index" ON "services" USING btree ("shop_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "known_words_prefixes" ON "known_words" USING btree ("stem" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "known_words_trigrams" ON "known_words" USING gin ("stem" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "listings_newest" ON "listings" USING btree ("published_at","id") WHERE state = 'live';--> statement-breakpoint
 CREATE INDEX "listings_newest_in_city" ON "listings" USING btree ("city","published_at","id") WHERE state = 'live';--> statement-breakpoint
@@ -479,7 +481,8 @@ CREATE INDEX "listings_newest_deals_in_city" ON "listings" USING btree ("city","
 CREATE INDEX "listings_by_price" ON "listings" USING btree ("currency","price_minor","id") WHERE state = 'live';--> statement-breakpoint
 CREATE INDEX "listings_by_price_in_category" ON "listings" USING btree ("category","currency","price_minor","id") WHERE state = 'live';--> statement-breakpoint
 CREATE INDEX "listings_by_old_price" ON "listings" USING btree ("currency","old_price_minor","id") WHERE state = 'live' and discount_ends_at is not null;--> statement-breakpoint
-CREATE INDEX "listings_tokens" ON "listings" USING gin ("tokens") WITH (fastupdate=off) WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_by_old_price_in_category" ON "listings" USING btree ("category","currency","old_price_minor","id") WHERE state = 'live' and discount_ends_at is not null;--> statement-breakpoint
+CREATE INDEX "listings_tokens" ON "listings" USING gin ("tokens",(array[floor(ln(price_minor::float8 + 1) * 6)::int * 2 + (currency = 'USD')::int, floor(ln(coalesce(old_price_minor, price_minor)::float8 + 1) * 6)::int * 2 + (currency = 'USD')::int])) WITH (fastupdate=off) WHERE state = 'live';--> statement-breakpoint
 CREATE INDEX "listings_shown_in_shop" ON "listings" USING btree ("shop_id","published_at","id") WHERE state in ('live', 'sold');--> statement-breakpoint
 CREATE INDEX "listings_of_shop" ON "listings" USING btree ("shop_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "listings_pending" ON "listings" USING btree ("submitted_at","id") WHERE state = 'pending';--> statement-breakpoint

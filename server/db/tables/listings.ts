@@ -16,6 +16,11 @@ const LIVE = sql`state = 'live'`;
 const LIVE_WITH_OLD_PRICE = sql`state = 'live' and old_price_minor is not null`;
 const LIVE_WITH_DISCOUNT_END = sql`state = 'live' and discount_ends_at is not null`;
 
+export const BANDS_PER_E = 6;
+const bandOf = (price: string) => `floor(ln(${price}::float8 + 1) * ${BANDS_PER_E})::int * 2 + (currency = 'USD')::int`;
+/** Where the price and the old price fall on a logarithmic scale, so that the token index can narrow by price too. */
+export const PRICE_BANDS = sql.raw(`(array[${bandOf('price_minor')}, ${bandOf('coalesce(old_price_minor, price_minor)')}])`);
+
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 export const listings = pgTable(
@@ -75,8 +80,9 @@ export const listings = pgTable(
     index('listings_by_price').on(t.currency, t.priceMinor, t.id).where(LIVE),
     index('listings_by_price_in_category').on(t.category, t.currency, t.priceMinor, t.id).where(LIVE),
     index('listings_by_old_price').on(t.currency, t.oldPriceMinor, t.id).where(LIVE_WITH_DISCOUNT_END),
+    index('listings_by_old_price_in_category').on(t.category, t.currency, t.oldPriceMinor, t.id).where(LIVE_WITH_DISCOUNT_END),
     // Without a pending list, which every search would have to read through.
-    index('listings_tokens').using('gin', t.tokens).with({ fastupdate: 'off' }).where(LIVE),
+    index('listings_tokens').using('gin', t.tokens, PRICE_BANDS).with({ fastupdate: 'off' }).where(LIVE),
     index('listings_shown_in_shop')
       .on(t.shopId, t.publishedAt, t.id)
       .where(sql`state in ('live', 'sold')`),
@@ -114,7 +120,12 @@ export const favourites = pgTable('favourites', { userId: userColumn(), listingI
   primaryKey({ columns: [t.userId, t.listingId] }),
 ]);
 
-/** Every word ever published, for correcting typing slips. A word is only ever shown once a visible listing is found with it. */
-export const knownWords = pgTable('known_words', { stem: text().primaryKey(), spelling: text().notNull() }, t => [
-  index('known_words_trigrams').using('gin', t.stem.op('gin_trgm_ops')).with({ fastupdate: 'off' }),
-]);
+/** Every word ever published. A word is only ever shown once a visible listing is found with it. */
+export const knownWords = pgTable(
+  'known_words',
+  { stem: text().primaryKey(), spelling: text().notNull(), uses: integer().notNull() },
+  t => [
+    index('known_words_prefixes').on(t.stem.op('text_pattern_ops')),
+    index('known_words_trigrams').using('gin', t.stem.op('gin_trgm_ops')).with({ fastupdate: 'off' }),
+  ]
+);
