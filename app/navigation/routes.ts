@@ -7,6 +7,7 @@ import { deferredScreen } from '../screens/deferred';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ItemScreen } from '../screens/item/ItemScreen';
 import { NotFoundScreen } from '../screens/NotFoundScreen';
+import { ItemReportScreen, ShopReportScreen } from '../screens/reports/ReportLinkScreens';
 import { CategoryScreen } from '../screens/search/CategoryScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { ShopScreen } from '../screens/shop/ShopScreen';
@@ -41,6 +42,8 @@ export const ROUTES: Partial<Record<ScreenName, Route>> = {
   ShopSettings: { path: 'my/shop', screen: deferredScreen('ShopSettingsScreen'), needs: 'account' },
   Notices: { path: 'my/notices', screen: deferredScreen('NoticesScreen'), needs: 'account' },
 
+  ItemReport: { path: 'item/:ref/report', screen: ItemReportScreen },
+  ShopReport: { path: 'shop/:id/report', screen: ShopReportScreen },
   OwnReports: { path: 'my/reports', screen: deferredScreen('OwnReportsScreen'), needs: 'account' },
   BlockedShops: { path: 'my/blocked', screen: deferredScreen('BlockedShopsScreen'), needs: 'account' },
   Decisions: { path: 'my/decisions', screen: deferredScreen('DecisionsScreen'), needs: 'account' },

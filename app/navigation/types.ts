@@ -24,6 +24,8 @@ declare global {
     /** A listing's id, or that of a draft which only this device holds. */
     EditListing: { id: string };
 
+    ItemReport: { ref: string; version?: string };
+    ShopReport: { id: string };
     OwnReports: undefined;
     BlockedShops: undefined;
     Decisions: undefined;

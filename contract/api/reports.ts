@@ -50,7 +50,14 @@ export const reportEndpoints = {
   'POST /reports': {
     summary: 'Report a listing, at the version seen, or a shop; a repeat updates the open report',
     access: 'user',
-    body: target.extend({ targetId: id, reason: reportReason, note: note.nullish(), version: version.optional() }),
+    body: target.extend({
+      targetId: id,
+      reason: reportReason,
+      note: note.nullish(),
+      version: version.optional(),
+      /** For someone who called or messaged this seller as a guest, which the server could not note. */
+      contacted: z.boolean().optional(),
+    }),
     reply: report,
     creates: true,
   },

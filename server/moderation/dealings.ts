@@ -4,8 +4,9 @@ import { orders } from '../db/tables/orders';
 import { contactedShops } from '../db/tables/shops';
 import type { Context } from '../http/context';
 
-export async function dealingOf({ db }: Context, buyerId: string, shopId: string): Promise<Dealing> {
+export async function dealingOf({ db }: Context, buyerId: string, shopId: string, saysContacted: boolean): Promise<Dealing> {
   if (await db.$count(orders, and(eq(orders.buyerId, buyerId), eq(orders.shopId, shopId)))) return 'ordered';
+  if (saysContacted) return 'contacted';
   return (await db.$count(contactedShops, and(eq(contactedShops.userId, buyerId), eq(contactedShops.shopId, shopId))))
     ? 'contacted'
     : 'none';

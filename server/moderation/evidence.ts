@@ -5,6 +5,7 @@ import { and, desc, eq, gt, isNotNull, lt, sql } from 'drizzle-orm';
 import { asPublished, isListingShop } from '../catalogue/cards';
 import { offerNow } from '../catalogue/offers';
 import { users } from '../db/tables/accounts';
+import { services } from '../db/tables/business';
 import { listings, revisions, type ListingRow, type RevisionRow } from '../db/tables/listings';
 import { formerShopDetails, keptPhotos } from '../db/tables/reports';
 import { shops } from '../db/tables/shops';
@@ -57,6 +58,19 @@ async function goodsOf({ db }: Context, shopId: string): Promise<Evidence['goods
   });
 }
 
+async function servicesOf({ db }: Context, shopId: string): Promise<Evidence['services']> {
+  const rows = await db
+    .select()
+    .from(services)
+    .where(eq(services.shopId, shopId))
+    .orderBy(desc(services.updatedAt), services.id)
+    .limit(GOODS_KEPT);
+  return rows.map(({ id, title, description, currency, priceMinor, packages }) => ({
+    ...{ id, title, description, currency },
+    pricesMinor: priceMinor === null ? packages.map(offer => offer.priceMinor) : [priceMinor],
+  }));
+}
+
 async function formerDetailsOf({ db }: Context, shopId: string): Promise<Evidence['formerly']> {
   const rows = await db
     .select()
@@ -79,7 +93,7 @@ export async function evidenceOf(ctx: Context, { shop, owner, listing }: Subject
     formerly: await formerDetailsOf(ctx, shop.id),
     listing: listing && revision ? listingAsShown(listing, revision) : null,
     goods: listing ? [] : await goodsOf(ctx, shop.id),
-    services: [],
+    services: listing ? [] : await servicesOf(ctx, shop.id),
   };
 }
 

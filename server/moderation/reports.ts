@@ -63,7 +63,7 @@ export const fileReport = (ctx: Context, reporterId: string, sent: Parsed<'POST 
     const said = {
       reason: sent.reason,
       note: (sent.note === undefined ? open?.note : sent.note) || null,
-      dealing: await dealingOf(tx, reporterId, subject.shop.id),
+      dealing: await dealingOf(tx, reporterId, subject.shop.id, sent.contacted || open?.dealing === 'contacted'),
     };
     if (open && open.reason === said.reason && open.note === said.note && open.dealing === said.dealing) return presentReport(open);
 

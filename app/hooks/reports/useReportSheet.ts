@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../contexts/services';
 import { showToast } from '../../contexts/toasts';
+import { contactBook } from '../../repositories/contactBook';
 import { replyKey } from '../../services/api/queries';
 import { BROWSING_PATHS } from '../../services/reports/cachedLists';
 import { failedWith, failureText, problemText } from '../../utils/failure';
@@ -15,6 +16,9 @@ import { useReporting, useReportSheetState, type OpenReport, type ReportTarget }
 const OPEN_REPORTS = replyKey('GET /me/reports/open');
 
 const setVisible = (visible: boolean) => useReportSheetState.setState({ visible });
+
+const hasContacted = ({ id, shopId }: ReportTarget) =>
+  contactBook.getState().contacted.some(({ item }) => item.id === id || item.shopId === shopId);
 
 export type ReportSheetModel = ReturnType<typeof useReportSheet>;
 
@@ -70,7 +74,9 @@ export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
   });
 
   const post = (said: { reason: ReportReason; note?: string }) =>
-    sending.mutate({ body: { targetType: target.type, targetId: target.id, version: target.version, ...said } });
+    sending.mutate({
+      body: { targetType: target.type, targetId: target.id, version: target.version, contacted: hasContacted(target), ...said },
+    });
 
   const followUpError = blocking.error ?? (failedWith(undoing.error, 'not_found') ? null : undoing.error);
   const { error } = sending;

@@ -47,7 +47,15 @@ export function DecisionBar({ choices, write, acknowledgeChange }: Deciding) {
       {error && !isAsking ? <Callout tone="danger" text={failureText(error)} /> : null}
       {acknowledgeChange ? (
         <Callout tone="warning" text={t('staff.changed')}>
-          <Button label={t('staff.changedSeen')} variant="secondary" compact onPress={acknowledgeChange} />
+          <Button
+            label={t('staff.changedSeen')}
+            variant="secondary"
+            compact
+            onPress={() => {
+              close();
+              acknowledgeChange();
+            }}
+          />
         </Callout>
       ) : (
         <Row wrap>
