@@ -17,7 +17,7 @@ if (TEST_DATABASE_URL) {
   suites.push(jestSuite('postgres', ['--selectProjects=server'], { TEST_DATABASE_URL }));
 }
 say('Testing journeys in the browser…');
-suites.push(await journeySuite());
+suites.push(await journeySuite({ TEST_DATABASE_URL }));
 
 if (!TEST_DATABASE_URL) say('Tests that need PostgreSQL, Kannel or nginx were skipped: CONTRIBUTING.md says how to run them.');
 closeWithTotals(suites);

@@ -24,14 +24,14 @@ export const jestSuite = (name, args = [], env = {}) =>
     results => ({ passed: results.numPassedTests, failed: results.numFailedTests + results.numRuntimeErrorTestSuites })
   );
 
-export async function journeySuite() {
+export async function journeySuite(env) {
   const CHROMIUM_PATH = await browser();
   return counted(
     'journeys',
     report =>
       run('playwright', ['test', '--reporter=list,json'], {
         stdout: 'inherit',
-        env: { CHROMIUM_PATH, PLAYWRIGHT_JSON_OUTPUT_FILE: report },
+        env: { ...env, CHROMIUM_PATH, PLAYWRIGHT_JSON_OUTPUT_FILE: report },
       }),
     ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected + stats.flaky })
   );

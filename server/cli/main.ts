@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
-import { program } from 'commander';
+import { Argument, program } from 'commander';
 import { version } from '../../package.json';
 import { SetupError } from '../db/setupError';
 import type { DemoOptions } from './demo';
+import { say } from './progress';
 
 if (existsSync('.env')) process.loadEnvFile();
 
@@ -18,6 +19,15 @@ program
   .command('serve')
   .description('run for real users, on PostgreSQL and Kannel')
   .action(async () => (await import('./serve')).runServe());
+program
+  .command('moderator')
+  .description('give the moderator role to a phone number, or take it away')
+  .addArgument(new Argument('<action>').choices(['add', 'remove']))
+  .argument('<phone...>')
+  .action(async (action: 'add' | 'remove', phoneParts: string[]) => {
+    const [{ withDatabase }, { runModerator }] = await Promise.all([import('./storage'), import('./moderator')]);
+    say(await withDatabase(db => runModerator(db, action, phoneParts.join(' '))));
+  });
 program
   .command('backup <file>')
   .description('copy the database and photos into a new file; the server may be running')

@@ -37,4 +37,5 @@ export function superviseWorkers(count: number): void {
       workers.forEach(worker => worker.process.kill('SIGTERM'));
     });
   }
+  fork();
 }

@@ -28,6 +28,8 @@ export async function buildRealServer(settings: ServeSettings): Promise<Marketpl
       publicUrl: settings.PUBLIC_URL,
       mediaFolder: settings.MEDIA_DIR,
       webFolder: WEB_FOLDER,
+      androidCertificates: settings.ANDROID_CERTIFICATES,
+      appleTeamId: settings.APPLE_TEAM_ID,
     },
   });
 }

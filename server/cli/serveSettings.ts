@@ -50,6 +50,16 @@ const SERVE_SETTINGS = {
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).refine(range => !range.endsWith('/0'))))
     .default([])
     .describe("your proxies' IP addresses or ranges, such as 127.0.0.1,10.0.0.0/8"),
+  ANDROID_CERTIFICATES: list
+    .transform(prints => prints.map(print => print.toUpperCase()))
+    .pipe(z.array(z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/)))
+    .optional()
+    .describe("the SHA-256 fingerprints of the Android app's signing certificates, as keytool prints them"),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[0-9A-Z]{10}$/)
+    .optional()
+    .describe("the ten characters of the iOS app's team id"),
   HOST: z.string().default('127.0.0.1').describe('the address to listen on'),
   PORT: port,
   WORKERS: count

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
-import type { Database } from '../db/database';
+import type { Db } from '../db/database';
 import { openPostgres } from '../db/postgres';
 import { SetupError } from '../db/setupError';
 import { requireSettings } from './settings';
@@ -32,6 +32,10 @@ export function requireData({ databaseUrl, databaseFolder }: Storage): void {
   throw new SetupError(`There is no database in ${path.dirname(databaseFolder)}. Set DATABASE_URL, or DATA_DIR for a demo.`);
 }
 
-export async function openDatabase({ databaseUrl, databaseFolder }: Storage): Promise<Database> {
-  return databaseUrl ? openPostgres(databaseUrl) : (await import('../db/embedded')).openEmbedded(databaseFolder);
+export async function withDatabase<T>(work: (db: Db) => Promise<T>): Promise<T> {
+  const storage = configuredStorage();
+  requireData(storage);
+  const { databaseUrl, databaseFolder } = storage;
+  const database = await (databaseUrl ? openPostgres(databaseUrl) : (await import('../db/embedded')).openEmbedded(databaseFolder));
+  return work(database.db).finally(() => database.close());
 }

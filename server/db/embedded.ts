@@ -84,7 +84,7 @@ export async function openEmbedded(folder?: string): Promise<EmbeddedDatabase> {
   return {
     db: db as unknown as Db,
     upkeep,
-    snapshot: () => client.runExclusive(() => client.dumpDataDir('gzip')),
+    snapshot: () => client.dumpDataDir('gzip'),
     async close() {
       clearInterval(timer);
       await lastUpkeep;

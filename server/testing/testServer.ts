@@ -2,31 +2,17 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { Client } from 'pg';
 import { WebSocket } from 'ws';
-import { newId } from '../db/columns';
 import { openEmbedded } from '../db/embedded';
 import { openPostgres } from '../db/postgres';
 import { buildDemoServer } from '../demo/demoServer';
 import { peopleAt } from './people';
+import { scratchPostgres } from './scratchPostgres';
 
 const { TEST_DATABASE_URL } = process.env;
 
 /** Races need real connections: the embedded database has only one. */
 export const onPostgres = TEST_DATABASE_URL ? test : test.skip;
-
-async function administer(statement) {
-  const client = new Client({ connectionString: TEST_DATABASE_URL });
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
-}
-
-/** A new database on the PostgreSQL at TEST_DATABASE_URL. */
-export async function scratchPostgres() {
-  const name = `test_${newId()}`;
-  await administer(`create database ${name}`);
-  return { url: new URL(`/${name}`, TEST_DATABASE_URL).href, drop: () => administer(`drop database ${name} with (force)`) };
-}
 
 /** The real server on a free port, with an empty database: PostgreSQL if TEST_DATABASE_URL is set, else the embedded one. */
 export async function startTestServer() {

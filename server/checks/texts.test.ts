@@ -1,0 +1,77 @@
+import { LIMITS } from '@marketplace/contract/limits';
+import { workshop } from '../testing/commandLine';
+import { canServe, startKannel } from '../testing/kannel';
+import { caller, newPhone } from '../testing/people';
+
+jest.setTimeout(240_000);
+const shop = workshop();
+afterAll(shop.clear);
+
+const askCode = (url, phone, headers = {}) => caller(url).send('POST', '/auth/otp/request', { phone }, headers);
+const refusal = (status, code) => ({ status, body: { code } });
+
+(canServe ? describe : describe.skip)('serve with Kannel', () => {
+  let kannel, server;
+  const serve = async (env = {}) => shop.serve({ ...(await shop.serveSettings()), KANNEL_URL: kannel.KANNEL_URL, ...env });
+  beforeAll(async () => {
+    kannel = await startKannel(shop);
+    server = await serve({ SMS_CALLING_CODES: '+243, 32' });
+  });
+
+  test('a person signs in with the code that the network delivered, and not with the stand-in', async () => {
+    const phone = newPhone();
+    const text = await kannel.textAfter(phone, () => askCode(server.url, phone));
+    expect(text).toMatch(/^\d{6} est votre code .*Ne le donnez à personne\.$/);
+    const verify = code => caller(server.url).send('POST', '/auth/otp/verify', { phone, code });
+    const code = text.slice(0, 6);
+    expect(await verify(code === '123456' ? '654321' : '123456')).toMatchObject(refusal(422, 'wrong_code'));
+    expect(await verify(code)).toMatchObject({ status: 200, body: { user: { phone } } });
+  });
+
+  test("it starts with the operator's rate, and with no sample or demo moderator", async () => {
+    const guest = caller(server.url);
+    expect(await guest.get('/info')).toMatchObject({ demo: false, publicUrl: 'https://market.example' });
+    expect(await guest.get('/exchange-rate')).toMatchObject({ cdfPerUsd: 2900 });
+    expect((await guest.get('/feed')).items).toEqual([]);
+    expect((await (await kannel.signIn(server.url, '+243810000001')).get('/me')).role).toBe('user');
+  });
+
+  test('texts go only to the allowed countries', async () => {
+    expect(await askCode(server.url, '+33612345678')).toMatchObject(refusal(422, 'sms_country'));
+    await kannel.signIn(server.url, '+32470123456');
+    expect(kannel.textsTo('+33612345678')).toEqual([]);
+  });
+
+  test("signing in again and again does not reset a number's texts for the day", async () => {
+    const phone = newPhone();
+    for (let sent = 0; sent < LIMITS.textsPerNumberPerDay; sent++) await kannel.signIn(server.url, phone);
+    expect(await askCode(server.url, phone)).toMatchObject(refusal(429, 'too_many'));
+  });
+
+  test("the day's total holds against simultaneous requests, and the log says why", async () => {
+    const thrifty = await serve({ SMS_PER_DAY: '3', WORKERS: '2' });
+    const replies = await Promise.all(Array.from({ length: 8 }, () => askCode(thrifty.url, newPhone())));
+    expect(replies.map(reply => reply.body.code ?? 'sent').sort()).toEqual([...Array(3).fill('sent'), ...Array(5).fill('sms_unavailable')]);
+    await thrifty.printed(/SMS_PER_DAY is used up/);
+  });
+
+  test("a gateway that is down, or refuses the password, gives a clear error and uses up nobody's tries", async () => {
+    for (const [env, cause] of [
+      [{ KANNEL_URL: (await shop.serveSettings()).KANNEL_URL }, /Kannel refused the connection/],
+      [{ KANNEL_PASSWORD: 'not-the-password' }, /Kannel answered 403/],
+    ]) {
+      const broken = await serve(env);
+      const phone = newPhone();
+      for (let tries = 0; tries <= LIMITS.codesPerNumberPerHour; tries++) {
+        expect(await askCode(broken.url, phone)).toMatchObject(refusal(503, 'sms_unavailable'));
+      }
+      await broken.printed(cause);
+      expect((await broken.stop()).output).not.toMatch(/kannel-password|not-the-password/);
+    }
+  });
+
+  test('a gateway with no link to a network gives the same error', async () => {
+    await kannel.loseNetwork();
+    expect(await askCode(server.url, newPhone())).toMatchObject(refusal(503, 'sms_unavailable'));
+  });
+});
