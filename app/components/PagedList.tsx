@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Column } from './Layout';
+import { PullControl } from './PullControl';
 import { QueryView, type Loadable } from './QueryView';
 import { Spinner } from './Spinner';
 
@@ -70,8 +71,7 @@ export function PagedList<Item>({ pages, renderItem, header, empty, skeleton, ga
       ListFooterComponent={<ListEnd pages={pages} />}
       onEndReached={() => pages.hasNextPage && !pages.isFetchingNextPage && !pages.isFetchNextPageError && pages.fetchNextPage()}
       onEndReachedThreshold={1.5}
-      refreshing={isPulled && !pages.isPaused}
-      onRefresh={pull}
+      refreshControl={<PullControl refreshing={isPulled && !pages.isPaused} onRefresh={pull} />}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={DISMISS_KEYBOARD}
       maintainVisibleContentPosition={STAY_AT_TOP}

@@ -3,15 +3,20 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useWidth } from '../hooks/useWidth';
 import { CONTENT_WIDTH, SPACE } from '../utils/theme';
 
-export const SIDE_WIDTH = 300;
+interface Props {
+  sidebar: ReactNode;
+  width: number;
+  children: ReactNode;
+}
 
 /** On a desktop, puts `sidebar` to the left of a list, and each scrolls by itself. A narrower screen gets the list alone. */
-export function WithSidebar({ sidebar, children }: { sidebar: ReactNode; children: ReactNode }) {
+export function WithSidebar({ sidebar, width, children }: Props) {
   const { isDesktop } = useWidth();
+  const size = { width };
   return (
     <View style={styles.page}>
       {isDesktop && (
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.side} contentContainerStyle={styles.sideContent}>
+        <ScrollView keyboardShouldPersistTaps="handled" style={[styles.side, size]} contentContainerStyle={styles.sideContent}>
           {sidebar}
         </ScrollView>
       )}
@@ -22,7 +27,7 @@ export function WithSidebar({ sidebar, children }: { sidebar: ReactNode; childre
 
 const styles = StyleSheet.create({
   page: { flex: 1, flexDirection: 'row', width: '100%', maxWidth: CONTENT_WIDTH.wide, alignSelf: 'center' },
-  side: { width: SIDE_WIDTH, flexGrow: 0, flexShrink: 0 },
+  side: { flexGrow: 0, flexShrink: 0 },
   sideContent: { gap: SPACE.md, padding: SPACE.md, paddingRight: SPACE.xs },
   list: { flex: 1, minWidth: 0 },
 });

@@ -41,11 +41,21 @@ export const attributeRows = (category: CategoryId, attributes: Attributes, lang
     return value === undefined ? [] : [{ attribute, label: attribute.label[language], text: attributeText(attribute, value, language) }];
   });
 
+const RANGE_FROM = 4;
+
+/** "39–45" for a long unbroken run of sizes. */
+function briefText({ attribute, text }: AttributeRow, value: AttributeValue | undefined): string {
+  if (attribute.type !== 'choices' || !Array.isArray(value) || value.length < RANGE_FROM) return text;
+  const places = value.map(id => attribute.choices.findIndex(choice => choice.id === id));
+  const isUnbroken = Math.max(...places) - Math.min(...places) === value.length - 1;
+  return isUnbroken ? text.replace(/, .*, /, '–') : text;
+}
+
 /** The line under a card's title: "128 Go · 8 Go RAM". */
 export const leadingAttributesText = (category: CategoryId, attributes: Attributes, language: Language): string =>
   attributeRows(category, attributes, language)
     .filter(row => row.attribute.leading)
-    .map(row => row.text)
+    .map(row => briefText(row, attributes[row.attribute.name]))
     .join(' · ');
 
 /** The sizes that a buyer picks from. */

@@ -38,7 +38,7 @@ export function ShopLink({ shop }: { shop: Shop }) {
         <AppText variant="strong">{shop.name}</AppText>
         <RatingMark of={shop} />
         <AppText variant="small" colour="muted">
-          {`${placeText(shop.city)} · ${t('browse.shop.joined', { date: monthText(shop.createdAt) })}`}
+          {`${placeText(shop.city)}\n${t('browse.shop.joined', { date: monthText(shop.createdAt) })}`}
         </AppText>
         <ShopBadges shop={shop} />
       </Column>

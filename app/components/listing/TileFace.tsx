@@ -34,6 +34,9 @@ export function useTileWords(card: ListingCard): TileWords {
   return { price, facts, place, spoken: spoken.filter(Boolean).join(', ') };
 }
 
+// French sets its quotation marks apart with a space, where a line must not break.
+const withQuotesAttached = (text: string) => text.replace(/« /g, '«\u00A0').replace(/ »/g, '\u00A0»');
+
 export type TileShape = 'full' | 'brief' | 'roomy';
 
 interface Props {
@@ -83,7 +86,7 @@ export function WordedFace({ card, picture, shape = 'full', words: { price, fact
           )}
         </View>
         <AppText variant="small" numberOfLines={lines(shape === 'brief' ? 1 : 2)}>
-          {card.title}
+          {withQuotesAttached(card.title)}
         </AppText>
         {shape !== 'brief' && (
           <>

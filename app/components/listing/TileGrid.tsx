@@ -64,7 +64,8 @@ export function TileGrid({ pages, besideWidth, isHeldBack, onOpen, onUnsaved, ..
       getItemType={typeOf}
       overrideItemLayout={spanHeadings}
       renderItem={renderEntry}
-      skeleton={<TileSkeletons besideWidth={besideWidth} />}
+      // A new skeleton under a header that has grown, since one pushed down would count as a shift of the page.
+      skeleton={<TileSkeletons key={String(isHeldBack)} besideWidth={besideWidth} />}
     />
   );
 }

@@ -39,7 +39,6 @@ export function useItemScreen() {
   useViewCount(isPublic && !isOwn ? id : undefined);
 
   const [picked, pickSize] = useState<string>();
-  const [isSizeAsked, setSizeAsked] = useState(false);
   const sizes = listing?.category ? offeredSizes(listing.category, listing.attributes) : [];
   const size = sizes.length === 1 ? sizes[0]?.id : sizes.find(choice => choice.id === picked)?.id;
 
@@ -52,7 +51,7 @@ export function useItemScreen() {
     isOwn,
     isPublic,
     sizeLabel: sizes.find(choice => choice.id === size)?.label[language],
-    sizing: { sizes, size, pickSize, isMissing: isSizeAsked && !size, ask: () => setSizeAsked(true) },
+    sizing: { sizes, size, pickSize },
   };
 }
 

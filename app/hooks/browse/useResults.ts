@@ -64,7 +64,8 @@ export function useResults(fixed?: CategoryId) {
     groups,
     active,
     total: facets?.total ?? undefined,
-    discountedCount: facets?.options.discounted?.true,
+    /** The first counts, which decide what options there are, have not come yet. */
+    isCounting: counted.isLoading && counted.failureCount === 0,
     pages: { ...pages, hasNextPage: pages.hasNextPage && !pages.isPlaceholderData, ...(isUnanswered && NOTHING) },
     isUpdating: pages.isPlaceholderData && !pages.isPaused,
     correctedTo: answer?.correctedTo,

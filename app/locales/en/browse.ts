@@ -1,6 +1,5 @@
 export const browse = {
   forYou: 'For you',
-  newestIn: 'Newest in {{city}}',
   otherCities: 'In other cities',
   noneInCity: 'Nothing in {{city}} yet',
   deals: 'Today’s deals',
@@ -20,7 +19,6 @@ export const browse = {
 
   city: {
     choose: 'Choose your city',
-    all: 'All cities',
     current: 'My city: {{city}}',
     locate: 'Use my location',
     locateHint: 'Your position stays on this device.',
@@ -37,7 +35,6 @@ export const browse = {
     recent: 'Recent searches',
     forget: 'Clear',
     forgetAll: 'Clear recent searches',
-    latest: 'New arrivals',
     results: 'Results',
     count_one: '{{count}} item',
     count_other: '{{count}} items',
@@ -70,7 +67,6 @@ export const browse = {
     myCity: 'My city only',
     discounted: 'Discounted only',
     more: '{{count}} more',
-    all: 'All',
   },
 
   sort: {
@@ -92,7 +88,6 @@ export const browse = {
     zoomOut: 'Zoom out',
     negotiable: 'Negotiable',
     size: 'Size',
-    pickSize: 'Pick a size first',
     freeDelivery: 'Free delivery',
     paidDelivery: 'Delivery: {{fee}}',
     inStock_one: '{{count}} available',
@@ -102,7 +97,6 @@ export const browse = {
     reference: 'Reference',
     views: 'Views',
     posted: 'Posted {{age}}',
-    seller: 'Seller',
     moreFromShop: 'More from this shop',
     similar: 'Similar items',
     soldHint: 'This item has been sold.',

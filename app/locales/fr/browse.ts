@@ -3,7 +3,6 @@ import type { Wording } from '../wording';
 
 export const browse: Wording<typeof english> = {
   forYou: 'Pour vous',
-  newestIn: 'Nouveautés à {{city}}',
   otherCities: 'Dans les autres villes',
   noneInCity: 'Rien à {{city}} pour l’instant',
   deals: 'Promos du jour',
@@ -23,7 +22,6 @@ export const browse: Wording<typeof english> = {
 
   city: {
     choose: 'Choisir ma ville',
-    all: 'Toutes les villes',
     current: 'Ma ville : {{city}}',
     locate: 'Utiliser ma position',
     locateHint: 'Votre position reste sur cet appareil.',
@@ -40,7 +38,6 @@ export const browse: Wording<typeof english> = {
     recent: 'Recherches récentes',
     forget: 'Effacer',
     forgetAll: 'Effacer les recherches récentes',
-    latest: 'Nouveautés',
     results: 'Résultats',
     count_one: '{{count}} article',
     count_other: '{{count}} articles',
@@ -73,7 +70,6 @@ export const browse: Wording<typeof english> = {
     myCity: 'Ma ville uniquement',
     discounted: 'En promo uniquement',
     more: '{{count}} de plus',
-    all: 'Tout',
   },
 
   sort: {
@@ -95,7 +91,6 @@ export const browse: Wording<typeof english> = {
     zoomOut: 'Zoom arrière',
     negotiable: 'À discuter',
     size: 'Taille',
-    pickSize: 'Choisissez d’abord une taille',
     freeDelivery: 'Livraison gratuite',
     paidDelivery: 'Livraison : {{fee}}',
     inStock_one: '{{count}} disponible',
@@ -105,7 +100,6 @@ export const browse: Wording<typeof english> = {
     reference: 'Référence',
     views: 'Vues',
     posted: 'Publié {{age}}',
-    seller: 'Vendeur',
     moreFromShop: 'Dans la même boutique',
     similar: 'Articles similaires',
     soldHint: 'Cet article a été vendu.',

@@ -15,10 +15,12 @@ import { useItemScreen } from '../../hooks/browse/useItemScreen';
 import { useShareLink } from '../../hooks/contact/useShareLink';
 import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
-import { ContactBar } from '../contact/ContactBar';
 import { QuickQuestions } from '../contact/QuickQuestions';
+import { AddToCartButton } from '../orders/AddToCartButton';
+import { ListingReviews } from '../orders/ListingReviews';
 import { ReportButton } from '../reports/ReportButton';
 import { ItemDetails } from './ItemDetails';
+import { ItemFooter } from './ItemFooter';
 import { ItemLayout } from './ItemLayout';
 import { ItemSummary } from './ItemSummary';
 import { PhotoStage } from './PhotoStage';
@@ -65,7 +67,7 @@ export function ItemScreen() {
           </>
         )
       }
-      footer={item && isOnSale && !isOwn && <ContactBar item={item} size={sizeLabel} />}
+      footer={item && isOnSale && !isOwn && <ItemFooter item={item} size={sizeLabel} />}
     >
       <ItemLayout
         photos={<PhotoStage photos={listing?.photos} cover={card?.photo} />}
@@ -75,6 +77,7 @@ export function ItemScreen() {
             {listing && !isPublic && <Callout tone="warning" icon={mdiEyeOffOutline} text={t('browse.item.notPublic')} />}
             {listing?.state === 'sold' && <Callout tone="neutral" text={t('browse.item.soldHint')} />}
             {listing?.state === 'live' && <SizeChoice {...sizing} />}
+            {listing && <AddToCartButton listing={listing} size={sizing.size} />}
           </>
         }
         seller={
@@ -87,7 +90,12 @@ export function ItemScreen() {
             </>
           )
         }
-        details={details}
+        details={
+          <>
+            {details}
+            {listing && isPublic && <ListingReviews listing={listing} />}
+          </>
+        }
         related={listing && isPublic && <RelatedItems listing={listing} />}
       />
     </ScreenFrame>

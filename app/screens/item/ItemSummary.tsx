@@ -16,7 +16,7 @@ import { useWords } from '../../hooks/useWords';
 import type { Tint } from '../../utils/theme';
 import { ageText, dateText } from '../../utils/time';
 
-export function Fact({ icon, text, colour = 'muted' }: { icon: string; text: string; colour?: Tint }) {
+function Fact({ icon, text, colour = 'muted' }: { icon: string; text: string; colour?: Tint }) {
   return (
     <Row align="flex-start">
       <Icon path={icon} size={20} colour={colour} />

@@ -8,18 +8,14 @@ interface Props {
   sizes: Choice[];
   size: string | undefined;
   pickSize: (size: string) => void;
-  /** Something needed a size, and none is picked. */
-  isMissing: boolean;
 }
 
-export function SizeChoice({ sizes, size, pickSize, isMissing }: Props) {
+export function SizeChoice({ sizes, size, pickSize }: Props) {
   const { t, language } = useWords();
   if (sizes.length === 0) return null;
   return (
     <View role="group" aria-label={t('browse.item.size')}>
-      <AppText variant="label" colour={isMissing ? 'danger' : 'text'} role={isMissing ? 'alert' : undefined}>
-        {t(isMissing ? 'browse.item.pickSize' : 'browse.item.size')}
-      </AppText>
+      <AppText variant="label">{t('browse.item.size')}</AppText>
       <ChipRow>
         {sizes.map(({ id, label }) => (
           <Chip key={id} label={label[language]} selected={id === size} onPress={() => pickSize(id)} />

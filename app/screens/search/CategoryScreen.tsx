@@ -50,7 +50,7 @@ function CategoryPage({ category }: { category: CategoryId }) {
       scrolls={false}
       actions={<IconButton icon={mdiMagnify} label={t('browse.search.within', { category: title })} onPress={searchWithin} />}
     >
-      <ResultsView results={results} intro={shortcuts} introduced={SHORTCUTS} />
+      <ResultsView results={results} intro={!results.isCounting && shortcuts} isSettling={results.isCounting} introduced={SHORTCUTS} />
     </ScreenFrame>
   );
 }

@@ -1,6 +1,8 @@
 import { COLOUR_IDS } from '@marketplace/contract/catalogue/colours';
 import { CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
 import { ColourSwatch } from '../../components/listing/ColourSwatch';
@@ -15,13 +17,13 @@ const SHOWN_AT_FIRST = 8;
 interface Props {
   group: FilterGroup;
   results: Results;
-  /** One line from edge to edge, in place of wrapping. */
+  /** One line from edge to edge that starts with the filter's name, in place of wrapping. */
   scrolls?: boolean;
   /** Holds nothing back behind "more". */
   whole?: boolean;
 }
 
-export function OptionChips({ group: { name, options }, results, scrolls, whole }: Props) {
+export function OptionChips({ group: { name, label, options }, results, scrolls, whole }: Props) {
   const { t } = useWords();
   const [isUnfolded, setUnfolded] = useState(false);
   const showsAll = whole || isUnfolded || options.length <= SHOWN_AT_FIRST + 1;
@@ -29,6 +31,11 @@ export function OptionChips({ group: { name, options }, results, scrolls, whole 
 
   return (
     <ChipRow scrolls={scrolls} inset={scrolls}>
+      {scrolls && (
+        <AppText aria-hidden variant="small" colour="muted" style={styles.name}>
+          {label}
+        </AppText>
+      )}
       {shown.map(({ value, ...option }) => {
         const colour = name === 'colour' ? oneOf(COLOUR_IDS, value) : undefined;
         const category = name === 'category' ? oneOf(CATEGORY_IDS, value) : undefined;
@@ -53,3 +60,5 @@ export function OptionChips({ group: { name, options }, results, scrolls, whole 
     </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({ name: { minWidth: 50 } });

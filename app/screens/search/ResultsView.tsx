@@ -9,7 +9,7 @@ import { SectionHeading } from '../../components/listing/SectionHeading';
 import { TileGrid, type TileGridRef } from '../../components/listing/TileGrid';
 import { Panel } from '../../components/Panel';
 import { Spinner } from '../../components/Spinner';
-import { SIDE_WIDTH, WithSidebar } from '../../components/WithSidebar';
+import { WithSidebar } from '../../components/WithSidebar';
 import type { Results } from '../../hooks/browse/useResults';
 import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../hooks/useWords';
@@ -17,6 +17,8 @@ import { SPACE } from '../../utils/theme';
 import { FilterBar } from './FilterBar';
 import { FilterForm } from './FilterForm';
 import { SortButton } from './SortButton';
+
+const SIDE_WIDTH = 300;
 
 interface Props {
   results: Results;
@@ -75,7 +77,7 @@ export function ResultsView({ results, intro, introduced = [], isSettling, onOpe
   return (
     <>
       {!isDesktop && <FilterBar results={results} except={introduced} />}
-      <WithSidebar sidebar={sidebar}>
+      <WithSidebar width={SIDE_WIDTH} sidebar={sidebar}>
         <TileGrid
           ref={grid}
           pages={results.pages}

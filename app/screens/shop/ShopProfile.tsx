@@ -1,20 +1,21 @@
 import type { Shop } from '@marketplace/contract/api/shops';
 import { placeText } from '@marketplace/contract/cities';
-import { mdiAccountMultipleOutline, mdiCalendarOutline, mdiCheck, mdiMapMarkerOutline, mdiPlus } from '@mdi/js';
+import { mdiAccountMultipleOutline, mdiCheck, mdiPlus, mdiStarOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
+import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { RatingMark } from '../../components/listing/RatingMark';
 import { ShopBadges } from '../../components/listing/ShopLink';
 import { Panel } from '../../components/Panel';
 import { useFollow } from '../../hooks/browse/useSaved';
 import { useWords } from '../../hooks/useWords';
+import { SPACE } from '../../utils/theme';
 import { monthText } from '../../utils/time';
-import { Fact } from '../item/ItemSummary';
 
 export function FollowButton({ shopId }: { shopId: string }) {
   const { t } = useWords();
@@ -35,30 +36,41 @@ export function ShopProfile({ shop, children }: { shop: Shop; children?: ReactNo
   const { t } = useWords();
   return (
     <Panel>
-      <Row gap="md">
+      <Row gap="md" align="flex-start" wrap>
         <Avatar name={shop.name} url={shop.avatarUrl} size={72} />
-        <Column gap="xs" grow>
+        <Column gap="xs" style={styles.identity}>
           <AppText variant="title" level={1}>
             {shop.name}
           </AppText>
-          <RatingMark of={shop} />
-          {shop.ratingCount === 0 && (
+          <AppText variant="small" colour="muted">
+            {`${placeText(shop.city)}\n${t('browse.shop.joined', { date: monthText(shop.createdAt) })}`}
+          </AppText>
+          <ShopBadges shop={shop} />
+        </Column>
+      </Row>
+      <Row wrap style={styles.standing}>
+        <Row gap="xs">
+          <Icon path={mdiAccountMultipleOutline} size={18} colour="muted" />
+          <AppText variant="label">{t('browse.shop.followers', { count: shop.followerCount })}</AppText>
+        </Row>
+        <RatingMark of={shop} />
+        {shop.ratingCount === 0 && (
+          <Row gap="xs">
+            <Icon path={mdiStarOutline} size={18} colour="muted" />
             <AppText variant="small" colour="muted">
               {t('browse.shop.noReviews')}
             </AppText>
-          )}
-        </Column>
+          </Row>
+        )}
       </Row>
-      <Column gap="sm">
-        <ShopBadges shop={shop} />
-        <Fact icon={mdiMapMarkerOutline} text={placeText(shop.city)} />
-        <Fact icon={mdiAccountMultipleOutline} text={t('browse.shop.followers', { count: shop.followerCount })} />
-        <Fact icon={mdiCalendarOutline} text={t('browse.shop.joined', { date: monthText(shop.createdAt) })} />
-      </Column>
       {shop.suspended && <Callout tone="danger" text={t('browse.shop.suspended')} />}
       {children}
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ follow: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  follow: { flexGrow: 1 },
+  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  standing: { columnGap: SPACE.md },
+});

@@ -7,15 +7,18 @@ import { SectionHeading } from '../../components/listing/SectionHeading';
 import { TileGrid } from '../../components/listing/TileGrid';
 import { QueryView } from '../../components/QueryView';
 import { ScreenFrame } from '../../components/ScreenFrame';
-import { SIDE_WIDTH, WithSidebar } from '../../components/WithSidebar';
+import { WithSidebar } from '../../components/WithSidebar';
 import { useShopScreen } from '../../hooks/browse/useShopScreen';
 import { useShareLink } from '../../hooks/contact/useShareLink';
 import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../hooks/useWords';
+import { SPACE } from '../../utils/theme';
 import { ShopContact } from '../contact/ShopContact';
 import { BlockButton } from '../reports/BlockButton';
 import { ReportButton } from '../reports/ReportButton';
 import { FollowButton, ShopProfile } from './ShopProfile';
+
+const SIDE_WIDTH = 372;
 
 export function ShopScreen() {
   const { t } = useWords();
@@ -45,13 +48,13 @@ export function ShopScreen() {
     >
       <QueryView query={query}>
         {shop => (
-          <WithSidebar sidebar={about(shop)}>
+          <WithSidebar width={SIDE_WIDTH} sidebar={about(shop)}>
             <TileGrid
               pages={listings}
               besideWidth={isDesktop ? SIDE_WIDTH : 0}
               empty={isBlocked ? blocked : undefined}
               header={
-                <Column gap="sm">
+                <Column gap="xs" style={styles.header}>
                   {!isDesktop && about(shop)}
                   <SectionHeading title={t('browse.shop.listings')} />
                 </Column>
@@ -75,4 +78,4 @@ function ShopActions({ shop }: { shop: Shop }) {
   );
 }
 
-const styles = StyleSheet.create({ report: { flexShrink: 1 } });
+const styles = StyleSheet.create({ report: { flexShrink: 1 }, header: { marginBottom: -SPACE.sm } });
