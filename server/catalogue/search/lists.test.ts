@@ -8,6 +8,8 @@ import { publishedColumns } from '../publishing';
 import { rememberWords } from './knownWords';
 
 const market = serverForTests();
+const DAY_MS = 24 * 3600 * 1000;
+const TODAY = Math.floor(Date.now() / DAY_MS) * DAY_MS;
 const RATE = 2500;
 const PLACES = ['kinshasa', 'goma', 'bukavu', 'matadi'];
 
@@ -23,11 +25,11 @@ const stock = fc
       currency: fc.constantFrom('CDF', 'USD'),
       dollars: fc.integer({ min: 1, max: 30 }),
       discount: fc.constantFrom('none', 'none', 'open', 'running', 'ended'),
-      minute: fc.nat(300),
+      age: fc.nat(300),
     }),
     { seed: 5, numRuns: 1100, unbiased: true }
   )
-  .map(({ rare, storage, dollars, discount, minute, ...fields }, i) => {
+  .map(({ rare, storage, dollars, discount, age, ...fields }, i) => {
     const priceMinor = dollars * 100 * (fields.currency === 'CDF' ? RATE : 1);
     return {
       ...BLANK_LISTING,
@@ -38,7 +40,7 @@ const stock = fc
       priceMinor,
       oldPriceMinor: discount === 'none' ? null : priceMinor * 2,
       discountEndsAt: { running: '2090-01-01T00:00:00Z', ended: '2020-01-01T00:00:00Z' }[discount] ?? null,
-      publishedAt: new Date(Date.UTC(2024, 0, 1, 0, minute)),
+      publishedAt: new Date(TODAY - age * 2 * DAY_MS),
     };
   });
 

@@ -3,10 +3,10 @@ import { CURRENCY_IDS } from '@marketplace/contract/money';
 import { priceNow } from '@marketplace/contract/pricing';
 import { and, sql, type SQL } from 'drizzle-orm';
 import { unseen } from '../../db/prepared';
-import { listings, PRICE_BANDS } from '../../db/tables/listings';
+import { listings, PRICE_BANDS, TIME_BANDS } from '../../db/tables/listings';
 import { asPublished, type CardRow } from '../cards';
 import { priceNowSql } from '../offers';
-import { priceSlices } from './priceBands';
+import { priceSlices, timeSlices, type Slice } from './bands';
 import { indexedSql, type SelectionShape } from './selection';
 
 export type Order = { by: 'newest' } | { by: 'nearest'; city: string } | { by: 'price_asc' | 'price_desc'; cdfPerUsd: number };
@@ -20,14 +20,11 @@ interface OrderSql {
   window(shape: SelectionShape): SQL;
   /** How many rows the first window holds for each one wanted, and the most that any window is worth. */
   windowSizes: [perRow: number, most: number];
-  /** The rows past the position that pass `where`, in no order, read from the token index. */
-  gather(where: SQL): SQL;
-  /** The same, but it may stop after the first `take`. It reads the index many times. */
-  gatherFirst?(where: SQL): SQL;
+  /** Holds for rows past the position. */
+  after: SQL;
+  /** For an order that can be cut into slices: holds for the rows of `slice`. */
+  inSlice?: SQL;
 }
-
-// "offset 0" and "is true" stop the planner from walking an ordered index instead, which could read the whole table for one match.
-const gatherPast = (after: SQL) => (where: SQL) => sql`select * from ${listings} where ${where} and (${after}) is true offset 0`;
 
 const { id, publishedAt, city, currency, priceMinor, oldPriceMinor, discountEndsAt } = listings;
 const window = unseen('window', 'int');
@@ -38,8 +35,9 @@ const isOlder = sql`(${publishedAt}, ${id}) < (${unseen('time', 'timestamptz')},
 const newest: OrderSql = {
   orderBy: byTime,
   window: shape => sql`select * from ${listings} where ${indexedSql(shape)} and ${isOlder} order by ${byTime} limit ${window}`,
-  windowSizes: [40, 8000],
-  gather: gatherPast(isOlder),
+  windowSizes: [20, 2000],
+  after: isOlder,
+  inSlice: sql`${TIME_BANDS} && slice.bands and (${publishedAt} >= to_timestamp(slice.low) and ${publishedAt} < to_timestamp(slice.high)) is true`,
 };
 
 const cities = sql`${unseen('cities', 'text[]')}::text[]`;
@@ -49,7 +47,7 @@ const rank = sql`array_position(${cities}, ${city})`;
 const nearest: OrderSql = {
   orderBy: sql`${rank}, ${byTime}`,
   windowSizes: [20, 6000],
-  gather: gatherPast(sql`${rank} > ${lastRank} or ${rank} = ${lastRank} and ${isOlder}`),
+  after: sql`${rank} > ${lastRank} or ${rank} = ${lastRank} and ${isOlder}`,
   window: shape => sql`
     select ${listings}.* from unnest(${cities}) with ordinality as place (city, rank), lateral (
       select * from ${listings} where ${indexedSql(shape)} and ${city} = place.city
@@ -77,21 +75,13 @@ function byPrice(direction: 'asc' | 'desc'): OrderSql {
         return sql`(select * from ${listings} where ${where} order by ${stored} ${way}, ${id} ${way} limit ${window})`;
       })
     );
-  const gather = gatherPast(sql`(${francs}, ${id}) ${beyond} (${unseen('figure', 'float8')}, ${unseen('id', 'text')})`);
-  const [slices, take] = [unseen('slices', 'text'), unseen('take', 'int')];
-  const inSlice = sql`${PRICE_BANDS} && slice.bands and ${francs} >= slice.low and ${francs} < slice.high`;
   return {
     orderBy,
     window: ({ category }) =>
       sql`select * from (${sql.join(runs(indexedSql({ category })), sql` union all `)}) as ${listings} order by ${orderBy} limit ${window}`,
     windowSizes: [2, 800],
-    gather,
-    // Words go with prices: there may be 100,000 phones, and none among the cheapest things on sale.
-    gatherFirst: where => sql`
-      select ${listings}.*
-      from rows from (json_to_recordset(${slices}::json) as (low float8, high float8, bands int[])) with ordinality as slice,
-        lateral (select * from (${gather(sql`${where} and ${inSlice}`)}) as ${listings} order by ${orderBy} limit ${take}) as ${listings}
-      order by slice.ordinality limit ${take}`,
+    after: sql`(${francs}, ${id}) ${beyond} (${unseen('figure', 'float8')}, ${unseen('id', 'text')})`,
+    inSlice: sql`${PRICE_BANDS} && slice.bands and ${francs} >= slice.low and ${francs} < slice.high`,
   };
 }
 
@@ -117,16 +107,17 @@ export function orderValues(order: Order, position: Position | undefined): Recor
   return { ...values, rate: order.cdfPerUsd, priceCDF: cdf?.[0], idCDF: cdf?.[1], priceUSD: usd?.[0], idUSD: usd?.[1] };
 }
 
-/** The further parameter of `gatherFirst`. */
-export function slicesFrom(order: Order, position: Position | undefined): string | undefined {
-  if (!('cdfPerUsd' in order)) return undefined;
+// Another server's clock may be ahead of this one's.
+const CLOCK_SLACK_MS = 24 * 3600 * 1000;
+
+/** The slices that lie ahead, in the list's order. */
+export function slicesFrom(order: Order, position: Position | undefined): Slice[] | undefined {
+  const [figure, time = Infinity] = position ?? [];
+  if (order.by === 'nearest') return undefined;
+  if (order.by === 'newest') return timeSlices(Math.min(time, Date.now() + CLOCK_SLACK_MS));
   const slices = priceSlices(order.cdfPerUsd);
-  const [figure] = position ?? [];
-  const ahead =
-    order.by === 'price_asc'
-      ? slices.filter(({ high }) => high > (figure ?? 0))
-      : slices.filter(({ low }) => low <= (figure ?? Infinity)).reverse();
-  return JSON.stringify(ahead);
+  if (order.by === 'price_asc') return slices.filter(({ high }) => high > (figure ?? 0));
+  return slices.filter(({ low }) => low <= (figure ?? Infinity)).reverse();
 }
 
 export function positionOf(order: Order, cardRow: CardRow): Position {

@@ -6,9 +6,8 @@ import { shops } from '../../db/tables/shops';
 import { cardColumns, isListingShop, type CardRow } from '../cards';
 import { ORDER_SQL, orderValues, slicesFrom, type Order, type Position } from './orders';
 import { inPriceBands, selectedSql, selectionShape, selectionValues, type Selection, type SelectionShape } from './selection';
-import { hasPrefix } from './tokens';
 
-type Shape = SelectionShape & { by: Order['by']; method: 'walk' | 'gather' | 'gatherFirst' };
+type Shape = SelectionShape & { by: Order['by']; method: 'walk' | 'gather' | 'gatherBySlice' };
 
 // The subqueries below stand in for the table under its own name, which Drizzle's builder does not allow for bare columns.
 const columns = Object.fromEntries(
@@ -18,15 +17,27 @@ const columns = Object.fromEntries(
   ])
 );
 
+const wanted = unseen('take', 'int');
+
 function rowsBy({ by, method, ...shape }: Shape): SQL {
-  const { window, gather, gatherFirst = gather } = ORDER_SQL[by];
+  const { orderBy, window, after, inSlice } = ORDER_SQL[by];
   if (method === 'walk') return sql`select * from (${window(shape)}) as ${listings} where ${selectedSql(shape)}`;
-  return (method === 'gather' ? gather : gatherFirst)(and(selectedSql(shape), inPriceBands(shape)) as SQL);
+
+  // "is true" and "offset 0" stop the planner from walking an ordered index instead, which could read the whole table for one match.
+  const where = and(selectedSql(shape), inPriceBands(shape), sql`(${after}) is true`);
+  if (method === 'gather') return sql`select * from ${listings} where ${where} offset 0`;
+  return sql`
+    select ${listings}.*
+    from rows from (json_to_recordset(${unseen('slices', 'text')}::json) as (low float8, high float8, bands int[])) with ordinality as slice,
+      lateral (
+        select * from (select * from ${listings} where ${where} and ${inSlice} offset 0) as ${listings} order by ${orderBy} limit ${wanted}
+      ) as ${listings}
+    order by slice.ordinality limit ${wanted}`;
 }
 
 const readRows = preparedByShape((db, shape: Shape) => {
   const { orderBy } = ORDER_SQL[shape.by];
-  const page = sql`select * from (${rowsBy(shape)}) as ${listings} order by ${orderBy} limit ${unseen('take', 'int')}`;
+  const page = sql`select * from (${rowsBy(shape)}) as ${listings} order by ${orderBy} limit ${wanted}`;
   return db
     .select({ listing: columns })
     .from(sql`(${page}) as ${listings}`)
@@ -43,7 +54,8 @@ export interface Scan {
 
 /**
  * The next `take` cards, in about the same time however large the table. What is common is found by walking a window of rows in the
- * list's own order; what is rare, by gathering every match from the token index and sorting. The first window tells which it is.
+ * list's own order; what is rare, by gathering every match from the token index and sorting; what lies between, by gathering one
+ * slice of the order after another until the page is full.
  */
 export async function scanCards(db: Db, { viewerId, selection, order, after, take }: Scan): Promise<CardRow[]> {
   const values = { ...selectionValues(viewerId, selection), ...orderValues(order, after), take };
@@ -60,7 +72,6 @@ export async function scanCards(db: Db, { viewerId, selection, order, after, tak
   const window = Math.ceil((2 * perRow * take * take) / first.length);
   const second = window <= widest ? await read('walk', { window }) : [];
   if (second.length === take) return second;
-  // Each reading of the index would go through all of a prefix's entries again.
-  const slices = hasPrefix(selection.match) ? undefined : slicesFrom(order, after);
-  return read(slices ? 'gatherFirst' : 'gather', { slices });
+  const slices = slicesFrom(order, after);
+  return slices ? read('gatherBySlice', { slices: JSON.stringify(slices) }) : read('gather');
 }

@@ -4,7 +4,7 @@ import { unseen } from '../../db/prepared';
 import { listings, PRICE_BANDS } from '../../db/tables/listings';
 import { isDiscountedSql, priceNowSql } from '../offers';
 import { visibleTo } from '../visibility';
-import { bandsOf, type PriceRanges } from './priceBands';
+import { bandsOf, type PriceRanges } from './bands';
 
 /** Which live listings a list holds. */
 export interface Selection {

@@ -61,4 +61,3 @@ function termsQuery(terms: Term[], mark: string): string {
 
 export const anywhere = (terms: Term[]): string => termsQuery(terms, '');
 export const inTitle = (terms: Term[]): string => termsQuery(terms, TITLE_MARK);
-export const hasPrefix = (match: string): boolean => match.includes(':*');

@@ -482,7 +482,7 @@ CREATE INDEX "listings_by_price" ON "listings" USING btree ("currency","price_mi
 CREATE INDEX "listings_by_price_in_category" ON "listings" USING btree ("category","currency","price_minor","id") WHERE state = 'live';--> statement-breakpoint
 CREATE INDEX "listings_by_old_price" ON "listings" USING btree ("currency","old_price_minor","id") WHERE state = 'live' and discount_ends_at is not null;--> statement-breakpoint
 CREATE INDEX "listings_by_old_price_in_category" ON "listings" USING btree ("category","currency","old_price_minor","id") WHERE state = 'live' and discount_ends_at is not null;--> statement-breakpoint
-CREATE INDEX "listings_tokens" ON "listings" USING gin ("tokens",(array[floor(ln(price_minor::float8 + 1) * 6)::int * 2 + (currency = 'USD')::int, floor(ln(coalesce(old_price_minor, price_minor)::float8 + 1) * 6)::int * 2 + (currency = 'USD')::int])) WITH (fastupdate=off) WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_tokens" ON "listings" USING gin ("tokens",(array[floor(ln(price_minor::float8 + 1) * 6)::int * 2 + (currency = 'USD')::int, floor(ln(coalesce(old_price_minor, price_minor)::float8 + 1) * 6)::int * 2 + (currency = 'USD')::int]),(array[floor(date_part('epoch', published_at at time zone 'UTC') / 604800)::int, -1])) WITH (fastupdate=off) WHERE state = 'live';--> statement-breakpoint
 CREATE INDEX "listings_shown_in_shop" ON "listings" USING btree ("shop_id","published_at","id") WHERE state in ('live', 'sold');--> statement-breakpoint
 CREATE INDEX "listings_of_shop" ON "listings" USING btree ("shop_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "listings_pending" ON "listings" USING btree ("submitted_at","id") WHERE state = 'pending';--> statement-breakpoint

@@ -21,6 +21,13 @@ const bandOf = (price: string) => `floor(ln(${price}::float8 + 1) * ${BANDS_PER_
 /** Where the price and the old price fall on a logarithmic scale, so that the token index can narrow by price too. */
 export const PRICE_BANDS = sql.raw(`(array[${bandOf('price_minor')}, ${bandOf('coalesce(old_price_minor, price_minor)')}])`);
 
+export const TIME_BAND_SECONDS = 7 * 24 * 3600;
+export const ANY_TIME_BAND = -1;
+/** The week of publication, for the same purpose. */
+export const TIME_BANDS = sql.raw(
+  `(array[floor(date_part('epoch', published_at at time zone 'UTC') / ${TIME_BAND_SECONDS})::int, ${ANY_TIME_BAND}])`
+);
+
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 export const listings = pgTable(
@@ -82,7 +89,7 @@ export const listings = pgTable(
     index('listings_by_old_price').on(t.currency, t.oldPriceMinor, t.id).where(LIVE_WITH_DISCOUNT_END),
     index('listings_by_old_price_in_category').on(t.category, t.currency, t.oldPriceMinor, t.id).where(LIVE_WITH_DISCOUNT_END),
     // Without a pending list, which every search would have to read through.
-    index('listings_tokens').using('gin', t.tokens, PRICE_BANDS).with({ fastupdate: 'off' }).where(LIVE),
+    index('listings_tokens').using('gin', t.tokens, PRICE_BANDS, TIME_BANDS).with({ fastupdate: 'off' }).where(LIVE),
     index('listings_shown_in_shop')
       .on(t.shopId, t.publishedAt, t.id)
       .where(sql`state in ('live', 'sold')`),

@@ -1,5 +1,5 @@
 import { CURRENCY_IDS, MAX_MINOR, type Currency } from '@marketplace/contract/money';
-import { BANDS_PER_E } from '../../db/tables/listings';
+import { ANY_TIME_BAND, BANDS_PER_E, TIME_BAND_SECONDS } from '../../db/tables/listings';
 
 export type PriceRanges = Record<Currency, [min: number, max: number]>;
 
@@ -20,18 +20,35 @@ export function bandsOf(ranges: PriceRanges): number[] {
 const FIRST_EDGE = 50_000;
 const SLICE_RATIO = 1.6;
 
-export interface PriceSlice {
-  /** In hundredths of a franc; `high` belongs to the next slice. */
+/** A stretch of a list's order, and the bands that cover it. */
+export interface Slice {
+  /** In hundredths of a franc or in seconds; `high` belongs to the next slice. */
   low: number;
   high: number;
   bands: number[];
 }
 
 /** Every price, cut into slices from the cheapest up. */
-export function priceSlices(cdfPerUsd: number): PriceSlice[] {
-  const slices: PriceSlice[] = [];
+export function priceSlices(cdfPerUsd: number): Slice[] {
+  const slices: Slice[] = [];
   const dearest = Math.max(MAX_MINOR.CDF, MAX_MINOR.USD * cdfPerUsd);
   for (let low = 0, high = FIRST_EDGE; low <= dearest; low = high, high *= SLICE_RATIO)
     slices.push({ low, high, bands: bandsOf({ CDF: [low, high], USD: [low / cdfPerUsd, high / cdfPerUsd] }) });
   return slices;
+}
+
+const WEEKS_A_SLICE = [2, 3, 8, 16, 32];
+
+/** All time before `beforeMs`, cut into ever longer slices from the latest back. */
+export function timeSlices(beforeMs: number): Slice[] {
+  let end = Math.floor(beforeMs / 1000 / TIME_BAND_SECONDS) + 1;
+  const recent = WEEKS_A_SLICE.map(weeks => {
+    end -= weeks;
+    return {
+      low: end * TIME_BAND_SECONDS,
+      high: (end + weeks) * TIME_BAND_SECONDS,
+      bands: Array.from({ length: weeks }, (_, i) => end + i),
+    };
+  });
+  return [...recent, { low: 0, high: end * TIME_BAND_SECONDS, bands: [ANY_TIME_BAND] }];
 }
