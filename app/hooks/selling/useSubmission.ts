@@ -75,7 +75,7 @@ export function useSubmission(
     saveStatus: saveStatus(),
     isStalled: !online || Boolean(trouble),
     saveError: storageFailed ? t('selling.storageFailed') : isRefused ? failureText(trouble) : undefined,
-    canSubmit: online && state !== 'removed' && (hasChanges || state === 'needs_fix'),
+    canSubmit: online && state !== 'removed' && (hasChanges || state === 'draft' || state === 'needs_fix'),
     isSubmitting: submission.isPending,
     submit,
     deletion,
