@@ -3,7 +3,7 @@ import type { ScrollView, View } from 'react-native';
 
 export type Anchor = (field: string) => (view: View | null) => void;
 
-/** Scrolls a long form to the highest of some fields. */
+/** Scrolls a long form to the highest of some fields. What has no anchor is at the top. */
 export function useFieldAnchors() {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -13,12 +13,14 @@ export function useFieldAnchors() {
 
   function reveal(fields: string[]) {
     let highest = Infinity;
+    function riseTo(y: number) {
+      highest = Math.min(highest, y);
+      scroller.current?.scrollTo({ y: highest });
+    }
     for (const field of fields) {
-      if (!content.current) return;
-      views.current[field]?.measureLayout(content.current, (_x, y) => {
-        highest = Math.min(highest, y);
-        scroller.current?.scrollTo({ y: highest });
-      });
+      const view = views.current[field];
+      if (view && content.current) view.measureLayout(content.current, (_x, y) => riseTo(y));
+      else riseTo(0);
     }
   }
   return { scroller, content, anchor, reveal };

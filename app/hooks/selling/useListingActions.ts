@@ -83,6 +83,7 @@ export function useListingActions() {
 
   function open({ id, state }: OwnItem) {
     if (state === 'removed') go.to('Decisions');
+    else if (isPublicState(state)) go.to('Item', { ref: id });
     else go.to('EditListing', { id });
   }
 

@@ -3,6 +3,7 @@ import { CATALOGUE } from '@marketplace/contract/catalogue/table';
 import { nameKey } from '@marketplace/contract/text';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { ColourSwatch } from '../../../components/listing/ColourSwatch';
 import { Panel } from '../../../components/Panel';
 import { SelectField } from '../../../components/SelectField';
 import { TextField } from '../../../components/TextField';
@@ -15,8 +16,9 @@ export function DetailsPanel({ editor, anchor }: PanelProps) {
   const { t, language } = useWords();
   const { form, fields, edit, typing } = editor;
   const entry = form.category ? CATALOGUE[form.category] : undefined;
-  const brands = entry?.brands.filter(brand => nameKey(brand).startsWith(nameKey(form.brand ?? ''))) ?? [];
-  const colours = COLOUR_IDS.map(value => ({ value, label: COLOURS[value].label[language] }));
+  const isListed = entry?.brands.includes(fields.brand ?? '');
+  const brands = entry?.brands.filter(brand => isListed || nameKey(brand).startsWith(nameKey(form.brand ?? ''))) ?? [];
+  const colours = COLOUR_IDS.map(value => ({ value, label: COLOURS[value].label[language], leading: <ColourSwatch colour={value} /> }));
 
   return (
     <Panel title={t('selling.section.details')}>

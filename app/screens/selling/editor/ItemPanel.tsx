@@ -9,6 +9,7 @@ import { SelectField } from '../../../components/SelectField';
 import { TextField } from '../../../components/TextField';
 import { useTitleProposal } from '../../../hooks/selling/useTitleProposal';
 import { useWords } from '../../../hooks/useWords';
+import { CATEGORY_ICONS } from '../../../utils/categoryIcons';
 import { ChipField } from './ChipField';
 import type { PanelProps } from './panelProps';
 
@@ -36,7 +37,7 @@ export function ItemPanel({ editor, anchor }: PanelProps) {
       <View ref={anchor('category')}>
         <ChipField
           label={t('selling.field.category')}
-          options={CATEGORY_IDS.map(value => ({ value, label: CATALOGUE[value].label[language] }))}
+          options={CATEGORY_IDS.map(value => ({ value, label: CATALOGUE[value].label[language], icon: CATEGORY_ICONS[value] }))}
           value={form.category}
           error={errorAt('category')}
           onChange={category => edit({ category })}

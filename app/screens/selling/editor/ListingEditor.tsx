@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Column } from '../../../components/Layout';
 import { ScreenFrame } from '../../../components/ScreenFrame';
 import { useDraftForm } from '../../../hooks/selling/useDraftForm';
 import { useDraftPhotos } from '../../../hooks/selling/useDraftPhotos';
 import { useFieldAnchors } from '../../../hooks/selling/useFieldAnchors';
 import { useSubmission } from '../../../hooks/selling/useSubmission';
+import { useWidth } from '../../../hooks/useWidth';
+import { SPACE } from '../../../utils/theme';
 import { PhotosPanel } from '../photos/PhotosPanel';
+import { CardPreview, PREVIEW_WIDTH } from './CardPreview';
 import { DetailsPanel } from './DetailsPanel';
 import { EditorNotices } from './EditorNotices';
 import { GiveUpButton } from './GiveUpButton';
@@ -14,6 +17,8 @@ import { ItemPanel } from './ItemPanel';
 import { PlacePanel } from './PlacePanel';
 import { PricePanel } from './PricePanel';
 import { SubmitBar } from './SubmitBar';
+
+const IN_VIEW = Platform.select({ web: { position: 'sticky', top: SPACE.md } as unknown as ViewStyle });
 
 interface Props {
   draftId: string;
@@ -29,6 +34,7 @@ export function ListingEditor({ draftId, title, actions, onSubmitted, onDeleted 
   const album = useDraftPhotos(editor);
   const { scroller, content, anchor, reveal } = useFieldAnchors();
   const submission = useSubmission(editor, { onBlocked: reveal, onSubmitted, onDeleted });
+  const { isDesktop } = useWidth();
   const panel = { editor, anchor };
 
   return (
@@ -38,9 +44,8 @@ export function ListingEditor({ draftId, title, actions, onSubmitted, onDeleted 
       scrollRef={scroller}
       footer={<SubmitBar submission={submission} isPreparing={album.preparing > 0} />}
     >
-      <View ref={content} style={submission.isSubmitting && styles.frozen}>
-        <View ref={anchor('conflict')} />
-        <Column>
+      <View ref={content} style={[styles.columns, submission.isSubmitting && styles.frozen]}>
+        <Column grow>
           <EditorNotices editor={editor} submission={submission} />
           <View ref={anchor('photos')}>
             <PhotosPanel album={album} error={editor.errorAt('photos')} isStalled={submission.isStalled} />
@@ -49,11 +54,21 @@ export function ListingEditor({ draftId, title, actions, onSubmitted, onDeleted 
           <PricePanel {...panel} />
           <DetailsPanel {...panel} />
           <PlacePanel {...panel} />
+          {!isDesktop && <CardPreview editor={editor} />}
           {editor.draft && <GiveUpButton submission={submission} />}
         </Column>
+        {isDesktop && (
+          <View style={[styles.aside, IN_VIEW]}>
+            <CardPreview editor={editor} />
+          </View>
+        )}
       </View>
     </ScreenFrame>
   );
 }
 
-const styles = StyleSheet.create({ frozen: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.lg },
+  aside: { width: PREVIEW_WIDTH },
+  frozen: { pointerEvents: 'none' },
+});

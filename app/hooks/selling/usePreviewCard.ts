@@ -1,0 +1,22 @@
+import type { ListingCard } from '@marketplace/contract/api/listings';
+import { useReply } from '../api/useReply';
+import { useUser } from '../session/useUser';
+import type { DraftFormState } from './useDraftForm';
+
+/** The draft as a card, once it says enough to make one. */
+export function usePreviewCard({ id, form, fields }: DraftFormState): ListingCard | null {
+  const shopId = useUser()?.shopId ?? '';
+  const shop = useReply('GET /shops/:id', { params: { id: shopId }, enabled: shopId !== '' }).data;
+  const { title, category, attributes, priceMinor, currency, city } = fields;
+  const [cover] = form.photos;
+  if (!cover || !title || !category || !priceMinor || !city) return null;
+  return {
+    ...{ id, version: 0, shopId, title, category, attributes, priceMinor, currency, city },
+    condition: fields.condition ?? undefined,
+    oldPriceMinor: fields.oldPriceMinor ?? undefined,
+    discountEndsAt: fields.discountEndsAt ?? undefined,
+    commune: fields.commune ?? undefined,
+    photo: { key: cover.id, width: cover.width, height: cover.height, placeholder: '' },
+    verified: shop?.verified || undefined,
+  };
+}
