@@ -32,4 +32,4 @@ export const nextStatuses = (order: Progress, side: OrderSide): OrderStatus[] =>
   ORDER_STATUSES.filter(next => MOVES[side][next]?.includes(order.status) && (next === 'cancelled' || !awaitsPayment(order)));
 
 /** Short enough to read out on a call. */
-export const orderNumber = (orderId: string): string => orderId.slice(0, 6).toUpperCase();
+export const orderNumber = (orderId: string): string => orderId.slice(0, 6);

@@ -8,6 +8,7 @@ import { replyKey } from '../../services/api/queries';
 import { useReply } from '../api/useReply';
 import { useWrite } from '../api/useWrite';
 import { useUser } from '../session/useUser';
+import { useOnline } from '../useOnline';
 import { useWords } from '../useWords';
 
 const CART_WRITE = 'cart';
@@ -41,6 +42,7 @@ function useCartWrite() {
 
 export function useCartLine({ listingId, size, qty: storedQty, maxQty, problem }: CartLine) {
   const { t } = useWords();
+  const online = useOnline();
   const write = useCartWrite();
   const qty = write.isPending ? write.variables.body.qty : storedQty;
   const change = (to: number) => ({ params: { listingId }, body: { qty: to, size } });
@@ -57,8 +59,8 @@ export function useCartLine({ listingId, size, qty: storedQty, maxQty, problem }
   return {
     qty,
     isAdjustable: !problem || (problem === 'out_of_stock' && maxQty > 0),
-    fewer: qty > 1 ? () => write.mutate(change(Math.max(1, Math.min(qty - 1, maxQty)))) : undefined,
-    more: qty > 0 && qty < maxQty ? () => write.mutate(change(qty + 1)) : undefined,
-    remove,
+    fewer: online && qty > 1 ? () => write.mutate(change(Math.max(1, Math.min(qty - 1, maxQty)))) : undefined,
+    more: online && qty > 0 && qty < maxQty ? () => write.mutate(change(qty + 1)) : undefined,
+    remove: online ? remove : undefined,
   };
 }

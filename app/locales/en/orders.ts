@@ -62,7 +62,8 @@ export const orders = {
     seller: 'Orders from your buyers will appear here.',
   },
   number: 'Order {{number}}',
-  andMore: '{{title}} and {{count}} more',
+  itemsWith_one: '{{name}} · {{count}} item',
+  itemsWith_other: '{{name}} · {{count}} items',
   status: {
     placed: 'Placed',
     confirmed: 'Confirmed',

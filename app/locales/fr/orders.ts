@@ -65,7 +65,8 @@ export const orders: Wording<typeof english> = {
     seller: 'Les commandes de vos clients apparaîtront ici.',
   },
   number: 'Commande {{number}}',
-  andMore: '{{title}} et {{count}} de plus',
+  itemsWith_one: '{{name}} · {{count}} article',
+  itemsWith_other: '{{name}} · {{count}} articles',
   status: {
     placed: 'Passée',
     confirmed: 'Confirmée',

@@ -10,8 +10,8 @@ import { useCartLine } from '../../hooks/orders/useCart';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { lineKey, lineName } from '../../utils/orderWords';
-import { RADIUS } from '../../utils/theme';
-import { LineSummary } from './LineSummary';
+import { RADIUS, SPACE } from '../../utils/theme';
+import { LINE_PHOTO_WIDTH, LineSummary } from './LineSummary';
 import { Totals } from './Totals';
 
 function LineFlag({ line: { problem, maxQty, priceChanged } }: { line: CartLine }) {
@@ -27,7 +27,7 @@ function LineControls({ line }: { line: CartLine }) {
   const { qty, isAdjustable, fewer, more, remove } = useCartLine(line);
   const name = lineName(line, language);
   return (
-    <Row justify={isAdjustable ? 'space-between' : 'flex-end'}>
+    <Row justify={isAdjustable ? 'space-between' : 'flex-end'} wrap style={styles.underText}>
       {isAdjustable && (
         <Row gap="none" style={styles.stepper}>
           <IconButton icon={mdiMinus} size={20} label={t('orders.cart.fewer', { name })} disabled={!fewer} onPress={fewer} />
@@ -37,7 +37,7 @@ function LineControls({ line }: { line: CartLine }) {
           <IconButton icon={mdiPlus} size={20} label={t('orders.cart.more', { name })} disabled={!more} onPress={more} />
         </Row>
       )}
-      <IconButton icon={mdiTrashCanOutline} colour="muted" label={t('common.removeNamed', { name })} onPress={remove} />
+      <IconButton icon={mdiTrashCanOutline} colour="muted" label={t('common.removeNamed', { name })} disabled={!remove} onPress={remove} />
     </Row>
   );
 }
@@ -64,6 +64,7 @@ export function CartGroups({ groups, editable }: { groups: CartGroup[]; editable
 }
 
 const useStyles = themedStyles(colours => ({
+  underText: { marginLeft: LINE_PHOTO_WIDTH + SPACE.md },
   stepper: { borderRadius: RADIUS.round, backgroundColor: colours.sunken },
   count: { minWidth: 24 },
 }));

@@ -5,23 +5,28 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Column, Row } from '../../components/Layout';
 import { Picture } from '../../components/Picture';
+import { Touchable } from '../../components/Touchable';
+import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
 import { sizeText } from '../../utils/orderWords';
 import { RADIUS } from '../../utils/theme';
+
+export const LINE_PHOTO_WIDTH = 64;
 
 export function LinePhoto({ photo }: Pick<OrderLine, 'photo'>) {
   return photo && <Picture photo={photo} size="thumb" style={styles.photo} />;
 }
 
-/** An item in the cart or in an order. */
+/** An item in the cart or in an order. Pressing it opens the listing. */
 export function LineSummary({ line, currency, trailing }: { line: CartLine | OrderLine; currency: Currency; trailing?: ReactNode }) {
   const { language } = useWords();
+  const go = useGo();
   const each = line.qty > 1 && `${line.qty} × ${priceText(line.priceMinor, currency, language)}`;
   const details = [sizeText(line.size, language), each].filter(Boolean).join(' · ');
 
   return (
     <Row align="flex-start" gap="none">
-      <Column style={styles.link}>
+      <Touchable role="link" style={styles.link} onPress={() => go.to('Item', { ref: line.listingId })}>
         <Row gap="md" align="flex-start">
           <LinePhoto photo={line.photo} />
           <Column gap="xxs" grow>
@@ -34,10 +39,13 @@ export function LineSummary({ line, currency, trailing }: { line: CartLine | Ord
             <AppText variant="strong">{priceText(line.priceMinor * line.qty, currency, language)}</AppText>
           </Column>
         </Row>
-      </Column>
+      </Touchable>
       {trailing}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ link: { flex: 1, minWidth: 0 }, photo: { width: 64, height: 72, borderRadius: RADIUS.md } });
+const styles = StyleSheet.create({
+  link: { flex: 1, minWidth: 0 },
+  photo: { width: LINE_PHOTO_WIDTH, height: 72, borderRadius: RADIUS.md },
+});

@@ -18,7 +18,8 @@ import { OrderPills } from './OrderPills';
 function OrderEntry({ order }: { order: Order }) {
   const { t, language } = useWords();
   const go = useGo();
-  const [first, ...others] = order.lines;
+  const [first] = order.lines;
+  const count = order.lines.reduce((sum, line) => sum + line.qty, 0);
   return (
     <Touchable role="link" onPress={() => go.to('Order', { id: order.id })}>
       <Panel gap="sm">
@@ -31,11 +32,9 @@ function OrderEntry({ order }: { order: Order }) {
         <Row gap="md" align="flex-start">
           <LinePhoto photo={first?.photo ?? null} />
           <Column gap="xxs" grow>
-            <AppText numberOfLines={2}>
-              {others.length ? t('orders.andMore', { title: first?.title, count: others.length }) : first?.title}
-            </AppText>
+            <AppText numberOfLines={2}>{first?.title}</AppText>
             <AppText variant="small" colour="muted">
-              {order.side === 'buyer' ? order.shopName : order.buyerName}
+              {t('orders.itemsWith', { count, name: order.side === 'buyer' ? order.shopName : order.buyerName })}
             </AppText>
             <AppText variant="strong">{priceText(order.totalMinor, order.currency, language)}</AppText>
           </Column>

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { IconDisc } from '../../components/IconDisc';
-import { Column } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { Panel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
 import { ScreenFrame } from '../../components/ScreenFrame';
@@ -39,17 +39,16 @@ function OrderPayment({ order, title, hasNext, moveOn }: Props) {
   const { stage, failure, operators, ...charge } = useCharge(order, moveOn);
   const hint = stage === 'notStarted' ? failure : t(`orders.payment.${stage}Hint`, { operator: t(`orders.methods.${operators.method}`) });
 
-  const footer = (
-    <>
-      {stage !== 'approve' && <Button label={t('common.retry')} disabled={!online} onPress={charge.pay} />}
-      {(stage !== 'approve' || !hasNext) && (
-        <Button variant="plain" label={t(hasNext ? 'orders.payment.next' : 'orders.payment.viewOrder')} onPress={moveOn} />
-      )}
-    </>
+  // One row, so that the notice of a failure doesn't cover Retry. Several orders are approved one at a time.
+  const footer = (stage !== 'approve' || !hasNext) && (
+    <Row align="stretch">
+      <Button grow compact variant="plain" label={t(hasNext ? 'orders.payment.next' : 'orders.payment.viewOrder')} onPress={moveOn} />
+      {stage !== 'approve' && <Button grow label={t('common.retry')} disabled={!online} onPress={charge.pay} />}
+    </Row>
   );
 
   return (
-    <ScreenFrame title={title} width="narrow" footer={stage === 'approve' && hasNext ? undefined : footer}>
+    <ScreenFrame title={title} width="narrow" footer={footer}>
       <Panel>
         <Column align="center" gap="sm" aria-live="polite">
           <IconDisc {...STAGE_MARKS[stage]} size={64} />

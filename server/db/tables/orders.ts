@@ -2,9 +2,10 @@ import type { Photo } from '@marketplace/contract/api/media';
 import type { Currency } from '@marketplace/contract/money';
 import type { OrderStatus, PayStatus } from '@marketplace/contract/orderStates';
 import type { Operator, PayMethod } from '@marketplace/contract/payMethods';
+import { REFERENCE_ALPHABET } from '@marketplace/contract/references';
 import { sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
-import { idColumn, instant, minorUnits, stamp } from '../columns';
+import { idColumn, instant, minorUnits, randomText, stamp } from '../columns';
 import { userColumn } from './accounts';
 import { listingColumn } from './listings';
 import { shopColumn } from './shops';
@@ -30,7 +31,10 @@ export type CartLineRow = typeof cartLines.$inferSelect;
 export const orders = pgTable(
   'orders',
   {
-    id: idColumn(),
+    /** Its start is the number that people read out, so it has no letters that are misread. */
+    id: text()
+      .primaryKey()
+      .$defaultFn(() => randomText(REFERENCE_ALPHABET, 12)),
     version: integer().notNull().default(1),
     buyerId: userColumn(),
     shopId: shopColumn(),
