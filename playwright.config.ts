@@ -15,7 +15,11 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? installedChromium },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? installedChromium,
+      // No journey can reach another machine. lan.test is this one, seen as a phone on the local network sees it.
+      args: ['--host-resolver-rules=MAP lan.test 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+    },
     viewport: { width: 360, height: 740 },
     locale: 'en-GB',
     timezoneId: 'Africa/Kinshasa',

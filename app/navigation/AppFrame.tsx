@@ -8,6 +8,7 @@ import { useFavouritesKeptOffline } from '../hooks/browse/useFavouriteLists';
 import { useTapDelivery } from '../hooks/contact/useTapDelivery';
 import { useLiveUpdates } from '../hooks/notices/useLiveUpdates';
 import { useSessionEffects } from '../hooks/session/useSessionEffects';
+import { useFirstViewReplacement } from '../hooks/useFirstViewReplacement';
 import { themedStyles } from '../hooks/useTheme';
 import { useWidth } from '../hooks/useWidth';
 import { loadDeferred } from '../screens/deferred';
@@ -26,6 +27,7 @@ export function AppFrame({ currentScreen, children }: { currentScreen: string | 
   useLiveUpdates();
   useTapDelivery();
   useFavouritesKeptOffline();
+  useFirstViewReplacement();
 
   useEffect(() => {
     const timer = setTimeout(loadDeferred, PREFETCH_AFTER_MS);

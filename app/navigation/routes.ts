@@ -39,6 +39,7 @@ export const ROUTES: Partial<Record<ScreenName, Route>> = {
   Preferences: { path: 'my/settings', screen: deferredScreen('PreferencesScreen') },
   MyListings: { path: 'my/listings', screen: deferredScreen('MyListingsScreen'), needs: 'account' },
   EditListing: { path: 'my/listings/:id/edit', screen: deferredScreen('EditListingScreen'), needs: 'account' },
+  Contacted: { path: 'my/contacted', screen: deferredScreen('ContactedScreen') },
   ShopSettings: { path: 'my/shop', screen: deferredScreen('ShopSettingsScreen'), needs: 'account' },
   Notices: { path: 'my/notices', screen: deferredScreen('NoticesScreen'), needs: 'account' },
 

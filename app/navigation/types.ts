@@ -20,6 +20,7 @@ declare global {
     Preferences: undefined;
     Notices: undefined;
     ShopSettings: undefined;
+    Contacted: undefined;
     MyListings: { state?: string } | undefined;
     /** A listing's id, or that of a draft which only this device holds. */
     EditListing: { id: string };

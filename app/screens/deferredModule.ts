@@ -5,6 +5,7 @@
 export { NoticesScreen } from './account/NoticesScreen';
 export { PreferencesScreen } from './account/PreferencesScreen';
 export { ProfileScreen } from './account/ProfileScreen';
+export { ContactedScreen } from './contact/ContactedScreen';
 export { FavouritesScreen } from './favourites/FavouritesScreen';
 export { PhotoCarousel } from './item/PhotoCarousel';
 export { BlockedShopsScreen } from './reports/BlockedShopsScreen';

@@ -19,6 +19,8 @@ export const buildServer = () =>
       banner: { js: '#!/usr/bin/env node' },
       bundle: true,
       platform: 'node',
+      // The ES build of the icons, from which only those used are kept.
+      mainFields: ['module', 'main'],
       target: 'node20.19',
       external: Object.keys(dependencies),
     });

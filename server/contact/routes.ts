@@ -1,8 +1,6 @@
-import { countVisit } from '../catalogue/visits';
 import type { Area } from '../http/area';
 import { numbersOfListing, numbersOfShop } from './numbers';
-
-const TAP_COUNTERS = { call: 'callTaps', whatsapp: 'whatsappTaps' } as const;
+import { countTap } from './taps';
 
 export const contactArea: Area = {
   routes(route) {
@@ -14,8 +12,6 @@ export const contactArea: Area = {
       incoming.reply.header('cache-control', 'no-store');
       return numbersOfShop(ctx, incoming, incoming.params.id);
     });
-    route('POST /listings/:id/taps', (ctx, incoming) =>
-      countVisit(ctx, incoming, incoming.params.id, TAP_COUNTERS[incoming.body.channel], incoming.body.deviceId)
-    );
+    route('POST /listings/:id/taps', (ctx, incoming) => countTap(ctx, incoming, incoming.params.id, incoming.body));
   },
 };

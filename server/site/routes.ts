@@ -1,12 +1,75 @@
+import path from 'node:path';
+import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Area } from '../http/area';
+import type { Context } from '../http/context';
+import { crawlerRoutes } from './crawlerRoutes';
+import { itemPage } from './itemPage';
+import { categoryPage, homePage, shopPage } from './listPages';
+import { missingPage } from './missingPage';
+import { isNotFound, readerOf, sendPage, wantsPage, type Reader, type SitePage } from './page';
+import { redirectRoutes } from './redirects';
+import { securityHeaders } from './securityHeaders';
 
-const APP_PAGES = ['/', '/item/:ref', '/shop/:id', '/browse*', '/sign-in*', '/my', '/my/*', '/staff', '/staff/*'];
+/** Addresses that only the app can draw. */
+const APP_PAGES = ['/browse', '/browse/*', '/item/:id/*', '/shop/:id/*', '/sign-in', '/my', '/my/*', '/staff', '/staff/*'];
+
+// Their names hold a hash of their content.
+const HASHED = /^(_expo|assets)[\\/]/;
+
+type PageRequest = FastifyRequest<{ Params: { id: string }; Querystring: Record<string, unknown> }>;
+
+function pageRoutes(site: FastifyInstance, ctx: Context): void {
+  const serve = (url: string, draw: (reader: Reader, request: PageRequest) => Promise<SitePage>) =>
+    site.get(url, async (request: PageRequest, reply) => {
+      const reader = readerOf(ctx, request);
+      const page = await draw(reader, request).catch((error: unknown) => {
+        if (isNotFound(error)) return missingPage(reader);
+        throw error;
+      });
+      return sendPage(ctx, reply, page);
+    });
+
+  serve('/', reader => homePage(ctx, reader));
+  serve('/browse/:id', (reader, { params, query }) => categoryPage(ctx, reader, params.id, query));
+  serve('/item/:id', (reader, { params }) => itemPage(ctx, reader, params.id));
+  serve('/shop/:id', (reader, { params }) => shopPage(ctx, reader, params.id));
+  for (const url of APP_PAGES) serve(url, async () => ({}));
+}
+
+async function fileRoutes(files: FastifyInstance, ctx: Context): Promise<void> {
+  const { webFolder } = ctx.settings;
+  // Every address that nothing else serves ends here, so a browser's wrong turn gets a page rather than the API's error.
+  files.addHook('onRequest', async (request, reply) => {
+    const { '*': name } = request.params as { '*': string };
+    if (wantsPage(request) && !path.extname(name)) return sendPage(ctx, reply, missingPage(readerOf(ctx, request)));
+  });
+  await files.register(fastifyStatic, {
+    root: webFolder,
+    decorateReply: false,
+    index: false,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders: (response, file) =>
+      response.setHeader('cache-control', HASHED.test(path.relative(webFolder, file)) ? 'public, max-age=31536000, immutable' : 'no-cache'),
+  });
+}
 
 export const siteArea: Area = {
-  async routes(_route, app, { settings }) {
-    await app.register(fastifyStatic, { root: settings.webFolder, decorateReply: false, index: false, preCompressed: true });
-    for (const page of APP_PAGES)
-      app.get(page, { schema: { hide: true } }, (_request, reply) => reply.sendFile('index.html', settings.webFolder));
+  async routes(route, app, ctx) {
+    redirectRoutes(route);
+    app.addHook('onRequest', (_request, reply, done) => {
+      reply.header('x-content-type-options', 'nosniff');
+      done();
+    });
+    // In a scope of its own: the API's replies would pay for a kilobyte of headers that only a page can use.
+    await app.register(async site => {
+      site.addHook('onRoute', options => void (options.schema = { ...options.schema, hide: true }));
+      await site.register(helmet, securityHeaders(ctx.settings));
+      pageRoutes(site, ctx);
+      crawlerRoutes(site, ctx);
+      await site.register(files => fileRoutes(files, ctx));
+    });
   },
 };

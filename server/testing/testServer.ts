@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { WebSocket } from 'ws';
@@ -14,9 +14,19 @@ const { TEST_DATABASE_URL } = process.env;
 /** Races need real connections: the embedded database has only one. */
 export const onPostgres = TEST_DATABASE_URL ? test : test.skip;
 
+export const WEBSITE_BUNDLE = '/_expo/static/js/web/index-0123abcd.js';
+
+/** index.html as the build leaves it, without waiting for a build. */
+const websiteShell = async () =>
+  (await readFile(path.join(__dirname, '../../app/public/index.html'), 'utf8')).replace(
+    '</body>',
+    `<script src="${WEBSITE_BUNDLE}" defer></script></body>`
+  );
+
 /** The real server on a free port, with an empty database: PostgreSQL if TEST_DATABASE_URL is set, else the embedded one. */
 export async function startTestServer() {
   const folder = await mkdtemp(path.join(tmpdir(), 'marketplace-'));
+  await writeFile(path.join(folder, 'index.html'), await websiteShell());
   const postgres = TEST_DATABASE_URL ? await scratchPostgres() : undefined;
   const database = await (postgres ? openPostgres(postgres.url) : openEmbedded());
   const folders = { mediaFolder: path.join(folder, 'media'), webFolder: folder };

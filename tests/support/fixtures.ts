@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { peopleAt } from '../../server/testing/people';
 import { AS_BUILT, startDemo } from './demoProcess';
+import { guardPage } from './pageGuards';
 
 export { expect };
 
@@ -10,7 +11,7 @@ type OpenAs = (person: { phone: string } | null, path?: string, device?: Browser
 
 export const DESKTOP = { viewport: { width: 1280, height: 800 } };
 
-export const test = base.extend<{ openAs: OpenAs }, { site: string; market: Market }>({
+export const test = base.extend<{ openAs: OpenAs; refusedByPolicy: string[] }, { site: string; market: Market }>({
   /** Test files that name the same site share a server. 'samples' has the sample shops; any other starts empty. */
   site: ['shared', { scope: 'worker', option: true }],
 
@@ -25,16 +26,28 @@ export const test = base.extend<{ openAs: OpenAs }, { site: string; market: Mark
 
   baseURL: ({ market }, provide) => provide(market.url),
 
+  /** Every journey also shows that its screens work under the content security policy. */
+  refusedByPolicy: async ({ market: _started }, provide) => {
+    const refused = [];
+    await provide(refused);
+    expect(refused).toEqual([]);
+  },
+
+  page: ({ page, refusedByPolicy }, provide) => provide(guardPage(page, refusedByPolicy)),
+
   /** Opens a page on a new device, signed in as that person and listening on the socket, or as a guest. */
-  openAs: async ({ browser, market }, provide) => {
+  openAs: async ({ browser, market, refusedByPolicy }, provide) => {
     const devices = [];
     await provide(async (person, path = '/', device = {}) => {
       const storageState = person ? await signedInState(market, person.phone) : undefined;
       const context = await browser.newContext({ storageState, ...device });
       devices.push(context);
-      const page = await context.newPage();
+      const page = guardPage(await context.newPage(), refusedByPolicy);
       // The app registers for pushes as soon as its socket is open.
-      await Promise.all([person && page.waitForResponse('**/devices'), page.goto(path)]);
+      await Promise.all([
+        person && page.waitForResponse('**/devices'),
+        page.goto(path, device.javaScriptEnabled === false ? { waitUntil: 'load' } : {}),
+      ]);
       return page;
     });
     await Promise.all(devices.map(context => context.close()));

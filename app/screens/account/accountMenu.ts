@@ -5,6 +5,7 @@ import {
   mdiFlagOutline,
   mdiGavel,
   mdiShieldCheckOutline,
+  mdiPhoneOutgoingOutline,
   mdiStoreEditOutline,
   mdiPackageVariantClosed,
   mdiTruckOutline,
@@ -38,6 +39,7 @@ export const ACCOUNT_MENU: Record<(typeof MENU_SECTIONS)[number], MenuEntry[]> =
     { label: 'browse.favourites.title', icon: mdiHeartOutline, opens: ['Favourites'] },
     { label: 'reports.mine', icon: mdiFlagOutline, opens: ['OwnReports'] },
     { label: 'orders.title', icon: mdiPackageVariantClosed, opens: ['Orders'] },
+    { label: 'contact.recent', icon: mdiPhoneOutgoingOutline, opens: ['Contacted'], shownTo: 'everyone' },
   ],
   selling: [
     // A seller's shop and business.

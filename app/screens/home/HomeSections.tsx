@@ -1,4 +1,5 @@
 import type { ListingCard } from '@marketplace/contract/api/listings';
+import { CATEGORY_ICONS } from '@marketplace/contract/catalogue/icons';
 import { CATALOGUE, CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
 import { placeText } from '@marketplace/contract/cities';
 import { mdiFire, mdiMapMarkerOutline } from '@mdi/js';
@@ -13,7 +14,6 @@ import { MyCitySheet } from '../../components/MyCitySheet';
 import { useMyCity } from '../../hooks/browse/useMyCity';
 import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
-import { CATEGORY_ICONS } from '../../utils/categoryIcons';
 import { linkTo } from '../../utils/linkTo';
 import { SPACE } from '../../utils/theme';
 

@@ -1,4 +1,5 @@
 import { COLOUR_IDS } from '@marketplace/contract/catalogue/colours';
+import { CATEGORY_ICONS } from '@marketplace/contract/catalogue/icons';
 import { CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,7 +9,6 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { ColourSwatch } from '../../components/listing/ColourSwatch';
 import type { Results } from '../../hooks/browse/useResults';
 import { useWords } from '../../hooks/useWords';
-import { CATEGORY_ICONS } from '../../utils/categoryIcons';
 import type { FilterGroup } from '../../utils/filterGroups';
 import { oneOf, toggled } from '../../utils/searchFilters';
 

@@ -1,4 +1,4 @@
-import type { CategoryId } from '@marketplace/contract/catalogue/table';
+import type { CategoryId } from './table';
 import { mdiCellphone, mdiLaptop, mdiScent, mdiShoeSneaker, mdiSofaOutline, mdiTextureBox, mdiTshirtCrewOutline } from '@mdi/js';
 
 export const CATEGORY_ICONS: Record<CategoryId, string> = {

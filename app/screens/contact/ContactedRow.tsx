@@ -1,0 +1,69 @@
+import { priceText } from '@marketplace/contract/money';
+import { priceNow } from '@marketplace/contract/pricing';
+import { mdiClose } from '@mdi/js';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
+import { Panel } from '../../components/Panel';
+import { Picture } from '../../components/Picture';
+import { Touchable } from '../../components/Touchable';
+import { useContact } from '../../hooks/contact/useContact';
+import type { Contacted } from '../../hooks/contact/useRecentlyContacted';
+import { useGo } from '../../hooks/useGo';
+import { useWords } from '../../hooks/useWords';
+import { RADIUS, SPACE } from '../../utils/theme';
+import { ageText } from '../../utils/time';
+import { ReportButton } from '../reports/ReportButton';
+import { ContactButtons } from './ContactButtons';
+
+/** Drawn from what the device kept, so that it outlasts the listing. */
+export function ContactedRow({ entry, onRemove }: { entry: Contacted; onRemove: () => void }) {
+  const { t, language } = useWords();
+  const go = useGo();
+  const { item, shopName, size, channel, at } = entry;
+  const contact = useContact({ shopId: item.shopId, shopName, item, size });
+  return (
+    <Panel gap="sm">
+      <Row align="flex-start" gap="none">
+        <Touchable role="link" onPress={() => go.to('Item', { ref: item.id })} style={styles.item}>
+          {item.photo && <Picture photo={item.photo} size="thumb" style={styles.photo} />}
+          <Column gap="xxs" grow>
+            <AppText numberOfLines={2}>{item.title}</AppText>
+            <AppText variant="strong">{priceText(priceNow(item).priceMinor, item.currency, language)}</AppText>
+            <AppText variant="caption" colour="muted">
+              {[shopName, t(`contact.last.${channel}`, { age: ageText(at) })].filter(Boolean).join(' · ')}
+            </AppText>
+          </Column>
+        </Touchable>
+        <IconButton
+          icon={mdiClose}
+          size={20}
+          colour="muted"
+          label={t('common.removeNamed', { name: item.title })}
+          onPress={onRemove}
+          style={styles.remove}
+        />
+      </Row>
+      <ContactButtons quiet contact={contact}>
+        {!contact.canReach && (
+          <AppText variant="small" colour="muted" grow style={styles.gone}>
+            {t('contact.unreachable')}
+          </AppText>
+        )}
+      </ContactButtons>
+      <ReportButton
+        target={{ type: 'listing', id: item.id, version: item.version, shopId: item.shopId, title: item.title }}
+        style={styles.report}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flex: 1, flexDirection: 'row', gap: SPACE.md },
+  photo: { width: 72, height: 72, borderRadius: RADIUS.md },
+  remove: { marginTop: -SPACE.sm, marginRight: -SPACE.sm },
+  report: { alignSelf: 'flex-start', marginVertical: -SPACE.sm, marginLeft: -SPACE.sm },
+  gone: { alignSelf: 'center' },
+});

@@ -1,0 +1,2 @@
+/** Only the website has a first view drawn by the server. */
+export const replaceFirstView = (_isLoading: () => boolean): (() => void) | undefined => undefined;

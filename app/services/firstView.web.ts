@@ -1,0 +1,44 @@
+import { FIRST_VIEW_ID } from '@marketplace/contract/firstView';
+
+const CHECK_EVERY_MS = 50;
+// A stalled request must not keep the app hidden.
+const LONGEST_WAIT_MS = 5000;
+
+const isOnScreen = (element: Element): boolean => {
+  const { top, bottom, left, right } = element.getBoundingClientRect();
+  return bottom > 0 && right > 0 && top < window.innerHeight && left < window.innerWidth;
+};
+
+const awaitsPhoto = () => [...document.querySelectorAll<HTMLImageElement>('#root img')].some(image => !image.complete && isOnScreen(image));
+
+/** Whoever scrolled the first view stays at that place. */
+function followScroll(view: Element): void {
+  const top = view.querySelector('main')?.scrollTop;
+  if (!top) return;
+  const scrolls = (element: Element) => element.scrollHeight > element.clientHeight && getComputedStyle(element).overflowY === 'auto';
+  const scroller = [...document.querySelectorAll('#root div')].findLast(scrolls);
+  if (scroller) scroller.scrollTop = top;
+}
+
+/**
+ * The app draws its screen, unseen, beneath the server's first view. This removes that view once the screen has its data
+ * and its photos, and no finger is on it. Gives a function that stops waiting.
+ */
+export function replaceFirstView(isLoading: () => boolean): (() => void) | undefined {
+  const view = document.getElementById(FIRST_VIEW_ID);
+  if (!view) return undefined;
+  const giveUpAt = Date.now() + LONGEST_WAIT_MS;
+  let wasReady = false;
+
+  const timer = setInterval(() => {
+    const isReady = !isLoading() && !awaitsPhoto() && !view.matches(':active');
+    // Twice in a row, since a reply is drawn a moment after it arrives and may lead to another request.
+    if ((isReady && wasReady) || Date.now() > giveUpAt) {
+      clearInterval(timer);
+      followScroll(view);
+      view.remove();
+    }
+    wasReady = isReady;
+  }, CHECK_EVERY_MS);
+  return () => clearInterval(timer);
+}

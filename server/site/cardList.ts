@@ -1,0 +1,40 @@
+import type { ListingCard } from '@marketplace/contract/api/listings';
+import { CONDITIONS } from '@marketplace/contract/catalogue/conditions';
+import { leadingAttributesText } from '@marketplace/contract/catalogue/wording';
+import { placeText } from '@marketplace/contract/cities';
+import { PAGE_WORDS } from '@marketplace/contract/pageWords';
+import { itemPath, photoPath } from '@marketplace/contract/references';
+import { mdiCheckDecagram } from '@mdi/js';
+import { markup, type Markup } from './markup';
+import { icon, wordedPrice, type Wording } from './parts';
+
+// What a phone shows without scrolling. The app's download waits for these photos, and the others wait to be reached.
+const FIRST_PHOTOS = { grid: 2, strip: 3 };
+
+function tile(card: ListingCard, wording: Wording, isBrief: boolean, isFirst: boolean): Markup {
+  const { language } = wording;
+  const price = wordedPrice(card, card.sold, wording);
+  const facts = [card.condition && CONDITIONS[card.condition][language], leadingAttributesText(card.category, card.attributes, language)]
+    .filter(Boolean)
+    .join(' · ');
+  const more = markup`
+    ${facts && markup`<small class="clamp">${facts}</small>`}
+    <small class="place"><span>${placeText(card.city, card.commune)}</span>${card.verified && icon(mdiCheckDecagram)}</small>`;
+  return markup`
+    <a class="tile" href="${itemPath(card.id)}">
+      <div class="photo${card.sold && ' faded'}" style="background:${card.photo.placeholder}">
+        <img src="${photoPath(card.photo.key, 'thumb')}" alt="" ${isFirst ? markup`fetchpriority="high"` : markup`loading="lazy"`}>${price.tag}
+      </div>
+      <div class="words">
+        <p><strong class="${price.ink}">${price.text}</strong>${price.old}${price.inFrancs && markup`<small>${price.inFrancs}</small>`}</p>
+        <span class="clamp">${card.title}</span>
+        ${!isBrief && more}
+      </div>
+    </a>`;
+}
+
+/** Cards in a grid, or in a strip that scrolls sideways. */
+export function cardList(layout: keyof typeof FIRST_PHOTOS, cards: ListingCard[], wording: Wording): Markup {
+  if (cards.length === 0) return markup`<div class="empty"><h2>${PAGE_WORDS[wording.language].noItems}</h2></div>`;
+  return markup`<div class="${layout}">${cards.map((card, i) => tile(card, wording, layout === 'strip', i < FIRST_PHOTOS[layout]))}</div>`;
+}

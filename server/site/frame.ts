@@ -1,0 +1,47 @@
+import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
+import { PAGE_WORDS } from '@marketplace/contract/pageWords';
+import {
+  mdiAccountOutline,
+  mdiArrowLeft,
+  mdiCartOutline,
+  mdiHome,
+  mdiHomeOutline,
+  mdiMagnify,
+  mdiPlusCircleOutline,
+  mdiStorefront,
+} from '@mdi/js';
+import { markup, type Markup } from './markup';
+import { icon, iconLink } from './parts';
+
+const TABS = [
+  ['Home', '/', mdiHomeOutline],
+  ['Search', '/browse', mdiMagnify],
+  ['Sell', '/my/sell', mdiPlusCircleOutline],
+  ['Cart', '/my/cart', mdiCartOutline],
+  ['Account', '/my/account', mdiAccountOutline],
+] as const;
+
+export const brandMark = markup`<span class="mark">${icon(mdiStorefront)}</span>`;
+
+function tabs(language: Language, isHome: boolean | undefined): Markup {
+  const links = TABS.map(([name, href, path]) => {
+    const isCurrent = isHome && name === 'Home';
+    return markup`<a href="${href}"${isCurrent && markup` aria-current="page"`}><i>${icon(isCurrent ? mdiHome : path)}</i>${PAGE_WORDS[language].tabs[name]}</a>`;
+  });
+  return markup`<nav class="tabs${isHome && ' home'}"><div><a class="brand" href="/">${brandMark}${PRODUCT_NAME}</a>${links}</div></nav>`;
+}
+
+interface Frame {
+  isHome?: boolean;
+  bar?: Markup;
+  underBar?: Markup;
+  content: Markup;
+  footer?: Markup | false;
+}
+
+/** The bars around a screen, where the app will draw its own. */
+export const frame = (language: Language, { isHome, bar, underBar, content, footer }: Frame): Markup => markup`
+  ${tabs(language, isHome)}
+  <header><div class="wide">${!isHome && iconLink('/', PAGE_WORDS[language].back, mdiArrowLeft)}${bar}</div>${underBar}</header>
+  <main>${content}</main>
+  ${footer && markup`<footer><div class="wide">${footer}</div></footer>`}`;

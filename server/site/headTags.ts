@@ -1,0 +1,82 @@
+import type { Listing } from '@marketplace/contract/api/listings';
+import type { Shop } from '@marketplace/contract/api/shops';
+import { CATALOGUE } from '@marketplace/contract/catalogue/table';
+import { COLOURS } from '@marketplace/contract/catalogue/colours';
+import { findCity } from '@marketplace/contract/cities';
+import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
+import { itemPath, photoPath, shopPath } from '@marketplace/contract/references';
+import { shorten, tidyLine } from '@marketplace/contract/text';
+import { SHARE_EDGE } from '../media/pictures';
+import { Markup, markup } from './markup';
+
+const DESCRIPTION_MAX = 200;
+
+/** What WhatsApp and search engines show for a page. */
+export interface Preview {
+  title: string;
+  description: string;
+  path: string;
+  photoKey?: string;
+  type?: 'product';
+  structured?: object;
+}
+
+interface Site {
+  language: Language;
+  origin: string;
+}
+
+// Inside a script element entities are not read, so it is "<" that must not appear.
+const dataScript = (data: object) =>
+  markup`<script type="application/ld+json">${new Markup(JSON.stringify({ '@context': 'https://schema.org', ...data }).replaceAll('<', '\\u003c'))}</script>`;
+
+export function headTags({ title, path, photoKey, type, structured, ...preview }: Preview, { language, origin }: Site): Markup {
+  const description = shorten(tidyLine(preview.description), DESCRIPTION_MAX);
+  const image = photoKey && {
+    image: origin + photoPath(photoKey, 'share'),
+    'image:type': 'image/jpeg',
+    'image:width': SHARE_EDGE,
+    'image:height': SHARE_EDGE,
+  };
+  const locale = language === 'fr' ? 'fr_FR' : 'en_GB';
+  const openGraph = { title, description, url: origin + path, type: type ?? 'website', site_name: PRODUCT_NAME, locale, ...image };
+  return markup`
+    <title>${title === PRODUCT_NAME ? title : `${title} · ${PRODUCT_NAME}`}</title>
+    <meta name="description" content="${description}">
+    <link rel="canonical" href="${origin + path}">
+    ${Object.entries(openGraph).map(([name, content]) => markup`<meta property="og:${name}" content="${content}">`)}
+    ${structured && dataScript(structured)}`;
+}
+
+const ratingData = ({ ratingAvg, ratingCount }: Listing | Shop) =>
+  ratingCount > 0 ? { '@type': 'AggregateRating', ratingValue: ratingAvg, ratingCount } : undefined;
+
+export const productData = (item: Listing, { language, origin }: Site) => ({
+  '@type': 'Product',
+  name: item.title,
+  sku: item.ref,
+  description: item.description || undefined,
+  image: item.photos.map(({ key }) => origin + photoPath(key, 'full')),
+  category: item.category ? CATALOGUE[item.category].label[language] : undefined,
+  color: item.colour ? COLOURS[item.colour].label[language] : undefined,
+  brand: item.brand ? { '@type': 'Brand', name: item.brand } : undefined,
+  aggregateRating: ratingData(item),
+  offers: {
+    '@type': 'Offer',
+    url: origin + itemPath(item.ref),
+    price: (item.priceMinor ?? 0) / 100,
+    priceCurrency: item.currency,
+    priceValidUntil: item.discountEndsAt?.slice(0, 10),
+    availability: `https://schema.org/${item.state === 'live' ? 'InStock' : 'SoldOut'}`,
+    itemCondition: item.condition ? `https://schema.org/${item.condition === 'new' ? 'New' : 'Used'}Condition` : undefined,
+    seller: { '@type': 'Organization', name: item.shop.name },
+  },
+});
+
+export const storeData = (shop: Shop, { origin }: Site) => ({
+  '@type': 'Store',
+  name: shop.name,
+  url: origin + shopPath(shop.id),
+  address: { '@type': 'PostalAddress', addressLocality: findCity(shop.city)?.name, addressCountry: 'CD' },
+  aggregateRating: ratingData(shop),
+});

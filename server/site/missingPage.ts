@@ -1,0 +1,19 @@
+import { PAGE_WORDS } from '@marketplace/contract/pageWords';
+import { mdiTagOffOutline } from '@mdi/js';
+import { frame } from './frame';
+import { markup } from './markup';
+import type { Reader, SitePage } from './page';
+import { icon } from './parts';
+
+/** The same for what is hidden and for what never was. The app still starts, since an owner may see their own. */
+export function missingPage({ language }: Reader): SitePage {
+  const words = PAGE_WORDS[language];
+  const content = markup`
+    <div class="empty">
+      <span class="avatar">${icon(mdiTagOffOutline)}</span>
+      <h1>${words.notFound}</h1>
+      <p>${words.notFoundHint}</p>
+      <a class="button" href="/">${words.goHome}</a>
+    </div>`;
+  return { status: 404, forGuests: true, firstView: frame(language, { content }) };
+}

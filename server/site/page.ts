@@ -1,0 +1,70 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { APP_SCRIPTS_ID, FIRST_VIEW_ID } from '@marketplace/contract/firstView';
+import { languageOf, PRODUCT_NAME, type Language } from '@marketplace/contract/language';
+import { PAGE_WORDS } from '@marketplace/contract/pageWords';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '../http/context';
+import { Refusal } from '../http/refusal';
+import { originOf } from '../http/routes';
+import { FIRST_VIEW_STYLE } from './firstViewStyle';
+import { headTags, type Preview } from './headTags';
+import { Markup, markup } from './markup';
+import { START_APP } from './startApp';
+import { WORDS } from './words';
+
+/** Whom a page is drawn for. It is always a guest: the session is known only to the app. */
+export interface Reader {
+  language: Language;
+  origin: string;
+}
+
+export const readerOf = (ctx: Context, request: FastifyRequest): Reader => ({
+  language: languageOf(request.headers['accept-language']),
+  origin: originOf(ctx, request),
+});
+
+export const wantsPage = (request: FastifyRequest): boolean => request.headers.accept?.includes('text/html') ?? false;
+
+export const isNotFound = (error: unknown): boolean => error instanceof Refusal && error.reply.code === 'not_found';
+
+export interface SitePage {
+  status?: number;
+  /** Without one, the page asks not to be indexed. */
+  preview?: Preview;
+  /** Shown until the app has drawn the same screen beneath it. */
+  firstView?: Markup;
+  /** Someone signed in would be shown other listings. */
+  forGuests?: boolean;
+}
+
+const SCRIPT_TAGS = /<script src=[^>]*><\/script>/g;
+
+// Replacements are functions throughout: in a string, a title's "$&" would be read as a pattern.
+function withFirstView(shell: string, ctx: Context, { language }: Reader, { firstView, forGuests }: SitePage): string {
+  const scripts = new Markup(shell.match(SCRIPT_TAGS)?.join('') ?? '');
+  const view = markup`
+    <div id="${FIRST_VIEW_ID}"${forGuests && markup` data-for-guests`}>
+      ${firstView}${ctx.settings.demo && markup`<b class="demo">${PAGE_WORDS[language].demo}</b>`}
+    </div>`;
+  const start = markup`<template id="${APP_SCRIPTS_ID}">${scripts}</template><script>${new Markup(START_APP)}</script>`;
+  return shell
+    .replace(SCRIPT_TAGS, '')
+    .replace('</head>', () => `<style>${FIRST_VIEW_STYLE}</style></head>`)
+    .replace('<body>', () => `<body>${view.text}`)
+    .replace('</body>', () => `${start.text}</body>`);
+}
+
+/** The website's index.html, with this page's tags and first view in it. */
+export async function sendPage(ctx: Context, reply: FastifyReply, page: SitePage): Promise<FastifyReply> {
+  const reader = readerOf(ctx, reply.request);
+  const shell = await readFile(path.join(ctx.settings.webFolder, 'index.html'), 'utf8');
+  const needsScript = markup`<noscript><p style="margin:24px;font-family:sans-serif">${WORDS.needsScript[reader.language]}</p></noscript>`;
+  const body = page.firstView ? withFirstView(shell, ctx, reader, page) : shell.replace('<body>', () => `<body>${needsScript.text}`);
+  const head = page.preview ? headTags(page.preview, reader) : markup`<title>${PRODUCT_NAME}</title><meta name="robots" content="noindex">`;
+  return reply
+    .status(page.status ?? 200)
+    .type('text/html; charset=utf-8')
+    .headers({ 'cache-control': 'no-cache', vary: 'accept-language', 'content-language': reader.language })
+    .send(body.replace(/<html lang="\w*"/, `<html lang="${reader.language}"`).replace(/<title>.*?<\/title>/, () => head.text));
+}

@@ -1,0 +1,63 @@
+import type { Shop } from '@marketplace/contract/api/shops';
+import { CONTACT_LABELS } from '@marketplace/contract/contactMessage';
+import type { Language } from '@marketplace/contract/language';
+import { inFrancs, priceText, type Currency } from '@marketplace/contract/money';
+import { PAGE_WORDS } from '@marketplace/contract/pageWords';
+import { discountBadge, priceNow, type Offer } from '@marketplace/contract/pricing';
+import { mdiAccount, mdiCheckDecagram, mdiFlagOutline, mdiPhone, mdiShieldCheckOutline, mdiWhatsapp } from '@mdi/js';
+import { markup, type Markup } from './markup';
+
+/** What a price is worded with. */
+export interface Wording {
+  language: Language;
+  cdfPerUsd?: number;
+}
+
+export const icon = (path: string, className?: string): Markup =>
+  markup`<svg viewBox="0 0 24 24" aria-hidden="true"${className && markup` class="${className}"`}><path d="${path}"/></svg>`;
+
+export const iconLink = (href: string, name: string, path: string): Markup =>
+  markup`<a class="round" href="${href}" aria-label="${name}">${icon(path)}</a>`;
+
+export const chip = (href: string, text: string, path?: string): Markup =>
+  markup`<a class="chip" href="${href}"><span>${path && icon(path)}${text}</span></a>`;
+
+export const fact = (path: string, text: string, className = ''): Markup => markup`<p class="fact ${className}">${icon(path)}${text}</p>`;
+
+export function wordedPrice(offer: Offer & { currency: Currency }, isSold: boolean | undefined, { language, cdfPerUsd }: Wording) {
+  const { priceMinor, discount } = priceNow(offer);
+  const deal = discount && !isSold ? discount : undefined;
+  return {
+    text: priceText(priceMinor, offer.currency, language),
+    ink: isSold ? 'muted' : deal ? 'deal' : '',
+    old: deal && markup`<s>${priceText(deal.oldPriceMinor, offer.currency, language)}</s>`,
+    tag: isSold
+      ? markup`<b class="tag">${PAGE_WORDS[language].sold}</b>`
+      : deal && markup`<b class="tag hot">${discountBadge(deal.percent)}</b>`,
+    inFrancs: offer.currency === 'USD' && cdfPerUsd ? `≈\u00A0${priceText(inFrancs(priceMinor, 'USD', cdfPerUsd), 'CDF', language)}` : '',
+  };
+}
+
+export const avatar = ({ avatarUrl }: Shop): Markup =>
+  markup`<span class="avatar">${avatarUrl ? markup`<img src="${avatarUrl}" alt="" loading="lazy">` : icon(mdiAccount)}</span>`;
+
+export const shopBadges = ({ verified, sample }: Shop, language: Language): Markup | false =>
+  (verified || sample) &&
+  markup`<p class="pills">
+    ${verified && markup`<b class="pill info">${icon(mdiCheckDecagram)}${PAGE_WORDS[language].verified}</b>`}
+    ${sample && markup`<b class="pill">${PAGE_WORDS[language].sample}</b>`}
+  </p>`;
+
+export const safetyLine = (language: Language): Markup =>
+  markup`<p class="safety">${icon(mdiShieldCheckOutline)}${CONTACT_LABELS.safety[language]}</p>`;
+
+/** `page` is the item's or the shop's path. The links are redirects, so that no number is in the page. */
+export const contactLinks = (page: string, { hasCallPhone, hasWhatsappPhone }: Shop, language: Language): Markup | false =>
+  (hasCallPhone || hasWhatsappPhone) &&
+  markup`<div class="buttons">
+    ${hasCallPhone && markup`<a class="button" rel="nofollow" href="${page}/call">${icon(mdiPhone)}${CONTACT_LABELS.call[language]}</a>`}
+    ${hasWhatsappPhone && markup`<a class="button green" rel="nofollow" href="${page}/whatsapp">${icon(mdiWhatsapp)}${CONTACT_LABELS.whatsapp[language]}</a>`}
+  </div>`;
+
+export const reportLink = (href: string, text: string): Markup =>
+  markup`<a class="button report" rel="nofollow" href="${href}">${icon(mdiFlagOutline)}${text}</a>`;

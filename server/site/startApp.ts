@@ -1,0 +1,30 @@
+import { APP_SCRIPTS_ID, FIRST_VIEW_ID, SIGNED_IN_KEY } from '@marketplace/contract/firstView';
+
+const LONGEST_WAIT_MS = 2500;
+
+/**
+ * The page's only inline script. It holds the app's download back until the first photos are in, since on 3G the two
+ * would share the line. A list is dropped at once for someone signed in, whose city and blocks the server did not know.
+ * In ES5, so that it runs in any browser.
+ */
+export const START_APP = `(function () {
+  var view = document.getElementById('${FIRST_VIEW_ID}'), started;
+  function start() {
+    if (started) return;
+    started = true;
+    var photo = view.querySelector('[data-sharper]');
+    if (photo) photo.src = photo.getAttribute('data-sharper');
+    [].forEach.call(document.getElementById('${APP_SCRIPTS_ID}').content.children, function (held) {
+      var script = document.createElement('script');
+      script.src = held.getAttribute('src');
+      script.async = false;
+      document.body.appendChild(script);
+    });
+  }
+  addEventListener('load', start);
+  setTimeout(start, ${LONGEST_WAIT_MS});
+  if (view.hasAttribute('data-for-guests') && localStorage.getItem('${SIGNED_IN_KEY}')) {
+    view.remove();
+    start();
+  }
+})()`.replace(/\n\s*/g, '');

@@ -1,0 +1,85 @@
+import { DESKTOP, expect, expectAccessible, shown, test } from './support/fixtures';
+import { appTakesOver } from './support/pageGuards';
+
+test.use({ site: 'samples' });
+
+const BUNDLES = '**/_expo/static/js/**';
+
+/** Opens the server's view and holds the app back until `takeOver` is called. */
+async function openFirstView(page, path) {
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  await page.route(BUNDLES, route => released.then(() => route.continue()));
+  await page.goto(path, { waitUntil: 'domcontentloaded' });
+  return () => (release(), appTakesOver(page));
+}
+
+const edgesOf = locator =>
+  locator.evaluate(element => {
+    // The text's own box, since its element may be wider in one view than in the other.
+    const range = document.createRange();
+    range[element.tagName === 'IMG' ? 'selectNode' : 'selectNodeContents'](element);
+    const { left, top, width } = range.getBoundingClientRect();
+    return [left, top, width];
+  });
+
+async function expectInPlace(page, path, partsOf) {
+  const takeOver = await openFirstView(page, path);
+  await expectAccessible(page);
+  const before = await Promise.all(partsOf(page).map(edgesOf));
+  await takeOver();
+  const after = await Promise.all(partsOf(page).map(edgesOf));
+  const moves = before.map((edges, part) => Math.max(...edges.map((edge, i) => Math.abs(edge - after[part][i]))));
+  expect(moves.map(move => (move <= 2 ? 'in place' : { move, before, after }))).toEqual(moves.map(() => 'in place'));
+}
+
+const photo = (page, key) => page.locator(`img[src*="${key}"]`).filter({ visible: true }).first();
+
+for (const [device, options] of Object.entries({ phone: {}, desktop: { ...DESKTOP, colorScheme: 'dark' as const } })) {
+  test.describe(`on a ${device}, the app takes over without moving`, () => {
+    test.use(options);
+
+    test('a shared item’s photo, price and title', async ({ page, market }) => {
+      const item = await market.publish(await market.seller(), { title: `Robe pour ${device}`, oldPriceMinor: 3_000_000 });
+      const texts = ['25,000\u00A0FC', item.title];
+      await expectInPlace(page, `/item/${item.ref}`, () => [
+        photo(page, item.photos[0].key),
+        ...texts.map(text => shown(page, text).first()),
+      ]);
+    });
+
+    for (const [path, call] of [
+      ['/', '/deals'],
+      ['/browse/wax', '/search?category=wax'],
+    ]) {
+      test(`the first cards of ${path}`, async ({ page, market }) => {
+        const { items } = await market.guest.get(call);
+        await expectInPlace(page, path, () => items.slice(0, 2).map(card => photo(page, card.photo.key)));
+      });
+    }
+  });
+}
+
+test('the app’s script is not asked for until the first photo is in', async ({ page, market }) => {
+  const [{ id }] = (await market.guest.get('/feed')).items;
+  const events = [];
+  page.on('requestfinished', request => request.url().includes('/media/') && events.push('photo'));
+  page.on('request', request => request.resourceType() === 'script' && events.push('script'));
+  await page.goto(`/item/${id}`);
+  expect(events.indexOf('photo')).toBe(0);
+  expect(events).toContain('script');
+});
+
+test('someone signed in is never shown the guests’ feed', async ({ market, openAs }) => {
+  const page = await openAs(await market.buyer({ city: 'goma' }), '/my/account');
+  await openFirstView(page, '/');
+  await expect(page.getByRole('link')).toHaveCount(0);
+});
+
+test('the whole site works over plain http, as a phone on the same network sees the demo', async ({ page, market }) => {
+  const [{ id }] = (await market.guest.get('/feed')).items;
+  await page.goto(`${market.url.replace('127.0.0.1', 'lan.test')}/item/${id}`);
+  expect(await page.evaluate(() => isSecureContext)).toBe(false);
+  await page.getByRole('button', { name: 'Share' }).click();
+  await expect(page.getByRole('status')).toContainText('Link copied');
+});
