@@ -19,6 +19,7 @@ const SERVER_LAYERS = [
   'orders',
   'business',
   'moderation',
+  'erasure',
   'site',
 ];
 const APP_LAYERS = ['utils', 'repositories', 'services', 'contexts', 'hooks', 'screens', 'navigation'];

@@ -27,6 +27,7 @@ export const LIMITS = {
   photoLongEdge: 1600,
   photosPerListing: 8,
   photosPerUserPerDay: 5000,
+  unusedPhotoDays: 30,
 
   titleMin: 3,
   titleMax: 80,

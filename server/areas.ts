@@ -3,6 +3,7 @@ import { browsingArea } from './catalogue/browsing/routes';
 import { listingsArea } from './catalogue/listingRoutes';
 import { savedArea } from './catalogue/saved/routes';
 import { contactArea } from './contact/routes';
+import { erasureArea } from './erasure/routes';
 import type { Area } from './http/area';
 import { systemArea } from './http/system';
 import { mediaArea } from './media/routes';
@@ -25,5 +26,6 @@ export const AREAS: Area[] = [
   contactArea,
   ordersArea,
   moderationArea,
+  erasureArea,
   siteArea,
 ];

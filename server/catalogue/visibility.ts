@@ -5,10 +5,10 @@ import { blocks, shops } from '../db/tables/shops';
 
 type Viewer = string | SQLWrapper | null;
 
-/** The shop is neither suspended nor blocked by the viewer. */
+/** The shop is not suspended, closed, or blocked by the viewer. */
 export const shopOpenTo = (viewerId: Viewer, shopId: SQLWrapper): SQL =>
   and(
-    sql`not exists (select from ${shops} as suspended where suspended.id = ${shopId} and suspended.suspended_at is not null)`,
+    sql`not exists (select from ${shops} as shut where shut.id = ${shopId} and (shut.suspended_at is not null or shut.closed_at is not null))`,
     viewerId ? sql`not exists (select from ${blocks} where ${blocks.userId} = ${viewerId} and ${blocks.shopId} = ${shopId})` : undefined
   ) as SQL;
 

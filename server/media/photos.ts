@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Photo } from '@marketplace/contract/api/media';
 import { photoPath, type PhotoSize } from '@marketplace/contract/references';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { newId } from '../db/columns';
 import { media } from '../db/tables/media';
 import type { Context } from '../http/context';
@@ -39,10 +39,13 @@ export async function recordPhoto(ctx: Context, ownerId: string, { fingerprint, 
 /** The photos in the order of `keys`. A key that is not this person's upload is a problem at `field`. */
 export async function ownPhotos(ctx: Context, ownerId: string, keys: string[], field: string): Promise<Photo[]> {
   const { key, width, height, placeholder } = media;
-  const rows = await ctx.db
-    .select({ key, width, height, placeholder })
-    .from(media)
-    .where(and(eq(media.ownerId, ownerId), inArray(key, keys)));
+  const isWanted = and(eq(media.ownerId, ownerId), inArray(key, keys));
+  // Taking the mark off first keeps the clearing of unused photos from deleting one that is about to be used.
+  await ctx.db
+    .update(media)
+    .set({ unusedSince: null })
+    .where(and(isWanted, isNotNull(media.unusedSince)));
+  const rows = await ctx.db.select({ key, width, height, placeholder }).from(media).where(isWanted);
   return keys.map(wanted => {
     const photo = rows.find(row => row.key === wanted);
     if (!photo) throw new Refusal('invalid', { fields: { [field]: 'photo_not_yours' } });

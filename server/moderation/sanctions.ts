@@ -47,11 +47,9 @@ export async function suspendShop(ctx: Context, shopId: string): Promise<boolean
   const owner = theRow(await ctx.db.select().from(users).where(eq(users.id, shop.ownerId)));
   const former = await ctx.db.select().from(formerShopDetails).where(eq(formerShopDetails.shopId, shopId));
   const shown = [shop, ...former].flatMap(details => [details.callPhone ?? [], details.whatsappPhone ?? []].flat());
-  const rows = [...new Set([owner.phone, ...shown])].map(phone => ({
-    shopId,
-    hash: numberHash(ctx, phone),
-    isSignIn: phone === owner.phone,
-  }));
+  const signIn = shop.ownerNumberHash ?? numberHash(ctx, owner.phone);
+  const hashes = new Set([signIn, ...shown.map(phone => numberHash(ctx, phone))]);
+  const rows = [...hashes].map(hash => ({ shopId, hash, isSignIn: hash === signIn }));
   await ctx.db.insert(suspendedNumbers).values(rows);
   await signal(ctx, 'catalogue', null);
   return true;

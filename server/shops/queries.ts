@@ -36,10 +36,10 @@ export const presentShop = ({ shop, owner }: ShopProfileRow): Shop => ({
   createdAt: shop.createdAt.toISOString(),
 });
 
-/** A suspended shop is there for its owner only. */
+/** A suspended shop is there for its owner only, and a closed one for nobody. */
 export async function shopSeenBy(ctx: Context, viewerId: string | null, shopId: string): Promise<Shop> {
   const [row] = await ctx.db.select(shopProfileColumns).from(shops).innerJoin(users, isShopOwner).where(eq(shops.id, shopId));
-  return presentShop(found(row && (!row.shop.suspendedAt || row.shop.ownerId === viewerId) ? row : undefined));
+  return presentShop(found(row && !row.shop.closedAt && (!row.shop.suspendedAt || row.shop.ownerId === viewerId) ? row : undefined));
 }
 
 export async function findOwnShop(ctx: Context, userId: string): Promise<ShopRow | undefined> {

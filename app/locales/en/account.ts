@@ -16,6 +16,13 @@ export const account = {
   signOut: 'Sign out',
   signOutQuestion: 'Sign out?',
   signOutHint: 'Your data will be removed from this device, including drafts that have not been synced yet.',
+  delete: 'Delete my account',
+  deleteQuestion: 'Delete your account?',
+  deleteHint:
+    'Your profile, shop, listings, photos and business records will be deleted. This cannot be undone.\n\nOrders that you can still cancel will be cancelled. Other people keep their orders and invoices, with the contact details written on them. Your reviews stay, without your name, and so does the evidence in reports.',
+  deleteForGood: 'Delete for good',
+  deleted: 'Your account has been deleted.',
+  formerUser: 'Deleted account',
   discardQuestion: 'Discard your changes?',
   discard: 'Discard',
 };

@@ -19,6 +19,13 @@ export const account: Wording<typeof english> = {
   signOut: 'Se déconnecter',
   signOutQuestion: 'Se déconnecter ?',
   signOutHint: 'Vos données seront effacées de cet appareil, y compris les brouillons pas encore synchronisés.',
+  delete: 'Supprimer mon compte',
+  deleteQuestion: 'Supprimer votre compte ?',
+  deleteHint:
+    'Votre profil, votre boutique, vos annonces, vos photos et vos données de gestion seront supprimés, sans retour possible.\n\nLes commandes que vous pouvez encore annuler seront annulées. Les autres gardent leurs commandes et leurs factures, avec les coordonnées qui y figurent. Vos avis restent, sans votre nom, ainsi que les preuves des signalements.',
+  deleteForGood: 'Supprimer définitivement',
+  deleted: 'Votre compte a été supprimé.',
+  formerUser: 'Compte supprimé',
   discardQuestion: 'Abandonner vos modifications ?',
   discard: 'Abandonner',
 };

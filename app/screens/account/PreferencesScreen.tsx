@@ -13,6 +13,7 @@ import { useUser } from '../../hooks/session/useUser';
 import { useGo } from '../../hooks/useGo';
 import { useLanguageChoice } from '../../hooks/useLanguageChoice';
 import { useWords } from '../../hooks/useWords';
+import { AccountDeletionRow } from './AccountDeletionRow';
 
 // Each in its own language, so that it can be found from the other.
 const LANGUAGE_NAMES: Record<Language, string> = { fr: 'Français', en: 'English' };
@@ -48,6 +49,7 @@ export function PreferencesScreen() {
       {user && (
         <Panel rows>
           <SignOutRow />
+          <AccountDeletionRow />
         </Panel>
       )}
     </ScreenFrame>

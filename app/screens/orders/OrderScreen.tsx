@@ -45,7 +45,11 @@ function Particulars({ order }: { order: Order }) {
   return (
     <Panel rows>
       {other && <ListRow icon={mdiPhoneOutline} title={t(`orders.call.${order.side}`)} subtitle={other.number} onPress={other.call} />}
-      <ListRow icon={mdiAccountOutline} title={order.buyerName} subtitle={order.side === 'buyer' ? phoneText(order.phone) : null} />
+      <ListRow
+        icon={mdiAccountOutline}
+        title={order.buyerName || t('account.formerUser')}
+        subtitle={order.side === 'buyer' ? phoneText(order.phone) : null}
+      />
       <ListRow icon={mdiMapMarkerOutline} title={order.address} subtitle={findCity(order.city)?.name} />
       <ListRow
         icon={mdiWalletOutline}
@@ -62,7 +66,10 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
   const online = useOnline();
   const { advance, isUnpaid, ...moves } = useOrderMoves(order);
   const { side, currency } = order;
-  const refund = { name: side === 'buyer' ? order.shopName : order.buyerName, amount: priceText(order.refundDueMinor, currency, language) };
+  const refund = {
+    name: side === 'buyer' ? order.shopName : order.buyerName || t('account.formerUser'),
+    amount: priceText(order.refundDueMinor, currency, language),
+  };
   const payLabel = t(`orders.payment.${order.charging ? 'follow' : order.payStatus === 'failed' ? 'retry' : 'pay'}`);
 
   const footer = advance ? (

@@ -34,7 +34,7 @@ function OrderEntry({ order }: { order: Order }) {
           <Column gap="xxs" grow>
             <AppText numberOfLines={2}>{first?.title}</AppText>
             <AppText variant="small" colour="muted">
-              {t('orders.itemsWith', { count, name: order.side === 'buyer' ? order.shopName : order.buyerName })}
+              {t('orders.itemsWith', { count, name: order.side === 'buyer' ? order.shopName : order.buyerName || t('account.formerUser') })}
             </AppText>
             <AppText variant="strong">{priceText(order.totalMinor, order.currency, language)}</AppText>
           </Column>

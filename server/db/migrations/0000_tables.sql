@@ -184,6 +184,7 @@ CREATE TABLE "media" (
 	"height" integer NOT NULL,
 	"placeholder" text NOT NULL,
 	"fingerprint" text,
+	"unused_since" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -376,6 +377,8 @@ CREATE TABLE "shops" (
 	"verified" boolean DEFAULT false NOT NULL,
 	"sample" boolean DEFAULT false NOT NULL,
 	"suspended_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	"owner_number_hash" text,
 	"follower_count" integer DEFAULT 0 NOT NULL,
 	"rating_sum" integer DEFAULT 0 NOT NULL,
 	"rating_count" integer DEFAULT 0 NOT NULL,
@@ -470,6 +473,7 @@ CREATE INDEX "promotions_ends_at_index" ON "promotions" USING btree ("ends_at");
 CREATE INDEX "service_requests_shop_id_created_at_id_index" ON "service_requests" USING btree ("shop_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "service_requests_buyer_id_created_at_id_index" ON "service_requests" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "services_shop_id_created_at_id_index" ON "services" USING btree ("shop_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "favourites_listing_id_index" ON "favourites" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "known_words_prefixes" ON "known_words" USING btree ("stem" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "known_words_trigrams" ON "known_words" USING gin ("stem" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "listings_newest" ON "listings" USING btree ("published_at","id") WHERE state = 'live';--> statement-breakpoint
@@ -489,6 +493,7 @@ CREATE INDEX "listings_pending" ON "listings" USING btree ("submitted_at","id") 
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "notices_user_id_created_at_id_index" ON "notices" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id") WHERE not "notices"."read";--> statement-breakpoint
+CREATE INDEX "cart_lines_listing_id_index" ON "cart_lines" USING btree ("listing_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "charges_one_under_way" ON "charges" USING btree ("order_id") WHERE state = 'pending';--> statement-breakpoint
 CREATE INDEX "charges_to_ask" ON "charges" USING btree ("ask_at") WHERE ask_at is not null;--> statement-breakpoint
 CREATE INDEX "order_lines_listing_id_index" ON "order_lines" USING btree ("listing_id");--> statement-breakpoint
@@ -508,5 +513,5 @@ CREATE INDEX "removed_photos_fingerprint_index" ON "removed_photos" USING btree 
 CREATE INDEX "reports_reporter_id_target_id_index" ON "reports" USING btree ("reporter_id","target_id");--> statement-breakpoint
 CREATE INDEX "reports_case_id_created_at_id_index" ON "reports" USING btree ("case_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_one_open" ON "reports" USING btree ("case_id","reporter_id") WHERE "reports"."outcome" is null;--> statement-breakpoint
-CREATE INDEX "shops_suspended" ON "shops" USING btree ("id") WHERE "shops"."suspended_at" is not null;--> statement-breakpoint
+CREATE INDEX "shops_shut" ON "shops" USING btree ("id") WHERE "shops"."suspended_at" is not null or "shops"."closed_at" is not null;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");

@@ -125,6 +125,7 @@ export type RevisionRow = typeof revisions.$inferSelect;
 
 export const favourites = pgTable('favourites', { userId: userColumn(), listingId: listingColumn(), createdAt: stamp() }, t => [
   primaryKey({ columns: [t.userId, t.listingId] }),
+  index().on(t.listingId),
 ]);
 
 /** Every word ever published. A word is only ever shown once a visible listing is found with it. */

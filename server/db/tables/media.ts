@@ -1,5 +1,5 @@
 import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { stamp } from '../columns';
+import { instant, stamp } from '../columns';
 import { userColumn } from './accounts';
 
 export const media = pgTable(
@@ -12,6 +12,8 @@ export const media = pgTable(
     placeholder: text().notNull(),
     /** A perceptual hash: see media/fingerprints.ts. */
     fingerprint: text(),
+    /** Set while nothing is known to use it: see erasure/unusedPhotos.ts. */
+    unusedSince: instant(),
     createdAt: stamp(),
   },
   t => [index().on(t.ownerId)]

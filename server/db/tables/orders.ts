@@ -24,7 +24,7 @@ export const cartLines = pgTable(
     seenTerms: text().notNull(),
     createdAt: stamp(),
   },
-  t => [primaryKey({ columns: [t.userId, t.listingId, t.size] })]
+  t => [primaryKey({ columns: [t.userId, t.listingId, t.size] }), index().on(t.listingId)]
 );
 export type CartLineRow = typeof cartLines.$inferSelect;
 

@@ -14,15 +14,19 @@ export const shops = pgTable(
     verified: boolean().notNull().default(false),
     sample: boolean().notNull().default(false),
     suspendedAt: instant(),
+    /** Its owner deleted their account. */
+    closedAt: instant(),
+    /** Kept if they did so with a report still open, so that a suspension decided afterwards holds against their number. */
+    ownerNumberHash: text(),
     followerCount: integer().notNull().default(0),
     ratingSum: integer().notNull().default(0),
     ratingCount: integer().notNull().default(0),
     createdAt: stamp(),
   },
   t => [
-    index('shops_suspended')
+    index('shops_shut')
       .on(t.id)
-      .where(sql`${t.suspendedAt} is not null`),
+      .where(sql`${t.suspendedAt} is not null or ${t.closedAt} is not null`),
   ]
 );
 export type ShopRow = typeof shops.$inferSelect;

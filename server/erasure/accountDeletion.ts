@@ -1,0 +1,74 @@
+import { nextStatuses } from '@marketplace/contract/orderStates';
+import { and, eq, inArray, notInArray, or, sql } from 'drizzle-orm';
+import { phoneCodes, sessions, users, type UserRow } from '../db/tables/accounts';
+import { serviceRequests } from '../db/tables/business';
+import { favourites } from '../db/tables/listings';
+import { devices, notices } from '../db/tables/notices';
+import { cartLines, orders } from '../db/tables/orders';
+import { blocks, contactedShops, follows, shops } from '../db/tables/shops';
+import { idempotencyKeys } from '../db/tables/system';
+import { signal, transaction, type Context } from '../http/context';
+import { found } from '../http/refusal';
+import { moveOrder } from '../orders/progress';
+import { findOwnShop } from '../shops/queries';
+import { closeShop, emptyShop } from './shopClosing';
+import { deletePhotosOf } from './unusedPhotos';
+
+/** Ends what the person could have ended by hand, so that nobody waits for them. An order already on its way is left to arrive. */
+async function endDealings(ctx: Context, userId: string, shopId = ''): Promise<void> {
+  const underWay = await ctx.db
+    .select()
+    .from(orders)
+    .where(and(or(eq(orders.buyerId, userId), eq(orders.shopId, shopId)), notInArray(orders.status, ['received', 'cancelled'])))
+    .for('no key update');
+  for (const order of underWay) {
+    const mayCancel = nextStatuses(order, order.buyerId === userId ? 'buyer' : 'seller').includes('cancelled');
+    if (mayCancel) await moveOrder(ctx, userId, order.id, { status: 'cancelled' });
+  }
+  await ctx.db
+    .update(serviceRequests)
+    .set({ status: 'closed' })
+    .where(and(or(eq(serviceRequests.buyerId, userId), eq(serviceRequests.shopId, shopId)), eq(serviceRequests.status, 'open')));
+}
+
+async function forgetPerson(ctx: Context, { id, phone }: UserRow): Promise<void> {
+  const { db } = ctx;
+  const followed = db.select({ id: follows.shopId }).from(follows).where(eq(follows.userId, id));
+  await db
+    .update(shops)
+    .set({ followerCount: sql`${shops.followerCount} - 1` })
+    .where(inArray(shops.id, followed));
+  for (const table of [follows, blocks, contactedShops, favourites, cartLines, notices, devices, idempotencyKeys]) {
+    await db.delete(table).where(eq(table.userId, id));
+  }
+  await db.delete(phoneCodes).where(eq(phoneCodes.phone, phone));
+  for (const session of await db.delete(sessions).where(eq(sessions.userId, id)).returning()) {
+    await signal(ctx, 'signedOut', { sessionId: session.id });
+  }
+  // Orders, reviews and reports point at the row. The number is free to start a new account.
+  await db
+    .update(users)
+    .set({ phone: `deleted:${id}`, name: '', city: '', avatarKey: null, role: 'user' })
+    .where(eq(users.id, id));
+}
+
+export async function deleteAccount(outside: Context, user: UserRow): Promise<void> {
+  await transaction(outside, async ctx => {
+    // A second, simultaneous deletion waits here, and then finds nobody with the number.
+    found(
+      (
+        await ctx.db
+          .select()
+          .from(users)
+          .where(and(eq(users.id, user.id), eq(users.phone, user.phone)))
+          .for('update')
+      )[0]
+    );
+    const shop = await findOwnShop(ctx, user.id);
+    if (shop) await closeShop(ctx, shop, user.phone);
+    await endDealings(ctx, user.id, shop?.id);
+    if (shop) await emptyShop(ctx, shop);
+    await forgetPerson(ctx, user);
+  });
+  await deletePhotosOf(outside, user.id);
+}

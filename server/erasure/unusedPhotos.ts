@@ -1,0 +1,48 @@
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+import { LIMITS } from '@marketplace/contract/limits';
+import { PHOTO_SIZES } from '@marketplace/contract/references';
+import { and, eq, isNotNull, isNull, lt, not, sql, type SQL } from 'drizzle-orm';
+import { users } from '../db/tables/accounts';
+import { listings, revisions } from '../db/tables/listings';
+import { media } from '../db/tables/media';
+import { orderLines } from '../db/tables/orders';
+import { keptPhotos } from '../db/tables/reports';
+import { shops } from '../db/tables/shops';
+import { transaction, type Context } from '../http/context';
+import { photoFile } from '../media/photos';
+
+const among = (keys: SQL) => sql`exists (select from (${keys}) as used (key) where used.key = ${media.key})`;
+
+/** Shown by a report's evidence or by an order, which outlast their photo's owner. */
+const OTHERS_NEED = sql`select ${keptPhotos.key} from ${keptPhotos} union all select ${orderLines.photo} ->> 'key' from ${orderLines}`;
+const OWNERS_USE = sql`select ${users.avatarKey} from ${users}
+  union all select jsonb_array_elements(${revisions.content} -> 'photos') ->> 'key' from ${revisions}
+  where not exists (select from ${listings} join ${shops} on ${shops.id} = ${listings.shopId}
+    where ${listings.id} = ${revisions.listingId} and ${shops.closedAt} is not null)`;
+const IN_USE = among(sql`${OTHERS_NEED} union all ${OWNERS_USE}`);
+
+/** The files go before the deletion commits, so that a crash leaves rows to be found again, not pictures that nothing can remove. */
+const deletePhotos = (ctx: Context, which: SQL | undefined): Promise<void> =>
+  transaction(ctx, async tx => {
+    for (const { key } of await tx.db.delete(media).where(which).returning({ key: media.key })) {
+      await Promise.all(PHOTO_SIZES.map(size => rm(path.join(tx.settings.mediaFolder, photoFile(key, size)), { force: true })));
+    }
+  });
+
+/** A photo is first marked, and deleted only if nothing uses it for long after: a draft on a phone that is offline may still name it. */
+export async function clearUnusedPhotos(ctx: Context): Promise<void> {
+  await ctx.db
+    .update(media)
+    .set({ unusedSince: null })
+    .where(and(isNotNull(media.unusedSince), IN_USE));
+  await ctx.db
+    .update(media)
+    .set({ unusedSince: sql`now()` })
+    .where(and(isNull(media.unusedSince), not(IN_USE)));
+  await deletePhotos(ctx, lt(media.unusedSince, sql`now() - make_interval(days => ${LIMITS.unusedPhotoDays})`));
+}
+
+/** For a deleted account. Whatever a crash leaves here, the clearing finds. */
+export const deletePhotosOf = (ctx: Context, ownerId: string): Promise<void> =>
+  deletePhotos(ctx, and(eq(media.ownerId, ownerId), not(among(OTHERS_NEED))));
