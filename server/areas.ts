@@ -1,4 +1,5 @@
 import { accountsArea } from './accounts/routes';
+import { businessArea } from './business/routes';
 import { browsingArea } from './catalogue/browsing/routes';
 import { listingsArea } from './catalogue/listingRoutes';
 import { savedArea } from './catalogue/saved/routes';
@@ -25,6 +26,7 @@ export const AREAS: Area[] = [
   // The catalogue, then what builds on it.
   contactArea,
   ordersArea,
+  businessArea,
   moderationArea,
   erasureArea,
   siteArea,

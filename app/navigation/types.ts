@@ -37,6 +37,22 @@ declare global {
     Orders: { side?: string } | undefined;
     Order: { id: string };
 
+    Business: undefined;
+    OwnServices: undefined;
+    /** Without an id, a new service. */
+    ServiceEditor: { id?: string } | undefined;
+    Service: { id: string };
+    ServiceRequests: { side?: string } | undefined;
+    ServiceRequest: { id: string };
+    Invoices: undefined;
+    NewInvoice: { requestId?: string; orderId?: string } | undefined;
+    Invoice: { id: string };
+    Receipts: undefined;
+    Stock: undefined;
+    Expenses: undefined;
+    Promotions: undefined;
+    NewPromotion: undefined;
+
     NotFound: undefined;
   }
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LISTING_STATES } from '../listingStates';
 import { CASE_OUTCOMES, DECISION_ACTIONS, REPORT_REASONS } from '../reporting';
 import { ORDER_STATUSES, PAY_STATUSES } from '../orderStates';
+import { REQUEST_KINDS, REQUEST_STATUSES } from '../serviceRules';
 import type { Endpoints } from './endpoint';
 import { id, line, pageOf, pageQuery } from './fields';
 
@@ -36,6 +37,13 @@ export const noticeEvent = z.discriminatedUnion('type', [
   z.object({ type: z.literal('report.decided'), reportId: z.string(), title: z.string(), outcome: z.enum(CASE_OUTCOMES) }),
   orderNews.extend({ type: z.literal('order.status') }),
   orderNews.extend({ type: z.literal('order.payment') }),
+  z.object({
+    type: z.literal('request.status'),
+    requestId: z.string(),
+    title: z.string(),
+    kind: z.enum(REQUEST_KINDS),
+    status: z.enum(REQUEST_STATUSES),
+  }),
 ]);
 export type NoticeEvent = z.output<typeof noticeEvent>;
 

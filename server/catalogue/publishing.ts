@@ -4,6 +4,7 @@ import { revisions, type ListingRow } from '../db/tables/listings';
 import { theRow } from '../db/database';
 import type { Context } from '../http/context';
 import { changeListing, isRevision, stateAfter, type LockedListing } from './listingRows';
+import { offerOnApproval } from './promotedOffers';
 import { rememberWords } from './search/knownWords';
 import { tokenVector } from './search/tokens';
 
@@ -32,6 +33,7 @@ export async function publishRevision(ctx: Context, locked: LockedListing, versi
   const soldOut = listing.stock < 1;
   return changeListing(ctx, locked, {
     ...publishedColumns(content),
+    ...(await offerOnApproval(ctx, listing.id, content)),
     state: soldOut ? 'sold' : approvedState,
     soldOut,
     modNote: null,

@@ -1,6 +1,6 @@
 import type { NoticeEvent } from '@marketplace/contract/api/notices';
 import type { ReportReason } from '@marketplace/contract/reporting';
-import { mdiFlagCheckered, mdiShieldCheckOutline, mdiTagOutline } from '@mdi/js';
+import { mdiCalendarCheckOutline, mdiFlagCheckered, mdiShieldCheckOutline, mdiTagOutline } from '@mdi/js';
 import { t } from 'i18next';
 import type { Tone } from '../../utils/theme';
 import { orderNotice } from '../orders/orderNotice';
@@ -39,6 +39,13 @@ const NOTICES: Table = {
     tone: action === 'verify' || action === 'reverse' ? 'success' : 'warning',
     opens: ['Decisions'],
     refreshes: ['/me/decisions'],
+  }),
+  'request.status': ({ requestId, title, kind, status }) => ({
+    text: t(`business.requests.notices.${status === 'open' ? kind : status}`, { title }),
+    icon: mdiCalendarCheckOutline,
+    tone: status === 'paid' ? 'success' : status === 'closed' ? 'warning' : 'info',
+    opens: ['ServiceRequest', { id: requestId }],
+    refreshes: ['/service-requests', '/invoices', '/me/business'],
   }),
   'report.decided': ({ title, outcome }) => ({
     text: t('reports.decided', { title, outcome: t(`reports.outcome.${outcome}`).toLowerCase() }),

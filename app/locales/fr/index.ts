@@ -1,5 +1,6 @@
 import { account } from './account';
 import { browse } from './browse';
+import { business } from './business';
 import { common } from './common';
 import { contact } from './contact';
 import { errors } from './errors';
@@ -14,6 +15,7 @@ import { staff } from './staff';
 export const fr = {
   account,
   browse,
+  business,
   common,
   contact,
   errors,

@@ -1,0 +1,52 @@
+import type { Issuer } from '@marketplace/contract/api/business';
+import type { PageQuery } from '@marketplace/contract/api/fields';
+import type { Totals } from '@marketplace/contract/bookkeeping';
+import type { Currency } from '@marketplace/contract/money';
+import { lt, sql, type Column, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import { theRow } from '../db/database';
+import type { UserRow } from '../db/tables/accounts';
+import { bookCounters } from '../db/tables/business';
+import type { ShopRow } from '../db/tables/shops';
+import type { Context } from '../http/context';
+import { readCursor } from '../http/paging';
+import { found } from '../http/refusal';
+import { findOwnShop } from '../shops/queries';
+
+type Counter = 'invoices' | 'receipts';
+
+/**
+ * Makes one shop's writes take turns until the transaction ends, and gives its counters, of which `advance` has moved on by one.
+ * Every change to invoices, payments and requests starts here, so what it then reads stays true.
+ */
+export async function lockBooks(ctx: Context, shopId: string, advance?: Counter): Promise<Record<Counter, number>> {
+  const set = advance ? { [advance]: sql`${bookCounters[advance]} + 1` } : { shopId };
+  return theRow(
+    await ctx.db
+      .insert(bookCounters)
+      .values({ shopId, ...(advance && { [advance]: 1 }) })
+      .onConflictDoUpdate({ target: bookCounters.shopId, set })
+      .returning()
+  );
+}
+
+/** For a call that names one of the shop's things: to someone without a shop, it does not exist. */
+export const shopHolding = async (ctx: Context, userId: string): Promise<ShopRow> => found(await findOwnShop(ctx, userId));
+
+export const issuerOf = (shop: ShopRow, owner: UserRow): Issuer => ({
+  name: shop.name,
+  city: owner.city,
+  phone: shop.callPhone ?? shop.whatsappPhone,
+});
+
+const serialCursor = z.tuple([z.int32()]);
+
+/** For a list in falling order of its numbers. */
+export const beforeSerial = (serial: Column, { cursor }: PageQuery): SQL | undefined =>
+  cursor ? lt(serial, readCursor(serialCursor, cursor)[0]) : undefined;
+
+export function totalsOf(amounts: { currency: Currency; minor: number }[]): Totals {
+  const totals: Totals = {};
+  for (const { currency, minor } of amounts) if (minor) totals[currency] = (totals[currency] ?? 0) + minor;
+  return totals;
+}

@@ -1,0 +1,81 @@
+import type { Invoice, InvoiceSummary, LedgerPayment } from '@marketplace/contract/api/business';
+import type { Page } from '@marketplace/contract/api/fields';
+import type { Parsed } from '@marketplace/contract/api/index';
+import { invoiceNumber, receiptNumber } from '@marketplace/contract/bookkeeping';
+import { and, desc, eq, or } from 'drizzle-orm';
+import { invoices, payments, serviceRequests, type InvoiceRow, type PaymentRow } from '../db/tables/business';
+import { orders } from '../db/tables/orders';
+import { shops } from '../db/tables/shops';
+import type { Context } from '../http/context';
+import { pageFrom } from '../http/paging';
+import { found } from '../http/refusal';
+import { ownShop } from '../shops/queries';
+import { beforeSerial } from './books';
+
+const selectInvoices = (ctx: Context) =>
+  ctx.db
+    .select({
+      invoice: invoices,
+      sellerId: shops.ownerId,
+      orderStatus: orders.status,
+      orderPaidAt: orders.paidAt,
+      requestStatus: serviceRequests.status,
+    })
+    .from(invoices)
+    .innerJoin(shops, eq(shops.id, invoices.shopId))
+    .leftJoin(orders, eq(orders.id, invoices.orderId))
+    .leftJoin(serviceRequests, eq(serviceRequests.id, invoices.requestId));
+
+type InvoiceView = Awaited<ReturnType<typeof selectInvoices>>[number];
+
+/** The standing is worked out on reading, so that it follows the order with nothing to keep in step. */
+export function summaryOf({ invoice, orderStatus, orderPaidAt, requestStatus }: InvoiceView): InvoiceSummary {
+  const { totalMinor, receiptedMinor } = invoice;
+  const cancelled = orderStatus === 'cancelled' || requestStatus === 'closed';
+  const paidMinor = orderPaidAt ? totalMinor : receiptedMinor;
+  return {
+    ...invoice,
+    number: invoiceNumber(invoice.serial),
+    status: paidMinor === totalMinor ? 'paid' : 'unpaid',
+    cancelled,
+    paidMinor,
+    dueMinor: cancelled ? 0 : totalMinor - paidMinor,
+    unreceiptedMinor: cancelled ? 0 : totalMinor - receiptedMinor,
+    createdAt: invoice.createdAt.toISOString(),
+  };
+}
+
+export const presentPayment = (payment: PaymentRow, invoice?: Pick<InvoiceRow, 'serial' | 'customerName'> | null): LedgerPayment => ({
+  ...payment,
+  receiptNo: receiptNumber(payment.serial),
+  invoiceNumber: invoice ? invoiceNumber(invoice.serial) : null,
+  customerName: invoice?.customerName ?? null,
+  at: payment.at.toISOString(),
+});
+
+export async function shopInvoice(ctx: Context, shopId: string, id: string): Promise<InvoiceView> {
+  return found((await selectInvoices(ctx).where(and(eq(invoices.id, id), eq(invoices.shopId, shopId))))[0]);
+}
+
+export async function invoiceSeenBy(ctx: Context, userId: string, id: string): Promise<Invoice> {
+  const isParty = or(eq(shops.ownerId, userId), eq(invoices.buyerId, userId));
+  const view = found((await selectInvoices(ctx).where(and(eq(invoices.id, id), isParty)))[0]);
+  const received = await ctx.db.select().from(payments).where(eq(payments.invoiceId, id)).orderBy(payments.serial);
+  return {
+    ...summaryOf(view),
+    side: view.sellerId === userId ? 'seller' : 'buyer',
+    issuer: view.invoice.issuer,
+    lines: view.invoice.lines,
+    payments: received.map(payment => presentPayment(payment, view.invoice)),
+  };
+}
+
+export async function invoicesOf(ctx: Context, userId: string, query: Parsed<'GET /invoices', 'query'>): Promise<Page<InvoiceSummary>> {
+  const shop = await ownShop(ctx, userId);
+  const ofOrder = query.orderId ? eq(invoices.orderId, query.orderId) : undefined;
+  const views = await selectInvoices(ctx)
+    .where(and(eq(invoices.shopId, shop.id), ofOrder, beforeSerial(invoices.serial, query)))
+    .orderBy(desc(invoices.serial))
+    .limit(query.limit + 1);
+  return pageFrom(views, query.limit, ({ invoice }) => [invoice.serial], summaryOf);
+}

@@ -1,0 +1,67 @@
+import type { LedgerPayment } from '@marketplace/contract/api/business';
+import type { Page, PageQuery } from '@marketplace/contract/api/fields';
+import type { Parsed } from '@marketplace/contract/api/index';
+import { and, desc, eq } from 'drizzle-orm';
+import { theRow } from '../db/database';
+import type { UserRow } from '../db/tables/accounts';
+import { invoices, payments } from '../db/tables/business';
+import type { ShopRow } from '../db/tables/shops';
+import type { Context } from '../http/context';
+import { pageFrom } from '../http/paging';
+import { Refusal, refuseProblems } from '../http/refusal';
+import { markStale } from '../notices/notify';
+import { ownShop } from '../shops/queries';
+import { beforeSerial, issuerOf, lockBooks } from './books';
+import { presentPayment, shopInvoice, summaryOf } from './invoiceViews';
+import { moveRequest, requestSeenBy } from './requests';
+
+type PaymentFields = Parsed<'POST /payments', 'body'>;
+
+async function creditInvoice(ctx: Context, shop: ShopRow, invoiceId: string, { amountMinor, currency }: PaymentFields) {
+  const view = await shopInvoice(ctx, shop.id, invoiceId);
+  const { cancelled, unreceiptedMinor } = summaryOf(view);
+  if (cancelled) throw new Refusal('wrong_state');
+  if (currency !== view.invoice.currency) refuseProblems({ currency: 'amount_currency' });
+  if (amountMinor > unreceiptedMinor) refuseProblems({ amountMinor: 'over_due' });
+
+  const invoice = { ...view.invoice, receiptedMinor: view.invoice.receiptedMinor + amountMinor };
+  await ctx.db.update(invoices).set({ receiptedMinor: invoice.receiptedMinor }).where(eq(invoices.id, invoiceId));
+  const { dueMinor } = summaryOf({ ...view, invoice });
+  if (invoice.requestId && dueMinor === 0)
+    await moveRequest(ctx, await requestSeenBy(ctx, shop.ownerId, invoice.requestId), 'paid', 'seller');
+  if (invoice.buyerId) await markStale(ctx, invoice.buyerId, '/invoices', '/service-requests');
+  return { invoice, dueMinor };
+}
+
+/** Call it in a transaction: a refusal then gives the receipt number back. */
+export async function recordPayment(ctx: Context, owner: UserRow, fields: PaymentFields): Promise<LedgerPayment> {
+  const shop = await ownShop(ctx, owner.id);
+  const { receipts: serial } = await lockBooks(ctx, shop.id, 'receipts');
+  const credited = fields.invoiceId ? await creditInvoice(ctx, shop, fields.invoiceId, fields) : undefined;
+  const origin = { shopId: shop.id, serial, issuer: issuerOf(shop, owner), orderId: credited?.invoice.orderId };
+  const payment = theRow(
+    await ctx.db
+      .insert(payments)
+      .values({ ...fields, ...origin, note: fields.note || null, balanceMinor: credited?.dueMinor })
+      .returning()
+  );
+  await markStale(ctx, owner.id, '/payments', '/invoices', '/service-requests', '/me/business');
+  return presentPayment(payment, credited?.invoice);
+}
+
+export async function paymentsOf(ctx: Context, userId: string, query: PageQuery): Promise<Page<LedgerPayment>> {
+  const shop = await ownShop(ctx, userId);
+  const rows = await ctx.db
+    .select({ payment: payments, invoice: { serial: invoices.serial, customerName: invoices.customerName } })
+    .from(payments)
+    .leftJoin(invoices, eq(invoices.id, payments.invoiceId))
+    .where(and(eq(payments.shopId, shop.id), beforeSerial(payments.serial, query)))
+    .orderBy(desc(payments.serial))
+    .limit(query.limit + 1);
+  return pageFrom(
+    rows,
+    query.limit,
+    ({ payment }) => [payment.serial],
+    ({ payment, invoice }) => presentPayment(payment, invoice)
+  );
+}

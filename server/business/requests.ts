@@ -1,0 +1,131 @@
+import type { Page } from '@marketplace/contract/api/fields';
+import type { Parsed } from '@marketplace/contract/api/index';
+import type { ServiceRequest } from '@marketplace/contract/api/services';
+import { LIMITS } from '@marketplace/contract/limits';
+import type { OrderSide } from '@marketplace/contract/orderStates';
+import { mayClose, type RequestStatus, type ServicePackage } from '@marketplace/contract/serviceRules';
+import { and, eq, or } from 'drizzle-orm';
+import { theRow } from '../db/database';
+import { users } from '../db/tables/accounts';
+import { invoices, serviceRequests, type ServiceRow } from '../db/tables/business';
+import { shops } from '../db/tables/shops';
+import { DAY, spendAllowance } from '../http/allowances';
+import { transaction, type Context } from '../http/context';
+import { pageByTime } from '../http/paging';
+import { found, Refusal } from '../http/refusal';
+import { markStale, notify } from '../notices/notify';
+import { findOwnShop } from '../shops/queries';
+import { lockBooks } from './books';
+import { serviceSeenBy } from './services';
+
+type RequestFields = Parsed<'POST /service-requests', 'body'>;
+
+const selectRequests = (ctx: Context) =>
+  ctx.db
+    .select({
+      request: serviceRequests,
+      shopName: shops.name,
+      sellerId: shops.ownerId,
+      buyerName: users.name,
+      invoiceId: invoices.id,
+      paidMinor: invoices.receiptedMinor,
+    })
+    .from(serviceRequests)
+    .innerJoin(shops, eq(shops.id, serviceRequests.shopId))
+    .innerJoin(users, eq(users.id, serviceRequests.buyerId))
+    .leftJoin(invoices, eq(invoices.requestId, serviceRequests.id));
+
+export type RequestView = Awaited<ReturnType<typeof selectRequests>>[number];
+
+const sideIn = ({ sellerId }: RequestView, userId: string): OrderSide => (sellerId === userId ? 'seller' : 'buyer');
+
+export function presentRequest(view: RequestView, userId: string): ServiceRequest {
+  const { request, shopName, buyerName, invoiceId, paidMinor } = view;
+  return {
+    ...request,
+    ...{ shopName, buyerName, invoiceId },
+    side: sideIn(view, userId),
+    canClose: mayClose(request.status, paidMinor ?? 0),
+    slot: request.slot?.toISOString() ?? null,
+    createdAt: request.createdAt.toISOString(),
+  };
+}
+
+export async function requestSeenBy(ctx: Context, userId: string, id: string): Promise<RequestView> {
+  const isParty = or(eq(serviceRequests.buyerId, userId), eq(shops.ownerId, userId));
+  return found((await selectRequests(ctx).where(and(eq(serviceRequests.id, id), isParty)))[0]);
+}
+
+export async function requestsOf(
+  ctx: Context,
+  userId: string,
+  query: Parsed<'GET /service-requests', 'query'>
+): Promise<Page<ServiceRequest>> {
+  const pager = pageByTime('newest', serviceRequests.createdAt, serviceRequests.id, query);
+  const isOwn =
+    query.side === 'buyer' ? eq(serviceRequests.buyerId, userId) : eq(serviceRequests.shopId, (await findOwnShop(ctx, userId))?.id ?? '');
+  const views = await selectRequests(ctx)
+    .where(and(isOwn, pager.after))
+    .orderBy(...pager.order)
+    .limit(pager.take);
+  return pager.page(
+    views,
+    ({ request }) => [request.createdAt, request.id],
+    view => presentRequest(view, userId)
+  );
+}
+
+/** The side that did not take the step gets a notice of it. */
+async function announceStep(ctx: Context, { request, sellerId }: RequestView, status: RequestStatus, by: OrderSide): Promise<void> {
+  const { id: requestId, title, kind, buyerId } = request;
+  await notify(ctx, by === 'buyer' ? sellerId : buyerId, { type: 'request.status', requestId, title, kind, status });
+  for (const userId of [sellerId, buyerId]) await markStale(ctx, userId, '/service-requests', '/invoices', '/me/business');
+}
+
+/** Call it with the shop's books locked. */
+export async function moveRequest(ctx: Context, view: RequestView, status: RequestStatus, by: OrderSide): Promise<void> {
+  await ctx.db.update(serviceRequests).set({ status }).where(eq(serviceRequests.id, view.request.id));
+  await announceStep(ctx, view, status, by);
+}
+
+/** A booking needs one when the service has any. */
+function chosenPackage({ packages }: ServiceRow, { kind, packageName }: RequestFields): ServicePackage | undefined {
+  const chosen = packages.find(({ name }) => name === packageName);
+  if (packageName && !chosen) throw new Refusal('invalid', { fields: { packageName: 'unknown_value' } });
+  if (kind === 'booking' && packages.length && !chosen) throw new Refusal('invalid', { fields: { packageName: 'required' } });
+  return chosen;
+}
+
+export async function requestService(ctx: Context, buyerId: string, fields: RequestFields): Promise<ServiceRequest> {
+  const { kind, slot, message, expectedPriceMinor } = fields;
+  const service = await serviceSeenBy(ctx, buyerId, fields.serviceId);
+  const { id: serviceId, shopId, title, currency } = service;
+  if ((await findOwnShop(ctx, buyerId))?.id === shopId) throw new Refusal('own_shop');
+
+  const chosen = chosenPackage(service, fields);
+  const priceMinor = kind === 'booking' ? (chosen?.priceMinor ?? service.priceMinor) : null;
+  if (kind === 'booking' && expectedPriceMinor !== undefined && expectedPriceMinor !== priceMinor) throw new Refusal('total_changed');
+  await spendAllowance(ctx, `service-requests:${buyerId}`, LIMITS.serviceRequestsPerUserPerDay, DAY);
+
+  const terms = { title, currency, priceMinor, packageName: chosen?.name, slot: slot ? new Date(slot) : null };
+  const { id } = theRow(
+    await ctx.db
+      .insert(serviceRequests)
+      .values({ ...terms, serviceId, shopId, buyerId, kind, message })
+      .returning()
+  );
+  const view = await requestSeenBy(ctx, buyerId, id);
+  await announceStep(ctx, view, 'open', 'buyer');
+  return presentRequest(view, buyerId);
+}
+
+export const closeRequest = (outside: Context, userId: string, id: string): Promise<ServiceRequest> =>
+  transaction(outside, async ctx => {
+    await lockBooks(ctx, (await requestSeenBy(ctx, userId, id)).request.shopId);
+    const view = await requestSeenBy(ctx, userId, id);
+    // A repeat of a call whose reply was lost.
+    if (view.request.status === 'closed') return presentRequest(view, userId);
+    if (!mayClose(view.request.status, view.paidMinor ?? 0)) throw new Refusal('wrong_state');
+    await moveRequest(ctx, view, 'closed', sideIn(view, userId));
+    return presentRequest({ ...view, request: { ...view.request, status: 'closed' } }, userId);
+  });
