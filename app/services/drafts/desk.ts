@@ -55,6 +55,7 @@ export function createDraftDesk(api: ApiClient, language: () => Language) {
   return {
     store: shelf.store,
     started,
+    send: outbox.send,
     sendAll: outbox.sendAll,
     clearSellTab: shelf.clearSellTab,
 
