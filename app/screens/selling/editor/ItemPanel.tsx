@@ -1,3 +1,4 @@
+import { CATEGORY_ICONS } from '@marketplace/contract/catalogue/icons';
 import { CONDITION_IDS, CONDITIONS } from '@marketplace/contract/catalogue/conditions';
 import { CATALOGUE, CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
 import { mdiAutoFix } from '@mdi/js';
@@ -9,7 +10,6 @@ import { SelectField } from '../../../components/SelectField';
 import { TextField } from '../../../components/TextField';
 import { useTitleProposal } from '../../../hooks/selling/useTitleProposal';
 import { useWords } from '../../../hooks/useWords';
-import { CATEGORY_ICONS } from '../../../utils/categoryIcons';
 import { ChipField } from './ChipField';
 import type { PanelProps } from './panelProps';
 
