@@ -20,8 +20,11 @@ export interface Database {
 // The build copies the folder beside the bundle.
 export const MIGRATIONS = { migrationsFolder: path.join(__dirname, 'migrations') };
 
-/** Compiling, or starting parallel workers, costs more than it saves on short queries. */
-export const PLANNER_SETTINGS = { jit: 'off', max_parallel_workers_per_gather: '0' };
+/**
+ * Compiling, or starting parallel workers, costs more than it saves on short queries. With less memory, the matches of a common
+ * prefix would be checked again row by row.
+ */
+export const PLANNER_SETTINGS = { jit: 'off', max_parallel_workers_per_gather: '0', work_mem: '32MB' };
 
 /** The row of a statement that always gives one. */
 export function theRow<Row>(rows: Row[]): Row {

@@ -12,14 +12,12 @@ import { listingSeenBy } from '../listingViews';
 import { chosen, type Choices } from '../search/filters';
 import type { Selection } from '../search/selection';
 import { readBookmark, stagedPage } from '../search/stages';
-import { without } from '../search/tokens';
 import { visibleTo } from '../visibility';
 
 type Cards = Promise<Page<ListingCard>>;
 
 /** From the narrowest choice to the widest, each without the one before it. */
-const widening = (steps: Choices[]): Selection[] =>
-  steps.map((step, i) => chosen(step, i > 0 ? without(chosen(steps[i - 1] ?? {}).match) : ''));
+const widening = (steps: Choices[]): Selection[] => steps.map((step, i) => ({ ...chosen(step), unless: chosen(steps[i - 1] ?? {}).match }));
 
 /** Newest in the city, then newest elsewhere: the feed, or with `discounted` the deals. */
 export function cityFirst(db: Db, viewerId: string | null, query: PageQuery & { city?: string; discounted?: boolean }): Cards {

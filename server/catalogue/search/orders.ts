@@ -6,10 +6,11 @@ import { unseen } from '../../db/prepared';
 import { listings, PRICE_BANDS, TIME_BANDS } from '../../db/tables/listings';
 import { asPublished, type CardRow } from '../cards';
 import { priceNowSql } from '../offers';
-import { priceSlices, timeSlices, type Slice } from './bands';
+import { bandsOfFrancs, weeksUpTo } from './bands';
 import { indexedSql, type SelectionShape } from './selection';
 
-export type Order = { by: 'newest' } | { by: 'nearest'; city: string } | { by: 'price_asc' | 'price_desc'; cdfPerUsd: number };
+type PriceOrder = { by: 'price_asc' | 'price_desc'; cdfPerUsd: number };
+export type Order = { by: 'newest' } | { by: 'nearest'; city: string } | PriceOrder;
 
 /** Where a page ended: the sort's own figure (a city's rank, a price in francs), the time of publication, and the id. */
 export type Position = [figure: number, publishedAt: number, id: string];
@@ -22,12 +23,14 @@ interface OrderSql {
   windowSizes: [perRow: number, most: number];
   /** Holds for rows past the position. */
   after: SQL;
-  /** For an order that can be cut into slices: holds for the rows of `slice`. */
-  inSlice?: SQL;
+  /** Holds for a first stretch of the order past the position, in a form that the token index can use. */
+  inStretch?: SQL;
 }
 
 const { id, publishedAt, city, currency, priceMinor, oldPriceMinor, discountEndsAt } = listings;
 const window = unseen('window', 'int');
+
+const stretchBands = unseen('stretchBands', 'int[]');
 
 const byTime = sql`${publishedAt} desc, ${id} desc`;
 const isOlder = sql`(${publishedAt}, ${id}) < (${unseen('time', 'timestamptz')}, ${unseen('id', 'text')})`;
@@ -35,9 +38,9 @@ const isOlder = sql`(${publishedAt}, ${id}) < (${unseen('time', 'timestamptz')},
 const newest: OrderSql = {
   orderBy: byTime,
   window: shape => sql`select * from ${listings} where ${indexedSql(shape)} and ${isOlder} order by ${byTime} limit ${window}`,
-  windowSizes: [20, 2000],
+  windowSizes: [20, 4000],
   after: isOlder,
-  inSlice: sql`${TIME_BANDS} && slice.bands and (${publishedAt} >= to_timestamp(slice.low) and ${publishedAt} < to_timestamp(slice.high)) is true`,
+  inStretch: sql`${TIME_BANDS} && ${stretchBands}`,
 };
 
 const cities = sql`${unseen('cities', 'text[]')}::text[]`;
@@ -81,7 +84,7 @@ function byPrice(direction: 'asc' | 'desc'): OrderSql {
       sql`select * from (${sql.join(runs(indexedSql({ category })), sql` union all `)}) as ${listings} order by ${orderBy} limit ${window}`,
     windowSizes: [2, 800],
     after: sql`(${francs}, ${id}) ${beyond} (${unseen('figure', 'float8')}, ${unseen('id', 'text')})`,
-    inSlice: sql`${PRICE_BANDS} && slice.bands and ${francs} >= slice.low and ${francs} < slice.high`,
+    inStretch: sql`${PRICE_BANDS} && ${stretchBands} and ${unseen('stretchEnd', 'float8')} ${beyond}= ${francs}`,
   };
 }
 
@@ -91,10 +94,11 @@ const citiesFrom = (cityId: string): string[] => citiesByDistance(findCity(cityI
 
 const END_OF_TIME = Date.UTC(3000);
 const ABOVE_ANY_PRICE = 1e30;
+const startOf = ({ by }: Order): number => (by === 'price_desc' ? ABOVE_ANY_PRICE : 0);
 
 /** The parameters of the order's SQL. Without a position, it starts before the first row. */
 export function orderValues(order: Order, position: Position | undefined): Record<string, unknown> {
-  const [figure, time, lastId] = position ?? [order.by === 'price_desc' ? ABOVE_ANY_PRICE : 0, END_OF_TIME, ''];
+  const [figure, time, lastId] = position ?? [startOf(order), END_OF_TIME, ''];
   const values = { figure, time: new Date(time).toISOString(), id: lastId };
   if (order.by === 'newest') return values;
   if (order.by === 'nearest') return { ...values, figure: Math.min(Math.floor(figure), CITIES.length), cities: citiesFrom(order.city) };
@@ -110,14 +114,15 @@ export function orderValues(order: Order, position: Position | undefined): Recor
 // Another server's clock may be ahead of this one's.
 const CLOCK_SLACK_MS = 24 * 3600 * 1000;
 
-/** The slices that lie ahead, in the list's order. */
-export function slicesFrom(order: Order, position: Position | undefined): Slice[] | undefined {
-  const [figure, time = Infinity] = position ?? [];
-  if (order.by === 'nearest') return undefined;
-  if (order.by === 'newest') return timeSlices(Math.min(time, Date.now() + CLOCK_SLACK_MS));
-  const slices = priceSlices(order.cdfPerUsd);
-  if (order.by === 'price_asc') return slices.filter(({ high }) => high > (figure ?? 0));
-  return slices.filter(({ low }) => low <= (figure ?? Infinity)).reverse();
+/** The parameters of `inStretch`, for the newest first: the last few weeks. */
+export const recentStretch = (position: Position | undefined) => ({
+  stretchBands: weeksUpTo(Math.min(position?.[1] ?? Infinity, Date.now() + CLOCK_SLACK_MS)),
+});
+
+/** The same for a sort by price: as far as the price of `last`. */
+export function stretchUpTo(order: PriceOrder, position: Position | undefined, last: CardRow) {
+  const [start, [stretchEnd]] = [position?.[0] ?? startOf(order), positionOf(order, last)];
+  return { stretchEnd, stretchBands: bandsOfFrancs(Math.min(start, stretchEnd), Math.max(start, stretchEnd), order.cdfPerUsd) };
 }
 
 export function positionOf(order: Order, cardRow: CardRow): Position {

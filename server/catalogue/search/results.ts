@@ -11,7 +11,7 @@ import { chosen, priceRanges, readChoices } from './filters';
 import type { Order } from './orders';
 import { READERS } from './readings';
 import { readBookmark, stagedPage } from './stages';
-import { allOf, anywhere, inTitle, without } from './tokens';
+import { anywhere, inTitle } from './tokens';
 
 type SearchQuery = Parsed<'GET /search', 'query'>;
 
@@ -54,9 +54,12 @@ export async function searchListings(db: Db, viewerId: string | null, query: Sea
     const reading = from && reader !== firstReader ? undefined : await read(db, viewerId, q);
     if (!reading) continue;
     const { terms, rare } = reading.wording;
-    const [title, all] = [inTitle(terms), anywhere(terms)];
-    const matches = sort === 'relevance' && all ? [title, allOf(all, without(title))] : [all];
-    const stages = matches.map(match => ({ ...chosen(choices, match), ...narrowed, rare }));
+    const selection = { ...chosen(choices, anywhere(terms)), ...narrowed, rare };
+    const titlesFirst = [
+      { ...selection, ...chosen(choices, inTitle(terms)) },
+      { ...selection, unless: inTitle(terms) },
+    ];
+    const stages = sort === 'relevance' && terms.length > 0 ? titlesFirst : [selection];
     const page = await stagedPage(db, { viewerId, stages, order: orderOf(query, cdfPerUsd), from, limit, memo: [reader, cdfPerUsd ?? 0] });
     if (page.items.length > 0) return { body: { ...page, correctedTo: reading.correctedTo }, terms: reader === 0 ? reading.terms : [] };
   }

@@ -4,10 +4,11 @@ import { preparedByShape, unseen } from '../../db/prepared';
 import { listings } from '../../db/tables/listings';
 import { shops } from '../../db/tables/shops';
 import { cardColumns, isListingShop, type CardRow } from '../cards';
-import { ORDER_SQL, orderValues, slicesFrom, type Order, type Position } from './orders';
+import { ORDER_SQL, orderValues, recentStretch, stretchUpTo, type Order, type Position } from './orders';
 import { inPriceBands, selectedSql, selectionShape, selectionValues, type Selection, type SelectionShape } from './selection';
 
-type Shape = SelectionShape & { by: Order['by']; method: 'walk' | 'gather' | 'gatherBySlice' };
+type Method = 'walk' | 'sample' | 'gatherStretch' | 'gather';
+type Shape = SelectionShape & { by: Order['by']; method: Method };
 
 // The subqueries below stand in for the table under its own name, which Drizzle's builder does not allow for bare columns.
 const columns = Object.fromEntries(
@@ -17,32 +18,26 @@ const columns = Object.fromEntries(
   ])
 );
 
-const wanted = unseen('take', 'int');
-
 function rowsBy({ by, method, ...shape }: Shape): SQL {
-  const { orderBy, window, after, inSlice } = ORDER_SQL[by];
-  if (method === 'walk') return sql`select * from (${window(shape)}) as ${listings} where ${selectedSql(shape)}`;
-
+  const { window, after, inStretch } = ORDER_SQL[by];
+  const selected = selectedSql(shape);
+  if (method === 'walk') return sql`select * from (${window(shape)}) as ${listings} where ${selected}`;
+  if (method === 'sample') return sql`select * from (${ORDER_SQL.newest.window(shape)}) as ${listings} where ${selected} and ${after}`;
   // "is true" and "offset 0" stop the planner from walking an ordered index instead, which could read the whole table for one match.
-  const where = and(selectedSql(shape), inPriceBands(shape), sql`(${after}) is true`);
-  if (method === 'gather') return sql`select * from ${listings} where ${where} offset 0`;
-  return sql`
-    select ${listings}.*
-    from rows from (json_to_recordset(${unseen('slices', 'text')}::json) as (low float8, high float8, bands int[])) with ordinality as slice,
-      lateral (
-        select * from (select * from ${listings} where ${where} and ${inSlice} offset 0) as ${listings} order by ${orderBy} limit ${wanted}
-      ) as ${listings}
-    order by slice.ordinality limit ${wanted}`;
+  const where = and(selected, inPriceBands(shape), sql`(${after}) is true`, method === 'gatherStretch' ? inStretch : undefined);
+  return sql`select * from ${listings} where ${where} offset 0`;
 }
 
 const readRows = preparedByShape((db, shape: Shape) => {
   const { orderBy } = ORDER_SQL[shape.by];
-  const page = sql`select * from (${rowsBy(shape)}) as ${listings} order by ${orderBy} limit ${wanted}`;
+  const page = sql`select * from (${rowsBy(shape)}) as ${listings} order by ${orderBy} limit ${unseen('take', 'int')}`;
   return db
     .select({ listing: columns })
     .from(sql`(${page}) as ${listings}`)
     .orderBy(orderBy);
 });
+
+const SAMPLE = { window: 3000, take: 4, time: 'infinity' };
 
 export interface Scan {
   viewerId: string | null;
@@ -54,12 +49,12 @@ export interface Scan {
 
 /**
  * The next `take` cards, in about the same time however large the table. What is common is found by walking a window of rows in the
- * list's own order; what is rare, by gathering every match from the token index and sorting; what lies between, by gathering one
- * slice of the order after another until the page is full.
+ * list's own order; what is rare, by gathering every match from the token index and sorting; what lies between, by gathering the
+ * matches of a first stretch of the order. Each way gives the start of the same list, so a full page from any of them is right.
  */
 export async function scanCards(db: Db, { viewerId, selection, order, after, take }: Scan): Promise<CardRow[]> {
   const values = { ...selectionValues(viewerId, selection), ...orderValues(order, after), take };
-  const read = async (method: Shape['method'], more?: object) => {
+  const read = async (method: Method, more?: object) => {
     const rows = await readRows(db, { ...selectionShape(viewerId, selection), by: order.by, method }, { ...values, ...more });
     return rows.map(row => row.listing as CardRow);
   };
@@ -72,6 +67,15 @@ export async function scanCards(db: Db, { viewerId, selection, order, after, tak
   const window = Math.ceil((2 * perRow * take * take) / first.length);
   const second = window <= widest ? await read('walk', { window }) : [];
   if (second.length === take) return second;
-  const slices = slicesFrom(order, after);
-  return slices ? read('gatherBySlice', { slices: JSON.stringify(slices) }) : read('gather');
+
+  async function firstStretch() {
+    if (order.by === 'newest') return recentStretch(after);
+    if (order.by === 'nearest') return undefined;
+    // Words go with prices: there may be 100,000 phones, and none among the cheapest things on sale. The newest show where they start.
+    const last = (await read('sample', SAMPLE))[SAMPLE.take - 1];
+    return last && stretchUpTo(order, after, last);
+  }
+  const stretch = await firstStretch();
+  const third = stretch ? await read('gatherStretch', stretch) : [];
+  return third.length === take ? third : read('gather');
 }

@@ -10,6 +10,8 @@ import { bandsOf, type PriceRanges } from './bands';
 export interface Selection {
   /** Words and filter values, as tsquery text. */
   match: string;
+  /** What an earlier stage has shown, likewise. It is kept apart because a negation slows the index down. */
+  unless?: string;
   /** These two repeat what `match` says, because they have indexes in the order of the list. */
   city?: string;
   category?: string;
@@ -19,15 +21,23 @@ export interface Selection {
   rare?: boolean;
 }
 
-export function selectionShape(viewerId: string | null, { match, city, category, discounted, prices }: Selection) {
-  return { viewer: !!viewerId, match: !!match, city: !!city, category: !!category, discounted: !!discounted, prices: !!prices };
+export function selectionShape(viewerId: string | null, { match, unless, city, category, discounted, prices }: Selection) {
+  return {
+    viewer: !!viewerId,
+    match: !!match,
+    unless: !!unless,
+    city: !!city,
+    category: !!category,
+    discounted: !!discounted,
+    prices: !!prices,
+  };
 }
 export type SelectionShape = ReturnType<typeof selectionShape>;
 
-export function selectionValues(viewerId: string | null, { match, city, category, prices }: Selection): Record<string, unknown> {
+export function selectionValues(viewerId: string | null, { match, unless, city, category, prices }: Selection): Record<string, unknown> {
   const [minCDF, maxCDF] = prices?.CDF ?? [];
   const [minUSD, maxUSD] = prices?.USD ?? [];
-  return { viewerId, match, city, category, minCDF, maxCDF, minUSD, maxUSD, bands: prices && bandsOf(prices) };
+  return { viewerId, match, unless, city, category, minCDF, maxCDF, minUSD, maxUSD, bands: prices && bandsOf(prices) };
 }
 
 const isLive = sql`${listings.state} = 'live'`;
@@ -54,6 +64,7 @@ export const inPriceBands = (shape: SelectionShape): SQL | undefined =>
 export const selectedSql = (shape: SelectionShape): SQL =>
   and(
     shape.match ? sql`${listings.tokens} @@ ${unseen('match', 'tsquery')}` : undefined,
+    shape.unless ? sql`not ${listings.tokens} @@ ${unseen('unless', 'tsquery')}` : undefined,
     shape.discounted ? isDiscountedSql : undefined,
     shape.prices ? or(...CURRENCY_IDS.map(inPriceRange)) : undefined,
     visibleTo(shape.viewer ? unseen('viewerId', 'text') : null, 'browse')

@@ -48,7 +48,6 @@ const joined = (operator: string, parts: string[]): string => {
 };
 
 export const allOf = (...parts: string[]): string => joined('&', parts);
-export const without = (part: string): string => `!${part}`;
 export const anyTag = (tags: string[]): string => joined('|', tags.map(quoted));
 
 function termsQuery(terms: Term[], mark: string): string {

@@ -16,17 +16,17 @@ const LIVE = sql`state = 'live'`;
 const LIVE_WITH_OLD_PRICE = sql`state = 'live' and old_price_minor is not null`;
 const LIVE_WITH_DISCOUNT_END = sql`state = 'live' and discount_ends_at is not null`;
 
-export const BANDS_PER_E = 6;
-const bandOf = (price: string) => `floor(ln(${price}::float8 + 1) * ${BANDS_PER_E})::int * 2 + (currency = 'USD')::int`;
+export const BANDS_PER_E = 3;
+/** Prices below about a dollar share the first few bands: each band asked for slows a search. */
+export const BAND_UNIT: Record<Currency, number> = { CDF: 300_000, USD: 100 };
+const inBandUnits = (price: string) => `${price}::float8 / case currency when 'USD' then ${BAND_UNIT.USD} else ${BAND_UNIT.CDF} end`;
+const bandOf = (price: string) => `floor(ln(${inBandUnits(price)} + 1) * ${BANDS_PER_E})::int * 2 + (currency = 'USD')::int`;
 /** Where the price and the old price fall on a logarithmic scale, so that the token index can narrow by price too. */
 export const PRICE_BANDS = sql.raw(`(array[${bandOf('price_minor')}, ${bandOf('coalesce(old_price_minor, price_minor)')}])`);
 
 export const TIME_BAND_SECONDS = 7 * 24 * 3600;
-export const ANY_TIME_BAND = -1;
 /** The week of publication, for the same purpose. */
-export const TIME_BANDS = sql.raw(
-  `(array[floor(date_part('epoch', published_at at time zone 'UTC') / ${TIME_BAND_SECONDS})::int, ${ANY_TIME_BAND}])`
-);
+export const TIME_BANDS = sql.raw(`(array[floor(date_part('epoch', published_at at time zone 'UTC') / ${TIME_BAND_SECONDS})::int])`);
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
