@@ -55,5 +55,20 @@ export const ROUTES: Partial<Record<ScreenName, Route>> = {
   Orders: { path: 'my/orders', screen: deferredScreen('OrdersScreen'), needs: 'account' },
   Order: { path: 'my/orders/:id', screen: deferredScreen('OrderScreen'), needs: 'account' },
 
+  Business: { path: 'my/business', screen: deferredScreen('BusinessScreen'), needs: 'account' },
+  OwnServices: { path: 'my/services', screen: deferredScreen('OwnServicesScreen'), needs: 'account' },
+  ServiceEditor: { path: 'my/services/editor', screen: deferredScreen('ServiceEditorScreen'), needs: 'account' },
+  Service: { path: 'my/book/:id', screen: deferredScreen('ServiceScreen') },
+  ServiceRequests: { path: 'my/requests', screen: deferredScreen('ServiceRequestsScreen'), needs: 'account' },
+  ServiceRequest: { path: 'my/requests/:id', screen: deferredScreen('ServiceRequestScreen'), needs: 'account' },
+  Invoices: { path: 'my/invoices', screen: deferredScreen('InvoicesScreen'), needs: 'account' },
+  NewInvoice: { path: 'my/invoices/new', screen: deferredScreen('NewInvoiceScreen'), needs: 'account' },
+  Invoice: { path: 'my/invoices/:id', screen: deferredScreen('InvoiceScreen'), needs: 'account' },
+  Receipts: { path: 'my/payments', screen: deferredScreen('ReceiptsScreen'), needs: 'account' },
+  Expenses: { path: 'my/expenses', screen: deferredScreen('ExpensesScreen'), needs: 'account' },
+  Stock: { path: 'my/stock', screen: deferredScreen('StockScreen'), needs: 'account' },
+  Promotions: { path: 'my/promotions', screen: deferredScreen('PromotionsScreen'), needs: 'account' },
+  NewPromotion: { path: 'my/promotions/new', screen: deferredScreen('NewPromotionScreen'), needs: 'account' },
+
   NotFound: { path: '*', screen: NotFoundScreen },
 };

@@ -16,6 +16,7 @@ const TIME = { hour: '2-digit', minute: '2-digit' } as const;
 export const dateText = written(DATE);
 export const timeText = written(TIME);
 export const dateTimeText = written({ ...DATE, ...TIME });
+export const weekdayText = written({ weekday: 'short' });
 export const monthText = written({ month: 'long', year: 'numeric' });
 
 /** "5 min", "3 h", "2 days": rounded down, and never under a minute. */

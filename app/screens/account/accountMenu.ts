@@ -1,6 +1,8 @@
 import type { User } from '@marketplace/contract/api/accounts';
 import {
   mdiBellOutline,
+  mdiCalendarCheckOutline,
+  mdiChartBoxOutline,
   mdiCogOutline,
   mdiFlagOutline,
   mdiGavel,
@@ -40,9 +42,11 @@ export const ACCOUNT_MENU: Record<(typeof MENU_SECTIONS)[number], MenuEntry[]> =
     { label: 'reports.mine', icon: mdiFlagOutline, opens: ['OwnReports'] },
     { label: 'orders.title', icon: mdiPackageVariantClosed, opens: ['Orders'] },
     { label: 'contact.recent', icon: mdiPhoneOutgoingOutline, opens: ['Contacted'], shownTo: 'everyone' },
+    { label: 'business.requests.title', icon: mdiCalendarCheckOutline, opens: ['ServiceRequests'] },
   ],
   selling: [
     // A seller's shop and business.
+    { label: 'business.title', icon: mdiChartBoxOutline, opens: ['Business'], shownTo: 'seller' },
     { label: 'selling.mine.title', icon: mdiViewListOutline, opens: ['MyListings'], shownTo: 'seller' },
     { label: 'orders.sides.seller', icon: mdiTruckOutline, opens: ['Orders', { side: 'seller' }], shownTo: 'seller' },
     { label: 'browse.shop.mine', icon: mdiStorefrontOutline, opens: user => ['Shop', { id: user?.shopId ?? '' }], shownTo: 'seller' },

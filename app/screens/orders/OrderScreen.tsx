@@ -21,6 +21,7 @@ import { useOnline } from '../../hooks/useOnline';
 import { useReporting } from '../../hooks/useReporting';
 import { useWords } from '../../hooks/useWords';
 import { lineKey, lineName } from '../../utils/orderWords';
+import { OrderInvoiceButton } from '../business/books/OrderInvoiceButton';
 import { ReportButton } from '../reports/ReportButton';
 import { LineReview } from './LineReview';
 import { LineSummary } from './LineSummary';
@@ -96,6 +97,7 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
         <Totals of={order} />
       </Panel>
       <Particulars order={order} />
+      <OrderInvoiceButton order={order} />
       {moves.canCancel && (
         <Button variant="dangerPlain" label={t('orders.cancel')} disabled={!online} onPress={() => moves.setAskingToCancel(true)} />
       )}

@@ -14,11 +14,14 @@ import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../hooks/useWords';
 import { SPACE } from '../../utils/theme';
 import { ShopContact } from '../contact/ShopContact';
+import { deferredPart } from '../deferred';
 import { BlockButton } from '../reports/BlockButton';
 import { ReportButton } from '../reports/ReportButton';
 import { FollowButton, ShopProfile } from './ShopProfile';
 
 const SIDE_WIDTH = 372;
+
+const ShopServices = deferredPart('ShopServices');
 
 export function ShopScreen() {
   const { t } = useWords();
@@ -56,6 +59,7 @@ export function ShopScreen() {
               header={
                 <Column gap="xs" style={styles.header}>
                   {!isDesktop && about(shop)}
+                  {!isBlocked && <ShopServices shopId={shop.id} />}
                   <SectionHeading title={t('browse.shop.listings')} />
                 </Column>
               }

@@ -1,0 +1,76 @@
+import {
+  expenseFields,
+  paymentFields,
+  stockCountFields,
+  type Invoice,
+  type LedgerPayment,
+  type StockItem,
+} from '@marketplace/contract/api/business';
+import type { LedgerMethod } from '@marketplace/contract/bookkeeping';
+import type { Currency } from '@marketplace/contract/money';
+import { showToast } from '../../contexts/toasts';
+import { readCount } from '../../utils/businessWords';
+import { dayOf, timeOnDay } from '../../utils/days';
+import { useWrite } from '../api/useWrite';
+import { useNow } from '../useNow';
+import { useWords } from '../useWords';
+import { useCheckedForm } from './useCheckedForm';
+
+// The short forms that open in a sheet.
+
+const NO_AMOUNT = { amountMinor: null as number | null, currency: 'CDF' as Currency, note: '' };
+const NOON = 12 * 60;
+
+export function usePaymentEntry(invoice: Invoice | undefined, onRecorded: (payment: LedgerPayment) => void) {
+  const write = useWrite('POST /payments', {
+    refreshes: ['/payments', '/invoices', '/service-requests', '/me/business'],
+    showsOwnError: true,
+    onSuccess: payment => onRecorded(payment),
+  });
+  const owed = invoice && { amountMinor: invoice.unreceiptedMinor as number | null, currency: invoice.currency };
+  return useCheckedForm({
+    initial: { ...NO_AMOUNT, ...owed, method: 'cash' as LedgerMethod },
+    schema: paymentFields,
+    bodyOf: values => ({ ...values, invoiceId: invoice?.id }),
+    write,
+    send: body => write.mutate({ body }),
+  });
+}
+
+export function useExpenseEntry(onRecorded: () => void) {
+  const today = dayOf(useNow());
+  const write = useWrite('POST /expenses', {
+    refreshes: ['/expenses', '/me/business'],
+    showsOwnError: true,
+    onSuccess: () => onRecorded(),
+  });
+  const form = useCheckedForm({
+    initial: { ...NO_AMOUNT, category: '', day: today },
+    schema: expenseFields,
+    // Noon is the same day in both of the country's zones.
+    bodyOf: ({ day, ...values }) => ({ ...values, at: day === today ? undefined : new Date(timeOnDay(day, NOON)).toISOString() }),
+    write,
+    send: body => write.mutate({ body }),
+  });
+  return { form, today };
+}
+
+/** `item` is the row as it was when the seller opened it, and must not follow later changes. */
+export function useStockEntry(item: StockItem, onRecorded: () => void) {
+  const { t } = useWords();
+  const write = useWrite('POST /me/stock/:id/counts', {
+    refreshes: ['/me/stock', '/me/listings', `/listings/${item.id}`],
+    showsOwnError: true,
+    onSuccess({ stock }) {
+      showToast({ text: t('business.stock.saved', { count: stock }), tone: 'success' });
+      onRecorded();
+    },
+  });
+  return useCheckedForm({
+    initial: { count: String(item.stock) },
+    schema: stockCountFields,
+    bodyOf: ({ count }) => ({ stock: readCount(count), seenStock: item.stock }),
+    write,
+    send: body => write.mutate({ params: { id: item.id }, body }),
+  });
+}

@@ -1,0 +1,10 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+
+/** For a form's starting values: waits out the refetch of a stale copy, then keeps that reply whatever follows. */
+export function useFirstFresh<Data>(query: UseQueryResult<Data>) {
+  const [first, setFirst] = useState<Data>();
+  if (first === undefined && query.isSuccess && !query.isFetching) setFirst(query.data);
+  const { isPaused, isFetching, refetch } = query;
+  return { isPaused, isFetching, refetch, data: first, error: first === undefined ? query.error : null };
+}

@@ -1,0 +1,62 @@
+import { invoiceFields } from '@marketplace/contract/api/business';
+import type { Order } from '@marketplace/contract/api/orders';
+import type { ServiceRequest } from '@marketplace/contract/api/services';
+import { invoiceTotal } from '@marketplace/contract/bookkeeping';
+import type { Language } from '@marketplace/contract/language';
+import type { Currency } from '@marketplace/contract/money';
+import { t } from 'i18next';
+import { joined, readCount } from '../../utils/businessWords';
+import { lineName } from '../../utils/orderWords';
+import { useWrite } from '../api/useWrite';
+import { useGo } from '../useGo';
+import { keyed, rowEditor, useCheckedForm } from './useCheckedForm';
+import { useOnceSaved } from './useOnceSaved';
+
+const BLANK_LINE = { label: '', qty: '1', unitMinor: null as number | null };
+
+export interface InvoiceStart {
+  customerName: string;
+  currency: Currency;
+  lines: (typeof BLANK_LINE)[];
+  requestId?: string;
+  orderId?: string;
+}
+
+export const BLANK_INVOICE: InvoiceStart = { customerName: '', currency: 'CDF', lines: [BLANK_LINE] };
+
+export const startFromRequest = ({ id, buyerName, currency, title, packageName, priceMinor }: ServiceRequest): InvoiceStart => ({
+  requestId: id,
+  customerName: buyerName,
+  currency,
+  lines: [{ label: joined(title, packageName), qty: '1', unitMinor: priceMinor }],
+});
+
+export const startFromOrder = ({ id, buyerName, currency, lines, deliveryFeeMinor }: Order, language: Language): InvoiceStart => ({
+  orderId: id,
+  customerName: buyerName,
+  currency,
+  lines: [
+    ...lines.map(line => ({ label: lineName(line, language), qty: String(line.qty), unitMinor: line.priceMinor })),
+    ...(deliveryFeeMinor ? [{ label: t('orders.delivery'), qty: '1', unitMinor: deliveryFeeMinor }] : []),
+  ],
+});
+
+export function useInvoiceForm(start: InvoiceStart) {
+  const go = useGo();
+  const write = useWrite('POST /invoices', { refreshes: ['/invoices', '/service-requests', '/me/business'], showsOwnError: true });
+  const form = useCheckedForm({
+    initial: { ...start, lines: keyed(start.lines) },
+    schema: invoiceFields,
+    bodyOf: values => ({ ...values, lines: values.lines.map(line => ({ ...line, qty: readCount(line.qty) })) }),
+    write,
+    send: body => write.mutate({ body }),
+  });
+  useOnceSaved(write, ({ id }) => go.replace('Invoice', { id }));
+
+  const { lines } = form.values;
+  return {
+    form,
+    lineRows: rowEditor(lines, BLANK_LINE, changed => form.edit({ lines: changed })),
+    totalMinor: invoiceTotal(lines.map(line => ({ qty: readCount(line.qty) || 0, unitMinor: line.unitMinor ?? 0 }))),
+  };
+}

@@ -1,0 +1,89 @@
+import type { BusinessFigures } from '@marketplace/contract/api/business';
+import {
+  mdiCalendarCheckOutline,
+  mdiCashMinus,
+  mdiCashMultiple,
+  mdiFileDocumentOutline,
+  mdiPackageVariant,
+  mdiSaleOutline,
+  mdiTools,
+  mdiTruckOutline,
+} from '@mdi/js';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { CountBadge } from '../../components/CountBadge';
+import { Column, Row } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { Panel } from '../../components/Panel';
+import { QueryView } from '../../components/QueryView';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { useReply } from '../../hooks/api/useReply';
+import { useGo, type Destination } from '../../hooks/useGo';
+import { useWords } from '../../hooks/useWords';
+import { CurrencyTotals } from './CurrencyTotals';
+import { forSellers } from './forSellers';
+
+const COUNTS = ['sales', 'openOrders', 'views', 'contactTaps', 'followers', 'activePromotions'] as const;
+
+const TOOLS: { name: 'invoices' | 'payments' | 'stock' | 'expenses' | 'promotions' | 'services'; icon: string; opens: Destination }[] = [
+  { name: 'invoices', icon: mdiFileDocumentOutline, opens: ['Invoices'] },
+  { name: 'payments', icon: mdiCashMultiple, opens: ['Receipts'] },
+  { name: 'stock', icon: mdiPackageVariant, opens: ['Stock'] },
+  { name: 'expenses', icon: mdiCashMinus, opens: ['Expenses'] },
+  { name: 'promotions', icon: mdiSaleOutline, opens: ['Promotions'] },
+  { name: 'services', icon: mdiTools, opens: ['OwnServices'] },
+];
+
+function Figures({ figures }: { figures: BusinessFigures }) {
+  const { t, language } = useWords();
+  return (
+    <>
+      <CurrencyTotals title={t('business.figures.revenue')} totals={figures.revenue} hint={t('business.figures.revenueHint')} />
+      <Panel>
+        <Row gap="md" wrap align="flex-start">
+          {COUNTS.map(name => {
+            const [label, count] = [t(`business.figures.${name}`), figures[name].toLocaleString(language)];
+            return (
+              <Column key={name} gap="none" accessible role="group" aria-label={`${label}: ${count}`} style={styles.figure}>
+                <AppText variant="title">{count}</AppText>
+                <AppText variant="small" colour="muted">
+                  {label}
+                </AppText>
+              </Column>
+            );
+          })}
+        </Row>
+      </Panel>
+    </>
+  );
+}
+
+export const BusinessScreen = forSellers(function Business() {
+  const { t } = useWords();
+  const go = useGo();
+  const query = useReply('GET /me/business', { persist: true, staleTime: 0 });
+  return (
+    <ScreenFrame title={t('business.title')}>
+      <QueryView query={query}>{figures => <Figures figures={figures} />}</QueryView>
+      <Panel rows>
+        <ListRow
+          icon={mdiTruckOutline}
+          title={t('orders.title')}
+          trailing={<CountBadge count={query.data?.openOrders} />}
+          onPress={() => go.to('Orders', { side: 'seller' })}
+        />
+        <ListRow
+          icon={mdiCalendarCheckOutline}
+          title={t('business.requests.title')}
+          trailing={<CountBadge count={query.data?.openRequests} />}
+          onPress={() => go.to('ServiceRequests', { side: 'seller' })}
+        />
+        {TOOLS.map(({ name, icon, opens }) => (
+          <ListRow key={name} icon={icon} title={t(`business.${name}.title`)} onPress={() => go.to(...opens)} />
+        ))}
+      </Panel>
+    </ScreenFrame>
+  );
+});
+
+const styles = StyleSheet.create({ figure: { flexGrow: 1, flexBasis: '30%', minWidth: 120 } });

@@ -1,0 +1,30 @@
+import type { Totals } from '@marketplace/contract/bookkeeping';
+import { CURRENCY_IDS, priceText } from '@marketplace/contract/money';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Row } from '../../components/Layout';
+import { Panel } from '../../components/Panel';
+import { useWords } from '../../hooks/useWords';
+
+/** Francs and dollars side by side, never added together. */
+export function CurrencyTotals({ title, totals, hint }: { title: string; totals: Totals; hint?: string }) {
+  const { language } = useWords();
+  return (
+    <Panel title={title} gap="sm">
+      <Row gap="md" wrap>
+        {CURRENCY_IDS.map(currency => (
+          <AppText key={currency} variant="display" colour={totals[currency] ? 'text' : 'muted'} style={styles.amount}>
+            {priceText(totals[currency] ?? 0, currency, language)}
+          </AppText>
+        ))}
+      </Row>
+      {hint && (
+        <AppText variant="small" colour="muted">
+          {hint}
+        </AppText>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ amount: { minWidth: '47%', flexShrink: 1 } });

@@ -1,0 +1,12 @@
+import type { InvoiceSummary } from '@marketplace/contract/api/business';
+import { StatusPill } from '../../../components/StatusPill';
+import { useWords } from '../../../hooks/useWords';
+import { standingOf } from '../../../utils/businessWords';
+
+const LOOKS = { unpaid: 'warning', partPaid: 'info', paid: 'success', cancelled: 'neutral' } as const;
+
+export function InvoicePill({ invoice }: { invoice: InvoiceSummary }) {
+  const { t } = useWords();
+  const standing = standingOf(invoice);
+  return <StatusPill label={t(`business.invoices.status.${standing}`)} tone={LOOKS[standing]} />;
+}

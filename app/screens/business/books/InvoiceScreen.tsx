@@ -1,0 +1,84 @@
+import type { Invoice } from '@marketplace/contract/api/business';
+import { priceText } from '@marketplace/contract/money';
+import { useState } from 'react';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Column, Divider, Row } from '../../../components/Layout';
+import { ListRow } from '../../../components/ListRow';
+import { Panel } from '../../../components/Panel';
+import { ScreenFrame } from '../../../components/ScreenFrame';
+import { useReply } from '../../../hooks/api/useReply';
+import { useScreenParams } from '../../../hooks/useGo';
+import { useWords } from '../../../hooks/useWords';
+import { joined } from '../../../utils/businessWords';
+import { dateText } from '../../../utils/time';
+import { AmountRow } from '../../orders/Totals';
+import { Loaded } from '../FormParts';
+import { ExportButton } from './ExportButton';
+import { InvoicePill } from './InvoicePill';
+import { PaymentSheets, type PaymentShown } from './PaymentSheets';
+
+function InvoiceDetails({ invoice }: { invoice: Invoice }) {
+  const { t, language } = useWords();
+  const [shown, show] = useState<PaymentShown>();
+  const amount = (minor: number) => priceText(minor, invoice.currency, language);
+  const canRecord = invoice.side === 'seller' && invoice.unreceiptedMinor > 0;
+
+  const footer = (
+    <>
+      <ExportButton source={invoice} variant={canRecord ? 'secondary' : 'primary'} />
+      {canRecord && <Button label={t(`business.payments.${invoice.dueMinor ? 'record' : 'issueReceipt'}`)} onPress={() => show('new')} />}
+    </>
+  );
+
+  return (
+    <ScreenFrame title={`${t('business.invoices.one')} ${invoice.number}`} footer={footer}>
+      <Panel gap="sm">
+        <Row justify="space-between" wrap>
+          <InvoicePill invoice={invoice} />
+          <AppText variant="small" colour="muted">
+            {dateText(invoice.createdAt)}
+          </AppText>
+        </Row>
+        <AppText variant="title" level={2}>
+          {invoice.side === 'seller' ? invoice.customerName : invoice.issuer.name}
+        </AppText>
+        <Divider />
+        {invoice.lines.map(({ label, qty, unitMinor }, index) => (
+          <Column key={index} gap="none">
+            <AppText>{label}</AppText>
+            <AmountRow label={`${qty} × ${amount(unitMinor)}`} amount={amount(qty * unitMinor)} />
+          </Column>
+        ))}
+        <Divider />
+        <AmountRow label={t('business.invoices.total')} amount={amount(invoice.totalMinor)} />
+        <AmountRow label={t('business.invoices.paid')} amount={amount(invoice.paidMinor)} />
+        <AmountRow label={t('business.invoices.due')} amount={amount(invoice.dueMinor)} strong />
+      </Panel>
+      {invoice.payments.length > 0 && (
+        <Panel rows title={t('business.payments.receipts')}>
+          {invoice.payments.map(payment => (
+            <ListRow
+              key={payment.id}
+              title={amount(payment.amountMinor)}
+              subtitle={joined(payment.receiptNo, t(`business.payments.methods.${payment.method}`), dateText(payment.at))}
+              onPress={() => show(payment)}
+            />
+          ))}
+        </Panel>
+      )}
+      <PaymentSheets shown={shown} show={show} invoice={invoice} />
+    </ScreenFrame>
+  );
+}
+
+export function InvoiceScreen() {
+  const { t } = useWords();
+  const [{ id }] = useScreenParams('Invoice');
+  const query = useReply('GET /invoices/:id', { params: { id }, persist: true, staleTime: 0 });
+  return (
+    <Loaded query={query} title={t('business.invoices.one')}>
+      {invoice => <InvoiceDetails invoice={invoice} />}
+    </Loaded>
+  );
+}

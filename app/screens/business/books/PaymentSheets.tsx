@@ -1,0 +1,82 @@
+import type { Invoice, LedgerPayment } from '@marketplace/contract/api/business';
+import { invoiceNumber, LEDGER_METHODS } from '@marketplace/contract/bookkeeping';
+import { priceText } from '@marketplace/contract/money';
+import { AmountField } from '../../../components/AmountField';
+import { AppText } from '../../../components/AppText';
+import { Callout } from '../../../components/Callout';
+import { Column } from '../../../components/Layout';
+import { Sheet } from '../../../components/Sheet';
+import { TextField } from '../../../components/TextField';
+import { usePaymentEntry } from '../../../hooks/business/useEntryForms';
+import { useWords } from '../../../hooks/useWords';
+import { dateTimeText } from '../../../utils/time';
+import { AmountRow } from '../../orders/Totals';
+import { ChipField } from '../../selling/editor/ChipField';
+import { CurrencyChoice, EntrySheet } from '../FormParts';
+import { ExportButton } from './ExportButton';
+
+interface EntryProps {
+  invoice?: Invoice;
+  onRecorded: (payment: LedgerPayment) => void;
+  onClose: () => void;
+}
+
+function PaymentEntry({ invoice, onRecorded, onClose }: EntryProps) {
+  const { t } = useWords();
+  const form = usePaymentEntry(invoice, onRecorded);
+  const { values, edit, errorAt } = form;
+  return (
+    <EntrySheet form={form} title={t('business.payments.record')} onClose={onClose}>
+      {!invoice && <Callout text={t('business.payments.aloneHint')} />}
+      {invoice?.status === 'paid' && <Callout text={t('business.invoices.paidByOrder')} />}
+      <AmountField
+        label={t('business.amount')}
+        currency={values.currency}
+        value={values.amountMinor}
+        error={errorAt('amountMinor')}
+        onChange={amountMinor => edit({ amountMinor })}
+      />
+      {!invoice && <CurrencyChoice value={values.currency} onChange={currency => edit({ currency })} />}
+      <ChipField
+        label={t('business.payments.method')}
+        options={LEDGER_METHODS.map(value => ({ value, label: t(`business.payments.methods.${value}`) }))}
+        value={values.method}
+        onChange={method => edit({ method })}
+      />
+      <TextField label={t('business.note')} optional value={values.note} error={errorAt('note')} onChangeText={note => edit({ note })} />
+    </EntrySheet>
+  );
+}
+
+function ReceiptDetails({ payment }: { payment: LedgerPayment }) {
+  const { t, language } = useWords();
+  const { currency, customerName, invoiceNumber, balanceMinor } = payment;
+  return (
+    <Column gap="sm">
+      <AppText variant="display">{priceText(payment.amountMinor, currency, language)}</AppText>
+      {payment.note && <AppText>{payment.note}</AppText>}
+      <AmountRow label={t('business.date')} amount={dateTimeText(payment.at)} />
+      <AmountRow label={t('business.payments.method')} amount={t(`business.payments.methods.${payment.method}`)} />
+      {customerName && <AmountRow label={t('business.payments.receivedFrom')} amount={customerName} />}
+      {invoiceNumber && <AmountRow label={t('business.invoices.one')} amount={invoiceNumber} />}
+      {balanceMinor !== null && <AmountRow label={t('business.payments.balance')} amount={priceText(balanceMinor, currency, language)} />}
+    </Column>
+  );
+}
+
+/** The form for a new payment, or a payment's receipt. */
+export type PaymentShown = 'new' | LedgerPayment | undefined;
+
+/** A payment that has just been recorded opens as its receipt. */
+export function PaymentSheets({ shown, show, invoice }: { shown: PaymentShown; show: (next: PaymentShown) => void; invoice?: Invoice }) {
+  const { t } = useWords();
+  const close = () => show(undefined);
+  if (!shown) return null;
+  if (shown === 'new') return <PaymentEntry invoice={invoice} onRecorded={show} onClose={close} />;
+  const title = t('business.payments.receiptNamed', { number: shown.receiptNo });
+  return (
+    <Sheet visible title={title} footer={<ExportButton source={shown} variant="primary" />} onClose={close}>
+      <ReceiptDetails payment={shown} />
+    </Sheet>
+  );
+}

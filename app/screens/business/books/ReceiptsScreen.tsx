@@ -1,0 +1,37 @@
+import { priceText } from '@marketplace/contract/money';
+import { mdiCashMultiple, mdiPlus } from '@mdi/js';
+import { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { PagedList } from '../../../components/PagedList';
+import { ScreenFrame } from '../../../components/ScreenFrame';
+import { usePages } from '../../../hooks/api/usePages';
+import { useWords } from '../../../hooks/useWords';
+import { joined } from '../../../utils/businessWords';
+import { dateText } from '../../../utils/time';
+import { EntryCard } from '../EntryCard';
+import { forSellers } from '../forSellers';
+import { PaymentSheets, type PaymentShown } from './PaymentSheets';
+
+export const ReceiptsScreen = forSellers(function Receipts() {
+  const { t, language } = useWords();
+  const [shown, show] = useState<PaymentShown>();
+  const pages = usePages('GET /payments', { persist: true, staleTime: 0 });
+  const add = <Button icon={mdiPlus} label={t('business.payments.record')} onPress={() => show('new')} />;
+  return (
+    <ScreenFrame title={t('business.payments.title')} scrolls={false} footer={add}>
+      <PagedList
+        pages={pages}
+        empty={{ icon: mdiCashMultiple, title: t('business.payments.none'), hint: t('business.payments.noneHint') }}
+        renderItem={payment => (
+          <EntryCard
+            title={payment.customerName ?? payment.note ?? t('business.payments.payment')}
+            amount={priceText(payment.amountMinor, payment.currency, language)}
+            caption={joined(payment.receiptNo, t(`business.payments.methods.${payment.method}`), dateText(payment.at))}
+            onPress={() => show(payment)}
+          />
+        )}
+      />
+      <PaymentSheets shown={shown} show={show} />
+    </ScreenFrame>
+  );
+});

@@ -1,0 +1,22 @@
+import { mdiStorefrontOutline } from '@mdi/js';
+import type { ComponentType } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { useUser } from '../../hooks/session/useUser';
+import { useGo } from '../../hooks/useGo';
+import { useWords } from '../../hooks/useWords';
+
+/** A screen that someone without a shop can only reach by its address. */
+export function forSellers(Screen: ComponentType): ComponentType {
+  return function SellersScreen() {
+    const { t } = useWords();
+    const go = useGo();
+    if (useUser()?.shopId) return <Screen />;
+    const action = { label: t('business.openShop'), onPress: () => go.to('Sell') };
+    return (
+      <ScreenFrame title={t('business.title')}>
+        <EmptyState icon={mdiStorefrontOutline} title={t('business.noShop')} hint={t('business.noShopHint')} action={action} />
+      </ScreenFrame>
+    );
+  };
+}

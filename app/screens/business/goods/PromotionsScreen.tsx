@@ -1,0 +1,52 @@
+import { discountBadge } from '@marketplace/contract/pricing';
+import { mdiPlus, mdiSaleOutline } from '@mdi/js';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { Row } from '../../../components/Layout';
+import { PagedList } from '../../../components/PagedList';
+import { Panel } from '../../../components/Panel';
+import { ScreenFrame } from '../../../components/ScreenFrame';
+import { StatusPill } from '../../../components/StatusPill';
+import { usePages } from '../../../hooks/api/usePages';
+import { useConfirmedRemoval } from '../../../hooks/business/useConfirmedRemoval';
+import { CHANGED_BY_PROMOTIONS } from '../../../hooks/business/usePromotionForm';
+import { useGo } from '../../../hooks/useGo';
+import { useWords } from '../../../hooks/useWords';
+import { joined } from '../../../utils/businessWords';
+import { dateTimeText } from '../../../utils/time';
+import { forSellers } from '../forSellers';
+
+export const PromotionsScreen = forSellers(function Promotions() {
+  const { t } = useWords();
+  const go = useGo();
+  const pages = usePages('GET /promotions', { staleTime: 0 });
+  const stopping = useConfirmedRemoval('DELETE /promotions/:id', CHANGED_BY_PROMOTIONS);
+  const stop = t('business.promotions.stop');
+  const add = <Button icon={mdiPlus} label={t('business.promotions.add')} onPress={() => go.to('NewPromotion')} />;
+
+  return (
+    <ScreenFrame title={t('business.promotions.title')} scrolls={false} footer={add}>
+      <PagedList
+        pages={pages}
+        empty={{ icon: mdiSaleOutline, tone: 'deal', title: t('business.promotions.none'), hint: t('business.promotions.noneHint') }}
+        renderItem={({ id, percent, endsAt, listingCount, titles }) => (
+          <Panel gap="sm">
+            <Row justify="space-between" wrap>
+              <AppText variant="display" colour="deal">
+                {discountBadge(percent)}
+              </AppText>
+              <StatusPill tone="deal" label={t('business.promotions.until', { date: dateTimeText(endsAt) })} />
+            </Row>
+            <AppText variant="label">{t('business.promotions.items', { count: listingCount })}</AppText>
+            <AppText variant="small" colour="muted">
+              {joined(...titles, listingCount > titles.length && '…')}
+            </AppText>
+            <Button variant="dangerPlain" label={stop} onPress={() => stopping.ask({ id })} />
+          </Panel>
+        )}
+      />
+      <ConfirmSheet {...stopping.sheet} title={stop} message={t('business.promotions.stopHint')} confirmLabel={stop} />
+    </ScreenFrame>
+  );
+});

@@ -1,0 +1,80 @@
+import type { StockItem } from '@marketplace/contract/api/business';
+import { priceText } from '@marketplace/contract/money';
+import { useState } from 'react';
+import { AppText } from '../../../components/AppText';
+import { Column, Row } from '../../../components/Layout';
+import { PagedList } from '../../../components/PagedList';
+import { Panel } from '../../../components/Panel';
+import { ScreenFrame } from '../../../components/ScreenFrame';
+import { StatusPill } from '../../../components/StatusPill';
+import { TextField } from '../../../components/TextField';
+import { Touchable } from '../../../components/Touchable';
+import { useStockEntry } from '../../../hooks/business/useEntryForms';
+import { useStockList } from '../../../hooks/business/useStockList';
+import { useWords } from '../../../hooks/useWords';
+import { LinePhoto } from '../../orders/LineSummary';
+import { EntrySheet } from '../FormParts';
+import { forSellers } from '../forSellers';
+import { FindItemField } from './FindItemField';
+
+function CountEntry({ item, onClose }: { item: StockItem; onClose: () => void }) {
+  const { t } = useWords();
+  const form = useStockEntry(item, onClose);
+  return (
+    <EntrySheet form={form} title={item.title} onClose={onClose}>
+      <TextField
+        label={t('business.stock.count')}
+        hint={t('business.stock.countHint')}
+        inputMode="numeric"
+        autoFocus
+        selectTextOnFocus
+        value={form.values.count}
+        error={form.errorAt('stock')}
+        onChangeText={count => form.edit({ count })}
+        onSubmitEditing={() => form.isSending || form.submit()}
+      />
+    </EntrySheet>
+  );
+}
+
+function StockPill({ item: { stock, state } }: { item: StockItem }) {
+  const { t } = useWords();
+  if (stock === 0) return <StatusPill label={t('business.stock.out')} tone="danger" />;
+  return <StatusPill label={t('business.stock.units', { count: stock })} tone={state === 'live' ? 'success' : 'neutral'} />;
+}
+
+export const StockScreen = forSellers(function Stock() {
+  const { t, language } = useWords();
+  const { pages, ...search } = useStockList();
+  const [counted, setCounted] = useState<StockItem>();
+  return (
+    <ScreenFrame title={t('business.stock.title')} scrolls={false}>
+      <PagedList
+        pages={pages}
+        header={<FindItemField {...search} />}
+        empty={search.typed ? { title: t('common.noChoice') } : { title: t('common.noItems'), hint: t('business.stock.noneHint') }}
+        renderItem={item => (
+          <Touchable onPress={() => setCounted(item)}>
+            <Panel>
+              <Row gap="md">
+                <LinePhoto photo={item.photo} />
+                <Column gap="xs" grow>
+                  <AppText numberOfLines={2}>{item.title}</AppText>
+                  <Row justify="space-between" wrap>
+                    <AppText variant="small" colour="muted">
+                      {item.state === 'sold' && item.stock > 0
+                        ? t('business.stock.sold')
+                        : priceText(item.priceMinor, item.currency, language)}
+                    </AppText>
+                    <StockPill item={item} />
+                  </Row>
+                </Column>
+              </Row>
+            </Panel>
+          </Touchable>
+        )}
+      />
+      {counted && <CountEntry item={counted} onClose={() => setCounted(undefined)} />}
+    </ScreenFrame>
+  );
+});

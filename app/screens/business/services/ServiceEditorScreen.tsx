@@ -1,0 +1,139 @@
+import type { Service } from '@marketplace/contract/api/services';
+import { LIMITS } from '@marketplace/contract/limits';
+import { PRICING_MODES } from '@marketplace/contract/serviceRules';
+import { mdiClose, mdiPlus } from '@mdi/js';
+import { AmountField } from '../../../components/AmountField';
+import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { DiscardGuard } from '../../../components/DiscardGuard';
+import { IconButton } from '../../../components/IconButton';
+import { Column, Divider } from '../../../components/Layout';
+import { Panel } from '../../../components/Panel';
+import { ScreenFrame } from '../../../components/ScreenFrame';
+import { TextField } from '../../../components/TextField';
+import { useReply } from '../../../hooks/api/useReply';
+import { useFirstFresh } from '../../../hooks/business/useFirstFresh';
+import { useServiceForm } from '../../../hooks/business/useServiceForm';
+import { useScreenParams } from '../../../hooks/useGo';
+import { useWords } from '../../../hooks/useWords';
+import { failureText } from '../../../utils/failure';
+import { ChipField } from '../../selling/editor/ChipField';
+import { CurrencyChoice, Loaded, SubmitButton } from '../FormParts';
+import { forSellers } from '../forSellers';
+
+function ServiceForm({ service }: { service?: Service }) {
+  const { t } = useWords();
+  const { form, packageRows, removal, isAskingToDelete, setAskingToDelete } = useServiceForm(service);
+  const { values, edit, errorAt } = form;
+  const { currency, pricingMode, packages } = values;
+
+  const packageFields = (row: (typeof packages)[number], index: number) => {
+    const name = t('business.services.packageName', { number: index + 1 });
+    return (
+      <Column key={row.key} gap="sm">
+        <Divider />
+        <TextField
+          label={name}
+          value={row.name}
+          error={errorAt(`packages.${index}.name`)}
+          onChangeText={text => packageRows.change(row, { name: text })}
+          suffix={
+            packages.length > 1 && (
+              <IconButton
+                icon={mdiClose}
+                colour="muted"
+                label={t('common.removeNamed', { name })}
+                onPress={() => packageRows.remove(row)}
+              />
+            )
+          }
+        />
+        <AmountField
+          label={t('business.services.packagePrice', { number: index + 1 })}
+          currency={currency}
+          value={row.priceMinor}
+          error={errorAt(`packages.${index}.priceMinor`)}
+          onChange={priceMinor => packageRows.change(row, { priceMinor })}
+        />
+      </Column>
+    );
+  };
+
+  return (
+    <ScreenFrame
+      title={t(service ? 'business.services.edit' : 'business.services.add')}
+      footer={<SubmitButton form={form} label={t(service ? 'common.save' : 'business.services.publish')} />}
+    >
+      <Panel>
+        <TextField
+          label={t('business.services.name')}
+          value={values.title}
+          error={errorAt('title')}
+          onChangeText={title => edit({ title })}
+        />
+        <TextField
+          label={t('business.services.description')}
+          optional
+          multiline
+          value={values.description}
+          error={errorAt('description')}
+          onChangeText={description => edit({ description })}
+        />
+      </Panel>
+      <Panel>
+        <ChipField
+          label={t('business.services.pricing')}
+          options={PRICING_MODES.map(value => ({ value, label: t(`business.services.modes.${value}`) }))}
+          value={pricingMode}
+          onChange={mode => edit({ pricingMode: mode })}
+        />
+        <CurrencyChoice value={currency} onChange={chosen => edit({ currency: chosen })} />
+        {pricingMode === 'fixed' && (
+          <AmountField
+            label={t('business.services.price')}
+            currency={currency}
+            value={values.priceMinor}
+            error={errorAt('priceMinor')}
+            onChange={priceMinor => edit({ priceMinor })}
+          />
+        )}
+        {pricingMode === 'packages' && packages.map(packageFields)}
+        {pricingMode === 'packages' && packages.length < LIMITS.packagesPerService && (
+          <Button variant="tonal" icon={mdiPlus} label={t('business.services.addPackage')} onPress={packageRows.add} />
+        )}
+      </Panel>
+      {service && (
+        <>
+          <Button variant="dangerPlain" label={t('business.services.delete')} onPress={() => setAskingToDelete(true)} />
+          <ConfirmSheet
+            visible={isAskingToDelete}
+            title={service.title}
+            message={t('business.services.deleteHint')}
+            confirmLabel={t('business.services.delete')}
+            danger
+            busy={removal.isPending}
+            error={removal.error ? failureText(removal.error) : undefined}
+            onConfirm={() => removal.mutate({ params: { id: service.id } })}
+            onClose={() => setAskingToDelete(false)}
+          />
+        </>
+      )}
+      <DiscardGuard active={form.isUnsaved} />
+    </ScreenFrame>
+  );
+}
+
+function ExistingService({ id }: { id: string }) {
+  const { t } = useWords();
+  const query = useReply('GET /services/:id', { params: { id } });
+  return (
+    <Loaded query={useFirstFresh(query)} title={t('business.services.edit')}>
+      {service => <ServiceForm service={service} />}
+    </Loaded>
+  );
+}
+
+export const ServiceEditorScreen = forSellers(function ServiceEditor() {
+  const [{ id }] = useScreenParams('ServiceEditor');
+  return id ? <ExistingService id={id} /> : <ServiceForm />;
+});

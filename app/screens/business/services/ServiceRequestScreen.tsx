@@ -1,0 +1,81 @@
+import type { ServiceRequest } from '@marketplace/contract/api/services';
+import { priceText } from '@marketplace/contract/money';
+import { mdiAccountOutline, mdiCalendarBlankOutline, mdiStorefrontOutline, mdiTagOutline } from '@mdi/js';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { Row } from '../../../components/Layout';
+import { ListRow } from '../../../components/ListRow';
+import { Panel } from '../../../components/Panel';
+import { ScreenFrame } from '../../../components/ScreenFrame';
+import { useReply } from '../../../hooks/api/useReply';
+import { useConfirmedRemoval } from '../../../hooks/business/useConfirmedRemoval';
+import { useGo, useScreenParams } from '../../../hooks/useGo';
+import { useWords } from '../../../hooks/useWords';
+import { joined } from '../../../utils/businessWords';
+import { ageText, dateTimeText, weekdayText } from '../../../utils/time';
+import { Loaded } from '../FormParts';
+import { RequestPill } from './RequestPill';
+
+function RequestDetails({ request }: { request: ServiceRequest }) {
+  const { t, language } = useWords();
+  const go = useGo();
+  const closing = useConfirmedRemoval('POST /service-requests/:id/close', ['/service-requests', '/invoices', '/me/business']);
+  const { side, status, invoiceId, priceMinor } = request;
+  const closeLabel = t(`business.requests.close.${side}`);
+  const terms = joined(request.packageName, priceMinor !== null && priceText(priceMinor, request.currency, language));
+
+  const footer = invoiceId ? (
+    <Button label={t('business.invoices.view')} onPress={() => go.to('Invoice', { id: invoiceId })} />
+  ) : (
+    side === 'seller' &&
+    status === 'open' && <Button label={t('business.invoices.create')} onPress={() => go.to('NewInvoice', { requestId: request.id })} />
+  );
+
+  return (
+    <ScreenFrame title={t(`business.requests.kinds.${request.kind}`)} footer={footer}>
+      <Panel gap="sm">
+        <Row justify="space-between" wrap>
+          <RequestPill status={status} />
+          <AppText variant="small" colour="muted">
+            {ageText(request.createdAt)}
+          </AppText>
+        </Row>
+        <AppText variant="title" level={2}>
+          {request.title}
+        </AppText>
+        {request.message ? <AppText selectable>{request.message}</AppText> : null}
+      </Panel>
+      <Panel rows>
+        {request.slot && <ListRow icon={mdiCalendarBlankOutline} title={`${weekdayText(request.slot)} ${dateTimeText(request.slot)}`} />}
+        {terms ? <ListRow icon={mdiTagOutline} title={terms} /> : null}
+        {side === 'seller' ? (
+          <ListRow icon={mdiAccountOutline} title={request.buyerName} />
+        ) : (
+          <ListRow icon={mdiStorefrontOutline} title={request.shopName} onPress={() => go.to('Shop', { id: request.shopId })} />
+        )}
+      </Panel>
+      {side === 'buyer' && status === 'open' && <Callout text={t('business.requests.waiting')} />}
+      {request.canClose && <Button variant="dangerPlain" label={closeLabel} onPress={() => closing.ask(request)} />}
+      <ConfirmSheet
+        {...closing.sheet}
+        title={request.title}
+        message={t('business.requests.closeHint')}
+        confirmLabel={closeLabel}
+        cancelLabel={t('business.requests.keep')}
+      />
+    </ScreenFrame>
+  );
+}
+
+export function ServiceRequestScreen() {
+  const { t } = useWords();
+  const [{ id }] = useScreenParams('ServiceRequest');
+  const query = useReply('GET /service-requests/:id', { params: { id }, persist: true, staleTime: 0 });
+  return (
+    <Loaded query={query} title={t('business.requests.one')}>
+      {request => <RequestDetails request={request} />}
+    </Loaded>
+  );
+}

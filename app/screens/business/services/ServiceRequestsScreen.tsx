@@ -1,0 +1,45 @@
+import { mdiCalendarCheckOutline } from '@mdi/js';
+import { Chip, ChipRow } from '../../../components/Chip';
+import { PagedList } from '../../../components/PagedList';
+import { ScreenFrame } from '../../../components/ScreenFrame';
+import { usePages } from '../../../hooks/api/usePages';
+import { useUser } from '../../../hooks/session/useUser';
+import { useGo, useScreenParams } from '../../../hooks/useGo';
+import { useWords } from '../../../hooks/useWords';
+import { dateTimeText } from '../../../utils/time';
+import { EntryCard } from '../EntryCard';
+import { RequestPill } from './RequestPill';
+
+export function ServiceRequestsScreen() {
+  const { t } = useWords();
+  const go = useGo();
+  const [params, setParams] = useScreenParams('ServiceRequests');
+  const isSeller = Boolean(useUser()?.shopId);
+  const side = isSeller && params.side !== 'buyer' ? 'seller' : 'buyer';
+  const pages = usePages('GET /service-requests', { query: { side }, persist: true, staleTime: 0 });
+  const sides = (
+    <ChipRow>
+      {(['seller', 'buyer'] as const).map(one => (
+        <Chip key={one} label={t(`business.requests.sides.${one}`)} selected={one === side} onPress={() => setParams({ side: one })} />
+      ))}
+    </ChipRow>
+  );
+
+  return (
+    <ScreenFrame title={t('business.requests.title')} scrolls={false}>
+      <PagedList
+        pages={pages}
+        header={isSeller ? sides : undefined}
+        empty={{ icon: mdiCalendarCheckOutline, title: t('business.requests.none'), hint: t(`business.requests.noneHint.${side}`) }}
+        renderItem={({ id, title, kind, slot, status, buyerName, shopName }) => (
+          <EntryCard
+            title={title}
+            caption={`${side === 'seller' ? buyerName : shopName}\n${slot ? dateTimeText(slot) : t(`business.requests.kinds.${kind}`)}`}
+            mark={<RequestPill status={status} />}
+            onPress={() => go.to('ServiceRequest', { id })}
+          />
+        )}
+      />
+    </ScreenFrame>
+  );
+}

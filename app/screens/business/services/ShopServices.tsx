@@ -1,0 +1,42 @@
+import { LIMITS } from '@marketplace/contract/limits';
+import { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { Column } from '../../../components/Layout';
+import { SectionHeading } from '../../../components/listing/SectionHeading';
+import { ListRow } from '../../../components/ListRow';
+import { Panel } from '../../../components/Panel';
+import { useReply } from '../../../hooks/api/useReply';
+import { useGo } from '../../../hooks/useGo';
+import { useWords } from '../../../hooks/useWords';
+import { servicePriceText } from '../../../utils/businessWords';
+
+const SHOWN_AT_FIRST = 3;
+
+/** On a shop's page, above its listings. Nothing for a shop without services. */
+export function ShopServices({ shopId }: { shopId: string }) {
+  const { t, language } = useWords();
+  const go = useGo();
+  const [showsAll, setShowsAll] = useState(false);
+  const query = useReply('GET /shops/:id/services', { params: { id: shopId }, query: { limit: LIMITS.servicesPerShop }, persist: true });
+  const services = query.data?.items ?? [];
+  if (query.isError && !query.data) return <Button variant="tonal" label={t('business.services.retry')} onPress={() => query.refetch()} />;
+  if (!services.length) return null;
+  return (
+    <Column gap="none">
+      <SectionHeading title={t('business.services.title')} />
+      <Panel rows>
+        {services.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map(service => (
+          <ListRow
+            key={service.id}
+            title={service.title}
+            subtitle={servicePriceText(service, language)}
+            onPress={() => go.to('Service', { id: service.id })}
+          />
+        ))}
+        {!showsAll && services.length > SHOWN_AT_FIRST && (
+          <Button variant="plain" label={t('common.seeAll')} onPress={() => setShowsAll(true)} />
+        )}
+      </Panel>
+    </Column>
+  );
+}
