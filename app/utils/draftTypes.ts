@@ -12,6 +12,8 @@ export interface DraftPhoto {
   /** False for a photo that another device uploaded. */
   onDevice: boolean;
   uploaded?: Photo;
+  /** Takes the id's place as Idempotency-Key, once the server has cleared away the first upload. */
+  secondUploadKey?: string;
   /** Why the server will never take it. */
   refusal?: FailureCode;
 }

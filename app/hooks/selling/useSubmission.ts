@@ -3,7 +3,7 @@ import { useServices } from '../../contexts/services';
 import { showFailure, showToast } from '../../contexts/toasts';
 import type { ConflictChoice } from '../../services/drafts/desk';
 import { differingFields, fieldsOf, isBlank, isSynced } from '../../services/drafts/form';
-import { CallFailure, failureText } from '../../utils/failure';
+import { CallFailure, failureText, problemText } from '../../utils/failure';
 import { useOnline } from '../useOnline';
 import { useWords } from '../useWords';
 import { useDesk, useShelf } from './useDesk';
@@ -74,7 +74,11 @@ export function useSubmission(
     online,
     saveStatus: saveStatus(),
     isStalled: !online || Boolean(trouble),
-    saveError: storageFailed ? t('selling.storageFailed') : isRefused ? failureText(trouble) : undefined,
+    saveError: storageFailed
+      ? t('selling.storageFailed')
+      : isRefused
+        ? (problemText(trouble.fields.photos) ?? failureText(trouble))
+        : undefined,
     canSubmit: online && state !== 'removed' && (hasChanges || state === 'draft' || state === 'needs_fix'),
     isSubmitting: submission.isPending,
     submit,

@@ -174,3 +174,11 @@ test('a photo that the server refuses stays with its cause, and blocks only the 
   await expect(app.submit('d')).rejects.toMatchObject({ code: 'not_a_picture' });
   expect(app.draft('d').form.photos).toMatchObject([{ refusal: 'not_a_picture' }, { uploaded: { width: 320 } }]);
 });
+
+test('a photo whose upload the server has cleared away is sent again from the device', async () => {
+  const seller = await market.seller();
+  const app = await launch(seller);
+  const photo = { ...(await keepPhoto('old', await testPicture())), uploaded: { ...seller.photo, key: 'cleared' } };
+  await app.type('d', { title: 'Robe', category: 'fashion', price: '9000', photos: [photo] });
+  expect(await app.submit('d')).toMatchObject({ state: 'pending', photos: [{ width: 320 }] });
+});

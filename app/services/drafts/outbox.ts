@@ -4,7 +4,7 @@ import { CallFailure } from '../../utils/failure';
 import type { ApiClient } from '../api/client';
 import { saveToServer } from './saving';
 import type { Shelf } from './shelf';
-import { uploadPhotos } from './uploads';
+import { forgetClearedUploads, uploadPhotos } from './uploads';
 
 export const AUTOSAVE_MS = 2000;
 const LONGEST_RETRY_MS = 60_000;
@@ -40,7 +40,7 @@ export function createOutbox(api: ApiClient, shelf: Shelf): Outbox {
     retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
   }
 
-  async function send(id: string) {
+  async function send(id: string): Promise<void> {
     const save = () => inTurn(() => saveToServer(api, shelf, id));
     try {
       await Promise.all([save(), afterOtherUploads(() => uploadPhotos(api, shelf, id))]);
@@ -48,6 +48,7 @@ export function createOutbox(api: ApiClient, shelf: Shelf): Outbox {
       if (shelf.store.getState().troubles[id]) retryMs = AUTOSAVE_MS;
       noteTrouble(id, undefined);
     } catch (error) {
+      if (await forgetClearedUploads(shelf, id, error)) return send(id);
       noteTrouble(id, error);
       if (shelf.get(id) && error instanceof CallFailure && (error.isPassing || error.code === 'too_many')) retryLater();
       throw error;
