@@ -51,7 +51,7 @@ export const withStatus = ({ history }: OrderRow, status: OrderStatus) => ({
 /** Has the open apps of both sides refetch what shows this order. */
 export async function markOrderStale(ctx: Context, { people }: LockedOrder): Promise<void> {
   await markStale(ctx, people.buyer, '/orders');
-  await markStale(ctx, people.seller, '/orders', '/me/business');
+  await markStale(ctx, people.seller, '/orders', '/me/business', '/me/stock');
 }
 
 /** Sends a notice of the order as it now stands to the sides that did not make the change. */
