@@ -16,6 +16,7 @@ import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import type { TabName } from '../hooks/useGo';
 import { themedStyles } from '../hooks/useTheme';
+import { useWidth } from '../hooks/useWidth';
 import { useWords } from '../hooks/useWords';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../utils/theme';
 import type { NamedRoute } from './routeLists';
@@ -27,6 +28,9 @@ const ICONS: Record<TabName, [resting: string, current: string]> = {
   Cart: [mdiCartOutline, mdiCart],
   Account: [mdiAccountOutline, mdiAccount],
 };
+
+// Narrower than this, as in a phone's browser at 200%, five labels cannot be read side by side.
+const LABELS_FROM = 300;
 
 const useNoBadge = () => 0;
 
@@ -41,6 +45,7 @@ interface Props {
 export function TabButton({ route: { name, useBadge = useNoBadge }, isCurrent, inline, onPress }: Props) {
   const styles = useStyles();
   const { t } = useWords();
+  const { width } = useWidth();
   const count = useBadge();
   const label = t(`common.tabs.${name}`);
   const ink = isCurrent ? 'primary' : 'muted';
@@ -57,9 +62,11 @@ export function TabButton({ route: { name, useBadge = useNoBadge }, isCurrent, i
         <Icon path={ICONS[name][isCurrent ? 1 : 0]} colour={ink} />
         {!inline && <CountBadge count={count} style={styles.badge} />}
       </View>
-      <AppText variant={inline ? 'label' : 'tag'} colour={ink} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
-        {label}
-      </AppText>
+      {width >= LABELS_FROM && (
+        <AppText variant={inline ? 'label' : 'tag'} colour={ink} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
+          {label}
+        </AppText>
+      )}
       {inline && <CountBadge count={count} />}
     </Touchable>
   );
@@ -67,7 +74,7 @@ export function TabButton({ route: { name, useBadge = useNoBadge }, isCurrent, i
 
 const useStyles = themedStyles(colours => ({
   stacked: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: SPACE.xxs },
-  capsule: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
+  capsule: { width: 56, maxWidth: '100%', height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
   inline: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',

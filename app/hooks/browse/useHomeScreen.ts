@@ -1,6 +1,6 @@
 import { placeText } from '@marketplace/contract/cities';
 import { priceNow } from '@marketplace/contract/pricing';
-import type { InfiniteData } from '@tanstack/react-query';
+import { keepPreviousData, type InfiniteData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useServices } from '../../contexts/services';
 import { pagesKey } from '../../services/api/queries';
@@ -20,7 +20,12 @@ export function useHomeScreen() {
   const now = useNow();
   const { city, isKnown } = useMyCity();
   const feed = usePages('GET /feed', { query: { city }, enabled: isKnown, persist: true });
-  const deals = useReply('GET /deals', { query: { city, limit: DEALS_SHOWN }, enabled: isKnown, persist: true });
+  const deals = useReply('GET /deals', {
+    query: { city, limit: DEALS_SHOWN },
+    enabled: isKnown,
+    persist: true,
+    placeholderData: keepPreviousData,
+  });
   const cards = feed.items;
   const rate = useExchangeRate();
 
@@ -42,7 +47,7 @@ export function useHomeScreen() {
   return {
     feed: { ...feed, items: entries, refetch },
     deals: deals.data?.items.filter(card => priceNow(card, now).discount) ?? [],
-    /** The strip sits above the feed, so both appear together and nothing is pushed down. */
-    isSettling: (feed.isPending && !feed.isPaused) || (deals.isLoading && deals.failureCount === 0) || rate.isLoading,
+    /** The strip sits above the feed, so the feed waits for it rather than be pushed down. */
+    isSettling: (deals.isPending && !deals.isPaused && deals.failureCount === 0) || rate.isLoading,
   };
 }
