@@ -66,6 +66,7 @@ export const ROUTES: Partial<Record<ScreenName, Route>> = {
   Invoice: { path: 'my/invoices/:id', screen: deferredScreen('InvoiceScreen'), needs: 'account' },
   Receipts: { path: 'my/payments', screen: deferredScreen('ReceiptsScreen'), needs: 'account' },
   Expenses: { path: 'my/expenses', screen: deferredScreen('ExpensesScreen'), needs: 'account' },
+  NewExpense: { path: 'my/expenses/new', screen: deferredScreen('NewExpenseScreen'), needs: 'account' },
   Stock: { path: 'my/stock', screen: deferredScreen('StockScreen'), needs: 'account' },
   Promotions: { path: 'my/promotions', screen: deferredScreen('PromotionsScreen'), needs: 'account' },
   NewPromotion: { path: 'my/promotions/new', screen: deferredScreen('NewPromotionScreen'), needs: 'account' },

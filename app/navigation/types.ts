@@ -50,6 +50,7 @@ declare global {
     Receipts: undefined;
     Stock: undefined;
     Expenses: undefined;
+    NewExpense: undefined;
     Promotions: undefined;
     NewPromotion: undefined;
 

@@ -10,6 +10,7 @@ export { BusinessScreen } from './business/BusinessScreen';
 export { ExpensesScreen } from './business/books/ExpensesScreen';
 export { InvoiceScreen } from './business/books/InvoiceScreen';
 export { InvoicesScreen } from './business/books/InvoicesScreen';
+export { NewExpenseScreen } from './business/books/NewExpenseScreen';
 export { NewInvoiceScreen } from './business/books/NewInvoiceScreen';
 export { ReceiptsScreen } from './business/books/ReceiptsScreen';
 export { NewPromotionScreen } from './business/goods/NewPromotionScreen';

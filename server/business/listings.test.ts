@@ -91,7 +91,7 @@ describe('a stock count', () => {
     const seller = await market.seller();
     const item = await market.publish(seller, { stock: 5 });
     await placeOrder(await market.buyer(), [{ ...item, qty: 2 }]);
-    for (const _attempt of ['first', 'repeat'])
+    for (let attempt = 0; attempt < 2; attempt++)
       expect(await count(seller, item, 12, 5, { 'idempotency-key': 'a' })).toEqual({ stock: 10, state: 'live' });
     expect(await count(seller, item, 0, 12)).toEqual({ stock: 0, state: 'sold' });
     expect(await count(seller, item, 4, 0)).toEqual({ stock: 4, state: 'live' });

@@ -12,11 +12,11 @@ import { showToast } from '../../contexts/toasts';
 import { readCount } from '../../utils/businessWords';
 import { dayOf, timeOnDay } from '../../utils/days';
 import { useWrite } from '../api/useWrite';
+import { useGo } from '../useGo';
 import { useNow } from '../useNow';
 import { useWords } from '../useWords';
 import { useCheckedForm } from './useCheckedForm';
-
-// The short forms that open in a sheet.
+import { useOnceSaved } from './useOnceSaved';
 
 const NO_AMOUNT = { amountMinor: null as number | null, currency: 'CDF' as Currency, note: '' };
 const NOON = 12 * 60;
@@ -37,13 +37,11 @@ export function usePaymentEntry(invoice: Invoice | undefined, onRecorded: (payme
   });
 }
 
-export function useExpenseEntry(onRecorded: () => void) {
+export function useExpenseForm() {
+  const go = useGo();
   const today = dayOf(useNow());
-  const write = useWrite('POST /expenses', {
-    refreshes: ['/expenses', '/me/business'],
-    showsOwnError: true,
-    onSuccess: () => onRecorded(),
-  });
+  const write = useWrite('POST /expenses', { refreshes: ['/expenses', '/me/business'], showsOwnError: true });
+  useOnceSaved(write, go.back);
   const form = useCheckedForm({
     initial: { ...NO_AMOUNT, category: '', day: today },
     schema: expenseFields,

@@ -1,5 +1,5 @@
 import type { Invoice, LedgerPayment } from '@marketplace/contract/api/business';
-import { invoiceNumber, LEDGER_METHODS } from '@marketplace/contract/bookkeeping';
+import { LEDGER_METHODS } from '@marketplace/contract/bookkeeping';
 import { priceText } from '@marketplace/contract/money';
 import { AmountField } from '../../../components/AmountField';
 import { AppText } from '../../../components/AppText';

@@ -1,0 +1,61 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { openApp } from '../../../testing/openApp';
+import { serverForApp } from '../../../testing/serverForApp';
+
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const market = serverForApp();
+
+const press = async name => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+const lastHtml = () => printToFileAsync.mock.lastCall[0].html;
+
+async function openInvoice() {
+  const seller = await market.seller({ name: 'Chez Zoé & Fils' });
+  const lines = Array.from({ length: 60 }, (_, index) => ({ label: `Pièce n° ${index + 1}`, qty: 2, unitMinor: 150 }));
+  const { id } = await seller.post('/invoices', { customerName: '<b>Test</b>', currency: 'USD', lines });
+  await openApp({ as: seller, path: `/my/invoices/${id}` });
+}
+
+beforeEach(() => {
+  shareAsync.mockReset();
+  printToFileAsync.mockReset().mockImplementation(async () => {
+    const { File, Paths } = require('expo-file-system');
+    const file = new File(Paths.cache, 'printed.pdf');
+    file.create();
+    return { uri: file.uri };
+  });
+});
+
+test('shares the invoice, then its receipt, as A4 PDFs named by their numbers', async () => {
+  await openInvoice();
+  await press('Share PDF');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+  expect(shareAsync.mock.lastCall).toEqual([
+    expect.stringMatching(/\/INV-0001\.pdf$/),
+    expect.objectContaining({ mimeType: 'application/pdf' }),
+  ]);
+  expect(printToFileAsync.mock.lastCall[0]).toMatchObject({ width: 595, height: 842 });
+  for (const part of ['Chez Zoé &amp; Fils', '&lt;b&gt;Test&lt;/b&gt;', 'Pièce n° 60', '$180']) expect(lastHtml()).toContain(part);
+
+  await press('Record payment');
+  fireEvent.changeText(screen.getByLabelText('Amount'), '50');
+  await press('Save');
+  await screen.findByText('Receipt REC-0001');
+  await press('Share PDF');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(2));
+  expect(shareAsync.mock.lastCall[0]).toMatch(/\/REC-0001\.pdf$/);
+  expect(lastHtml()).toMatch(/Amount received.*\$50.*Still due.*\$130/);
+});
+
+test('says so when the PDF cannot be made, and shares it at the next try', async () => {
+  await openInvoice();
+  printToFileAsync.mockRejectedValueOnce(new Error('No space left on device'));
+  await press('Share PDF');
+  await screen.findByText('The PDF could not be made. Try again.');
+  expect(shareAsync).not.toHaveBeenCalled();
+  await press('Share PDF');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+});
