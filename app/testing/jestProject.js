@@ -24,8 +24,9 @@ module.exports = platform => {
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '^axios$': packageFile('axios', 'dist/node/axios.cjs'),
-      // Its build is marked as ES modules, which Jest will not transform once they are enabled for the embedded database.
+      // These builds are marked as ES modules, which Jest will not transform once they are enabled for the embedded database.
       '^@react-navigation/([\\w-]+)$': '<rootDir>/node_modules/@react-navigation/$1/src/index.tsx',
+      '^(react-native-(?:reanimated|worklets))$': '<rootDir>/node_modules/$1/src/index.ts',
       '^ws$': require.resolve('ws'),
       '^react-native-gesture-handler/ReanimatedSwipeable$': packageFile(
         'react-native-gesture-handler',

@@ -1,0 +1,42 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { DELIVERY, fillCart, placeOrder } from '../../../server/testing/shopping';
+import { openApp, setConnected } from '../../testing/openApp';
+import { serverForApp } from '../../testing/serverForApp';
+
+const market = serverForApp();
+
+const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+
+test('checkout waits for a connection, keeps the address across a restart, and ends on the order', async () => {
+  const [seller, buyer] = await Promise.all([market.seller(), market.buyer()]);
+  await fillCart(buyer, [await market.publish(seller)]);
+  const app = await openApp({ as: buyer, path: '/my/checkout' });
+  fireEvent.changeText(await screen.findByLabelText('Address'), DELIVERY.address);
+  setConnected(false);
+  expect(screen.getByRole('button', { name: 'Place order' })).toBeDisabled();
+  setConnected(true);
+
+  app.close();
+  await openApp({ path: '/my/checkout' });
+  await screen.findByDisplayValue(DELIVERY.address);
+  await press(/^Cash on delivery/, 'radio');
+  await press('Place order');
+  expect(await screen.findByText('Cash due')).toBeOnTheScreen();
+  expect((await seller.get('/orders?side=seller')).items).toMatchObject([{ address: DELIVERY.address, phone: buyer.phone }]);
+});
+
+test('each side calls the other from the order', async () => {
+  const [seller, buyer] = await Promise.all([market.seller(), market.buyer()]);
+  const order = await placeOrder(buyer, [await market.publish(seller)]);
+  for (const [person, label, number] of [
+    [buyer, /^Call the seller/, seller.phone],
+    [seller, /^Call the buyer/, DELIVERY.phone],
+  ]) {
+    const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    const app = await openApp({ as: person, path: `/my/orders/${order.id}` });
+    await press(label);
+    await waitFor(() => expect(openURL).toHaveBeenLastCalledWith(`tel:${number}`));
+    app.close();
+  }
+});
