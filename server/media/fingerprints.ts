@@ -5,7 +5,7 @@ const WAVES = 8;
 const SHAPE_BYTES = (WAVES * WAVES) / 8;
 export const FINGERPRINT_BYTES = SHAPE_BYTES + 3;
 
-const MOST_BITS_APART = 8;
+const MOST_BITS_APART = 10;
 const MOST_COLOUR_APART = 24;
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);

@@ -74,14 +74,19 @@ test('the evidence is the version seen, though the seller rewrote, renamed and w
 
 test('a shop’s evidence stays as it stood', async () => {
   const { seller, listing, buyer } = await scene();
-  await report(buyer, seller.shop);
+  const service = { title: 'Retouches', description: '', pricingMode: 'fixed', currency: 'CDF', priceMinor: 500_000 };
+  const { id: serviceId } = await seller.post('/services', service);
+  await report(buyer, seller.shop, { contacted: true });
+  await seller.put(`/services/${serviceId}`, { ...service, title: 'Couture' });
   await seller.patch(`/shops/${seller.shop.id}`, { name: 'Tout propre', callPhone: null });
   await market.approve(await seller.patch(`/listings/${listing.id}`, { title: 'Autre chose' }));
   const file = await openCase(market, seller.shop);
   expect(file.reports[0].evidence).toMatchObject({
     shop: { name: 'Boutique test', callPhone: seller.phone },
     goods: [{ title: 'Robe rouge' }],
+    services: [{ title: 'Retouches', pricesMinor: [500_000] }],
   });
+  expect(file.dealtCount).toBe(1);
   expect(file.now.shop).toMatchObject({ name: 'Tout propre', callPhone: null });
 });
 
