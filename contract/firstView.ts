@@ -1,7 +1,18 @@
 // What the server's first view of a page and the app that replaces it must agree on.
 
+import type { Channel } from './contactLinks';
+
 export const FIRST_VIEW_ID = 'first-view';
 export const APP_SCRIPTS_ID = 'app-scripts';
 
 /** Where the app stores who is signed in. */
 export const SIGNED_IN_KEY = 'session.user';
+
+/** Where the first view leaves word of a tap on Call or WhatsApp. The prefix has it erased at sign-out. */
+export const EARLY_TAP_KEY = 'my.earlyTap';
+
+export interface EarlyTap {
+  ref: string;
+  channel: Channel;
+  at: number;
+}

@@ -7,3 +7,6 @@ export const gridColumns = (width: number): number => 1 + COLUMN_STEPS.filter(st
 
 /** The box that a listing's photos are shown in, whole. On a phone it is square up to `phoneMax`. */
 export const PHOTO_STAGE = { phoneMax: 480, desktopHeight: 560, desktopShare: 0.6 } as const;
+
+/** What sits beside the cards on a desktop. */
+export const SIDEBAR_WIDTH = { filters: 300, shop: 372 } as const;

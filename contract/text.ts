@@ -35,3 +35,6 @@ export function shorten(text: string, max: number): string {
   }
   return `${kept.trimEnd()}…`;
 }
+
+// French sets its quotation marks apart with a space, where a line must not break.
+export const withQuotesAttached = (text: string): string => text.replace(/« /g, '«\u00A0').replace(/ »/g, '\u00A0»');

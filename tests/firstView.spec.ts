@@ -1,4 +1,5 @@
 import { DESKTOP, expect, expectAccessible, shown, test } from './support/fixtures';
+import { watchOutsideLinks } from './support/outsideLinks';
 import { appTakesOver } from './support/pageGuards';
 
 test.use({ site: 'samples' });
@@ -48,6 +49,12 @@ for (const [device, options] of Object.entries({ phone: {}, desktop: { ...DESKTO
       ]);
     });
 
+    test('a shop’s name and first card', async ({ page, market }) => {
+      const seller = await market.seller({ name: 'Maison Kin' });
+      await market.publish(seller);
+      await expectInPlace(page, `/shop/${seller.shop.id}`, () => [shown(page, 'Maison Kin'), photo(page, seller.photo.key)]);
+    });
+
     for (const [path, call] of [
       ['/', '/deals'],
       ['/browse/wax', '/search?category=wax'],
@@ -82,4 +89,15 @@ test('the whole site works over plain http, as a phone on the same network sees 
   expect(await page.evaluate(() => isSecureContext)).toBe(false);
   await page.getByRole('button', { name: 'Share' }).click();
   await expect(page.getByRole('status')).toContainText('Link copied');
+});
+
+test('a tap made before the app has loaded is in Recently contacted', async ({ page, market }) => {
+  const { ref } = await market.publish(await market.seller(), { title: 'Robe pressée' });
+  const opened = await watchOutsideLinks(page);
+  const takeOver = await openFirstView(page, `/item/${ref}`);
+  await page.getByRole('link', { name: 'WhatsApp', exact: true }).click();
+  await expect.poll(() => opened).toHaveLength(1);
+  await takeOver();
+  await page.goto('/my/contacted');
+  await expect(shown(page, 'Robe pressée')).toBeVisible();
 });

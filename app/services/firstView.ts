@@ -1,2 +1,2 @@
 /** Only the website has a first view drawn by the server. */
-export const replaceFirstView = (_isLoading: () => boolean): (() => void) | undefined => undefined;
+export const replaceFirstView = (_isLoading: () => boolean, _onceGone: () => void): (() => void) | undefined => undefined;

@@ -24,9 +24,9 @@ function followScroll(view: Element): void {
  * The app draws its screen, unseen, beneath the server's first view. This removes that view once the screen has its data
  * and its photos, and no finger is on it. Gives a function that stops waiting.
  */
-export function replaceFirstView(isLoading: () => boolean): (() => void) | undefined {
+export function replaceFirstView(isLoading: () => boolean, onceGone: () => void): (() => void) | undefined {
   const view = document.getElementById(FIRST_VIEW_ID);
-  if (!view) return undefined;
+  if (!view) return void onceGone();
   const giveUpAt = Date.now() + LONGEST_WAIT_MS;
   let wasReady = false;
 
@@ -37,6 +37,7 @@ export function replaceFirstView(isLoading: () => boolean): (() => void) | undef
       clearInterval(timer);
       followScroll(view);
       view.remove();
+      onceGone();
     }
     wasReady = isReady;
   }, CHECK_EVERY_MS);

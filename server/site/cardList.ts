@@ -2,14 +2,20 @@ import type { ListingCard } from '@marketplace/contract/api/listings';
 import { CONDITIONS } from '@marketplace/contract/catalogue/conditions';
 import { leadingAttributesText } from '@marketplace/contract/catalogue/wording';
 import { placeText } from '@marketplace/contract/cities';
+import { LIMITS } from '@marketplace/contract/limits';
+import { markup, type Markup } from '@marketplace/contract/markup';
 import { PAGE_WORDS } from '@marketplace/contract/pageWords';
 import { itemPath, photoPath } from '@marketplace/contract/references';
+import { withQuotesAttached } from '@marketplace/contract/text';
 import { mdiCheckDecagram } from '@mdi/js';
-import { markup, type Markup } from './markup';
 import { icon, wordedPrice, type Wording } from './parts';
+
+export const FIRST_PAGE = { limit: LIMITS.pageDefault };
 
 // What a phone shows without scrolling. The app's download waits for these photos, and the others wait to be reached.
 const FIRST_PHOTOS = { grid: 2, strip: 3 };
+
+export const heading = (title: string | Markup, action?: Markup) => markup`<div class="heading"><h2>${title}</h2>${action}</div>`;
 
 function tile(card: ListingCard, wording: Wording, isBrief: boolean, isFirst: boolean): Markup {
   const { language } = wording;
@@ -27,7 +33,7 @@ function tile(card: ListingCard, wording: Wording, isBrief: boolean, isFirst: bo
       </div>
       <div class="words">
         <p><strong class="${price.ink}">${price.text}</strong>${price.old}${price.inFrancs && markup`<small>${price.inFrancs}</small>`}</p>
-        <span class="clamp">${card.title}</span>
+        <span class="clamp">${withQuotesAttached(card.title)}</span>
         ${!isBrief && more}
       </div>
     </a>`;

@@ -1,10 +1,10 @@
 import { CHANNELS } from '@marketplace/contract/contactLinks';
+import type { Markup } from '@marketplace/contract/markup';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import phoneApp from '../../contract/phoneApp.json';
 import type { Context } from '../http/context';
 import { found } from '../http/refusal';
 import { originOf } from '../http/routes';
-import type { Markup } from './markup';
 import { sitemap, sitemapPart } from './sitemap';
 
 const KEPT_FROM_CRAWLERS = [

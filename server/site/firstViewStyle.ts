@@ -1,10 +1,10 @@
 import { FIRST_VIEW_ID } from '@marketplace/contract/firstView';
-import { COLUMN_STEPS, PHOTO_STAGE } from '@marketplace/contract/pageLayout';
+import { COLUMN_STEPS, gridColumns, PHOTO_STAGE, SIDEBAR_WIDTH } from '@marketplace/contract/pageLayout';
 import { PALETTES, type Palette } from '@marketplace/contract/palette';
 
 const VIEW = `#${FIRST_VIEW_ID}`;
 const DESKTOP = 900;
-const SIDEBAR = 300;
+const WIDEST = 1200;
 
 // Each rule is one line, and gets the view's id in front, so that none touches the app beneath.
 const COMMON = `
@@ -17,7 +17,7 @@ const COMMON = `
   main { flex: 1; min-height: 0; overflow: hidden auto }
   .muted { color: var(--muted) }
   .deal { color: var(--deal) }
-  .wide { width: 100%; max-width: 1200px; margin: 0 auto }
+  .wide { width: 100%; max-width: ${WIDEST}px; margin: 0 auto }
   .demo { position: absolute; top: 0; left: 0; padding: 0 8px; border-radius: 0 0 8px; font-size: 10px; line-height: 13px; font-weight: 600; letter-spacing: .6px; text-transform: uppercase; background: var(--dealFill); color: var(--onDeal) }
 
   header { background: var(--surface); border-bottom: 1px solid var(--border) }
@@ -26,7 +26,7 @@ const COMMON = `
   .round { display: grid; place-items: center; flex: none; width: 48px; height: 48px }
   .mark { display: grid; place-items: center; width: 36px; height: 36px; border-radius: 9px; background: var(--primary); color: var(--onPrimary) }
   h1 .mark { margin: 0 4px 0 12px }
-  .search { flex: 1; display: flex; align-items: center; gap: 8px; height: 48px; padding: 0 12px; border-radius: 24px; font-size: 16px; white-space: nowrap; overflow: hidden; background: var(--sunken); color: var(--muted) }
+  .search { flex: 1; display: flex; align-items: center; gap: 8px; height: 48px; padding: 0 12px; border-radius: 12px; font-size: 16px; white-space: nowrap; overflow: hidden; background: var(--sunken); color: var(--muted) }
   .tabs { display: none; order: 1; background: var(--surface); border-top: 1px solid var(--border); padding-bottom: env(safe-area-inset-bottom) }
   .tabs.home { display: block }
   .tabs div { display: flex }
@@ -36,7 +36,8 @@ const COMMON = `
   .tabs [aria-current] i { background: var(--primarySoft) }
   .tabs .brand { display: none }
   footer { background: var(--surface); border-top: 1px solid var(--border); padding-bottom: env(safe-area-inset-bottom) }
-  footer .wide { display: grid; gap: 8px; padding: 8px 16px }
+  footer .wide { padding: 8px 16px }
+  .reminder { display: none }
 
   .panel { display: grid; gap: 8px; padding: 16px; border-radius: 12px; background: var(--surface); box-shadow: 0 1px 2px #1018280f }
   .buttons { display: flex; flex-wrap: wrap; gap: 8px }
@@ -54,7 +55,7 @@ const COMMON = `
   .chip svg, .place svg { color: var(--primary) }
   .pills { display: flex; flex-wrap: wrap; gap: 4px }
   .pill, .tag { font-size: 12px; line-height: 16px; font-weight: 600 }
-  .pill { display: flex; gap: 4px; padding: 4px 10px; border-radius: 12px; background: var(--sunken); color: var(--muted) }
+  .pill { display: flex; gap: 4px; padding: 4px 12px; border-radius: 12px; background: var(--sunken); color: var(--muted) }
   .info { background: var(--primarySoft); color: var(--primary) }
   .good { background: var(--successSoft); color: var(--success) }
   .tag { padding: 2px 6px; border-radius: 6px; background: var(--photoBackdrop); color: var(--onPhoto) }
@@ -92,9 +93,14 @@ const COMMON = `
   .heading a { padding: 14px 9px; font-weight: 600; color: var(--primary) }
   .deals { margin: -4px 0 4px }
   .shortcuts h2 { display: none }
-  .profile { margin: 8px 0 }
+  .line small { flex: none; align-self: center; min-width: 50px; font-size: 14px }
+  .profile { gap: 16px; margin: 8px 0 4px }
+  .profile .fact { gap: 4px; font-weight: 600 }
+  .reach { display: grid; gap: 8px }
+  .awaited { height: 48px; border-radius: 8px; background: var(--sunken) }
   .profile h1 { font-size: 20px; line-height: 26px }
-  .profile .seller { gap: 16px; margin-bottom: 8px }
+  .profile .seller { align-items: start; gap: 16px }
+  .profile .seller div { gap: 4px }
   .profile .avatar, .empty .avatar { width: 72px; height: 72px }
   .grid { display: grid; gap: 8px; grid-template-columns: repeat(var(--columns, 1), 1fr) }
   .strip { display: flex; gap: 8px; margin: 0 -16px; padding: 0 16px 4px; overflow-x: auto; scrollbar-width: none }
@@ -118,13 +124,16 @@ const ON_DESKTOP = `
   .search { margin-left: 8px; border: 1px solid var(--border); background: var(--surface) }
   .title { font-size: 20px }
   .tabs { display: block; order: 0; border-top: 0; border-bottom: 1px solid var(--border) }
-  .tabs div { gap: 4px; max-width: 1200px; margin: auto; padding: 8px 16px }
+  .tabs div { gap: 4px; max-width: ${WIDEST}px; margin: auto; padding: 8px 16px }
   .tabs a { flex: none; flex-direction: row; gap: 8px; height: 48px; padding: 0 16px; border-radius: 8px; font-size: 14px }
   .tabs i { width: auto }
   .tabs [aria-current] { background: var(--primarySoft) }
   .tabs .brand { display: flex; margin-right: auto; padding: 0; font-size: 20px; font-weight: 700; color: var(--primary) }
   .brand .mark { width: 32px; height: 32px }
   .line { flex-wrap: wrap }
+  .line small { width: 100% }
+  footer .wide { display: grid; grid-template-columns: ${PHOTO_STAGE.desktopShare * 100}% 1fr; gap: 24px; align-items: center }
+  .reminder { display: block; font-size: 16px; font-weight: 600 }
 
   .item { display: grid; grid-template: auto 1fr / ${PHOTO_STAGE.desktopShare * 100}% 1fr; gap: 16px 24px; align-items: start; padding: 16px }
   .stage { height: ${PHOTO_STAGE.desktopHeight}px; border-radius: 12px }
@@ -132,18 +141,21 @@ const ON_DESKTOP = `
   .offer { border-radius: 12px }
   .stack { gap: 16px; padding: 0 }
 
-  .split { display: grid; grid-template-columns: ${SIDEBAR - 20}px 1fr; column-gap: 20px; align-items: start }
+  .split { display: grid; grid-template-columns: calc(var(--side) - 20px) 1fr; column-gap: 20px; align-items: start }
   .shortcuts { display: grid; gap: 8px; margin-top: 8px; padding: 16px; border-radius: 12px; background: var(--surface) }
   .shortcuts h2 { display: block }
+  .by-shop .heading { margin-top: 8px }
   .strip { overflow: hidden; margin: 0; padding: 0 0 4px }
   .strip .tile { width: calc((100% + 8px) / var(--fitting) - 8px) }`;
 
 const scoped = (rules: string) => rules.replace(/^\s*([^{\n]+?) \{/gm, (_, list: string) => `${list.replace(/(^|, )/g, `$1${VIEW} `)}{`);
 const from = (width: number, rules: string) => `@media (min-width:${width}px){${scoped(rules)}}`;
 
-const columns = COLUMN_STEPS.map((width, i) => from(width, `.grid { --columns: ${i + 2} }`));
-const besideSidebar = COLUMN_STEPS.filter(width => width + SIDEBAR >= DESKTOP && width < 1200).map(width =>
-  from(width + SIDEBAR, `.split .grid { --columns: ${COLUMN_STEPS.indexOf(width) + 2} }`)
+const columns = COLUMN_STEPS.map((width, i) => from(width, `main { --columns: ${i + 2} }`));
+const besideSidebar = Object.entries(SIDEBAR_WIDTH).flatMap(([name, side]) =>
+  [DESKTOP, ...COLUMN_STEPS.map(step => step + side).filter(width => width > DESKTOP && width <= WIDEST)].map(width =>
+    from(width, `.by-${name} { --side: ${side}px; --columns: ${gridColumns(width - side)} }`)
+  )
 );
 const stripTiles = [5, 6, 7].map(count => from(count * 160 + 24, `.strip { --fitting: ${count} }`));
 const rules = [scoped(COMMON), ...columns, from(DESKTOP, ON_DESKTOP), ...besideSidebar, ...stripTiles].join('');
@@ -160,4 +172,5 @@ export const FIRST_VIEW_STYLE = `
   ${VIEW}{position:fixed;top:0;right:0;bottom:0;left:0;z-index:1;display:flex;flex-direction:column;overflow-wrap:anywhere;
     font:14px/20px -apple-system,BlinkMacSystemFont,"Segoe UI",Roboto,Helvetica,Arial,sans-serif;background:var(--background);color:var(--text)}
   ${VIEW}~#root{visibility:hidden}
+  @media (scripting:none){${VIEW} .awaited{display:none}}
   ${rules}`.replace(/\s*\n\s*|(?<=[:;,{]) | (?=})/g, '');

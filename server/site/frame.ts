@@ -1,4 +1,5 @@
 import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
+import { markup, type Markup } from '@marketplace/contract/markup';
 import { PAGE_WORDS } from '@marketplace/contract/pageWords';
 import {
   mdiAccountOutline,
@@ -10,7 +11,6 @@ import {
   mdiPlusCircleOutline,
   mdiStorefront,
 } from '@mdi/js';
-import { markup, type Markup } from './markup';
 import { icon, iconLink } from './parts';
 
 const TABS = [

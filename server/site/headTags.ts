@@ -4,10 +4,10 @@ import { CATALOGUE } from '@marketplace/contract/catalogue/table';
 import { COLOURS } from '@marketplace/contract/catalogue/colours';
 import { findCity } from '@marketplace/contract/cities';
 import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
+import { Markup, markup } from '@marketplace/contract/markup';
 import { itemPath, photoPath, shopPath } from '@marketplace/contract/references';
 import { shorten, tidyLine } from '@marketplace/contract/text';
 import { SHARE_EDGE } from '../media/pictures';
-import { Markup, markup } from './markup';
 
 const DESCRIPTION_MAX = 200;
 

@@ -7,19 +7,18 @@ import { attributeRows, kindText, unitPriceText } from '@marketplace/contract/ca
 import { placeText } from '@marketplace/contract/cities';
 import { CONTACT_LABELS, QUESTION_IDS } from '@marketplace/contract/contactMessage';
 import type { Language } from '@marketplace/contract/language';
+import { markup, type Markup } from '@marketplace/contract/markup';
 import { priceText } from '@marketplace/contract/money';
 import { PAGE_WORDS } from '@marketplace/contract/pageWords';
 import { itemPath, photoPath, shopPath } from '@marketplace/contract/references';
 import { mdiMapMarkerOutline, mdiTruckOutline, mdiWhatsapp } from '@mdi/js';
 import { listingSeenBy } from '../catalogue/listingViews';
-import { readSetting } from '../db/storedSettings';
 import type { Context } from '../http/context';
 import { found } from '../http/refusal';
 import { frame } from './frame';
 import { productData } from './headTags';
-import { markup, type Markup } from './markup';
 import type { Reader, SitePage } from './page';
-import { avatar, chip, contactLinks, fact, reportLink, safetyLine, shopBadges, wordedPrice } from './parts';
+import { avatar, chip, contactLinks, fact, reportLink, safetyLine, shopBadges, wordedPrice, wordingFor } from './parts';
 
 type Published = Listing & { [Field in 'category' | 'priceMinor' | 'city']: NonNullable<Listing[Field]> };
 
@@ -89,9 +88,9 @@ export async function itemPage(ctx: Context, reader: Reader, typedRef: string): 
   const { language } = reader;
   const { id } = found(byListingId.safeParse({ id: typedRef }).data);
   // A guest is given only what has been published, and publishing needs these fields.
-  const [item, cdfPerUsd] = await Promise.all([listingSeenBy(ctx, null, id) as Promise<Published>, readSetting(ctx.db, 'cdfPerUsd')]);
+  const [item, wording] = await Promise.all([listingSeenBy(ctx, null, id) as Promise<Published>, wordingFor(ctx, reader)]);
   const isSold = item.state === 'sold';
-  const price = wordedPrice(item, isSold, { language, cdfPerUsd });
+  const price = wordedPrice(item, isSold, wording);
   const links = !isSold && contactLinks(itemPath(id), item.shop, language);
 
   const content = markup`
@@ -104,7 +103,9 @@ export async function itemPage(ctx: Context, reader: Reader, typedRef: string): 
     firstView: frame(language, {
       bar: reportLink(`${itemPath(id)}/report?version=${item.version}`, PAGE_WORDS[language].report.listing),
       content,
-      footer: links && markup`${safetyLine(language)}${links}`,
+      footer:
+        links &&
+        markup`<p class="reminder" aria-hidden="true">${item.title} · ${price.text}</p><div class="reach">${safetyLine(language)}${links}</div>`,
     }),
     preview: {
       title: `${item.title} · ${isSold ? PAGE_WORDS[language].sold : price.text}`,

@@ -1,33 +1,22 @@
 import { searchQuery } from '@marketplace/contract/api/browsing';
-import { byId } from '@marketplace/contract/api/fields';
 import { CATEGORY_ICONS } from '@marketplace/contract/catalogue/icons';
 import { CATALOGUE, CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
-import { placeText } from '@marketplace/contract/cities';
 import { PRODUCT_NAME } from '@marketplace/contract/language';
-import { LIMITS } from '@marketplace/contract/limits';
+import { markup } from '@marketplace/contract/markup';
 import { PAGE_WORDS } from '@marketplace/contract/pageWords';
-import { categoryPath, shopPath } from '@marketplace/contract/references';
-import { mdiFire, mdiHeartOutline, mdiMagnify, mdiMapMarkerOutline, mdiTuneVariant } from '@mdi/js';
-import { cityFirst, shopListings } from '../catalogue/browsing/lists';
+import { categoryPath } from '@marketplace/contract/references';
+import { mdiFire, mdiHeartOutline, mdiMagnify, mdiTuneVariant } from '@mdi/js';
+import { cityFirst } from '../catalogue/browsing/lists';
 import { searchListings } from '../catalogue/search/results';
-import { readSetting } from '../db/storedSettings';
 import type { Context } from '../http/context';
 import { found } from '../http/refusal';
-import { shopSeenBy } from '../shops/queries';
-import { cardList } from './cardList';
+import { cardList, FIRST_PAGE, heading } from './cardList';
 import { brandMark, frame } from './frame';
-import { storeData } from './headTags';
-import { markup, type Markup } from './markup';
 import type { Reader, SitePage } from './page';
-import { avatar, chip, contactLinks, fact, icon, iconLink, reportLink, safetyLine, shopBadges } from './parts';
+import { chip, icon, iconLink, wordingFor } from './parts';
 import { WORDS } from './words';
 
-const FIRST_PAGE = { limit: LIMITS.pageDefault };
 const DEALS_SHOWN = 10;
-
-const wordingFor = async (ctx: Context, { language }: Reader) => ({ language, cdfPerUsd: await readSetting(ctx.db, 'cdfPerUsd') });
-
-const heading = (title: string | Markup, action?: Markup) => markup`<div class="heading"><h2>${title}</h2>${action}</div>`;
 
 export async function homePage(ctx: Context, reader: Reader): Promise<SitePage> {
   const { language } = reader;
@@ -73,13 +62,13 @@ export async function categoryPage(ctx: Context, reader: Reader, id: string, que
   const [{ body }, wording] = await Promise.all([searchListings(ctx.db, null, { category, ...FIRST_PAGE }), wordingFor(ctx, reader)]);
   const search = `/browse?category=${category}`;
   const content = markup`
-    <div class="list split wide">
+    <div class="list split by-filters wide">
       <aside class="shortcuts">
         <h2>${words.filters}</h2>
-        <nav class="chips line">${kinds.map(kind => chip(`${path}?kind=${kind.id}`, kind.label[language]))}</nav>
-        <nav class="chips line">${brands.map(brand => chip(`${path}?brand=${encodeURIComponent(brand)}`, brand))}</nav>
+        <nav class="chips line"><small>${words.kind}</small>${kinds.map(kind => chip(`${path}?kind=${kind.id}`, kind.label[language]))}</nav>
+        <nav class="chips line"><small>${words.brand}</small>${brands.map(brand => chip(`${path}?brand=${encodeURIComponent(brand)}`, brand))}</nav>
       </aside>
-      <div>${heading(words.latest)}${cardList('grid', body.items, wording)}</div>
+      <div>${heading(WORDS.latest[language])}${cardList('grid', body.items, wording)}</div>
     </div>`;
   return {
     forGuests: true,
@@ -93,38 +82,6 @@ export async function categoryPage(ctx: Context, reader: Reader, id: string, que
       description: `${label[language]}, ${WORDS.aboutCategory[language]}`,
       path,
       photoKey: body.items[0]?.photo.key,
-    },
-  };
-}
-
-export async function shopPage(ctx: Context, reader: Reader, typedId: string): Promise<SitePage> {
-  const { language } = reader;
-  const words = PAGE_WORDS[language];
-  const { id } = found(byId.safeParse({ id: typedId }).data);
-  const shop = await shopSeenBy(ctx, null, id);
-  const [{ items }, wording] = await Promise.all([shopListings(ctx, null, id, FIRST_PAGE), wordingFor(ctx, reader)]);
-  const path = shopPath(id);
-  const links = contactLinks(path, shop, language);
-  const content = markup`
-    <div class="list split wide">
-      <aside class="panel profile">
-        <div class="seller">${avatar(shop)}<h1>${shop.name}</h1></div>
-        ${shopBadges(shop, language)}
-        ${fact(mdiMapMarkerOutline, placeText(shop.city))}
-        ${links && markup`${links}${safetyLine(language)}`}
-      </aside>
-      <div>${heading(words.listings)}${cardList('grid', items, wording)}</div>
-    </div>`;
-  return {
-    firstView: frame(language, { bar: reportLink(`${path}/report`, words.report.shop), content }),
-    preview: {
-      title: shop.name,
-      description: [shop.verified && words.verified, placeText(shop.city), ...items.slice(0, 5).map(({ title }) => title)]
-        .filter(Boolean)
-        .join(' · '),
-      path,
-      photoKey: items[0]?.photo.key ?? shop.avatarUrl?.split('/')[2],
-      structured: storeData(shop, reader),
     },
   };
 }

@@ -1,7 +1,7 @@
+import { markup } from '@marketplace/contract/markup';
 import { PAGE_WORDS } from '@marketplace/contract/pageWords';
 import { mdiTagOffOutline } from '@mdi/js';
 import { frame } from './frame';
-import { markup } from './markup';
 import type { Reader, SitePage } from './page';
 import { icon } from './parts';
 

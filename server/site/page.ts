@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { APP_SCRIPTS_ID, FIRST_VIEW_ID } from '@marketplace/contract/firstView';
 import { languageOf, PRODUCT_NAME, type Language } from '@marketplace/contract/language';
+import { Markup, markup } from '@marketplace/contract/markup';
 import { PAGE_WORDS } from '@marketplace/contract/pageWords';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../http/context';
@@ -9,7 +10,6 @@ import { Refusal } from '../http/refusal';
 import { originOf } from '../http/routes';
 import { FIRST_VIEW_STYLE } from './firstViewStyle';
 import { headTags, type Preview } from './headTags';
-import { Markup, markup } from './markup';
 import { START_APP } from './startApp';
 import { WORDS } from './words';
 

@@ -1,17 +1,24 @@
 import type { Shop } from '@marketplace/contract/api/shops';
 import { CONTACT_LABELS } from '@marketplace/contract/contactMessage';
 import type { Language } from '@marketplace/contract/language';
+import { markup, type Markup } from '@marketplace/contract/markup';
 import { inFrancs, priceText, type Currency } from '@marketplace/contract/money';
 import { PAGE_WORDS } from '@marketplace/contract/pageWords';
 import { discountBadge, priceNow, type Offer } from '@marketplace/contract/pricing';
 import { mdiAccount, mdiCheckDecagram, mdiFlagOutline, mdiPhone, mdiShieldCheckOutline, mdiWhatsapp } from '@mdi/js';
-import { markup, type Markup } from './markup';
+import { readSetting } from '../db/storedSettings';
+import type { Context } from '../http/context';
 
 /** What a price is worded with. */
 export interface Wording {
   language: Language;
   cdfPerUsd?: number;
 }
+
+export const wordingFor = async (ctx: Context, { language }: { language: Language }): Promise<Wording> => ({
+  language,
+  cdfPerUsd: await readSetting(ctx.db, 'cdfPerUsd'),
+});
 
 export const icon = (path: string, className?: string): Markup =>
   markup`<svg viewBox="0 0 24 24" aria-hidden="true"${className && markup` class="${className}"`}><path d="${path}"/></svg>`;

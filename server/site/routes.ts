@@ -6,11 +6,12 @@ import type { Area } from '../http/area';
 import type { Context } from '../http/context';
 import { crawlerRoutes } from './crawlerRoutes';
 import { itemPage } from './itemPage';
-import { categoryPage, homePage, shopPage } from './listPages';
+import { categoryPage, homePage } from './listPages';
 import { missingPage } from './missingPage';
 import { isNotFound, readerOf, sendPage, wantsPage, type Reader, type SitePage } from './page';
 import { redirectRoutes } from './redirects';
 import { securityHeaders } from './securityHeaders';
+import { shopPage } from './shopPage';
 
 /** Addresses that only the app can draw. */
 const APP_PAGES = ['/browse', '/browse/*', '/item/:id/*', '/shop/:id/*', '/sign-in', '/my', '/my/*', '/staff', '/staff/*'];

@@ -1,11 +1,11 @@
 import { CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
+import { markup, type Markup } from '@marketplace/contract/markup';
 import { categoryPath, itemPath, REFERENCE_ALPHABET, shopPath } from '@marketplace/contract/references';
 import { and, gte, lt, type Column } from 'drizzle-orm';
 import { shopOpenTo, visibleTo } from '../catalogue/visibility';
 import type { Db } from '../db/database';
 import { listings } from '../db/tables/listings';
 import { shops } from '../db/tables/shops';
-import { markup, type Markup } from './markup';
 
 // References are random, so those that start alike make an even part that the primary key finds without counting or
 // skipping rows: one part for a small catalogue, then 27, then 729.

@@ -1,11 +1,11 @@
-import { APP_SCRIPTS_ID, FIRST_VIEW_ID, SIGNED_IN_KEY } from '@marketplace/contract/firstView';
+import { APP_SCRIPTS_ID, EARLY_TAP_KEY, FIRST_VIEW_ID, SIGNED_IN_KEY } from '@marketplace/contract/firstView';
 
 const LONGEST_WAIT_MS = 2500;
 
 /**
  * The page's only inline script. It holds the app's download back until the first photos are in, since on 3G the two
  * would share the line. A list is dropped at once for someone signed in, whose city and blocks the server did not know.
- * In ES5, so that it runs in any browser.
+ * A tap on Call or WhatsApp is noted for Recently contacted. In ES5, so that it runs in any browser.
  */
 export const START_APP = `(function () {
   var view = document.getElementById('${FIRST_VIEW_ID}'), started;
@@ -23,6 +23,10 @@ export const START_APP = `(function () {
   }
   addEventListener('load', start);
   setTimeout(start, ${LONGEST_WAIT_MS});
+  view.addEventListener('click', function (event) {
+    var link = event.target.closest('a'), tap = link && link.pathname.match('^/item/(.+)/(call|whatsapp)$');
+    if (tap) localStorage.setItem('${EARLY_TAP_KEY}', JSON.stringify({ ref: tap[1], channel: tap[2], at: Date.now() }));
+  });
   if (view.hasAttribute('data-for-guests') && localStorage.getItem('${SIGNED_IN_KEY}')) {
     view.remove();
     start();

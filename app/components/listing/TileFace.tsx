@@ -2,6 +2,7 @@ import type { ListingCard } from '@marketplace/contract/api/listings';
 import { CONDITIONS } from '@marketplace/contract/catalogue/conditions';
 import { leadingAttributesText } from '@marketplace/contract/catalogue/wording';
 import { placeText } from '@marketplace/contract/cities';
+import { withQuotesAttached } from '@marketplace/contract/text';
 import { mdiCheckDecagram } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -33,9 +34,6 @@ export function useTileWords(card: ListingCard): TileWords {
   const spoken = [card.title, card.sold && t('browse.sold'), price.text, ...deal, facts, place, card.verified && t('browse.verified')];
   return { price, facts, place, spoken: spoken.filter(Boolean).join(', ') };
 }
-
-// French sets its quotation marks apart with a space, where a line must not break.
-const withQuotesAttached = (text: string) => text.replace(/« /g, '«\u00A0').replace(/ »/g, '\u00A0»');
 
 export type TileShape = 'full' | 'brief' | 'roomy';
 

@@ -1,4 +1,6 @@
 import type { ShopNumbers } from '@marketplace/contract/api/contact';
+import type { Listing, ListingCard } from '@marketplace/contract/api/listings';
+import type { Shop } from '@marketplace/contract/api/shops';
 import { findCity } from '@marketplace/contract/cities';
 import type { Channel } from '@marketplace/contract/contactLinks';
 import { itemMessage, shopMessage, type QuestionId } from '@marketplace/contract/contactMessage';
@@ -6,6 +8,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useServices } from '../../contexts/services';
 import { showFailure, showToast } from '../../contexts/toasts';
+import { itemTarget, shopTarget, type ContactTarget } from '../../services/contact/contactTarget';
 import { fetchNumbers } from '../../services/contact/numbers';
 import { outsideApps } from '../../services/contact/outsideApps';
 import { recordTap } from '../../services/contact/taps';
@@ -13,7 +16,6 @@ import { failedWith, failureText } from '../../utils/failure';
 import { useUser } from '../session/useUser';
 import { useWithAccount } from '../session/useWithAccount';
 import { useWords } from '../useWords';
-import type { ContactTarget } from './contactTarget';
 import { useShopNumbers } from './useShopNumbers';
 import { useSiteOrigin } from './useSiteOrigin';
 
@@ -88,3 +90,6 @@ export function useContact({ shopId, shopName = '', item, size, profile, closed 
 }
 
 export type Contact = ReturnType<typeof useContact>;
+
+export const useItemContact = (item: Listing | ListingCard, size?: string): Contact => useContact(itemTarget(item, size));
+export const useShopContact = (shop: Shop): Contact => useContact(shopTarget(shop));

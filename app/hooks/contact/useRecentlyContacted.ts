@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { showToast } from '../../contexts/toasts';
 import { contactBook, type Contacted } from '../../repositories/contactBook';
-import { forgetContacted, restoreContacted } from '../../services/contact/taps';
+import { forgetContacted, rememberContacted } from '../../services/contact/taps';
 import { useWords } from '../useWords';
 
 export type { Contacted };
@@ -12,7 +12,7 @@ export function useRecentlyContacted() {
     entries: useStore(contactBook, book => book.contacted),
     remove(entry: Contacted) {
       void forgetContacted(entry.item.id);
-      showToast({ text: t('contact.removed'), actions: [{ label: t('common.undo'), onPress: () => void restoreContacted(entry) }] });
+      showToast({ text: t('contact.removed'), actions: [{ label: t('common.undo'), onPress: () => void rememberContacted(entry) }] });
     },
   };
 }

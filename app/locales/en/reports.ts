@@ -1,5 +1,9 @@
+import { PAGE_WORDS } from '@marketplace/contract/pageWords';
+
+const shared = PAGE_WORDS.en;
+
 export const reports = {
-  button: { listing: 'Report', shop: 'Report seller' },
+  button: shared.report,
   reported: 'Reported',
   sheetTitle: { listing: 'Report this listing', shop: 'Report this seller' },
   prompt: 'Tap a reason to send. The seller never learns who reported.',

@@ -1,10 +1,13 @@
+import { PAGE_WORDS } from '@marketplace/contract/pageWords';
 import type { common as english } from '../en/common';
 import type { Wording } from '../wording';
 
+const shared = PAGE_WORDS.fr;
+
 export const common: Wording<typeof english> = {
-  tabs: { Home: 'Accueil', Search: 'Recherche', Sell: 'Vendre', Cart: 'Panier', Account: 'Compte' },
+  tabs: shared.tabs,
   mainMenu: 'Menu principal',
-  back: 'Retour',
+  back: shared.back,
   close: 'Fermer',
   cancel: 'Annuler',
   save: 'Enregistrer',
@@ -16,25 +19,25 @@ export const common: Wording<typeof english> = {
   undo: 'Annuler',
   open: 'Ouvrir',
   retry: 'Réessayer',
-  seeAll: 'Tout voir',
+  seeAll: shared.seeAll,
   choose: 'Choisir',
   search: 'Rechercher',
   optional: 'facultatif',
   loading: 'Chargement',
   city: 'Ville',
-  noItems: 'Aucun article pour le moment',
+  noItems: shared.noItems,
   noChoice: 'Aucun résultat',
   removeNamed: 'Retirer {{name}}',
   withCount: '{{label}} ({{count}})',
-  demo: 'Démo',
+  demo: shared.demo,
   offline: 'Hors ligne',
   offlineHint: 'Le contenu se chargera dès le retour de la connexion.',
   loadFailed: 'Chargement impossible',
   crashed: 'Un problème est survenu',
   crashedHint: 'Cet écran a rencontré un problème. Réessayez.',
-  notFound: 'Page introuvable',
-  notFoundHint: 'Le lien est peut-être erroné, ou son contenu n’est plus disponible.',
-  goHome: 'Aller à l’accueil',
+  notFound: shared.notFound,
+  notFoundHint: shared.notFoundHint,
+  goHome: shared.goHome,
   justNow: 'à l’instant',
   ago: 'il y a {{span}}',
   minutes: '{{count}} min',

@@ -1,8 +1,11 @@
+import { PAGE_WORDS } from '@marketplace/contract/pageWords';
 import type { reports as english } from '../en/reports';
 import type { Wording } from '../wording';
 
+const shared = PAGE_WORDS.fr;
+
 export const reports: Wording<typeof english> = {
-  button: { listing: 'Signaler', shop: 'Signaler le vendeur' },
+  button: shared.report,
   reported: 'Signalé',
   sheetTitle: { listing: 'Signaler cette annonce', shop: 'Signaler ce vendeur' },
   prompt: 'Touchez un motif pour envoyer. Le vendeur ne saura jamais qui l’a signalé.',

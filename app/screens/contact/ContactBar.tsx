@@ -1,8 +1,7 @@
 import type { Listing, ListingCard } from '@marketplace/contract/api/listings';
 import type { ReactNode } from 'react';
 import { Column } from '../../components/Layout';
-import { itemTarget } from '../../hooks/contact/contactTarget';
-import { useContact } from '../../hooks/contact/useContact';
+import { useItemContact } from '../../hooks/contact/useContact';
 import { ContactButtons } from './ContactButtons';
 import { SafetyLine } from './SafetyLine';
 
@@ -14,7 +13,7 @@ export interface ItemContactProps {
 
 /** A listing's Call and WhatsApp, for the screen's footer. Children, such as Add to cart, share their row. */
 export function ContactBar({ item, size, children }: ItemContactProps & { children?: ReactNode }) {
-  const contact = useContact(itemTarget(item, size));
+  const contact = useItemContact(item, size);
   if (!contact.canReach && !children) return null;
   return (
     <Column gap="sm">

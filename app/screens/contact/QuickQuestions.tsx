@@ -2,8 +2,7 @@ import { CONTACT_LABELS, QUESTION_IDS } from '@marketplace/contract/contactMessa
 import { mdiDialpad, mdiWhatsapp } from '@mdi/js';
 import { Chip, ChipRow } from '../../components/Chip';
 import { Panel } from '../../components/Panel';
-import { itemTarget } from '../../hooks/contact/contactTarget';
-import { useContact } from '../../hooks/contact/useContact';
+import { useItemContact } from '../../hooks/contact/useContact';
 import { useWords } from '../../hooks/useWords';
 import type { ItemContactProps } from './ContactBar';
 import { ContactSheets } from './ContactSheets';
@@ -11,7 +10,7 @@ import { ContactSheets } from './ContactSheets';
 /** Ready questions for WhatsApp, and the way to the seller's number. */
 export function QuickQuestions({ item, size }: ItemContactProps) {
   const { t, language } = useWords();
-  const contact = useContact(itemTarget(item, size));
+  const contact = useItemContact(item, size);
   if (!contact.canReach) return null;
   return (
     <Panel title={CONTACT_LABELS.askSeller[language]} gap="xs">

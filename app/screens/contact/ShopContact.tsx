@@ -2,15 +2,14 @@ import type { Shop } from '@marketplace/contract/api/shops';
 import { mdiDialpad } from '@mdi/js';
 import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/Layout';
-import { shopTarget } from '../../hooks/contact/contactTarget';
-import { useContact } from '../../hooks/contact/useContact';
+import { useShopContact } from '../../hooks/contact/useContact';
 import { useWords } from '../../hooks/useWords';
 import { ContactButtons } from './ContactButtons';
 import { SafetyLine } from './SafetyLine';
 
 export function ShopContact({ shop }: { shop: Shop }) {
   const { t } = useWords();
-  const contact = useContact(shopTarget(shop));
+  const contact = useShopContact(shop);
   if (!contact.canReach) return null;
   return (
     <Column gap="sm">

@@ -1,3 +1,4 @@
+import { SIDEBAR_WIDTH } from '@marketplace/contract/pageLayout';
 import { mdiMagnifyClose } from '@mdi/js';
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
@@ -17,8 +18,6 @@ import { SPACE } from '../../utils/theme';
 import { FilterBar } from './FilterBar';
 import { FilterForm } from './FilterForm';
 import { SortButton } from './SortButton';
-
-const SIDE_WIDTH = 300;
 
 interface Props {
   results: Results;
@@ -77,12 +76,12 @@ export function ResultsView({ results, intro, introduced = [], isSettling, onOpe
   return (
     <>
       {!isDesktop && <FilterBar results={results} except={introduced} />}
-      <WithSidebar width={SIDE_WIDTH} sidebar={sidebar}>
+      <WithSidebar width={SIDEBAR_WIDTH.filters} sidebar={sidebar}>
         <TileGrid
           ref={grid}
           pages={results.pages}
           isHeldBack={isSettling}
-          besideWidth={isDesktop ? SIDE_WIDTH : 0}
+          besideWidth={isDesktop ? SIDEBAR_WIDTH.filters : 0}
           header={header}
           empty={isNarrowed ? noMatch : undefined}
           onOpen={onOpen}

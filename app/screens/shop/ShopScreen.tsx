@@ -1,4 +1,5 @@
 import type { Shop } from '@marketplace/contract/api/shops';
+import { SIDEBAR_WIDTH } from '@marketplace/contract/pageLayout';
 import { mdiAccountCancelOutline, mdiShareVariantOutline } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
@@ -18,8 +19,6 @@ import { deferredPart } from '../deferred';
 import { BlockButton } from '../reports/BlockButton';
 import { ReportButton } from '../reports/ReportButton';
 import { FollowButton, ShopProfile } from './ShopProfile';
-
-const SIDE_WIDTH = 372;
 
 const ShopServices = deferredPart('ShopServices');
 
@@ -51,10 +50,10 @@ export function ShopScreen() {
     >
       <QueryView query={query}>
         {shop => (
-          <WithSidebar width={SIDE_WIDTH} sidebar={about(shop)}>
+          <WithSidebar width={SIDEBAR_WIDTH.shop} sidebar={about(shop)}>
             <TileGrid
               pages={listings}
-              besideWidth={isDesktop ? SIDE_WIDTH : 0}
+              besideWidth={isDesktop ? SIDEBAR_WIDTH.shop : 0}
               empty={isBlocked ? blocked : undefined}
               header={
                 <Column gap="xs" style={styles.header}>

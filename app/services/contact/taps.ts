@@ -22,20 +22,18 @@ export async function sendTaps(api: ApiClient): Promise<void> {
   }
 }
 
-/** Adds the item to Recently contacted, and tells the server when the network allows. */
-export async function recordTap(api: ApiClient, entry: Omit<Contacted, 'at'>): Promise<void> {
-  const tap = { listingId: entry.item.id, channel: entry.channel };
-  await changeContactBook(({ contacted, unsentTaps }) => ({
-    contacted: [{ ...entry, at: Date.now() }, ...contacted.filter(({ item }) => item.id !== tap.listingId)].slice(0, ENTRIES_KEPT),
-    unsentTaps: [tap, ...unsentTaps.filter(otherThan(tap))].slice(0, ENTRIES_KEPT),
+export const rememberContacted = (entry: Contacted): Promise<void> =>
+  changeContactBook(({ contacted }) => ({
+    contacted: [entry, ...contacted.filter(({ item }) => item.id !== entry.item.id)].sort((a, b) => b.at - a.at).slice(0, ENTRIES_KEPT),
   }));
-  await sendTaps(api);
-}
 
 export const forgetContacted = (listingId: string): Promise<void> =>
   changeContactBook(({ contacted }) => ({ contacted: contacted.filter(({ item }) => item.id !== listingId) }));
 
-export const restoreContacted = (entry: Contacted): Promise<void> =>
-  changeContactBook(({ contacted }) => ({
-    contacted: [entry, ...contacted.filter(({ item }) => item.id !== entry.item.id)].sort((a, b) => b.at - a.at),
-  }));
+/** Adds the item to Recently contacted, and tells the server when the network allows. */
+export async function recordTap(api: ApiClient, entry: Omit<Contacted, 'at'>): Promise<void> {
+  const tap = { listingId: entry.item.id, channel: entry.channel };
+  await rememberContacted({ ...entry, at: Date.now() });
+  await changeContactBook(({ unsentTaps }) => ({ unsentTaps: [tap, ...unsentTaps.filter(otherThan(tap))].slice(0, ENTRIES_KEPT) }));
+  await sendTaps(api);
+}

@@ -18,7 +18,7 @@ export interface ContactTarget {
 export const shopTarget = (shop: Shop): ContactTarget => ({ shopId: shop.id, shopName: shop.name, profile: shop });
 
 /** The listing screen opens from a card, and has the whole listing a moment later. */
-export function itemTarget(item: Listing | ListingCard, size?: string): ContactTarget {
+export function itemTarget(item: Listing | ListingCard, size?: string): ContactTarget & { item: ItemSnapshot } {
   const { id, version, shopId, title, priceMinor, currency, oldPriceMinor, discountEndsAt } = item;
   const snapshot = { id, version, shopId, title, priceMinor: priceMinor ?? 0, currency, oldPriceMinor, discountEndsAt };
   return 'state' in item

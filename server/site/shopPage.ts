@@ -1,0 +1,65 @@
+import { byId } from '@marketplace/contract/api/fields';
+import type { Shop } from '@marketplace/contract/api/shops';
+import { placeText } from '@marketplace/contract/cities';
+import type { Language } from '@marketplace/contract/language';
+import { markup, type Markup } from '@marketplace/contract/markup';
+import { PAGE_WORDS } from '@marketplace/contract/pageWords';
+import { shopPath } from '@marketplace/contract/references';
+import { mdiAccountMultipleOutline } from '@mdi/js';
+import { shopListings } from '../catalogue/browsing/lists';
+import type { Context } from '../http/context';
+import { found } from '../http/refusal';
+import { shopSeenBy } from '../shops/queries';
+import { cardList, FIRST_PAGE, heading } from './cardList';
+import { frame } from './frame';
+import { storeData } from './headTags';
+import type { Reader, SitePage } from './page';
+import { avatar, contactLinks, fact, reportLink, safetyLine, shopBadges, wordingFor } from './parts';
+
+/** The last block holds the place of Follow and Block, which need the app. */
+function profile(shop: Shop, language: Language): Markup {
+  const { joined, followers } = PAGE_WORDS[language];
+  const month = new Date(shop.createdAt).toLocaleString(language, { month: 'long', year: 'numeric' });
+  const plural = new Intl.PluralRules(language).select(shop.followerCount) === 'one' ? followers.one : followers.other;
+  const links = contactLinks(shopPath(shop.id), shop, language);
+  return markup`
+    <aside class="panel profile">
+      <div class="seller">
+        ${avatar(shop)}
+        <div>
+          <h1>${shop.name}</h1>
+          <p class="muted">${placeText(shop.city)}<br>${joined.replace('{{date}}', month)}</p>
+          ${shopBadges(shop, language)}
+        </div>
+      </div>
+      ${fact(mdiAccountMultipleOutline, plural.replace('{{count}}', String(shop.followerCount)))}
+      ${links && markup`<div class="reach">${links}${safetyLine(language)}</div>`}
+      <div class="awaited"></div>
+    </aside>`;
+}
+
+export async function shopPage(ctx: Context, reader: Reader, typedId: string): Promise<SitePage> {
+  const { language } = reader;
+  const words = PAGE_WORDS[language];
+  const { id } = found(byId.safeParse({ id: typedId }).data);
+  const shop = await shopSeenBy(ctx, null, id);
+  const [{ items }, wording] = await Promise.all([shopListings(ctx, null, id, FIRST_PAGE), wordingFor(ctx, reader)]);
+  const path = shopPath(id);
+  const content = markup`
+    <div class="list split by-shop wide">
+      ${profile(shop, language)}
+      <div>${heading(words.listings)}${cardList('grid', items, wording)}</div>
+    </div>`;
+  return {
+    firstView: frame(language, { bar: reportLink(`${path}/report`, words.report.shop), content }),
+    preview: {
+      title: shop.name,
+      description: [shop.verified && words.verified, placeText(shop.city), ...items.slice(0, 5).map(({ title }) => title)]
+        .filter(Boolean)
+        .join(' · '),
+      path,
+      photoKey: items[0]?.photo.key ?? shop.avatarUrl?.split('/')[2],
+      structured: storeData(shop, reader),
+    },
+  };
+}
