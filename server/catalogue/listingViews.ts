@@ -1,6 +1,7 @@
 import type { Listing } from '@marketplace/contract/api/listings';
 import { isPublicState } from '@marketplace/contract/listingStates';
 import { and, eq, isNull, or, sql, type SQLWrapper } from 'drizzle-orm';
+import { preparedByShape, unseen } from '../db/prepared';
 import { users } from '../db/tables/accounts';
 import { listings, revisions, type ListingRow, type RevisionRow } from '../db/tables/listings';
 import { shops } from '../db/tables/shops';
@@ -24,7 +25,7 @@ export interface ListingView extends ShopProfileRow {
 }
 
 /** Listings with their shop and one revision each. Add the `where`. */
-export const selectListingViews = (ctx: Context, version: SQLWrapper = versionInForce) =>
+export const selectListingViews = (ctx: Pick<Context, 'db'>, version: SQLWrapper = versionInForce) =>
   ctx.db
     .select({ listing: listings, revision: revisions, ...shopProfileColumns })
     .from(listings)
@@ -32,7 +33,7 @@ export const selectListingViews = (ctx: Context, version: SQLWrapper = versionIn
     .innerJoin(shops, isListingShop)
     .innerJoin(users, isShopOwner);
 
-export const ownedBy = (userId: string) => and(eq(shops.ownerId, userId), isNull(listings.withdrawnAt));
+export const ownedBy = (userId: string | SQLWrapper) => and(eq(shops.ownerId, userId), isNull(listings.withdrawnAt));
 
 /** What the revision says, with the listing's stock and counts. */
 export function presentRevision(view: ListingView): Listing {
@@ -71,10 +72,14 @@ export function presentListing(view: ListingView, viewerId: string | null): List
   };
 }
 
+const readSeenBy = preparedByShape((db, isSignedIn: boolean) => {
+  const viewer = isSignedIn ? unseen('viewerId', 'text') : null;
+  const isSeen = or(visibleTo(viewer, 'lookup'), viewer ? ownedBy(viewer) : undefined);
+  return selectListingViews({ db }).where(and(eq(listings.id, unseen('id', 'text')), isSeen));
+});
+
 export async function listingSeenBy(ctx: Context, viewerId: string | null, id: string): Promise<Listing> {
-  const [view] = await selectListingViews(ctx).where(
-    and(eq(listings.id, id), or(visibleTo(viewerId, 'lookup'), viewerId ? ownedBy(viewerId) : undefined))
-  );
+  const [view] = await readSeenBy(ctx.db, viewerId !== null, { viewerId, id });
   return presentListing(found(view), viewerId);
 }
 

@@ -1,6 +1,7 @@
 import { createSecretKey } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 import { sessions, users, type UserRow } from '../db/tables/accounts';
 import type { Context } from './context';
 import { Refusal } from './refusal';
@@ -15,10 +16,18 @@ const keyOf = (ctx: Context) => createSecretKey(ctx.settings.secret, 'utf8');
 export const signAccessToken = (ctx: Context, { userId, sessionId }: Bearer): Promise<string> =>
   new SignJWT({ sid: sessionId }).setProtectedHeader({ alg: 'HS256' }).setSubject(userId).setExpirationTime('15m').sign(keyOf(ctx));
 
+// Checking a signature costs more than answering from the cache, and a token comes with every request for 15 minutes.
+const checked = new LRUCache<string, { secret: string; expiresAt: number; bearer: Bearer }>({ max: 20_000 });
+
 export async function readAccessToken(ctx: Context, token: string): Promise<Bearer> {
+  const { secret } = ctx.settings;
+  const earlier = checked.get(token);
+  if (earlier?.secret === secret && Date.now() < earlier.expiresAt) return earlier.bearer;
   try {
-    const { payload } = await jwtVerify<{ sub: string; sid: string }>(token, keyOf(ctx), { algorithms: ['HS256'] });
-    return { userId: payload.sub, sessionId: payload.sid };
+    const { payload } = await jwtVerify<{ sub: string; sid: string; exp: number }>(token, keyOf(ctx), { algorithms: ['HS256'] });
+    const bearer = { userId: payload.sub, sessionId: payload.sid };
+    checked.set(token, { secret, expiresAt: payload.exp * 1000, bearer });
+    return bearer;
   } catch {
     throw new Refusal('signed_out');
   }
