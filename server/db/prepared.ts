@@ -1,4 +1,5 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
+import { PgDialect, type PreparedQueryConfig } from 'drizzle-orm/pg-core';
 import type { Db } from './database';
 
 interface Statement<Result> {
@@ -30,3 +31,32 @@ export function preparedByShape<Shape, Result>(build: (db: Db, shape: Shape) => 
 
 /** A parameter that the planner cannot see, so that one plan serves every value and PostgreSQL keeps it. */
 export const unseen = (name: string, type: string): SQL => sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
+
+const dialect = new PgDialect({ casing: 'snake_case' });
+
+/**
+ * `select <fields> <rest>`, for `preparedByShape`. Unlike Drizzle's builder it can read from any subquery, and it works out how to
+ * decode each field once, not once a row, which was an eighth of a search's time.
+ */
+export function selectFields<Row>(db: Db, fields: Record<keyof Row, Column | SQL>, rest: SQL) {
+  const entries = Object.entries<Column | SQL>(fields);
+  const list = sql.join(
+    entries.map(([name, field]) => sql`${field} as ${sql.identifier(name)}`),
+    sql`, `
+  );
+  const columns = entries.flatMap(([name, field]) => ('mapFromDriverValue' in field ? { name, field } : []));
+  const query = dialect.sqlToQuery(sql`select ${list} ${rest}`);
+  return {
+    prepare(statementName: string): Statement<Row[]> {
+      type Config = PreparedQueryConfig & { execute: { rows: Record<string, unknown>[] } };
+      const statement = db._.session.prepareQuery<Config>(query, undefined, statementName, false);
+      return {
+        async execute(values) {
+          const { rows } = await statement.execute(values);
+          for (const row of rows) for (const { name, field } of columns) row[name] &&= field.mapFromDriverValue(row[name]);
+          return rows as Row[];
+        },
+      };
+    },
+  };
+}

@@ -1,37 +1,42 @@
 import type { Facets } from '@marketplace/contract/api/browsing';
-import { and } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { preparedByShape } from '../../db/prepared';
+import { preparedByShape, selectFields } from '../../db/prepared';
 import { listings } from '../../db/tables/listings';
 import { isDiscountedSql } from '../offers';
 import { chosen, priceRanges, readChoices, type Choices, type FilterQuery } from './filters';
 import { READERS } from './readings';
 import { cardByReference } from './results';
 import { inPriceBands, selectedSql, selectionShape, selectionValues, type SelectionShape } from './selection';
-import { anywhere, filterValues, tagOf } from './tokens';
+import { anywhere, filterValues, tagOf, type Filterable } from './tokens';
 
 /** Counting further would be slow, and a count of part of the matches would be wrong. */
 export const COUNTED_MAX = 1000;
 
 const { category, kind, brand, colour, condition, city, commune, attributes } = listings;
 
+type Match = Filterable & { discounted: boolean | null };
+
 const readMatches = preparedByShape((db, shape: SelectionShape) =>
-  db
-    .select({ category, kind, brand, colour, condition, city, commune, attributes, discounted: isDiscountedSql })
-    .from(listings)
-    .where(and(selectedSql(shape), inPriceBands(shape)))
-    .limit(COUNTED_MAX + 1)
+  selectFields<Match>(
+    db,
+    { category, kind, brand, colour, condition, city, commune, attributes, discounted: isDiscountedSql },
+    sql`from ${listings} where ${and(selectedSql(shape), inPriceBands(shape))} limit ${sql.raw(String(COUNTED_MAX + 1))}`
+  )
 );
-type Match = Awaited<ReturnType<typeof readMatches>>[number];
 
 /** A brand or a material typed in several ways is one option, under the first spelling met. */
 function tally(matches: Match[]): Facets['options'] {
   const options = new Map<string, { filter: string; value: string; count: number }>();
+  const tagOfSpelling = new Map<string, string>();
   for (const match of matches) {
     for (const [filter, value] of [...filterValues(match), ...(match.discounted ? [['discounted', 'true'] as const] : [])]) {
-      const tag = tagOf(filter, value);
+      const spelling = `${filter}:${value}`;
+      const tag = tagOfSpelling.get(spelling) ?? tagOf(filter, value);
       const option = options.get(tag) ?? { filter, value, count: 0 };
-      options.set(tag, { ...option, count: option.count + 1 });
+      option.count++;
+      tagOfSpelling.set(spelling, tag);
+      options.set(tag, option);
     }
   }
   const byFilter: Record<string, [string, number][]> = {};

@@ -1,6 +1,6 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { preparedByShape, unseen } from '../../db/prepared';
+import { preparedByShape, selectFields, unseen } from '../../db/prepared';
 import { listings } from '../../db/tables/listings';
 import { shops } from '../../db/tables/shops';
 import { cardColumns, isListingShop, type CardRow } from '../cards';
@@ -10,14 +10,9 @@ import { inPriceBands, selectedSql, selectionShape, selectionValues, type Select
 type Method = 'walk' | 'sample' | 'gatherStretch' | 'gather';
 type Shape = SelectionShape & { by: Order['by']; method: Method };
 
-// The subqueries below stand in for the table under its own name, which Drizzle's builder does not allow for bare columns.
-const columns = Object.fromEntries(
-  Object.entries(cardColumns).map(([name, column]) => [
-    name,
-    column === shops.verified ? sql`(select ${column} from ${shops} where ${isListingShop})` : sql`${column}`.mapWith(column),
-  ])
-);
+const cardFields = { ...cardColumns, verified: sql`(select ${shops.verified} from ${shops} where ${isListingShop})` };
 
+// Each subquery takes the table's own name, so that the same conditions read either.
 function rowsBy({ by, method, ...shape }: Shape): SQL {
   const { window, after, inStretch } = ORDER_SQL[by];
   const selected = selectedSql(shape);
@@ -31,10 +26,7 @@ function rowsBy({ by, method, ...shape }: Shape): SQL {
 const readRows = preparedByShape((db, shape: Shape) => {
   const { orderBy } = ORDER_SQL[shape.by];
   const page = sql`select * from (${rowsBy(shape)}) as ${listings} order by ${orderBy} limit ${unseen('take', 'int')}`;
-  return db
-    .select({ listing: columns })
-    .from(sql`(${page}) as ${listings}`)
-    .orderBy(orderBy);
+  return selectFields<CardRow>(db, cardFields, sql`from (${page}) as ${listings} order by ${orderBy}`);
 });
 
 const SAMPLE = { window: 3000, take: 4, time: 'infinity' };
@@ -54,10 +46,8 @@ export interface Scan {
  */
 export async function scanCards(db: Db, { viewerId, selection, order, after, take }: Scan): Promise<CardRow[]> {
   const values = { ...selectionValues(viewerId, selection), ...orderValues(order, after), take };
-  const read = async (method: Method, more?: object) => {
-    const rows = await readRows(db, { ...selectionShape(viewerId, selection), by: order.by, method }, { ...values, ...more });
-    return rows.map(row => row.listing as CardRow);
-  };
+  const read = (method: Method, more?: object) =>
+    readRows(db, { ...selectionShape(viewerId, selection), by: order.by, method }, { ...values, ...more });
 
   if (selection.rare) return read('gather');
 
