@@ -1,6 +1,6 @@
 import { LIMITS } from '@marketplace/contract/limits';
 import { priceText } from '@marketplace/contract/money';
-import { mdiClose, mdiPlus } from '@mdi/js';
+import { mdiPlus, mdiTrashCanOutline } from '@mdi/js';
 import { StyleSheet } from 'react-native';
 import { AmountField } from '../../../components/AmountField';
 import { Button } from '../../../components/Button';
@@ -32,7 +32,12 @@ function InvoiceForm({ start }: { start: InvoiceStart }) {
       error: form.errorAt(`lines.${index}.${name}`),
     });
     const remove = (
-      <IconButton icon={mdiClose} colour="muted" label={t('common.removeNamed', { name: title })} onPress={() => lineRows.remove(line)} />
+      <IconButton
+        icon={mdiTrashCanOutline}
+        colour="muted"
+        label={t('common.removeNamed', { name: title })}
+        onPress={() => lineRows.remove(line)}
+      />
     );
     return (
       <Panel key={line.key} gap="sm" title={title} action={lines.length > 1 && remove}>

@@ -1,7 +1,7 @@
 import type { Service } from '@marketplace/contract/api/services';
 import { LIMITS } from '@marketplace/contract/limits';
 import { PRICING_MODES } from '@marketplace/contract/serviceRules';
-import { mdiClose, mdiPlus } from '@mdi/js';
+import { mdiPlus, mdiTrashCanOutline } from '@mdi/js';
 import { AmountField } from '../../../components/AmountField';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
@@ -40,7 +40,7 @@ function ServiceForm({ service }: { service?: Service }) {
           suffix={
             packages.length > 1 && (
               <IconButton
-                icon={mdiClose}
+                icon={mdiTrashCanOutline}
                 colour="muted"
                 label={t('common.removeNamed', { name })}
                 onPress={() => packageRows.remove(row)}
