@@ -1,15 +1,19 @@
 import type { NamedTarget } from '@marketplace/contract/api/reports';
 import type { ReportReason } from '@marketplace/contract/reporting';
-import { and, count, eq, isNull } from 'drizzle-orm';
+import { and, count, eq, isNull, ne, sql, type Column } from 'drizzle-orm';
 import { theRow } from '../db/database';
 import { cases, reports, type CaseRow } from '../db/tables/reports';
-import type { ShopRow } from '../db/tables/shops';
+import { shops, type ShopRow } from '../db/tables/shops';
 import type { Context } from '../http/context';
 import { found, Refusal } from '../http/refusal';
 import { markStale, MODERATORS } from '../notices/notify';
 import { tally } from './ranking';
 
 export const isOpenReportOf = (caseId: string) => and(eq(reports.caseId, caseId), isNull(reports.outcome));
+
+/** A moderator who also sells must not learn who reported their shop, from a case or from a colleague's note. */
+export const isOthersShop = (shopId: Column, moderatorId: string) =>
+  ne(shopId, sql`coalesce((select own.id from ${shops} as own where own.owner_id = ${moderatorId}), '')`);
 
 export function refuseOwnShop(shop: Pick<ShopRow, 'ownerId'>, userId: string): void {
   if (shop.ownerId === userId) throw new Refusal('own_shop');

@@ -1,15 +1,15 @@
 import { id, type Page, type PageQuery } from '@marketplace/contract/api/fields';
 import type { Reply } from '@marketplace/contract/api/index';
 import type { CaseFile, CaseReport, CaseSummary } from '@marketplace/contract/api/moderation';
-import { and, desc, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { revisionOf } from '../catalogue/listingRows';
 import { users } from '../db/tables/accounts';
 import { cases, decisions, reports, type CaseRow, type ReportRow } from '../db/tables/reports';
-import { shops } from '../db/tables/shops';
 import type { Context } from '../http/context';
 import { cursorTime, pageByTime, pageFrom, readCursor } from '../http/paging';
 import { found } from '../http/refusal';
+import { isOthersShop } from './caseRows';
 import { evidenceOf, namedTargetOf, subjectOf } from './evidence';
 import { readLog } from './log';
 import { countPending } from './review';
@@ -18,9 +18,7 @@ import { shopRecordOf } from './shopRecords';
 const SHOWN_IN_FILE = 50;
 const queuePosition = z.tuple([z.int32(), cursorTime, id]);
 
-/** A moderator who also sells must not learn who reported their shop. */
-const isOthersCase = (moderatorId: string) =>
-  ne(cases.shopId, sql`coalesce((select own.id from ${shops} as own where own.owner_id = ${moderatorId}), '')`);
+const isOthersCase = (moderatorId: string) => isOthersShop(cases.shopId, moderatorId);
 
 const presentCase = (row: CaseRow): CaseSummary => ({
   ...namedTargetOf(row),

@@ -25,11 +25,16 @@ async function removedPhotoFlagger({ db }: Context, views: ListingView[]): Promi
   const lookalikes = new Map(photos.map(({ key, fingerprint }) => [key, fingerprint && findLookalike(fingerprint, known)]));
   const matched = [...lookalikes.values()].flatMap(fingerprint => fingerprint || []);
   const removed = await db.select().from(removedPhotos).where(inArray(removedPhotos.fingerprint, matched));
-  return view =>
-    photoKeysOf(view).flatMap(photoKey => {
+  return view => {
+    const byListing = new Map<string, Flag>();
+    for (const photoKey of photoKeysOf(view)) {
       const match = removed.find(({ fingerprint }) => fingerprint === lookalikes.get(photoKey));
-      return match ? { kind: 'removed_photo', photoKey, removedKey: match.key, listingId: match.listingId, caseId: match.caseId } : [];
-    });
+      if (!match || byListing.has(match.listingId)) continue;
+      const { key: removedKey, listingId, caseId } = match;
+      byListing.set(listingId, { kind: 'removed_photo', photoKey, removedKey, listingId, caseId });
+    }
+    return [...byListing.values()];
+  };
 }
 
 async function suspendedNumberFlagger(ctx: Context, views: ListingView[]): Promise<Flagger> {

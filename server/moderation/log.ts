@@ -7,6 +7,7 @@ import { decisions, type DecisionRow } from '../db/tables/reports';
 import type { Context } from '../http/context';
 import { pageByTime } from '../http/paging';
 import { markStale, MODERATORS } from '../notices/notify';
+import { isOthersShop } from './caseRows';
 import { namedTargetOf } from './evidence';
 
 export async function logDecision(ctx: Context, entry: typeof decisions.$inferInsert): Promise<DecisionRow> {
@@ -47,5 +48,5 @@ export async function readLog({ db }: Context, where: SQL | undefined, query: Pa
   );
 }
 
-export const decisionLog = (ctx: Context, { shopId, ...query }: PageQuery & { shopId?: string }): Promise<Page<LoggedDecision>> =>
-  readLog(ctx, shopId ? eq(decisions.shopId, shopId) : undefined, query);
+export const decisionLog = (ctx: Context, moderatorId: string, { shopId, ...query }: PageQuery & { shopId?: string }): Promise<Page<LoggedDecision>> =>
+  readLog(ctx, and(isOthersShop(decisions.shopId, moderatorId), shopId ? eq(decisions.shopId, shopId) : undefined), query);

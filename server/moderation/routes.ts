@@ -34,7 +34,7 @@ export const moderationArea: Area = {
     route('GET /moderation/cases/:id/reports', (ctx, { user, params, query }) => caseReports(ctx, user.id, params.id, query));
     route('POST /moderation/cases/:id/decision', (ctx, { user, params, body }) => decideCase(ctx, user.id, params.id, body));
 
-    route('GET /moderation/decisions', (ctx, { query }) => decisionLog(ctx, query));
+    route('GET /moderation/decisions', (ctx, { user, query }) => decisionLog(ctx, user.id, query));
     route('POST /moderation/decisions/:id/reversal', (ctx, { user, params, body }) => reverseDecision(ctx, user.id, params.id, body.note));
 
     route('GET /moderation/shops', (ctx, { query }) => findShops(ctx, query));

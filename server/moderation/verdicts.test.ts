@@ -69,6 +69,7 @@ test('a moderator neither sees nor decides anything about their own shop', async
   expect((await seller.send('POST', `/moderation/cases/${id}/decision`, { outcome: 'dismiss', version })).status).toBe(403);
   expect((await seller.send('PUT', `/moderation/shops/${seller.shop.id}/badge`, { verified: true })).status).toBe(403);
   await decide(market, listing, 'remove');
+  expect((await seller.get(`/moderation/decisions?shopId=${seller.shop.id}`)).items).toEqual([]);
   const { id: decisionId } = await lastDecision(seller);
   expect((await seller.send('POST', `/moderation/decisions/${decisionId}/reversal`, { note: 'Moi' })).status).toBe(403);
 });

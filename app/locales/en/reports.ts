@@ -20,6 +20,7 @@ export const reports = {
   dailyCap: 'You have reached today’s limit of reports. Try again tomorrow.',
   sent: 'Report sent',
   sentHint: 'A moderator will look at it, and we will tell you the outcome.',
+  undo: 'Undo',
   undone: 'Report withdrawn',
   addDetails: 'Add details',
   editDetails: 'Edit details',

@@ -16,16 +16,16 @@ export const staff: Wording<typeof english> = {
   next: 'Passer à la suite',
   changed: 'Ceci a changé pendant votre lecture. Relisez avant de décider.',
   changedSeen: 'J’ai relu',
-  ownShop: 'C’est votre propre boutique : un autre modérateur décide.',
+  ownShop: 'C’est votre propre boutique : un autre modérateur décide.',
 
   edited: 'Modification',
   flagged: 'À surveiller',
   flag: {
     removed_photo: 'Une photo ressemble à celle d’une annonce retirée.',
-    suspended_number: 'Cette boutique utilise un numéro de « {{name}} », qui est suspendue.',
+    suspended_number: 'Cette boutique utilise un numéro de « {{name}} », qui est suspendue.',
     open_case: 'Cette annonce ou sa boutique a des signalements en attente.',
   },
-  flagHint: 'Ce n’est qu’un indice : vérifiez avant de décider.',
+  flagHint: 'Ce n’est qu’un indice : vérifiez avant de décider.',
   openCase: 'Ouvrir le dossier',
   openShop: 'Ouvrir la fiche de la boutique',
   thisPhoto: 'Cette annonce',
@@ -53,7 +53,7 @@ export const staff: Wording<typeof english> = {
     unverify: 'Le badge disparaît de la boutique et de ses annonces, et le vendeur en est informé.',
   },
   noteToSeller: 'Message au vendeur',
-  noteToSellerHint: 'Le vendeur lira ce message : ne citez aucun auteur de signalement.',
+  noteToSellerHint: 'Le vendeur lira ce message : ne citez aucun auteur de signalement.',
   noteToLog: 'Note pour le journal',
 
   reporters_one: '{{count}} personne',
@@ -90,7 +90,7 @@ export const staff: Wording<typeof english> = {
     title: 'Titre',
     price: 'Prix',
     oldPrice: 'Ancien prix',
-    negotiable: 'À débattre',
+    negotiable: 'À discuter',
     description: 'Description',
     category: 'Catégorie',
     condition: 'État',
@@ -128,5 +128,5 @@ export const staff: Wording<typeof english> = {
 
   rate: 'Francs pour un dollar',
   rateHint: 'Sert seulement à comparer les prix dans les filtres et les tris. Personne ne paie à ce taux.',
-  rateNow: 'Aujourd’hui : {{dollar}} = {{francs}}',
+  rateNow: 'Aujourd’hui : {{dollar}} = {{francs}}',
 };

@@ -38,7 +38,7 @@ export function ReportReceipt({ sheet, report }: { sheet: ReportSheetModel; repo
           onPress={() => sheet.setWriting(true)}
         />
         <Row wrap justify="space-around">
-          <Button label={t('common.undo')} icon={mdiUndo} variant="plain" compact busy={sheet.isUndoing} onPress={sheet.undo} />
+          <Button label={t('reports.undo')} icon={mdiUndo} variant="plain" compact busy={sheet.isUndoing} onPress={sheet.undo} />
           {!blocking.blocked && (
             <Button
               label={t('reports.block')}

@@ -6,7 +6,6 @@ import { PagedList } from '../../components/PagedList';
 import { Panel } from '../../components/Panel';
 import { FrameWidthContext } from '../../contexts/screenPlace';
 import { usePages } from '../../hooks/api/usePages';
-import { useUser } from '../../hooks/session/useUser';
 import { useReversal } from '../../hooks/staff/useDecisions';
 import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
@@ -32,7 +31,6 @@ export function LogEntry({ decision, linksToCase }: { decision: LoggedDecision; 
   const { t } = useWords();
   const go = useGo();
   const reversal = useReversal(decision);
-  const isOthers = useUser()?.shopId !== decision.shopId;
   const { caseId, moderator } = decision;
   return (
     <Panel gap="sm">
@@ -41,8 +39,8 @@ export function LogEntry({ decision, linksToCase }: { decision: LoggedDecision; 
         caption={t('staff.by', { name: moderator.name || moderator.id, date: dateTimeText(decision.createdAt) })}
         answerTitle={t('staff.sellerAnswer')}
       />
-      {isOthers && isReversible(decision.action) && !decision.reversed && <DecisionBar {...reversal} />}
-      {isOthers && linksToCase && caseId && (
+      {isReversible(decision.action) && !decision.reversed && <DecisionBar {...reversal} />}
+      {linksToCase && caseId && (
         <Button label={t('staff.openCase')} variant="plain" compact onPress={() => go.to('Staff', { section: 'cases', id: caseId })} />
       )}
     </Panel>
