@@ -6,8 +6,12 @@ import type { Area } from '../http/area';
 import { Refusal } from '../http/refusal';
 import { photoFile, recordPhoto, writePhotoFiles, type StoredPhoto } from './photos';
 
+const refuseMalformed = (): never => {
+  throw new Refusal('malformed');
+};
+
 async function uploadedFile(request: FastifyRequest): Promise<Buffer> {
-  const part = request.isMultipart() ? await request.file() : undefined;
+  const part = request.isMultipart() ? await request.file().catch(refuseMalformed) : undefined;
   if (part?.fieldname !== 'file') throw new Refusal('invalid', { fields: { file: 'required' } });
   return part.toBuffer().catch(() => {
     throw new Refusal(part.file.truncated ? 'photo_too_many_bytes' : 'malformed');
