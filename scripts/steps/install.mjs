@@ -1,7 +1,7 @@
 import { giveUp, mustRun } from './shell.mjs';
 import { whenStale } from './staleness.mjs';
 
-// No package here needs its install script. `npm install -g <git URL>` passes its --global down, hence --no-global.
+// No package here needs its install script. `npm install -g .` passes its --global down, hence --no-global.
 const INSTALL = ['install', '--no-save', '--no-global', '--include=dev', '--ignore-scripts', '--loglevel=error'];
 
 export async function install() {
