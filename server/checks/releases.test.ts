@@ -1,0 +1,83 @@
+import { readdirSync } from 'node:fs';
+import { cp, mkdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { PGlite } from '@electric-sql/pglite';
+import { pg_trgm } from '@electric-sql/pglite/contrib/pg_trgm';
+import { drizzle } from 'drizzle-orm/pglite';
+import { migrate } from 'drizzle-orm/pglite/migrator';
+import { version } from '../../package.json';
+import { MIGRATIONS } from '../db/database';
+import journal from '../db/migrations/meta/_journal.json';
+import { workshop } from '../testing/commandLine';
+import { PAYMENT, PRIVATE } from '../testing/ownedThings';
+import { peopleAt } from '../testing/people';
+import { placeOrder } from '../testing/shopping';
+
+jest.setTimeout(240_000);
+const shop = workshop();
+afterAll(shop.clear);
+
+const FIXTURES = path.join(__dirname, '../testing/releases');
+const kept = readdirSync(FIXTURES).filter(name => name.endsWith('.json'));
+
+/** The data folder as that release left it: only its own migrations applied, then its rows and photos. */
+async function remake(release, folder) {
+  const migrationsFolder = `${folder}-migrations`;
+  await cp(MIGRATIONS.migrationsFolder, migrationsFolder, { recursive: true });
+  await writeFile(
+    `${migrationsFolder}/meta/_journal.json`,
+    JSON.stringify({ ...journal, entries: journal.entries.slice(0, release.migrations) })
+  );
+  await mkdir(folder);
+  const client = await PGlite.create({ dataDir: `${folder}/database`, extensions: { pg_trgm } });
+  await migrate(drizzle({ client }), { migrationsFolder });
+  // Puts foreign keys off, so that tables load in any order.
+  await client.exec('set session_replication_role = replica');
+  for (const [table, rows] of Object.entries(release.tables).filter(([, some]) => some.length)) {
+    const columns = Object.keys(JSON.parse(rows[0])).map(name => `"${name}"`);
+    await client.query(
+      `insert into ${table} (${columns}) select ${columns} from jsonb_populate_recordset(null::${table}, $1::text::jsonb)`,
+      [`[${rows}]`]
+    );
+  }
+  await client.close();
+  for (const [name, bytes] of Object.entries(release.photos)) {
+    await mkdir(path.dirname(`${folder}/media/${name}`), { recursive: true });
+    await writeFile(`${folder}/media/${name}`, bytes, 'base64');
+  }
+}
+
+test('this version has been kept, with `npm run fixtures:release`', () => expect(kept).toContain(`${version}.json`));
+
+test.each(kept)('the data folder of %s opens, shows what it held and takes new work', async name => {
+  const release = JSON.parse(await readFile(path.join(FIXTURES, name), 'utf8'));
+  const DATA_DIR = path.join(shop.folder, name);
+  await remake(release, DATA_DIR);
+  // A PGlite built on another major version of PostgreSQL could not open the real folder.
+  expect((await readFile(`${DATA_DIR}/database/PG_VERSION`, 'utf8')).trim()).toBe(release.embeddedVersion);
+
+  const market = peopleAt((await shop.demo({ DATA_DIR })).url);
+  const [seller, buyer, moderator] = [
+    await market.signIn(release.sellerPhone),
+    await market.signIn(release.buyerPhone),
+    await market.moderator(),
+  ];
+  const itemsOf = async (person, list) => (await person.get(list)).items;
+
+  const [card] = await itemsOf(market.guest, '/search?q=robe');
+  const live = await market.guest.get(`/listings/${card.id}`);
+  expect(live).toMatchObject({ title: 'Robe rouge', stock: 8, ratingCount: 1, shop: { name: 'Chez Mado' } });
+  expect((await market.guest.send('GET', `/media/${live.photos[0].key}/full`)).status).toBe(200);
+  expect((await seller.get(`/listings/${live.id}/draft`)).title).toBe(PRIVATE);
+  expect((await itemsOf(seller, '/me/listings')).map(({ state }) => state).sort()).toEqual(['draft', 'live', 'pending']);
+  expect(await itemsOf(buyer, '/orders')).toMatchObject([{ status: 'received', totalMinor: 2_500_000 }]);
+  expect(await itemsOf(buyer, '/me/favourites')).toMatchObject([{ id: live.id }]);
+  expect((await itemsOf(buyer, '/me/notices')).length).toBeGreaterThan(0);
+  expect(await itemsOf(seller, '/invoices')).toMatchObject([{ number: 'INV-0001', totalMinor: 5000 }]);
+  const [{ id: caseId }] = await itemsOf(moderator, '/moderation/cases');
+  expect((await moderator.get(`/moderation/cases/${caseId}`)).reports).toMatchObject([{ evidence: { listing: { title: 'Robe rouge' } } }]);
+
+  expect((await market.approve((await itemsOf(moderator, '/moderation/listings'))[0])).state).toBe('live');
+  expect((await placeOrder(buyer, [live])).status).toBe('placed');
+  expect((await seller.post('/payments', PAYMENT)).receiptNo).toMatch(/2$/);
+});

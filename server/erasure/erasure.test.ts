@@ -1,0 +1,151 @@
+import { sql } from 'drizzle-orm';
+import { media } from '../db/tables/media';
+import { INVOICE, PAYMENT, PRIVATE, thingsOf } from '../testing/ownedThings';
+import { decide, openCase, report, reportAndDecide } from '../testing/reportScenes';
+import { advanceOrder, placeOrder, receiveOrder } from '../testing/shopping';
+import { everyRow } from '../testing/storedData';
+import { serverForTests } from '../testing/testServer';
+import { clearUnusedPhotos } from './unusedPhotos';
+
+const market = serverForTests();
+
+const statusOf = async (path, person = market.guest) => (await person.send('GET', path)).status;
+const isServed = async ({ key }) => (await statusOf(`/media/${key}/full`)) === 200;
+const withNewPhoto = async seller => ({ ...seller, photo: await seller.upload() });
+
+async function tablesHolding(text) {
+  return Object.entries(await everyRow(market.ctx.db)).flatMap(([table, rows]) => (rows.some(row => row.includes(text)) ? table : []));
+}
+
+describe('deleting an account', () => {
+  test('takes away its number, name, listings, photos and books, and signs out every device', async () => {
+    const owner = await market.seller();
+    await owner.patch('/me', { name: 'Nzuzi Lelo', avatarKey: owner.photo.key });
+    await owner.patch(`/shops/${owner.shop.id}`, { whatsappPhone: null });
+    const things = thingsOf(market, owner);
+    for (const thing of ['draft', 'edited', 'service', 'invoice', 'payment', 'expense', 'promotion']) await things[thing]();
+    await owner.post('/invoices', INVOICE, { 'idempotency-key': 'kept reply' });
+    const [{ id }, partner] = [await things.live(), await things.partner()];
+    await partner.put(`/cart/${id}`, { qty: 1 });
+    await partner.put(`/me/follows/${owner.shop.id}`);
+    await owner.put(`/me/follows/${partner.shop.id}`);
+    expect((await market.guest.get('/feed')).items.map(card => card.id)).toContain(id);
+    const { socket } = await market.listen(owner);
+    const socketClosed = new Promise(resolve => socket.on('close', resolve));
+
+    await owner.delete('/me');
+
+    await socketClosed;
+    expect(await statusOf('/me', owner)).toBe(401);
+    expect((await market.guest.send('POST', '/auth/refresh', { refreshToken: owner.refreshToken })).status).toBe(401);
+    for (const trace of [owner.phone, 'Nzuzi', PRIVATE]) expect([trace, await tablesHolding(trace)]).toEqual([trace, []]);
+    for (const path of [
+      `/listings/${id}`,
+      `/shops/${owner.shop.id}`,
+      `/shops/${owner.shop.id}/contact`,
+      `/services/${(await things.service()).id}`,
+    ]) {
+      expect([path, await statusOf(path)]).toEqual([path, 404]);
+    }
+    expect((await market.guest.get('/feed')).items.map(card => card.id)).not.toContain(id);
+    expect(await isServed(owner.photo)).toBe(false);
+    expect((await partner.get(`/shops/${partner.shop.id}`)).followerCount).toBe(0);
+    expect([(await partner.get('/cart')).groups, (await partner.get('/me/follows')).items]).toEqual([[], []]);
+
+    const again = await market.seller({ phone: owner.phone });
+    expect([again.id === owner.id, (await again.get('/me/listings')).items]).toEqual([false, []]);
+  });
+
+  test("leaves a buyer their orders and invoices, and cancels what the seller hadn't sent", async () => {
+    const [seller, buyer] = [await market.seller({ name: 'Chez Mado' }), await market.buyer()];
+    const item = await market.publish(seller, { stock: 5 });
+    const shipped = await advanceOrder(seller, await placeOrder(buyer, [item]), 'confirmed', 'shipped');
+    const confirmed = await advanceOrder(seller, await placeOrder(buyer, [item]), 'confirmed');
+    const { request, partner } = thingsOf(market, seller);
+    const invoice = await seller.post('/invoices', { ...INVOICE, requestId: (await request()).id });
+    await seller.post('/payments', { ...PAYMENT, invoiceId: invoice.id });
+    const invoiceBefore = await (await partner()).get(`/invoices/${invoice.id}`);
+
+    await seller.delete('/me');
+
+    expect(await buyer.get(`/orders/${shipped.id}`)).toMatchObject({
+      status: 'shipped',
+      shopName: 'Chez Mado',
+      shopPhone: null,
+      lines: shipped.lines,
+    });
+    expect((await buyer.get(`/orders/${confirmed.id}`)).status).toBe('cancelled');
+    expect((await buyer.get('/me/notices')).items[0].event).toMatchObject({ orderId: confirmed.id, status: 'cancelled' });
+    expect(await (await partner()).get(`/invoices/${invoice.id}`)).toEqual(invoiceBefore);
+    expect(await isServed(seller.photo)).toBe(true);
+    await report(buyer, seller.shop);
+  });
+
+  test('leaves a seller their orders and the review, without a name, and gives back the stock of an order just placed', async () => {
+    const [seller, buyer] = [await market.seller(), await market.buyer()];
+    const item = await market.publish(seller, { stock: 5 });
+    const received = await receiveOrder(seller, buyer, await placeOrder(buyer, [item]));
+    await buyer.post('/reviews', { orderId: received.id, listingId: item.id, stars: 4 });
+    await placeOrder(buyer, [{ ...item, qty: 2 }]);
+
+    await buyer.delete('/me');
+
+    expect((await seller.get('/orders?side=seller')).items).toMatchObject([{ status: 'cancelled' }, { status: 'received', buyerName: '' }]);
+    expect((await seller.get(`/listings/${item.id}`)).stock).toBe(4);
+    expect((await seller.get(`/listings/${item.id}/reviews`)).items).toMatchObject([{ stars: 4, buyerName: '' }]);
+  });
+
+  const expectBarred = async ({ phone }) =>
+    expect((await (await market.buyer({ phone })).send('POST', '/shops', { name: 'Autre nom' })).body.code).toBe('shop_suspended');
+
+  test('does not end a suspension', async () => {
+    const cheat = await market.seller();
+    await reportAndDecide(market, cheat.shop, 'suspend', 'Arnaque');
+    await cheat.delete('/me');
+    await expectBarred(cheat);
+  });
+
+  test.each(['listing', 'shop'])('keeps the evidence against a %s, whoever leaves, and a later suspension still holds', async kind => {
+    const [cheat, victim] = [await market.seller(), await market.buyer()];
+    const item = await market.publish(cheat);
+    const target = kind === 'shop' ? cheat.shop : item;
+    await report(victim, target, { note: 'Jamais livré' });
+    const [{ evidence }] = (await openCase(market, target)).reports;
+
+    await cheat.delete('/me');
+    await victim.delete('/me');
+
+    expect((await openCase(market, target)).reports).toMatchObject([{ evidence, note: 'Jamais livré', reporter: { name: '' } }]);
+    expect(await isServed(cheat.photo)).toBe(true);
+    await decide(market, target, 'suspend', 'Arnaque');
+    await expectBarred(cheat);
+  });
+});
+
+describe('clearing unused photos', () => {
+  const letDaysPass = days => market.ctx.db.update(media).set({ unusedSince: sql`${media.unusedSince} - make_interval(days => ${days})` });
+
+  test('deletes what nothing has used for 30 days, and never evidence', async () => {
+    const [seller, buyer] = [await market.seller(), await market.buyer()];
+    const [inDraft, inOrder, avatar, formerAvatar, usedLate, neverUsed] = await Promise.all(
+      Array.from({ length: 6 }, () => withNewPhoto(seller))
+    );
+    await seller.patch('/me', { avatarKey: formerAvatar.photo.key });
+    await report(buyer, seller.shop);
+    await seller.patch('/me', { avatarKey: avatar.photo.key });
+    await market.draft(inDraft);
+    await placeOrder(await market.buyer(), [await market.publish(inOrder)]);
+
+    await clearUnusedPhotos(market.ctx);
+    await letDaysPass(29);
+    await clearUnusedPhotos(market.ctx);
+    expect(await isServed(neverUsed.photo)).toBe(true);
+
+    await letDaysPass(2);
+    await market.draft(usedLate);
+    await clearUnusedPhotos(market.ctx);
+    for (const { photo } of [inDraft, inOrder, avatar, formerAvatar, usedLate]) expect(await isServed(photo)).toBe(true);
+    expect(await isServed(neverUsed.photo)).toBe(false);
+    await expect(market.draft(neverUsed)).rejects.toThrow('photo_not_yours');
+  });
+});

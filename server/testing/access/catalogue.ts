@@ -1,0 +1,52 @@
+import { PRIVATE } from '../ownedThings';
+import { about, aboutShop, ANYONE, listing, OWNER, plain, SIGNED_IN } from './rules';
+
+/** The owner has unpublished words for a list to leak, and a number for a link to dial. */
+const amidSecrets = scene => async things => {
+  await Promise.all([things.pending(), things.edited(), things.draft()]);
+  return scene(things);
+};
+const withNumbers = scene => async things => {
+  const { owner } = things;
+  await owner.patch(`/shops/${owner.shop.id}`, { callPhone: owner.phone, whatsappPhone: owner.phone });
+  return { ...(await scene(things)), publishesNumber: true };
+};
+const searching = name => amidSecrets(() => ({ query: { [name]: PRIVATE.slice(0, 6) } }));
+
+export const CATALOGUE = {
+  'POST /listings': [
+    { ...OWNER, stranger: 422, moderator: 422 },
+    ({ owner }) => ({ body: { category: 'phones', photos: [{ key: owner.photo.key }] } }),
+  ],
+  'GET /listings/:id': [{ ...OWNER, guest: 404 }, about('draft')],
+  'PATCH /listings/:id': [OWNER, about('live', { title: 'Robe bleue' })],
+  'DELETE /listings/:id': [OWNER, about('live')],
+  'GET /listings/:id/draft': [OWNER, about('edited')],
+  'PUT /listings/:id/draft': [OWNER, about('live', { title: 'Robe bleue' })],
+  'DELETE /listings/:id/draft': [OWNER, about('edited')],
+  'POST /listings/:id/submit': [OWNER, about('draft')],
+  'POST /listings/:id/duplicate': [OWNER, about('live')],
+  'POST /listings/:id/sold': [OWNER, about('live')],
+  'DELETE /listings/:id/sold': [OWNER, about('sold')],
+  'GET /me/listing-defaults': [SIGNED_IN, amidSecrets(plain)],
+  'GET /me/listings': [SIGNED_IN, listing('draft')],
+
+  'GET /feed': [ANYONE, amidSecrets(plain)],
+  'GET /deals': [ANYONE, amidSecrets(plain)],
+  'GET /search': [ANYONE, searching('q')],
+  'GET /search/facets': [ANYONE, amidSecrets(plain)],
+  'GET /suggestions/search': [ANYONE, searching('q')],
+  'GET /suggestions/listing': [ANYONE, searching('title')],
+  'GET /listings/:id/similar': [ANYONE, amidSecrets(about('live'))],
+  'GET /shops/:id/listings': [ANYONE, amidSecrets(aboutShop())],
+  'GET /exchange-rate': [ANYONE, plain],
+  'POST /listings/:id/views': [ANYONE, about('live')],
+
+  'GET /listings/:id/contact': [ANYONE, about('live')],
+  'GET /shops/:id/contact': [ANYONE, aboutShop()],
+  'POST /listings/:id/taps': [ANYONE, withNumbers(about('live', { channel: 'call' }))],
+  'GET /item/:ref/call': [ANYONE, withNumbers(about('live'))],
+  'GET /item/:ref/whatsapp': [ANYONE, withNumbers(about('live'))],
+  'GET /shop/:id/call': [ANYONE, withNumbers(aboutShop())],
+  'GET /shop/:id/whatsapp': [ANYONE, withNumbers(aboutShop())],
+};

@@ -1,0 +1,31 @@
+import { targetOf } from '../reportScenes';
+import { about, aboutShop, listing, MODERATOR, OWNER, plain, SIGNED_IN } from './rules';
+
+const deciding = (thing, decision) => async things => {
+  const { id, version } = await things[thing]();
+  return { params: [id], body: { ...decision, version } };
+};
+
+export const MODERATION = {
+  'POST /reports': [SIGNED_IN, async ({ partnersListing }) => ({ body: { ...targetOf(await partnersListing()), reason: 'scam' } })],
+  'DELETE /reports/:id': [OWNER, about('report')],
+  'GET /me/reports': [SIGNED_IN, listing('report')],
+  'GET /me/reports/open': [SIGNED_IN, listing('report')],
+  'GET /me/decisions': [SIGNED_IN, listing('removal')],
+  'POST /me/decisions/:id/answer': [OWNER, about('removal', { answer: 'C’est une erreur' })],
+
+  'PUT /moderation/exchange-rate': [MODERATOR, () => ({ body: { cdfPerUsd: 2900 } })],
+  'GET /moderation/waiting': [MODERATOR, plain],
+  'GET /moderation/listings': [MODERATOR, plain],
+  'GET /moderation/listings/:id': [MODERATOR, about('pending')],
+  'POST /moderation/listings/:id/decision': [MODERATOR, deciding('pending', { decision: 'needs_fix', note: 'Photo floue' })],
+  'GET /moderation/cases': [MODERATOR, plain],
+  'GET /moderation/cases/:id': [MODERATOR, about('reportedCase')],
+  'GET /moderation/cases/:id/reports': [MODERATOR, about('reportedCase')],
+  'POST /moderation/cases/:id/decision': [MODERATOR, deciding('reportedCase', { outcome: 'dismiss' })],
+  'GET /moderation/decisions': [MODERATOR, plain],
+  'POST /moderation/decisions/:id/reversal': [MODERATOR, about('removal', { note: 'Erreur' })],
+  'GET /moderation/shops': [MODERATOR, plain],
+  'GET /moderation/shops/:id': [MODERATOR, aboutShop()],
+  'PUT /moderation/shops/:id/badge': [MODERATOR, aboutShop({ verified: true })],
+};
