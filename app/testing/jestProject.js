@@ -27,6 +27,8 @@ module.exports = platform => {
       // These builds are marked as ES modules, which Jest will not transform once they are enabled for the embedded database.
       '^@react-navigation/([\\w-]+)$': '<rootDir>/node_modules/@react-navigation/$1/src/index.tsx',
       '^(react-native-(?:reanimated|worklets))$': '<rootDir>/node_modules/$1/src/index.ts',
+      // As Metro does: only its source has worklets that Babel can find.
+      '^react-native-draggable-flatlist$': packageFile('react-native-draggable-flatlist', 'src/index.tsx'),
       '^ws$': require.resolve('ws'),
       '^react-native-gesture-handler/ReanimatedSwipeable$': packageFile(
         'react-native-gesture-handler',
