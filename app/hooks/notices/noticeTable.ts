@@ -30,7 +30,7 @@ const NOTICES: Table = {
     icon: mdiTagOutline,
     tone: state === 'live' ? 'success' : state === 'needs_fix' || state === 'removed' ? 'warning' : 'info',
     refreshes: ['/me/listings', `/listings/${id}`],
-    ...(decisionId && { opens: ['Decisions'] }),
+    opens: decisionId ? ['Decisions'] : state === 'needs_fix' ? ['EditListing', { id }] : ['MyListings', { state }],
   }),
   'shop.decision': ({ title, action, reason, note }) => ({
     text: t('reports.decisionNotice', { action: t(`reports.action.${action}`), title }),

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { Keyboard } from 'react-native';
 import { useServices } from '../../contexts/services';
 import { showFailure, showToast } from '../../contexts/toasts';
 import type { ConflictChoice } from '../../services/drafts/desk';
@@ -46,6 +47,7 @@ export function useSubmission(
   const discarding = useMutation({ mutationFn: () => desk.discardChanges(id) });
 
   function submit() {
+    Keyboard.dismiss();
     showMissing();
     const blocked = [
       ...Object.keys(blocking),

@@ -23,7 +23,7 @@ export function OwnListingRow({ item, actions }: { item: OwnItem; actions: Listi
   const { isPhone } = useWidth();
   const swipeable = useRef<SwipeableMethods>(null);
   // A mouse that ends its drag on the row also clicks it.
-  const [isSwiped, setSwiped] = useState(false);
+  const [swipedId, setSwipedId] = useState<string>();
   const available = actions.actionsFor(item);
   const named = (action: string) => t('selling.mine.named', { action, title: item.title || t('selling.mine.untitled') });
   const note = item.listing?.modNote;
@@ -61,12 +61,12 @@ export function OwnListingRow({ item, actions }: { item: OwnItem; actions: Listi
         enabled={available.length > 0}
         overshootRight={false}
         renderRightActions={tray}
-        onSwipeableOpenStartDrag={() => setSwiped(true)}
+        onSwipeableOpenStartDrag={() => setSwipedId(item.id)}
         onSwipeableWillOpen={feelSwipe}
-        onSwipeableClose={() => setSwiped(false)}
+        onSwipeableClose={() => setSwipedId(undefined)}
       >
         <View style={styles.face}>
-          <Touchable onPress={() => isSwiped || actions.open(item)}>
+          <Touchable onPress={() => swipedId === item.id || actions.open(item)}>
             <OwnListingSummary item={item} />
           </Touchable>
         </View>
