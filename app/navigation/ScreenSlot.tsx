@@ -20,6 +20,8 @@ export function ScreenSlot({ route }: { route: NamedRoute }) {
   const focused = useIsFocused();
   const isTab = isTabName(route.name);
   const place = useMemo(() => ({ focused, isTab }), [focused, isTab]);
+  // The same element each time, so that a screen is not drawn again merely because another opens or closes.
+  const screen = useMemo(() => (route.needs ? <Guarded route={route} /> : <route.screen />), [route]);
 
   // Home, beneath a shared link, downloads nothing until it is reached.
   const [wasShown, setShown] = useState(focused);
@@ -29,7 +31,7 @@ export function ScreenSlot({ route }: { route: NamedRoute }) {
   return (
     <View style={[styles.slot, !focused && OUT_OF_REACH]}>
       <ScreenPlaceContext value={place}>
-        <CrashGuard>{route.needs ? <Guarded route={route} /> : <route.screen />}</CrashGuard>
+        <CrashGuard>{screen}</CrashGuard>
       </ScreenPlaceContext>
     </View>
   );

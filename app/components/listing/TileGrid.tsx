@@ -58,14 +58,15 @@ export function TileGrid({ pages, besideWidth, isHeldBack, onOpen, onUnsaved, ..
 
   return (
     <PagedList
+      // The list starts afresh under its finished header, so that nothing already drawn is pushed down.
+      key={isHeldBack ? 'held' : 'shown'}
       {...props}
       pages={isLoading || isHeldBack ? { ...pages, ...NOTHING_YET } : pages}
       numColumns={columns}
       getItemType={typeOf}
       overrideItemLayout={spanHeadings}
       renderItem={renderEntry}
-      // A new skeleton under a header that has grown, since one pushed down would count as a shift of the page.
-      skeleton={<TileSkeletons key={String(isHeldBack)} besideWidth={besideWidth} />}
+      skeleton={<TileSkeletons besideWidth={besideWidth} />}
     />
   );
 }
