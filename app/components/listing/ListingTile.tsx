@@ -1,12 +1,13 @@
 import type { Listing, ListingCard } from '@marketplace/contract/api/listings';
 import { itemPath } from '@marketplace/contract/references';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useOpenCard } from '../../hooks/browse/useOpenCard';
 import { useUser } from '../../hooks/session/useUser';
 import { startReport } from '../../hooks/useReporting';
 import { useWords } from '../../hooks/useWords';
 import { linkTo } from '../../utils/linkTo';
+import { swallowRelease } from '../../utils/swallowRelease';
 import { RADIUS } from '../../utils/theme';
 import { Touchable } from '../Touchable';
 import { HeartButton } from './HeartButton';
@@ -43,7 +44,10 @@ export const ListingTile = memo(function ListingTile({
 
   const report = () => startReport(reportTargetOf(card));
   const reporting = !isOwn && {
-    onLongPress: report,
+    onLongPress(event: GestureResponderEvent) {
+      swallowRelease(event);
+      report();
+    },
     accessibilityActions: [{ name: 'longpress', label: t('reports.button.listing') }],
     onAccessibilityAction: report,
   };

@@ -1,0 +1,159 @@
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+import { testPicture } from '../server/testing/people';
+import { openCase, report, reportAndDecide } from '../server/testing/reportScenes';
+import { DESKTOP, expect, expectAccessible, shown, test } from './support/fixtures';
+
+test.use({ site: 'moderation' });
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const toast = (page: Page, text: string) => page.getByRole('status').filter({ hasText: text });
+const sheet = (page: Page) => page.getByRole('dialog');
+
+test('a scam, from two reports to a flagged repost', async ({ market, openAs, page: guest }) => {
+  const [seller, first, second] = await Promise.all([market.seller(), market.buyer(), market.buyer()]);
+  const photo = await testPicture({ seed: 4242, width: 1000, height: 1200 });
+  const fields = { title: 'iPhone 15 neuf', description: 'Acompte exigé avant envoi', photos: [await seller.upload(photo)] };
+  const listing = await market.publish(seller, fields);
+  const staff = await openAs(await market.moderator(), '/staff/cases', DESKTOP);
+  await expect(shown(staff, 'No report is waiting')).toBeVisible();
+
+  const buyers = [await openAs(first, `/item/${listing.id}`), await openAs(second, `/item/${listing.id}`)];
+  for (const buyer of buyers) {
+    await button(buyer, 'Report').click();
+    await sheet(buyer).getByRole('button', { name: /^Scam/ }).click();
+    await expect(buyer.getByRole('heading', { name: 'Report sent' })).toBeVisible();
+    await button(buyer, 'Close').click();
+  }
+  await expect(button(staff, /iPhone 15 neuf.*2 reporters.*Scam.*Waiting 1 min/)).toBeVisible();
+
+  await seller.patch(`/listings/${listing.id}`, { title: 'Coque iPhone', description: 'Paiement après envoi', photos: [seller.photo] });
+  const sellerPage = await openAs(seller, '/my/account');
+  await staff.reload();
+  await expect(shown(staff, 'Acompte exigé avant')).toBeVisible();
+  await expect(shown(staff, 'Paiement après')).toBeVisible();
+  await expect(staff.locator(`img[src*="${fields.photos[0].key}"]`).last()).toBeVisible();
+  await expectAccessible(staff);
+  await button(staff, 'Remove listing (R)').click();
+  await sheet(staff).getByRole('textbox').fill('Arnaque à l’acompte');
+  await expectAccessible(staff);
+  await sheet(staff).getByRole('button', { name: 'Remove listing' }).click();
+  await expect(shown(staff, 'No report is waiting')).toBeVisible();
+
+  for (const page of [...buyers, sellerPage]) await toast(page, 'removed').getByRole('button', { name: 'Open' }).click();
+  for (const buyer of buyers) await expect(shown(buyer, 'Listing removed')).toBeVisible();
+  await expectAccessible(buyers[0]);
+  await expect(shown(sellerPage, 'Reason: Scam')).toBeVisible();
+  await expect(shown(sellerPage, 'Arnaque à l’acompte')).toBeVisible();
+  await expectAccessible(sellerPage);
+  expect((await guest.goto(`/item/${listing.id}`)).status()).toBe(404);
+  await expect(guest.getByText('iPhone')).toHaveCount(0);
+
+  const comeback = await market.seller();
+  const copy = await comeback.upload(await sharp(photo).resize(420).jpeg({ quality: 35 }).toBuffer());
+  const repost = await market.submit(comeback, { title: 'Super affaire', photos: [copy] });
+  await button(staff, /^Pending listings/).click();
+  await expect(button(staff, /Super affaire.*Flagged/)).toBeVisible();
+  await expect(shown(staff, 'A photo looks like one from a removed listing.')).toBeVisible();
+  await expectAccessible(staff);
+  await comeback.delete(`/listings/${repost.id}`);
+  await expect(shown(staff, 'This is no longer waiting')).toBeVisible();
+});
+
+test('the queue is worked by keyboard, and an edit made meanwhile must be read first', async ({ market, openAs }) => {
+  const seller = await market.seller();
+  const submitted = [];
+  for (const title of ['Premier', 'Deuxième', 'Troisième']) submitted.push(await market.submit(seller, { title }));
+  const stateOf = async index => (await seller.get(`/listings/${submitted[index].id}`)).state;
+  const page = await openAs(await market.moderator(), '/staff', DESKTOP);
+  const expectOpen = async index => {
+    await expect(page).toHaveURL(`/staff/listings/${submitted[index].id}`);
+    await expect(shown(page, submitted[index].title)).toHaveCount(3);
+  };
+
+  await expectOpen(0);
+  await page.keyboard.press('j');
+  await expectOpen(1);
+  await page.keyboard.press('c');
+  await expect(sheet(page).getByRole('textbox')).toBeFocused();
+  await page.keyboard.press('Control+Enter');
+  await expect(shown(page, 'This is required.')).toBeVisible();
+  await page.keyboard.type('Ajoutez la taille');
+  await page.keyboard.press('Control+Enter');
+  await expectOpen(2);
+  expect(await seller.get(`/listings/${submitted[1].id}`)).toMatchObject({ state: 'needs_fix', modNote: 'Ajoutez la taille' });
+
+  await seller.patch(`/listings/${submitted[2].id}`, { description: 'Ajouté en douce' });
+  await expect(shown(page, 'Ajouté en douce')).toBeVisible();
+  await page.keyboard.press('a');
+  await button(page, 'I have read it again').press('Enter');
+  expect(await stateOf(2)).toBe('pending');
+  await page.keyboard.press('a');
+  await expectOpen(0);
+  await page.keyboard.press('a');
+  await expect(shown(page, 'No listing is waiting')).toBeVisible();
+  expect([await stateOf(0), await stateOf(2)]).toEqual(['live', 'live']);
+});
+
+test('on a phone: the seller answers a suspension, and the moderator reverses it', async ({ market, openAs }) => {
+  const seller = await market.seller({ name: 'Boutique honnête' });
+  const listing = await market.publish(seller);
+  await reportAndDecide(market, seller.shop, 'suspend', 'Plaintes répétées');
+  const sellerPage = await openAs(seller, '/my/decisions');
+  await button(sellerPage, 'Answer').click();
+  await sheet(sellerPage).getByRole('textbox').fill('J’ai livré, voici le reçu');
+  await button(sellerPage, 'Send answer').click();
+  await expect(button(sellerPage, 'Answer')).toHaveCount(0);
+
+  const staff = await openAs(await market.moderator(), '/my/account');
+  await button(staff, /^Moderation queue/).click();
+  await button(staff, /^Reports/).click();
+  await button(staff, /Boutique honnête.*Seller answered/).click();
+  await expect(shown(staff, 'J’ai livré, voici le reçu')).toBeVisible();
+  await expect(button(staff, 'Uphold decision')).toBeVisible();
+  await expectAccessible(staff);
+  await button(staff, 'Reverse').click();
+  await sheet(staff).getByRole('textbox').fill('Reçu vérifié');
+  await sheet(staff).getByRole('button', { name: 'Reverse' }).click();
+  await expect(shown(sellerPage, 'Reçu vérifié')).toBeVisible();
+  expect((await market.guest.get(`/listings/${listing.id}`)).state).toBe('live');
+
+  await button(staff, 'Go to the next').click();
+  await button(staff, 'Log').click();
+  await expect(shown(staff, 'Plaintes répétées')).toBeVisible();
+  await expectAccessible(staff);
+});
+
+test('a report that arrives while the note is being written is read before the case is settled', async ({ market, openAs }) => {
+  const listing = await market.publish(await market.seller());
+  await report(await market.buyer(), listing);
+  const page = await openAs(await market.moderator(), `/staff/cases/${(await openCase(market, listing)).id}`, DESKTOP);
+  await button(page, 'Dismiss (D)').click();
+  await sheet(page).getByRole('textbox').fill('Rien à redire');
+  await report(await market.buyer(), listing, { note: 'Un second avis' });
+  await expect(shown(page, 'Un second avis')).toBeVisible();
+  await button(page, 'I have read it again').click();
+  await button(page, 'Dismiss (D)').click();
+  await expect(sheet(page).getByRole('textbox')).toHaveValue('Rien à redire');
+  await sheet(page).getByRole('button', { name: 'Dismiss' }).click();
+  await expect(toast(page, 'Dismissed')).toBeVisible();
+});
+
+test('a moderator grants the badge and sets the exchange rate', async ({ market, openAs }) => {
+  const seller = await market.seller({ name: 'Épicerie fine' });
+  const page = await openAs(await market.moderator(), '/staff/shops');
+  await page.getByRole('textbox', { name: 'Shop name' }).fill('epicerie');
+  await button(page, /Épicerie fine/).click();
+  await button(page, 'Grant verified badge').click();
+  await sheet(page).getByRole('button', { name: 'Grant verified badge' }).click();
+  await expect(button(page, 'Withdraw badge')).toBeVisible();
+  await expectAccessible(page);
+  expect((await market.guest.get(`/shops/${seller.shop.id}`)).verified).toBe(true);
+
+  await page.goto('/staff/rate');
+  await page.getByRole('textbox', { name: /Francs for one dollar/ }).fill('2 900');
+  await button(page, 'Save').click();
+  await expect(toast(page, 'Saved')).toBeVisible();
+  await expectAccessible(page);
+  expect(await market.guest.get('/exchange-rate')).toEqual({ cdfPerUsd: 2900 });
+});
