@@ -20,6 +20,7 @@ import { AddToCartButton } from '../orders/AddToCartButton';
 import { ListingReviews } from '../orders/ListingReviews';
 import { ReportButton } from '../reports/ReportButton';
 import { ItemDetails } from './ItemDetails';
+import { EditListingButton } from '../selling/EditListingButton';
 import { ItemFooter } from './ItemFooter';
 import { ItemLayout } from './ItemLayout';
 import { ItemSummary } from './ItemSummary';
@@ -67,7 +68,7 @@ export function ItemScreen() {
           </>
         )
       }
-      footer={item && isOnSale && !isOwn && <ItemFooter item={item} size={sizeLabel} />}
+      footer={item && (isOwn ? <EditListingButton id={item.id} /> : isOnSale && <ItemFooter item={item} size={sizeLabel} />)}
     >
       <ItemLayout
         photos={<PhotoStage photos={listing?.photos} cover={card?.photo} />}

@@ -10,7 +10,7 @@ import { StatusPill } from '../../../components/StatusPill';
 import type { OwnItem } from '../../../hooks/selling/useMyListingsScreen';
 import { themedStyles } from '../../../hooks/useTheme';
 import { useWords } from '../../../hooks/useWords';
-import { RADIUS, type Tone } from '../../../utils/theme';
+import { RADIUS, SPACE, type Tone } from '../../../utils/theme';
 import { ageText } from '../../../utils/time';
 import { DraftPicture } from '../photos/DraftPicture';
 
@@ -37,9 +37,7 @@ export function OwnListingSummary({ item: { title, state, cover, priceMinor, cur
           )}
         </View>
         <Column gap="xs" grow>
-          <AppText numberOfLines={2} colour={title ? 'text' : 'muted'}>
-            {title || t('selling.mine.untitled')}
-          </AppText>
+          <AppText colour={title ? 'text' : 'muted'}>{title || t('selling.mine.untitled')}</AppText>
           {priceMinor ? <AppText variant="strong">{priceText(priceMinor, currency, language)}</AppText> : null}
           <Row wrap>
             <StatusPill label={t(`selling.state.${state}`)} tone={STATE_TONES[state]} />
@@ -68,9 +66,9 @@ function Interest({ listing: { views, taps } }: { listing: Listing }) {
     { icon: mdiWhatsapp, text: t('selling.mine.whatsappTaps', { count: taps?.whatsapp ?? 0 }) },
   ];
   return (
-    <Row wrap gap="xs" style={styles.figures}>
+    <Row wrap gap="xs">
       {figures.map(({ icon, text }) => (
-        <Row key={icon} gap="xs">
+        <Row key={icon} gap="xs" style={styles.figure}>
           <Icon path={icon} size={14} colour="muted" />
           <AppText variant="caption" colour="muted">
             {text}
@@ -93,5 +91,5 @@ const useStyles = themedStyles(colours => ({
     overflow: 'hidden',
     backgroundColor: colours.sunken,
   },
-  figures: { columnGap: 12 },
+  figure: { marginRight: SPACE.xs },
 }));
