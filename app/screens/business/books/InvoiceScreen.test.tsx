@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { openApp } from '../../../testing/openApp';
@@ -9,7 +10,8 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const market = serverForApp();
 
-const press = async name => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+// An open sheet comes before the screen's own footer.
+const press = async name => fireEvent.press((await screen.findAllByRole('button', { name }))[0]);
 const lastHtml = () => printToFileAsync.mock.lastCall[0].html;
 
 async function openInvoice() {
@@ -22,7 +24,6 @@ async function openInvoice() {
 beforeEach(() => {
   shareAsync.mockReset();
   printToFileAsync.mockReset().mockImplementation(async () => {
-    const { File, Paths } = require('expo-file-system');
     const file = new File(Paths.cache, 'printed.pdf');
     file.create();
     return { uri: file.uri };
