@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useOpenCard } from '../../hooks/browse/useOpenCard';
 import { useUser } from '../../hooks/session/useUser';
-import { startReport } from '../../hooks/useReporting';
+import { startReport } from '../../hooks/useReportTarget';
 import { useWords } from '../../hooks/useWords';
 import { linkTo } from '../../utils/linkTo';
 import { swallowRelease } from '../../utils/swallowRelease';

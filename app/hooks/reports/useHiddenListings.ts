@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useServices } from '../../contexts/services';
 import { dropBlocked, dropReported } from '../../services/reports/cachedLists';
 import { useUser } from '../session/useUser';
-import { useOpenReports } from '../useReporting';
+import { useOpenReports } from '../useReportTarget';
 
 /** Takes what this person has blocked or reported, on any device, out of the lists already held, without waiting for a refetch. */
 export function useHiddenListings(): void {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useGo, useScreenParams } from '../useGo';
-import { startReport } from '../useReporting';
+import { startReport } from '../useReportTarget';
 
 /** A shared page's Report link lands on the listing, with the reasons already up. */
 export function useItemReportLink(): void {

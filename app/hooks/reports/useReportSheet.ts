@@ -11,7 +11,7 @@ import { failedWith, failureText, problemText } from '../../utils/failure';
 import { useWrite } from '../api/useWrite';
 import { useWithAccount } from '../session/useWithAccount';
 import { useBlocking } from '../useBlocking';
-import { useReporting, useReportSheetState, type OpenReport, type ReportTarget } from '../useReporting';
+import { useReportTarget, useReportSheetState, type OpenReport, type ReportTarget } from '../useReportTarget';
 
 const OPEN_REPORTS = replyKey('GET /me/reports/open');
 
@@ -26,7 +26,7 @@ export type ReportSheetModel = ReturnType<typeof useReportSheet>;
 export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
   const { queryClient, refresh } = useServices();
   const withAccount = useWithAccount();
-  const { report, isOwn } = useReporting(target);
+  const { report, isOwn } = useReportTarget(target);
   const visible = useReportSheetState(state => state.visible);
   const [note, setNote] = useState<string>();
   const [isWriting, setWriting] = useState(false);

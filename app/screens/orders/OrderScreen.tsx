@@ -18,7 +18,7 @@ import { useCallOtherSide } from '../../hooks/orders/useCallOtherSide';
 import { useOrderMoves } from '../../hooks/orders/useOrderMoves';
 import { useGo, useScreenParams } from '../../hooks/useGo';
 import { useOnline } from '../../hooks/useOnline';
-import { useReporting } from '../../hooks/useReporting';
+import { useReportTarget } from '../../hooks/useReportTarget';
 import { useWords } from '../../hooks/useWords';
 import { lineKey, lineName } from '../../utils/orderWords';
 import { OrderInvoiceButton } from '../business/books/OrderInvoiceButton';
@@ -32,7 +32,13 @@ import { Totals } from './Totals';
 /** Reports the listing as it was when bought, whatever has become of it since. */
 function ReportLine({ shopId, line }: { shopId: string; line: OrderLine }) {
   const { t, language } = useWords();
-  const { report, isOwn, start } = useReporting({ type: 'listing', id: line.listingId, version: line.version, shopId, title: line.title });
+  const { report, isOwn, start } = useReportTarget({
+    type: 'listing',
+    id: line.listingId,
+    version: line.version,
+    shopId,
+    title: line.title,
+  });
   if (isOwn) return null;
   const label = t(report ? 'orders.reported' : 'orders.report', { name: lineName(line, language) });
   return (

@@ -7,7 +7,7 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { StatusPill } from '../../components/StatusPill';
 import { Touchable } from '../../components/Touchable';
 import { usePages } from '../../hooks/api/usePages';
-import { startReport } from '../../hooks/useReporting';
+import { startReport } from '../../hooks/useReportTarget';
 import { useWords } from '../../hooks/useWords';
 import { ageText } from '../../utils/time';
 import { TargetHeading } from './TargetHeading';

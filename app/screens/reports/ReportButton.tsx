@@ -1,7 +1,7 @@
 import { mdiFlag, mdiFlagOutline } from '@mdi/js';
 import type { ComponentProps } from 'react';
 import { Button } from '../../components/Button';
-import { useReporting, type ReportTarget } from '../../hooks/useReporting';
+import { useReportTarget, type ReportTarget } from '../../hooks/useReportTarget';
 import { useWords } from '../../hooks/useWords';
 
 type Props = { target: ReportTarget } & Pick<ComponentProps<typeof Button>, 'variant' | 'grow' | 'style'>;
@@ -9,7 +9,7 @@ type Props = { target: ReportTarget } & Pick<ComponentProps<typeof Button>, 'var
 /** Once it reads "Reported", it opens the confirmation, with Undo and Add details. */
 export function ReportButton({ target, variant = 'dangerPlain', ...look }: Props) {
   const { t } = useWords();
-  const { report, isOwn, start } = useReporting(target);
+  const { report, isOwn, start } = useReportTarget(target);
   if (isOwn) return null;
   return (
     <Button

@@ -4,7 +4,7 @@ import { useHiddenListings } from '../../hooks/reports/useHiddenListings';
 import { useReportSheet } from '../../hooks/reports/useReportSheet';
 import { useUser } from '../../hooks/session/useUser';
 import { useGo } from '../../hooks/useGo';
-import { useReportSheetState, type ReportTarget } from '../../hooks/useReporting';
+import { useReportSheetState, type ReportTarget } from '../../hooks/useReportTarget';
 import { useWords } from '../../hooks/useWords';
 import { ReasonList } from './ReasonList';
 import { ReportDetails } from './ReportDetails';

@@ -5,7 +5,7 @@ import { Callout } from '../../components/Callout';
 import { IconDisc } from '../../components/IconDisc';
 import { Column, Row } from '../../components/Layout';
 import type { ReportSheetModel } from '../../hooks/reports/useReportSheet';
-import type { OpenReport } from '../../hooks/useReporting';
+import type { OpenReport } from '../../hooks/useReportTarget';
 import { useWords } from '../../hooks/useWords';
 
 export function ReportReceipt({ sheet, report }: { sheet: ReportSheetModel; report: OpenReport }) {

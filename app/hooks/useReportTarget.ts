@@ -26,7 +26,7 @@ export function useOpenReports(): OpenReport[] | undefined {
   return useReply('GET /me/reports/open', { enabled: isSignedIn, persist: true, staleTime: 10 * 60_000 }).data?.items;
 }
 
-export function useReporting(target: ReportTarget) {
+export function useReportTarget(target: ReportTarget) {
   const ownShopId = useUser()?.shopId;
   return {
     /** This person's report on the target, while it awaits a decision. */
