@@ -8,7 +8,7 @@ import { preparedByShape, unseen } from '../../db/prepared';
 import { knownWords } from '../../db/tables/listings';
 
 /** Uses are counted no further: all that matters is whether every match can be fetched cheaply. */
-const RARE_BELOW = 1000;
+const RARE_BELOW = 500;
 
 export async function rememberWords(db: Db, published: Searchable[]): Promise<void> {
   const words = new Map<string, { spelling: string; uses: number }>();
