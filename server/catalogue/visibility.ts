@@ -5,11 +5,14 @@ import { blocks, shops } from '../db/tables/shops';
 
 type Viewer = string | SQLWrapper | null;
 
+// Not `not exists`, which becomes a join that the planner expects to leave one row, and so sorts instead of walking an index.
+const none = (rows: SQL): SQL => sql`exists (${rows}) is false`;
+
 /** The shop is not suspended, closed, or blocked by the viewer. */
 export const shopOpenTo = (viewerId: Viewer, shopId: SQLWrapper): SQL =>
   and(
-    sql`not exists (select from ${shops} as shut where shut.id = ${shopId} and (shut.suspended_at is not null or shut.closed_at is not null))`,
-    viewerId ? sql`not exists (select from ${blocks} where ${blocks.userId} = ${viewerId} and ${blocks.shopId} = ${shopId})` : undefined
+    none(sql`select from ${shops} as shut where shut.id = ${shopId} and (shut.suspended_at is not null or shut.closed_at is not null)`),
+    viewerId ? none(sql`select from ${blocks} where ${blocks.userId} = ${viewerId} and ${blocks.shopId} = ${shopId}`) : undefined
   ) as SQL;
 
 /**
@@ -24,6 +27,6 @@ export const visibleTo = (viewerId: Viewer, scope: 'browse' | 'lookup'): SQL =>
     isNull(listings.withdrawnAt),
     shopOpenTo(viewerId, listings.shopId),
     viewerId && scope === 'browse'
-      ? sql`not exists (select from ${reports} where ${reports.reporterId} = ${viewerId} and ${reports.targetId} = ${listings.id})`
+      ? none(sql`select from ${reports} where ${reports.reporterId} = ${viewerId} and ${reports.targetId} = ${listings.id}`)
       : undefined
   ) as SQL;

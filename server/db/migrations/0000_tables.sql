@@ -489,6 +489,8 @@ CREATE INDEX "listings_by_old_price_in_category" ON "listings" USING btree ("cat
 CREATE INDEX "listings_tokens" ON "listings" USING gin ("tokens",(array[floor(ln(price_minor::float8 / case currency when 'USD' then 100 else 300000 end + 1) * 3)::int * 2 + (currency = 'USD')::int, floor(ln(coalesce(old_price_minor, price_minor)::float8 / case currency when 'USD' then 100 else 300000 end + 1) * 3)::int * 2 + (currency = 'USD')::int]),(array[floor(date_part('epoch', published_at at time zone 'UTC') / 604800)::int])) WITH (fastupdate=off) WHERE state = 'live';--> statement-breakpoint
 CREATE INDEX "listings_shown_in_shop" ON "listings" USING btree ("shop_id","published_at","id") WHERE state in ('live', 'sold');--> statement-breakpoint
 CREATE INDEX "listings_of_shop" ON "listings" USING btree ("shop_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "listings_of_shop_in_state" ON "listings" USING btree ("shop_id","state","updated_at","id") WHERE withdrawn_at is null;--> statement-breakpoint
+CREATE INDEX "listings_submitted_by_shop" ON "listings" USING btree ("shop_id","submitted_at");--> statement-breakpoint
 CREATE INDEX "listings_pending" ON "listings" USING btree ("submitted_at","id") WHERE state = 'pending';--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "notices_user_id_created_at_id_index" ON "notices" USING btree ("user_id","created_at","id");--> statement-breakpoint

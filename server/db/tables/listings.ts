@@ -94,6 +94,10 @@ export const listings = pgTable(
       .on(t.shopId, t.publishedAt, t.id)
       .where(sql`state in ('live', 'sold')`),
     index('listings_of_shop').on(t.shopId, t.updatedAt, t.id),
+    index('listings_of_shop_in_state')
+      .on(t.shopId, t.state, t.updatedAt, t.id)
+      .where(sql`withdrawn_at is null`),
+    index('listings_submitted_by_shop').on(t.shopId, t.submittedAt),
     index('listings_pending')
       .on(t.submittedAt, t.id)
       .where(sql`state = 'pending'`),
