@@ -12,13 +12,15 @@ import { createAppServices, type AppServices } from './services/appServices';
 export function App({ services: given }: { services?: AppServices }) {
   const [services] = useState(() => given ?? createAppServices());
   const launch = useLaunch(services);
+  // What the device kept shows at once, and is checked again however recent it is: a reload must bring today's prices.
+  const markRestoredStale = () => services.queryClient.invalidateQueries({ refetchType: 'none' });
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="auto" />
       <CrashGuard>
         <ServicesContext value={services}>
-          <PersistQueryClientProvider client={services.queryClient} persistOptions={services.queryStorage}>
+          <PersistQueryClientProvider client={services.queryClient} persistOptions={services.queryStorage} onSuccess={markRestoredStale}>
             {launch && <AppNavigation opensOnSignIn={launch.opensOnSignIn} />}
           </PersistQueryClientProvider>
         </ServicesContext>

@@ -58,7 +58,7 @@ test('the feed has my city first, and a guest finds theirs by location, which is
   await expect(page.getByRole('button', { name: 'My city: Goma' })).toBeVisible();
 });
 
-test('pulling the feed down brings what was just published', async ({ openAs, market }) => {
+test('pulling the feed down, or reloading, brings what was just published', async ({ openAs, market }) => {
   const seller = await market.seller();
   await market.publish(seller, { title: 'Foulard ancien' });
   const page = await openAs(null, '/', TOUCH);
@@ -66,6 +66,11 @@ test('pulling the feed down brings what was just published', async ({ openAs, ma
   await market.publish(seller, { title: 'Foulard nouveau' });
   await swipe(page, { x: 180, y: 140 }, { x: 180, y: 460 });
   await expect(card(page, 'Foulard nouveau')).toBeVisible();
+
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('queries'))).toContain('Foulard nouveau');
+  await market.publish(seller, { title: 'Foulard tout neuf' });
+  await page.reload();
+  await expect(card(page, 'Foulard tout neuf')).toBeVisible();
 });
 
 test('a listing opens from its card before the server answers, and counts one view', async ({ page, market }) => {

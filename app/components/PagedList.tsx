@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useCallback, useContext, useMemo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { FrameWidthContext } from '../contexts/screenPlace';
 import { useWords } from '../hooks/useWords';
@@ -46,7 +46,11 @@ export function PagedList<Item>({ pages, renderItem, header, empty, skeleton, ga
   const { t } = useWords();
   const [isPulled, setPulled] = useState(false);
   const half = SPACE[gap] / 2;
-  const cell = { padding: half };
+  const cell = useMemo(() => ({ padding: half }), [half]);
+  const renderCell = useCallback(
+    ({ item, index }: { item: Item; index: number }) => <View style={[styles.cell, cell]}>{renderItem(item, index)}</View>,
+    [renderItem, cell]
+  );
   const content = { maxWidth: CONTENT_WIDTH[useContext(FrameWidthContext)], padding: Math.max(0, SPACE[padding] - half) };
 
   async function pull() {
@@ -59,7 +63,7 @@ export function PagedList<Item>({ pages, renderItem, header, empty, skeleton, ga
     <FlashList
       data={pages.items}
       keyExtractor={idOf}
-      renderItem={({ item, index }) => <View style={[styles.cell, cell]}>{renderItem(item, index)}</View>}
+      renderItem={renderCell}
       ListHeaderComponent={header && <View style={cell}>{header}</View>}
       ListEmptyComponent={
         <View style={cell}>

@@ -21,7 +21,6 @@ export { ServiceEditorScreen } from './business/services/ServiceEditorScreen';
 export { ServiceRequestScreen } from './business/services/ServiceRequestScreen';
 export { ServiceRequestsScreen } from './business/services/ServiceRequestsScreen';
 export { ServiceScreen } from './business/services/ServiceScreen';
-export { ShopServices } from './business/services/ShopServices';
 export { FavouritesScreen } from './favourites/FavouritesScreen';
 export { PhotoCarousel } from './item/PhotoCarousel';
 export { BlockedShopsScreen } from './reports/BlockedShopsScreen';

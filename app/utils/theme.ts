@@ -36,7 +36,7 @@ export const SHADOW = { panel: '0 1px 2px rgba(16, 24, 40, 0.06)', floating: '0 
 /** The least height and width of anything that can be pressed. */
 export const TOUCH_TARGET = 48;
 
-export const BREAKPOINTS = { tablet: 600, desktop: 900 } as const;
+export const BREAKPOINTS = { cramped: 260, tablet: 600, desktop: 900 } as const;
 
 export const CONTENT_WIDTH = { narrow: 480, medium: 760, wide: 1200 } as const;
 export type ContentWidth = keyof typeof CONTENT_WIDTH;

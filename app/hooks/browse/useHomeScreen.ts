@@ -9,6 +9,7 @@ import { usePages } from '../api/usePages';
 import { useReply } from '../api/useReply';
 import { useNow } from '../useNow';
 import { useWords } from '../useWords';
+import { isFirstWait } from './isFirstWait';
 import { useExchangeRate } from './useExchangeRate';
 import { useMyCity } from './useMyCity';
 
@@ -48,6 +49,6 @@ export function useHomeScreen() {
     feed: { ...feed, items: entries, refetch },
     deals: deals.data?.items.filter(card => priceNow(card, now).discount) ?? [],
     /** The strip sits above the feed, so the feed waits for it rather than be pushed down. */
-    isSettling: (deals.isPending && !deals.isPaused && deals.failureCount === 0) || rate.isLoading,
+    isSettling: isFirstWait(deals) || rate.isLoading,
   };
 }

@@ -1,6 +1,6 @@
 import { offeredSizes } from '@marketplace/contract/catalogue/wording';
 import { isPublicState } from '@marketplace/contract/listingStates';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useServices } from '../../contexts/services';
 import { deviceId } from '../../repositories/deviceId';
 import { failedWith } from '../../utils/failure';
@@ -33,7 +33,9 @@ export function useItemScreen() {
   const card = useOpenedCard(id);
   const query = useReply('GET /listings/:id', { params: { id }, persist: true, refetchOnMount: 'always' });
   const isGone = failedWith(query.error, 'not_found', 'invalid');
-  const listing = isGone ? undefined : query.data;
+  // The card alone is drawn within the tap, even when the whole listing is in the cache.
+  const drawn = useDeferredValue(query.data ?? null, null);
+  const listing = !isGone && drawn?.id === id ? drawn : undefined;
   const isOwn = Boolean(user?.shopId) && user?.shopId === (listing ?? card)?.shopId;
   const isPublic = listing ? isPublicState(listing.state) : false;
   useViewCount(isPublic && !isOwn ? id : undefined);
@@ -44,7 +46,7 @@ export function useItemScreen() {
 
   return {
     id,
-    query,
+    query: { ...query, data: listing, isPaused: query.isPaused && !query.data, error: query.data ? null : query.error },
     card: isGone ? undefined : card,
     listing,
     isGone,

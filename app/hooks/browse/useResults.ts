@@ -8,6 +8,7 @@ import { usePages } from '../api/usePages';
 import { useReply } from '../api/useReply';
 import { useScreenParams } from '../useGo';
 import { useWords } from '../useWords';
+import { isFirstWait } from './isFirstWait';
 import { useMyCity } from './useMyCity';
 
 const NOTHING = { items: [], data: undefined };
@@ -65,7 +66,7 @@ export function useResults(fixed?: CategoryId) {
     active,
     total: facets?.total ?? undefined,
     /** The first counts, which decide what options there are, have not come yet. */
-    isCounting: counted.isLoading && counted.failureCount === 0,
+    isCounting: isFirstWait(counted),
     pages: { ...pages, hasNextPage: pages.hasNextPage && !pages.isPlaceholderData, ...(isUnanswered && NOTHING) },
     isUpdating: pages.isPlaceholderData && !pages.isPaused,
     correctedTo: answer?.correctedTo,

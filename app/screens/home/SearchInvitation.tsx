@@ -17,7 +17,7 @@ export function SearchInvitation() {
   const pill = useSearchPill();
   const { t } = useWords();
   const go = useGo();
-  const { isDesktop } = useWidth();
+  const { isDesktop, isCramped } = useWidth();
 
   function open() {
     go.to('Search', {});
@@ -26,15 +26,15 @@ export function SearchInvitation() {
 
   return (
     <Row>
-      {!isDesktop && (
+      {!isDesktop && !isCramped && (
         <View accessible role="heading" aria-label={PRODUCT_NAME}>
           <BrandMark size={36} />
         </View>
       )}
       <Touchable aria-label={t('common.search')} onPress={open} style={pill}>
-        <Icon path={mdiMagnify} size={22} colour="muted" />
+        {!isCramped && <Icon path={mdiMagnify} size={22} colour="muted" />}
         <AppText colour="muted" grow>
-          {t('browse.search.placeholder')}
+          {t(isCramped ? 'common.search' : 'browse.search.placeholder')}
         </AppText>
       </Touchable>
     </Row>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Callout } from '../../components/Callout';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { Column } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { HeartButton } from '../../components/listing/HeartButton';
 import { reportTargetOf } from '../../components/listing/ListingTile';
 import { ShopLink } from '../../components/listing/ShopLink';
@@ -14,6 +14,7 @@ import { Skeleton, SkeletonRows } from '../../components/Skeleton';
 import { useItemScreen } from '../../hooks/browse/useItemScreen';
 import { useShareLink } from '../../hooks/contact/useShareLink';
 import { useGo } from '../../hooks/useGo';
+import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../hooks/useWords';
 import { QuickQuestions } from '../contact/QuickQuestions';
 import { AddToCartButton } from '../orders/AddToCartButton';
@@ -31,6 +32,7 @@ import { SizeChoice } from './SizeChoice';
 export function ItemScreen() {
   const { t } = useWords();
   const go = useGo();
+  const { isCramped } = useWidth();
   const { query, card, listing, isGone, isOwn, isPublic, sizing, sizeLabel } = useItemScreen();
   const { shareItem } = useShareLink();
   const item = listing ?? card;
@@ -49,9 +51,15 @@ export function ItemScreen() {
       {loaded => <ItemDetails listing={loaded} />}
     </QueryView>
   );
-  if (!item && (query.isError || query.isPaused)) return <ScreenFrame title={t('common.loadFailed')}>{details}</ScreenFrame>;
+  if (!item && (query.error || query.isPaused)) return <ScreenFrame title={t('common.loadFailed')}>{details}</ScreenFrame>;
 
   const isShown = item && (isPublic || !listing);
+  const shareAndSave = isShown && (
+    <>
+      <IconButton icon={mdiShareVariantOutline} label={t('browse.share')} onPress={() => shareItem(item)} />
+      <HeartButton listing={item} />
+    </>
+  );
   const isOnSale = listing ? listing.state === 'live' : !card?.sold;
   return (
     <ScreenFrame
@@ -63,8 +71,7 @@ export function ItemScreen() {
         isShown && (
           <>
             <ReportButton target={reportTargetOf(item)} style={styles.report} />
-            <IconButton icon={mdiShareVariantOutline} label={t('browse.share')} onPress={() => shareItem(item)} />
-            <HeartButton listing={item} />
+            {!isCramped && shareAndSave}
           </>
         )
       }
@@ -75,6 +82,7 @@ export function ItemScreen() {
         offer={
           <>
             {item ? <ItemSummary item={item} /> : <SummarySkeleton />}
+            {isCramped && <Row>{shareAndSave}</Row>}
             {listing && !isPublic && <Callout tone="warning" icon={mdiEyeOffOutline} text={t('browse.item.notPublic')} />}
             {listing?.state === 'sold' && <Callout tone="neutral" text={t('browse.item.soldHint')} />}
             {listing?.state === 'live' && <SizeChoice {...sizing} />}

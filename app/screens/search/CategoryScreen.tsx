@@ -25,7 +25,7 @@ export function CategoryScreen() {
 function CategoryPage({ category }: { category: CategoryId }) {
   const { t, language } = useWords();
   const go = useGo();
-  const { isDesktop } = useWidth();
+  const { isDesktop, isCramped } = useWidth();
   const results = useResults(category);
   const title = CATALOGUE[category].label[language];
 
@@ -48,7 +48,7 @@ function CategoryPage({ category }: { category: CategoryId }) {
       title={title}
       width="wide"
       scrolls={false}
-      actions={<IconButton icon={mdiMagnify} label={t('browse.search.within', { category: title })} onPress={searchWithin} />}
+      actions={!isCramped && <IconButton icon={mdiMagnify} label={t('browse.search.within', { category: title })} onPress={searchWithin} />}
     >
       <ResultsView results={results} intro={!results.isCounting && shortcuts} isSettling={results.isCounting} introduced={SHORTCUTS} />
     </ScreenFrame>

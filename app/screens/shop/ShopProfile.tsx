@@ -55,7 +55,7 @@ export function ShopProfile({ shop, children }: { shop: Shop; children?: ReactNo
         </Row>
         <RatingMark of={shop} />
         {shop.ratingCount === 0 && (
-          <Row gap="xs">
+          <Row gap="xs" wrap style={styles.fitting}>
             <Icon path={mdiStarOutline} size={18} colour="muted" />
             <AppText variant="small" colour="muted">
               {t('browse.shop.noReviews')}
@@ -71,6 +71,7 @@ export function ShopProfile({ shop, children }: { shop: Shop; children?: ReactNo
 
 const styles = StyleSheet.create({
   follow: { flexGrow: 1 },
+  fitting: { flexShrink: 1 },
   identity: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   standing: { columnGap: SPACE.md },
 });

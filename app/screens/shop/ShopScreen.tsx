@@ -14,18 +14,16 @@ import { useShareLink } from '../../hooks/contact/useShareLink';
 import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../hooks/useWords';
 import { SPACE } from '../../utils/theme';
+import { ShopServices } from '../business/services/ShopServices';
 import { ShopContact } from '../contact/ShopContact';
-import { deferredPart } from '../deferred';
 import { BlockButton } from '../reports/BlockButton';
 import { ReportButton } from '../reports/ReportButton';
 import { FollowButton, ShopProfile } from './ShopProfile';
 
-const ShopServices = deferredPart('ShopServices');
-
 export function ShopScreen() {
   const { t } = useWords();
   const { isDesktop } = useWidth();
-  const { shop: query, listings, isOwn, isBlocked } = useShopScreen();
+  const { shop: query, listings, isOwn, isBlocked, isSettling } = useShopScreen();
   const blocked = { icon: mdiAccountCancelOutline, title: t('browse.shop.blocked'), hint: t('browse.shop.blockedHint') };
 
   const about = (shop: Shop) => (
@@ -53,6 +51,7 @@ export function ShopScreen() {
           <WithSidebar width={SIDEBAR_WIDTH.shop} sidebar={about(shop)}>
             <TileGrid
               pages={listings}
+              isHeldBack={isSettling}
               besideWidth={isDesktop ? SIDEBAR_WIDTH.shop : 0}
               empty={isBlocked ? blocked : undefined}
               header={

@@ -1,11 +1,10 @@
-import { LIMITS } from '@marketplace/contract/limits';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Layout';
 import { SectionHeading } from '../../../components/listing/SectionHeading';
 import { ListRow } from '../../../components/ListRow';
 import { Panel } from '../../../components/Panel';
-import { useReply } from '../../../hooks/api/useReply';
+import { useShopServices } from '../../../hooks/browse/useShopScreen';
 import { useGo } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
 import { servicePriceText } from '../../../utils/businessWords';
@@ -17,7 +16,7 @@ export function ShopServices({ shopId }: { shopId: string }) {
   const { t, language } = useWords();
   const go = useGo();
   const [showsAll, setShowsAll] = useState(false);
-  const query = useReply('GET /shops/:id/services', { params: { id: shopId }, query: { limit: LIMITS.servicesPerShop }, persist: true });
+  const query = useShopServices(shopId);
   const services = query.data?.items ?? [];
   if (query.isError && !query.data) return <Button variant="tonal" label={t('business.services.retry')} onPress={() => query.refetch()} />;
   if (!services.length) return null;
