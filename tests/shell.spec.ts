@@ -96,3 +96,14 @@ test('screens that failed to download can be retried', async ({ page }) => {
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });
+
+test('a computer with no network still uses the demo that runs on it', async ({ page }) => {
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  const asked = page.waitForResponse('**/health');
+  await page.goto('/sign-in');
+  await asked;
+  await page.getByRole('textbox', { name: 'Phone number' }).fill('0821234567');
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await expect(page.getByRole('textbox', { name: '6-digit code' })).toBeVisible();
+  await expect(shown(page, 'Offline')).toHaveCount(0);
+});
