@@ -11,8 +11,9 @@ export function useAccountDeletion() {
   const [isAsking, setAsking] = useState(false);
   const deletion = useWrite('DELETE /me', {
     showsOwnError: true,
-    onSuccess() {
-      signOut();
+    async onSuccess() {
+      // Signing out takes any toast away.
+      await signOut();
       showToast({ text: t('account.deleted') });
     },
   });

@@ -2,11 +2,11 @@ import { useServices } from '../../contexts/services';
 import { showFailure } from '../../contexts/toasts';
 import { useGo } from '../useGo';
 
-export function useSignOut(): () => void {
+export function useSignOut(): () => Promise<void> {
   const { session } = useServices();
   const go = useGo();
   return () => {
     go.to('Account');
-    session.signOut().catch(showFailure);
+    return session.signOut().catch(showFailure);
   };
 }

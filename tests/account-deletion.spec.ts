@@ -1,0 +1,21 @@
+import { expect, expectAccessible, shown, test } from './support/fixtures';
+
+test('a seller deletes their account from settings, and their listing goes', async ({ market, openAs }) => {
+  const seller = await market.seller();
+  const { id } = await market.publish(seller);
+  const page = await openAs(seller, '/my/settings');
+  const confirm = page.getByRole('button', { name: 'Delete for good' });
+
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await expectAccessible(page);
+  await page.route('**/me', route => route.abort(), { times: 1 });
+  await confirm.click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  expect((await market.guest.send('GET', `/listings/${id}`)).status).toBe(200);
+
+  await confirm.click();
+  await expect(shown(page, 'Your account has been deleted.')).toBeVisible();
+  await expect(shown(page, 'Welcome')).toBeVisible();
+  expect((await market.guest.send('GET', `/listings/${id}`)).status).toBe(404);
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(seller.phone);
+});
