@@ -14,7 +14,7 @@ export const CONTACT_LABELS = {
   whatsapp: label('WhatsApp'),
   safety: label('Voyez l’article avant d’envoyer de l’argent.', 'See the item before you send any money.'),
   askSeller: label('Une question au vendeur', 'Ask the seller'),
-  available: label('Toujours disponible\u00A0?', 'Still available?'),
+  available: label('Disponible\u00A0?', 'Still available?'),
   last_price: label('Dernier prix\u00A0?', 'Last price?'),
   delivery: label('Livraison chez moi\u00A0?', 'Delivery to my city?'),
 } satisfies Record<string, Label>;

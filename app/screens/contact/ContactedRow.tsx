@@ -1,5 +1,6 @@
 import { priceText } from '@marketplace/contract/money';
 import { priceNow } from '@marketplace/contract/pricing';
+import { withQuotesAttached } from '@marketplace/contract/text';
 import { mdiClose } from '@mdi/js';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -29,7 +30,7 @@ export function ContactedRow({ entry, onRemove }: { entry: Contacted; onRemove: 
         <Touchable role="link" onPress={() => go.to('Item', { ref: item.id })} style={styles.item}>
           {item.photo && <Picture photo={item.photo} size="thumb" style={styles.photo} />}
           <Column gap="xxs" grow>
-            <AppText numberOfLines={2}>{item.title}</AppText>
+            <AppText numberOfLines={2}>{withQuotesAttached(item.title)}</AppText>
             <AppText variant="strong">{priceText(priceNow(item).priceMinor, item.currency, language)}</AppText>
             <AppText variant="caption" colour="muted">
               {[shopName, t(`contact.last.${channel}`, { age: ageText(at) })].filter(Boolean).join(' · ')}

@@ -31,7 +31,11 @@ async function openItem(options = {}) {
   return app;
 }
 
-beforeAll(async () => void (seller = await market.seller({ phone: '+243851234567' })));
+// With an empty cache, compiling the app for its first screen can outlast a test's time limit.
+beforeAll(async () => {
+  seller = await market.seller({ phone: '+243851234567' });
+  (await openApp({ path: '/item/22222222' })).close();
+}, 300_000);
 
 beforeEach(async () => {
   item = await market.publish(seller, { title: 'Robe été & sac #2' });
