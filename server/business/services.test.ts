@@ -90,8 +90,8 @@ test('services are evidence in a shop report, and go with a block or a suspensio
 
   const { id, version } = (await moderator.get('/moderation/cases')).items.find(({ targetId }) => targetId === seller.shop.id);
   expect((await moderator.get(`/moderation/cases/${id}`)).reports[0].evidence.services).toMatchObject([
-    { title: 'Couture sur mesure', pricesMinor: [3_000_000, 5_500_000] },
     { title: 'Visa express', pricesMinor: [] },
+    { title: 'Couture sur mesure', pricesMinor: [3_000_000, 5_500_000] },
   ]);
   await moderator.post(`/moderation/cases/${id}/decision`, { outcome: 'suspend', version, note: 'Fraude' });
   expect([await titlesFor(market.guest, seller), await titlesFor(seller, seller)]).toEqual([[], ['Couture sur mesure']]);
