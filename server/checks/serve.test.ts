@@ -64,6 +64,20 @@ async function relayTo(databaseUrl) {
     expect((await Promise.all(asks)).filter(reply => reply.status === 200)).toHaveLength(LIMITS.codesPerNumberPerHour);
   });
 
+  test('a limit on reports holds across processes', async () => {
+    const ids = Array.from({ length: LIMITS.reportsPerUserPerDay + 4 }, (_, i) => `shop${i}`);
+    await withConnection(settings.DATABASE_URL, async client => {
+      await client.query('insert into users (id, phone) select id, id from unnest($1::text[]) id', [ids]);
+      await client.query('insert into shops (id, owner_id, name) select id, id, id from unnest($1::text[]) id', [ids]);
+    });
+    const { accessToken } = await kannel.signIn(one.url);
+    const reports = ids.map((targetId, i) =>
+      caller([one, other][i % 2].url, accessToken).send('POST', '/reports', { targetType: 'shop', targetId, reason: 'scam' })
+    );
+    const statuses = (await Promise.all(reports)).map(reply => reply.status);
+    expect(statuses.sort()).toEqual([...Array(LIMITS.reportsPerUserPerDay).fill(201), 429, 429, 429, 429]);
+  });
+
   test('an event raised on one reaches a socket on the other, and a photo uploaded to one is served by both', async () => {
     const person = await kannel.signIn(one.url);
     const heard = once(await listen(other.url, person), 'message');

@@ -28,9 +28,9 @@ const refusal = (status, code) => ({ status, body: { code } });
     expect(await verify(code)).toMatchObject({ status: 200, body: { user: { phone } } });
   });
 
-  test("it starts with the operator's rate, and with no sample or demo moderator", async () => {
+  test("it starts with the operator's rate and cash on delivery, and with no sample or demo moderator", async () => {
     const guest = caller(server.url);
-    expect(await guest.get('/info')).toMatchObject({ demo: false, publicUrl: 'https://market.example' });
+    expect(await guest.get('/info')).toMatchObject({ demo: false, payMethods: ['cod'], publicUrl: 'https://market.example' });
     expect(await guest.get('/exchange-rate')).toMatchObject({ cdfPerUsd: 2900 });
     expect((await guest.get('/feed')).items).toEqual([]);
     expect((await (await kannel.signIn(server.url, '+243810000001')).get('/me')).role).toBe('user');
