@@ -8,6 +8,10 @@ import { media } from '../db/tables/media';
 import type { Context } from '../http/context';
 import { Refusal } from '../http/refusal';
 import { renderPicture } from './pictures';
+import { takingTurns } from './turns';
+
+// A decoded picture takes tens of megabytes, and two already keep every picture thread busy.
+const inTurn = takingTurns(2);
 
 /** Within the media folder. */
 export const photoFile = (key: string, size: PhotoSize): string =>
@@ -19,7 +23,7 @@ export type StoredPhoto = Photo & { fingerprint: string };
 
 /** The files reach the disk before the row exists, so a stored key always has its pictures. */
 export async function writePhotoFiles(ctx: Context, upload: Buffer): Promise<StoredPhoto> {
-  const { files, ...facts } = await renderPicture(upload);
+  const { files, ...facts } = await inTurn(() => renderPicture(upload));
   const key = newId();
   await Promise.all(
     files.map(async ({ size, bytes }) => {
