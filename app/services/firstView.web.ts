@@ -11,6 +11,9 @@ const isOnScreen = (element: Element): boolean => {
 
 const awaitsPhoto = () => [...document.querySelectorAll<HTMLImageElement>('#root img')].some(image => !image.complete && isOnScreen(image));
 
+// A screen may draw its data some time after it has come.
+const showsSkeleton = () => [...document.querySelectorAll('#root [role=progressbar]')].some(isOnScreen);
+
 /** Whoever scrolled the first view stays at that place. */
 function followScroll(view: Element): void {
   const top = view.querySelector('main')?.scrollTop;
@@ -31,7 +34,7 @@ export function replaceFirstView(isLoading: () => boolean, onceGone: () => void)
   let wasReady = false;
 
   const timer = setInterval(() => {
-    const isReady = !isLoading() && !awaitsPhoto() && !view.matches(':active');
+    const isReady = !isLoading() && !showsSkeleton() && !awaitsPhoto() && !view.matches(':active');
     // Twice in a row, since a reply is drawn a moment after it arrives and may lead to another request.
     if ((isReady && wasReady) || Date.now() > giveUpAt) {
       clearInterval(timer);

@@ -28,7 +28,7 @@ const COMMON = `
   h1 .mark { margin: 0 4px 0 12px }
   .search { flex: 1; display: flex; align-items: center; gap: 8px; height: 48px; padding: 0 12px; border-radius: 12px; font-size: 16px; white-space: nowrap; overflow: hidden; background: var(--sunken); color: var(--muted) }
   .tabs { display: none; order: 1; background: var(--surface); border-top: 1px solid var(--border); padding-bottom: env(safe-area-inset-bottom) }
-  .tabs.home { display: block }
+  .tabs.home { display: block; margin-top: auto }
   .tabs div { display: flex }
   .tabs a { flex: 1; display: flex; flex-direction: column; align-items: center; justify-content: center; gap: 2px; height: 58px; font-size: 12px; line-height: 16px; font-weight: 600; color: var(--muted) }
   .tabs i { display: grid; place-items: center; width: 56px; height: 30px; border-radius: 15px }
@@ -124,6 +124,7 @@ const ON_DESKTOP = `
   .search { margin-left: 8px; border: 1px solid var(--border); background: var(--surface) }
   .title { font-size: 20px }
   .tabs { display: block; order: 0; border-top: 0; border-bottom: 1px solid var(--border) }
+  .tabs.home { margin-top: 0 }
   .tabs div { gap: 4px; max-width: ${WIDEST}px; margin: auto; padding: 8px 16px }
   .tabs a { flex: none; flex-direction: row; gap: 8px; height: 48px; padding: 0 16px; border-radius: 8px; font-size: 14px }
   .tabs i { width: auto }
