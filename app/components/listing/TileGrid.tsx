@@ -1,6 +1,6 @@
 import { gridColumns } from '@marketplace/contract/pageLayout';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, type ReactElement, type Ref } from 'react';
+import { useCallback, type ReactElement, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useExchangeRate } from '../../hooks/browse/useExchangeRate';
 import { useWords } from '../../hooks/useWords';
@@ -45,9 +45,6 @@ export function TileGrid({ pages, besideWidth, isHeldBack, onOpen, onUnsaved, ..
   const columns = useColumns(besideWidth);
   // Cards wait for the rate, whose "≈" line would otherwise push them down.
   const { isLoading } = useExchangeRate();
-  // A tap on a filter is answered first, and the cards follow.
-  const earlier = useDeferredValue(pages.items);
-  const items = earlier.length > 0 && pages.items.length > 0 ? earlier : pages.items;
 
   const renderEntry = useCallback(
     (entry: GridEntry) =>
@@ -64,7 +61,7 @@ export function TileGrid({ pages, besideWidth, isHeldBack, onOpen, onUnsaved, ..
       // The list starts afresh under its finished header, so that nothing already drawn is pushed down.
       key={isHeldBack ? 'held' : 'shown'}
       {...props}
-      pages={isLoading || isHeldBack ? { ...pages, ...NOTHING_YET } : { ...pages, items }}
+      pages={isLoading || isHeldBack ? { ...pages, ...NOTHING_YET } : pages}
       numColumns={columns}
       getItemType={typeOf}
       overrideItemLayout={spanHeadings}

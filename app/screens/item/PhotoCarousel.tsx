@@ -3,6 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
+import { usePalette } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { PhotoSteps } from './PhotoSteps';
 import { PhotoViewer } from './PhotoViewer';
@@ -27,14 +28,18 @@ export function PhotoCarousel({ photos, width, height, firstPhoto }: Props) {
   const { t } = useWords();
   const carousel = useRef<CarouselRef>(null);
   const [reached, setReached] = useState(0);
+  const [hasMoved, setMoved] = useState(false);
   const [isEnlarged, setEnlarged] = useState(false);
   // A mouse drag ends in a click, which must not open the viewer.
   const wasDragged = useRef(false);
   const total = photos.length;
   const current = Math.min(reached, total - 1);
   const size = { width, height };
+  // Until it moves, the plain photo beneath shows through.
+  const ground = { backgroundColor: usePalette()[hasMoved ? 'sunken' : 'transparent'] };
 
   function show(index: number) {
+    setMoved(true);
     setReached(index);
     carousel.current?.scrollTo({ index, animated: !isEnlarged });
   }
@@ -55,7 +60,7 @@ export function PhotoCarousel({ photos, width, height, firstPhoto }: Props) {
   );
 
   return (
-    <View style={size}>
+    <View style={[size, ground]}>
       <GestureHandlerRootView style={StyleSheet.absoluteFill}>
         <Carousel
           ref={carousel}
@@ -66,7 +71,10 @@ export function PhotoCarousel({ photos, width, height, firstPhoto }: Props) {
           style={size}
           renderItem={({ item, index }) => slide(item, index)}
           onConfigurePanGesture={leaveVerticalScrolling}
-          onScrollStart={() => (wasDragged.current = true)}
+          onScrollStart={() => {
+            wasDragged.current = true;
+            setMoved(true);
+          }}
           onSnapToItem={setReached}
         />
       </GestureHandlerRootView>

@@ -25,7 +25,7 @@ interface Props {
   cover: Photo | undefined;
 }
 
-/** The first photo shows at once, and the carousel takes its place when its code and the other photos have come. */
+/** The first photo shows at once and stays mounted, so it never blinks. The carousel is laid over it when its code and the other photos have come. */
 export function PhotoStage({ photos, cover }: Props) {
   const styles = useStyles();
   const { isDesktop } = useWidth();
@@ -35,7 +35,8 @@ export function PhotoStage({ photos, cover }: Props) {
 
   return (
     <View style={[styles.stage, isDesktop && styles.rounded, size]}>
-      {photos?.length ? <Carousel photos={photos} {...size} firstPhoto={firstPhoto} fallback={firstPhoto} /> : firstPhoto}
+      {firstPhoto}
+      {photos?.length ? <Carousel photos={photos} {...size} firstPhoto={firstPhoto} /> : null}
     </View>
   );
 }
