@@ -11,6 +11,9 @@ import { serverUrl } from '../utils/serverUrl';
 
 const closers = new Set<() => void>();
 
+// With an empty cache, Babel needs longer for this module than a test is given.
+beforeAll(loadDeferred, 600_000);
+
 afterEach(() => {
   closers.forEach(close => close());
   onlineManager.setOnline(true);
@@ -28,7 +31,6 @@ export async function openApp({ as = undefined, path = undefined, firstLaunch = 
   }
   if (!firstLaunch) await hasLaunched.write(true);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? serverUrl(path) : null);
-  await loadDeferred();
 
   const view = render(<App services={services} />);
   function close() {

@@ -4,15 +4,11 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { openApp } from '../../../testing/openApp';
 import { serverForApp } from '../../../testing/serverForApp';
-import { loadDeferred } from '../../deferred';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const market = serverForApp();
-
-// With an empty cache, compiling the screens takes longer than a test may.
-beforeAll(loadDeferred, 300_000);
 
 // An open sheet comes before the screen's own footer.
 const press = async name => fireEvent.press((await screen.findAllByRole('button', { name }))[0]);
