@@ -11,6 +11,8 @@ export interface Endpoint {
   reply?: z.ZodType;
   /** Answers 201, and takes an Idempotency-Key. */
   creates?: true;
+  /** Takes an Idempotency-Key too, but its handler applies it, having work to do after the commit. */
+  takesKey?: true;
 }
 
 /** Keyed by method and path, so that the app needs only the table's type and ships none of its schemas. */

@@ -136,7 +136,8 @@ export const orderEndpoints = {
   'POST /orders/:id/pay': {
     ...orderCall,
     summary: 'Charge the order’s number, or `phone`; while a charge is under way, no other starts',
-    body: z.object({ operator: z.enum(OPERATORS), phone: phone.optional() }),
+    body: z.object({ operator: z.enum(OPERATORS), phone: phone.optional(), version: version.optional() }),
+    takesKey: true,
   },
   'PATCH /orders/:id/status': {
     ...orderCall,

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { UserRow } from '../db/tables/accounts';
 import { readAccessToken, signedInUser } from './accessTokens';
 import { keyedHash, transaction, type Context } from './context';
-import { earlierReply, onlyOnce } from './idempotency';
+import { earlierReply, onlyOnce, type Attempt } from './idempotency';
 import { Refusal } from './refusal';
 
 export interface Incoming<C extends Call> {
@@ -15,6 +15,8 @@ export interface Incoming<C extends Call> {
   /** Null for a guest. */
   viewerId: string | null;
   user: Api[C]['access'] extends 'public' ? undefined : UserRow;
+  /** The request's Idempotency-Key, for a call that `takesKey`. */
+  attempt?: Attempt;
   request: FastifyRequest;
   reply: FastifyReply;
 }
@@ -41,7 +43,7 @@ const errorReply = z.object({
 
 const BEARER: Record<string, string[]> = { bearer: [] };
 
-function schemaOf({ summary, access, params, query, body, reply, creates }: Endpoint) {
+function schemaOf({ summary, access, params, query, body, reply, creates, takesKey }: Endpoint) {
   return {
     summary,
     security: access === 'public' ? [{}, BEARER] : [BEARER],
@@ -49,7 +51,7 @@ function schemaOf({ summary, access, params, query, body, reply, creates }: Endp
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),
-    ...(creates && { headers: creatingHeaders }),
+    ...((creates || takesKey) && { headers: creatingHeaders }),
     response: { ...(reply && { [creates ? 201 : 200]: reply }), '4xx': errorReply },
   };
 }
@@ -83,17 +85,16 @@ export function routeMaker(app: FastifyInstance, ctx: Context): Route {
       async handler(request, reply) {
         const { params, query, body } = request;
         const caller = request.getDecorator<Caller>('caller');
-        const incoming = { ...caller, params, query, body, request, reply } as Incoming<typeof call>;
         reply.status(endpoint.creates ? 201 : endpoint.reply ? 200 : 204);
         // A device may keep a reply, but asks each time whether its ETag still holds.
         if (method === 'GET') reply.header('cache-control', 'private, no-cache');
 
-        const key = endpoint.creates && request.headers['idempotency-key'];
-        const attempt = key && {
-          userId: caller.viewerId ?? '',
-          key: String(key),
-          requestHash: keyedHash(ctx, call, JSON.stringify([params, body])),
-        };
+        const key = (endpoint.creates || endpoint.takesKey) && request.headers['idempotency-key'];
+        const attempt = key
+          ? { userId: caller.viewerId ?? '', key: String(key), requestHash: keyedHash(ctx, call, JSON.stringify([params, body])) }
+          : undefined;
+        const incoming = { ...caller, params, query, body, attempt, request, reply } as Incoming<typeof call>;
+        if (endpoint.takesKey) return handle(ctx, incoming, undefined as Parameters<typeof handle>[2]);
         const earlier = attempt && (await earlierReply(ctx, attempt));
         if (earlier) return earlier;
 

@@ -9,7 +9,8 @@ import { charges, orders, type ChargeRow, type OrderRow } from '../db/tables/ord
 import { payMethodsOf, type Charge, type ChargeOutcome, type MobileMoneyGateway } from '../gateways/mobileMoney';
 import { HOUR, spendAllowance } from '../http/allowances';
 import { transaction, type Context } from '../http/context';
-import { Refusal, refuseProblems } from '../http/refusal';
+import { onlyOnce, type Attempt } from '../http/idempotency';
+import { Refusal, refuseProblems, refuseStale } from '../http/refusal';
 import { linePath } from './cart';
 import { changeOrder, lockOrder, lockOrderDemands, markOrderStale, sideIn } from './orderRows';
 import { settleCharge } from './settling';
@@ -39,12 +40,13 @@ async function refuseUnlessInStock(ctx: Context, order: OrderRow): Promise<void>
 }
 
 /** Holds the stock and records the attempt. Gives nothing if the order is paid, or a charge is already under way. */
-const openCharge = (ctx: Context, userId: string, id: string, { operator, phone }: PayRequest): Promise<Charge | undefined> =>
+const openCharge = (ctx: Context, userId: string, id: string, { operator, phone, version }: PayRequest): Promise<Charge | undefined> =>
   transaction(ctx, async tx => {
     const locked = await lockOrder(tx, id);
     const { order } = locked;
     if (sideIn(locked, userId) !== 'buyer') throw new Refusal('forbidden');
     if (order.status !== 'cancelled' && (order.payStatus === 'paid' || order.stockClaim === 'held')) return undefined;
+    refuseStale(version, order.version);
     if (!awaitsPayment(order)) throw new Refusal('wrong_state');
     if (!payMethodsOf(tx.mobileMoney).includes(operator)) refuseProblems({ operator: 'not_offered' });
     await spendAllowance(tx, `charges:${userId}`, LIMITS.chargesPerBuyerPerHour, HOUR);
@@ -62,8 +64,15 @@ const logSilence = (ctx: Context, { reference }: Charge, error: unknown) =>
   ctx.log.warn({ reference, cause: (error as Error).name }, 'no answer from the mobile money gateway');
 
 /** The attempt is committed before the gateway hears of it, so no money can move that the database doesn't know to ask about. */
-export async function startCharge(ctx: Context, userId: string, id: string, request: PayRequest): Promise<void> {
-  const charge = await openCharge(ctx, userId, id, request);
+export async function startCharge(ctx: Context, userId: string, id: string, request: PayRequest, attempt?: Attempt): Promise<void> {
+  let opened: Charge | undefined;
+  async function open(within: Context) {
+    opened = await openCharge(within, userId, id, request);
+    return { reference: opened?.reference };
+  }
+  // A repeat that arrives after the charge was declined must not prompt the payer again.
+  await (attempt ? onlyOnce(ctx, attempt, open) : open(ctx));
+  const charge = opened;
   if (charge)
     await ctx.mobileMoney?.request(charge, AbortSignal.timeout(GATEWAY_TIMEOUT_MS)).catch(error => logSilence(ctx, charge, error));
 }

@@ -1,3 +1,4 @@
+import { LIMITS } from '@marketplace/contract/limits';
 import { eq } from 'drizzle-orm';
 import { listings } from '../db/tables/listings';
 import { charges } from '../db/tables/orders';
@@ -47,6 +48,28 @@ test('a retry resumes the charge under way, and does not charge a paid order', a
   await gateway.answer(references[0], 'paid');
   expect(new Set([...references, await charge()]).size).toBe(1);
   expect(gateway.requests).toHaveLength(1);
+});
+
+test('a repeated request starts no second charge once the first has been declined', async () => {
+  const { buyer, order, pay } = await scene();
+  const send = (operator = 'mpesa') => buyer.send('POST', `/orders/${order.id}/pay`, { operator }, { 'idempotency-key': 'first' });
+  const { paymentRef } = (await send()).body;
+  await gateway.answer(paymentRef, 'failed');
+
+  expect(await send()).toMatchObject({ status: 200, body: { paymentRef, payStatus: 'failed', charging: false } });
+  expect((await send('orange')).body.code).toBe('key_reused');
+  expect((await pay({ version: order.version })).body.code).toBe('stale_version');
+  expect(gateway.requests).toHaveLength(1);
+});
+
+test('past the hour’s charges, a buyer is told when to try again and nothing is held', async () => {
+  const { pay, charge, rivalCanAdd } = await scene();
+  for (let count = 0; count < LIMITS.chargesPerBuyerPerHour; count++) await gateway.answer(await charge(), 'failed');
+  const { status, body } = await pay();
+  expect(status).toBe(429);
+  expect(body.retryAfter).toBeGreaterThan(0);
+  expect(gateway.requests).toHaveLength(LIMITS.chargesPerBuyerPerHour);
+  expect(await rivalCanAdd()).toBe(true);
 });
 
 test.each([

@@ -17,8 +17,8 @@ export const ordersArea: Area = {
     }));
     route('GET /orders', (ctx, { user, query }) => ordersOf(ctx, user.id, query));
     route('GET /orders/:id', (ctx, { user, params }) => orderSeenBy(ctx, user.id, params.id));
-    route('POST /orders/:id/pay', async (ctx, { user, params, body }) => {
-      await startCharge(ctx, user.id, params.id, body);
+    route('POST /orders/:id/pay', async (ctx, { user, params, body, attempt }) => {
+      await startCharge(ctx, user.id, params.id, body, attempt);
       return orderSeenBy(ctx, user.id, params.id);
     });
     route('PATCH /orders/:id/status', async (ctx, { user, params, body }) => {

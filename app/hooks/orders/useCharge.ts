@@ -50,7 +50,7 @@ function useWaiting({ id, charging }: Order) {
 
 /** One order's payment. The first charge starts by itself; any other takes a press. */
 export function useCharge(order: Order, moveOn: () => void) {
-  const { queryClient } = useServices();
+  const { queryClient, refresh } = useServices();
   const { t } = useWords();
   const isFocused = useIsFocused();
   const { isPolling, waitAgain } = useWaiting(order);
@@ -71,9 +71,11 @@ export function useCharge(order: Order, moveOn: () => void) {
       queryClient.setQueryData(replyKey('GET /orders/:id', { params }), charged);
       waitAgain();
     },
+    // The charge may have started although its reply was lost.
+    onError: () => void refresh(['/orders']),
   });
 
-  const charge = () => paying.mutate({ params, body: { operator: operators.method, phone } });
+  const charge = () => paying.mutate({ params, body: { operator: operators.method, phone, version: order.version } });
 
   const isSettled = order.side !== 'buyer' || !awaitsPayment(order);
   const isUntried = !isSettled && !order.paymentRef && paying.isIdle;
@@ -83,7 +85,8 @@ export function useCharge(order: Order, moveOn: () => void) {
   }, [isFocused, isSettled, isUntried]);
 
   const isWaiting = isSettled || isUntried || paying.isPending || isPolling;
-  const { error } = paying;
+  // Once the order has moved on, it says what happened better than the request's failure does.
+  const error = paying.variables?.body.version === order.version ? paying.error : null;
   return {
     stage: isWaiting ? 'approve' : order.charging ? 'slow' : error ? 'notStarted' : 'failed',
     failure: failedWith(error, 'out_of_stock') ? t('orders.payment.gone') : error ? failureText(error) : undefined,
