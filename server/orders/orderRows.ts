@@ -48,10 +48,10 @@ export const withStatus = ({ history }: OrderRow, status: OrderStatus) => ({
   history: [...history, { status, at: new Date().toISOString() }],
 });
 
-/** Has the open apps of both sides refetch what shows this order. */
+/** Has the open apps of both sides refetch what shows this order, its invoice included. */
 export async function markOrderStale(ctx: Context, { people }: LockedOrder): Promise<void> {
-  await markStale(ctx, people.buyer, '/orders');
-  await markStale(ctx, people.seller, '/orders', '/me/business', '/me/stock');
+  await markStale(ctx, people.buyer, '/orders', '/invoices');
+  await markStale(ctx, people.seller, '/orders', '/invoices', '/me/business', '/me/stock');
 }
 
 /** Sends a notice of the order as it now stands to the sides that did not make the change. */
