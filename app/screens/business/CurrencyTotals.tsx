@@ -6,6 +6,9 @@ import { Row } from '../../components/Layout';
 import { Panel } from '../../components/Panel';
 import { useWords } from '../../hooks/useWords';
 
+// Any larger, and a total in millions breaks in the middle on a small phone.
+const LARGEST_SCALE = 1.5;
+
 /** Francs and dollars side by side, never added together. */
 export function CurrencyTotals({ title, totals, hint }: { title: string; totals: Totals; hint?: string }) {
   const { language } = useWords();
@@ -13,7 +16,13 @@ export function CurrencyTotals({ title, totals, hint }: { title: string; totals:
     <Panel title={title} gap="sm">
       <Row gap="md" wrap>
         {CURRENCY_IDS.map(currency => (
-          <AppText key={currency} variant="display" colour={totals[currency] ? 'text' : 'muted'} style={styles.amount}>
+          <AppText
+            key={currency}
+            variant="display"
+            maxFontSizeMultiplier={LARGEST_SCALE}
+            colour={totals[currency] ? 'text' : 'muted'}
+            style={styles.amount}
+          >
             {priceText(totals[currency] ?? 0, currency, language)}
           </AppText>
         ))}

@@ -42,4 +42,4 @@ export function EntryCard({ title, caption, amount, mark, action, onPress }: Pro
   return onPress ? <Touchable onPress={onPress}>{card}</Touchable> : card;
 }
 
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 } });
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 170 } });

@@ -120,4 +120,4 @@ export const NewInvoiceScreen = forSellers(function NewInvoice() {
   return orderId ? <FromOrder id={orderId} /> : <InvoiceForm start={BLANK_INVOICE} />;
 });
 
-const styles = StyleSheet.create({ qty: { flexGrow: 1, flexBasis: 90 }, price: { flexGrow: 2, flexBasis: 160 } });
+const styles = StyleSheet.create({ qty: { flexGrow: 1, flexBasis: 120 }, price: { flexGrow: 2, flexBasis: 160 } });
