@@ -76,7 +76,8 @@ test('check 9: a shipped order reaches the buyer as a push, and the timeline sho
   await placeOrder(buyer, [await market.publish(seller)]);
   const buying = await openAs(buyer, '/my/account');
   const selling = await openAs(seller, '/my/orders', DESKTOP);
-  await button(selling, 'Sales').click();
+  await selling.getByRole('tab', { name: 'Sales', selected: false }).click();
+  await expect(selling.getByRole('tab', { name: 'Sales', selected: true })).toBeVisible();
   await selling.getByRole('link', { name: /Robe rouge/ }).click();
   await button(selling, 'Confirm order').click();
   await button(selling, 'Mark as shipped').click();

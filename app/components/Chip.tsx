@@ -30,7 +30,7 @@ export function Chip({ label, selected, icon, leading, count, removable, opens, 
   const isOn = selected || removable;
   const ink = isOn ? 'primary' : 'text';
   const name = count === undefined ? label : t('common.withCount', { label, count });
-  const state = opens ? undefined : toggleState(selected);
+  const state = opens ? undefined : props.role === 'tab' ? { 'aria-selected': selected } : toggleState(selected);
 
   return (
     <Touchable aria-label={removable ? t('common.removeNamed', { name }) : name} {...state} {...props} style={[styles.target, style]}>

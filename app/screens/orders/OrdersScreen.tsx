@@ -2,7 +2,7 @@ import type { Order } from '@marketplace/contract/api/orders';
 import { priceText } from '@marketplace/contract/money';
 import { ORDER_SIDES, orderNumber } from '@marketplace/contract/orderStates';
 import { AppText } from '../../components/AppText';
-import { Chip, ChipRow } from '../../components/Chip';
+import { ChipTabs } from '../../components/ChipTabs';
 import { Column, Row } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { Panel } from '../../components/Panel';
@@ -56,11 +56,12 @@ export function OrdersScreen() {
       <PagedList
         pages={orders}
         header={
-          <ChipRow>
-            {ORDER_SIDES.map(one => (
-              <Chip key={one} label={t(`orders.sides.${one}`)} selected={one === side} onPress={() => setParams({ side: one })} />
-            ))}
-          </ChipRow>
+          <ChipTabs
+            label={t('orders.title')}
+            options={ORDER_SIDES.map(value => ({ value, label: t(`orders.sides.${value}`) }))}
+            value={side}
+            onChange={chosen => setParams({ side: chosen })}
+          />
         }
         empty={{ title: t('orders.none'), hint: t(`orders.noneHint.${side}`) }}
         renderItem={order => <OrderEntry order={order} />}

@@ -1,5 +1,5 @@
 import { mdiCalendarCheckOutline } from '@mdi/js';
-import { Chip, ChipRow } from '../../../components/Chip';
+import { ChipTabs } from '../../../components/ChipTabs';
 import { PagedList } from '../../../components/PagedList';
 import { ScreenFrame } from '../../../components/ScreenFrame';
 import { usePages } from '../../../hooks/api/usePages';
@@ -18,11 +18,12 @@ export function ServiceRequestsScreen() {
   const side = isSeller && params.side !== 'buyer' ? 'seller' : 'buyer';
   const pages = usePages('GET /service-requests', { query: { side }, persist: true, staleTime: 0 });
   const sides = (
-    <ChipRow>
-      {(['seller', 'buyer'] as const).map(one => (
-        <Chip key={one} label={t(`business.requests.sides.${one}`)} selected={one === side} onPress={() => setParams({ side: one })} />
-      ))}
-    </ChipRow>
+    <ChipTabs
+      label={t('business.requests.title')}
+      options={(['seller', 'buyer'] as const).map(value => ({ value, label: t(`business.requests.sides.${value}`) }))}
+      value={side}
+      onChange={chosen => setParams({ side: chosen })}
+    />
   );
 
   return (
