@@ -152,9 +152,9 @@ test('a promotion puts an item among the deals until it is stopped', async ({ ma
   await button(seller, 'Stop promotion').click();
   await seller.getByRole('dialog').getByRole('button', { name: 'Stop promotion' }).click();
   await expect(shown(seller, 'No promotion is running')).toBeVisible();
-  const later = await openAs(null);
-  await expect(shown(later, /^10,000\sFC$/)).toBeVisible();
-  await expect(shown(later, '−20%')).toHaveCount(0);
+  await page.reload();
+  await expect(shown(page, '−20%')).toHaveCount(0);
+  await expect(shown(page, /^10,000\sFC$/)).toBeVisible();
 });
 
 test('a count typed while an order arrives keeps the sale, and the order is invoiced as it was placed', async ({ market, openAs }) => {

@@ -6,7 +6,7 @@ import { serverForApp } from '../../testing/serverForApp';
 
 const market = serverForApp();
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 
 test('checkout waits for a connection, keeps the address across a restart, and ends on the order', async () => {
   const [seller, buyer] = await Promise.all([market.seller(), market.buyer()]);

@@ -11,7 +11,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 const market = serverForApp();
 
 // An open sheet comes before the screen's own footer.
-const press = async name => fireEvent.press((await screen.findAllByRole('button', { name }))[0]);
+const press = async name => fireEvent.press((await screen.findAllByRole('button', { name, disabled: false }))[0]);
 const lastHtml = () => printToFileAsync.mock.lastCall[0].html;
 
 async function openInvoice() {

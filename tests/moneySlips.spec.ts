@@ -1,0 +1,82 @@
+import type { Locator } from '@playwright/test';
+import { DECLINED_PHONE } from '../server/demo/standInMobileMoney';
+import { advanceOrder, DELIVERY, fillCart, placeOrder } from '../server/testing/shopping';
+import { invoiceBody } from '../server/testing/trading';
+import { expect, shown, test } from './support/fixtures';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+/** The second tap lands on the button named `next` the moment it appears, however slow the machine. */
+async function doubleTap(first: Locator, next: string) {
+  const page = first.page();
+  await expect(first).toBeEnabled();
+  const secondTap = page.evaluate(
+    name =>
+      new Promise<void>(resolve => {
+        const watcher = new MutationObserver(() => {
+          const arrived = document.querySelector<HTMLElement>(`[aria-label="${name}"]:not([aria-busy=true])`);
+          if (!arrived) return;
+          watcher.disconnect();
+          setTimeout(() => resolve(arrived.click()));
+        });
+        watcher.observe(document.body, { subtree: true, childList: true, attributes: true });
+      }),
+    next
+  );
+  await first.click();
+  await secondTap;
+  await expect(button(page, next)).toBeEnabled();
+}
+
+test('a double tap moves an order one step, and records no payment unseen', async ({ market, openAs }) => {
+  const [seller, buyer] = await Promise.all([market.seller(), market.buyer()]);
+  const order = await placeOrder(buyer, [await market.publish(seller)]);
+  const page = await openAs(seller, `/my/orders/${order.id}`);
+  await doubleTap(button(page, 'Confirm order'), 'Mark as shipped');
+  expect((await buyer.get(`/orders/${order.id}`)).status).toBe('confirmed');
+
+  await button(page, 'Create invoice').click();
+  await button(page, 'Issue invoice').click();
+  await doubleTap(button(page, 'Record payment'), 'Save');
+  expect((await seller.get('/payments')).items).toEqual([]);
+});
+
+test('a double tap on Checkout places nothing, and an order whose reply is lost is placed once', async ({ market, openAs }) => {
+  const [seller, buyer] = await Promise.all([market.seller(), market.buyer()]);
+  await fillCart(buyer, [await market.publish(seller, { stock: 5 })]);
+  const page = await openAs(buyer, '/my/checkout');
+  await page.getByRole('textbox', { name: 'Address' }).fill(DELIVERY.address);
+  await page.goto('/my/cart');
+  await doubleTap(button(page, 'Checkout'), 'Place order');
+  await expect(page.getByRole('textbox', { name: 'Address' })).toHaveValue(DELIVERY.address);
+  expect((await buyer.get('/orders')).items).toEqual([]);
+
+  await page.route(`${market.url}/orders`, route => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Place order').dblclick();
+  await button(page, 'Orders').click();
+  await expect(page.getByRole('link', { name: /Robe rouge/ })).toHaveCount(1);
+});
+
+test('a declined charge whose reply was lost shows as declined, and Retry starts another', async ({ market, openAs }) => {
+  const [seller, buyer] = await Promise.all([market.seller(), market.buyer()]);
+  const order = await placeOrder(buyer, [await market.publish(seller)], { payMethod: 'mpesa', phone: DECLINED_PHONE });
+  const page = await openAs(buyer, `/my/orders/${order.id}`);
+  await page.route(`${market.url}/orders/${order.id}/pay`, route => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Pay now').click();
+  await expect(page.getByRole('heading', { name: 'Payment failed' })).toBeVisible({ timeout: 30_000 });
+
+  const { paymentRef } = await buyer.get(`/orders/${order.id}`);
+  await Promise.all([page.waitForResponse('**/pay'), button(page, 'Retry').click()]);
+  expect((await buyer.get(`/orders/${order.id}`)).paymentRef).not.toBe(paymentRef);
+});
+
+test('an open invoice follows its order', async ({ market, openAs }) => {
+  const [seller, buyer] = await Promise.all([market.seller(), market.buyer()]);
+  const order = await placeOrder(buyer, [await market.publish(seller)]);
+  const invoice = await seller.post('/invoices', invoiceBody(order.totalMinor, { orderId: order.id }));
+  const page = await openAs(seller, `/my/invoices/${invoice.id}`);
+  await expect(shown(page, 'Unpaid')).toBeVisible();
+  await advanceOrder(buyer, order, 'cancelled');
+  await expect(shown(page, 'Cancelled')).toBeVisible();
+  await expect(button(page, 'Record payment')).toBeHidden();
+});
