@@ -52,4 +52,5 @@ export const LIMITS = {
 
   reportsPerUserPerDay: 30,
   changesPerReportPerDay: 20,
+  evidenceDays: 90,
 } as const;

@@ -1,10 +1,14 @@
 import { sql } from 'drizzle-orm';
 import { media } from '../db/tables/media';
+import { formerShopDetails } from '../db/tables/reports';
+import { shops } from '../db/tables/shops';
+import { forgetOldDetails } from '../moderation/evidence';
 import { INVOICE, PAYMENT, PRIVATE, thingsOf } from '../testing/ownedThings';
 import { decide, openCase, report, reportAndDecide } from '../testing/reportScenes';
 import { advanceOrder, placeOrder, receiveOrder } from '../testing/shopping';
 import { everyRow } from '../testing/storedData';
 import { serverForTests } from '../testing/testServer';
+import { forgetClosedShops } from './shopClosing';
 import { clearUnusedPhotos } from './unusedPhotos';
 
 const market = serverForTests();
@@ -15,6 +19,13 @@ const withNewPhoto = async seller => ({ ...seller, photo: await seller.upload() 
 
 async function tablesHolding(text) {
   return Object.entries(await everyRow(market.ctx.db)).flatMap(([table, rows]) => (rows.some(row => row.includes(text)) ? table : []));
+}
+
+async function daysAfterClosing(days) {
+  const earlier = column => sql`${column} - make_interval(days => ${days})`;
+  await market.ctx.db.update(shops).set({ closedAt: earlier(shops.closedAt) });
+  await market.ctx.db.update(formerShopDetails).set({ until: earlier(formerShopDetails.until) });
+  for (const job of [forgetClosedShops, forgetOldDetails, clearUnusedPhotos]) await job(market.ctx);
 }
 
 describe('deleting an account', () => {
@@ -38,7 +49,7 @@ describe('deleting an account', () => {
     await socketClosed;
     expect(await statusOf('/me', owner)).toBe(401);
     expect((await market.guest.send('POST', '/auth/refresh', { refreshToken: owner.refreshToken })).status).toBe(401);
-    for (const trace of [owner.phone, 'Nzuzi', PRIVATE]) expect([trace, await tablesHolding(trace)]).toEqual([trace, []]);
+    for (const trace of ['Nzuzi', PRIVATE]) expect([trace, await tablesHolding(trace)]).toEqual([trace, []]);
     for (const path of [
       `/listings/${id}`,
       `/shops/${owner.shop.id}`,
@@ -48,7 +59,10 @@ describe('deleting an account', () => {
       expect([path, await statusOf(path)]).toEqual([path, 404]);
     }
     expect((await market.guest.get('/feed')).items.map(card => card.id)).not.toContain(id);
-    expect(await isServed(owner.photo)).toBe(false);
+    expect(await tablesHolding(owner.phone)).toEqual(['former_shop_details']);
+    await daysAfterClosing(91);
+    expect([await tablesHolding(owner.phone), await isServed(owner.photo)]).toEqual([[], false]);
+    expect((await partner.send('POST', '/reports', { targetType: 'listing', targetId: id, reason: 'scam' })).status).toBe(404);
     expect((await partner.get(`/shops/${partner.shop.id}`)).followerCount).toBe(0);
     expect([(await partner.get('/cart')).groups, (await partner.get('/me/follows')).items]).toEqual([[], []]);
 
@@ -102,6 +116,28 @@ describe('deleting an account', () => {
     const cheat = await market.seller();
     await reportAndDecide(market, cheat.shop, 'suspend', 'Arnaque');
     await cheat.delete('/me');
+    await expectBarred(cheat);
+  });
+
+  test('leaves what was published open to a report for 90 days, and to a suspension until that is decided', async () => {
+    const [cheat, victim] = [await market.seller(), await market.buyer()];
+    const item = await market.publish(cheat, { description: 'Acompte exigé' });
+    const unpublished = await cheat.upload();
+    await cheat.patch(`/listings/${item.id}`, { description: 'Jamais approuvé', photos: [unpublished] });
+    await cheat.delete('/me');
+    expect([await tablesHolding('Jamais approuvé'), await isServed(unpublished)]).toEqual([[], false]);
+
+    await daysAfterClosing(89);
+    await report(victim, item, { version: item.version });
+    await daysAfterClosing(2);
+
+    const [{ evidence }] = (await openCase(market, item)).reports;
+    expect(evidence).toMatchObject({
+      listing: { description: 'Acompte exigé', photos: [{ key: cheat.photo.key }] },
+      formerly: [{ callPhone: cheat.phone, whatsappPhone: cheat.phone }],
+    });
+    expect(await isServed(cheat.photo)).toBe(true);
+    await decide(market, item, 'suspend', 'Arnaque');
     await expectBarred(cheat);
   });
 

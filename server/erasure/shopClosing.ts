@@ -1,18 +1,22 @@
-import { and, eq, isNotNull, isNull, notExists, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, notExists, sql } from 'drizzle-orm';
 import { expenses, invoices, payments, promotions, services } from '../db/tables/business';
-import { listings } from '../db/tables/listings';
+import { listings, revisions } from '../db/tables/listings';
 import { orderLines } from '../db/tables/orders';
-import { cases, formerShopDetails } from '../db/tables/reports';
+import { cases } from '../db/tables/reports';
 import { follows, shops, type ShopRow } from '../db/tables/shops';
 import { signal, type Context } from '../http/context';
 import { markStale, MODERATORS } from '../notices/notify';
+import { rememberDetails } from '../shops/formerDetails';
 import { numberHash } from '../shops/suspendedNumbers';
+import { CLOSED_LONG_AGO, deletePhotosOf } from './unusedPhotos';
+
+const NO_NUMBERS = { callPhone: null, whatsappPhone: null };
 
 /** Takes the shop and its offers from view. Its row and name stay, for other people's orders and invoices. */
-export async function closeShop(ctx: Context, { id }: ShopRow, ownerPhone: string): Promise<void> {
+export async function closeShop(ctx: Context, shop: ShopRow, ownerPhone: string): Promise<void> {
+  const { id } = shop;
   const { db } = ctx;
   const now = new Date();
-  const isReported = (await db.$count(cases, and(eq(cases.shopId, id), isNotNull(cases.openedAt)))) > 0;
   await db
     .update(listings)
     .set({ withdrawnAt: now })
@@ -21,26 +25,23 @@ export async function closeShop(ctx: Context, { id }: ShopRow, ownerPhone: strin
     .update(services)
     .set({ withdrawnAt: now })
     .where(and(eq(services.shopId, id), isNull(services.withdrawnAt)));
-  const ownerNumberHash = isReported ? numberHash(ctx, ownerPhone) : null;
+  await rememberDetails(ctx, shop, NO_NUMBERS);
   await db
     .update(shops)
-    .set({ closedAt: now, ownerNumberHash, callPhone: null, whatsappPhone: null, verified: false, followerCount: 0 })
+    .set({ closedAt: now, ownerNumberHash: numberHash(ctx, ownerPhone), ...NO_NUMBERS, verified: false, followerCount: 0 })
     .where(eq(shops.id, id));
   await signal(ctx, 'catalogue', null);
   await markStale(ctx, MODERATORS, '/moderation');
 }
 
-/** Deletes all of a closed shop that nobody else has a part in. */
+/** Deletes all of a closed shop that nobody else has a part in or has seen: a cheated buyer may yet report what was published. */
 export async function emptyShop({ db }: Context, { id }: ShopRow): Promise<void> {
-  const ordered = db
-    .select({ one: sql`1` })
-    .from(orderLines)
-    .where(eq(orderLines.listingId, listings.id));
-  const reported = db
-    .select({ one: sql`1` })
-    .from(cases)
-    .where(eq(cases.targetId, listings.id));
-  await db.delete(listings).where(and(eq(listings.shopId, id), notExists(ordered), notExists(reported)));
+  const isOfShop = eq(listings.shopId, id);
+  await db.delete(listings).where(and(isOfShop, isNull(listings.publishedVersion)));
+  const published = sql`${listings.publishedVersion}`;
+  await db.update(listings).set({ workingVersion: published, submittedVersion: published }).where(isOfShop);
+  const kept = db.select({ id: listings.id }).from(listings).where(isOfShop);
+  await db.delete(revisions).where(and(inArray(revisions.listingId, kept), isNull(revisions.approvedAt)));
 
   const clientsInvoice = db
     .select({ one: sql`1` })
@@ -48,5 +49,27 @@ export async function emptyShop({ db }: Context, { id }: ShopRow): Promise<void>
     .where(and(eq(invoices.id, payments.invoiceId), isNotNull(invoices.buyerId)));
   await db.delete(payments).where(and(eq(payments.shopId, id), notExists(clientsInvoice)));
   await db.delete(invoices).where(and(eq(invoices.shopId, id), isNull(invoices.buyerId)));
-  for (const table of [expenses, promotions, follows, formerShopDetails]) await db.delete(table).where(eq(table.shopId, id));
+  for (const table of [expenses, promotions, follows]) await db.delete(table).where(eq(table.shopId, id));
+}
+
+/** Ends the time in which a closed shop's buyers can report what it published. A case still open puts that off until it is decided. */
+export async function forgetClosedShops(ctx: Context): Promise<void> {
+  const { db } = ctx;
+  const one = { one: sql`1` };
+  const openCase = db
+    .select(one)
+    .from(cases)
+    .where(and(eq(cases.shopId, shops.id), isNotNull(cases.openedAt)));
+  const ordered = db.select(one).from(orderLines).where(eq(orderLines.listingId, listings.id));
+  const reported = db.select(one).from(cases).where(eq(cases.targetId, listings.id));
+  const due = await db
+    .select()
+    .from(shops)
+    .where(and(CLOSED_LONG_AGO, isNotNull(shops.ownerNumberHash), notExists(openCase)));
+  for (const { id, ownerId } of due) {
+    await db.delete(listings).where(and(eq(listings.shopId, id), notExists(ordered), notExists(reported)));
+    await deletePhotosOf(ctx, ownerId);
+    // Last, so that a run cut short finds the shop again.
+    await db.update(shops).set({ ownerNumberHash: null }).where(eq(shops.id, id));
+  }
 }

@@ -16,11 +16,11 @@ const among = (keys: SQL) => sql`exists (select from (${keys}) as used (key) whe
 
 /** Shown by a report's evidence or by an order, which outlast their photo's owner. */
 const OTHERS_NEED = sql`select ${keptPhotos.key} from ${keptPhotos} union all select ${orderLines.photo} ->> 'key' from ${orderLines}`;
-const OWNERS_USE = sql`select ${users.avatarKey} from ${users}
-  union all select jsonb_array_elements(${revisions.content} -> 'photos') ->> 'key' from ${revisions}
-  where not exists (select from ${listings} join ${shops} on ${shops.id} = ${listings.shopId}
-    where ${listings.id} = ${revisions.listingId} and ${shops.closedAt} is not null)`;
-const IN_USE = among(sql`${OTHERS_NEED} union all ${OWNERS_USE}`);
+export const CLOSED_LONG_AGO = lt(shops.closedAt, sql`now() - make_interval(days => ${LIMITS.evidenceDays})`);
+const IN_LISTINGS = sql`select jsonb_array_elements(${revisions.content} -> 'photos') ->> 'key' from ${revisions}
+  join ${listings} on ${listings.id} = ${revisions.listingId} join ${shops} on ${shops.id} = ${listings.shopId}
+  where (${CLOSED_LONG_AGO}) is not true`;
+const IN_USE = among(sql`${OTHERS_NEED} union all select ${users.avatarKey} from ${users} union all ${IN_LISTINGS}`);
 
 /** The files go before the deletion commits, so that a crash leaves rows to be found again, not pictures that nothing can remove. */
 const deletePhotos = (ctx: Context, which: SQL | undefined): Promise<void> =>
@@ -45,4 +45,7 @@ export async function clearUnusedPhotos(ctx: Context): Promise<void> {
 
 /** For a deleted account. Whatever a crash leaves here, the clearing finds. */
 export const deletePhotosOf = (ctx: Context, ownerId: string): Promise<void> =>
-  deletePhotos(ctx, and(eq(media.ownerId, ownerId), not(among(OTHERS_NEED))));
+  deletePhotos(
+    ctx,
+    and(eq(media.ownerId, ownerId), not(among(sql`${OTHERS_NEED} union all ${IN_LISTINGS} and ${shops.ownerId} = ${ownerId}`)))
+  );

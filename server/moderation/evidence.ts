@@ -1,5 +1,6 @@
 import type { Evidence } from '@marketplace/contract/api/moderation';
 import type { NamedTarget, Target } from '@marketplace/contract/api/reports';
+import { LIMITS } from '@marketplace/contract/limits';
 import { photoPath } from '@marketplace/contract/references';
 import { and, desc, eq, gt, isNotNull, lt, sql } from 'drizzle-orm';
 import { asPublished, isListingShop } from '../catalogue/cards';
@@ -16,7 +17,7 @@ import { isShopOwner, shopProfileColumns, type ShopProfileRow } from '../shops/q
 
 const GOODS_KEPT = 24;
 const FORMER_DETAILS_KEPT = 20;
-const FORMER_DETAILS_SINCE = sql`now() - interval '90 days'`;
+const FORMER_DETAILS_SINCE = sql`now() - make_interval(days => ${LIMITS.evidenceDays})`;
 
 export interface Subject extends ShopProfileRow {
   listing?: ListingRow;

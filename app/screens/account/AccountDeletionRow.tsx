@@ -1,3 +1,4 @@
+import { LIMITS } from '@marketplace/contract/limits';
 import { mdiDeleteOutline } from '@mdi/js';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
@@ -13,7 +14,7 @@ export function AccountDeletionRow() {
       <ConfirmSheet
         visible={deletion.isAsking}
         title={t('account.deleteQuestion')}
-        message={t('account.deleteHint')}
+        message={t('account.deleteHint', { days: LIMITS.evidenceDays })}
         confirmLabel={t('account.deleteForGood')}
         danger
         busy={deletion.isDeleting}

@@ -16,7 +16,7 @@ export const shops = pgTable(
     suspendedAt: instant(),
     /** Its owner deleted their account. */
     closedAt: instant(),
-    /** Kept if they did so with a report still open, so that a suspension decided afterwards holds against their number. */
+    /** Kept while the closed shop can still be reported or judged, so that a late suspension holds against their number. */
     ownerNumberHash: text(),
     followerCount: integer().notNull().default(0),
     ratingSum: integer().notNull().default(0),
