@@ -1,5 +1,5 @@
 import { newPhone } from '../server/testing/people';
-import { DESKTOP, expect, expectAccessible, shown, test } from './support/fixtures';
+import { DESKTOP, enterPhoneAndCode, expect, expectAccessible, shown, test } from './support/fixtures';
 import { watchOutsideLinks } from './support/outsideLinks';
 
 const TITLE = 'Robe "été" & sac #2, 100% + 🎁';
@@ -168,4 +168,16 @@ test('a seller chooses which numbers to publish, and confirms another one by SMS
   expect(await numbers()).toMatchObject({ callPhone: owner.phone, whatsappPhone: null });
   await page.getByRole('textbox', { name: '6-digit code' }).fill('123456');
   await expect.poll(numbers).toMatchObject({ callPhone: null, whatsappPhone: other });
+});
+
+test('a guest sent to sign-in by the daily limit is told why, and comes back to the item', async ({ page, market, openAs }) => {
+  const [{ item, path, seller }, buyer] = [await listed(market), await market.buyer()];
+  await page.goto(`/sign-in?item=${item.ref}`);
+  await expect(page.getByText('Many sellers were contacted from your network today.')).toBeVisible();
+  await enterPhoneAndCode(page, buyer.phone);
+  await expect(page).toHaveURL(path);
+  await expect(button(page, 'Call')).toBeVisible();
+
+  // The server takes everyone on a shared page for a guest, so someone signed in can be sent there too.
+  await expect(await openAs(await market.buyer(), `/sign-in?shop=${seller.shop.id}`)).toHaveURL(`/shop/${seller.shop.id}`);
 });

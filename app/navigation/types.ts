@@ -15,7 +15,8 @@ declare global {
     Shop: { id: string };
     Favourites: { show?: string } | undefined;
 
-    SignIn: undefined;
+    /** The shared page on which a guest met the daily limit on numbers. */
+    SignIn: { item?: string; shop?: string } | undefined;
     Profile: undefined;
     Preferences: undefined;
     Notices: undefined;

@@ -60,6 +60,12 @@ describe('the daily limit', () => {
     for (const path of [a, b]) await market.guest.get(path);
     expect((await market.guest.send('GET', c)).body.code).toBe('contact_needs_account');
     expect(await statusOf(await market.buyer(), c)).toBe(200);
+
+    const seller = await market.seller();
+    const pages = { item: (await market.publish(seller)).ref, shop: seller.shop.id };
+    for (const [page, id] of Object.entries(pages)) {
+      expect((await market.guest.send('GET', `/${page}/${id}/call`)).headers.get('location')).toBe(`/sign-in?${page}=${id}`);
+    }
   });
 });
 

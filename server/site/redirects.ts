@@ -34,9 +34,10 @@ async function shopLink(ctx: Context, visitor: Visitor, shopId: string, channel:
   return phone ? linkTo(channel, phone, shopMessage(shop, readerOf(ctx, visitor.request))) : shopPath(shopId);
 }
 
-async function redirect(reply: FastifyReply, link: Promise<string>): Promise<FastifyReply> {
+/** `from` names the page to come back to, should the guest have to sign in. */
+async function redirect(reply: FastifyReply, from: { item: string } | { shop: string }, link: Promise<string>): Promise<FastifyReply> {
   const address = await link.catch((error: unknown) => {
-    if (error instanceof Refusal && error.reply.code === 'contact_needs_account') return '/sign-in';
+    if (error instanceof Refusal && error.reply.code === 'contact_needs_account') return `/sign-in?${new URLSearchParams(from)}`;
     if (isNotFound(error) && wantsPage(reply.request)) return reply.request.url.replace(/\/\w+(\?.*)?$/, '');
     throw error;
   });
@@ -45,8 +46,16 @@ async function redirect(reply: FastifyReply, link: Promise<string>): Promise<Fas
 
 /** Call and WhatsApp for a page without JavaScript, which keeps the number out of its HTML. */
 export function redirectRoutes(route: Route): void {
-  route('GET /item/:ref/call', (ctx, asked) => redirect(asked.reply, itemLink(ctx, asked, asked.params.ref, 'call')));
-  route('GET /item/:ref/whatsapp', (ctx, asked) => redirect(asked.reply, itemLink(ctx, asked, asked.params.ref, 'whatsapp', asked.query)));
-  route('GET /shop/:id/call', (ctx, asked) => redirect(asked.reply, shopLink(ctx, asked, asked.params.id, 'call')));
-  route('GET /shop/:id/whatsapp', (ctx, asked) => redirect(asked.reply, shopLink(ctx, asked, asked.params.id, 'whatsapp')));
+  route('GET /item/:ref/call', (ctx, asked) =>
+    redirect(asked.reply, { item: asked.params.ref }, itemLink(ctx, asked, asked.params.ref, 'call'))
+  );
+  route('GET /item/:ref/whatsapp', (ctx, asked) =>
+    redirect(asked.reply, { item: asked.params.ref }, itemLink(ctx, asked, asked.params.ref, 'whatsapp', asked.query))
+  );
+  route('GET /shop/:id/call', (ctx, asked) =>
+    redirect(asked.reply, { shop: asked.params.id }, shopLink(ctx, asked, asked.params.id, 'call'))
+  );
+  route('GET /shop/:id/whatsapp', (ctx, asked) =>
+    redirect(asked.reply, { shop: asked.params.id }, shopLink(ctx, asked, asked.params.id, 'whatsapp'))
+  );
 }

@@ -1,11 +1,13 @@
 import type { User } from '@marketplace/contract/api/accounts';
 import { Brand } from '../../components/Brand';
 import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { usePhoneSignIn } from '../../hooks/session/usePhoneSignIn';
 import { useProfileForm } from '../../hooks/session/useProfileForm';
 import { useReturnAfterSignIn } from '../../hooks/session/useReturnAfterSignIn';
 import { hasProfile, useUser } from '../../hooks/session/useUser';
+import { useScreenParams } from '../../hooks/useGo';
 import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../hooks/useWords';
 import { ProfileFields } from '../account/ProfileFields';
@@ -19,6 +21,7 @@ export function SignInScreen() {
   const { isDesktop } = useWidth();
   const user = useUser();
   const signIn = usePhoneSignIn();
+  const [{ item, shop }] = useScreenParams('SignIn');
   useReturnAfterSignIn();
 
   function step() {
@@ -34,6 +37,7 @@ export function SignInScreen() {
       plain
       onBack={signIn.sentTo && !user ? signIn.changeNumber : undefined}
     >
+      {Boolean(item ?? shop) && !user && <Callout text={t('errors.refusal.contact_needs_account')} />}
       {step()}
     </ScreenFrame>
   );
