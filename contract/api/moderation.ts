@@ -87,6 +87,8 @@ const caseFile = caseSummary.extend({
   /** The open ones first, and of those the ones with a note. `GET /moderation/cases/:id/reports` pages through all. */
   reports: z.array(caseReport),
   reportCount: z.int(),
+  /** The version made by the latest decision, reversal or answer. No decision can rest on an older one. */
+  turnVersion: z.int(),
   now: evidence,
   listingState: z.enum([...LISTING_STATES, 'withdrawn']).nullable(),
   shop: shopRecord,
@@ -101,7 +103,13 @@ const listingDecision = z
   .refine(body => body.decision !== 'needs_fix' || body.note, noteRequired);
 
 const caseDecision = z
-  .object({ outcome: caseOutcome, version, note: note.optional() })
+  .object({
+    outcome: caseOutcome,
+    version,
+    note: note.optional(),
+    /** Reports sent or changed since `version` stay open, and do not make it stale. */
+    leaveNewer: z.boolean().optional(),
+  })
   .refine(body => body.outcome !== 'needs_fix' || body.note, noteRequired);
 
 const access = 'moderator';

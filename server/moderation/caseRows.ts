@@ -1,6 +1,6 @@
 import type { NamedTarget } from '@marketplace/contract/api/reports';
 import type { ReportReason } from '@marketplace/contract/reporting';
-import { and, count, eq, isNull, ne, sql, type Column } from 'drizzle-orm';
+import { and, count, eq, isNull, lte, ne, sql, type Column, type SQL } from 'drizzle-orm';
 import { theRow } from '../db/database';
 import { cases, reports, type CaseRow } from '../db/tables/reports';
 import { shops, type ShopRow } from '../db/tables/shops';
@@ -10,6 +10,9 @@ import { markStale, MODERATORS } from '../notices/notify';
 import { tally } from './ranking';
 
 export const isOpenReportOf = (caseId: string) => and(eq(reports.caseId, caseId), isNull(reports.outcome));
+
+/** The open reports that a moderator who read `version` of the case has seen as they now read. */
+export const isSeenReportOf = (caseId: string, version: number) => and(isOpenReportOf(caseId), lte(reports.caseVersion, version));
 
 /** A moderator who also sells must not learn who reported their shop, from a case or from a colleague's note. */
 export const isOthersShop = (shopId: Column, moderatorId: string) =>
@@ -35,18 +38,28 @@ export async function lockCaseOf({ db }: Context, target: NamedTarget, reason: R
   );
 }
 
-/** Ranks the case afresh and gives it a new version, so that no decision rests on an older view of it. */
-export async function recount(ctx: Context, row: CaseRow): Promise<void> {
+export const nextVersionOf = (row: CaseRow): number => row.version + 1;
+
+export async function tallyOf(ctx: Context, row: CaseRow, which: SQL | undefined) {
   const groups = await ctx.db
     .select({ reason: reports.reason, dealing: reports.dealing, count: count() })
     .from(reports)
-    .where(isOpenReportOf(row.id))
+    .where(which)
     .groupBy(reports.reason, reports.dealing);
-  const { answered, title, pictureUrl } = row;
-  const openedAt = groups.length || answered ? (row.openedAt ?? new Date()) : null;
+  return tally(groups, row.reason);
+}
+
+/** Ranks the case afresh and gives it a new version. */
+export async function recount(ctx: Context, row: CaseRow): Promise<void> {
+  const open = await tallyOf(ctx, row, isOpenReportOf(row.id));
+  const { answered, title, pictureUrl, turnVersion } = row;
+  const openedAt = open.reporterCount || answered ? (row.openedAt ?? new Date()) : null;
   await ctx.db
     .update(cases)
-    .set({ ...tally(groups, row.reason), answered, title, pictureUrl, openedAt, version: row.version + 1 })
+    .set({ ...open, answered, title, pictureUrl, openedAt, turnVersion, version: nextVersionOf(row) })
     .where(eq(cases.id, row.id));
   await markStale(ctx, MODERATORS, '/moderation');
 }
+
+/** Recounts after a decision, a reversal or an answer, so that no decision rests on a view from before it. */
+export const endTurn = (ctx: Context, row: CaseRow): Promise<void> => recount(ctx, { ...row, turnVersion: nextVersionOf(row) });

@@ -85,7 +85,7 @@ export async function caseReports(ctx: Context, moderatorId: string, caseId: str
 }
 
 export async function caseFileOf(ctx: Context, moderatorId: string, caseId: string): Promise<CaseFile> {
-  // The version is read first: a report that lands meanwhile makes it stale, and is never settled unseen.
+  // The version is read first: a report that lands meanwhile is newer than it, and is never settled unseen.
   const row = await caseSeenBy(ctx, moderatorId, caseId);
   const shown = await selectReports(ctx)
     .where(eq(reports.caseId, caseId))
@@ -98,6 +98,7 @@ export async function caseFileOf(ctx: Context, moderatorId: string, caseId: stri
     ...presentCase(row),
     reports: shown.map(presentCaseReport),
     reportCount: await ctx.db.$count(reports, eq(reports.caseId, caseId)),
+    turnVersion: row.turnVersion,
     now: await evidenceOf(ctx, subject, latest),
     listingState: listing ? (listing.withdrawnAt && listing.state !== 'removed' ? 'withdrawn' : listing.state) : null,
     shop: await shopRecordOf(ctx, row.shopId),

@@ -12,7 +12,7 @@ import { signal, transaction, type Context } from '../http/context';
 import { pageByTime } from '../http/paging';
 import { found, Refusal } from '../http/refusal';
 import { markStale } from '../notices/notify';
-import { isOpenReportOf, lockCase, lockCaseOf, recount, refuseOwnShop } from './caseRows';
+import { isOpenReportOf, lockCase, lockCaseOf, nextVersionOf, recount, refuseOwnShop } from './caseRows';
 import { dealingOf } from './dealings';
 import { evidenceOf, keepPhotos, namedListing, namedShop, namedTargetOf, subjectOf } from './evidence';
 
@@ -63,13 +63,14 @@ export const fileReport = (ctx: Context, reporterId: string, sent: Parsed<'POST 
     const said = {
       reason: sent.reason,
       note: (sent.note === undefined ? open?.note : sent.note) || null,
+      caseVersion: nextVersionOf(locked),
       dealing: await dealingOf(tx, reporterId, subject.shop.id, sent.contacted || open?.dealing === 'contacted'),
     };
     if (open && open.reason === said.reason && open.note === said.note && open.dealing === said.dealing) return presentReport(open);
 
     let report = open && { ...open, ...said };
     if (report) {
-      // Each change makes the moderator look again, so endless changes could keep a case from being decided.
+      // A changed report must be read again, so endless changes could keep it open for ever.
       await spendAllowance(tx, `report-changes:${report.id}`, LIMITS.changesPerReportPerDay, DAY);
       await tx.db.update(reports).set(said).where(eq(reports.id, report.id));
     } else {

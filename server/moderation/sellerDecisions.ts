@@ -9,7 +9,7 @@ import { transaction, type Context } from '../http/context';
 import { pageByTime } from '../http/paging';
 import { found, Refusal } from '../http/refusal';
 import { markStale, notify } from '../notices/notify';
-import { lockCase, recount } from './caseRows';
+import { endTurn, lockCase } from './caseRows';
 import { decisionFacts } from './log';
 
 const canAnswer = (row: DecisionRow) => isSanction(row.action) && row.answer === null && !row.reversed;
@@ -56,7 +56,7 @@ export const answerDecision = (ctx: Context, sellerId: string, id: string, answe
     if (decision.answer === answer) return presentToSeller(decision);
     if (!canAnswer(decision)) throw new Refusal(decision.answer === null ? 'wrong_state' : 'already_answered');
     await tx.db.update(decisions).set({ answer }).where(eq(decisions.id, id));
-    await recount(tx, { ...locked, answered: true });
+    await endTurn(tx, { ...locked, answered: true });
     await markStale(tx, sellerId, '/me/decisions');
     return presentToSeller({ ...decision, answer });
   });

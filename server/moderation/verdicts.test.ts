@@ -58,6 +58,29 @@ test('a decision on an older view is a 409, and of two at once only one stands',
   expect((await buyer.get('/me/notices')).items).toHaveLength(1);
 });
 
+test('with leaveNewer, reports that keep coming cannot hold up a decision, which settles only those seen', async () => {
+  const { seller, buyer, moderator, listing } = await scene();
+  const [rewriter, latecomer] = [await market.buyer(), await market.buyer()];
+  for (const person of [buyer, rewriter]) await report(person, listing, { reason: 'wrong_info' });
+  const { id, version } = await openCase(market, listing);
+  await report(rewriter, listing, { reason: 'wrong_info', note: 'Autre chose' });
+  await report(latecomer, listing, { reason: 'scam' });
+  const send = fields => moderator.send('POST', `/moderation/cases/${id}/decision`, { outcome: 'remove', leaveNewer: true, ...fields });
+
+  expect((await send({ version: version + 3 })).status).toBe(409);
+  const { body: after } = await send({ version });
+  expect(after).toMatchObject({ status: 'open', reporterCount: 2, listingState: 'removed' });
+  const outcomeOf = async person => (await person.get('/me/reports')).items[0].outcome;
+  expect(await Promise.all([buyer, rewriter, latecomer].map(outcomeOf))).toEqual(['remove', null, null]);
+  const decision = await lastDecision(seller);
+  expect(decision.reason).toBe('wrong_info');
+
+  // A colleague's decision and the seller's answer must still be read first.
+  expect((await send({ version: version + 2 })).status).toBe(409);
+  await seller.post(`/me/decisions/${decision.id}/answer`, { answer: 'Le prix est juste' });
+  expect((await send({ version: after.version })).status).toBe(409);
+});
+
 test('a moderator neither sees nor decides anything about their own shop', async () => {
   const { seller, buyer, listing } = await scene();
   await appointed(seller);

@@ -2,14 +2,14 @@ import type { Parsed } from '@marketplace/contract/api/index';
 import type { CaseFile, LoggedDecision } from '@marketplace/contract/api/moderation';
 import type { ListingState } from '@marketplace/contract/listingStates';
 import { isReversible, isSanction, outcomesFor, type CaseOutcome, type DecisionAction } from '@marketplace/contract/reporting';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { changeListing, lockListing, stateAfter } from '../catalogue/listingRows';
 import { theRow } from '../db/database';
 import { decisions, reports, type CaseRow } from '../db/tables/reports';
 import { transaction, type Context } from '../http/context';
 import { found, Refusal, refuseProblems, refuseStale } from '../http/refusal';
 import { notify } from '../notices/notify';
-import { isOpenReportOf, lockCase, recount, refuseOwnShop } from './caseRows';
+import { endTurn, isSeenReportOf, lockCase, refuseOwnShop, tallyOf } from './caseRows';
 import { caseFileOf } from './cases';
 import { namedShop, namedTargetOf, subjectOf } from './evidence';
 import { logDecision, readLog } from './log';
@@ -43,34 +43,38 @@ async function carryOut(ctx: Context, row: CaseRow, outcome: CaseOutcome, note: 
   return { action: correction, state };
 }
 
-async function settleReports(ctx: Context, caseId: string, outcome: CaseOutcome, decisionId: string): Promise<void> {
+async function settleReports(ctx: Context, which: SQL | undefined, outcome: CaseOutcome, decisionId: string): Promise<void> {
   const settled = await ctx.db
     .update(reports)
     .set({ outcome, decisionId })
-    .where(isOpenReportOf(caseId))
+    .where(which)
     .returning({ reportId: reports.id, reporterId: reports.reporterId, title: reports.title });
   for (const { reporterId, ...report } of settled) await notify(ctx, reporterId, { type: 'report.decided', ...report, outcome });
 }
 
 type Verdict = Parsed<'POST /moderation/cases/:id/decision', 'body'>;
 
-export const decideCase = (ctx: Context, moderatorId: string, caseId: string, { outcome, version, note }: Verdict): Promise<CaseFile> =>
+export const decideCase = (ctx: Context, moderatorId: string, caseId: string, verdict: Verdict): Promise<CaseFile> =>
   transaction(ctx, async tx => {
+    const { outcome, version, note, leaveNewer } = verdict;
     const row = await lockCase(tx, caseId);
     const subject = await subjectOf(tx, row);
     refuseOwnShop(subject.shop, moderatorId);
     if (!row.openedAt) throw new Refusal('already_decided');
-    refuseStale(version, row.version);
+    const onlyReportsChanged = version >= row.turnVersion && version < row.version;
+    if (!(leaveNewer && onlyReportsChanged)) refuseStale(version, row.version);
     if (!outcomesFor(row.targetType).includes(outcome)) refuseProblems({ outcome: 'unknown_value' });
 
+    const isSeen = isSeenReportOf(caseId, version);
+    const seen = await tallyOf(tx, row, isSeen);
     const { action, formerState, state } = await carryOut(tx, row, outcome, note || null);
     // News of a dismissed report would change nothing for the seller, and set them guessing at who sent it.
     const sellerTold = isSanction(action) || row.answered;
     const target = outcome === 'suspend' ? namedShop(subject) : namedTargetOf(row);
-    const decision = await logDecision(tx, { ...target, moderatorId, caseId, action, reason: row.reason, note, formerState, sellerTold });
+    const decision = await logDecision(tx, { ...target, moderatorId, caseId, action, reason: seen.reason, note, formerState, sellerTold });
     if (sellerTold) await tellSeller(tx, subject.shop, decision, state);
-    await settleReports(tx, caseId, outcome, decision.id);
-    await recount(tx, { ...row, answered: false });
+    await settleReports(tx, isSeen, outcome, decision.id);
+    await endTurn(tx, { ...row, answered: false, openedAt: null });
     return caseFileOf(tx, moderatorId, caseId);
   });
 
@@ -100,6 +104,6 @@ export const reverseDecision = (ctx: Context, moderatorId: string, id: string, n
       sellerTold: true,
     });
     await tellSeller(tx, shop, reversal, state);
-    await recount(tx, { ...row, answered: row.answered && undone.answer === null });
+    await endTurn(tx, { ...row, answered: row.answered && undone.answer === null });
     return theRow((await readLog(tx, eq(decisions.id, reversal.id), { limit: 1 })).items);
   });

@@ -19,6 +19,8 @@ export interface Deciding {
   write: { isPending: boolean; error: unknown; reset: () => void };
   /** Set while the item is newer than the one that was opened. */
   acknowledgeChange?: () => void;
+  /** Set instead while only a case's reports are newer. They stay open unless acknowledged, and hold up nothing. */
+  acknowledgeReports?: () => void;
 }
 
 /** A decision names the version that the moderator read, which a live update does not advance for them. */
@@ -73,9 +75,13 @@ export function useCaseDecision(file: CaseFile, onDecided: () => void): Deciding
   for (const outcome of outcomesFor(file.targetType)) {
     const action = actionFor(outcome, file);
     if (action)
-      choices.set(action, { action, decide: note => write.mutate({ params: { id: file.id }, body: { outcome, version: seen, note } }) });
+      choices.set(action, {
+        action,
+        decide: note => write.mutate({ params: { id: file.id }, body: { outcome, version: seen, note, leaveNewer: true } }),
+      });
   }
-  return { choices: [...choices.values()], write, acknowledgeChange };
+  const news = seen < file.turnVersion ? { acknowledgeChange } : { acknowledgeReports: acknowledgeChange };
+  return { choices: [...choices.values()], write, ...news };
 }
 
 export function useReversal({ id, title }: LoggedDecision): Deciding {

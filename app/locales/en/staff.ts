@@ -13,6 +13,8 @@ export const staff = {
   next: 'Go to the next',
   changed: 'This changed while you had it open. Read it again before you decide.',
   changedSeen: 'I have read it again',
+  newReports: 'The reports changed while you were reading. Newer ones will stay open.',
+  newReportsSeen: 'I have read them: include them',
   ownShop: 'This is your own shop: another moderator decides.',
 
   edited: 'Edit',

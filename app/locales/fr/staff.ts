@@ -16,6 +16,8 @@ export const staff: Wording<typeof english> = {
   next: 'Passer à la suite',
   changed: 'Ceci a changé pendant votre lecture. Relisez avant de décider.',
   changedSeen: 'J’ai relu',
+  newReports: 'Les signalements ont changé pendant votre lecture. Les nouveaux resteront ouverts.',
+  newReportsSeen: 'Je les ai lus : les inclure',
   ownShop: 'C’est votre propre boutique : un autre modérateur décide.',
 
   edited: 'Modification',

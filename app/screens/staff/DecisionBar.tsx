@@ -24,7 +24,7 @@ const LOOKS: Record<DecisionAction, { variant: ComponentProps<typeof Button>['va
 };
 
 /** The buttons of a decision, their keys, and the sheet that asks for its note. An approval asks nothing. */
-export function DecisionBar({ choices, write, acknowledgeChange }: Deciding) {
+export function DecisionBar({ choices, write, acknowledgeChange, acknowledgeReports }: Deciding) {
   const { t } = useWords();
   const { isDesktop } = useWidth();
   const [asked, setAsked] = useState<{ action: Exclude<DecisionAction, 'approve'>; visible: boolean }>();
@@ -45,6 +45,11 @@ export function DecisionBar({ choices, write, acknowledgeChange }: Deciding) {
   return (
     <Column gap="sm">
       {error && !isAsking ? <Callout tone="danger" text={failureText(error)} /> : null}
+      {acknowledgeReports && (
+        <Callout text={t('staff.newReports')}>
+          <Button label={t('staff.newReportsSeen')} variant="secondary" compact onPress={acknowledgeReports} />
+        </Callout>
+      )}
       {acknowledgeChange ? (
         <Callout tone="warning" text={t('staff.changed')}>
           <Button

@@ -275,6 +275,7 @@ CREATE TABLE "cases" (
 	"title" text NOT NULL,
 	"picture_url" text,
 	"version" integer DEFAULT 0 NOT NULL,
+	"turn_version" integer DEFAULT 0 NOT NULL,
 	"opened_at" timestamp (3) with time zone,
 	"answered" boolean DEFAULT false NOT NULL,
 	"reason" text NOT NULL,
@@ -335,6 +336,7 @@ CREATE TABLE "reports" (
 	"note" text,
 	"dealing" text NOT NULL,
 	"evidence" jsonb NOT NULL,
+	"case_version" integer DEFAULT 0 NOT NULL,
 	"outcome" text,
 	"decision_id" text,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL

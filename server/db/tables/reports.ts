@@ -23,6 +23,8 @@ export const cases = pgTable(
     id: idColumn(),
     ...targetColumns(),
     version: integer().notNull().default(0),
+    /** The version made by the latest decision, reversal or answer. Only reports have changed since. */
+    turnVersion: integer().notNull().default(0),
     /** Null while nothing awaits a decision. */
     openedAt: instant(),
     answered: boolean().notNull().default(false),
@@ -77,6 +79,8 @@ export const reports = pgTable(
     note: text(),
     dealing: text().$type<Dealing>().notNull(),
     evidence: jsonb().$type<Evidence>().notNull(),
+    /** The first version of the case to show the report as it now reads. */
+    caseVersion: integer().notNull().default(0),
     /** Both null while the report is open. */
     outcome: text().$type<CaseOutcome>(),
     decisionId: text().references(() => decisions.id),
