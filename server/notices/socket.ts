@@ -1,3 +1,4 @@
+import { HEARTBEAT } from '@marketplace/contract/heartbeat';
 import { LIMITS } from '@marketplace/contract/limits';
 import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
@@ -11,6 +12,7 @@ const PING_MS = 30_000;
 function watchLiveness(socket: WebSocket): void {
   let answered = true;
   socket.on('pong', () => (answered = true));
+  socket.on('message', message => String(message) === HEARTBEAT.ask && socket.send(HEARTBEAT.answer));
   const timer = setInterval(() => {
     if (!answered) return socket.terminate();
     answered = false;

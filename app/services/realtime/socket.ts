@@ -1,8 +1,11 @@
 import type { SocketEvent } from '@marketplace/contract/api/notices';
+import { HEARTBEAT } from '@marketplace/contract/heartbeat';
 import { serverUrl } from '../../utils/serverUrl';
 
 const FIRST_DELAY_MS = 1000;
 const LONGEST_DELAY_MS = 30_000;
+const ASK_AFTER_SILENCE_MS = 30_000;
+const ANSWER_WITHIN_MS = 15_000;
 
 /** Doubles with each failure. The jitter keeps phones from all returning at once after a restart of the server. */
 export const reconnectDelay = (failures: number, random: number = Math.random()): number =>
@@ -24,19 +27,44 @@ export function createEventSocket(accessToken: (checked: boolean) => Promise<str
     let failures = 0;
     let stopped = false;
 
+    /** One thing at a time is waited for: the next attempt, an answer, or the end of a silence. */
+    function after(delay: number, action: () => void) {
+      clearTimeout(timer);
+      timer = setTimeout(action, delay);
+    }
+
+    // A dead line may take minutes to report that it closed, so nothing waits for that.
+    function hangUp() {
+      clearTimeout(timer);
+      if (!socket) return;
+      socket.onopen = socket.onmessage = socket.onclose = null;
+      socket.close();
+      socket = undefined;
+    }
+
     function retry() {
-      if (!stopped) timer = setTimeout(open, reconnectDelay(failures++));
+      hangUp();
+      if (!stopped) after(reconnectDelay(failures++), open);
+    }
+
+    function askIfAlive() {
+      socket?.send(HEARTBEAT.ask);
+      after(ANSWER_WITHIN_MS, retry);
     }
 
     async function open() {
       const token = await accessToken(failures > 0).catch(() => undefined);
       if (stopped || !token) return retry();
       socket = new WebSocket(serverUrl(`/ws?token=${token}`).replace(/^http/, 'ws'));
+      after(ANSWER_WITHIN_MS, retry);
       socket.onopen = () => {
         failures = 0;
+        after(ASK_AFTER_SILENCE_MS, askIfAlive);
         onOpen();
       };
       socket.onmessage = message => {
+        after(ASK_AFTER_SILENCE_MS, askIfAlive);
+        if (message.data === HEARTBEAT.answer) return;
         const event: SocketEvent = JSON.parse(message.data);
         listeners.forEach(listener => listener(event));
       };
@@ -46,8 +74,7 @@ export function createEventSocket(accessToken: (checked: boolean) => Promise<str
     void open();
     return () => {
       stopped = true;
-      clearTimeout(timer);
-      socket?.close();
+      hangUp();
     };
   }
 
