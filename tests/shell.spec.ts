@@ -107,3 +107,41 @@ test('a computer with no network still uses the demo that runs on it', async ({ 
   await expect(page.getByRole('textbox', { name: '6-digit code' })).toBeVisible();
   await expect(shown(page, 'Offline')).toHaveCount(0);
 });
+
+test('with text doubled, the French tabs stay whole and the demo’s mark stays in the margin', async ({ openAs }) => {
+  const page = await openAs(null, '/', { locale: 'fr-FR' });
+  const mark = shown(page, 'Démo');
+  await expect(mark).toBeVisible();
+  await page.addStyleTag({ content: '[dir=auto] { font-size: 24px !important; line-height: 32px !important }' });
+
+  for (const tab of await page.getByRole('tab').all()) {
+    const label = tab.locator('[dir=auto]');
+    await expect.poll(async () => (await label.boundingBox()).width).toBeLessThanOrEqual((await tab.boundingBox()).width);
+    expect(await label.evaluate(text => text.scrollWidth - text.clientWidth)).toBe(0);
+  }
+  const field = await page.getByRole('main').getByRole('button').first().boundingBox();
+  const { x, width } = await mark.boundingBox();
+  expect(x + width).toBeLessThan(Math.min(16, field.x));
+});
+
+test('a socket that falls silent is replaced, and what it missed is fetched', async ({ market, openAs }) => {
+  const seller = await market.seller();
+  const submitted = await market.submit(seller, { title: 'Robe sur ligne muette' });
+  const page = await openAs(seller, '/');
+  const lines = [];
+  await page.routeWebSocket(/\/ws\?/, socket => {
+    const line = { isDead: false, heard: [] };
+    lines.push(line);
+    socket.connectToServer().onMessage(message => line.isDead || (line.heard.push(message), socket.send(message)));
+  });
+  await page.clock.install();
+  await Promise.all([page.waitForResponse('**/devices'), page.goto('/my/listings?state=pending')]);
+  await expect(shown(page, submitted.title)).toBeVisible();
+
+  await page.clock.fastForward(30_000);
+  await expect.poll(() => lines[0].heard).toEqual(['{"type":"pong"}']);
+  lines[0].isDead = true;
+  await market.approve(submitted);
+  await expect.poll(() => page.clock.fastForward(5000).then(() => lines.length), { intervals: [100] }).toBe(2);
+  await expect(shown(page, submitted.title)).toBeHidden();
+});

@@ -11,6 +11,7 @@ import {
 } from '@mdi/js';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText';
+import { BarLabel } from '../components/BarLabel';
 import { CountBadge } from '../components/CountBadge';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -18,7 +19,7 @@ import type { TabName } from '../hooks/useGo';
 import { themedStyles } from '../hooks/useTheme';
 import { useWidth } from '../hooks/useWidth';
 import { useWords } from '../hooks/useWords';
-import { RADIUS, SPACE, TOUCH_TARGET } from '../utils/theme';
+import { RADIUS, SPACE, TOUCH_TARGET, TYPE } from '../utils/theme';
 import type { NamedRoute } from './routeLists';
 
 const ICONS: Record<TabName, [resting: string, current: string]> = {
@@ -31,6 +32,8 @@ const ICONS: Record<TabName, [resting: string, current: string]> = {
 
 // Narrower than this, as in a phone's browser at 200%, five labels cannot be read side by side.
 const LABELS_FROM = 300;
+// "Recherche" then fills its fifth of 360 px.
+const LABEL_GROWTH = 1.1;
 
 const useNoBadge = () => 0;
 
@@ -62,10 +65,15 @@ export function TabButton({ route: { name, useBadge = useNoBadge }, isCurrent, i
         <Icon path={ICONS[name][isCurrent ? 1 : 0]} colour={ink} />
         {!inline && <CountBadge count={count} style={styles.badge} />}
       </View>
-      {width >= LABELS_FROM && (
-        <AppText variant={inline ? 'label' : 'tag'} colour={ink} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
+      {inline && (
+        <AppText variant="label" colour={ink}>
           {label}
         </AppText>
+      )}
+      {!inline && width >= LABELS_FROM && (
+        <BarLabel variant="tag" colour={ink} lineHeight={TYPE.tag.lineHeight} growsTo={LABEL_GROWTH}>
+          {label}
+        </BarLabel>
       )}
       {inline && <CountBadge count={count} />}
     </Touchable>

@@ -18,7 +18,7 @@ const COMMON = `
   .muted { color: var(--muted) }
   .deal { color: var(--deal) }
   .wide { width: 100%; max-width: ${WIDEST}px; margin: 0 auto }
-  .demo { position: absolute; top: 0; left: 0; padding: 0 8px; border-radius: 0 0 8px; font-size: 10px; line-height: 13px; font-weight: 600; letter-spacing: .6px; text-transform: uppercase; background: var(--dealFill); color: var(--onDeal) }
+  .demo { position: absolute; top: 22px; left: -18px; width: 48px; rotate: -90deg; text-align: center; border-radius: 0 0 4px 4px; font-size: 10px; line-height: 12px; font-weight: 600; letter-spacing: .6px; text-transform: uppercase; background: var(--dealFill); color: var(--onDeal) }
 
   header { background: var(--surface); border-bottom: 1px solid var(--border) }
   header .wide { display: flex; align-items: center; gap: 4px; min-height: 56px; padding: 4px }
