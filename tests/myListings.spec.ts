@@ -90,3 +90,14 @@ test('a copy opens as a new draft, and deleting asks first', async ({ market, op
   }
   await expect(shown(page, 'No items yet')).toBeVisible();
 });
+
+test('on their own listing, a seller shares its link and opens the editor', async ({ market, openAs }) => {
+  const seller = await market.seller();
+  const { id } = await market.publish(seller, { title: 'Robe à partager' });
+  const page = await openAs(seller, `/item/${id}`, { permissions: ['clipboard-read', 'clipboard-write'] });
+  await button(page, 'Share').click();
+  await expect(page.getByRole('status')).toContainText('Link copied');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(`${market.url}/item/${id}`);
+  await button(page, 'Edit listing').click();
+  await expect(field(page, 'Title')).toHaveValue('Robe à partager');
+});

@@ -44,6 +44,9 @@ test('check 2: eight photos disable adding, and the dragged one is first after a
 
   const listing = await market.approve(await submit(page, seller));
   expect(widthsOf(listing)).toEqual([303, 301, 302, 304, 305, 306, 307, 308]);
+  const visitor = await openAs(null, `/item/${listing.id}`);
+  const cover = visitor.getByRole('img', { name: 'Photo 1 of 8' });
+  await expect(cover.locator(`img[src*="${listing.photos[0].key}"]`).last()).toBeInViewport();
 });
 
 test('photos are reordered by a finger, and by buttons', async ({ market, openAs }) => {
@@ -92,6 +95,31 @@ test('photos leave upright and at most 1600 px, and are cropped or turned only o
 
   const { photos } = await submit(page, seller);
   expect(photos.map(({ width, height }) => `${width}x${height}`)).toEqual(['600x400', '400x400', '400x600', '1200x1600']);
+});
+
+test('a crop follows the corners that are dragged', async ({ market, openAs }) => {
+  const seller = await market.seller();
+  const page = await openAs(seller, '/my/sell');
+  await fillEssentials(page, 'Photo recadrée', { files: asFile(await plain(800, 800).jpeg().toBuffer()) });
+  await button(page, /^Photo 1/).click();
+  await button(page, 'Crop').click();
+  const [start, end] = [page.getByTestId('crop-left-top'), page.getByTestId('crop-right-bottom')];
+  await start.hover();
+  const side = (await centreOf(end)).x - (await centreOf(start)).x;
+  async function drag(corner, across, down) {
+    const { x, y } = await centreOf(corner);
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.mouse.move(x + across * side, y + down * side, { steps: 5 });
+    await page.mouse.up();
+  }
+  await drag(start, 0.25, 0);
+  await drag(end, 0.1, -0.5);
+  await button(page, 'Done').click();
+  await button(page.getByRole('dialog', { name: 'Photo 1' }), 'Close').click();
+
+  const [{ width, height }] = (await submit(page, seller)).photos;
+  expect([width, height]).toEqual([expect.closeTo(600, -1), expect.closeTo(400, -1)]);
 });
 
 test('a file that the browser cannot read is named for what it is, and the others are kept', async ({ market, openAs }) => {
