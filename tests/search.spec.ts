@@ -60,6 +60,14 @@ test('Vlisco super wax, 6 yards, in Lemba, under 150,000 FC is a few taps away, 
   expect(queryOf(friend)).toEqual({ kind: 'super_wax', brand: 'Vlisco', 'attr.lengthYards': '6' });
 });
 
+test('a place and a price typed among the words become filters in one tap', async ({ page }) => {
+  await page.goto('/browse');
+  await page.getByRole('searchbox').fill('Vlisco super wax, 6 yards, in Lemba, under 150 000 FC');
+  await tap(page, /^Filter by Kinshasa · Lemba · Up to 150,000.FC$/);
+  await expectTitles(page, ['Pagne hirondelle']);
+  await expect(page.getByRole('searchbox')).toHaveValue('Vlisco super wax, 6 yards');
+});
+
 test('a desktop filters from its sidebar, and sorts francs with dollars', async ({ openAs }) => {
   const page = await openAs(null, '/browse', DESKTOP);
   await tap(page, 'Phones (3)');

@@ -11,10 +11,19 @@ const SUGGESTED_FROM = 2;
 export function useQueryBox(searched: string, onSearch: (words: string) => void) {
   const { add } = useRecentSearches();
   const [box, setBox] = useState({ text: searched, searched, isTyping: false });
-  // The address changed by other means, such as Back or a recent search.
-  if (box.searched !== searched) setBox(box.isTyping && searched ? { ...box, searched } : { text: searched, searched, isTyping: false });
+  // Typed words that the address has yet to show. Any other change to it, such as Back or a recent search, replaces the text.
+  const [awaited, setAwaited] = useState<string[]>([]);
+  if (box.searched !== searched) {
+    const turn = awaited.indexOf(searched);
+    setBox(turn >= 0 ? { ...box, searched } : { text: searched, searched, isTyping: false });
+    setAwaited(turn >= 0 ? awaited.slice(turn + 1) : []);
+  }
 
-  const searchSoon = useAfterTyping((text: string) => onSearch(tidyLine(text)));
+  const searchSoon = useAfterTyping((text: string) => {
+    const words = tidyLine(text);
+    if (words !== searched) setAwaited(earlier => [...earlier, words]);
+    onSearch(words);
+  });
 
   function type(text: string) {
     setBox({ ...box, text, isTyping: true });

@@ -4,6 +4,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { activeFilters, filterGroups } from '../../utils/filterGroups';
 import { changeFilters, readFilters, type FilterChanges } from '../../utils/searchFilters';
+import { spelledFilters } from '../../utils/spelledFilters';
 import { usePages } from '../api/usePages';
 import { useReply } from '../api/useReply';
 import { useScreenParams } from '../useGo';
@@ -57,6 +58,12 @@ export function useResults(fixed?: CategoryId) {
     );
   }
 
+  const spelled = useMemo(() => spelledFilters(filters.q), [filters.q]);
+  const proposal = spelled && {
+    labels: activeFilters(readFilters(spelled), language).map(({ label }) => label),
+    accept: () => change(spelled),
+  };
+
   const answer = pages.isPlaceholderData ? undefined : pages.firstPage;
   return {
     filters,
@@ -71,6 +78,8 @@ export function useResults(fixed?: CategoryId) {
     isUpdating: pages.isPlaceholderData && !pages.isPaused,
     correctedTo: answer?.correctedTo,
     referenced: answer?.byReference ? answer.items[0] : undefined,
+    /** A place or a price among the words, offered as filters. */
+    proposal,
     change,
     clear,
   };

@@ -43,6 +43,8 @@ export const browse = {
     count_one: '{{count}} item',
     count_other: '{{count}} items',
     corrected: 'Nothing for “{{typed}}”. Showing results for “{{used}}”.',
+    asFilters: 'Filter by {{filters}}',
+    restart: 'Show all items',
     noMatch: 'No items match',
     noMatchHint: 'Try other words or fewer filters.',
   },

@@ -45,6 +45,8 @@ export const browse: Wording<typeof english> = {
     count_one: '{{count}} article',
     count_other: '{{count}} articles',
     corrected: 'Rien pour « {{typed}} ». Voici les résultats pour « {{used}} ».',
+    asFilters: 'Filtrer par {{filters}}',
+    restart: 'Voir tous les articles',
     noMatch: 'Aucun article ne correspond',
     noMatchHint: 'Essayez d’autres mots ou moins de filtres.',
   },

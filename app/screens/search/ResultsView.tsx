@@ -1,5 +1,5 @@
 import { SIDEBAR_WIDTH } from '@marketplace/contract/pageLayout';
-import { mdiMagnifyClose } from '@mdi/js';
+import { mdiMagnifyClose, mdiTuneVariant } from '@mdi/js';
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -34,13 +34,13 @@ interface Props {
 export function ResultsView({ results, intro, introduced = [], isSettling, onOpen }: Props) {
   const { t } = useWords();
   const { isDesktop } = useWidth();
-  const { filters, active, total, correctedTo } = results;
+  const { filters, active, total, correctedTo, proposal } = results;
   const grid = useRef<TileGridRef>(null);
   useScrollToTop(grid);
   const searchKey = JSON.stringify(filters);
   useEffect(() => grid.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
 
-  const clear = { label: t('browse.filters.clear'), onPress: results.clear };
+  const clear = { label: t(active.length > 0 ? 'browse.filters.clear' : 'browse.search.restart'), onPress: results.clear };
   const noMatch = { icon: mdiMagnifyClose, title: t('browse.search.noMatch'), hint: t('browse.search.noMatchHint'), action: clear };
   const isNarrowed = Boolean(filters.q) || active.length > 0;
 
@@ -53,6 +53,15 @@ export function ResultsView({ results, intro, introduced = [], isSettling, onOpe
             <Chip key={name + label} removable label={label} onPress={() => results.change(removal)} />
           ))}
         </ChipRow>
+      )}
+      {proposal && (
+        <Button
+          variant="tonal"
+          icon={mdiTuneVariant}
+          label={t('browse.search.asFilters', { filters: proposal.labels.join(' · ') })}
+          onPress={proposal.accept}
+          style={styles.proposal}
+        />
       )}
       {correctedTo && <Callout text={t('browse.search.corrected', { typed: filters.q, used: correctedTo })} />}
       {!isSettling && (
@@ -91,4 +100,4 @@ export function ResultsView({ results, intro, introduced = [], isSettling, onOpe
   );
 }
 
-const styles = StyleSheet.create({ header: { marginVertical: -SPACE.sm } });
+const styles = StyleSheet.create({ header: { marginVertical: -SPACE.sm }, proposal: { marginTop: SPACE.sm } });

@@ -1,0 +1,26 @@
+import fc from 'fast-check';
+import { spelledFilters } from './spelledFilters';
+
+const lemba = { city: 'kinshasa', commune: 'lemba' };
+const under150 = { maxPrice: '15000000', currency: 'CDF' };
+
+test.each([
+  ['Vlisco super wax, 6 yards, in Lemba, under 150 000 FC', { q: 'Vlisco super wax, 6 yards', ...lemba, ...under150 }],
+  ['wax à moins de 150.000fc à LEMBA Kinshasa', { q: 'wax', ...lemba, ...under150 }],
+  ['iphone pro max 256 mbuji mayi', { q: 'iphone pro max 256', city: 'mbuji-mayi' }],
+  ['ordi à partir de 100$ jusqu’à $250,50', { q: 'ordi', minPrice: '10000', maxPrice: '25050', currency: 'USD' }],
+  ['robe,ndjili', { q: 'robe', city: 'kinshasa', commune: 'ndjili' }],
+  ['Goma', { q: '', city: 'goma' }],
+])('“%s” spells filters out', (text, filters) => expect(spelledFilters(text)).toEqual(filters));
+
+test.each(['', 'Tecno, 128 Go, dual SIM', 'iPhone 13 Pro Max 256', 'Air Max 90', 'tv max 4k', 'robe à fleurs', '&'])(
+  '“%s” has none',
+  text => expect(spelledFilters(text)).toBeUndefined()
+);
+
+test('a city is found after any words', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme' }), text => spelledFilters(`${text} Goma`).city === 'goma'),
+    { seed: 1 }
+  );
+});
