@@ -80,3 +80,16 @@ test('an open invoice follows its order', async ({ market, openAs }) => {
   await expect(shown(page, 'Cancelled')).toBeVisible();
   await expect(button(page, 'Record payment')).toBeHidden();
 });
+
+test('a half-typed invoice says what is wrong with a quantity, and asks before a reload', async ({ market, openAs }) => {
+  const page = await openAs(await market.seller(), '/my/invoices/new');
+  const quantity = page.getByRole('textbox', { name: 'Quantity, line 1' });
+  await quantity.fill('1,5');
+  await button(page, 'Issue invoice').click();
+  await expect(shown(page, 'Enter a whole number.')).toBeVisible();
+
+  const question = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await question).dismiss();
+  await expect(quantity).toHaveValue('1,5');
+});

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
+import { useReloadGuard } from '../hooks/useReloadGuard';
 import { useWords } from '../hooks/useWords';
 import { ConfirmSheet } from './ConfirmSheet';
 
@@ -8,6 +9,7 @@ export function DiscardGuard({ active }: { active: boolean }) {
   const { t } = useWords();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
+  useReloadGuard(active);
   usePreventRemove(active, ({ data }) => setLeaving(data.action));
 
   return (

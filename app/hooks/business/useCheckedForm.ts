@@ -35,6 +35,7 @@ export function useCheckedForm<Values extends object, Schema extends z.ZodType>(
     values,
     problems,
     errorAt: (path: string) => problemText(problems[path]),
+    countErrorAt: (path: string) => (problems[path] === 'invalid' ? t('business.wholeNumber') : problemText(problems[path])),
     /** For beside the button, since the field at fault may be out of sight. */
     failure: own ? t('errors.refusal.invalid') : write.error ? failureText(write.error) : undefined,
     isSending: write.isPending,

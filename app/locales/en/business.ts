@@ -5,6 +5,7 @@ export const business = {
   openShop: 'Open my shop',
   currency: 'Currency',
   amount: 'Amount',
+  wholeNumber: 'Enter a whole number.',
   note: 'Note',
   date: 'Date',
   time: 'Time',

@@ -8,6 +8,7 @@ export const business: Wording<typeof english> = {
   openShop: 'Ouvrir ma boutique',
   currency: 'Devise',
   amount: 'Montant',
+  wholeNumber: 'Saisissez un nombre entier.',
   note: 'Note',
   date: 'Date',
   time: 'Heure',

@@ -9,6 +9,7 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { Sheet } from '../../components/Sheet';
 import type { FormState } from '../../hooks/business/useCheckedForm';
 import { useOnline } from '../../hooks/useOnline';
+import { useReloadGuard } from '../../hooks/useReloadGuard';
 import { useWords } from '../../hooks/useWords';
 import { failedWith } from '../../utils/failure';
 import { ChipField } from '../selling/editor/ChipField';
@@ -43,6 +44,7 @@ export function EntrySheet({
 }) {
   const { t } = useWords();
   const [isAsking, setAsking] = useState(false);
+  useReloadGuard(form.isUnsaved);
   const footer = isAsking ? (
     <>
       <Callout tone="warning" text={t('account.discardQuestion')} />

@@ -29,7 +29,7 @@ function InvoiceForm({ start }: { start: InvoiceStart }) {
     const field = (name: 'label' | 'qty' | 'unitMinor', label: string) => ({
       label,
       'aria-label': t('business.invoices.ofLine', { field: label, number: index + 1 }),
-      error: form.errorAt(`lines.${index}.${name}`),
+      error: (name === 'qty' ? form.countErrorAt : form.errorAt)(`lines.${index}.${name}`),
     });
     const remove = (
       <IconButton

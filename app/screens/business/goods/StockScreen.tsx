@@ -29,7 +29,7 @@ function CountEntry({ item, onClose }: { item: StockItem; onClose: () => void })
         autoFocus
         selectTextOnFocus
         value={form.values.count}
-        error={form.errorAt('stock')}
+        error={form.countErrorAt('stock')}
         onChangeText={count => form.edit({ count })}
         onSubmitEditing={() => form.isSending || form.submit()}
       />
