@@ -119,6 +119,7 @@ test('on a phone: the seller answers a suspension, and the moderator reverses it
   expect((await market.guest.get(`/listings/${listing.id}`)).state).toBe('live');
 
   await button(staff, 'Go to the next').click();
+  await expect(button(staff, 'Exchange rate')).toBeInViewport({ ratio: 1 });
   await button(staff, 'Log').click();
   await expect(shown(staff, 'Plaintes répétées')).toBeVisible();
   await expectAccessible(staff);

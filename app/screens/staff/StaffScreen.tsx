@@ -34,7 +34,7 @@ export function StaffScreen() {
     <ScreenFrame title={showsOneItem ? t(`staff.detail.${section}`) : t('staff.title')} width="wide" scrolls={false}>
       <View style={styles.page}>
         {!showsOneItem && (
-          <ChipRow scrolls inset>
+          <ChipRow inset>
             {SECTION_NAMES.map(name => (
               <Chip
                 key={name}
