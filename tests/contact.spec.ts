@@ -1,4 +1,5 @@
 import { newPhone } from '../server/testing/people';
+import { openCase } from '../server/testing/reportScenes';
 import { DESKTOP, enterPhoneAndCode, expect, expectAccessible, shown, test } from './support/fixtures';
 import { watchOutsideLinks } from './support/outsideLinks';
 
@@ -180,4 +181,31 @@ test('a guest sent to sign-in by the daily limit is told why, and comes back to 
 
   // The server takes everyone on a shared page for a guest, so someone signed in can be sent there too.
   await expect(await openAs(await market.buyer(), `/sign-in?shop=${seller.shop.id}`)).toHaveURL(`/shop/${seller.shop.id}`);
+});
+
+test('a guest reports from Recently contacted after the seller has deleted their account', async ({ page, market }) => {
+  const [{ item, path, seller }, buyer] = [await listed(market), await market.buyer()];
+  const opened = await watchOutsideLinks(page);
+  await page.goto(path);
+  await button(page, 'WhatsApp').click();
+  await expect.poll(() => opened).toHaveLength(1);
+  await seller.delete('/me');
+
+  await page.goto('/my/contacted');
+  await expect(button(page, 'WhatsApp')).toHaveCount(0);
+  await button(page, 'Report').click();
+  await page.getByRole('dialog').getByRole('button', { name: /^Scam/ }).click();
+  await enterPhoneAndCode(page, buyer.phone);
+  await expect(page.getByRole('heading', { name: 'Report sent' })).toBeVisible();
+  expect((await openCase(market, item)).reports).toMatchObject([
+    { dealing: 'contacted', evidence: { listing: { title: TITLE }, formerly: [{ whatsappPhone: seller.phone }] } },
+  ]);
+});
+
+test('without JavaScript, Report says what to do and is no dead end', async ({ market, openAs }) => {
+  const page = await openAs(null, (await listed(market)).path, { javaScriptEnabled: false });
+  await page.getByRole('link', { name: 'Report' }).click();
+  await expect(page.getByRole('paragraph')).toContainText('turn JavaScript on');
+  await page.getByRole('link').click();
+  await expect(page).toHaveURL('/');
 });

@@ -55,12 +55,22 @@ function withFirstView(shell: string, ctx: Context, { language }: Reader, { firs
     .replace('</body>', () => `${start.text}</body>`);
 }
 
+const needsScript = ({ language }: Reader) => markup`
+  <noscript>
+    <div style="max-width:420px;margin:auto;padding:24px;font:16px/24px sans-serif">
+      <h1 style="font-size:20px">${PRODUCT_NAME}</h1>
+      <p>${WORDS.needsScript[language]}</p>
+      <a href="/" style="display:block;padding:12px 0">${PAGE_WORDS[language].goHome}</a>
+    </div>
+  </noscript>`;
+
 /** The website's index.html, with this page's tags and first view in it. */
 export async function sendPage(ctx: Context, reply: FastifyReply, page: SitePage): Promise<FastifyReply> {
   const reader = readerOf(ctx, reply.request);
   const shell = await readFile(path.join(ctx.settings.webFolder, 'index.html'), 'utf8');
-  const needsScript = markup`<noscript><p style="margin:24px;font-family:sans-serif">${WORDS.needsScript[reader.language]}</p></noscript>`;
-  const body = page.firstView ? withFirstView(shell, ctx, reader, page) : shell.replace('<body>', () => `<body>${needsScript.text}`);
+  const body = page.firstView
+    ? withFirstView(shell, ctx, reader, page)
+    : shell.replace('<body>', () => `<body>${needsScript(reader).text}`);
   const head = page.preview ? headTags(page.preview, reader) : markup`<title>${PRODUCT_NAME}</title><meta name="robots" content="noindex">`;
   return reply
     .status(page.status ?? 200)
