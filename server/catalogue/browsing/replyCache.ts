@@ -31,7 +31,7 @@ interface Kept {
 
 // Changes drop replies at once. This only bounds what time alone changes, such as a price filter when a discount ends.
 const KEPT_MS = 30_000;
-const KEPT_BYTES = 24 * 1024 * 1024;
+const KEPT_BYTES = 48 * 1024 * 1024;
 const BYTES_BESIDE_BODY = 3000;
 const VIEWERS_KEPT = 20_000;
 
