@@ -99,7 +99,9 @@ test('on a phone: the seller answers a suspension, and the moderator reverses it
   const seller = await market.seller({ name: 'Boutique honnête' });
   const listing = await market.publish(seller);
   await reportAndDecide(market, seller.shop, 'suspend', 'Plaintes répétées');
-  const sellerPage = await openAs(seller, '/my/decisions');
+  const sellerPage = await openAs(seller, '/my/sell');
+  await expect(sellerPage.getByRole('alert')).toContainText('Your shop is suspended');
+  await button(sellerPage, 'See the decision').click();
   await button(sellerPage, 'Answer').click();
   await sheet(sellerPage).getByRole('textbox').fill('J’ai livré, voici le reçu');
   await button(sellerPage, 'Send answer').click();
@@ -145,6 +147,19 @@ test('a report that arrives while the note is being written stays open, until it
   await button(page, 'Dismiss (D)').click();
   await sheet(page).getByRole('button', { name: 'Dismiss' }).click();
   await expect(shown(page, 'No report is waiting')).toBeVisible();
+});
+
+test('a removed listing leads its seller to the decision, not to the editor', async ({ market, openAs }) => {
+  const seller = await market.seller();
+  const listing = await market.publish(seller);
+  await reportAndDecide(market, listing, 'remove');
+  for (const path of [`/item/${listing.id}`, '/my/listings']) {
+    const page = await openAs(seller, path);
+    await expect(shown(page, 'A moderator removed this listing. It cannot be submitted again.')).toBeVisible();
+    await expect(button(page, /^Edit/)).toHaveCount(0);
+    await button(page, 'See the decision').click();
+    await expect(button(page, 'Answer')).toBeVisible();
+  }
 });
 
 test('a moderator grants the badge and sets the exchange rate', async ({ market, openAs }) => {

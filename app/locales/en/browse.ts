@@ -117,7 +117,6 @@ export const browse = {
     blockedHint: 'Unblock them to see their listings again.',
     mine: 'My shop page',
     sample: shared.sample,
-    suspended: 'This shop is suspended. Only you can see it.',
     joined: shared.joined,
     followers_one: shared.followers.one,
     followers_other: shared.followers.other,

@@ -53,6 +53,8 @@ export const reports = {
   noBlocksHint: 'Block a seller from their shop page to hide all their listings. They are not told.',
 
   decisions: 'Moderation decisions',
+  readDecision: 'See the decision',
+  suspended: 'Your shop is suspended. Nobody else sees it, and you cannot publish.',
   noDecisions: 'No decisions',
   noDecisionsHint: 'If a moderator acts on your shop or a listing, you can read why and answer here.',
   action: {

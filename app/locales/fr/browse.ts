@@ -119,7 +119,6 @@ export const browse: Wording<typeof english> = {
     blockedHint: 'Débloquez-le pour revoir ses annonces.',
     mine: 'Ma page boutique',
     sample: shared.sample,
-    suspended: 'Cette boutique est suspendue : personne d’autre ne la voit.',
     joined: shared.joined,
     followers_one: shared.followers.one,
     followers_other: shared.followers.other,

@@ -56,6 +56,8 @@ export const reports: Wording<typeof english> = {
   noBlocksHint: 'Bloquez un vendeur depuis sa boutique pour masquer toutes ses annonces. Il n’en est pas informé.',
 
   decisions: 'Décisions de la modération',
+  readDecision: 'Voir la décision',
+  suspended: 'Votre boutique est suspendue. Personne d’autre ne la voit, et vous ne pouvez rien publier.',
   noDecisions: 'Aucune décision',
   noDecisionsHint: 'Si la modération agit sur votre boutique ou une annonce, vous pourrez lire pourquoi et répondre ici.',
   action: {

@@ -19,6 +19,7 @@ import { useWords } from '../../hooks/useWords';
 import { QuickQuestions } from '../contact/QuickQuestions';
 import { AddToCartButton } from '../orders/AddToCartButton';
 import { ListingReviews } from '../orders/ListingReviews';
+import { ReadDecisionButton } from '../reports/ReadDecisionButton';
 import { ReportButton } from '../reports/ReportButton';
 import { ItemDetails } from './ItemDetails';
 import { EditListingButton } from '../selling/EditListingButton';
@@ -60,6 +61,8 @@ export function ItemScreen() {
       <HeartButton listing={item} />
     </>
   );
+  const isRemoved = listing?.state === 'removed';
+  const ownAction = item && (isRemoved ? <ReadDecisionButton /> : <EditListingButton id={item.id} />);
   const isOnSale = listing ? listing.state === 'live' : !card?.sold;
   return (
     <ScreenFrame
@@ -75,7 +78,7 @@ export function ItemScreen() {
           </>
         )
       }
-      footer={item && (isOwn ? <EditListingButton id={item.id} /> : isOnSale && <ItemFooter item={item} size={sizeLabel} />)}
+      footer={item && (isOwn ? ownAction : isOnSale && <ItemFooter item={item} size={sizeLabel} />)}
     >
       <ItemLayout
         photos={<PhotoStage photos={listing?.photos} cover={card?.photo} />}
@@ -83,7 +86,9 @@ export function ItemScreen() {
           <>
             {item ? <ItemSummary item={item} /> : <SummarySkeleton />}
             {isCramped && <Row>{shareAndSave}</Row>}
-            {listing && !isPublic && <Callout tone="warning" icon={mdiEyeOffOutline} text={t('browse.item.notPublic')} />}
+            {listing && !isPublic && (
+              <Callout tone="warning" icon={mdiEyeOffOutline} text={t(isRemoved ? 'selling.effect.removed' : 'browse.item.notPublic')} />
+            )}
             {listing?.state === 'sold' && <Callout tone="neutral" text={t('browse.item.soldHint')} />}
             {listing?.state === 'live' && <SizeChoice {...sizing} />}
             {listing && <AddToCartButton listing={listing} size={sizing.size} />}

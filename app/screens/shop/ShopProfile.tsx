@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { RatingMark } from '../../components/listing/RatingMark';
@@ -16,6 +15,7 @@ import { useFollow } from '../../hooks/browse/useSaved';
 import { useWords } from '../../hooks/useWords';
 import { SPACE } from '../../utils/theme';
 import { monthText } from '../../utils/time';
+import { SuspensionNotice } from '../reports/SuspensionNotice';
 
 export function FollowButton({ shopId }: { shopId: string }) {
   const { t } = useWords();
@@ -63,7 +63,7 @@ export function ShopProfile({ shop, children }: { shop: Shop; children?: ReactNo
           </Row>
         )}
       </Row>
-      {shop.suspended && <Callout tone="danger" text={t('browse.shop.suspended')} />}
+      {shop.suspended && <SuspensionNotice />}
       {children}
     </Panel>
   );

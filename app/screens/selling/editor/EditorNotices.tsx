@@ -2,21 +2,25 @@ import { priceText, type Currency } from '@marketplace/contract/money';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
+import { useIsSuspended } from '../../../hooks/reports/useIsSuspended';
 import type { DraftFormState } from '../../../hooks/selling/useDraftForm';
 import type { SubmissionState } from '../../../hooks/selling/useSubmission';
 import { useWords } from '../../../hooks/useWords';
+import { SuspensionNotice } from '../../reports/SuspensionNotice';
 
 const CHOICES = ['both', 'mine', 'theirs'] as const;
 
 /** What the seller should read before editing: the moderator's note, what submitting will do, another device's version. */
 export function EditorNotices({ editor, submission }: { editor: DraftFormState; submission: SubmissionState }) {
   const { t, language } = useWords();
+  const isSuspended = useIsSuspended();
   const { state, modNote, conflict, saveError } = submission;
   const summary = ({ title, priceMinor, currency }: { title: string; priceMinor: number | null; currency: Currency }) =>
     [title || t('selling.mine.untitled'), priceMinor && priceText(priceMinor, currency, language)].filter(Boolean).join(' · ');
 
   return (
     <>
+      {isSuspended && <SuspensionNotice />}
       {saveError && <Callout tone="danger" text={saveError} />}
       {conflict && (
         <Callout tone="warning" title={t('selling.conflict.title')} text={t('selling.conflict.text')}>

@@ -15,6 +15,7 @@ import { themedStyles } from '../../../hooks/useTheme';
 import { useWidth } from '../../../hooks/useWidth';
 import { useWords } from '../../../hooks/useWords';
 import { RADIUS, SHADOW, SPACE } from '../../../utils/theme';
+import { ReadDecisionButton } from '../../reports/ReadDecisionButton';
 import { OwnListingSummary } from './OwnListingSummary';
 
 export function OwnListingRow({ item, actions }: { item: OwnItem; actions: ListingActions }) {
@@ -27,6 +28,7 @@ export function OwnListingRow({ item, actions }: { item: OwnItem; actions: Listi
   const available = actions.actionsFor(item);
   const named = (action: string) => t('selling.mine.named', { action, title: item.title || t('selling.mine.untitled') });
   const note = item.listing?.modNote;
+  const isRemoved = item.listing?.state === 'removed';
 
   function run(action: ListingAction) {
     swipeable.current?.close();
@@ -71,9 +73,11 @@ export function OwnListingRow({ item, actions }: { item: OwnItem; actions: Listi
           </Touchable>
         </View>
       </Swipeable>
-      {note && (
+      {(note || isRemoved) && (
         <View style={styles.note}>
-          <Callout tone="warning" title={t('selling.moderatorNote')} text={note} />
+          <Callout tone="warning" title={note ? t('selling.moderatorNote') : undefined} text={note || t('selling.effect.removed')}>
+            {isRemoved && <ReadDecisionButton compact />}
+          </Callout>
         </View>
       )}
       <Divider />
