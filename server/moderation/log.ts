@@ -48,5 +48,9 @@ export async function readLog({ db }: Context, where: SQL | undefined, query: Pa
   );
 }
 
-export const decisionLog = (ctx: Context, moderatorId: string, { shopId, ...query }: PageQuery & { shopId?: string }): Promise<Page<LoggedDecision>> =>
+export const decisionLog = (
+  ctx: Context,
+  moderatorId: string,
+  { shopId, ...query }: PageQuery & { shopId?: string }
+): Promise<Page<LoggedDecision>> =>
   readLog(ctx, and(isOthersShop(decisions.shopId, moderatorId), shopId ? eq(decisions.shopId, shopId) : undefined), query);
