@@ -177,6 +177,22 @@ test('a count typed while an order arrives keeps the sale, and the order is invo
   await expect(button(seller, 'View invoice')).toBeVisible();
 });
 
+test('a count corrected after its reply was lost is not applied on top of the first', async ({ market, openAs }) => {
+  const owner = await market.seller();
+  const item = await market.publish(owner, { title: 'Chemise en soie', stock: 5 });
+  const seller = await openAs(owner);
+  await openFromBusiness(seller, 'Stock');
+  await button(seller, /^Chemise en soie.*5 in stock/).click();
+  await seller.route('**/counts', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await field(seller, 'Units in stock').fill('15');
+  await button(seller, 'Save').click();
+  await expect(seller.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await field(seller, 'Units in stock').fill('16');
+  await button(seller, 'Save').click();
+  await expect(shown(seller, /first attempt was saved/)).toBeVisible();
+  expect((await owner.get(`/listings/${item.id}`)).stock).toBe(15);
+});
+
 test('payments and expenses reach the figures, each in its currency', async ({ market, openAs }) => {
   const owner = await market.seller();
   await owner.post('/invoices', invoiceBody(900_000));

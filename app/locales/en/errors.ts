@@ -14,7 +14,7 @@ export const errors = {
     not_found: 'This is no longer available.',
     stale_version: 'This has changed in the meantime. Check it and try again.',
     wrong_state: 'That is no longer possible.',
-    key_reused: 'This was already sent with other details. Try again.',
+    key_reused: 'Your first attempt was saved after all. Close this form to check it.',
     too_large: 'That is too large to send.',
     too_many: 'Too many attempts. Try again later.',
     server_fault: 'Something went wrong on our side. Try again.',

@@ -15,7 +15,7 @@ export const errors: Wording<typeof english> = {
     not_found: 'Ce contenu n’est plus disponible.',
     stale_version: 'Ce contenu a changé entre-temps. Vérifiez-le et réessayez.',
     wrong_state: 'Cette action n’est plus possible.',
-    key_reused: 'Cette demande a déjà été envoyée avec d’autres informations. Réessayez.',
+    key_reused: 'Votre premier envoi a bien été enregistré. Fermez ce formulaire pour le vérifier.',
     too_large: 'C’est trop volumineux pour être envoyé.',
     too_many: 'Trop de tentatives. Réessayez plus tard.',
     server_fault: 'Un problème est survenu de notre côté. Réessayez.',
