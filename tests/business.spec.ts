@@ -35,7 +35,7 @@ async function printed(page: Page, within = page.locator('body')) {
   return page.locator('iframe[data-printed]').contentFrame().locator('body');
 }
 
-test('acceptance 11: a quote request is invoiced, exported, and paid in cash with a receipt number', async ({ market, openAs }) => {
+test('a quote request is invoiced, exported, and paid in cash with a receipt number', async ({ market, openAs }) => {
   const [owner, client] = [await market.seller({ name: 'Atelier Élégance' }), await market.buyer({ name: '<b>Test</b>' })];
   const seller = await openAs(owner);
   await openFromBusiness(seller, 'Services');

@@ -149,10 +149,7 @@ test('an order is reported after its listing was rewritten and withdrawn', async
   ]);
 });
 
-test('acceptance 10: a blocked shop’s listings leave feed and search on every device, and return on unblocking', async ({
-  market,
-  openAs,
-}) => {
+test('a blocked shop’s listings leave feed and search on every device, and return on unblocking', async ({ market, openAs }) => {
   const { seller, buyer } = await scene(market, 'Parapluie');
   const otherDevice = await openAs(buyer, '/browse?q=parapluie');
   await expect(card(otherDevice, 'Parapluie')).toBeVisible();

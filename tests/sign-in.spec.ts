@@ -6,7 +6,7 @@ test.use({ site: 'sign-in' });
 
 const asTyped = (phone: string) => phone.replace('+243', '0').replace(/(\d{3})(\d{3})/, '$1 $2 ');
 
-test('acceptance 1: a new person signs in, sets up a profile and reaches an empty Home', async ({ page }) => {
+test('a new person signs in, sets up a profile and reaches an empty Home', async ({ page }) => {
   await page.goto('/sign-in');
   await expect(page.getByRole('textbox', { name: 'Country code' })).toHaveValue('+243');
   await expectAccessible(page);
