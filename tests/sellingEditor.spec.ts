@@ -45,7 +45,7 @@ test('check 2: eight photos disable adding, and the dragged one is first after a
   const listing = await market.approve(await submit(page, seller));
   expect(widthsOf(listing)).toEqual([303, 301, 302, 304, 305, 306, 307, 308]);
   const visitor = await openAs(null, `/item/${listing.id}`);
-  const cover = visitor.getByRole('img', { name: 'Photo 1 of 8' });
+  const cover = visitor.getByRole('button', { name: 'Enlarge photo 1 of 8' });
   await expect(cover.locator(`img[src*="${listing.photos[0].key}"]`).last()).toBeInViewport();
 });
 
