@@ -75,3 +75,10 @@ onPostgres("each command refuses the other's database", async () => {
   const serveOnDemo = await shop.run(['serve'], { ...real, ...demo, WORKERS: '2' });
   expect([serveOnDemo.code, serveOnDemo.output.trim().split('\n')]).toEqual([1, [expect.stringContaining('made by the demo')]]);
 });
+
+onPostgres('the demo cannot take a database that has its first moderator and has not served yet', async () => {
+  const real = await shop.serveSettings();
+  expect(await shop.run(['moderator', 'add', '0812345678'], real)).toMatchObject({ code: 0 });
+  const refused = await shop.run(['demo', '--empty'], real);
+  expect([refused.code, lastLine(refused)]).toEqual([1, expect.stringContaining('holds real accounts')]);
+});

@@ -1,5 +1,6 @@
 import { phoneText, readPhone } from '@marketplace/contract/phone';
 import type { Db } from '../db/database';
+import { reserveForServe } from '../db/purpose';
 import { SetupError } from '../db/setupError';
 import { appointModerator, dismissModerator } from '../moderation/appointments';
 
@@ -8,6 +9,7 @@ export async function runModerator(db: Db, action: 'add' | 'remove', typed: stri
   const phone = readPhone(typed);
   if (!phone) throw new SetupError(`"${typed}" is not a mobile number.`);
   if (action === 'add') {
+    await reserveForServe(db);
     await appointModerator(db, phone);
     return `${phoneText(phone)} is a moderator.`;
   }
