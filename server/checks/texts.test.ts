@@ -1,4 +1,6 @@
 import { LIMITS } from '@marketplace/contract/limits';
+import { kannelSms } from '../gateways/kannel';
+import { TextNotTaken } from '../gateways/sms';
 import { workshop } from '../testing/commandLine';
 import { canServe, startKannel } from '../testing/kannel';
 import { caller, newPhone } from '../testing/people';
@@ -55,19 +57,28 @@ const refusal = (status, code) => ({ status, body: { code } });
     await thrifty.printed(/SMS_PER_DAY is used up/);
   });
 
-  test("a gateway that is down, or refuses the password, gives a clear error and uses up nobody's tries", async () => {
-    for (const [env, cause] of [
-      [{ KANNEL_URL: (await shop.serveSettings()).KANNEL_URL }, /Kannel refused the connection/],
-      [{ KANNEL_PASSWORD: 'not-the-password' }, /Kannel answered 403/],
-    ]) {
-      const broken = await serve(env);
-      const phone = newPhone();
-      for (let tries = 0; tries <= LIMITS.codesPerNumberPerHour; tries++) {
-        expect(await askCode(broken.url, phone)).toMatchObject(refusal(503, 'sms_unavailable'));
-      }
-      await broken.printed(cause);
-      expect((await broken.stop()).output).not.toMatch(/kannel-password|not-the-password/);
+  test("a gateway that is down gives a clear error and uses up nobody's tries", async () => {
+    const broken = await shop.serve(await shop.serveSettings());
+    const phone = newPhone();
+    for (let tries = 0; tries <= LIMITS.codesPerNumberPerHour; tries++) {
+      expect(await askCode(broken.url, phone)).toMatchObject(refusal(503, 'sms_unavailable'));
     }
+    await broken.printed(/Kannel refused the connection/);
+    expect((await broken.stop()).output).not.toContain('kannel-password');
+  });
+
+  test('a wrong password or path for the gateway is named at start', async () => {
+    const settings = { ...(await shop.serveSettings()), KANNEL_URL: kannel.KANNEL_URL };
+    for (const wrong of [{ KANNEL_PASSWORD: 'not-the-password' }, { KANNEL_URL: new URL(kannel.KANNEL_URL).origin }]) {
+      const { code, output } = await shop.run(['serve'], { ...settings, ...wrong });
+      expect([code, output]).toEqual([1, expect.stringContaining(`\n  ${Object.keys(wrong)[0]} `)]);
+      expect(output).not.toMatch(/kannel-password|not-the-password/);
+    }
+  });
+
+  test('a text that the gateway refuses later counts as not taken', async () => {
+    const sms = kannelSms({ url: kannel.KANNEL_URL, username: 'marketplace', password: 'since-changed' }, undefined);
+    await expect(sms.send(newPhone(), 'code')).rejects.toBeInstanceOf(TextNotTaken);
   });
 
   test('a gateway with no link to a network gives the same error', async () => {

@@ -1,3 +1,4 @@
+import cluster from 'node:cluster';
 import { access, constants, mkdir } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
@@ -5,6 +6,7 @@ import { browsingEndpoints } from '@marketplace/contract/api/browsing';
 import { z } from 'zod';
 import { withConnection } from '../db/postgres';
 import { SetupError } from '../db/setupError';
+import { kannelObjection } from '../gateways/kannel';
 import { count, logLevel, port, readSettings } from './settings';
 
 // Each process may open 11 connections, and PostgreSQL allows 100 unless told otherwise.
@@ -79,12 +81,25 @@ async function tryFolder(folder: string): Promise<void> {
   }
 }
 
-/** Reads every setting and tries the database and the folder, so that one message names all that is wrong. */
+const KANNEL_PROBLEMS = {
+  account: 'KANNEL_PASSWORD or KANNEL_USER is refused by Kannel: they must be those of its sendsms-user',
+  path: "KANNEL_URL leads to a server with no such page: Kannel's is /cgi-bin/sendsms",
+};
+
+/** A gateway that is down is no reason to keep the site down: only signing in needs it. */
+async function tryKannel({ KANNEL_URL: url, KANNEL_USER: username, KANNEL_PASSWORD: password }: Partial<ServeSettings>): Promise<void> {
+  const objection = url && username && password && (await kannelObjection({ url, username, password }));
+  if (objection) throw new SetupError(KANNEL_PROBLEMS[objection]);
+}
+
+/** Reads every setting and tries the database, the folder and the gateway, so that one message names all that is wrong. */
 export async function checkServeSettings(env: NodeJS.ProcessEnv): Promise<ServeSettings> {
   const { values, problems } = readSettings(SERVE_SETTINGS, env);
   const note = (error: Error) => void problems.push(error.message);
   if (values.DATABASE_URL) await withConnection(values.DATABASE_URL, client => client.query('select 1')).catch(note);
   if (values.MEDIA_DIR) await tryFolder(values.MEDIA_DIR).catch(note);
+  // A worker that replaces another must start whatever the gateway now says.
+  if (cluster.isPrimary) await tryKannel(values).catch(note);
   if (problems.length) throw new SetupError(['Cannot serve until these settings are put right:', ...problems].join('\n  '));
   return values as ServeSettings;
 }

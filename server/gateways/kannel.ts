@@ -11,18 +11,29 @@ export interface KannelAccount {
   password: string;
 }
 
-export function kannelSms({ url, username, password }: KannelAccount, budget: SmsGateway['budget']): SmsGateway {
+function callSendsms({ url, username, password }: KannelAccount, fields: Record<string, string> = {}): Promise<Response> {
+  const address = new URL(url);
+  for (const [name, value] of Object.entries({ username, password, ...fields })) address.searchParams.set(name, value);
+  return fetch(address, { signal: AbortSignal.timeout(TIMEOUT_MS), redirect: 'manual' });
+}
+
+/** What Kannel finds wrong with a request that has no receiver, and so sends nothing. One that is down finds nothing. */
+export async function kannelObjection(account: KannelAccount): Promise<'account' | 'path' | undefined> {
+  const response = await callSendsms(account).catch(() => undefined);
+  await response?.body?.cancel();
+  if (response?.status === 403) return 'account';
+  if (response?.status === 404) return 'path';
+  return undefined;
+}
+
+export function kannelSms(account: KannelAccount, budget: SmsGateway['budget']): SmsGateway {
   return {
     budget,
     newCode: () => randomText('0123456789', 6),
     async send(to, text) {
-      const address = new URL(url);
       // A text still waiting when its code has expired is dropped, not paid for.
       const validity = String(LIMITS.codeLifeSeconds / 60);
-      const fields = { username, password, to, text, charset: 'UTF-8', validity };
-      for (const [name, value] of Object.entries(fields)) address.searchParams.set(name, value);
-
-      const response = await fetch(address, { signal: AbortSignal.timeout(TIMEOUT_MS), redirect: 'manual' }).catch((error: Error) => {
+      const response = await callSendsms(account, { to, text, charset: 'UTF-8', validity }).catch((error: Error) => {
         const refused = (error.cause as NodeJS.ErrnoException | undefined)?.code === 'ECONNREFUSED';
         throw refused ? new TextNotTaken('Kannel refused the connection') : error;
       });
