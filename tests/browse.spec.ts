@@ -124,6 +124,9 @@ test('photos swipe, and open full screen where they zoom', async ({ openAs, mark
   await expect.poll(() => widthOf(photos[2])).toBe(360);
   await page.keyboard.press('Escape');
   await expect(page.getByRole('button', { name: 'Enlarge photo 3 of 3' })).toBeInViewport({ ratio: 0.9 });
+  await expect(page.getByRole('button', { name: 'Enlarge photo 3 of 3' })).toBeFocused();
+  await page.getByRole('button', { name: 'Previous photo' }).tap();
+  await expect(page.getByRole('button', { name: 'Enlarge photo 2 of 3' })).toBeInViewport({ ratio: 0.9 });
 });
 
 test('a guest’s heart waits for sign-in, and favourites and follows are the same on a second device', async ({ page, openAs, market }) => {

@@ -22,7 +22,7 @@ export { ServiceRequestScreen } from './business/services/ServiceRequestScreen';
 export { ServiceRequestsScreen } from './business/services/ServiceRequestsScreen';
 export { ServiceScreen } from './business/services/ServiceScreen';
 export { FavouritesScreen } from './favourites/FavouritesScreen';
-export { PhotoCarousel } from './item/PhotoCarousel';
+export { ZoomablePhoto } from './item/ZoomablePhoto';
 export { BlockedShopsScreen } from './reports/BlockedShopsScreen';
 export { DecisionsScreen } from './reports/DecisionsScreen';
 export { OwnReportsScreen } from './reports/OwnReportsScreen';

@@ -1,20 +1,13 @@
 import type { Photo } from '@marketplace/contract/api/media';
 import { useRef, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
+import { Pressable, View } from 'react-native';
 import { usePalette } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
+import { PhotoSlides } from './PhotoSlides';
+import type { SlidesHandle } from './photoSlidesProps';
 import { PhotoSteps } from './PhotoSteps';
 import { PhotoViewer } from './PhotoViewer';
 import { WholePhoto } from './WholePhoto';
-
-const DRAG_FROM = 10;
-
-function leaveVerticalScrolling(gesture: CarouselPanGesture) {
-  gesture.activeOffsetX([-DRAG_FROM, DRAG_FROM]);
-  gesture.config.touchAction = 'pan-y';
-}
 
 interface Props {
   photos: Photo[];
@@ -26,12 +19,10 @@ interface Props {
 
 export function PhotoCarousel({ photos, width, height, firstPhoto }: Props) {
   const { t } = useWords();
-  const carousel = useRef<CarouselRef>(null);
+  const slides = useRef<SlidesHandle>(null);
   const [reached, setReached] = useState(0);
   const [hasMoved, setMoved] = useState(false);
   const [isEnlarged, setEnlarged] = useState(false);
-  // A mouse drag ends in a click, which must not open the viewer.
-  const wasDragged = useRef(false);
   const total = photos.length;
   const current = Math.min(reached, total - 1);
   const size = { width, height };
@@ -41,7 +32,7 @@ export function PhotoCarousel({ photos, width, height, firstPhoto }: Props) {
   function show(index: number) {
     setMoved(true);
     setReached(index);
-    carousel.current?.scrollTo({ index, animated: !isEnlarged });
+    slides.current?.scrollTo({ index, animated: !isEnlarged });
   }
 
   const slide = (photo: Photo, index: number) => (
@@ -50,8 +41,7 @@ export function PhotoCarousel({ photos, width, height, firstPhoto }: Props) {
       aria-label={t('browse.item.enlarge', { number: index + 1, total })}
       aria-hidden={index !== current}
       tabIndex={index === current ? 0 : -1}
-      onPressIn={() => (wasDragged.current = false)}
-      onPress={() => wasDragged.current || setEnlarged(true)}
+      onPress={() => setEnlarged(true)}
       style={size}
     >
       {/* Data is dear: only the neighbours of the photo in view are downloaded. */}
@@ -61,23 +51,15 @@ export function PhotoCarousel({ photos, width, height, firstPhoto }: Props) {
 
   return (
     <View style={[size, ground]}>
-      <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-        <Carousel
-          ref={carousel}
-          data={photos}
-          loop={false}
-          scrollEnabled={total > 1}
-          itemSize={width}
-          style={size}
-          renderItem={({ item, index }) => slide(item, index)}
-          onConfigurePanGesture={leaveVerticalScrolling}
-          onScrollStart={() => {
-            wasDragged.current = true;
-            setMoved(true);
-          }}
-          onSnapToItem={setReached}
-        />
-      </GestureHandlerRootView>
+      <PhotoSlides
+        ref={slides}
+        photos={photos}
+        current={current}
+        size={size}
+        renderSlide={slide}
+        onMove={() => setMoved(true)}
+        onReach={setReached}
+      />
       <PhotoSteps current={current} total={total} onStep={show} />
       {isEnlarged && <PhotoViewer photos={photos} current={current} onStep={show} onClose={() => setEnlarged(false)} />}
     </View>

@@ -4,10 +4,8 @@ import { View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWidth } from '../../hooks/useWidth';
 import { CONTENT_WIDTH, RADIUS, SPACE } from '../../utils/theme';
-import { deferredPart } from '../deferred';
+import { PhotoCarousel } from './PhotoCarousel';
 import { WholePhoto } from './WholePhoto';
-
-const Carousel = deferredPart('PhotoCarousel');
 
 export function useStageSize() {
   const { width, isDesktop } = useWidth();
@@ -25,7 +23,7 @@ interface Props {
   cover: Photo | undefined;
 }
 
-/** The first photo shows at once and stays mounted, so it never blinks. The carousel is laid over it when its code and the other photos have come. */
+/** The first photo shows at once and stays mounted, so it never blinks. The carousel is laid over it when the other photos are known. */
 export function PhotoStage({ photos, cover }: Props) {
   const styles = useStyles();
   const { isDesktop } = useWidth();
@@ -36,7 +34,7 @@ export function PhotoStage({ photos, cover }: Props) {
   return (
     <View style={[styles.stage, isDesktop && styles.rounded, size]}>
       {firstPhoto}
-      {photos?.length ? <Carousel photos={photos} {...size} firstPhoto={firstPhoto} /> : null}
+      {photos?.length ? <PhotoCarousel photos={photos} {...size} firstPhoto={firstPhoto} /> : null}
     </View>
   );
 }

@@ -1,15 +1,15 @@
 import type { Photo } from '@marketplace/contract/api/media';
-import { mdiClose, mdiMagnifyMinusOutline, mdiMagnifyPlusOutline } from '@mdi/js';
-import { Modal, StyleSheet, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { mdiClose } from '@mdi/js';
+import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Row } from '../../components/Layout';
-import { usePhotoZoom } from '../../hooks/browse/usePhotoZoom';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
+import { SPACE } from '../../utils/theme';
+import { deferredPart } from '../deferred';
 import { OverPhotoButton, PhotoSteps } from './PhotoSteps';
 import { WholePhoto } from './WholePhoto';
+
+const ZoomablePhoto = deferredPart('ZoomablePhoto');
 
 interface Props {
   photos: Photo[];
@@ -18,35 +18,27 @@ interface Props {
   onClose: () => void;
 }
 
-/** One photo on the whole screen: pinch or double-tap to zoom, swipe for the next, and buttons for the same. */
+/** One photo on the whole screen: pinch or double-tap to zoom, swipe for the next, and buttons for the same. It shows before the code that zooms has come. */
 export function PhotoViewer({ photos, current, onStep, onClose }: Props) {
   const styles = useStyles();
   const { t } = useWords();
   const { top, bottom } = useSafeAreaInsets();
   const photo = photos[current]!;
-  const zoom = usePhotoZoom(photo, direction => photos[current + direction] && onStep(current + direction));
   const label = t('browse.item.photo', { number: current + 1, total: photos.length });
+  const picture = <WholePhoto photo={photo} size="full" held="medium" label={label} />;
   const clearOfBars = { marginTop: top, marginBottom: bottom };
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose} aria-label={label}>
-      <GestureHandlerRootView style={styles.backdrop}>
-        <GestureDetector gesture={zoom.gesture}>
-          <View collapsable={false} style={StyleSheet.absoluteFill}>
-            <Animated.View style={[StyleSheet.absoluteFill, zoom.style]}>
-              <WholePhoto photo={photo} size="full" held="medium" label={label} />
-            </Animated.View>
-          </View>
-        </GestureDetector>
-        <View style={[styles.controls, clearOfBars]} onAccessibilityEscape={onClose}>
-          <Row gap="none" padding="xs" style={styles.bar}>
-            <OverPhotoButton icon={mdiClose} label={t('common.close')} onPress={onClose} style={styles.close} />
-            <OverPhotoButton icon={mdiMagnifyMinusOutline} label={t('browse.item.zoomOut')} onPress={zoom.zoomOut} />
-            <OverPhotoButton icon={mdiMagnifyPlusOutline} label={t('browse.item.zoomIn')} onPress={zoom.zoomIn} />
-          </Row>
+      <View style={styles.backdrop} onAccessibilityEscape={onClose}>
+        <ZoomablePhoto photo={photo} onSwipe={direction => photos[current + direction] && onStep(current + direction)} fallback={picture}>
+          {picture}
+        </ZoomablePhoto>
+        <View style={[styles.controls, clearOfBars]}>
+          <OverPhotoButton icon={mdiClose} label={t('common.close')} onPress={onClose} style={styles.close} />
           <PhotoSteps current={current} total={photos.length} onStep={onStep} />
         </View>
-      </GestureHandlerRootView>
+      </View>
     </Modal>
   );
 }
@@ -54,6 +46,5 @@ export function PhotoViewer({ photos, current, onStep, onClose }: Props) {
 const useStyles = themedStyles(colours => ({
   backdrop: { flex: 1, overflow: 'hidden', backgroundColor: colours.photoBackdrop },
   controls: { flex: 1, pointerEvents: 'box-none' },
-  bar: { pointerEvents: 'box-none' },
-  close: { marginRight: 'auto' },
+  close: { margin: SPACE.xs },
 }));
