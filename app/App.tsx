@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard } from './components/CrashGuard';
+import { Presentation } from './contexts/presentation';
 import { ServicesContext } from './contexts/services';
 import { useLaunch } from './hooks/useLaunch';
 import { AppNavigation } from './navigation/AppNavigation';
@@ -18,13 +19,15 @@ export function App({ services: given }: { services?: AppServices }) {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="auto" />
-      <CrashGuard>
-        <ServicesContext value={services}>
-          <PersistQueryClientProvider client={services.queryClient} persistOptions={services.queryStorage} onSuccess={markRestoredStale}>
-            {launch && <AppNavigation opensOnSignIn={launch.opensOnSignIn} />}
-          </PersistQueryClientProvider>
-        </ServicesContext>
-      </CrashGuard>
+      <Presentation>
+        <CrashGuard>
+          <ServicesContext value={services}>
+            <PersistQueryClientProvider client={services.queryClient} persistOptions={services.queryStorage} onSuccess={markRestoredStale}>
+              {launch && <AppNavigation opensOnSignIn={launch.opensOnSignIn} />}
+            </PersistQueryClientProvider>
+          </ServicesContext>
+        </CrashGuard>
+      </Presentation>
     </SafeAreaProvider>
   );
 }

@@ -1,7 +1,9 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useContext } from 'react';
+import { StyleSheet } from 'react-native';
+import { SchemeContext } from '../contexts/presentation';
 import { PALETTES, type Palette } from '../utils/theme';
 
-export const useScheme = (): keyof typeof PALETTES => (useColorScheme() === 'dark' ? 'dark' : 'light');
+export const useScheme = () => useContext(SchemeContext);
 
 export const usePalette = (): Palette => PALETTES[useScheme()];
 

@@ -15,6 +15,10 @@ import type { NamedRoute } from './routeLists';
 /** Hidden from the keyboard and screen readers, but still laid out: with no size, a FlashList mounts every row and loses its place. */
 export const OUT_OF_REACH = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
+// The same for a whole screen, without restyling every element in it, which took a fifth of a tap. Older browsers lack it.
+const COVERED =
+  Platform.OS === 'web' && CSS.supports('content-visibility', 'hidden') ? ({ contentVisibility: 'hidden' } as ViewStyle) : OUT_OF_REACH;
+
 /** What surrounds every screen: its access rule, its error boundary, and hiding it while another is in front. */
 export function ScreenSlot({ route }: { route: NamedRoute }) {
   const focused = useIsFocused();
@@ -29,7 +33,7 @@ export function ScreenSlot({ route }: { route: NamedRoute }) {
   if (!wasShown) return null;
 
   return (
-    <View style={[styles.slot, !focused && OUT_OF_REACH]}>
+    <View style={[styles.slot, !focused && COVERED]}>
       <ScreenPlaceContext value={place}>
         <CrashGuard>{screen}</CrashGuard>
       </ScreenPlaceContext>

@@ -1,4 +1,5 @@
 import { mdiEyeOffOutline, mdiShareVariantOutline, mdiTagOffOutline } from '@mdi/js';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Callout } from '../../components/Callout';
 import { EmptyState } from '../../components/EmptyState';
@@ -37,6 +38,8 @@ export function ItemScreen() {
   const { query, card, listing, isGone, isOwn, isPublic, sizing, sizeLabel } = useItemScreen();
   const { shareItem } = useShareLink();
   const item = listing ?? card;
+  // A tap is answered with the photo and the price, and the controls follow a frame later.
+  const hasControls = useDeferredValue(true, false);
 
   if (isGone) {
     const action = { label: t('browse.explore'), onPress: () => go.to('Home') };
@@ -54,7 +57,7 @@ export function ItemScreen() {
   );
   if (!item && (query.error || query.isPaused)) return <ScreenFrame title={t('common.loadFailed')}>{details}</ScreenFrame>;
 
-  const isShown = item && (isPublic || !listing);
+  const isShown = hasControls && item && (isPublic || !listing);
   const shareAndSave = isShown && (
     <>
       <IconButton icon={mdiShareVariantOutline} label={t('browse.share')} onPress={() => shareItem(item)} />
@@ -78,7 +81,7 @@ export function ItemScreen() {
           </>
         )
       }
-      footer={item && (isOwn ? ownAction : isOnSale && <ItemFooter item={item} size={sizeLabel} />)}
+      footer={hasControls && item && (isOwn ? ownAction : isOnSale && <ItemFooter item={item} size={sizeLabel} />)}
     >
       <ItemLayout
         photos={<PhotoStage photos={listing?.photos} cover={card?.photo} />}
@@ -106,7 +109,7 @@ export function ItemScreen() {
         }
         details={
           <>
-            {details}
+            {hasControls && details}
             {listing && isPublic && <ListingReviews listing={listing} />}
           </>
         }

@@ -1,13 +1,14 @@
 import { COLOUR_IDS } from '@marketplace/contract/catalogue/colours';
 import { CATEGORY_ICONS } from '@marketplace/contract/catalogue/icons';
 import { CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
 import { ColourSwatch } from '../../components/listing/ColourSwatch';
 import type { Results } from '../../hooks/browse/useResults';
+import { useLatest } from '../../hooks/useLatest';
 import { useWords } from '../../hooks/useWords';
 import type { FilterGroup } from '../../utils/filterGroups';
 import { oneOf, toggled } from '../../utils/searchFilters';
@@ -23,11 +24,28 @@ interface Props {
   whole?: boolean;
 }
 
+type ChipProps = FilterGroup['options'][number] & { name: string; onToggle: (value: string) => void };
+
+// A tap then draws one chip again, not forty.
+const OptionChip = memo(function OptionChip({ name, value, onToggle, ...option }: ChipProps) {
+  const colour = name === 'colour' ? oneOf(COLOUR_IDS, value) : undefined;
+  const category = name === 'category' ? oneOf(CATEGORY_IDS, value) : undefined;
+  return (
+    <Chip
+      {...option}
+      icon={category && CATEGORY_ICONS[category]}
+      leading={colour && <ColourSwatch colour={colour} />}
+      onPress={() => onToggle(value)}
+    />
+  );
+});
+
 export function OptionChips({ group: { name, label, options }, results, scrolls, whole }: Props) {
   const { t } = useWords();
   const [isUnfolded, setUnfolded] = useState(false);
   const showsAll = whole || isUnfolded || options.length <= SHOWN_AT_FIRST + 1;
   const shown = options.filter((option, index) => showsAll || index < SHOWN_AT_FIRST || option.selected);
+  const toggle = useLatest((value: string) => results.change(toggled(results.filters, name, value)));
 
   return (
     <ChipRow scrolls={scrolls} inset={scrolls}>
@@ -36,19 +54,9 @@ export function OptionChips({ group: { name, label, options }, results, scrolls,
           {label}
         </AppText>
       )}
-      {shown.map(({ value, ...option }) => {
-        const colour = name === 'colour' ? oneOf(COLOUR_IDS, value) : undefined;
-        const category = name === 'category' ? oneOf(CATEGORY_IDS, value) : undefined;
-        return (
-          <Chip
-            key={value}
-            {...option}
-            icon={category && CATEGORY_ICONS[category]}
-            leading={colour && <ColourSwatch colour={colour} />}
-            onPress={() => results.change(toggled(results.filters, name, value))}
-          />
-        );
-      })}
+      {shown.map(option => (
+        <OptionChip key={option.value} name={name} {...option} onToggle={toggle} />
+      ))}
       {shown.length < options.length && (
         <Button
           compact
