@@ -8,6 +8,14 @@ export const APP_SCRIPTS_ID = 'app-scripts';
 /** Where the app stores who is signed in. */
 export const SIGNED_IN_KEY = 'session.user';
 
+/** Set by the app, to tell the server what lists this browser's next visit should start with: a city's id, or one of `LISTS`. */
+export const LISTS_COOKIE = 'lists';
+export const LISTS = {
+  wholeCountry: 'all',
+  /** The person has blocked or reported something, which only the app knows to leave out. */
+  none: 'none',
+};
+
 /** Where the first view leaves word of a tap on Call or WhatsApp. The prefix has it erased at sign-out. */
 export const EARLY_TAP_KEY = 'my.earlyTap';
 

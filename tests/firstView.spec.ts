@@ -1,3 +1,4 @@
+import { LISTS_COOKIE } from '@marketplace/contract/firstView';
 import { DESKTOP, expect, expectAccessible, shown, test } from './support/fixtures';
 import { watchOutsideLinks } from './support/outsideLinks';
 import { appTakesOver } from './support/pageGuards';
@@ -77,10 +78,38 @@ test('the app’s script is not asked for until the first photo is in', async ({
   expect(events).toContain('script');
 });
 
-test('someone signed in is never shown the guests’ feed', async ({ market, openAs }) => {
-  const page = await openAs(await market.buyer({ city: 'goma' }), '/my/account');
-  await openFirstView(page, '/');
-  await expect(page.getByRole('link')).toHaveCount(0);
+test.describe('someone signed in', () => {
+  const listsAsked = page => async () => (await page.context().cookies()).find(({ name }) => name === LISTS_COOKIE)?.value;
+
+  test('comes back to their own city’s feed, which the app takes over without moving', async ({ market, openAs }) => {
+    const seller = await market.seller();
+    for (let i = 0; i < 5; i++) await market.publish(seller, { title: `Robe de Kisangani ${i}`, city: 'kisangani' });
+    await market.publish(await market.seller(), { title: 'Robe de la capitale' });
+    const page = await openAs(await market.buyer({ city: 'kisangani' }), '/my/account');
+    await expect.poll(listsAsked(page)).toBe('kisangani');
+    expect(await (await page.request.get('/')).text()).not.toContain('Robe de la capitale');
+    await expectInPlace(page, '/', () => [shown(page, 'Robe de Kisangani 4')]);
+  });
+
+  test('is shown no list by the server once they have blocked a shop or reported a listing', async ({ market, openAs }) => {
+    const [{ id, shopId }] = (await market.guest.get('/feed')).items;
+    const [blocker, reporter] = [await market.buyer(), await market.buyer()];
+    await blocker.put(`/me/blocks/${shopId}`);
+    await reporter.post('/reports', { targetType: 'listing', targetId: id, reason: 'wrong_info' });
+    for (const person of [blocker, reporter]) {
+      const page = await openAs(person, '/my/account');
+      await page.waitForLoadState('networkidle');
+      for (const path of ['/', '/browse/wax']) expect(await (await page.request.get(path)).text()).not.toContain('href="/item/');
+    }
+  });
+
+  test('is not shown the guests’ feed when the server knows nothing of them', async ({ market, openAs }) => {
+    const page = await openAs(await market.buyer(), '/my/account');
+    await expect.poll(listsAsked(page)).toBe('kinshasa');
+    await page.context().clearCookies({ name: LISTS_COOKIE });
+    await openFirstView(page, '/');
+    await expect(page.getByRole('link')).toHaveCount(0);
+  });
 });
 
 test('the whole site works over plain http, as a phone on the same network sees the demo', async ({ page, market }) => {

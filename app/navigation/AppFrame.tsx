@@ -8,7 +8,9 @@ import { useFavouritesKeptOffline } from '../hooks/browse/useFavouriteLists';
 import { useTapDelivery } from '../hooks/contact/useTapDelivery';
 import { useLiveUpdates } from '../hooks/notices/useLiveUpdates';
 import { useSessionEffects } from '../hooks/session/useSessionEffects';
+import { useUser } from '../hooks/session/useUser';
 import { useFirstViewReplacement } from '../hooks/useFirstViewReplacement';
+import { useNextFirstView } from '../hooks/useNextFirstView';
 import { themedStyles } from '../hooks/useTheme';
 import { useWidth } from '../hooks/useWidth';
 import { loadDeferred } from '../screens/deferred';
@@ -28,11 +30,15 @@ export function AppFrame({ currentScreen, children }: { currentScreen: string | 
   useTapDelivery();
   useFavouritesKeptOffline();
   useFirstViewReplacement();
+  useNextFirstView();
 
+  // Data is dear, and a guest who only looks and calls never needs the deferred module.
+  const willNeedMore = useUser() !== null || currentScreen === 'Account';
   useEffect(() => {
+    if (!willNeedMore) return;
     const timer = setTimeout(loadDeferred, PREFETCH_AFTER_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [willNeedMore]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.app}>

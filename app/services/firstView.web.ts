@@ -1,8 +1,14 @@
-import { FIRST_VIEW_ID } from '@marketplace/contract/firstView';
+import { FIRST_VIEW_ID, LISTS_COOKIE } from '@marketplace/contract/firstView';
 
 const CHECK_EVERY_MS = 50;
 // A stalled request must not keep the app hidden.
 const LONGEST_WAIT_MS = 5000;
+
+const YEAR_S = 365 * 24 * 3600;
+
+export function prepareNextFirstView(lists: string): void {
+  document.cookie = `${LISTS_COOKIE}=${lists}; path=/; max-age=${YEAR_S}; samesite=lax`;
+}
 
 const isOnScreen = (element: Element): boolean => {
   const { top, bottom, left, right } = element.getBoundingClientRect();

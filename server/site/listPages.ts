@@ -1,6 +1,8 @@
 import { searchQuery } from '@marketplace/contract/api/browsing';
 import { CATEGORY_ICONS } from '@marketplace/contract/catalogue/icons';
 import { CATALOGUE, CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
+import { findCity } from '@marketplace/contract/cities';
+import { LISTS } from '@marketplace/contract/firstView';
 import { PRODUCT_NAME } from '@marketplace/contract/language';
 import { markup } from '@marketplace/contract/markup';
 import { PAGE_WORDS } from '@marketplace/contract/pageWords';
@@ -17,15 +19,22 @@ import { chip, icon, iconLink, wordingFor } from './parts';
 import { WORDS } from './words';
 
 const DEALS_SHOWN = 10;
+const SCREENFUL = 5;
 
 export async function homePage(ctx: Context, reader: Reader): Promise<SitePage> {
-  const { language } = reader;
+  const { language, lists } = reader;
+  if (lists === LISTS.none) return {};
+  const city = findCity(lists ?? '')?.id;
   const words = PAGE_WORDS[language];
   const [feed, deals, wording] = await Promise.all([
-    cityFirst(ctx.db, null, FIRST_PAGE),
-    cityFirst(ctx.db, null, { discounted: true, limit: DEALS_SHOWN }),
+    cityFirst(ctx.db, null, { city, ...FIRST_PAGE }),
+    cityFirst(ctx.db, null, { city, discounted: true, limit: DEALS_SHOWN }),
     wordingFor(ctx, reader),
   ]);
+  // The app puts a heading before the other cities' cards, which would push them down.
+  const cards = feed.items.filter(card => !city || card.city === city);
+  if (city && cards.length < SCREENFUL) return {};
+
   const bar = markup`
     <h1 aria-label="${PRODUCT_NAME}">${brandMark}</h1>
     <a class="search" href="/browse">${icon(mdiMagnify)}${words.searchHint}</a>
@@ -39,10 +48,10 @@ export async function homePage(ctx: Context, reader: Reader): Promise<SitePage> 
       <nav class="chips line">${CATEGORY_IDS.map(id => chip(categoryPath(id), CATALOGUE[id].label[language], CATEGORY_ICONS[id]))}</nav>
       ${deals.items.length > 0 && markup`<section class="deals">${dealsHeading}${cardList('strip', deals.items, wording)}</section>`}
       ${heading(words.forYou)}
-      ${cardList('grid', feed.items, wording)}
+      ${cardList('grid', cards, wording)}
     </div>`;
   return {
-    forGuests: true,
+    forGuests: !lists,
     firstView: frame(language, { isHome: true, bar, content }),
     preview: { title: PRODUCT_NAME, description: WORDS.about[language], path: '/', photoKey: feed.items[0]?.photo.key },
   };
@@ -53,7 +62,7 @@ const isFilter = (name: string) => name in searchQuery.shape || name.startsWith(
 export async function categoryPage(ctx: Context, reader: Reader, id: string, query: object): Promise<SitePage> {
   const category = found(CATEGORY_IDS.find(known => known === id));
   // Only the app can draw a narrowed list.
-  if (Object.keys(query).some(isFilter)) return {};
+  if (Object.keys(query).some(isFilter) || reader.lists === LISTS.none) return {};
 
   const { language } = reader;
   const words = PAGE_WORDS[language];
@@ -71,7 +80,7 @@ export async function categoryPage(ctx: Context, reader: Reader, id: string, que
       <div>${heading(WORDS.latest[language])}${cardList('grid', body.items, wording)}</div>
     </div>`;
   return {
-    forGuests: true,
+    forGuests: !reader.lists,
     firstView: frame(language, {
       bar: markup`<h1 class="title">${label[language]}</h1>${iconLink(search, words.tabs.Search, mdiMagnify)}`,
       underBar: markup`<div class="chips filters">${chip(search, words.filters, mdiTuneVariant)}</div>`,

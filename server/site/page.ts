@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { APP_SCRIPTS_ID, FIRST_VIEW_ID } from '@marketplace/contract/firstView';
+import { APP_SCRIPTS_ID, FIRST_VIEW_ID, LISTS_COOKIE } from '@marketplace/contract/firstView';
 import { languageOf, PRODUCT_NAME, type Language } from '@marketplace/contract/language';
 import { Markup, markup } from '@marketplace/contract/markup';
 import { PAGE_WORDS } from '@marketplace/contract/pageWords';
@@ -17,11 +17,14 @@ import { WORDS } from './words';
 export interface Reader {
   language: Language;
   origin: string;
+  /** What the app asked for on an earlier visit. */
+  lists?: string;
 }
 
 export const readerOf = (ctx: Context, request: FastifyRequest): Reader => ({
   language: languageOf(request.headers['accept-language']),
   origin: originOf(ctx, request),
+  lists: request.cookies[LISTS_COOKIE],
 });
 
 export const wantsPage = (request: FastifyRequest): boolean => request.headers.accept?.includes('text/html') ?? false;
@@ -34,7 +37,7 @@ export interface SitePage {
   preview?: Preview;
   /** Shown until the app has drawn the same screen beneath it. */
   firstView?: Markup;
-  /** Someone signed in would be shown other listings. */
+  /** Someone signed in might be shown other listings. */
   forGuests?: boolean;
 }
 
@@ -75,6 +78,6 @@ export async function sendPage(ctx: Context, reply: FastifyReply, page: SitePage
   return reply
     .status(page.status ?? 200)
     .type('text/html; charset=utf-8')
-    .headers({ 'cache-control': 'no-cache', vary: 'accept-language', 'content-language': reader.language })
+    .headers({ 'cache-control': 'no-cache', vary: 'accept-language, cookie', 'content-language': reader.language })
     .send(body.replace(/<html lang="\w*"/, `<html lang="${reader.language}"`).replace(/<title>.*?<\/title>/, () => head.text));
 }

@@ -4,7 +4,7 @@ const LONGEST_WAIT_MS = 2500;
 
 /**
  * The page's only inline script. It holds the app's download back until the first photos are in, since on 3G the two
- * would share the line. A list is dropped at once for someone signed in, whose city and blocks the server did not know.
+ * would share the line. A list is dropped at once for someone signed in, if the server knew nothing of their city and blocks.
  * A tap on Call or WhatsApp is noted for Recently contacted. In ES5, so that it runs in any browser.
  */
 export const START_APP = `(function () {
