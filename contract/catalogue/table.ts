@@ -99,6 +99,7 @@ export const CATALOGUE: Record<CategoryId, CategoryEntry> = {
         label: label('Longueur', 'Length'),
         type: 'number',
         unit: label('yards'),
+        unitOfOne: label('yard'),
         min: 0.5,
         max: 1000,
         usual: [2, 4, 6, 12],

@@ -16,7 +16,7 @@ export type Attribute = AttributeBase &
   (
     | { type: 'choice'; choices: Choice[] }
     | { type: 'choices'; choices: Choice[] }
-    | { type: 'number'; unit: Label; min: number; max: number; usual: number[] }
+    | { type: 'number'; unit: Label; unitOfOne?: Label; min: number; max: number; usual: number[] }
     | { type: 'text' }
     | { type: 'dimensions' }
   );

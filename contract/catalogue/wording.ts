@@ -19,8 +19,11 @@ export function attributeText(attribute: Attribute, value: AttributeValue, langu
         .flat()
         .map(id => choiceText(attribute.choices, String(id), language))
         .join(', ');
-    case 'number':
-      return `${figures}\u00A0${attribute.unit[language]}`;
+    case 'number': {
+      // French keeps the singular up to two.
+      const isSingular = language === 'fr' ? Number(value) < 2 : Number(value) === 1;
+      return `${figures}\u00A0${((isSingular && attribute.unitOfOne) || attribute.unit)[language]}`;
+    }
     case 'dimensions':
       return `${figures.replace(/x/g, ' × ')}\u00A0cm`;
     case 'text':
