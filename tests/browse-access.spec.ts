@@ -65,3 +65,10 @@ for (const [name, width] of Object.entries({ '100%': 360, '200%': 180 })) {
       expect.soft(await cutText(page), path).toEqual([])
     ));
 }
+
+test('with text alone doubled, no card loses the end of a price', async ({ openAs }) => {
+  const page = await openAs(null, '/', { locale: 'fr-FR' });
+  await expect(page.getByText(/^≈/).first()).toBeVisible();
+  await page.addStyleTag({ content: 'a [dir=auto] { font-size: 24px !important; line-height: 32px !important }' });
+  expect((await cutText(page)).filter(text => /FC|\$/.test(text))).toEqual([]);
+});

@@ -69,7 +69,11 @@ export function WordedFace({ card, picture, shape = 'full', words: { price, fact
       </View>
       <View style={styles.words}>
         <View style={styles.prices}>
-          <AppText variant={shape === 'brief' ? 'strong' : 'heading'} colour={card.sold ? 'muted' : discount ? 'deal' : 'text'}>
+          <AppText
+            variant={shape === 'brief' ? 'strong' : 'heading'}
+            colour={card.sold ? 'muted' : discount ? 'deal' : 'text'}
+            style={styles.amount}
+          >
             {price.text}
           </AppText>
           {discount && (
@@ -78,7 +82,7 @@ export function WordedFace({ card, picture, shape = 'full', words: { price, fact
             </AppText>
           )}
           {price.inFrancs && (
-            <AppText variant="caption" colour="muted">
+            <AppText variant="caption" colour="muted" style={styles.amount}>
               {price.inFrancs}
             </AppText>
           )}
@@ -113,6 +117,8 @@ const useStyles = themedStyles(colours => ({
   tags: { ...StyleSheet.absoluteFill, padding: SPACE.sm, alignItems: 'flex-start', justifyContent: 'space-between' },
   words: { flexGrow: 1, gap: SPACE.xxs, padding: SPACE.sm },
   prices: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  struck: { textDecorationLine: 'line-through' },
+  // An amount has no place to break, and must not lose its last figures.
+  amount: { maxWidth: '100%' },
+  struck: { maxWidth: '100%', textDecorationLine: 'line-through' },
   place: { marginTop: 'auto', paddingTop: SPACE.xs, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 }));

@@ -1,6 +1,7 @@
 import type { Listing } from '@marketplace/contract/api/listings';
 import type { ListingState } from '@marketplace/contract/listingStates';
 import { priceText } from '@marketplace/contract/money';
+import { withQuotesAttached } from '@marketplace/contract/text';
 import { mdiEyeOutline, mdiImageOutline, mdiPhoneOutline, mdiWhatsapp } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -37,7 +38,7 @@ export function OwnListingSummary({ item: { title, state, cover, priceMinor, cur
           )}
         </View>
         <Column gap="xs" grow>
-          <AppText colour={title ? 'text' : 'muted'}>{title || t('selling.mine.untitled')}</AppText>
+          <AppText colour={title ? 'text' : 'muted'}>{title ? withQuotesAttached(title) : t('selling.mine.untitled')}</AppText>
           {priceMinor ? <AppText variant="strong">{priceText(priceMinor, currency, language)}</AppText> : null}
           <Row wrap>
             <StatusPill label={t(`selling.state.${state}`)} tone={STATE_TONES[state]} />
