@@ -44,6 +44,7 @@ export const browse = {
     count_other: '{{count}} items',
     corrected: 'Nothing for “{{typed}}”. Showing results for “{{used}}”.',
     asFilters: 'Filter by {{filters}}',
+    asFiltersHint: 'A place or a price works as a filter.',
     restart: 'Show all items',
     noMatch: 'No items match',
     noMatchHint: 'Try other words or fewer filters.',

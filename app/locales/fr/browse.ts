@@ -46,6 +46,7 @@ export const browse: Wording<typeof english> = {
     count_other: '{{count}} articles',
     corrected: 'Rien pour « {{typed}} ». Voici les résultats pour « {{used}} ».',
     asFilters: 'Filtrer par {{filters}}',
+    asFiltersHint: 'Un lieu ou un prix se cherche avec un filtre.',
     restart: 'Voir tous les articles',
     noMatch: 'Aucun article ne correspond',
     noMatchHint: 'Essayez d’autres mots ou moins de filtres.',

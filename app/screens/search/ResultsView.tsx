@@ -41,7 +41,9 @@ export function ResultsView({ results, intro, introduced = [], isSettling, onOpe
   useEffect(() => grid.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
 
   const clear = { label: t(active.length > 0 ? 'browse.filters.clear' : 'browse.search.restart'), onPress: results.clear };
-  const noMatch = { icon: mdiMagnifyClose, title: t('browse.search.noMatch'), hint: t('browse.search.noMatchHint'), action: clear };
+  const accept = proposal && { label: t('browse.search.asFilters', { filters: proposal.labels.join(' · ') }), onPress: proposal.accept };
+  const hint = t(accept ? 'browse.search.asFiltersHint' : 'browse.search.noMatchHint');
+  const noMatch = { icon: mdiMagnifyClose, title: t('browse.search.noMatch'), hint, action: accept ?? clear };
   const isNarrowed = Boolean(filters.q) || active.length > 0;
 
   const header = (
@@ -54,15 +56,7 @@ export function ResultsView({ results, intro, introduced = [], isSettling, onOpe
           ))}
         </ChipRow>
       )}
-      {proposal && (
-        <Button
-          variant="tonal"
-          icon={mdiTuneVariant}
-          label={t('browse.search.asFilters', { filters: proposal.labels.join(' · ') })}
-          onPress={proposal.accept}
-          style={styles.proposal}
-        />
-      )}
+      {accept && results.pages.items.length > 0 && <Button variant="tonal" icon={mdiTuneVariant} {...accept} style={styles.proposal} />}
       {correctedTo && <Callout text={t('browse.search.corrected', { typed: filters.q, used: correctedTo })} />}
       {!isSettling && (
         <View aria-live="polite">
