@@ -53,6 +53,35 @@ test('a reply is kept through changes that do not concern it', async () => {
   expect((await market.guest.get('/search?q=gorille')).items).toMatchObject([{ title: 'gorille' }]);
 });
 
+test('a reply kept for one person follows their blocks and the catalogue, and reaches nobody else', async () => {
+  const [buyer, other, first, second, third] = await Promise.all([
+    market.buyer(),
+    market.buyer(),
+    market.seller(),
+    market.seller(),
+    market.seller(),
+  ]);
+  const listed = [];
+  for (const seller of [first, second, third]) listed.push((await market.publish(seller, fields('ibis'))).id);
+  const seenBy = async person => {
+    const { items } = await person.get('/search?q=ibis');
+    return listed.map(id => items.some(card => card.id === id));
+  };
+  await buyer.put(`/me/blocks/${first.shop.id}`);
+  await other.put(`/me/blocks/${third.shop.id}`);
+  expect([await seenBy(buyer), await seenBy(other), await seenBy(market.guest)]).toEqual([
+    [false, true, true],
+    [true, true, false],
+    [true, true, true],
+  ]);
+  await buyer.put(`/me/blocks/${second.shop.id}`);
+  expect(await seenBy(buyer)).toEqual([false, false, true]);
+  await buyer.delete(`/me/blocks/${first.shop.id}`);
+  expect(await seenBy(buyer)).toEqual([true, false, true]);
+  await third.post(`/listings/${listed[2]}/sold`);
+  expect(await seenBy(buyer)).toEqual([true, false, false]);
+});
+
 test('a kept card loses its discount when that ends', async () => {
   const endsAt = Date.now() + 3000;
   await market.publish(await market.seller(), { ...fields('calao'), discountEndsAt: new Date(endsAt).toISOString() });

@@ -38,16 +38,23 @@ const VIEWERS_KEPT = 20_000;
 const isConcerned = ({ terms, tags }: Concern, tokens: ReadonlySet<string>): boolean =>
   tags.every(group => group.some(tag => tokens.has(tag))) && terms.every(term => satisfies(tokens, term));
 
+interface Hidden {
+  ids: Set<string>;
+  /** Names this reading of the ids, so that no reply kept for the person outlives their next block or report. */
+  serial: number;
+}
+
 /** What each person has blocked or reported. It only tells whether the guests' reply will do; `visibleTo` decides the rest. */
-function hiddenIds({ db, signals }: Context): (viewerId: string) => Promise<Set<string>> {
-  const byViewer = new LRUCache<string, Promise<Set<string>>>({ max: VIEWERS_KEPT });
+function hiddenIds({ db, signals }: Context): (viewerId: string) => Promise<Hidden> {
+  const byViewer = new LRUCache<string, Promise<Hidden>>({ max: VIEWERS_KEPT });
+  let readings = 0;
   signals.on('viewer', ({ userId }) => byViewer.delete(userId));
   signals.on('gap', () => byViewer.clear());
 
   async function read(viewerId: string) {
     const blocked = db.select({ id: blocks.shopId }).from(blocks).where(eq(blocks.userId, viewerId));
     const rows = await blocked.unionAll(db.select({ id: reports.targetId }).from(reports).where(eq(reports.reporterId, viewerId)));
-    return new Set(rows.map(row => row.id));
+    return { ids: new Set(rows.map(row => row.id)), serial: ++readings };
   }
   return viewerId => {
     let ids = byViewer.get(viewerId);
@@ -61,7 +68,7 @@ function hiddenIds({ db, signals }: Context): (viewerId: string) => Promise<Set<
 
 /**
  * Keeps guests' replies by URL until a listing that concerns them changes. A signed-in person gets the same reply unless it shows
- * something that they have hidden.
+ * something that they have hidden, and then one kept for them alone.
  */
 export function replyCache(ctx: Context) {
   const kept = new LRUCache<string, Kept>({
@@ -78,24 +85,26 @@ export function replyCache(ctx: Context) {
     if (!change) return kept.clear();
     const tokens = new Set(change.tokens);
     const outdated: string[] = [];
-    kept.forEach(({ concern }, url) => isConcerned(concern, tokens) && outdated.push(url));
-    for (const url of outdated) kept.delete(url);
+    kept.forEach(({ concern }, key) => isConcerned(concern, tokens) && outdated.push(key));
+    for (const key of outdated) kept.delete(key);
   }
   ctx.signals.on('catalogue', forget);
   ctx.signals.on('gap', forget);
 
-  function readOnce(url: string, answer: () => Promise<Answer>): Promise<Kept> {
+  function readOnce(key: string, answer: () => Promise<Answer>): Promise<Kept> {
     const reading: Promise<Kept> = answer()
       .then(({ body, concern, cards }) => {
         const entry = { packed: packReply(body), concern, shown: cards?.flatMap(card => [card.id, card.shopId]) };
         const endings = (cards ?? []).flatMap(card => (card.discountEndsAt ? Date.parse(card.discountEndsAt) - Date.now() : []));
-        if (underWay.get(url) === reading) kept.set(url, entry, { ttl: Math.max(1, Math.min(KEPT_MS, ...endings)) });
+        if (underWay.get(key) === reading) kept.set(key, entry, { ttl: Math.max(1, Math.min(KEPT_MS, ...endings)) });
         return entry;
       })
-      .finally(() => underWay.get(url) === reading && underWay.delete(url));
-    underWay.set(url, reading);
+      .finally(() => underWay.get(key) === reading && underWay.delete(key));
+    underWay.set(key, reading);
     return reading;
   }
+
+  const replyAt = (key: string, answer: () => Promise<Answer>) => kept.get(key) ?? underWay.get(key) ?? readOnce(key, answer);
 
   return async (
     { viewerId, reply }: { viewerId: string | null; reply: FastifyReply },
@@ -103,8 +112,9 @@ export function replyCache(ctx: Context) {
   ): Promise<FastifyReply> => {
     const { url } = reply.request;
     const hidden = viewerId ? await hiddenFrom(viewerId) : undefined;
-    const { packed, shown } = kept.get(url) ?? (await (underWay.get(url) ?? readOnce(url, () => answerFor(null))));
-    const isPersonal = hidden?.size && (shown?.some(id => hidden.has(id)) ?? true);
-    return sendPacked(reply, isPersonal ? packReply((await answerFor(viewerId)).body) : packed);
+    const guests = await replyAt(url, () => answerFor(null));
+    const isPersonal = hidden?.ids.size && (guests.shown?.some(id => hidden.ids.has(id)) ?? true);
+    const { packed } = isPersonal ? await replyAt(`${hidden.serial} ${url}`, () => answerFor(viewerId)) : guests;
+    return sendPacked(reply, packed);
   };
 }
