@@ -58,14 +58,17 @@ export async function scanCards(db: Db, { viewerId, selection, order, after, tak
   const second = window <= widest ? await read('walk', { window }) : [];
   if (second.length === take) return second;
 
-  async function firstStretch() {
-    if (order.by === 'newest') return recentStretch(after);
-    if (order.by === 'nearest') return undefined;
+  async function stretches(): Promise<object[]> {
+    if (order.by === 'newest') return [recentStretch(after)];
+    if (order.by === 'nearest') return [];
     // Words go with prices: there may be 100,000 phones, and none among the cheapest things on sale. The newest show where they start.
-    const last = (await read('sample', SAMPLE))[SAMPLE.take - 1];
-    return last && stretchUpTo(order, after, last);
+    const sample = await read('sample', SAMPLE);
+    // In a large catalogue each sampled row stands for hundreds, so the first is usually far enough.
+    return [sample[0], sample[SAMPLE.take - 1]].flatMap(last => (last ? stretchUpTo(order, after, last) : []));
   }
-  const stretch = await firstStretch();
-  const third = stretch ? await read('gatherStretch', stretch) : [];
-  return third.length === take ? third : read('gather');
+  for (const stretch of await stretches()) {
+    const rows = await read('gatherStretch', stretch);
+    if (rows.length === take) return rows;
+  }
+  return read('gather');
 }
