@@ -6,6 +6,8 @@ import { SetupError } from './setupError';
 
 const MIGRATION_LOCK = 243;
 const RELISTEN_MS = 1000;
+// A new connection must parse and plan every prepared statement again.
+const IDLE_CONNECTION_MS = 600_000;
 
 const ignore = () => {};
 
@@ -31,7 +33,7 @@ export async function withConnection<T>(connectionString: string, work: (client:
 function openPool(config: ClientConfig): Pool {
   const borrowed = new Set<PoolClient>();
   // A lost connection fails its own query, and the pool opens another when one is next needed.
-  const pool = new Pool(config).on('error', ignore);
+  const pool = new Pool({ ...config, idleTimeoutMillis: IDLE_CONNECTION_MS }).on('error', ignore);
   pool.on('acquire', client => borrowed.add(client));
   pool.on('release', (_error, client) => borrowed.delete(client));
   pool.on('connect', client =>

@@ -2,6 +2,7 @@ import { createSecretKey } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
+import { preparedByShape, unseen } from '../db/prepared';
 import { sessions, users, type UserRow } from '../db/tables/accounts';
 import type { Context } from './context';
 import { Refusal } from './refusal';
@@ -33,15 +34,17 @@ export async function readAccessToken(ctx: Context, token: string): Promise<Bear
   }
 }
 
+const readSessionUser = preparedByShape(db =>
+  db
+    .select({ user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.id, unseen('sessionId', 'text')))
+);
+
 /** Read from the database each time, so that signing out or losing a role takes effect at once. */
 export async function signedInUser(ctx: Context, bearer: Bearer | null): Promise<UserRow> {
-  const [row] = bearer
-    ? await ctx.db
-        .select({ user: users })
-        .from(sessions)
-        .innerJoin(users, eq(users.id, sessions.userId))
-        .where(eq(sessions.id, bearer.sessionId))
-    : [];
+  const [row] = bearer ? await readSessionUser(ctx.db, null, { sessionId: bearer.sessionId }) : [];
   if (!row) throw new Refusal('signed_out');
   return row.user;
 }
