@@ -114,6 +114,7 @@ test('photos swipe, and open full screen where they zoom', async ({ openAs, mark
 
   const viewer = page.getByRole('dialog');
   const widthOf = async ({ key }) => Math.round((await viewer.locator(`img[src$="${key}/full"]`).boundingBox()).width);
+  await expect(viewer.getByRole('button', { name: 'Zoom in' })).toBeVisible();
   await expect.poll(() => widthOf(photos[1])).toBe(360);
   await expectAccessible(page);
   await viewer.getByRole('button', { name: 'Zoom in' }).tap();
