@@ -55,10 +55,14 @@ export async function searchListings(db: Db, viewerId: string | null, query: Sea
     if (!reading) continue;
     const { terms, rare } = reading.wording;
     const selection = { ...chosen(choices, anywhere(terms)), ...narrowed, rare };
-    const titlesFirst = [
-      { ...selection, ...chosen(choices, inTitle(terms)) },
-      { ...selection, unless: inTitle(terms) },
-    ];
+    const titles = inTitle(terms);
+    const titlesFirst =
+      rare && !from
+        ? [{ ...selection, ahead: titles }]
+        : [
+            { ...selection, ...chosen(choices, titles) },
+            { ...selection, unless: titles },
+          ];
     const stages = sort === 'relevance' && terms.length > 0 ? titlesFirst : [selection];
     const page = await stagedPage(db, { viewerId, stages, order: orderOf(query, cdfPerUsd), from, limit, memo: [reader, cdfPerUsd ?? 0] });
     if (page.items.length > 0) return { body: { ...page, correctedTo: reading.correctedTo }, terms: reader === 0 ? reading.terms : [] };

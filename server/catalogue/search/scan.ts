@@ -12,6 +12,10 @@ type Shape = SelectionShape & { by: Order['by']; method: Method };
 
 const cardFields = { ...cardColumns, verified: sql`(select ${shops.verified} from ${shops} where ${isListingShop})` };
 
+/** `behind` is set on the rows that do not match the selection's `ahead`. */
+export type ScannedRow = CardRow & { behind: boolean };
+const isBehind = sql`not ${listings.tokens} @@ ${unseen('ahead', 'tsquery')}`;
+
 // Each subquery takes the table's own name, so that the same conditions read either.
 function rowsBy({ by, method, ...shape }: Shape): SQL {
   const { window, after, inStretch } = ORDER_SQL[by];
@@ -24,9 +28,13 @@ function rowsBy({ by, method, ...shape }: Shape): SQL {
 }
 
 const readRows = preparedByShape((db, shape: Shape) => {
-  const { orderBy } = ORDER_SQL[shape.by];
+  const orderBy = sql.join([...(shape.ahead ? [isBehind] : []), ORDER_SQL[shape.by].orderBy], sql`, `);
   const page = sql`select * from (${rowsBy(shape)}) as ${listings} order by ${orderBy} limit ${unseen('take', 'int')}`;
-  return selectFields<CardRow>(db, cardFields, sql`from (${page}) as ${listings} order by ${orderBy}`);
+  return selectFields<ScannedRow>(
+    db,
+    { ...cardFields, behind: shape.ahead ? isBehind : sql`false` },
+    sql`from (${page}) as ${listings} order by ${orderBy}`
+  );
 });
 
 const SAMPLE = { window: 3000, take: 4, time: 'infinity' };
@@ -44,7 +52,7 @@ export interface Scan {
  * list's own order; what is rare, by gathering every match from the token index and sorting; what lies between, by gathering the
  * matches of a first stretch of the order. Each way gives the start of the same list, so a full page from any of them is right.
  */
-export async function scanCards(db: Db, { viewerId, selection, order, after, take }: Scan): Promise<CardRow[]> {
+export async function scanCards(db: Db, { viewerId, selection, order, after, take }: Scan): Promise<ScannedRow[]> {
   const values = { ...selectionValues(viewerId, selection), ...orderValues(order, after), take };
   const read = (method: Method, more?: object) =>
     readRows(db, { ...selectionShape(viewerId, selection), by: order.by, method }, { ...values, ...more });

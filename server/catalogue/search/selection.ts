@@ -19,13 +19,16 @@ export interface Selection {
   prices?: PriceRanges;
   /** Known to match few listings. */
   rare?: boolean;
+  /** With `rare`, from the start of a list: what matches this tsquery text comes first, so that one statement reads two stages. */
+  ahead?: string;
 }
 
-export function selectionShape(viewerId: string | null, { match, unless, city, category, discounted, prices }: Selection) {
+export function selectionShape(viewerId: string | null, { match, unless, ahead, city, category, discounted, prices }: Selection) {
   return {
     viewer: !!viewerId,
     match: !!match,
     unless: !!unless,
+    ahead: !!ahead,
     city: !!city,
     category: !!category,
     discounted: !!discounted,
@@ -34,10 +37,13 @@ export function selectionShape(viewerId: string | null, { match, unless, city, c
 }
 export type SelectionShape = ReturnType<typeof selectionShape>;
 
-export function selectionValues(viewerId: string | null, { match, unless, city, category, prices }: Selection): Record<string, unknown> {
+export function selectionValues(
+  viewerId: string | null,
+  { match, unless, ahead, city, category, prices }: Selection
+): Record<string, unknown> {
   const [minCDF, maxCDF] = prices?.CDF ?? [];
   const [minUSD, maxUSD] = prices?.USD ?? [];
-  return { viewerId, match, unless, city, category, minCDF, maxCDF, minUSD, maxUSD, bands: prices && bandsOf(prices) };
+  return { viewerId, match, unless, ahead, city, category, minCDF, maxCDF, minUSD, maxUSD, bands: prices && bandsOf(prices) };
 }
 
 const isLive = sql`${listings.state} = 'live'`;

@@ -46,7 +46,7 @@ export async function stagedPage(
     if (stage < (from?.stage ?? 0) || found.length > limit) continue;
     const after = stage === from?.stage ? from.position : undefined;
     const rows = await scanCards(db, { viewerId, selection, order, after, take: limit + 1 - found.length + (except ? 1 : 0) });
-    found.push(...rows.filter(row => row.id !== except).map(row => ({ stage, row })));
+    found.push(...rows.filter(row => row.id !== except).map(row => ({ stage: stage + Number(row.behind), row })));
   }
   return pageFrom(
     found,
