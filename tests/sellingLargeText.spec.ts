@@ -24,7 +24,9 @@ const cutOffAtDoubleSize = (page: Page) =>
       }
       return false;
     }
-    const cut = texts.filter(text => text.textContent && !text.closest('[aria-hidden=true], [role=tablist]') && isCut(text));
+    // Tab labels and the demo's mark scale themselves back a frame later, which shell.spec.ts checks.
+    const scalesBack = (text: HTMLElement) => text.closest('[role=tablist]') || text.textContent === 'Démo';
+    const cut = texts.filter(text => text.textContent && !text.closest('[aria-hidden=true]') && !scalesBack(text) && isCut(text));
     texts.forEach((text, index) => (text.style.cssText = former[index]));
     return cut.map(text => text.textContent);
   });
