@@ -13,9 +13,10 @@ const refuseMalformed = (): never => {
 async function uploadedFile(request: FastifyRequest): Promise<Buffer> {
   const part = request.isMultipart() ? await request.file().catch(refuseMalformed) : undefined;
   if (part?.fieldname !== 'file') throw new Refusal('invalid', { fields: { file: 'required' } });
-  return part.toBuffer().catch(() => {
-    throw new Refusal(part.file.truncated ? 'photo_too_many_bytes' : 'malformed');
-  });
+  const bytes = await part.toBuffer().catch(() => undefined);
+  // The plugin gives the cut file without an error when the limit falls between two chunks.
+  if (part.file.truncated) throw new Refusal('photo_too_many_bytes');
+  return bytes ?? refuseMalformed();
 }
 
 export const mediaArea: Area = {
