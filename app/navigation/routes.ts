@@ -4,6 +4,7 @@ import { useCartCount } from '../hooks/orders/useCart';
 import type { ScreenName } from '../hooks/useGo';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { deferredScreen } from '../screens/deferred';
+import { FavouritesScreen } from '../screens/favourites/FavouritesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ItemScreen } from '../screens/item/ItemScreen';
 import { NotFoundScreen } from '../screens/NotFoundScreen';
@@ -32,7 +33,7 @@ export const ROUTES: Partial<Record<ScreenName, Route>> = {
   Category: { path: 'browse/:category', screen: CategoryScreen },
   Item: { path: 'item/:ref', screen: ItemScreen },
   Shop: { path: 'shop/:id', screen: ShopScreen },
-  Favourites: { path: 'my/favourites', screen: deferredScreen('FavouritesScreen'), needs: 'account' },
+  Favourites: { path: 'my/favourites', screen: FavouritesScreen, needs: 'account' },
 
   SignIn: { path: 'sign-in', screen: deferredScreen('SignInScreen') },
   Profile: { path: 'my/profile', screen: deferredScreen('ProfileScreen'), needs: 'account' },

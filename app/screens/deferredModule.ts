@@ -21,7 +21,6 @@ export { ServiceEditorScreen } from './business/services/ServiceEditorScreen';
 export { ServiceRequestScreen } from './business/services/ServiceRequestScreen';
 export { ServiceRequestsScreen } from './business/services/ServiceRequestsScreen';
 export { ServiceScreen } from './business/services/ServiceScreen';
-export { FavouritesScreen } from './favourites/FavouritesScreen';
 export { ZoomablePhoto } from './item/ZoomablePhoto';
 export { BlockedShopsScreen } from './reports/BlockedShopsScreen';
 export { DecisionsScreen } from './reports/DecisionsScreen';
