@@ -11,7 +11,8 @@ export function useNextFirstView(): void {
   const reports = useOpenReports();
   const { city, isKnown } = useMyCity();
   const hidesNothing = !user || (user.blockedIds.length === 0 && reports?.length === 0);
-  const lists = hidesNothing ? (city ?? LISTS.wholeCountry) : LISTS.none;
+  // A guest who has chosen no city gets the default view, and so needs no cookie.
+  const lists = hidesNothing ? (city ?? (user && LISTS.wholeCountry)) : LISTS.none;
   useEffect(() => {
     if (isKnown) prepareNextFirstView(lists);
   }, [isKnown, lists]);

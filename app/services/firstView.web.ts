@@ -6,8 +6,9 @@ const LONGEST_WAIT_MS = 5000;
 
 const YEAR_S = 365 * 24 * 3600;
 
-export function prepareNextFirstView(lists: string): void {
-  document.cookie = `${LISTS_COOKIE}=${lists}; path=/; max-age=${YEAR_S}; samesite=lax`;
+/** Null removes the cookie. */
+export function prepareNextFirstView(lists: string | null): void {
+  document.cookie = `${LISTS_COOKIE}=${lists}; path=/; max-age=${lists ? YEAR_S : 0}; samesite=lax`;
 }
 
 const isOnScreen = (element: Element): boolean => {
