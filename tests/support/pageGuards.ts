@@ -4,6 +4,19 @@ import type { Page } from '@playwright/test';
 export const appTakesOver = (page: Page) => page.locator(`#${FIRST_VIEW_ID}`).waitFor({ state: 'detached' });
 
 /**
+ * Playwright takes any change of address for the end of a Back or a Forward, even the app's `replaceState` after the one
+ * before. A reload would then cancel the move that is still under way.
+ */
+function untilArrived(page: Page, move: Page['goBack']): Page['goBack'] {
+  return async options => {
+    const left = await page.evaluate('navigation.currentEntry.key');
+    const response = await move(options);
+    await page.waitForFunction(key => window['navigation'].currentEntry.key !== key, left);
+    return response;
+  };
+}
+
+/**
  * Has `goto` and `reload` wait for the app, so that a journey never presses the server's first view by accident; pass
  * `waitUntil` to stay on that view. Adds to `refused` whatever the content security policy blocks.
  */
@@ -16,5 +29,7 @@ export function guardPage(page: Page, refused: string[]): Page {
   }
   page.goto = (url, options) => thenApp(goto(url, options), options);
   page.reload = options => thenApp(reload(options), options);
+  page.goBack = untilArrived(page, page.goBack.bind(page));
+  page.goForward = untilArrived(page, page.goForward.bind(page));
   return page.on('console', message => /Content.Security.Policy/.test(message.text()) && refused.push(message.text()));
 }
