@@ -1,4 +1,5 @@
 import { expect, expectAccessible, shown, test } from './support/fixtures';
+import { loseRequest } from './support/network';
 
 test('a seller deletes their account from settings, and their listing goes', async ({ market, openAs }) => {
   const seller = await market.seller();
@@ -8,7 +9,7 @@ test('a seller deletes their account from settings, and their listing goes', asy
 
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await expectAccessible(page);
-  await page.route('**/me', route => route.abort(), { times: 1 });
+  await loseRequest(page, '**/me');
   await confirm.click();
   await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
   expect((await market.guest.send('GET', `/listings/${id}`)).status).toBe(200);

@@ -1,5 +1,6 @@
 import { cards } from './support/catalogue';
 import { DESKTOP, expect, expectAccessible, test } from './support/fixtures';
+import { doubleText } from './support/largeText';
 
 test.use({ site: 'samples' });
 
@@ -61,14 +62,14 @@ for (const [name, device] of Object.entries({ 'a phone': {}, 'a dark phone': { c
 // A browser at 200% lays a 360 px phone out in 180 px.
 for (const [name, width] of Object.entries({ '100%': 360, '200%': 180 })) {
   test(`French is not cut off at 360 px and ${name}`, ({ openAs, market }) =>
-    visitScreens({ openAs, market }, { locale: 'fr-FR', viewport: { width, height: 740 } }, async (page, path) =>
-      expect.soft(await cutText(page), path).toEqual([])
+    visitScreens({ openAs, market }, { locale: 'fr-FR', viewport: { width, height: 740 } }, (page, path) =>
+      expect.poll(() => cutText(page), path).toEqual([])
     ));
 }
 
 test('with text alone doubled, no card loses the end of a price', async ({ openAs }) => {
   const page = await openAs(null, '/', { locale: 'fr-FR' });
   await expect(page.getByText(/^≈/).first()).toBeVisible();
-  await page.addStyleTag({ content: 'a [dir=auto] { font-size: 24px !important; line-height: 32px !important }' });
-  expect((await cutText(page)).filter(text => /FC|\$/.test(text))).toEqual([]);
+  await doubleText(page);
+  await expect.poll(async () => (await cutText(page)).filter(text => /FC|\$/.test(text))).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { testPicture } from '../server/testing/people';
 import { enterPhoneAndCode, expect, expectAccessible, shown, test } from './support/fixtures';
-import { card, cards, heart, holdBack, scrollUntil, swipe, TOUCH } from './support/catalogue';
+import { card, cards, heart, scrollUntil, swipe, TOUCH } from './support/catalogue';
+import { holdBack } from './support/network';
 
 test.use({ site: 'browse' });
 
@@ -50,8 +51,10 @@ test('the feed has my city first, and a guest finds theirs by location, which is
   const top = async locator => (await locator.boundingBox()).y;
   const heading = page.getByRole('heading', { name: 'In other cities' });
   await expect(heading).toBeVisible();
-  expect(await top(card(page, 'Panier de Goma'))).toBeLessThan(await top(heading));
-  expect(await top(card(page, 'Panier de Matadi'))).toBeGreaterThan(await top(heading));
+  await expect(async () => {
+    expect(await top(card(page, 'Panier de Goma'))).toBeLessThan(await top(heading));
+    expect(await top(card(page, 'Panier de Matadi'))).toBeGreaterThan(await top(heading));
+  }).toPass({ timeout: 15_000 });
   expect(sent.join()).not.toMatch(/1\.65|29\.21/);
 
   await page.reload();
@@ -113,7 +116,7 @@ test('photos swipe, and open full screen where they zoom', async ({ openAs, mark
   await page.getByRole('button', { name: 'Enlarge photo 2 of 3' }).tap();
 
   const viewer = page.getByRole('dialog');
-  const widthOf = async ({ key }) => Math.round((await viewer.locator(`img[src$="${key}/full"]`).boundingBox()).width);
+  const widthOf = async ({ key }) => Math.round((await viewer.locator(`img[src$="${key}/full"]`).boundingBox())?.width);
   await expect(viewer.getByRole('button', { name: 'Zoom in' })).toBeVisible();
   await expect.poll(() => widthOf(photos[1])).toBe(360);
   await expectAccessible(page);
@@ -181,11 +184,20 @@ test('offline, the feed, favourites and an opened listing show with their photos
   const [seller, buyer] = [await market.seller(), await market.buyer()];
   const saved = await market.publish(seller, { title: 'Robe de soirée', photos: [{ key: (await seller.upload()).key }] });
   await buyer.put(`/me/favourites/${saved.id}`);
-  await market.publish(seller, { title: 'Robe de plage', description: 'Coton léger.' });
+  const opened = await market.publish(seller, { title: 'Robe de plage', description: 'Coton léger.' });
   const page = await openAs(buyer);
   await card(page, 'Robe de plage').click();
-  await expect(page.getByRole('button', { name: 'Enlarge photo 1 of 1' })).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await expect(shown(page, 'Coton léger.')).toBeVisible();
+  const downloaded = () =>
+    page.evaluate(() =>
+      performance
+        .getEntriesByType('resource')
+        .map(({ name }) => name)
+        .join()
+    );
+  for (const path of ['/me/favourites', `${saved.photos[0].key}/thumb`]) await expect.poll(downloaded).toContain(path);
+  const photo = page.getByRole('button', { name: 'Enlarge photo 1 of 1' }).locator(`img[src*="${opened.photos[0].key}"]`).last();
+  await expect(photo).not.toHaveJSProperty('naturalWidth', 0);
   await page.goBack();
 
   await page.context().setOffline(true);

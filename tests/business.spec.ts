@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { placeOrder } from '../server/testing/shopping';
 import { invoiceBody } from '../server/testing/trading';
 import { enterPhoneAndCode, expect, expectAccessible, shown, test } from './support/fixtures';
+import { loseReply } from './support/network';
 
 test.use({ site: 'business' });
 
@@ -183,7 +184,7 @@ test('a count corrected after its reply was lost is not applied on top of the fi
   const seller = await openAs(owner);
   await openFromBusiness(seller, 'Stock');
   await button(seller, /^Chemise en soie.*5 in stock/).click();
-  await seller.route('**/counts', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseReply(seller, '**/counts');
   await field(seller, 'Units in stock').fill('15');
   await button(seller, 'Save').click();
   await expect(seller.getByRole('dialog').getByRole('alert')).toBeVisible();

@@ -104,15 +104,15 @@ test('on a desktop, Call shows the number, and the number and the link can be co
 test('a button shows only with its number, and neither on one’s own or a sold listing', async ({ market, openAs }) => {
   const seller = await market.seller({ callPhone: null });
   const { ref } = await market.publish(seller);
-  async function buttonsFor(person) {
+  async function expectButtons(person, labels) {
     const page = await openAs(person, `/item/${ref}`);
     await expect(button(page, 'Share')).toBeVisible();
-    return page.getByRole('button', { name: /^(Call|WhatsApp)$/ }).allTextContents();
+    await expect(page.getByRole('button', { name: /^(Call|WhatsApp)$/ })).toHaveText(labels);
   }
-  expect(await buttonsFor(null)).toEqual(['WhatsApp']);
-  expect(await buttonsFor(seller)).toEqual([]);
+  await expectButtons(null, ['WhatsApp']);
+  await expectButtons(seller, []);
   await seller.post(`/listings/${ref}/sold`);
-  expect(await buttonsFor(null)).toEqual([]);
+  await expectButtons(null, []);
 });
 
 test('the shop page reaches the seller about the shop', async ({ page, market }) => {
@@ -139,6 +139,7 @@ test('Recently contacted outlasts the listing, to call again or report', async (
   await page.getByRole('button', { name: /^Report/ }).click();
   await page.getByRole('dialog').getByRole('button', { name: /^Scam/ }).click();
   await expect.poll(async () => (await buyer.get('/me/reports')).items.map(report => report.targetId)).toEqual([item.id]);
+  await expect(page.getByRole('heading', { name: 'Report sent' })).toBeVisible();
   await page.keyboard.press('Escape');
   await button(page, 'Call').click();
   await expect.poll(() => opened[1]).toBe(`tel:${seller.phone}`);
@@ -184,11 +185,12 @@ test('a guest sent to sign-in by the daily limit is told why, and comes back to 
 });
 
 test('a guest reports from Recently contacted after the seller has deleted their account', async ({ page, market }) => {
-  const [{ item, path, seller }, buyer] = [await listed(market), await market.buyer()];
+  const [{ item, path, seller, taps }, buyer] = [await listed(market), await market.buyer()];
   const opened = await watchOutsideLinks(page);
   await page.goto(path);
   await button(page, 'WhatsApp').click();
   await expect.poll(() => opened).toHaveLength(1);
+  await expect.poll(taps).toEqual({ call: 0, whatsapp: 1 });
   await seller.delete('/me');
 
   await page.goto('/my/contacted');

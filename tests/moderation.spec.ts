@@ -40,7 +40,7 @@ test('a scam, from two reports to a flagged repost', async ({ market, openAs, pa
   await sheet(staff).getByRole('button', { name: 'Remove listing' }).click();
   await expect(shown(staff, 'No report is waiting')).toBeVisible();
 
-  for (const page of [...buyers, sellerPage]) await toast(page, 'removed').getByRole('button', { name: 'Open' }).click();
+  await Promise.all([...buyers, sellerPage].map(page => toast(page, 'removed').getByRole('button', { name: 'Open' }).click()));
   for (const buyer of buyers) await expect(shown(buyer, 'Listing removed')).toBeVisible();
   await expectAccessible(buyers[0]);
   await expect(shown(sellerPage, 'Reason: Scam')).toBeVisible();
@@ -87,6 +87,7 @@ test('the queue is worked by keyboard, and an edit made meanwhile must be read f
   await expect(shown(page, 'Ajouté en douce')).toBeVisible();
   await page.keyboard.press('a');
   await button(page, 'I have read it again').press('Enter');
+  await expect(button(page, 'I have read it again')).toBeHidden();
   expect(await stateOf(2)).toBe('pending');
   await page.keyboard.press('a');
   await expectOpen(0);

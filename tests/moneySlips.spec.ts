@@ -3,6 +3,7 @@ import { DECLINED_PHONE } from '../server/demo/standInMobileMoney';
 import { advanceOrder, DELIVERY, fillCart, placeOrder } from '../server/testing/shopping';
 import { invoiceBody } from '../server/testing/trading';
 import { expect, shown, test } from './support/fixtures';
+import { loseReply } from './support/network';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -46,12 +47,13 @@ test('a double tap on Checkout places nothing, and an order whose reply is lost 
   await fillCart(buyer, [await market.publish(seller, { stock: 5 })]);
   const page = await openAs(buyer, '/my/checkout');
   await page.getByRole('textbox', { name: 'Address' }).fill(DELIVERY.address);
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(DELIVERY.address);
   await page.goto('/my/cart');
   await doubleTap(button(page, 'Checkout'), 'Place order');
   await expect(page.getByRole('textbox', { name: 'Address' })).toHaveValue(DELIVERY.address);
   expect((await buyer.get('/orders')).items).toEqual([]);
 
-  await page.route(`${market.url}/orders`, route => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseReply(page, `${market.url}/orders`);
   await button(page, 'Place order').dblclick();
   await button(page, 'Orders').click();
   await expect(page.getByRole('link', { name: /Robe rouge/ })).toHaveCount(1);
@@ -61,7 +63,7 @@ test('a declined charge whose reply was lost shows as declined, and Retry starts
   const [seller, buyer] = await Promise.all([market.seller(), market.buyer()]);
   const order = await placeOrder(buyer, [await market.publish(seller)], { payMethod: 'mpesa', phone: DECLINED_PHONE });
   const page = await openAs(buyer, `/my/orders/${order.id}`);
-  await page.route(`${market.url}/orders/${order.id}/pay`, route => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseReply(page, `${market.url}/orders/${order.id}/pay`);
   await button(page, 'Pay now').click();
   await expect(page.getByRole('heading', { name: 'Payment failed' })).toBeVisible({ timeout: 30_000 });
 

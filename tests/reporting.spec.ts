@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { newPhone } from '../server/testing/people';
 import { openCase } from '../server/testing/reportScenes';
 import { DESKTOP, enterPhoneAndCode, expect, expectAccessible, setUpProfile, shown, test } from './support/fixtures';
@@ -6,6 +6,7 @@ import { DESKTOP, enterPhoneAndCode, expect, expectAccessible, setUpProfile, sho
 test.use({ site: 'reporting' });
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const offline = (page: Page) => shown(page, 'Offline');
 const card = (page: Page, title: string) => page.getByRole('link', { name: new RegExp(title) });
 const reason = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', { name: new RegExp(`^${name}`) });
 const sent = (page: Page) => page.getByRole('heading', { name: 'Report sent' });
@@ -13,6 +14,15 @@ const sent = (page: Page) => page.getByRole('heading', { name: 'Report sent' });
 async function scene(market, title: string) {
   const seller = await market.seller({ name: `Chez ${title}` });
   return { seller, listing: await market.publish(seller, { title }), buyer: await market.buyer() };
+}
+
+/** Lifts the finger only once the page has seen a long press, however busy it is. */
+async function holdDown(control: Locator) {
+  const page = control.page();
+  await control.hover();
+  await page.mouse.down();
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.up();
 }
 
 /** Counts what the person does from now on, as the browser sees it. */
@@ -29,21 +39,21 @@ test('two gestures store a report from an open listing, a card and a shop page',
   const onCard = await market.publish(seller, { title: 'Sac à longpress' });
   const starts = [
     { path: `/item/${listing.id}`, target: listing, control: page => button(page, 'Report') },
-    { path: '/', target: onCard, control: page => card(page, 'Sac à longpress'), delay: 700 },
+    { path: '/', target: onCard, control: page => card(page, 'Sac à longpress'), isCard: true },
     { path: `/shop/${seller.shop.id}`, target: seller.shop, control: page => button(page, 'Report seller') },
   ];
-  for (const { path, target, control, delay } of starts) {
+  for (const { path, target, control, isCard } of starts) {
     const page = await openAs(buyer, path);
-    await expect(control(page)).toBeInViewport({ ratio: delay ? 0.3 : 1 });
+    await expect(control(page)).toBeInViewport({ ratio: isCard ? 0.3 : 1 });
     const gestures = await countGestures(page);
-    await control(page).click({ delay });
+    await (isCard ? holdDown(control(page)) : control(page).click());
     await reason(page, 'Wrong information').click();
     await expect(sent(page)).toBeVisible();
     expect(await gestures()).toBe(2);
     expect((await buyer.get('/me/reports')).items[0]).toMatchObject({ targetId: target.id, reason: 'wrong_info' });
 
     await button(page, 'Close').click();
-    await expect(delay ? control(page) : button(page, 'Reported')).toHaveCount(delay ? 0 : 1);
+    await expect(isCard ? control(page) : button(page, 'Reported')).toHaveCount(isCard ? 0 : 1);
     expect(new URL(page.url()).pathname).toBe(path);
   }
 });
@@ -77,6 +87,7 @@ test('by keyboard: report, add details, and undo', async ({ market, openAs }) =>
   await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
 
   await button(page, 'Add details').press('Enter');
+  await expect(page.getByRole('dialog').getByRole('textbox')).toBeFocused();
   await page.keyboard.type('Il exige un acompte');
   await button(page, 'Send details').press('Enter');
   await expect(button(page, 'Edit details')).toBeVisible();
@@ -112,6 +123,7 @@ test('offline it says "not sent", and one tap sends the reason kept, once', asyn
   const page = await openAs(buyer, `/item/${listing.id}`);
   await expect(button(page, 'Report')).toBeVisible();
   await page.context().setOffline(true);
+  await expect(offline(page)).toBeVisible();
   await button(page, 'Report').click();
   await reason(page, 'Scam').click();
   await expect(shown(page, 'Report not sent')).toBeVisible();
@@ -120,6 +132,7 @@ test('offline it says "not sent", and one tap sends the reason kept, once', asyn
 
   await button(page, 'Close').click();
   await page.context().setOffline(false);
+  await expect(offline(page)).toBeHidden();
   await button(page, 'Report').click();
   await button(page, 'Retry: Scam').click();
   await expect(sent(page)).toBeVisible();
@@ -150,6 +163,7 @@ test('an order is reported after its listing was rewritten and withdrawn', async
 });
 
 test('a blocked shop’s listings leave feed and search on every device, and return on unblocking', async ({ market, openAs }) => {
+  await scene(market, 'Témoin');
   const { seller, buyer } = await scene(market, 'Parapluie');
   const otherDevice = await openAs(buyer, '/browse?q=parapluie');
   await expect(card(otherDevice, 'Parapluie')).toBeVisible();
@@ -164,7 +178,7 @@ test('a blocked shop’s listings leave feed and search on every device, and ret
   await expect(shown(otherDevice, 'No items match')).toBeVisible();
   await page.goBack();
   await page.goBack();
-  await expect(card(page, 'Montre dorée').or(shown(page, 'No items yet')).first()).toBeVisible();
+  await expect(card(page, 'Témoin')).toBeVisible();
   await expect(card(page, 'Parapluie')).toHaveCount(0);
   expect((await seller.get('/me/notices')).items.map(({ event }) => event.state)).toEqual(['live']);
 

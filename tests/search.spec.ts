@@ -1,5 +1,6 @@
-import { card, holdBack, titlesShown } from './support/catalogue';
+import { card, titlesShown } from './support/catalogue';
 import { DESKTOP, expect, shown, test } from './support/fixtures';
+import { holdBack } from './support/network';
 
 test.use({ site: 'search' });
 
@@ -43,21 +44,23 @@ test('Vlisco super wax, 6 yards, in Lemba, under 150,000 FC is a few taps away, 
 
   expect(new URL(page.url()).pathname).toBe('/browse/wax');
   const place = { city: 'kinshasa', commune: 'lemba' };
-  expect(queryOf(page)).toEqual({
-    kind: 'super_wax',
-    brand: 'Vlisco',
-    'attr.lengthYards': '6',
-    ...place,
-    maxPrice: '15000000',
-    currency: 'CDF',
-  });
+  await expect
+    .poll(() => queryOf(page))
+    .toEqual({
+      kind: 'super_wax',
+      brand: 'Vlisco',
+      'attr.lengthYards': '6',
+      ...place,
+      maxPrice: '15000000',
+      currency: 'CDF',
+    });
 
   const friend = await openAs(null, page.url());
   await expectTitles(friend, ['Pagne hirondelle']);
   await tap(friend, /^Remove Up to 150,000/);
   await tap(friend, 'Remove Kinshasa');
   await expectTitles(friend, ['Pagne de Gombe', 'Pagne paon', 'Pagne hirondelle']);
-  expect(queryOf(friend)).toEqual({ kind: 'super_wax', brand: 'Vlisco', 'attr.lengthYards': '6' });
+  await expect.poll(() => queryOf(friend)).toEqual({ kind: 'super_wax', brand: 'Vlisco', 'attr.lengthYards': '6' });
 });
 
 test('a place and a price typed among the words become filters in one tap', async ({ page }) => {
@@ -80,7 +83,7 @@ test('a desktop filters from its sidebar, and sorts francs with dollars', async 
   await expectTitles(page, ['Tecno Pop', 'Tecno Spark']);
   await page.getByRole('switch', { name: 'Discounted only' }).click();
   await expectTitles(page, ['Tecno Pop']);
-  expect(queryOf(page)).toEqual({ category: 'phones', 'attr.storage': '128,64', discounted: 'true', sort: 'price_asc' });
+  await expect.poll(() => queryOf(page)).toEqual({ category: 'phones', 'attr.storage': '128,64', discounted: 'true', sort: 'price_asc' });
 
   await tap(page, 'Remove Phones');
   await expect.poll(() => queryOf(page)).toEqual({ discounted: 'true', sort: 'price_asc' });

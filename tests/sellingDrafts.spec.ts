@@ -46,7 +46,7 @@ test('check 12: offline, Submit is disabled and drafts queue; each then reaches 
 
   await page.context().setOffline(false);
   await expect(shown(page, 'Only on this device')).toHaveCount(0);
-  expect(await draftTitles(seller)).toEqual(['Premier hors ligne', 'Second hors ligne']);
+  await expect.poll(() => draftTitles(seller)).toEqual(['Premier hors ligne', 'Second hors ligne']);
   await button(page, 'Back').click();
   expect((await submit(page, seller)).photos).toHaveLength(1);
 });

@@ -1,7 +1,9 @@
 import sharp from 'sharp';
 import { newPhone } from '../server/testing/people';
+import { holdStill } from './support/catalogue';
 import { addPhotos, asFile, button, choose, field, fillEssentials, photoTiles, pictureFiles, submit } from './support/editor';
 import { DESKTOP, enterPhoneAndCode, expect, expectAccessible, setUpProfile, shown, test } from './support/fixtures';
+import { holdBack } from './support/network';
 
 const widthsOf = listing => listing.photos.map(photo => photo.width);
 const plain = (width, height) => sharp({ create: { width, height, channels: 3, background: 'teal' } });
@@ -33,14 +35,16 @@ test('check 2: eight photos disable adding, and the dragged one is first after a
   await expect(shown(page, /the last ones were left out/)).toBeVisible();
   await expect(shown(page, 'Draft saved')).toBeVisible();
 
-  const [first, third] = [await page.getByTestId('photo-handle-1'), await page.getByTestId('photo-handle-3')];
+  const saving = await holdBack(page, '**/draft');
+  const [first, third] = [page.getByTestId('photo-handle-1'), page.getByTestId('photo-handle-3')];
   await third.hover();
   await page.mouse.down();
-  await page.waitForTimeout(200);
+  await holdStill(page, 200);
   const target = await centreOf(first);
   await page.mouse.move(target.x - 30, target.y, { steps: 25 });
   await page.mouse.up();
   await expect(shown(page, 'Saving…')).toBeVisible();
+  saving.release();
 
   const listing = await market.approve(await submit(page, seller));
   expect(widthsOf(listing)).toEqual([303, 301, 302, 304, 305, 306, 307, 308]);
@@ -56,14 +60,16 @@ test('photos are reordered by a finger, and by buttons', async ({ market, openAs
   await expect(button(page, 'Photo 4')).toBeVisible();
   await expect(shown(page, 'Draft saved')).toBeVisible();
 
+  const saving = await holdBack(page, '**/draft');
   const from = await centreOf(page.getByTestId('photo-handle-2'));
   const screen = await page.context().newCDPSession(page);
   await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [from] });
-  await page.waitForTimeout(200);
+  await holdStill(page, 200);
   for (let step = 1; step <= 24; step++)
     await screen.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: from.x - step * 5, y: from.y }] });
   await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await expect(shown(page, 'Saving…')).toBeVisible();
+  saving.release();
 
   await button(page, 'Photo 3').click();
   await expectAccessible(page);

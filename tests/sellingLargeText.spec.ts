@@ -1,19 +1,11 @@
 import type { Page } from '@playwright/test';
 import { addPhotos, button, field, pictureFiles } from './support/editor';
 import { expect, expectAccessible, shown, test } from './support/fixtures';
+import { doubleText } from './support/largeText';
 
-/** Doubles every text, as a phone's largest setting does, and gives those that then leave the screen or their box. */
-const cutOffAtDoubleSize = (page: Page) =>
+/** The texts that leave the screen or their box. */
+const cutOff = (page: Page) =>
   page.evaluate(() => {
-    const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span')].filter(text =>
-      text.checkVisibility({ visibilityProperty: true })
-    );
-    const sizes = texts.map(text => [getComputedStyle(text).fontSize, getComputedStyle(text).lineHeight].map(parseFloat));
-    const former = texts.map(text => text.style.cssText);
-    texts.forEach((text, index) =>
-      Object.assign(text.style, { fontSize: `${sizes[index][0] * 2}px`, lineHeight: `${sizes[index][1] * 2}px` })
-    );
-
     function isCut(text: HTMLElement) {
       const { left, right } = text.getBoundingClientRect();
       if (text.clientHeight > 0 && (text.scrollHeight > text.clientHeight + 4 || text.scrollWidth > text.clientWidth + 1)) return true;
@@ -24,11 +16,10 @@ const cutOffAtDoubleSize = (page: Page) =>
       }
       return false;
     }
-    // Tab labels and the demo's mark scale themselves back a frame later, which shell.spec.ts checks.
-    const scalesBack = (text: HTMLElement) => text.closest('[role=tablist]') || text.textContent === 'Démo';
-    const cut = texts.filter(text => text.textContent && !text.closest('[aria-hidden=true]') && !scalesBack(text) && isCut(text));
-    texts.forEach((text, index) => (text.style.cssText = former[index]));
-    return cut.map(text => text.textContent);
+    return [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span')]
+      .filter(text => text.checkVisibility({ visibilityProperty: true }) && !text.closest('[aria-hidden=true]'))
+      .filter(text => text.textContent && isCut(text))
+      .map(text => text.textContent);
   });
 
 test('in French, in the dark, at 360 px and 200% text, selling is accessible and nothing is cut off', async ({ market, openAs }) => {
@@ -39,7 +30,10 @@ test('in French, in the dark, at 360 px and 200% text, selling is accessible and
   const page = await openAs(seller, '/my/sell', { locale: 'fr-FR', colorScheme: 'dark' });
   async function expectReadable() {
     await expectAccessible(page);
-    expect.soft(await cutOffAtDoubleSize(page)).toEqual([]);
+    const putBack = await doubleText(page);
+    // Labels in a bar scale themselves back a frame later.
+    await expect.poll(() => cutOff(page)).toEqual([]);
+    await putBack();
   }
 
   await button(page, 'Soumettre').click();

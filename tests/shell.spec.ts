@@ -1,6 +1,7 @@
 import { DESKTOP, expect, expectAccessible, shown, test } from './support/fixtures';
+import { doubleText } from './support/largeText';
 
-test('Back, Forward and reload follow the address', async ({ page }) => {
+test('Back, Forward and reload follow the address, also in quick succession on a slow phone', async ({ page }) => {
   await page.goto('/');
   await page.getByRole('tab', { name: 'Account' }).click();
   await expect(page).toHaveURL('/my/account');
@@ -9,8 +10,16 @@ test('Back, Forward and reload follow the address', async ({ page }) => {
   await expect(page).toHaveTitle('Settings · Marché Congo');
   await expect(page.getByRole('tab')).toHaveCount(0);
 
+  await (await page.context().newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 4 });
   await page.goBack();
   await expect(page.getByRole('tab', { name: 'Account', selected: true })).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+  await page.goForward();
+  await page.goForward();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+
+  await page.goBack();
   await page.goBack();
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
   await page.goForward();
@@ -41,6 +50,7 @@ test('the language follows the device until one is chosen', async ({ openAs }) =
   const page = await openAs(null, '/my/settings', { locale: 'sw-CD' });
   await expect(page.getByRole('heading', { name: 'Paramètres' })).toBeVisible();
   await page.getByRole('radio', { name: 'English' }).click();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
   await page.reload();
   await expect(page.getByRole('radio', { name: 'English' })).toBeChecked();
   await expect(page.locator('html')).toHaveAttribute('lang', 'en');
@@ -110,7 +120,7 @@ test('with text doubled, the French tabs stay whole and the demo’s mark stays 
   const page = await openAs(null, '/', { locale: 'fr-FR' });
   const mark = shown(page, 'Démo');
   await expect(mark).toBeVisible();
-  await page.addStyleTag({ content: '[dir=auto] { font-size: 24px !important; line-height: 32px !important }' });
+  await doubleText(page);
 
   for (const tab of await page.getByRole('tab').all()) {
     const label = tab.locator('[dir=auto]');
@@ -118,8 +128,7 @@ test('with text doubled, the French tabs stay whole and the demo’s mark stays 
     expect(await label.evaluate(text => text.scrollWidth - text.clientWidth)).toBe(0);
   }
   const field = await page.getByRole('main').getByRole('button').first().boundingBox();
-  const { x, width } = await mark.boundingBox();
-  expect(x + width).toBeLessThan(Math.min(16, field.x));
+  await expect.poll(() => mark.boundingBox().then(({ x, width }) => x + width)).toBeLessThan(Math.min(16, field.x));
 });
 
 test('a socket that falls silent is replaced, and what it missed is fetched', async ({ market, openAs }) => {

@@ -35,7 +35,7 @@ test('the refresh token is out of reach of scripts, and a guest makes no refresh
   await enterPhoneAndCode(page, (await market.buyer()).phone);
   await expect(page).toHaveURL('/');
 
-  const [cookie] = await page.context().cookies();
+  const cookie = (await page.context().cookies()).find(({ name }) => name === 'refresh');
   expect(cookie.httpOnly).toBe(true);
   expect(await page.evaluate(() => document.cookie + JSON.stringify(localStorage))).not.toContain(cookie.value);
   expect(calls.filter(url => url.pathname === '/auth/refresh' || url.origin !== market.url)).toEqual([]);
@@ -114,6 +114,8 @@ test('a failed refresh signs nobody out, and a refused one returns to sign-in', 
   await Promise.all([page.waitForEvent('requestfailed'), page.reload()]);
   await expect(shown(page, 'Toujours là')).toBeVisible();
 
+  // Left open, the app could try again, be refused and sign out before the next visit.
+  await page.goto('about:blank');
   await page.context().clearCookies();
   await page.unrouteAll();
   await page.goto('/my/account');

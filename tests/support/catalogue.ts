@@ -35,10 +35,5 @@ export async function swipe(page: Page, from, to) {
   await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-/** Keeps the matching requests from the server until `release` is called. */
-export async function holdBack(page: Page, url) {
-  let release;
-  const released = new Promise(resolve => (release = resolve));
-  await page.route(url, route => released.then(() => route.continue()));
-  return { release: () => release() };
-}
+/** Waits on the page's own timers, so that a hold which started before has been recognised, however busy the page is. */
+export const holdStill = (page: Page, ms: number) => page.evaluate(wait => new Promise(resolve => setTimeout(resolve, wait)), ms);

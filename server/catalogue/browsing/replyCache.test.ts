@@ -83,8 +83,11 @@ test('a reply kept for one person follows their blocks and the catalogue, and re
 });
 
 test('a kept card loses its discount when that ends', async () => {
+  const seller = await market.seller();
+  // The first listing also uploads a photo and signs the moderator in, which must not use up the discount's few seconds.
+  await market.publish(seller);
   const endsAt = Date.now() + 3000;
-  await market.publish(await market.seller(), { ...fields('calao'), discountEndsAt: new Date(endsAt).toISOString() });
+  await market.publish(seller, { ...fields('calao'), discountEndsAt: new Date(endsAt).toISOString() });
   await market.guest.get('/search?q=calao');
   await sleep(endsAt - Date.now() + 50);
   const [card] = (await market.guest.get('/search?q=calao')).items;
@@ -117,7 +120,8 @@ onPostgres('another process hears of a sale', async () => {
     const listing = await market.publish(seller, fields('leopard'));
     expect(await showing(elsewhere, listing)).toEqual([true]);
     await seller.post(`/listings/${listing.id}/sold`);
-    await sleep(1000);
+    // Well within the 30 s after which the kept reply would lapse by itself.
+    for (let tries = 0; tries < 100 && (await showing(elsewhere, listing))[0]; tries++) await sleep(100);
     expect(await showing(elsewhere, listing)).toEqual([false]);
   } finally {
     await app.close();
