@@ -100,8 +100,10 @@ describe('a stock count', () => {
 
   test('finds its listing whatever the case, accents or order of the words', async () => {
     const seller = await market.seller();
-    for (const title of ['Écharpe cœur 100% soie', 'Robe rouge']) await market.publish(seller, { title });
+    for (const title of ['Écharpe cœur 100% soie', 'Robe rouge', 'Sac Ærø Straße']) await market.publish(seller, { title });
     const titles = async q => (await seller.get(`/me/stock?q=${encodeURIComponent(q)}`)).items.map(item => item.title);
     for (const q of [' COEUR  echarpe', 'écharpe', '%']) expect(await titles(q)).toEqual(['Écharpe cœur 100% soie']);
+    for (const q of ['ÆRØ', 'aero strasse', 'straße']) expect(await titles(q)).toEqual(['Sac Ærø Straße']);
+    expect(await titles('introuvable')).toEqual([]);
   });
 });

@@ -4,7 +4,7 @@ import type { Parsed } from '@marketplace/contract/api/index';
 import { LIMITS } from '@marketplace/contract/limits';
 import { priceNow } from '@marketplace/contract/pricing';
 import { fold } from '@marketplace/contract/text';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { asPublished } from '../catalogue/cards';
 import { lockOwnListing } from '../catalogue/listingRows';
 import { isPromotionOfListing, isRunning } from '../catalogue/promotedOffers';
@@ -17,35 +17,34 @@ import { Refusal } from '../http/refusal';
 import { markStale } from '../notices/notify';
 import { ownShop } from '../shops/queries';
 
-/** As `fold` leaves a French title. Search's own index holds live listings only, and sold ones are counted here too. */
-const foldedTitle = sql`replace(lower(regexp_replace(normalize(${listings.title}, nfkd), '[\u0300-\u036f]', '', 'g')), 'œ', 'oe')`;
-
-const titleHolds = (typed: string) =>
-  sql`${foldedTitle} like all (${sql.param(
-    fold(typed)
-      .split(' ')
-      .map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`)
-  )}::text[])`;
+/** Search's own index holds live listings only, and sold ones are counted here too, so the shop's titles are read and folded. */
+async function titleHolds(ctx: Context, among: SQL | undefined, typed: string): Promise<SQL> {
+  const words = fold(typed).split(' ');
+  const rows = await ctx.db.select({ id: listings.id, title: listings.title }).from(listings).where(among);
+  const ids = rows.flatMap(({ id, title }) => {
+    const folded = fold(title ?? '');
+    return words.every(word => folded.includes(word)) ? id : [];
+  });
+  return sql`${listings.id} = any(${sql.param(ids)}::text[])`;
+}
 
 export async function stockOf(ctx: Context, userId: string, query: Parsed<'GET /me/stock', 'query'>): Promise<Page<StockItem>> {
   const shop = await ownShop(ctx, userId);
   const pager = pageByTime('newest', listings.publishedAt, listings.id, query);
   const { id, title, cover, state, stock, priceMinor, oldPriceMinor, discountEndsAt, currency, publishedAt } = listings;
+  const isListed = and(
+    eq(listings.shopId, shop.id),
+    sql`${state} in ('live', 'sold')`,
+    query.state && eq(state, query.state),
+    isNull(listings.withdrawnAt),
+    pager.after
+  );
   const rows = await ctx.db
     .select({ id, title, cover, state, stock, priceMinor, oldPriceMinor, discountEndsAt, currency, publishedAt, runningId: promotions.id })
     .from(listings)
     .leftJoin(promotedListings, eq(promotedListings.listingId, id))
     .leftJoin(promotions, and(isPromotionOfListing, isRunning()))
-    .where(
-      and(
-        eq(listings.shopId, shop.id),
-        sql`${state} in ('live', 'sold')`,
-        query.state && eq(state, query.state),
-        isNull(listings.withdrawnAt),
-        query.q ? titleHolds(query.q) : undefined,
-        pager.after
-      )
-    )
+    .where(and(isListed, query.q ? await titleHolds(ctx, isListed, query.q) : undefined))
     .orderBy(...pager.order)
     .limit(pager.take);
   return pager.page(
