@@ -10,14 +10,14 @@ afterAll(shop.clear);
 
 const lastLine = ({ output }) => output.trim().split('\n').at(-1);
 
-test('the demo keeps its data, and explains a taken port in one line', async () => {
+test('the demo keeps its data, and explains a taken port in one line, before any other work', async () => {
   const storage = await shop.newStorage();
   const first = await shop.demo(storage);
   const { phone } = await peopleAt(first.url).buyer({ name: 'Mado' });
 
   const { port } = new URL(first.url);
-  const refused = await shop.run(['demo', '--empty'], { ...(await shop.newStorage()), PORT: port });
-  expect([refused.code, lastLine(refused)]).toEqual([1, `Port ${port} is taken. Stop what is using it, or set PORT to another.`]);
+  const refused = await shop.run(['demo'], { ...(await shop.newStorage()), PORT: port });
+  expect([refused.code, refused.output.trim()]).toEqual([1, `Port ${port} is taken. Stop what is using it, or set PORT to another.`]);
 
   expect((await first.stop()).code).toBe(0);
   expect(await shop.run(['moderator', 'add', phone.slice(0, 4), phone.slice(4)], storage)).toMatchObject({ code: 0 });
