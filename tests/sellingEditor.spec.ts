@@ -25,6 +25,22 @@ test('a guest signs in, opens a shop and reaches the editor without leaving Sell
   await expect(page).toHaveURL(/\/my\/sell$/);
 });
 
+test('the news that the shop is open leaves Submit clear', async ({ market, openAs }) => {
+  const page = await openAs(await market.buyer(), '/my/sell');
+  await field(page, 'Shop name').fill('Chez Mado');
+  // The toast's four seconds never end, however slow the machine.
+  await page.evaluate(() => {
+    const after = window.setTimeout;
+    window.setTimeout = ((action, delay) => after(action, delay === 4000 ? 600_000 : delay)) as typeof after;
+  });
+  await button(page, 'Open my shop').click();
+  const toast = page.getByRole('status').filter({ hasText: 'Your shop is open' });
+  await expect(async () => {
+    const [news, submitButton] = await Promise.all([toast.boundingBox(), button(page, 'Submit').boundingBox()]);
+    expect(news.y + news.height).toBeLessThan(submitButton.y);
+  }).toPass({ intervals: [50], timeout: 15_000 });
+});
+
 test('check 2: eight photos disable adding, and the dragged one is first after approval', async ({ market, openAs }) => {
   const seller = await market.seller();
   const page = await openAs(seller, '/my/sell', DESKTOP);

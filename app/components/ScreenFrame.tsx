@@ -11,6 +11,7 @@ import { useWords } from '../hooks/useWords';
 import { CONTENT_WIDTH, SPACE, type ContentWidth } from '../utils/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ScreenFooter } from './ScreenFooter';
 
 interface Props {
   /** In the title bar and the browser's tab. */
@@ -87,7 +88,7 @@ export function ScreenFrame({
       </FrameWidthContext>
       {footer ? (
         <View style={[styles.footer, clearOfHomeBar]}>
-          <View style={[column, styles.footerContent]}>{footer}</View>
+          <ScreenFooter style={[column, styles.footerContent]}>{footer}</ScreenFooter>
         </View>
       ) : null}
     </View>

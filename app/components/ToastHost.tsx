@@ -2,7 +2,7 @@ import { mdiAlertCircle, mdiCheckCircle, mdiClose } from '@mdi/js';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { hideToast, useCurrentToast, type ToastMessage } from '../contexts/toasts';
+import { hideToast, useCurrentToast, useFooterInFront, type ToastMessage } from '../contexts/toasts';
 import { themedStyles } from '../hooks/useTheme';
 import { useWords } from '../hooks/useWords';
 import { RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '../utils/theme';
@@ -13,14 +13,16 @@ import { Touchable } from './Touchable';
 
 const BRIEF_MS = 4000;
 const LONG_MS = 10_000;
-const ABOVE_BOTTOM_BARS = 80;
+const ABOVE_TAB_BAR = 72;
 const ICONS = { neutral: undefined, success: mdiCheckCircle, danger: mdiAlertCircle };
 
 /** Draws what `showToast` is given. */
 export function ToastHost() {
   const styles = useStyles();
   const { toast } = useCurrentToast();
-  const position = { bottom: useSafeAreaInsets().bottom + ABOVE_BOTTOM_BARS };
+  const { footer } = useFooterInFront();
+  const clearance = footer ? footer.height + (footer.isTab ? ABOVE_TAB_BAR : SPACE.md) : ABOVE_TAB_BAR;
+  const position = { bottom: useSafeAreaInsets().bottom + clearance };
   return (
     <View role="status" style={[styles.host, position]}>
       {toast && <ToastBar toast={toast} />}
