@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { newPhone } from '../server/testing/people';
 import { openCase } from '../server/testing/reportScenes';
 import { DESKTOP, enterPhoneAndCode, expect, expectAccessible, setUpProfile, shown, test } from './support/fixtures';
+import { loseReply } from './support/network';
 
 test.use({ site: 'reporting' });
 
@@ -137,6 +138,19 @@ test('offline it says "not sent", and one tap sends the reason kept, once', asyn
   await button(page, 'Retry: Scam').click();
   await expect(sent(page)).toBeVisible();
   expect(await openCase(market, listing)).toMatchObject({ reportCount: 1, reason: 'scam' });
+});
+
+test('another reason, chosen after the reply was lost, amends the report', async ({ market, openAs }) => {
+  const { listing, buyer } = await scene(market, 'Réponse perdue');
+  const page = await openAs(buyer, `/item/${listing.id}`);
+  await loseReply(page, '**/reports');
+  // The app must not learn of the first report by another way.
+  await page.route('**/me/reports/open', route => route.fulfill({ json: { items: [] } }));
+  await button(page, 'Report').click();
+  await reason(page, 'Scam').click();
+  await expect(shown(page, 'Report not sent')).toBeVisible();
+  await reason(page, 'Prohibited').click();
+  await expect.poll(async () => (await buyer.get('/me/reports')).items).toMatchObject([{ reason: 'prohibited' }]);
 });
 
 test('an order is reported after its listing was rewritten and withdrawn', async ({ market, openAs }) => {

@@ -12,23 +12,27 @@ interface Options<C extends WriteCall> extends Omit<UseMutationOptions<Reply<C>,
   refreshes?: readonly string[] | ((reply: Reply<C>, input: CallInput<C>) => readonly string[]);
   /** A failure shows as a toast, unless the screen shows `error` itself. */
   showsOwnError?: boolean;
-  /** For a form that makes one entry: it keeps its key when edited, so a correction sent after a lost reply is refused, not added. */
-  isOneEntry?: boolean;
+  /** For a call that the server never doubles: a changed body is then a new request, with a key of its own. */
+  takesCorrections?: boolean;
 }
 
-/** One write. Sending the same input again after a failure reuses its Idempotency-Key, so a lost reply creates nothing twice. */
+/**
+ * One write. It keeps its Idempotency-Key until a reply confirms it, so after a lost reply the same input gives the first
+ * result, and an edited one is refused rather than added.
+ */
 export function useWrite<C extends WriteCall>(call: C, options: Options<C> = {}): UseMutationResult<Reply<C>, CallFailure, CallInput<C>> {
   const { api, refresh } = useServices();
-  const { refreshes = [], showsOwnError, isOneEntry, onError, ...rest } = options;
+  const { refreshes = [], showsOwnError, takesCorrections, onError, ...rest } = options;
   const unconfirmedKeys = useRef(new Map<string, string>());
 
   return useMutation({
     ...rest,
     async mutationFn(input) {
-      const fingerprint = isOneEntry ? '' : JSON.stringify(input);
+      const request = input as LooseInput | undefined;
+      const fingerprint = JSON.stringify([request?.params, takesCorrections && request?.body]);
       const idempotencyKey = unconfirmedKeys.current.get(fingerprint) ?? randomKey();
       unconfirmedKeys.current.set(fingerprint, idempotencyKey);
-      const reply = await api.send(call, { ...(input as LooseInput), idempotencyKey });
+      const reply = await api.send(call, { ...request, idempotencyKey });
       unconfirmedKeys.current.delete(fingerprint);
       void refresh(typeof refreshes === 'function' ? refreshes(reply, input) : refreshes);
       return reply;

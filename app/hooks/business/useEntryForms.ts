@@ -23,9 +23,8 @@ const NOON = 12 * 60;
 
 export function usePaymentEntry(invoice: Invoice | undefined, onRecorded: (payment: LedgerPayment) => void) {
   const write = useWrite('POST /payments', {
-    refreshes: ['/payments', '/invoices', '/service-requests', '/me/business'],
+    refreshes: ['/payments', '/invoices', '/orders', '/service-requests', '/me/business'],
     showsOwnError: true,
-    isOneEntry: true,
     onSuccess: payment => onRecorded(payment),
   });
   const owed = invoice && { amountMinor: invoice.unreceiptedMinor as number | null, currency: invoice.currency };
@@ -41,7 +40,7 @@ export function usePaymentEntry(invoice: Invoice | undefined, onRecorded: (payme
 export function useExpenseForm() {
   const go = useGo();
   const today = dayOf(useNow());
-  const write = useWrite('POST /expenses', { refreshes: ['/expenses', '/me/business'], showsOwnError: true, isOneEntry: true });
+  const write = useWrite('POST /expenses', { refreshes: ['/expenses', '/me/business'], showsOwnError: true });
   useOnceSaved(write, go.back);
   const form = useCheckedForm({
     initial: { ...NO_AMOUNT, category: '', day: today },
@@ -60,7 +59,6 @@ export function useStockEntry(item: StockItem, onRecorded: () => void) {
   const write = useWrite('POST /me/stock/:id/counts', {
     refreshes: ['/me/stock', '/me/listings', `/listings/${item.id}`],
     showsOwnError: true,
-    isOneEntry: true,
     onSuccess({ stock }) {
       showToast({ text: t('business.stock.saved', { count: stock }), tone: 'success' });
       onRecorded();

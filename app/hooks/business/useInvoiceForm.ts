@@ -44,9 +44,8 @@ export const startFromOrder = ({ id, buyerName, currency, lines, deliveryFeeMino
 export function useInvoiceForm(start: InvoiceStart) {
   const go = useGo();
   const write = useWrite('POST /invoices', {
-    refreshes: ['/invoices', '/service-requests', '/me/business'],
+    refreshes: ['/invoices', '/orders', '/service-requests', '/me/business'],
     showsOwnError: true,
-    isOneEntry: true,
   });
   const form = useCheckedForm({
     initial: { ...start, lines: keyed(start.lines) },

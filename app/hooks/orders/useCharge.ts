@@ -67,6 +67,8 @@ export function useCharge(order: Order, moveOn: () => void) {
   const paying = useWrite('POST /orders/:id/pay', {
     refreshes: ['/orders'],
     showsOwnError: true,
+    // An order has one charge under way at a time.
+    takesCorrections: true,
     onSuccess(charged) {
       queryClient.setQueryData(replyKey('GET /orders/:id', { params }), charged);
       waitAgain();

@@ -42,6 +42,8 @@ export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
 
   const sending = useWrite('POST /reports', {
     showsOwnError: true,
+    // A second report of the same thing amends the first.
+    takesCorrections: true,
     async onSuccess(confirmed) {
       await remember(confirmed);
       setWriting(false);
