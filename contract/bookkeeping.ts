@@ -21,3 +21,11 @@ export const invoiceTotal = (lines: Omit<InvoiceLine, 'label'>[]): number =>
 const numbered = (prefix: string) => (serial: number) => `${prefix}-${String(serial).padStart(4, '0')}`;
 export const invoiceNumber = numbered('INV');
 export const receiptNumber = numbered('REC');
+
+const HOUR_MS = 3_600_000;
+const [WEST_OFFSET_MS, EAST_OFFSET_MS] = [HOUR_MS, 2 * HOUR_MS];
+const dayNumber = (wallClock: number) => Math.floor(wallClock / (24 * HOUR_MS));
+
+/** Books are kept by the day, and a day begins in Lubumbashi (UTC+2) an hour before it does in Kinshasa (UTC+1). */
+export const hasDayBegun = (instant: number, now: number = Date.now()): boolean =>
+  dayNumber(instant + WEST_OFFSET_MS) <= dayNumber(now + EAST_OFFSET_MS);

@@ -78,6 +78,7 @@ export const FIELD_PROBLEMS = {
   not_offered: 'is not offered by this server',
 
   in_the_past: 'must be in the future',
+  in_the_future: 'must be today or earlier',
   repeated: 'is used twice',
   over_due: 'is more than is due',
   over_order: 'come to more than the order',

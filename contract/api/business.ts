@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { invoiceTotal, LEDGER_METHODS } from '../bookkeeping';
+import { hasDayBegun, invoiceTotal, LEDGER_METHODS } from '../bookkeeping';
 import { LIMITS } from '../limits';
 import { LISTING_STATES } from '../listingStates';
 import { ORDER_SIDES } from '../orderStates';
@@ -82,7 +82,7 @@ const invoiceSummary = z.object({
   /** The whole total once the invoice's order is paid. */
   paidMinor: z.int(),
   dueMinor: z.int(),
-  /** What may still be recorded. More than is due only when the money came through the order and has no receipt yet. */
+  /** What may still be recorded. More than is due only when the money came through the order and has no receipt yet; none while the order awaits mobile money. */
   unreceiptedMinor: z.int(),
   status: z.enum(['unpaid', 'paid']),
   /** Its order was cancelled or its request closed, so nothing is due. */
@@ -102,8 +102,10 @@ const invoice = invoiceSummary.extend({
 });
 export type Invoice = z.output<typeof invoice>;
 
+const begunDay = instant.refine(text => hasDayBegun(Date.parse(text)), problem('in_the_future'));
+
 export const expenseFields = z
-  .object({ amountMinor: minor, currency, category: line(LIMITS.nameMax, 1), note: label().nullish(), at: instant.optional() })
+  .object({ amountMinor: minor, currency, category: line(LIMITS.nameMax, 1), note: label().nullish(), at: begunDay.optional() })
   .superRefine((fields, context) => checkAmount(context, ['amountMinor'], fields.amountMinor, fields.currency));
 
 const expense = z.object({
@@ -172,7 +174,7 @@ export const businessEndpoints = {
   'GET /invoices': {
     summary: 'The shop’s invoices, newest first',
     access,
-    query: pageQuery.extend({ orderId: id.optional() }),
+    query: pageQuery,
     reply: pageOf(invoiceSummary),
   },
   'GET /invoices/:id': {

@@ -79,6 +79,11 @@ export const order = z.object({
   paymentRef: z.string().nullable(),
   /** A charge awaits the payer's approval. */
   charging: z.boolean(),
+  invoiceId: z.string().nullable(),
+  /** What the seller has recorded on the order's invoice, while the order itself is unpaid. */
+  depositMinor: z.int(),
+  /** What the buyer has still to pay. */
+  dueMinor: z.int(),
   refundDue: z.boolean(),
   refundDueMinor: z.int(),
   status: orderStatus,

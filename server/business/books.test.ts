@@ -61,6 +61,54 @@ test('an order has one invoice, within its total, which is paid when the order i
   expect(await buyer.get(`/invoices/${invoice.id}`)).toMatchObject({ status: 'paid', dueMinor: 0, unreceiptedMinor: order.totalMinor });
 });
 
+test('a deposit lowers what a cash order says is due, until the order is paid', async () => {
+  const [seller, buyer] = [await market.seller(), await market.buyer()];
+  const order = await placeOrder(buyer, [await market.publish(seller, { priceMinor: 2_500_000 })]);
+  expect(order).toMatchObject({ invoiceId: null, depositMinor: 0, dueMinor: 2_500_000 });
+  const invoice = await invoiceOrder(seller, order);
+  await seller.post('/payments', paymentBody(invoice, 1_000_000));
+  for (const side of [buyer, seller])
+    expect(await side.get(`/orders/${order.id}`)).toMatchObject({ invoiceId: invoice.id, depositMinor: 1_000_000, dueMinor: 1_500_000 });
+
+  await receiveOrder(seller, buyer, order);
+  await seller.post('/payments', paymentBody(invoice, 1_500_000));
+  expect((await buyer.get('/orders')).items).toMatchObject([{ depositMinor: 0, dueMinor: 0, refundDue: false }]);
+});
+
+test('a deposit is owed back when its order is cancelled', async () => {
+  const [seller, buyer] = [await market.seller(), await market.buyer()];
+  const order = await placeOrder(buyer, [await market.publish(seller)]);
+  await seller.post('/payments', paymentBody(await invoiceOrder(seller, order), 1_000_000));
+  await advanceOrder(seller, order, 'cancelled');
+  expect(await buyer.get(`/orders/${order.id}`)).toMatchObject({ dueMinor: 0, refundDue: true, refundDueMinor: 1_000_000 });
+});
+
+onPostgres('a deposit that meets a cancellation is refused or owed back', async () => {
+  const [seller, buyer] = [await market.seller(), await market.buyer()];
+  const item = await market.publish(seller);
+  for (let round = 0; round < 10; round++) {
+    const order = await placeOrder(buyer, [item]);
+    const deposit = paymentBody(await invoiceOrder(seller, order), 100_000);
+    const [{ status }] = await Promise.all([seller.send('POST', '/payments', deposit), advanceOrder(buyer, order, 'cancelled')]);
+    expect([status, (await buyer.get(`/orders/${order.id}`)).refundDueMinor]).toEqual(status === 201 ? [201, 100_000] : [409, 0]);
+  }
+});
+
+test('an order that awaits mobile money takes no deposit', async () => {
+  const seller = await market.seller();
+  const invoice = await invoiceOrder(
+    seller,
+    await placeOrder(await market.buyer(), [await market.publish(seller)], { payMethod: 'mpesa' })
+  );
+  expect(invoice).toMatchObject({ dueMinor: invoice.totalMinor, unreceiptedMinor: 0 });
+  await expect(seller.post('/payments', paymentBody(invoice, 100_000))).rejects.toThrow('unpaid_order');
+});
+
+test('refuses an expense dated in the future', async () => {
+  const expense = { amountMinor: 100_000, currency: 'CDF', category: 'rent', at: daysAhead(2) };
+  expect((await (await market.seller()).send('POST', '/expenses', expense)).body.fields).toEqual({ at: 'in_the_future' });
+});
+
 test('a shop’s week adds up to the figures worked out by hand', async () => {
   const [seller, amina, bosco] = [await market.seller(), await market.buyer(), await market.buyer()];
   const pagne = await market.publish(seller, { priceMinor: 2_500_000, stock: 20, deliveryMode: 'paid', deliveryFeeMinor: 300_000 });

@@ -19,6 +19,7 @@ const selectInvoices = (ctx: Context) =>
       sellerId: shops.ownerId,
       orderStatus: orders.status,
       orderPaidAt: orders.paidAt,
+      orderPayMethod: orders.payMethod,
       requestStatus: serviceRequests.status,
     })
     .from(invoices)
@@ -29,10 +30,12 @@ const selectInvoices = (ctx: Context) =>
 type InvoiceView = Awaited<ReturnType<typeof selectInvoices>>[number];
 
 /** The standing is worked out on reading, so that it follows the order with nothing to keep in step. */
-export function summaryOf({ invoice, orderStatus, orderPaidAt, requestStatus }: InvoiceView): InvoiceSummary {
+export function summaryOf({ invoice, orderStatus, orderPaidAt, orderPayMethod, requestStatus }: InvoiceView): InvoiceSummary {
   const { totalMinor, receiptedMinor } = invoice;
   const cancelled = orderStatus === 'cancelled' || requestStatus === 'closed';
   const paidMinor = orderPaidAt ? totalMinor : receiptedMinor;
+  // A charge is for the order's whole total, so a deposit would be paid twice.
+  const awaitsCharge = orderPayMethod !== null && orderPayMethod !== 'cod' && !orderPaidAt;
   return {
     ...invoice,
     number: invoiceNumber(invoice.serial),
@@ -40,7 +43,7 @@ export function summaryOf({ invoice, orderStatus, orderPaidAt, requestStatus }: 
     cancelled,
     paidMinor,
     dueMinor: cancelled ? 0 : totalMinor - paidMinor,
-    unreceiptedMinor: cancelled ? 0 : totalMinor - receiptedMinor,
+    unreceiptedMinor: cancelled || awaitsCharge ? 0 : totalMinor - receiptedMinor,
     createdAt: invoice.createdAt.toISOString(),
   };
 }
@@ -72,9 +75,8 @@ export async function invoiceSeenBy(ctx: Context, userId: string, id: string): P
 
 export async function invoicesOf(ctx: Context, userId: string, query: Parsed<'GET /invoices', 'query'>): Promise<Page<InvoiceSummary>> {
   const shop = await ownShop(ctx, userId);
-  const ofOrder = query.orderId ? eq(invoices.orderId, query.orderId) : undefined;
   const views = await selectInvoices(ctx)
-    .where(and(eq(invoices.shopId, shop.id), ofOrder, beforeSerial(invoices.serial, query)))
+    .where(and(eq(invoices.shopId, shop.id), beforeSerial(invoices.serial, query)))
     .orderBy(desc(invoices.serial))
     .limit(query.limit + 1);
   return pageFrom(views, query.limit, ({ invoice }) => [invoice.serial], summaryOf);

@@ -55,5 +55,6 @@ export async function issueInvoice(ctx: Context, owner: UserRow, fields: Invoice
       .returning({ id: invoices.id })
   );
   await markStale(ctx, owner.id, '/invoices');
+  if (orderId && buyerId) for (const side of [owner.id, buyerId]) await markStale(ctx, side, '/orders');
   return invoiceSeenBy(ctx, owner.id, id);
 }

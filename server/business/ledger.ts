@@ -1,6 +1,7 @@
 import type { LedgerPayment } from '@marketplace/contract/api/business';
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
+import { awaitsPayment } from '@marketplace/contract/orderStates';
 import { and, desc, eq } from 'drizzle-orm';
 import { theRow } from '../db/database';
 import type { UserRow } from '../db/tables/accounts';
@@ -10,6 +11,7 @@ import type { Context } from '../http/context';
 import { pageFrom } from '../http/paging';
 import { Refusal, refuseProblems } from '../http/refusal';
 import { markStale } from '../notices/notify';
+import { lockOrder, markOrderStale } from '../orders/orderRows';
 import { ownShop } from '../shops/queries';
 import { beforeSerial, issuerOf, lockBooks } from './books';
 import { presentPayment, shopInvoice, summaryOf } from './invoiceViews';
@@ -18,9 +20,13 @@ import { moveRequest, requestSeenBy } from './requests';
 type PaymentFields = Parsed<'POST /payments', 'body'>;
 
 async function creditInvoice(ctx: Context, shop: ShopRow, invoiceId: string, { amountMinor, currency }: PaymentFields) {
+  const { orderId } = (await shopInvoice(ctx, shop.id, invoiceId)).invoice;
+  // The order is held before its standing is read, so that a cancellation either stops this payment or owes it back.
+  const locked = orderId ? await lockOrder(ctx, orderId) : undefined;
   const view = await shopInvoice(ctx, shop.id, invoiceId);
   const { cancelled, unreceiptedMinor } = summaryOf(view);
   if (cancelled) throw new Refusal('wrong_state');
+  if (locked && awaitsPayment(locked.order)) throw new Refusal('unpaid_order');
   if (currency !== view.invoice.currency) refuseProblems({ currency: 'amount_currency' });
   if (amountMinor > unreceiptedMinor) refuseProblems({ amountMinor: 'over_due' });
 
@@ -30,6 +36,7 @@ async function creditInvoice(ctx: Context, shop: ShopRow, invoiceId: string, { a
   if (invoice.requestId && dueMinor === 0)
     await moveRequest(ctx, await requestSeenBy(ctx, shop.ownerId, invoice.requestId), 'paid', 'seller');
   if (invoice.buyerId) await markStale(ctx, invoice.buyerId, '/invoices', '/service-requests');
+  if (locked) await markOrderStale(ctx, locked);
   return { invoice, dueMinor };
 }
 

@@ -3,7 +3,8 @@ import type { Parsed } from '@marketplace/contract/api/index';
 import type { Order } from '@marketplace/contract/api/orders';
 import { and, eq, inArray, or } from 'drizzle-orm';
 import { users } from '../db/tables/accounts';
-import { orderLines, orders, reviews } from '../db/tables/orders';
+import { invoices } from '../db/tables/business';
+import { orderLines, orders, reviews, type OrderRow } from '../db/tables/orders';
 import { shops } from '../db/tables/shops';
 import type { Context } from '../http/context';
 import { pageByTime } from '../http/paging';
@@ -13,12 +14,19 @@ import { isOrderShop } from './orderRows';
 
 const selectOrders = (ctx: Context) =>
   ctx.db
-    .select({ order: orders, shop: shops, buyerName: users.name })
+    .select({ order: orders, shop: shops, buyerName: users.name, invoiceId: invoices.id, receiptedMinor: invoices.receiptedMinor })
     .from(orders)
     .innerJoin(shops, isOrderShop)
-    .innerJoin(users, eq(users.id, orders.buyerId));
+    .innerJoin(users, eq(users.id, orders.buyerId))
+    .leftJoin(invoices, eq(invoices.orderId, orders.id));
 
 type OrderView = Awaited<ReturnType<typeof selectOrders>>[number];
+
+/** Once the order is paid, a receipt on its invoice is for that same money. */
+function balanceOf(order: OrderRow, receiptedMinor: number): Pick<Order, 'depositMinor' | 'dueMinor'> {
+  const depositMinor = order.paidAt ? 0 : receiptedMinor;
+  return { depositMinor, dueMinor: order.paidAt || order.status === 'cancelled' ? 0 : order.totalMinor - depositMinor };
+}
 
 /** Fetches the lines of all these orders at once, and gives the function that presents each. */
 async function presenter(ctx: Context, userId: string, views: OrderView[]): Promise<(view: OrderView) => Order> {
@@ -33,8 +41,10 @@ async function presenter(ctx: Context, userId: string, views: OrderView[]): Prom
     .where(inArray(orderLines.orderId, ids))
     .orderBy(orderLines.title, orderLines.listingId, orderLines.size);
 
-  return ({ order, shop, buyerName }) => ({
+  return ({ order, shop, buyerName, invoiceId, receiptedMinor }) => ({
     ...order,
+    ...balanceOf(order, receiptedMinor ?? 0),
+    invoiceId,
     side: order.buyerId === userId ? 'buyer' : 'seller',
     buyerName,
     shopName: shop.name,

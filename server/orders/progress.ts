@@ -1,17 +1,25 @@
 import type { Parsed } from '@marketplace/contract/api/index';
 import { awaitsPayment, mayEverSet, nextStatuses, type OrderStatus } from '@marketplace/contract/orderStates';
+import { eq } from 'drizzle-orm';
+import { invoices } from '../db/tables/business';
 import type { OrderRow } from '../db/tables/orders';
 import { transaction, type Context } from '../http/context';
 import { Refusal, refuseStale } from '../http/refusal';
 import { announce, changeOrder, lockOrder, lockOrderDemands, sideIn, withStatus } from './orderRows';
 import { returnStock } from './supply';
 
+async function paidSoFar(ctx: Context, order: OrderRow): Promise<number> {
+  if (order.paidAt) return order.totalMinor;
+  const [invoice] = await ctx.db.select({ depositMinor: invoices.receiptedMinor }).from(invoices).where(eq(invoices.orderId, order.id));
+  return invoice?.depositMinor ?? 0;
+}
+
 /** What a new status means for the order's stock and money. */
 async function consequences(ctx: Context, order: OrderRow, status: OrderStatus): Promise<Partial<OrderRow>> {
   if (status === 'delivered' && order.payMethod === 'cod') return { payStatus: 'cod_collected', paidAt: new Date() };
   if (status !== 'cancelled') return {};
   if (order.stockClaim === 'taken') await returnStock(ctx, await lockOrderDemands(ctx, order.id));
-  return { stockClaim: 'none', refundDueMinor: order.refundDueMinor + (order.paidAt ? order.totalMinor : 0) };
+  return { stockClaim: 'none', refundDueMinor: order.refundDueMinor + (await paidSoFar(ctx, order)) };
 }
 
 export const moveOrder = (ctx: Context, userId: string, id: string, move: Parsed<'PATCH /orders/:id/status', 'body'>): Promise<void> =>

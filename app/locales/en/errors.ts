@@ -78,6 +78,7 @@ export const errors = {
     price_changed: 'The price or delivery fee has changed.',
     not_offered: 'This is not offered here.',
 
+    in_the_future: 'Choose today or an earlier day.',
     in_the_past: 'Choose a time that has not passed.',
     repeated: 'This name is already used.',
     over_due: 'This is more than is due.',

@@ -19,6 +19,9 @@ export const orders = {
   delivery: 'Delivery',
   free: 'Free',
   total: 'Total',
+  deposit: 'Already paid',
+  leftToPay: 'Left to pay',
+  cashLeft: 'Cash due: {{amount}}',
   checkout: {
     address: 'Address',
     addressHint: 'Commune, avenue, number and a landmark',
@@ -85,6 +88,7 @@ export const orders = {
   cancel: 'Cancel order',
   cancelQuestion: 'Cancel this order?',
   cancelHint: 'This cannot be undone.',
+  cancelDepositHint: 'This cannot be undone. The seller will owe the buyer what was already paid.',
   cancelPaidHint: 'This cannot be undone. The order is paid, so the seller will owe the buyer a refund.',
   keep: 'Keep order',
   call: { buyer: 'Call the seller', seller: 'Call the buyer' },

@@ -79,6 +79,7 @@ export const errors: Wording<typeof english> = {
     price_changed: 'Le prix ou les frais de livraison ont changé.',
     not_offered: 'Ce choix n’est pas proposé ici.',
 
+    in_the_future: 'Choisissez aujourd’hui ou un jour passé.',
     in_the_past: 'Choisissez un moment à venir.',
     repeated: 'Ce nom est déjà utilisé.',
     over_due: 'Ce montant dépasse le reste à payer.',

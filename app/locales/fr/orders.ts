@@ -22,6 +22,9 @@ export const orders: Wording<typeof english> = {
   delivery: 'Livraison',
   free: 'Gratuite',
   total: 'Total',
+  deposit: 'Déjà payé',
+  leftToPay: 'Reste à payer',
+  cashLeft: 'Espèces à payer : {{amount}}',
   checkout: {
     address: 'Adresse',
     addressHint: 'Commune, avenue, numéro et un point de repère',
@@ -99,6 +102,7 @@ export const orders: Wording<typeof english> = {
   cancel: 'Annuler la commande',
   cancelQuestion: 'Annuler cette commande ?',
   cancelHint: 'L’annulation est définitive.',
+  cancelDepositHint: 'L’annulation est définitive. Le vendeur devra rembourser ce qui a déjà été payé.',
   cancelPaidHint: 'L’annulation est définitive. La commande est payée : le vendeur devra rembourser l’acheteur.',
   keep: 'Garder la commande',
   call: { buyer: 'Appeler le vendeur', seller: 'Appeler l’acheteur' },

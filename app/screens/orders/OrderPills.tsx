@@ -1,4 +1,5 @@
 import type { Order } from '@marketplace/contract/api/orders';
+import { priceText } from '@marketplace/contract/money';
 import type { OrderStatus, PayStatus } from '@marketplace/contract/orderStates';
 import { Row } from '../../components/Layout';
 import { StatusPill } from '../../components/StatusPill';
@@ -21,12 +22,21 @@ const PAY_TONES: Record<PayStatus, Tone> = {
   cod_collected: 'success',
 };
 
-export function OrderPills({ order: { status, payStatus, refundDue } }: { order: Order }) {
+function PayPill({ order: { payStatus, depositMinor, dueMinor, currency } }: { order: Order }) {
+  const { t, language } = useWords();
+  if (depositMinor && dueMinor)
+    return <StatusPill label={t('orders.cashLeft', { amount: priceText(dueMinor, currency, language) })} tone={PAY_TONES.cod_due} />;
+  const standing = depositMinor ? 'paid' : payStatus;
+  return <StatusPill label={t(`orders.payStatus.${standing}`)} tone={PAY_TONES[standing]} />;
+}
+
+export function OrderPills({ order }: { order: Order }) {
   const { t } = useWords();
+  const { status, refundDue } = order;
   return (
     <Row wrap gap="xs">
       <StatusPill label={t(`orders.status.${status}`)} tone={STATUS_TONES[status]} />
-      {status !== 'cancelled' && <StatusPill label={t(`orders.payStatus.${payStatus}`)} tone={PAY_TONES[payStatus]} />}
+      {status !== 'cancelled' && <PayPill order={order} />}
       {refundDue && <StatusPill label={t('orders.refundDue')} tone="warning" />}
     </Row>
   );

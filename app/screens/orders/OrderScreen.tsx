@@ -28,7 +28,7 @@ import { LineReview } from './LineReview';
 import { LineSummary } from './LineSummary';
 import { OrderPills } from './OrderPills';
 import { Timeline } from './Timeline';
-import { Totals } from './Totals';
+import { AmountRow, Totals } from './Totals';
 
 /** Reports the listing as it was when bought, whatever has become of it since. */
 function ReportLine({ shopId, line }: { shopId: string; line: OrderLine }) {
@@ -68,6 +68,17 @@ function Particulars({ order }: { order: Order }) {
   );
 }
 
+function Balance({ order }: { order: Order }) {
+  const { t, language } = useWords();
+  const amount = (minor: number) => priceText(minor, order.currency, language);
+  return (
+    <Column gap="sm">
+      <AmountRow label={t('orders.deposit')} amount={amount(order.depositMinor)} />
+      {order.status !== 'cancelled' && <AmountRow label={t('orders.leftToPay')} amount={amount(order.dueMinor)} strong />}
+    </Column>
+  );
+}
+
 function OrderDetails({ order, title }: { order: Order; title: string }) {
   const { t, language } = useWords();
   const go = useGo();
@@ -102,6 +113,7 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
           </Column>
         ))}
         <Totals of={order} />
+        {order.depositMinor > 0 && <Balance order={order} />}
       </Panel>
       <Particulars order={order} />
       <OrderInvoiceButton order={order} />
@@ -112,7 +124,7 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
       <ConfirmSheet
         visible={moves.isAskingToCancel && moves.canCancel}
         title={t('orders.cancelQuestion')}
-        message={t(order.payStatus === 'paid' ? 'orders.cancelPaidHint' : 'orders.cancelHint')}
+        message={t(`orders.${order.payStatus === 'paid' ? 'cancelPaidHint' : order.depositMinor ? 'cancelDepositHint' : 'cancelHint'}`)}
         confirmLabel={t('orders.cancel')}
         cancelLabel={t('orders.keep')}
         danger
