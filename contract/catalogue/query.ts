@@ -100,7 +100,7 @@ export function queryTerms(text: string, { unfinished = false } = {}): Term[] {
 }
 
 /** The same test that the database makes, for a listing whose words are at hand. */
-export function satisfies(words: ReadonlySet<string>, { anyOf, prefix }: Term): boolean {
+export function satisfies(words: ReadonlySet<string>, { anyOf, prefix }: Pick<Term, 'anyOf' | 'prefix'>): boolean {
   if (anyOf.some(all => all.every(word => words.has(word)))) return true;
   if (prefix) for (const word of words) if (word.startsWith(prefix)) return true;
   return false;

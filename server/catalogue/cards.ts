@@ -1,5 +1,6 @@
 import type { ListingCard } from '@marketplace/contract/api/listings';
-import { attributeOf } from '@marketplace/contract/catalogue/attributes';
+import { CATALOGUE, type CategoryId } from '@marketplace/contract/catalogue/table';
+import type { Attributes } from '@marketplace/contract/catalogue/types';
 import { eq } from 'drizzle-orm';
 import { listings, type ListingRow } from '../db/tables/listings';
 import { shops } from '../db/tables/shops';
@@ -25,17 +26,29 @@ type SetByPublishing =
 export const asPublished = <Row extends Partial<ListingRow>>(row: Row) =>
   row as Row & { [Field in SetByPublishing & keyof Row]: NonNullable<Row[Field]> };
 
+function leadingAmong(category: CategoryId, attributes: Attributes): Attributes {
+  const shown: Attributes = {};
+  for (const { name, leading } of CATALOGUE[category].attributes) {
+    const value = leading ? attributes[name] : undefined;
+    if (value !== undefined) shown[name] = value;
+  }
+  return shown;
+}
+
 export function presentCard(cardRow: CardRow): ListingCard {
   const row = asPublished(cardRow);
+  const offer = offerNow(row);
   return {
     id: row.id,
     version: row.publishedVersion,
     shopId: row.shopId,
     title: row.title,
     category: row.category,
-    attributes: Object.fromEntries(Object.entries(row.attributes).filter(([name]) => attributeOf(row.category, name)?.leading)),
+    attributes: leadingAmong(row.category, row.attributes),
     condition: row.condition ?? undefined,
-    ...offerNow(row),
+    priceMinor: offer.priceMinor,
+    oldPriceMinor: offer.oldPriceMinor,
+    discountEndsAt: offer.discountEndsAt,
     currency: row.currency,
     city: row.city,
     commune: row.commune ?? undefined,

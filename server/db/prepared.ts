@@ -35,8 +35,8 @@ export const unseen = (name: string, type: string): SQL => sql`(select ${sql.pla
 const dialect = new PgDialect({ casing: 'snake_case' });
 
 /**
- * `select <fields> <rest>`, for `preparedByShape`. Unlike Drizzle's builder it can read from any subquery, and it works out how to
- * decode each field once, not once a row, which was an eighth of a search's time.
+ * `select <fields> <rest>`, for `preparedByShape`. Unlike Drizzle's builder it can read from any subquery. Each row travels as one JSON
+ * value, which either driver decodes in less than half the time that it takes over separate fields.
  */
 export function selectFields<Row>(db: Db, fields: Record<keyof Row, Column | SQL>, rest: SQL) {
   const entries = Object.entries<Column | SQL>(fields);
@@ -44,17 +44,17 @@ export function selectFields<Row>(db: Db, fields: Record<keyof Row, Column | SQL
     entries.map(([name, field]) => sql`${field} as ${sql.identifier(name)}`),
     sql`, `
   );
-  const columns = entries.flatMap(([name, field]) => ('mapFromDriverValue' in field ? { name, field } : []));
-  const query = dialect.sqlToQuery(sql`select ${list} ${rest}`);
+  const dates = entries.flatMap(([name, field]) => ('dataType' in field && field.dataType === 'date' ? name : []));
+  const query = dialect.sqlToQuery(sql`select to_json(selected) as row from (select ${list} ${rest}) as selected`);
   return {
     prepare(statementName: string): Statement<Row[]> {
-      type Config = PreparedQueryConfig & { execute: { rows: Record<string, unknown>[] } };
+      type Config = PreparedQueryConfig & { execute: { rows: { row: Record<string, unknown> }[] } };
       const statement = db._.session.prepareQuery<Config>(query, undefined, statementName, false);
       return {
         async execute(values) {
           const { rows } = await statement.execute(values);
-          for (const row of rows) for (const { name, field } of columns) row[name] &&= field.mapFromDriverValue(row[name]);
-          return rows as Row[];
+          for (const { row } of rows) for (const name of dates) row[name] &&= new Date(row[name] as string);
+          return rows.map(({ row }) => row as Row);
         },
       };
     },

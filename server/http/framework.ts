@@ -17,7 +17,8 @@ import { replyWithError } from './errorReplies';
 import { loggerOptions } from './logging';
 import { Refusal } from './refusal';
 
-const withoutBlanks = (query: object) => Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+const withoutBlanks = (query: object) =>
+  Object.values(query).includes('') ? Object.fromEntries(Object.entries(query).filter(([, value]) => value !== '')) : query;
 
 function readPart(schema: z.ZodType, part: string | undefined, input: object | null) {
   const { value, problems } = check(schema, part === 'querystring' ? withoutBlanks(input ?? {}) : (input ?? {}));

@@ -25,12 +25,13 @@ export function packReply(body: unknown): PackedReply {
   return { bytes, etag: `W/"${hash('sha1', bytes, 'base64')}"`, compressed: {} };
 }
 
-export function sendPacked(reply: FastifyReply, { bytes, etag, compressed }: PackedReply): FastifyReply {
+/** Sets the headers, and gives the bytes to send. */
+export function unpackFor(reply: FastifyReply, { bytes, etag, compressed }: PackedReply): Buffer {
   const accepted = (bytes.length >= COMPRESS_FROM_BYTES && reply.request.headers['accept-encoding']) || '';
   const encoding = ACCEPTED.br.test(accepted) ? 'br' : ACCEPTED.gzip.test(accepted) ? 'gzip' : undefined;
   reply.header('content-type', 'application/json; charset=utf-8').header('etag', etag);
-  if (!encoding) return reply.send(bytes);
+  if (!encoding) return bytes;
+  reply.header('content-encoding', encoding).header('vary', 'accept-encoding');
   // Copied, since zlib's result is a slice that keeps a 16 KB block alive.
-  compressed[encoding] ??= Buffer.from(COMPRESSORS[encoding](bytes));
-  return reply.header('content-encoding', encoding).header('vary', 'accept-encoding').send(compressed[encoding]);
+  return (compressed[encoding] ??= Buffer.from(COMPRESSORS[encoding](bytes)));
 }

@@ -21,7 +21,13 @@ export interface Incoming<C extends Call> {
   reply: FastifyReply;
 }
 
-type Answer<C extends Call> = (Reply<C> extends undefined ? void : Reply<C>) | FastifyReply;
+type Answer<C extends Call> = (Reply<C> extends undefined ? void : Reply<C>) | FastifyReply | Buffer;
+
+export interface Handler<C extends Call, Prepared = undefined> {
+  (ctx: Context, incoming: Incoming<C>, prepared: Prepared): Promise<Answer<C>>;
+  /** A reply that was given to the same request before, which need not be read and checked again. */
+  keptReply?(viewerId: string | null, reply: FastifyReply): Buffer | undefined;
+}
 
 /**
  * Serves one call of the API table, with its access check and its schemas. A call that `creates` runs in a transaction;
@@ -29,7 +35,7 @@ type Answer<C extends Call> = (Reply<C> extends undefined ? void : Reply<C>) | F
  */
 export type Route = <C extends Call, Prepared = undefined>(
   call: C,
-  handle: (ctx: Context, incoming: Incoming<C>, prepared: Prepared) => Promise<Answer<C>>,
+  handle: Handler<C, Prepared>,
   prepare?: (ctx: Context, incoming: Incoming<C>) => Promise<Prepared>
 ) => void;
 
@@ -81,19 +87,28 @@ export function routeMaker(app: FastifyInstance, ctx: Context): Route {
       method,
       url,
       schema: schemaOf(endpoint),
-      onRequest: async request => request.setDecorator('caller', await identify(ctx, request, endpoint.access)),
+      onRequest(request, reply, done) {
+        identify(ctx, request, endpoint.access)
+          .then(caller => {
+            // A device may keep a reply, but asks each time whether its ETag still holds.
+            if (method === 'GET') reply.header('cache-control', 'private, no-cache');
+            const kept = handle.keptReply?.(caller.viewerId, reply);
+            if (kept) return void reply.send(kept);
+            request.setDecorator('caller', caller);
+            done();
+          })
+          .catch(done);
+      },
       async handler(request, reply) {
         const { params, query, body } = request;
-        const caller = request.getDecorator<Caller>('caller');
+        const { viewerId, user } = request.getDecorator<Caller>('caller');
         reply.status(endpoint.creates ? 201 : endpoint.reply ? 200 : 204);
-        // A device may keep a reply, but asks each time whether its ETag still holds.
-        if (method === 'GET') reply.header('cache-control', 'private, no-cache');
 
         const key = (endpoint.creates || endpoint.takesKey) && request.headers['idempotency-key'];
         const attempt = key
-          ? { userId: caller.viewerId ?? '', key: String(key), requestHash: keyedHash(ctx, call, JSON.stringify([params, body])) }
+          ? { userId: viewerId ?? '', key: String(key), requestHash: keyedHash(ctx, call, JSON.stringify([params, body])) }
           : undefined;
-        const incoming = { ...caller, params, query, body, attempt, request, reply } as Incoming<typeof call>;
+        const incoming = { viewerId, user, params, query, body, attempt, request, reply } as Incoming<typeof call>;
         if (endpoint.takesKey) return handle(ctx, incoming, undefined as Parameters<typeof handle>[2]);
         const earlier = attempt && (await earlierReply(ctx, attempt));
         if (earlier) return earlier;

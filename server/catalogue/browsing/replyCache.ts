@@ -1,70 +1,39 @@
+import type { Call } from '@marketplace/contract/api/index';
 import type { ListingCard } from '@marketplace/contract/api/listings';
-import { satisfies, type Term } from '@marketplace/contract/catalogue/query';
-import { eq } from 'drizzle-orm';
+import { satisfies } from '@marketplace/contract/catalogue/query';
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
-import { reports } from '../../db/tables/reports';
-import { blocks } from '../../db/tables/shops';
 import type { Context } from '../../http/context';
-import { packReply, sendPacked, type PackedReply } from '../../http/packedReplies';
+import { packReply, unpackFor, type PackedReply } from '../../http/packedReplies';
+import type { Handler, Incoming } from '../../http/routes';
+import type { Need } from '../search/tokens';
+import { hiddenIds, type Hidden } from './hiddenIds';
 
-/** The listings that could change a reply: those with these words, and a tag of each group. It may take in too many, never too few. */
-export interface Concern {
-  terms: Term[];
-  tags: string[][];
-}
-export const ANY_LISTING: Concern = { terms: [], tags: [] };
+export const ANY_LISTING: Need[] = [];
 
 export interface Answer {
   body: unknown;
-  concern: Concern;
+  /** What a listing must meet to be able to change the reply. It may take in too many, never too few. */
+  concern: Need[];
   /** The listings shown. Absent when the reply also depends on listings that it does not show, as counts do. */
   cards?: ListingCard[];
 }
 
 interface Kept {
   packed: PackedReply;
-  concern: Concern;
-  /** The ids of the listings and shops shown. */
-  shown?: string[];
+  concern: Need[];
+  /** The ids of the listings and shops shown, as one text to save memory. */
+  shown?: string;
 }
 
 // Changes drop replies at once. This only bounds what time alone changes, such as a price filter when a discount ends.
 const KEPT_MS = 30_000;
 const KEPT_BYTES = 48 * 1024 * 1024;
-const BYTES_BESIDE_BODY = 3000;
-const VIEWERS_KEPT = 20_000;
+const BYTES_BESIDE_BODY = 2500;
 
-const isConcerned = ({ terms, tags }: Concern, tokens: ReadonlySet<string>): boolean =>
-  tags.every(group => group.some(tag => tokens.has(tag))) && terms.every(term => satisfies(tokens, term));
-
-interface Hidden {
-  ids: Set<string>;
-  /** Names this reading of the ids, so that no reply kept for the person outlives their next block or report. */
-  serial: number;
-}
-
-/** What each person has blocked or reported. It only tells whether the guests' reply will do; `visibleTo` decides the rest. */
-function hiddenIds({ db, signals }: Context): (viewerId: string) => Promise<Hidden> {
-  const byViewer = new LRUCache<string, Promise<Hidden>>({ max: VIEWERS_KEPT });
-  let readings = 0;
-  signals.on('viewer', ({ userId }) => byViewer.delete(userId));
-  signals.on('gap', () => byViewer.clear());
-
-  async function read(viewerId: string) {
-    const blocked = db.select({ id: blocks.shopId }).from(blocks).where(eq(blocks.userId, viewerId));
-    const rows = await blocked.unionAll(db.select({ id: reports.targetId }).from(reports).where(eq(reports.reporterId, viewerId)));
-    return { ids: new Set(rows.map(row => row.id)), serial: ++readings };
-  }
-  return viewerId => {
-    let ids = byViewer.get(viewerId);
-    if (!ids) {
-      byViewer.set(viewerId, (ids = read(viewerId)));
-      ids.catch(() => byViewer.delete(viewerId));
-    }
-    return ids;
-  };
-}
+/** Where a reply is kept for this person, if the guests' one will not do for them. */
+const personalKey = (url: string, { shown }: Kept, hidden: Hidden | undefined): string | undefined =>
+  hidden?.ids.some(id => shown?.includes(id) ?? true) ? `${hidden.serial} ${url}` : undefined;
 
 /**
  * Keeps guests' replies by URL until a listing that concerns them changes. A signed-in person gets the same reply unless it shows
@@ -85,7 +54,7 @@ export function replyCache(ctx: Context) {
     if (!change) return kept.clear();
     const tokens = new Set(change.tokens);
     const outdated: string[] = [];
-    kept.forEach(({ concern }, key) => isConcerned(concern, tokens) && outdated.push(key));
+    kept.forEach(({ concern }, key) => concern.every(need => satisfies(tokens, need)) && outdated.push(key));
     for (const key of outdated) kept.delete(key);
   }
   ctx.signals.on('catalogue', forget);
@@ -94,7 +63,7 @@ export function replyCache(ctx: Context) {
   function readOnce(key: string, answer: () => Promise<Answer>): Promise<Kept> {
     const reading: Promise<Kept> = answer()
       .then(({ body, concern, cards }) => {
-        const entry = { packed: packReply(body), concern, shown: cards?.flatMap(card => [card.id, card.shopId]) };
+        const entry = { packed: packReply(body), concern, shown: cards?.map(card => card.id + card.shopId).join() };
         const endings = (cards ?? []).flatMap(card => (card.discountEndsAt ? Date.parse(card.discountEndsAt) - Date.now() : []));
         if (underWay.get(key) === reading) kept.set(key, entry, { ttl: Math.max(1, Math.min(KEPT_MS, ...endings)) });
         return entry;
@@ -106,15 +75,23 @@ export function replyCache(ctx: Context) {
 
   const replyAt = (key: string, answer: () => Promise<Answer>) => kept.get(key) ?? underWay.get(key) ?? readOnce(key, answer);
 
-  return async (
-    { viewerId, reply }: { viewerId: string | null; reply: FastifyReply },
-    answerFor: (viewerId: string | null) => Promise<Answer>
-  ): Promise<FastifyReply> => {
+  function keptReply(viewerId: string | null, reply: FastifyReply): Buffer | undefined {
     const { url } = reply.request;
-    const hidden = viewerId ? await hiddenFrom(viewerId) : undefined;
-    const guests = await replyAt(url, () => answerFor(null));
-    const isPersonal = hidden?.ids.size && (guests.shown?.some(id => hidden.ids.has(id)) ?? true);
-    const { packed } = isPersonal ? await replyAt(`${hidden.serial} ${url}`, () => answerFor(viewerId)) : guests;
-    return sendPacked(reply, packed);
+    const [guests, hidden] = [kept.get(url), viewerId ? hiddenFrom.ifKnown(viewerId) : undefined];
+    if (!guests || (viewerId && !hidden)) return undefined;
+    const key = personalKey(url, guests, hidden);
+    const entry = key ? kept.get(key) : guests;
+    return entry && unpackFor(reply, entry.packed);
+  }
+
+  return <C extends Call>(answerFor: (viewerId: string | null, query: Incoming<C>['query']) => Promise<Answer>): Handler<C> => {
+    async function handle(_ctx: Context, { viewerId, query, reply }: Incoming<C>): Promise<Buffer> {
+      const { url } = reply.request;
+      const hidden = viewerId ? await hiddenFrom.of(viewerId) : undefined;
+      const guests = await replyAt(url, () => answerFor(null, query));
+      const key = personalKey(url, guests, hidden);
+      return unpackFor(reply, (key ? await replyAt(key, () => answerFor(viewerId, query)) : guests).packed);
+    }
+    return Object.assign(handle, { keptReply });
   };
 }

@@ -6,7 +6,7 @@ import type { Area } from '../../http/area';
 import { found } from '../../http/refusal';
 import { completeQuery } from '../search/completions';
 import { countFacets } from '../search/facets';
-import { readChoices, tagGroups } from '../search/filters';
+import { needsOf } from '../search/filters';
 import { searchListings } from '../search/results';
 import { exchangeRateOf, setExchangeRate } from './exchangeRate';
 import { cityFirst, shopListings, similarListings } from './lists';
@@ -22,28 +22,31 @@ export const browsingArea: Area = {
       const body = await cityFirst(db, viewerId, query);
       const { city } = query;
       const isAllInCity = city && body.nextCursor && body.items.every(card => card.city === city);
-      return { body, cards: body.items, concern: isAllInCity ? { terms: [], tags: tagGroups({ city: [city] }) } : ANY_LISTING };
+      return { body, cards: body.items, concern: isAllInCity ? needsOf({ city: [city] }) : ANY_LISTING };
     }
-    route('GET /feed', (_ctx, incoming) => cached(incoming, viewerId => cityPage(viewerId, incoming.query)));
-    route('GET /deals', (_ctx, incoming) => cached(incoming, viewerId => cityPage(viewerId, { ...incoming.query, discounted: true })));
+    route('GET /feed', cached(cityPage));
+    route(
+      'GET /deals',
+      cached((viewerId, query) => cityPage(viewerId, { ...query, discounted: true }))
+    );
 
-    route('GET /search', (_ctx, incoming) =>
-      cached(incoming, async viewerId => {
-        const { query } = incoming;
-        const { body, terms } = await searchListings(db, viewerId, query, await rate());
-        const concern = findReference(query.q ?? '') ? ANY_LISTING : { terms, tags: tagGroups(readChoices(query)) };
-        return { body, cards: body.items, concern };
+    route(
+      'GET /search',
+      cached(async (viewerId, query) => {
+        const { body, concern } = await searchListings(db, viewerId, query, await rate());
+        return { body, cards: body.items, concern: findReference(query.q ?? '') ? ANY_LISTING : concern };
       })
     );
-    route('GET /search/facets', (_ctx, incoming) =>
-      cached(incoming, async viewerId => ({ body: await countFacets(db, viewerId, incoming.query, await rate()), concern: ANY_LISTING }))
+    route(
+      'GET /search/facets',
+      cached(async (viewerId, query) => ({ body: await countFacets(db, viewerId, query, await rate()), concern: ANY_LISTING }))
     );
-    route('GET /suggestions/search', (_ctx, incoming) =>
-      cached(incoming, async viewerId => {
-        const { q } = incoming.query;
-        const concern = { terms: queryTerms(q, { unfinished: true }), tags: [] };
-        return { body: { items: await completeQuery(db, viewerId, q) }, concern };
-      })
+    route(
+      'GET /suggestions/search',
+      cached(async (viewerId, { q }) => ({
+        body: { items: await completeQuery(db, viewerId, q) },
+        concern: queryTerms(q, { unfinished: true }),
+      }))
     );
 
     route('GET /suggestions/listing', async (_ctx, { query }) => readTitle(query.title));

@@ -24,10 +24,8 @@ export function bandsOf(ranges: PriceRanges): number[] {
 export const bandsOfFrancs = (low: number, high: number, cdfPerUsd: number): number[] =>
   bandsOf({ CDF: [low, high], USD: [low / cdfPerUsd, high / cdfPerUsd] });
 
-const RECENT_WEEKS = 8;
+const weekOf = (ms: number): number => Math.floor(ms / 1000 / TIME_BAND_SECONDS);
 
-/** The values of `TIME_BANDS` for the last few weeks up to this time. */
-export function weeksUpTo(ms: number): number[] {
-  const last = Math.floor(ms / 1000 / TIME_BAND_SECONDS);
-  return Array.from({ length: RECENT_WEEKS }, (_, back) => last - back);
-}
+/** The values of `TIME_BANDS` from one time to a later one. */
+export const weeksBetween = (from: number, until: number): number[] =>
+  Array.from({ length: weekOf(until) - weekOf(from) + 1 }, (_, back) => weekOf(until) - back);

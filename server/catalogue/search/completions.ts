@@ -30,7 +30,8 @@ export async function completeQuery(db: Db, viewerId: string | null, q: string):
   const terms = queryTerms(q, { unfinished: true });
   if (!start || terms.length === 0) return [];
 
-  const rows = await newestMatches(db, viewerId, await wordingOf(db, terms), TITLES_READ, inTitle);
+  const wording = await wordingOf(db, terms);
+  const rows = await newestMatches(db, viewerId, wording, TITLES_READ, inTitle(wording.terms));
   const spellings = new Map<string, string>();
   for (const ending of commonestFirst(rows.flatMap(row => continuations(row.title ?? '', start)))) {
     const completion = [...typed.filter(word => !ending.split(' ').includes(word)), ending].join(' ');

@@ -1,47 +1,64 @@
 import type { Facets } from '@marketplace/contract/api/browsing';
-import { and, sql } from 'drizzle-orm';
+import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { preparedByShape, selectFields } from '../../db/prepared';
 import { listings } from '../../db/tables/listings';
 import { isDiscountedSql } from '../offers';
+import { censusOf, shareOf } from './census';
 import { chosen, priceRanges, readChoices, type Choices, type FilterQuery } from './filters';
+import { ORDER_SQL, recentStretch } from './orders';
 import { READERS } from './readings';
 import { cardByReference } from './results';
-import { inPriceBands, selectedSql, selectionShape, selectionValues, type SelectionShape } from './selection';
-import { anywhere, filterValues, tagOf, type Filterable } from './tokens';
+import { inPriceBands, parametersOf, selectedSql, type SelectionShape } from './selection';
+import { filterValues, tagOf, type Filterable, type Need } from './tokens';
 
 /** Counting further would be slow, and a count of part of the matches would be wrong. */
 export const COUNTED_MAX = 1000;
 
 const { category, kind, brand, colour, condition, city, commune, attributes } = listings;
+const COLUMNS = { category, kind, brand, colour, condition, city, commune, attributes, discounted: isDiscountedSql };
+type ColumnName = keyof typeof COLUMNS;
 
-type Match = Filterable & { discounted: boolean | null };
+/** Matches that agree on every column read. `total` counts the matches of all groups. */
+type Group = Partial<Filterable> & { discounted?: boolean | null; count: number; total: number };
 
-const readMatches = preparedByShape((db, shape: SelectionShape) =>
-  selectFields<Match>(
-    db,
-    { category, kind, brand, colour, condition, city, commune, attributes, discounted: isDiscountedSql },
-    sql`from ${listings} where ${and(selectedSql(shape), inPriceBands(shape))} limit ${sql.raw(String(COUNTED_MAX + 1))}`
-  )
-);
+/** Past `COUNTED_MAX` matches it gives one group, for its total alone. */
+const readGroups = preparedByShape((db, { only, isStretch, ...shape }: SelectionShape & { only?: ColumnName; isStretch: boolean }) => {
+  const names = only ? [only] : (Object.keys(COLUMNS) as ColumnName[]);
+  const list = (write: (name: ColumnName) => SQLWrapper) => sql.join(names.map(write), sql`, `);
+  const most = sql.raw(String(COUNTED_MAX));
+  const matches = sql`
+    select ${list(name => sql`${COLUMNS[name]} as ${sql.identifier(name)}`)} from ${listings}
+    where ${and(selectedSql(shape), inPriceBands(shape), isStretch ? ORDER_SQL.newest.inStretch : undefined)} limit ${most} + 1`;
+  const groups = sql`
+    select *, count(*), sum(count(*)) over () as total, row_number() over () as place
+    from (${matches}) as matches group by ${list(sql.identifier)}`;
+  const fields = Object.fromEntries([...names, 'count', 'total'].map(name => [name, sql`${sql.identifier(name)}`]));
+  return selectFields<Group>(db, fields as Record<keyof Group, SQL>, sql`from (${groups}) as groups where total <= ${most} or place = 1`);
+});
+
+const totalOf = (groups: Group[]): number => groups[0]?.total ?? 0;
 
 /** A brand or a material typed in several ways is one option, under the first spelling met. */
-function tally(matches: Match[]): Facets['options'] {
-  const options = new Map<string, { filter: string; value: string; count: number }>();
-  const tagOfSpelling = new Map<string, string>();
-  for (const match of matches) {
-    for (const [filter, value] of [...filterValues(match), ...(match.discounted ? [['discounted', 'true'] as const] : [])]) {
-      const spelling = `${filter}:${value}`;
-      const tag = tagOfSpelling.get(spelling) ?? tagOf(filter, value);
-      const option = options.get(tag) ?? { filter, value, count: 0 };
-      option.count++;
-      tagOfSpelling.set(spelling, tag);
-      options.set(tag, option);
-    }
+function tally(groups: Group[]): Facets['options'] {
+  const spellings = new Map<string, Map<string, number>>();
+  const add = (filter: string, value: string, count: number) => {
+    const counts = spellings.get(filter) ?? new Map<string, number>();
+    spellings.set(filter, counts.set(value, (counts.get(value) ?? 0) + count));
+  };
+  for (const group of groups) {
+    for (const [filter, value] of filterValues(group)) add(filter, value, group.count);
+    if (group.discounted) add('discounted', 'true', group.count);
   }
-  const byFilter: Record<string, [string, number][]> = {};
-  for (const { filter, value, count } of options.values()) (byFilter[filter] ??= []).push([value, count]);
-  return Object.fromEntries(Object.entries(byFilter).map(([filter, counts]) => [filter, Object.fromEntries(counts)]));
+  const merged = (filter: string, counts: Map<string, number>) => {
+    const options = new Map<string, [string, number]>();
+    for (const [value, count] of counts) {
+      const [spelling, others] = options.get(tagOf(filter, value)) ?? [value, 0];
+      options.set(tagOf(filter, value), [spelling, others + count]);
+    }
+    return Object.fromEntries(options.values());
+  };
+  return Object.fromEntries([...spellings].map(([filter, counts]) => [filter, merged(filter, counts)]));
 }
 
 /** Choosing another category drops its kind and attributes, and another city its commune. */
@@ -52,30 +69,37 @@ export async function countFacets(db: Db, viewerId: string | null, query: Filter
   const { q = '', discounted } = query;
   const choices = readChoices(query);
   if (await cardByReference(db, viewerId, q)) return { total: 1, options: {} };
-  const matching = (some: Choices, words: string) => {
-    const selection = { ...chosen(some, words), discounted, prices: priceRanges(query, cdfPerUsd) };
-    return readMatches(db, { ...selectionShape(viewerId, selection), city: false, category: false }, selectionValues(viewerId, selection));
-  };
+  const census = await censusOf(db);
+  async function matching(some: Choices, words: Need[], only?: ColumnName): Promise<Group[]> {
+    const { match } = chosen(some, words);
+    const { shape, values } = parametersOf(census, viewerId, { match, discounted, prices: priceRanges(query, cdfPerUsd) });
+    // The last few weeks may show that there are too many, far sooner than the whole index would.
+    const stretch = recentStretch(census, undefined, (2 * COUNTED_MAX) / (shareOf(census, match) * census.listings));
+    const recent = stretch ? await readGroups(db, { ...shape, only: 'category', isStretch: true }, { ...values, ...stretch }) : [];
+    return totalOf(recent) > COUNTED_MAX ? recent : readGroups(db, { ...shape, only, isStretch: false }, values);
+  }
 
   // The same reading as the results: the first that finds something, else the words as typed.
-  let counted: { words: string; matches: Match[] } | undefined;
+  let counted: { words: Need[]; groups: Group[] } | undefined;
   for (const read of READERS) {
     const reading = await read(db, viewerId, q);
     if (!reading) continue;
-    const words = anywhere(reading.wording.terms);
-    const matches = await matching(choices, words);
-    if (!counted || matches.length > 0) counted = { words, matches };
-    if (matches.length > 0) break;
+    const words = reading.wording.terms;
+    const groups = await matching(choices, words);
+    if (!counted || groups.length > 0) counted = { words, groups };
+    if (groups.length > 0) break;
   }
   if (!counted) return { total: 0, options: {} };
-  if (counted.matches.length > COUNTED_MAX) return { total: null, options: {} };
+  const { words, groups } = counted;
+  if (totalOf(groups) > COUNTED_MAX) return { total: null, options: {} };
 
-  const options = tally(counted.matches);
+  const options = tally(groups);
   // A filter in use is counted without itself, since choosing another of its values replaces it.
   for (const filter of Object.keys(choices)) {
-    const others = await matching(Object.fromEntries(Object.entries(choices).filter(([name]) => !dependsOn(name, filter))), counted.words);
-    if (others.length > COUNTED_MAX) delete options[filter];
+    const rest = Object.fromEntries(Object.entries(choices).filter(([name]) => !dependsOn(name, filter)));
+    const others = await matching(rest, words, filter in COLUMNS ? (filter as ColumnName) : 'attributes');
+    if (totalOf(others) > COUNTED_MAX) delete options[filter];
     else options[filter] = tally(others)[filter] ?? {};
   }
-  return { total: counted.matches.length, options };
+  return { total: totalOf(groups), options };
 }

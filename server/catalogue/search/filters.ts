@@ -8,7 +8,7 @@ import { MAX_MINOR } from '@marketplace/contract/money';
 import { refuseProblems } from '../../http/refusal';
 import type { PriceRanges } from './bands';
 import type { Selection } from './selection';
-import { allOf, anyTag, tagOf } from './tokens';
+import { JOINT_FILTERS, jointTag, tagOf, type Need } from './tokens';
 
 export type FilterQuery = Parsed<'GET /search/facets', 'query'>;
 
@@ -63,8 +63,13 @@ export function readChoices(query: FilterQuery): Choices {
   return choices;
 }
 
-export const tagGroups = (choices: Choices): string[][] =>
-  Object.entries(choices).map(([filter, values]) => values.map(value => tagOf(filter, value)));
+export function needsOf(choices: Choices): Need[] {
+  const joint: string[] = JOINT_FILTERS.filter(filter => choices[filter]?.length === 1);
+  const tagsOf = (filter: string) => (choices[filter] ?? []).map(value => tagOf(filter, value));
+  const apart = Object.keys(choices).flatMap(filter => (joint.includes(filter) ? [] : [tagsOf(filter)]));
+  const groups = joint.length > 0 ? [[jointTag(joint.flatMap(tagsOf))], ...apart] : apart;
+  return groups.map(tags => ({ anyOf: tags.map(tag => [tag]) }));
+}
 
 /** The bounds in each currency. Until a moderator has set a rate, only prices in the bounds' own currency can be compared. */
 export function priceRanges({ minPrice, maxPrice, currency = 'CDF' }: FilterQuery, cdfPerUsd: number | undefined): PriceRanges | undefined {
@@ -77,8 +82,8 @@ export function priceRanges({ minPrice, maxPrice, currency = 'CDF' }: FilterQuer
   return currency === 'CDF' ? { CDF: own, USD: other } : { CDF: other, USD: own };
 }
 
-export const chosen = (choices: Choices, match = ''): Selection => ({
-  match: allOf(match, ...tagGroups(choices).map(anyTag)),
+export const chosen = (choices: Choices, words: Need[] = []): Selection => ({
+  match: [...words, ...needsOf(choices)],
   city: choices.city?.[0],
   category: choices.category?.[0],
 });

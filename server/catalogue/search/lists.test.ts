@@ -1,11 +1,16 @@
+import { searchQuery } from '@marketplace/contract/api/browsing';
 import { CITIES, citiesByDistance, findCity } from '@marketplace/contract/cities';
 import { priceNow } from '@marketplace/contract/pricing';
 import { BLANK_LISTING } from '@marketplace/contract/listingRules';
+import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { listings } from '../../db/tables/listings';
 import { serverForTests } from '../../testing/testServer';
 import { publishedColumns } from '../publishing';
+import { censusOf } from './census';
+import { countFacets } from './facets';
 import { rememberWords } from './knownWords';
+import { searchListings } from './results';
 
 const market = serverForTests();
 const DAY_MS = 24 * 3600 * 1000;
@@ -21,6 +26,8 @@ const stock = fc
       rare: fc.nat(150),
       city: fc.oneof(fc.constant('kinshasa'), fc.constantFrom(...PLACES)),
       category: fc.constantFrom('phones', 'computers'),
+      brand: fc.constantFrom('Tecno', 'Tecno', 'Itel', null),
+      colour: fc.constantFrom('black', 'black', 'red', null),
       storage: fc.constantFrom(64, 128, 256),
       currency: fc.constantFrom('CDF', 'USD'),
       dollars: fc.integer({ min: 1, max: 30 }),
@@ -86,7 +93,7 @@ const idsOf = (keep, compare) =>
 
 const FILTERS = [
   [{}, () => true],
-  [{ q: 'itel', category: 'phones' }, item => item.title === 'Itel' && item.category === 'phones'],
+  [{ q: 'nokia', category: 'phones' }, item => item.title === 'Nokia' && item.category === 'phones'],
   [
     { city: 'kinshasa', category: 'phones', limit: 9, 'attr.storage': 64, minPrice: 2800 * RATE },
     item => item.city === 'kinshasa' && item.category === 'phones' && item.attributes.storage === 64 && francs(item) >= 2800 * RATE,
@@ -97,6 +104,12 @@ const FILTERS = [
   [{ discounted: true }, item => priceNow(item).discount],
   [{ minPrice: 1000, maxPrice: 1200, currency: 'USD' }, item => francs(item) >= 1000 * RATE && francs(item) <= 1200 * RATE],
   [{ maxPrice: 500 * RATE, limit: 30 }, item => francs(item) <= 500 * RATE],
+  [{ colour: 'red', brand: 'ITEL' }, item => item.colour === 'red' && item.brand === 'Itel'],
+  [{ city: 'matadi', colour: 'black', limit: 5 }, item => item.city === 'matadi' && item.colour === 'black'],
+  [
+    { city: 'kinshasa', brand: 'itel', colour: 'black', category: 'phones' },
+    item => item.city === 'kinshasa' && item.brand === 'Itel' && item.colour === 'black' && item.category === 'phones',
+  ],
 ];
 
 describe.each(Object.keys(COMPARE))('sorted by %s', sort => {
@@ -109,9 +122,33 @@ test.each(FILTERS.slice(1))('the count for %j is exact', async (query, keep) => 
   expect((await market.guest.get(`/search/facets?${new URLSearchParams(query)}`)).total).toBe(stock.filter(keep).length);
 });
 
+// PostgreSQL's statistics choose how a list is read, and may be far out. Only the transaction sees these.
+test.each([1, 1100, 50_000, 5_000_000])('lists and counts are the same when the table is thought to hold %d listings', async size => {
+  const undo = new Error('undo');
+  const reading = market.ctx.db.transaction(async db => {
+    await db.execute(sql`analyze listings`);
+    await db.execute(sql`update pg_class set reltuples = ${size} where oid = 'listings'::regclass`);
+    expect((await censusOf(db)).listings).toBe(size);
+
+    const idsFound = async (query, cursor = undefined) => {
+      const { body } = await searchListings(db, null, searchQuery.parse({ limit: 100, ...query, cursor }), RATE);
+      return [...body.items.map(card => card.id), ...(body.nextCursor ? await idsFound(query, body.nextCursor) : [])];
+    };
+    for (const [query, keep] of FILTERS) {
+      for (const sort in COMPARE) expect(await idsFound({ ...query, sort, near: 'goma' })).toEqual(idsOf(keep, COMPARE[sort]));
+      const count = stock.filter(keep).length;
+      expect((await countFacets(db, null, searchQuery.parse(query), RATE)).total).toBe(count > 1000 ? null : count);
+    }
+    const titlesFirst = (a, b) => (b.title === 'Itel') - (a.title === 'Itel') || newest(a, b);
+    expect(await idsFound({ q: 'itel' })).toEqual(idsOf(item => [item.title, item.brand].includes('Itel'), titlesFirst));
+    throw undo;
+  });
+  await expect(reading).rejects.toBe(undo);
+});
+
 test('each option counts what choosing it would give, and too many matches give no counts', async () => {
-  const { options } = await market.guest.get('/search/facets?q=itel&city=goma');
-  const count = keep => stock.filter(item => item.title === 'Itel' && keep(item)).length;
+  const { options } = await market.guest.get('/search/facets?q=nokia&city=goma');
+  const count = keep => stock.filter(item => item.title === 'Nokia' && keep(item)).length;
   expect(options.city).toEqual(Object.fromEntries(PLACES.map(city => [city, count(item => item.city === city)])));
   expect(options['attr.storage'][128]).toBe(count(item => item.city === 'goma' && item.attributes.storage === 128));
   expect(await market.guest.get('/search/facets')).toEqual({ total: null, options: {} });

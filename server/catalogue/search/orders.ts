@@ -6,7 +6,8 @@ import { unseen } from '../../db/prepared';
 import { listings, PRICE_BANDS, TIME_BANDS } from '../../db/tables/listings';
 import { asPublished, type CardRow } from '../cards';
 import { priceNowSql } from '../offers';
-import { bandsOfFrancs, weeksUpTo } from './bands';
+import { bandsOfFrancs, weeksBetween } from './bands';
+import { timeBack, type Census } from './census';
 import { indexedSql, type SelectionShape } from './selection';
 
 type PriceOrder = { by: 'price_asc' | 'price_desc'; cdfPerUsd: number };
@@ -19,8 +20,8 @@ interface OrderSql {
   orderBy: SQL;
   /** The first `window` rows past the position among those that ordered indexes can pick out. */
   window(shape: SelectionShape): SQL;
-  /** How many rows the first window holds for each one wanted, and the most that any window is worth. */
-  windowSizes: [perRow: number, most: number];
+  /** For each row wanted: how many the first window holds, and the most that any window is worth. */
+  windowSizes: [first: number, most: number];
   /** Holds for rows past the position. */
   after: SQL;
   /** Holds for a first stretch of the order past the position, in a form that the token index can use. */
@@ -38,7 +39,7 @@ const isOlder = sql`(${publishedAt}, ${id}) < (${unseen('time', 'timestamptz')},
 const newest: OrderSql = {
   orderBy: byTime,
   window: shape => sql`select * from ${listings} where ${indexedSql(shape)} and ${isOlder} order by ${byTime} limit ${window}`,
-  windowSizes: [20, 4000],
+  windowSizes: [50, 50],
   after: isOlder,
   inStretch: sql`${TIME_BANDS} && ${stretchBands}`,
 };
@@ -49,7 +50,7 @@ const rank = sql`array_position(${cities}, ${city})`;
 
 const nearest: OrderSql = {
   orderBy: sql`${rank}, ${byTime}`,
-  windowSizes: [20, 6000],
+  windowSizes: [20, 280],
   after: sql`${rank} > ${lastRank} or ${rank} = ${lastRank} and ${isOlder}`,
   window: shape => sql`
     select ${listings}.* from unnest(${cities}) with ordinality as place (city, rank), lateral (
@@ -82,7 +83,7 @@ function byPrice(direction: 'asc' | 'desc'): OrderSql {
     orderBy,
     window: ({ category }) =>
       sql`select * from (${sql.join(runs(indexedSql({ category })), sql` union all `)}) as ${listings} order by ${orderBy} limit ${window}`,
-    windowSizes: [2, 800],
+    windowSizes: [2, 40],
     after: sql`(${francs}, ${id}) ${beyond} (${unseen('figure', 'float8')}, ${unseen('id', 'text')})`,
     inStretch: sql`${PRICE_BANDS} && ${stretchBands} and ${unseen('stretchEnd', 'float8')} ${beyond}= ${francs}`,
   };
@@ -92,14 +93,13 @@ export const ORDER_SQL: Record<Order['by'], OrderSql> = { newest, nearest, price
 
 const citiesFrom = (cityId: string): string[] => citiesByDistance(findCity(cityId) ?? { lat: 0, lon: 0 }).map(place => place.id);
 
-const END_OF_TIME = Date.UTC(3000);
 const ABOVE_ANY_PRICE = 1e30;
 const startOf = ({ by }: Order): number => (by === 'price_desc' ? ABOVE_ANY_PRICE : 0);
 
 /** The parameters of the order's SQL. Without a position, it starts before the first row. */
 export function orderValues(order: Order, position: Position | undefined): Record<string, unknown> {
-  const [figure, time, lastId] = position ?? [startOf(order), END_OF_TIME, ''];
-  const values = { figure, time: new Date(time).toISOString(), id: lastId };
+  const [figure, time, lastId] = position ?? [startOf(order), 0, ''];
+  const values = { figure, time: position ? new Date(time).toISOString() : 'infinity', id: lastId };
   if (order.by === 'newest') return values;
   if (order.by === 'nearest') return { ...values, figure: Math.min(Math.floor(figure), CITIES.length), cities: citiesFrom(order.city) };
 
@@ -114,10 +114,16 @@ export function orderValues(order: Order, position: Position | undefined): Recor
 // Another server's clock may be ahead of this one's.
 const CLOCK_SLACK_MS = 24 * 3600 * 1000;
 
-/** The parameters of `inStretch`, for the newest first: the last few weeks. */
-export const recentStretch = (position: Position | undefined) => ({
-  stretchBands: weeksUpTo(Math.min(position?.[1] ?? Infinity, Date.now() + CLOCK_SLACK_MS)),
-});
+// Each band asked for slows the index, until reading every match is quicker.
+const WEEKS_MAX = 30;
+
+/** The parameters of `inStretch`, for the newest first: the weeks that hold this share of the listings, if they are few. */
+export function recentStretch(census: Census, position: Position | undefined, share: number) {
+  const until = Math.min(position?.[1] ?? Infinity, Date.now() + CLOCK_SLACK_MS);
+  const from = timeBack(census, until, share);
+  const stretchBands = from === undefined ? [] : weeksBetween(from, until);
+  return stretchBands.length > 0 && stretchBands.length <= WEEKS_MAX ? { stretchBands } : undefined;
+}
 
 /** The same for a sort by price: as far as the price of `last`. */
 export function stretchUpTo(order: PriceOrder, position: Position | undefined, last: CardRow) {

@@ -1,5 +1,4 @@
 import type { Parsed, Reply } from '@marketplace/contract/api/index';
-import type { Term } from '@marketplace/contract/catalogue/query';
 import { findReference } from '@marketplace/contract/references';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../db/database';
@@ -7,11 +6,13 @@ import { listings } from '../../db/tables/listings';
 import { shops } from '../../db/tables/shops';
 import { cardColumns, isListingShop, presentCard } from '../cards';
 import { visibleTo } from '../visibility';
-import { chosen, priceRanges, readChoices } from './filters';
+import { censusOf } from './census';
+import { chosen, needsOf, priceRanges, readChoices } from './filters';
 import type { Order } from './orders';
 import { READERS } from './readings';
+import { isFew } from './scan';
 import { readBookmark, stagedPage } from './stages';
-import { anywhere, inTitle } from './tokens';
+import { inTitle, type Need } from './tokens';
 
 type SearchQuery = Parsed<'GET /search', 'query'>;
 
@@ -35,8 +36,8 @@ export async function cardByReference(db: Db, viewerId: string | null, q: string
 
 export interface Results {
   body: Reply<'GET /search'>;
-  /** The query's words if they found something as typed. Otherwise none, as any listing may change how the query is read. */
-  terms: Term[];
+  /** The filters, and the words if they found something as typed. Otherwise any word may change how the query is read. */
+  concern: Need[];
 }
 
 export async function searchListings(db: Db, viewerId: string | null, query: SearchQuery, rateNow?: number): Promise<Results> {
@@ -44,7 +45,7 @@ export async function searchListings(db: Db, viewerId: string | null, query: Sea
   const choices = readChoices(query);
   const from = readBookmark(query.cursor);
   const referenced = !from && (await cardByReference(db, viewerId, q));
-  if (referenced) return { body: { items: [referenced], nextCursor: null, byReference: true }, terms: [] };
+  if (referenced) return { body: { items: [referenced], nextCursor: null, byReference: true }, concern: [] };
 
   // Later pages keep the first one's reading and rate, or a change of either would repeat or skip listings.
   const [firstReader, firstRate] = from?.memo ?? [];
@@ -54,18 +55,19 @@ export async function searchListings(db: Db, viewerId: string | null, query: Sea
     const reading = from && reader !== firstReader ? undefined : await read(db, viewerId, q);
     if (!reading) continue;
     const { terms, rare } = reading.wording;
-    const selection = { ...chosen(choices, anywhere(terms)), ...narrowed, rare };
+    const selection = { ...chosen(choices, terms), ...narrowed, rare };
     const titles = inTitle(terms);
     const titlesFirst =
-      rare && !from
-        ? [{ ...selection, ahead: titles }]
+      !from && isFew(await censusOf(db), selection)
+        ? [{ ...selection, rare: true, ahead: titles }]
         : [
             { ...selection, ...chosen(choices, titles) },
             { ...selection, unless: titles },
           ];
     const stages = sort === 'relevance' && terms.length > 0 ? titlesFirst : [selection];
     const page = await stagedPage(db, { viewerId, stages, order: orderOf(query, cdfPerUsd), from, limit, memo: [reader, cdfPerUsd ?? 0] });
-    if (page.items.length > 0) return { body: { ...page, correctedTo: reading.correctedTo }, terms: reader === 0 ? reading.terms : [] };
+    const body = { items: page.items, nextCursor: page.nextCursor, correctedTo: reading.correctedTo };
+    if (page.items.length > 0) return { body, concern: chosen(choices, reader === 0 ? reading.terms : []).match };
   }
-  return { body: { items: [], nextCursor: null }, terms: [] };
+  return { body: { items: [], nextCursor: null }, concern: needsOf(choices) };
 }

@@ -5,13 +5,15 @@ import { listings, PRICE_BANDS } from '../../db/tables/listings';
 import { isDiscountedSql, priceNowSql } from '../offers';
 import { visibleTo } from '../visibility';
 import { bandsOf, type PriceRanges } from './bands';
+import { shareOfOne, type Census } from './census';
+import { tsqueryOf, type Need } from './tokens';
 
 /** Which live listings a list holds. */
 export interface Selection {
-  /** Words and filter values, as tsquery text. */
-  match: string;
-  /** What an earlier stage has shown, likewise. It is kept apart because a negation slows the index down. */
-  unless?: string;
+  /** Words and filter values. */
+  match: Need[];
+  /** What an earlier stage has shown. It is kept apart because a negation slows the index down. */
+  unless?: Need[];
   /** These two repeat what `match` says, because they have indexes in the order of the list. */
   city?: string;
   category?: string;
@@ -19,14 +21,29 @@ export interface Selection {
   prices?: PriceRanges;
   /** Known to match few listings. */
   rare?: boolean;
-  /** With `rare`, from the start of a list: what matches this tsquery text comes first, so that one statement reads two stages. */
-  ahead?: string;
+  /** From the start of a list of few: what meets these comes first, so that one statement reads two stages. */
+  ahead?: Need[];
 }
 
-export function selectionShape(viewerId: string | null, { match, unless, ahead, city, category, discounted, prices }: Selection) {
-  return {
+export type SelectionShape = Record<'viewer' | 'also' | Exclude<keyof Selection, 'rare'>, boolean>;
+
+// The index would decode much of so common a token's entries, only to rule out a few rows.
+const CHECKED_ON_ROW_FROM = 0.25;
+
+/** What decides the text of a selection's SQL, and that SQL's parameters. */
+export function parametersOf(census: Census, viewerId: string | null, selection: Selection) {
+  const { city, category, discounted, prices } = selection;
+  const shares = selection.match.map(need => shareOfOne(census, need));
+  const mostIndexed = Math.max(CHECKED_ON_ROW_FROM, Math.min(...shares));
+  const match = tsqueryOf(selection.match.filter((_, i) => (shares[i] ?? 0) <= mostIndexed));
+  const also = tsqueryOf(selection.match.filter((_, i) => (shares[i] ?? 0) > mostIndexed));
+  const [unless, ahead] = [tsqueryOf(selection.unless), tsqueryOf(selection.ahead)];
+  const [minCDF, maxCDF] = prices?.CDF ?? [];
+  const [minUSD, maxUSD] = prices?.USD ?? [];
+  const shape: SelectionShape = {
     viewer: !!viewerId,
     match: !!match,
+    also: !!also,
     unless: !!unless,
     ahead: !!ahead,
     city: !!city,
@@ -34,16 +51,8 @@ export function selectionShape(viewerId: string | null, { match, unless, ahead, 
     discounted: !!discounted,
     prices: !!prices,
   };
-}
-export type SelectionShape = ReturnType<typeof selectionShape>;
-
-export function selectionValues(
-  viewerId: string | null,
-  { match, unless, ahead, city, category, prices }: Selection
-): Record<string, unknown> {
-  const [minCDF, maxCDF] = prices?.CDF ?? [];
-  const [minUSD, maxUSD] = prices?.USD ?? [];
-  return { viewerId, match, unless, ahead, city, category, minCDF, maxCDF, minUSD, maxUSD, bands: prices && bandsOf(prices) };
+  const bands = prices && bandsOf(prices);
+  return { shape, values: { viewerId, match, also, unless, ahead, city, category, minCDF, maxCDF, minUSD, maxUSD, bands } };
 }
 
 const isLive = sql`${listings.state} = 'live'`;
@@ -66,12 +75,18 @@ function inPriceRange(unit: Currency): SQL | undefined {
 export const inPriceBands = (shape: SelectionShape): SQL | undefined =>
   shape.prices ? sql`${PRICE_BANDS} && ${unseen('bands', 'int[]')}` : undefined;
 
-/** The whole selection, with who may see what. */
-export const selectedSql = (shape: SelectionShape): SQL =>
+/** The selection, whoever is asking. */
+export const matchedSql = (shape: SelectionShape): SQL =>
   and(
+    isLive,
     shape.match ? sql`${listings.tokens} @@ ${unseen('match', 'tsquery')}` : undefined,
+    // "is true" keeps it away from the index.
+    shape.also ? sql`(${listings.tokens} @@ ${unseen('also', 'tsquery')}) is true` : undefined,
     shape.unless ? sql`not ${listings.tokens} @@ ${unseen('unless', 'tsquery')}` : undefined,
     shape.discounted ? isDiscountedSql : undefined,
-    shape.prices ? or(...CURRENCY_IDS.map(inPriceRange)) : undefined,
-    visibleTo(shape.viewer ? unseen('viewerId', 'text') : null, 'browse')
+    shape.prices ? or(...CURRENCY_IDS.map(inPriceRange)) : undefined
   ) as SQL;
+
+export const visibleSql = (shape: SelectionShape): SQL => visibleTo(shape.viewer ? unseen('viewerId', 'text') : null, 'browse');
+
+export const selectedSql = (shape: SelectionShape): SQL => and(matchedSql(shape), visibleSql(shape)) as SQL;

@@ -6,14 +6,20 @@ import type { Db } from '../../db/database';
 import { listings } from '../../db/tables/listings';
 import { nearWords, wordingOf, type Wording } from './knownWords';
 import { scanCards } from './scan';
-import { anywhere, tokensIn } from './tokens';
+import { tokensIn, type Need } from './tokens';
 
 const SUSPECTS_MAX = 6;
 const KNOWN_SUSPECT_MIN_LETTERS = 5;
 const SAMPLE = 10;
 
-export async function newestMatches(db: Db, viewerId: string | null, { terms, unknown, rare }: Wording, take: number, where = anywhere) {
-  return unknown.length > 0 ? [] : scanCards(db, { viewerId, selection: { match: where(terms), rare }, order: { by: 'newest' }, take });
+export async function newestMatches(
+  db: Db,
+  viewerId: string | null,
+  { terms, unknown, rare }: Wording,
+  take: number,
+  match: Need[] = terms
+) {
+  return unknown.length > 0 ? [] : scanCards(db, { viewerId, selection: { match, rare }, order: { by: 'newest' }, take });
 }
 
 const isSuspect = (word: string): boolean => isCorrectable(word) && !isVocabulary(word);

@@ -8,13 +8,15 @@ const TITLE_MARK = '^';
 
 export type Filterable = Omit<Searchable, 'title' | 'description' | 'attributes'> & { attributes: Searchable['attributes'] | null };
 
+const COLUMN_FILTERS = ['category', 'kind', 'brand', 'colour', 'condition', 'city', 'commune'] as const;
+
 /** The filters that a listing answers to, by their names in the API. */
-export function filterValues({ category, kind, brand, colour, condition, city, commune, attributes }: Filterable): [string, string][] {
-  const named = [
-    ...Object.entries({ category, kind, brand, colour, condition, city, commune }),
-    ...Object.entries(attributes ?? {}).flatMap(([name, values]) => [values].flat().map(value => [`attr.${name}`, value] as const)),
-  ];
-  return named.flatMap(([name, value]) => (value === null ? [] : [[name, String(value)]]));
+export function filterValues(listing: Partial<Filterable>): [string, string][] {
+  const named: [string, string][] = [];
+  for (const name of COLUMN_FILTERS) if (listing[name]) named.push([name, listing[name]]);
+  for (const [name, values] of Object.entries(listing.attributes ?? {}))
+    for (const value of Array.isArray(values) ? values : [values]) named.push([`attr.${name}`, String(value)]);
+  return named;
 }
 
 /** "NIKE" and "Nike " are one value; 1.5 and 15 are two. */
@@ -23,10 +25,20 @@ export const tagOf = (filter: string, value: string): string => `=${filter}:${/^
 // Tokens hold no quote or backslash: their words are runs of letters and digits.
 const quoted = (token: string): string => `'${token}'`;
 
+/** Any two or three of these also have a token together: the index is slow to find the few listings that long lists have in common. */
+export const JOINT_FILTERS = ['brand', 'colour', 'city'] as const;
+export const jointTag = (tags: string[]): string => tags.join('');
+
+function jointTags(listing: Searchable): string[] {
+  const tags = JOINT_FILTERS.flatMap(filter => (listing[filter] ? tagOf(filter, listing[filter]) : []));
+  const subsets = tags.reduce<string[][]>((smaller, tag) => [...smaller, ...smaller.map(subset => [...subset, tag])], [[]]);
+  return subsets.filter(subset => subset.length > 1).map(jointTag);
+}
+
 export function tokenVector(listing: Searchable): string {
   const { title, all } = listingWords(listing);
   const tags = filterValues(listing).map(([filter, value]) => tagOf(filter, value));
-  return [...all, ...title.map(word => TITLE_MARK + word), ...tags].map(quoted).join(' ');
+  return [...all, ...title.map(word => TITLE_MARK + word), ...tags, ...jointTags(listing)].map(quoted).join(' ');
 }
 
 export const tokensIn = (vector: string | null): string[] => (vector ? vector.slice(1, -1).split("' '") : []);
@@ -40,23 +52,19 @@ export function changeOf(before: string | null, after: string | null): { tokens:
   return Buffer.byteLength(JSON.stringify(tokens)) > SIGNAL_MAX_BYTES ? null : { tokens };
 }
 
-// The rest writes tsquery text. An empty string asks for nothing.
+/** One condition on a listing's tokens: all those of any one group, or one that starts with the prefix. */
+export type Need = Pick<Term, 'anyOf' | 'prefix'>;
 
-const joined = (operator: string, parts: string[]): string => {
-  const present = parts.filter(Boolean);
-  return present.length > 1 ? `(${present.join(operator)})` : (present[0] ?? '');
-};
+export const inTitle = (terms: Need[]): Need[] =>
+  terms.map(({ anyOf, prefix }) => ({
+    anyOf: anyOf.map(words => words.map(word => TITLE_MARK + word)),
+    prefix: prefix && TITLE_MARK + prefix,
+  }));
 
-export const allOf = (...parts: string[]): string => joined('&', parts);
-export const anyTag = (tags: string[]): string => joined('|', tags.map(quoted));
+const alternatives = ({ anyOf, prefix }: Need): string[] => [
+  ...anyOf.map(tokens => tokens.map(quoted).join('&')),
+  ...(prefix ? [`${quoted(prefix)}:*`] : []),
+];
 
-function termsQuery(terms: Term[], mark: string): string {
-  const alternatives = ({ anyOf, prefix }: Term) => [
-    ...anyOf.map(words => allOf(...words.map(word => quoted(mark + word)))),
-    prefix ? `${quoted(mark + prefix)}:*` : '',
-  ];
-  return allOf(...terms.map(term => joined('|', alternatives(term))));
-}
-
-export const anywhere = (terms: Term[]): string => termsQuery(terms, '');
-export const inTitle = (terms: Term[]): string => termsQuery(terms, TITLE_MARK);
+/** The tsquery that holds when every need is met. */
+export const tsqueryOf = (needs: Need[] = []): string => needs.map(need => `(${alternatives(need).join('|')})`).join('&');

@@ -1,0 +1,40 @@
+import { eq } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { reports } from '../../db/tables/reports';
+import { blocks } from '../../db/tables/shops';
+import type { Context } from '../../http/context';
+
+export interface Hidden {
+  ids: string[];
+  /** Names this reading of the ids, so that no reply kept for the person outlives their next block or report. */
+  serial: number;
+}
+
+const VIEWERS_KEPT = 20_000;
+
+/** What each person has blocked or reported. It only tells whether the guests' reply will do; `visibleTo` decides the rest. */
+export function hiddenIds({ db, signals }: Context) {
+  const byViewer = new LRUCache<string, { reading: Promise<Hidden>; known?: Hidden }>({ max: VIEWERS_KEPT });
+  let readings = 0;
+  signals.on('viewer', ({ userId }) => byViewer.delete(userId));
+  signals.on('gap', () => byViewer.clear());
+
+  async function read(viewerId: string): Promise<Hidden> {
+    const blocked = db.select({ id: blocks.shopId }).from(blocks).where(eq(blocks.userId, viewerId));
+    const rows = await blocked.unionAll(db.select({ id: reports.targetId }).from(reports).where(eq(reports.reporterId, viewerId)));
+    return { ids: rows.map(row => row.id), serial: ++readings };
+  }
+
+  return {
+    ifKnown: (viewerId: string): Hidden | undefined => byViewer.get(viewerId)?.known,
+    of(viewerId: string): Promise<Hidden> {
+      const entry = byViewer.get(viewerId) ?? { reading: read(viewerId) };
+      byViewer.set(viewerId, entry);
+      entry.reading.then(
+        hidden => (entry.known = hidden),
+        () => byViewer.delete(viewerId)
+      );
+      return entry.reading;
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import { sql } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { tagOf, type Need } from './tokens';
+
+/** What PostgreSQL's last ANALYZE saw. It chooses how a list is read, and never what the list holds. */
+export interface Census {
+  listings: number;
+  /** The share of listings that hold each of the commonest tokens. */
+  shares: Map<string, number>;
+  /** The share supposed for any other token. */
+  otherShare: number;
+  /** Times of publication that part the listings into equal lots, oldest first. */
+  times: number[];
+}
+
+const ANY_CITY = tagOf('city', '');
+const RENEW_MS = 60_000;
+// Before any ANALYZE, everything is taken for common: that way of reading is never very slow.
+const UNKNOWN: Census = { listings: Infinity, shares: new Map(), otherShare: 1, times: [] };
+
+async function takeCensus(db: Db): Promise<Census> {
+  const statistics = (column: string) => sql`
+    from pg_stats where schemaname = current_schema() and tablename = 'listings' and attname = ${column}`;
+  const { rows } = await db.execute<{ listings: number; tokens: string[] | null; shares: number[]; times: string[] | null }>(sql`
+    select (select reltuples from pg_class where oid = 'listings'::regclass) as listings,
+      (select to_json(histogram_bounds) ${statistics('published_at')}) as times,
+      to_json(most_common_elems) as tokens, to_json(most_common_elem_freqs) as shares ${statistics('tokens')}`);
+  const [row] = rows;
+  if (!row?.tokens) return UNKNOWN;
+  return {
+    listings: row.listings,
+    shares: new Map(row.tokens.map((token, i) => [token, row.shares[i] ?? 0])),
+    otherShare: Math.min(...row.shares) / 4,
+    times: (row.times ?? []).map(time => Date.parse(time)),
+  };
+}
+
+const latest = new WeakMap<Db, { takenAt: number; census: Promise<Census> }>();
+
+export function censusOf(db: Db): Promise<Census> {
+  const kept = latest.get(db);
+  if (kept && Date.now() < kept.takenAt + RENEW_MS) return kept.census;
+  const census = takeCensus(db);
+  latest.set(db, { takenAt: Date.now(), census });
+  census.catch(() => latest.delete(db));
+  return census;
+}
+
+/** Words and filter values go together, so each further one is taken to narrow less than it would alone. */
+const together = (shares: number[]): number => shares.sort((a, b) => a - b).reduce((all, share, i) => all * share ** (0.5 ** i), 1);
+
+export function shareOfOne({ shares, otherShare }: Census, { anyOf, prefix }: Need): number {
+  let share = 0;
+  for (const tokens of anyOf) share += together(tokens.map(token => shares.get(token) ?? 0));
+  if (prefix) for (const [token, its] of shares) if (token.startsWith(prefix)) share += its;
+  return Math.min(1, Math.max(share, otherShare));
+}
+
+/** The share of listings likely to meet every need. */
+export function shareOf(census: Census, needs: Need[]): number {
+  // Only the city says nothing about the rest.
+  const city = needs.find(need => need.anyOf[0]?.[0]?.startsWith(ANY_CITY));
+  return together(needs.flatMap(need => (need === city ? [] : shareOfOne(census, need)))) * (city ? shareOfOne(census, city) : 1);
+}
+
+/** How far back from `until` one must go to pass this share of the listings. There is no such time if too few are older. */
+export function timeBack({ times }: Census, until: number, share: number): number | undefined {
+  return times[times.findLastIndex(time => time <= until) - Math.ceil(share * (times.length - 1))];
+}
