@@ -12,9 +12,15 @@ export const SIGNED_IN_KEY = 'session.user';
 export const LISTS_COOKIE = 'lists';
 export const LISTS = {
   wholeCountry: 'all',
-  /** The person has blocked or reported something, which only the app knows to leave out. */
+  /** The app cannot say in a cookie what to leave out: it does not know yet, or there is too much. */
   none: 'none',
 };
+
+/** Set with it: the ids of the shops that the person has blocked and of the listings that they have reported. */
+export const HIDDEN_COOKIE = 'hidden';
+export const HIDDEN_SEPARATOR = '.';
+/** The cookie goes with every request, photos included. */
+export const MOST_HIDDEN = 50;
 
 /** Where the first view leaves word of a tap on Call or WhatsApp. The prefix has it erased at sign-out. */
 export const EARLY_TAP_KEY = 'my.earlyTap';

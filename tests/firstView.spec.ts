@@ -91,15 +91,22 @@ test.describe('someone signed in', () => {
     await expectInPlace(page, '/', () => [shown(page, 'Robe de Kisangani 4')]);
   });
 
-  test('is shown no list by the server once they have blocked a shop or reported a listing', async ({ market, openAs }) => {
-    const [{ id, shopId }] = (await market.guest.get('/feed')).items;
+  test('is shown lists without the shop they blocked or the listing they reported, until they sign out', async ({ market, openAs }) => {
+    const { id, shopId, category } = await market.publish(await market.seller(), { title: 'Robe indésirable', oldPriceMinor: 3_000_000 });
     const [blocker, reporter] = [await market.buyer(), await market.buyer()];
     await blocker.put(`/me/blocks/${shopId}`);
     await reporter.post('/reports', { targetType: 'listing', targetId: id, reason: 'wrong_info' });
     for (const person of [blocker, reporter]) {
-      const page = await openAs(person, '/my/account');
-      await page.waitForLoadState('networkidle');
-      for (const path of ['/', '/browse/wax']) expect(await (await page.request.get(path)).text()).not.toContain('href="/item/');
+      const page = await openAs(person, '/my/settings');
+      await expect.poll(listsAsked(page)).toBe('kinshasa');
+      for (const path of ['/', `/browse/${category}`]) {
+        const html = await (await page.request.get(path)).text();
+        expect(html).toContain('href="/item/');
+        expect(html).not.toContain(id);
+      }
+      await page.getByRole('button', { name: 'Sign out' }).click();
+      await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+      await expect.poll(async () => (await page.request.get('/')).text()).toContain(id);
     }
   });
 

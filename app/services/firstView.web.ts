@@ -1,4 +1,4 @@
-import { FIRST_VIEW_ID, LISTS_COOKIE } from '@marketplace/contract/firstView';
+import { FIRST_VIEW_ID, HIDDEN_COOKIE, LISTS_COOKIE } from '@marketplace/contract/firstView';
 
 const CHECK_EVERY_MS = 50;
 // A stalled request must not keep the app hidden.
@@ -6,9 +6,10 @@ const LONGEST_WAIT_MS = 5000;
 
 const YEAR_S = 365 * 24 * 3600;
 
-/** Null removes the cookie. */
-export function prepareNextFirstView(lists: string | null): void {
-  document.cookie = `${LISTS_COOKIE}=${lists}; path=/; max-age=${lists ? YEAR_S : 0}; samesite=lax`;
+/** An empty value removes its cookie. */
+export function prepareNextFirstView(lists: string, hidden: string): void {
+  for (const [name, value] of Object.entries({ [LISTS_COOKIE]: lists, [HIDDEN_COOKIE]: hidden }))
+    document.cookie = `${name}=${value}; path=/; max-age=${value ? YEAR_S : 0}; samesite=lax`;
 }
 
 const isOnScreen = (element: Element): boolean => {

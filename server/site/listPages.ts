@@ -1,4 +1,5 @@
 import { searchQuery } from '@marketplace/contract/api/browsing';
+import type { ListingCard } from '@marketplace/contract/api/listings';
 import { CATEGORY_ICONS } from '@marketplace/contract/catalogue/icons';
 import { CATALOGUE, CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
 import { findCity } from '@marketplace/contract/cities';
@@ -21,19 +22,23 @@ import { WORDS } from './words';
 const DEALS_SHOWN = 10;
 const SCREENFUL = 5;
 
+const wantedBy = ({ hidden }: Reader, cards: ListingCard[]): ListingCard[] =>
+  cards.filter(({ id, shopId }) => !hidden.includes(id) && !hidden.includes(shopId));
+
 export async function homePage(ctx: Context, reader: Reader): Promise<SitePage> {
   const { language, lists } = reader;
   if (lists === LISTS.none) return {};
   const city = findCity(lists ?? '')?.id;
   const words = PAGE_WORDS[language];
-  const [feed, deals, wording] = await Promise.all([
+  const [feed, discounted, wording] = await Promise.all([
     cityFirst(ctx.db, null, { city, ...FIRST_PAGE }),
     cityFirst(ctx.db, null, { city, discounted: true, limit: DEALS_SHOWN }),
     wordingFor(ctx, reader),
   ]);
   // The app puts a heading before the other cities' cards, which would push them down.
-  const cards = feed.items.filter(card => !city || card.city === city);
-  if (city && cards.length < SCREENFUL) return {};
+  const cards = wantedBy(reader, feed.items).filter(card => !city || card.city === city);
+  const deals = wantedBy(reader, discounted.items);
+  if (cards.length < (city ? SCREENFUL : Math.min(feed.items.length, SCREENFUL))) return {};
 
   const bar = markup`
     <h1 aria-label="${PRODUCT_NAME}">${brandMark}</h1>
@@ -46,14 +51,14 @@ export async function homePage(ctx: Context, reader: Reader): Promise<SitePage> 
   const content = markup`
     <div class="list wide">
       <nav class="chips line">${CATEGORY_IDS.map(id => chip(categoryPath(id), CATALOGUE[id].label[language], CATEGORY_ICONS[id]))}</nav>
-      ${deals.items.length > 0 && markup`<section class="deals">${dealsHeading}${cardList('strip', deals.items, wording)}</section>`}
+      ${deals.length > 0 && markup`<section class="deals">${dealsHeading}${cardList('strip', deals, wording)}</section>`}
       ${heading(words.forYou)}
       ${cardList('grid', cards, wording)}
     </div>`;
   return {
     forGuests: !lists,
     firstView: frame(language, { isHome: true, bar, content }),
-    preview: { title: PRODUCT_NAME, description: WORDS.about[language], path: '/', photoKey: feed.items[0]?.photo.key },
+    preview: { title: PRODUCT_NAME, description: WORDS.about[language], path: '/', photoKey: cards[0]?.photo.key },
   };
 }
 
@@ -69,6 +74,8 @@ export async function categoryPage(ctx: Context, reader: Reader, id: string, que
   const { label, kinds, brands } = CATALOGUE[category];
   const path = categoryPath(category);
   const [{ body }, wording] = await Promise.all([searchListings(ctx.db, null, { category, ...FIRST_PAGE }), wordingFor(ctx, reader)]);
+  const cards = wantedBy(reader, body.items);
+  if (cards.length < Math.min(body.items.length, SCREENFUL)) return {};
   const search = `/browse?category=${category}`;
   const content = markup`
     <div class="list split by-filters wide">
@@ -77,7 +84,7 @@ export async function categoryPage(ctx: Context, reader: Reader, id: string, que
         <nav class="chips line"><small>${words.kind}</small>${kinds.map(kind => chip(`${path}?kind=${kind.id}`, kind.label[language]))}</nav>
         <nav class="chips line"><small>${words.brand}</small>${brands.map(brand => chip(`${path}?brand=${encodeURIComponent(brand)}`, brand))}</nav>
       </aside>
-      <div>${heading(WORDS.latest[language])}${cardList('grid', body.items, wording)}</div>
+      <div>${heading(WORDS.latest[language])}${cardList('grid', cards, wording)}</div>
     </div>`;
   return {
     forGuests: !reader.lists,
@@ -90,7 +97,7 @@ export async function categoryPage(ctx: Context, reader: Reader, id: string, que
       title: label[language],
       description: `${label[language]}, ${WORDS.aboutCategory[language]}`,
       path,
-      photoKey: body.items[0]?.photo.key,
+      photoKey: cards[0]?.photo.key,
     },
   };
 }

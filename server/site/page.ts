@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { APP_SCRIPTS_ID, FIRST_VIEW_ID, LISTS_COOKIE } from '@marketplace/contract/firstView';
+import { APP_SCRIPTS_ID, FIRST_VIEW_ID, HIDDEN_COOKIE, HIDDEN_SEPARATOR, LISTS_COOKIE } from '@marketplace/contract/firstView';
 import { languageOf, PRODUCT_NAME, type Language } from '@marketplace/contract/language';
 import { Markup, markup } from '@marketplace/contract/markup';
 import { PAGE_WORDS } from '@marketplace/contract/pageWords';
@@ -19,12 +19,15 @@ export interface Reader {
   origin: string;
   /** What the app asked for on an earlier visit. */
   lists?: string;
+  /** The ids of the shops and listings that the app asked to have left out of them. */
+  hidden: string[];
 }
 
 export const readerOf = (ctx: Context, request: FastifyRequest): Reader => ({
   language: languageOf(request.headers['accept-language']),
   origin: originOf(ctx, request),
   lists: request.cookies[LISTS_COOKIE],
+  hidden: request.cookies[HIDDEN_COOKIE]?.split(HIDDEN_SEPARATOR) ?? [],
 });
 
 export const wantsPage = (request: FastifyRequest): boolean => request.headers.accept?.includes('text/html') ?? false;
