@@ -1,8 +1,8 @@
 import './pluralRules';
 import { languageOf, type Language } from '@marketplace/contract/language';
-import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { deviceLocale } from './deviceLocale';
 import { en } from './en';
 import { fr } from './fr';
 
@@ -12,7 +12,7 @@ declare module 'i18next' {
   }
 }
 
-export const deviceLanguage = (): Language => languageOf(getLocales()[0]?.languageTag);
+export const deviceLanguage = (): Language => languageOf(deviceLocale());
 
 void i18next.use(initReactI18next).init({
   lng: deviceLanguage(),
