@@ -1,11 +1,11 @@
 import { mdiAccount } from '@mdi/js';
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { themedStyles } from '../hooks/useTheme';
 import { serverUrl } from '../utils/serverUrl';
 import { RADIUS } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { RemoteImage } from './RemoteImage';
 
 const initialsOf = (name: string): string =>
   name
@@ -29,7 +29,7 @@ export function Avatar({ name, url, size = 40 }: { name: string; url?: string | 
       ) : (
         <Icon path={mdiAccount} size={size * 0.6} colour="primary" />
       )}
-      {url ? <Image source={url.startsWith('/') ? serverUrl(url) : url} accessibilityLabel="" style={StyleSheet.absoluteFill} /> : null}
+      {url ? <RemoteImage uri={url.startsWith('/') ? serverUrl(url) : url} style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
 }

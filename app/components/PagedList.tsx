@@ -98,10 +98,11 @@ function ListEnd({ pages }: { pages: PagedSource<unknown> }) {
           <Button label={t('common.retry')} variant="tonal" onPress={() => pages.fetchNextPage()} />
         </>
       ) : (
-        !pages.isPaused && <Spinner />
+        // One that turns all the time, even far below the screen, keeps a browser drawing frames.
+        <View style={styles.spinnerRoom}>{pages.isFetching && <Spinner />}</View>
       )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ content: { width: '100%', alignSelf: 'center' }, cell: { flexGrow: 1 } });
+const styles = StyleSheet.create({ content: { width: '100%', alignSelf: 'center' }, cell: { flexGrow: 1 }, spinnerRoom: { height: 20 } });

@@ -14,8 +14,8 @@ import { IconButton } from './IconButton';
 import { ScreenFooter } from './ScreenFooter';
 
 interface Props {
-  /** In the title bar and the browser's tab. */
-  title: string;
+  /** In the title bar and the browser's tab. Only a frame drawn outside any screen has none. */
+  title?: string;
   /** Takes the title's place in the bar, such as a search box. Null removes the bar. */
   bar?: ReactNode;
   /** At the end of the bar. */
@@ -55,7 +55,7 @@ export function ScreenFrame({
   const { isTab } = useContext(ScreenPlaceContext);
   const insets = useSafeAreaInsets();
 
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useEffect(() => (title === undefined ? undefined : navigation.setOptions({ title })), [navigation, title]);
 
   const column = [styles.column, { maxWidth: CONTENT_WIDTH[width] }];
   const clearOfHomeBar = { paddingBottom: isTab && !isDesktop ? 0 : insets.bottom };

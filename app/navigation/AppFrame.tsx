@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { DemoMark } from '../components/DemoMark';
@@ -7,6 +7,7 @@ import { ToastHost } from '../components/ToastHost';
 import { useFavouritesKeptOffline } from '../hooks/browse/useFavouriteLists';
 import { useTapDelivery } from '../hooks/contact/useTapDelivery';
 import { useLiveUpdates } from '../hooks/notices/useLiveUpdates';
+import { useHiddenListings } from '../hooks/reports/useHiddenListings';
 import { useSessionEffects } from '../hooks/session/useSessionEffects';
 import { useUser } from '../hooks/session/useUser';
 import { useFirstViewReplacement } from '../hooks/useFirstViewReplacement';
@@ -17,20 +18,33 @@ import { loadDeferred } from '../screens/deferred';
 import { ReportHost } from '../screens/reports/ReportHost';
 import { WaitingDrafts } from '../screens/selling/WaitingDrafts';
 import { TopBar } from './TopBar';
+import { WithGlance } from './WithGlance';
 
 // Long enough for the first screen's photos to have the network to themselves.
 const PREFETCH_AFTER_MS = 3000;
 
-/** What is there on every screen, and what runs for as long as the app does. */
-export function AppFrame({ currentScreen, children }: { currentScreen: string | undefined; children: ReactNode }) {
-  const styles = useStyles();
-  const { isDesktop } = useWidth();
+/** What runs for as long as the app does. Apart from the frame, which is drawn again at every change of screen. */
+const Background = memo(function Background() {
   useSessionEffects();
   useLiveUpdates();
   useTapDelivery();
   useFavouritesKeptOffline();
   useFirstViewReplacement();
   useNextFirstView();
+  useHiddenListings();
+  return (
+    <>
+      <DemoMark />
+      <ToastHost />
+      <WaitingDrafts />
+    </>
+  );
+});
+
+/** What is there on every screen. */
+export function AppFrame({ currentScreen, children }: { currentScreen: string | undefined; children: ReactNode }) {
+  const styles = useStyles();
+  const { isDesktop } = useWidth();
 
   // Data is dear, and a guest who only looks and calls never needs the deferred module.
   const willNeedMore = useUser() !== null || currentScreen === 'Account';
@@ -47,11 +61,9 @@ export function AppFrame({ currentScreen, children }: { currentScreen: string | 
           <OfflineBanner />
           {isDesktop && <TopBar currentScreen={currentScreen} />}
           <View role="main" style={styles.fill}>
-            {children}
+            <WithGlance>{children}</WithGlance>
           </View>
-          <DemoMark />
-          <ToastHost />
-          <WaitingDrafts />
+          <Background />
           <ReportHost currentScreen={currentScreen} />
         </View>
       </SafeAreaView>

@@ -16,7 +16,7 @@ import type { NamedRoute } from './routeLists';
 export const OUT_OF_REACH = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
 // The same for a whole screen, without restyling every element in it, which took a fifth of a tap. Older browsers lack it.
-const COVERED =
+export const COVERED =
   Platform.OS === 'web' && CSS.supports('content-visibility', 'hidden') ? ({ contentVisibility: 'hidden' } as ViewStyle) : OUT_OF_REACH;
 
 /** What surrounds every screen: its access rule, its error boundary, and hiding it while another is in front. */

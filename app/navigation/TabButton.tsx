@@ -9,6 +9,7 @@ import {
   mdiPlusCircle,
   mdiPlusCircleOutline,
 } from '@mdi/js';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { BarLabel } from '../components/BarLabel';
@@ -42,10 +43,10 @@ interface Props {
   isCurrent: boolean;
   /** The label beside the icon, as in the desktop's bar. */
   inline?: boolean;
-  onPress: () => void;
+  onPress: (name: TabName) => void;
 }
 
-export function TabButton({ route: { name, useBadge = useNoBadge }, isCurrent, inline, onPress }: Props) {
+export const TabButton = memo(function TabButton({ route: { name, useBadge = useNoBadge }, isCurrent, inline, onPress }: Props) {
   const styles = useStyles();
   const { t } = useWords();
   const { width } = useWidth();
@@ -58,7 +59,7 @@ export function TabButton({ route: { name, useBadge = useNoBadge }, isCurrent, i
       role="tab"
       aria-selected={isCurrent}
       aria-label={count ? t('common.withCount', { label, count }) : label}
-      onPress={onPress}
+      onPress={() => onPress(name)}
       style={inline ? [styles.inline, isCurrent && styles.current] : styles.stacked}
     >
       <View style={!inline && [styles.capsule, isCurrent && styles.current]}>
@@ -78,7 +79,7 @@ export function TabButton({ route: { name, useBadge = useNoBadge }, isCurrent, i
       {inline && <CountBadge count={count} />}
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles(colours => ({
   stacked: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: SPACE.xxs },

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { Platform, View } from 'react-native';
+import type { TabName } from '../hooks/useGo';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
+import { useLatest } from '../hooks/useLatest';
 import { themedStyles } from '../hooks/useTheme';
 import { useWidth } from '../hooks/useWidth';
 import { useWords } from '../hooks/useWords';
@@ -34,20 +36,21 @@ function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
   const { isDesktop } = useWidth();
   const keyboardShown = useKeyboardShown();
   const isCovered = !useIsFocused();
-  if (isDesktop || keyboardShown) return null;
 
-  function press(index: number) {
-    const { key, name, params } = state.routes[index]!;
+  const press = useLatest((name: TabName) => {
+    const index = state.routes.findIndex(route => route.name === name);
+    const { key, params } = state.routes[index]!;
     // `useScrollToTop` listens for this.
     navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
     if (index !== state.index) navigation.navigate(name, params);
-  }
+  });
+  if (isDesktop || keyboardShown) return null;
 
   const clearOfHomeBar = { paddingBottom: insets.bottom };
   return (
     <View role="tablist" aria-label={t('common.mainMenu')} style={[styles.bar, clearOfHomeBar, isCovered && OUT_OF_REACH]}>
       {TAB_ROUTES.map((route, index) => (
-        <TabButton key={route.name} route={route} isCurrent={index === state.index} onPress={() => press(index)} />
+        <TabButton key={route.name} route={route} isCurrent={index === state.index} onPress={press} />
       ))}
     </View>
   );

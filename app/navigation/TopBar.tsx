@@ -23,7 +23,7 @@ export function TopBar({ currentScreen }: { currentScreen: string | undefined })
         </Touchable>
         <Row gap="xs" role="tablist" aria-label={t('common.mainMenu')}>
           {TAB_ROUTES.map(route => (
-            <TabButton key={route.name} inline route={route} isCurrent={route.name === currentScreen} onPress={() => go.to(route.name)} />
+            <TabButton key={route.name} inline route={route} isCurrent={route.name === currentScreen} onPress={go.to} />
           ))}
         </Row>
       </Row>

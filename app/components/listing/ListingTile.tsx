@@ -2,6 +2,7 @@ import type { Listing, ListingCard } from '@marketplace/contract/api/listings';
 import { itemPath } from '@marketplace/contract/references';
 import { memo } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { glanceThenOpen } from '../../hooks/browse/useGlance';
 import { useOpenCard } from '../../hooks/browse/useOpenCard';
 import { useUser } from '../../hooks/session/useUser';
 import { startReport } from '../../hooks/useReportTarget';
@@ -37,10 +38,11 @@ export const ListingTile = memo(function ListingTile({
   const words = useTileWords(card);
   const openCard = useOpenCard();
 
-  function open() {
-    openCard(card);
-    onOpen?.();
-  }
+  const open = () =>
+    glanceThenOpen(card, () => {
+      openCard(card);
+      onOpen?.();
+    });
 
   const report = () => startReport(reportTargetOf(card));
   const reporting = !isOwn && {

@@ -10,6 +10,7 @@ import { useUser } from '../session/useUser';
 import { useScreenParams } from '../useGo';
 import { useOnline } from '../useOnline';
 import { useWords } from '../useWords';
+import { GLANCES } from './useGlance';
 import { useOpenedCard } from './useOpenCard';
 
 const RELATED_SHOWN = 10;
@@ -31,6 +32,8 @@ export function useItemScreen() {
   const { language } = useWords();
   const user = useUser();
   const card = useOpenedCard(id);
+  // A tap is answered with the photo and the price, and the controls follow a frame later. A glance has been that answer.
+  const hasControls = useDeferredValue(true, GLANCES);
   const query = useReply('GET /listings/:id', { params: { id }, persist: true, refetchOnMount: 'always' });
   const isGone = failedWith(query.error, 'not_found', 'invalid');
   // The card alone is drawn within the tap, even when the whole listing is in the cache.
@@ -49,6 +52,7 @@ export function useItemScreen() {
     query: { ...query, data: listing, isPaused: query.isPaused && !query.data, error: query.data ? null : query.error },
     card: isGone ? undefined : card,
     listing,
+    hasControls,
     isGone,
     isOwn,
     isPublic,

@@ -6,7 +6,7 @@ import { themedStyles } from '../../hooks/useTheme';
 import { useWidth } from '../../hooks/useWidth';
 import { useStageSize } from './PhotoStage';
 
-type Props = Record<'photos' | 'offer' | 'seller' | 'details' | 'related', ReactNode>;
+type Props = Partial<Record<'photos' | 'offer' | 'seller' | 'details' | 'related', ReactNode>>;
 
 /** One column on a phone. On a desktop the offer and the seller sit beside the photos. */
 export function ItemLayout({ photos, offer, seller, details, related }: Props) {

@@ -1,11 +1,8 @@
-import { mdiEyeOffOutline, mdiShareVariantOutline, mdiTagOffOutline } from '@mdi/js';
-import { useDeferredValue } from 'react';
+import { mdiEyeOffOutline, mdiTagOffOutline } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { Callout } from '../../components/Callout';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
-import { HeartButton } from '../../components/listing/HeartButton';
 import { reportTargetOf } from '../../components/listing/ListingTile';
 import { ShopLink } from '../../components/listing/ShopLink';
 import { Panel } from '../../components/Panel';
@@ -13,7 +10,6 @@ import { QueryView } from '../../components/QueryView';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { Skeleton, SkeletonRows } from '../../components/Skeleton';
 import { useItemScreen } from '../../hooks/browse/useItemScreen';
-import { useShareLink } from '../../hooks/contact/useShareLink';
 import { useGo } from '../../hooks/useGo';
 import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../hooks/useWords';
@@ -29,17 +25,15 @@ import { ItemLayout } from './ItemLayout';
 import { ItemSummary } from './ItemSummary';
 import { PhotoStage } from './PhotoStage';
 import { RelatedItems } from './RelatedItems';
+import { ShareAndSave } from './ShareAndSave';
 import { SizeChoice } from './SizeChoice';
 
 export function ItemScreen() {
   const { t } = useWords();
   const go = useGo();
   const { isCramped } = useWidth();
-  const { query, card, listing, isGone, isOwn, isPublic, sizing, sizeLabel } = useItemScreen();
-  const { shareItem } = useShareLink();
+  const { query, card, listing, hasControls, isGone, isOwn, isPublic, sizing, sizeLabel } = useItemScreen();
   const item = listing ?? card;
-  // A tap is answered with the photo and the price, and the controls follow a frame later.
-  const hasControls = useDeferredValue(true, false);
 
   if (isGone) {
     const action = { label: t('browse.explore'), onPress: () => go.to('Home') };
@@ -58,12 +52,7 @@ export function ItemScreen() {
   if (!item && (query.error || query.isPaused)) return <ScreenFrame title={t('common.loadFailed')}>{details}</ScreenFrame>;
 
   const isShown = hasControls && item && (isPublic || !listing);
-  const shareAndSave = isShown && (
-    <>
-      <IconButton icon={mdiShareVariantOutline} label={t('browse.share')} onPress={() => shareItem(item)} />
-      <HeartButton listing={item} />
-    </>
-  );
+  const shareAndSave = isShown && <ShareAndSave item={item} />;
   const isRemoved = listing?.state === 'removed';
   const ownAction = item && (isRemoved ? <ReadDecisionButton /> : <EditListingButton id={item.id} />);
   const isOnSale = listing ? listing.state === 'live' : !card?.sold;

@@ -1,20 +1,18 @@
 import type { Listing, ListingCard } from '@marketplace/contract/api/listings';
 import { CONDITIONS } from '@marketplace/contract/catalogue/conditions';
-import { unitPriceText } from '@marketplace/contract/catalogue/wording';
 import { placeText } from '@marketplace/contract/cities';
 import { priceText } from '@marketplace/contract/money';
 import { mdiClockOutline, mdiMapMarkerOutline, mdiPackageVariantClosed, mdiTimerSand, mdiTruckOutline } from '@mdi/js';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
-import { PhotoTag } from '../../components/listing/PhotoTag';
 import { RatingMark } from '../../components/listing/RatingMark';
 import { StatusPill } from '../../components/StatusPill';
 import { useShownPrice } from '../../hooks/browse/useShownPrice';
 import { useWords } from '../../hooks/useWords';
 import type { Tint } from '../../utils/theme';
 import { ageText, dateText } from '../../utils/time';
+import { ItemHeadline } from './ItemHeadline';
 
 function Fact({ icon, text, colour = 'muted' }: { icon: string; text: string; colour?: Tint }) {
   return (
@@ -34,37 +32,10 @@ export function ItemSummary({ item }: { item: Listing | ListingCard }) {
   const isSold = 'state' in item ? item.state === 'sold' : item.sold;
   const price = useShownPrice({ ...item, priceMinor: item.priceMinor ?? 0 });
   const discount = isSold ? undefined : price.discount;
-  const perUnit = item.category && unitPriceText({ ...item, category: item.category }, price.minor, language);
-  const hints = [price.inFrancs, perUnit].filter(Boolean).join(' · ');
 
   return (
     <Column gap="sm">
-      <Column gap="xs">
-        {item.priceMinor !== null && (
-          <Row wrap style={styles.prices}>
-            <AppText variant="display" colour={isSold ? 'muted' : discount ? 'deal' : 'text'}>
-              {price.text}
-            </AppText>
-            {discount && (
-              <>
-                <AppText colour="muted" style={styles.struck}>
-                  {discount.oldText}
-                </AppText>
-                <PhotoTag deal text={discount.badge} />
-              </>
-            )}
-            {isSold && <PhotoTag text={t('browse.sold')} />}
-          </Row>
-        )}
-        <AppText variant="heading" level={1} selectable>
-          {item.title}
-        </AppText>
-        {hints !== '' && (
-          <AppText variant="small" colour="muted">
-            {hints}
-          </AppText>
-        )}
-      </Column>
+      <ItemHeadline item={item} price={price} isSold={isSold} />
       {(item.condition || discount?.endsAt || listing?.negotiable || Boolean(listing?.ratingCount)) && (
         <Row gap="xs" wrap>
           {item.condition && (
@@ -101,5 +72,3 @@ function Terms({ listing: { state, stock, deliveryMode, deliveryFeeMinor, curren
     </>
   );
 }
-
-const styles = StyleSheet.create({ prices: { rowGap: 0 }, struck: { textDecorationLine: 'line-through' } });

@@ -18,18 +18,21 @@ export function useStageSize() {
 }
 
 interface Props {
-  photos: Photo[] | undefined;
+  photos?: Photo[];
   /** The photo of the card that was tapped. */
   cover: Photo | undefined;
+  /** `thumb` downloads nothing, since the card has shown it. */
+  coverSize?: 'thumb' | 'medium';
 }
 
 /** The first photo shows at once and stays mounted, so it never blinks. The carousel is laid over it when the other photos are known. */
-export function PhotoStage({ photos, cover }: Props) {
+export function PhotoStage({ photos, cover, coverSize = 'medium' }: Props) {
   const styles = useStyles();
   const { isDesktop } = useWidth();
   const size = useStageSize();
   const first = photos ? photos[0] : cover;
-  const firstPhoto = first && <WholePhoto photo={first} size="medium" held={first.key === cover?.key ? 'thumb' : undefined} />;
+  const isHeld = coverSize !== 'thumb' && first?.key === cover?.key;
+  const firstPhoto = first && <WholePhoto photo={first} size={coverSize} held={isHeld ? 'thumb' : undefined} />;
 
   return (
     <View style={[styles.stage, isDesktop && styles.rounded, size]}>

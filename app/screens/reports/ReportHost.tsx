@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { Sheet } from '../../components/Sheet';
-import { useHiddenListings } from '../../hooks/reports/useHiddenListings';
 import { useReportSheet } from '../../hooks/reports/useReportSheet';
 import { useUser } from '../../hooks/session/useUser';
 import { useGo } from '../../hooks/useGo';
@@ -15,7 +14,6 @@ export function ReportHost({ currentScreen }: { currentScreen: string | undefine
   const go = useGo();
   const userId = useUser()?.id;
   const target = useReportSheetState(state => state.target);
-  useHiddenListings();
   // What someone had chosen or typed goes when they sign out.
   useEffect(() => (userId ? () => useReportSheetState.setState({ target: null }) : undefined), [userId]);
 

@@ -1,9 +1,9 @@
 import type { NamedTarget } from '@marketplace/contract/api/reports';
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Column, Row } from '../../components/Layout';
+import { RemoteImage } from '../../components/RemoteImage';
 import { themedStyles } from '../../hooks/useTheme';
 import { serverUrl } from '../../utils/serverUrl';
 import { RADIUS } from '../../utils/theme';
@@ -23,7 +23,7 @@ export function TargetHeading({ target: { targetType, title, pictureUrl }, capti
   return (
     <Row gap="md" align="flex-start">
       {targetType === 'listing' && pictureUrl ? (
-        <Image source={serverUrl(pictureUrl)} recyclingKey={pictureUrl} accessibilityLabel="" style={styles.cover} />
+        <RemoteImage uri={serverUrl(pictureUrl)} style={styles.cover} />
       ) : (
         <Avatar name={title} url={pictureUrl} size={SIZE} />
       )}

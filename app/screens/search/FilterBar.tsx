@@ -1,5 +1,5 @@
 import { mdiTuneVariant } from '@mdi/js';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
@@ -25,6 +25,8 @@ export function FilterBar({ results, except }: { results: Results; except: reado
     { name: 'price', label: t('browse.filters.price') },
     ...offered.filter(isPlace),
   ];
+  // Every filter is a hundred chips, so their sheet, whose height is fixed, opens before they are drawn.
+  const isDrawn = useDeferredValue(open) === open || Boolean(open?.name);
   const close = () => setOpen(undefined);
   const title = t('browse.filters.title');
 
@@ -61,7 +63,7 @@ export function FilterBar({ results, except }: { results: Results; except: reado
             </Row>
           }
         >
-          <FilterForm results={results} only={open.name} />
+          {isDrawn && <FilterForm results={results} only={open.name} />}
         </Sheet>
       )}
     </View>

@@ -1,6 +1,6 @@
 import { placeText } from '@marketplace/contract/cities';
 import { LIMITS } from '@marketplace/contract/limits';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ChoiceRow } from '../../components/ChoiceRow';
@@ -8,6 +8,7 @@ import { Column } from '../../components/Layout';
 import { MyCitySheet } from '../../components/MyCitySheet';
 import { TextField } from '../../components/TextField';
 import type { Results } from '../../hooks/browse/useResults';
+import { useInstantChoice } from '../../hooks/useInstantChoice';
 import { useWords } from '../../hooks/useWords';
 import type { FilterGroup } from '../../utils/filterGroups';
 import { OptionChips } from './OptionChips';
@@ -79,22 +80,23 @@ function OtherBrand({ results }: { results: Results }) {
   );
 }
 
+function FilterSwitch({ checked, onChange, ...words }: Pick<ComponentProps<typeof ChoiceRow>, 'label' | 'hint' | 'checked' | 'onChange'>) {
+  const [isOn, choose] = useInstantChoice(checked, onChange);
+  return <ChoiceRow flush kind="switch" {...words} checked={isOn} onChange={choose} />;
+}
+
 function Switches({ results: { filters, myCity, change } }: { results: Results }) {
   const { t } = useWords();
   const [isAskingCity, setAskingCity] = useState(false);
   return (
     <View>
-      <ChoiceRow
-        flush
-        kind="switch"
+      <FilterSwitch
         label={t('browse.filters.myCity')}
         hint={myCity && placeText(myCity)}
         checked={myCity !== undefined && filters.city === myCity}
         onChange={isOn => (myCity ? change({ city: isOn ? myCity : undefined }) : setAskingCity(true))}
       />
-      <ChoiceRow
-        flush
-        kind="switch"
+      <FilterSwitch
         label={t('browse.filters.discounted')}
         checked={Boolean(filters.discounted)}
         onChange={isOn => change({ discounted: isOn ? 'true' : undefined })}

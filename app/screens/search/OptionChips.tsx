@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
 import { ColourSwatch } from '../../components/listing/ColourSwatch';
 import type { Results } from '../../hooks/browse/useResults';
+import { useInstantChoice } from '../../hooks/useInstantChoice';
 import { useLatest } from '../../hooks/useLatest';
 import { useWords } from '../../hooks/useWords';
 import type { FilterGroup } from '../../utils/filterGroups';
@@ -27,7 +28,8 @@ interface Props {
 type ChipProps = FilterGroup['options'][number] & { name: string; onToggle: (value: string) => void };
 
 // A tap then draws one chip again, not forty.
-const OptionChip = memo(function OptionChip({ name, value, onToggle, ...option }: ChipProps) {
+const OptionChip = memo(function OptionChip({ name, value, selected, onToggle, ...option }: ChipProps) {
+  const [isOn, choose] = useInstantChoice(selected, () => onToggle(value));
   const colour = name === 'colour' ? oneOf(COLOUR_IDS, value) : undefined;
   const category = name === 'category' ? oneOf(CATEGORY_IDS, value) : undefined;
   return (
@@ -35,7 +37,8 @@ const OptionChip = memo(function OptionChip({ name, value, onToggle, ...option }
       {...option}
       icon={category && CATEGORY_ICONS[category]}
       leading={colour && <ColourSwatch colour={colour} />}
-      onPress={() => onToggle(value)}
+      selected={isOn}
+      onPress={() => choose(!isOn)}
     />
   );
 });

@@ -1,0 +1,26 @@
+import type { CSSProperties } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { RemoteImageProps } from './RemoteImage';
+
+const FILL: CSSProperties = { position: 'absolute', width: '100%', height: '100%' };
+const FITS = { cover: { ...FILL, objectFit: 'cover' }, contain: { ...FILL, objectFit: 'contain' } } as const;
+
+/** The browser's own image: see docs/adr/photos-on-the-website.md. */
+export function RemoteImage({ uri, label = '', contentFit = 'cover', loading = 'lazy', style }: RemoteImageProps) {
+  return (
+    <View style={[styles.frame, style]}>
+      {/* Keyed, so that a recycled card never shows the last one's photo. One that fails leaves the ground showing. */}
+      <img
+        key={uri}
+        alt={label}
+        loading={loading}
+        draggable={false}
+        style={FITS[contentFit]}
+        src={uri}
+        onError={event => event.currentTarget.toggleAttribute('hidden', true)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });
