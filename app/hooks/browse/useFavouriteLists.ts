@@ -1,6 +1,6 @@
 import { photoPath } from '@marketplace/contract/references';
-import { Image } from 'expo-image';
 import { useEffect } from 'react';
+import { keepPictures } from '../../services/photos/keepPictures';
 import { serverUrl } from '../../utils/serverUrl';
 import { usePages } from '../api/usePages';
 import { useKeepNumbers } from '../contact/useShopNumbers';
@@ -20,9 +20,6 @@ export function useFavouritesKeptOffline(): void {
   useEffect(() => {
     if (items.length === 0) return;
     keepNumbers(items.map(card => card.shopId));
-    void Image.prefetch(
-      items.map(card => serverUrl(photoPath(card.photo.key, 'thumb'))),
-      'disk'
-    );
+    keepPictures(items.map(card => serverUrl(photoPath(card.photo.key, 'thumb'))));
   }, [items, keepNumbers]);
 }
