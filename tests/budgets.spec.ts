@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+import sharp from 'sharp';
 import { BUDGETS } from '../bench/phone/budgets';
 import { cards } from './support/catalogue';
 import { expect, test } from './support/fixtures';
@@ -41,6 +43,22 @@ test('20 more cards, with their pictures, are within their budget', async ({ pag
   expect(weightOf([json, ...pictures])).toBeLessThan(BUDGETS.pageOfCards);
   // The pictures weighed are those that cards ask for.
   expect((await downloads(page, /\/media\//)).filter(({ name }) => !name.endsWith('/thumb'))).toEqual([]);
+});
+
+/** The samples' drawings are light. This blur makes a card's picture as heavy as a photograph of goods does: 11 to 12 KB. */
+function asHeavyAsAPhoto() {
+  const raw = { width: 43, height: 32, channels: 1 as const };
+  const pixels = createHash('shake256', { outputLength: raw.width * raw.height })
+    .update('photo')
+    .digest();
+  return sharp(pixels, { raw }).resize(1600, 1200).jpeg().toBuffer();
+}
+
+test('20 cards are still within their budget with pictures as heavy as photographs', async ({ market }) => {
+  const { key } = await (await market.buyer()).upload(await asHeavyAsAPhoto());
+  const picture = await (await fetch(`${market.url}/media/${key}/thumb`)).arrayBuffer();
+  expect(picture.byteLength).toBeGreaterThan(5000);
+  expect(20 * picture.byteLength + BUDGETS.pageOfCardsJson).toBeLessThan(BUDGETS.pageOfCards);
 });
 
 test('a shared link shows its photo and price within its budget', async ({ page, market }) => {

@@ -50,6 +50,24 @@ for (const [device, options] of Object.entries({ phone: {}, desktop: { ...DESKTO
       ]);
     });
 
+    test('a tapped card’s photo and price, from the glance that first shows them', async ({ page, market }) => {
+      const item = await market.publish(await market.seller(), { title: `Robe touchée sur ${device}`, oldPriceMinor: 3_000_000 });
+      await page.clock.install();
+      await page.goto('/');
+      const card = page.locator(`a[href="/item/${item.ref}"]`).first();
+      await expect(card).toBeVisible();
+      // With no next frame, the glance stays.
+      await page.clock.pauseAt(Date.now() + 60_000);
+      await card.dispatchEvent('click');
+      const parts = [photo(page, item.photos[0].key), ...['25,000\u00A0FC', item.title].map(text => shown(page, text).first())];
+      await expect(card).toBeHidden();
+      const glanced = await Promise.all(parts.map(edgesOf));
+      expect(new URL(page.url()).pathname).toBe('/');
+      await page.clock.resume();
+      await expect(page.getByRole('button', { name: /^Enlarge photo 1/ })).toBeVisible();
+      expect(await Promise.all(parts.map(edgesOf))).toEqual(glanced);
+    });
+
     test('a shop’s name and first card', async ({ page, market }) => {
       const seller = await market.seller({ name: 'Maison Kin' });
       await market.publish(seller);
