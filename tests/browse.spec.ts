@@ -217,6 +217,29 @@ test('offline, the feed, favourites and an opened listing show with their photos
   await expect(heart(page, 'Robe de soirée')).toHaveAttribute('aria-pressed', 'true');
 });
 
+test('a finger opens a card once with a tap, and never with a drag', async ({ openAs, market }) => {
+  const { id } = await market.publish(await market.seller(), { title: 'Robe du bout du doigt' });
+  const page = await openAs(null, '/', { hasTouch: true, isMobile: true });
+  const wanted = card(page, 'Robe du bout du doigt');
+  await wanted.scrollIntoViewIfNeeded();
+  const { x, y } = await wanted.boundingBox();
+  await page.evaluate(() => addEventListener('click', () => (window['clicks'] = (window['clicks'] ?? 0) + 1), true));
+
+  const device = await page.context().newCDPSession(page);
+  await device.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + 20, y: y + 80 }] });
+  await device.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: x + 90, y: y + 80 }] });
+  await device.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  expect(await page.evaluate(() => window['clicks'])).toBeUndefined();
+
+  await page.reload();
+  await wanted.tap();
+  await expect(page).toHaveURL(`/item/${id}`);
+  await expect(page.getByRole('heading', { name: 'Robe du bout du doigt' })).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL('/');
+  await expect(wanted).toBeVisible();
+});
+
 test('a long feed keeps few cards mounted, and Back returns to the same place', async ({ page, market }) => {
   const seller = await market.seller();
   for (let number = 70; number > 0; number--) await market.publish(seller, { title: `Modèle ${number} bis` });
