@@ -59,5 +59,5 @@ export async function revisionOf(ctx: Context, listingId: string, version: numbe
 }
 
 /** The count typed into an unsubmitted revision, or else the listing's own. */
-export const stockWith = (listing: ListingRow, revision: RevisionRow): number =>
+export const stockWith = (listing: Pick<ListingRow, 'stock'>, revision: RevisionRow): number =>
   (revision.submittedAt ? null : revision.stock) ?? listing.stock;

@@ -1,6 +1,6 @@
 import type { Listing } from '@marketplace/contract/api/listings';
 import { isPublicState } from '@marketplace/contract/listingStates';
-import { and, eq, isNull, or, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, or, sql, type SQLWrapper } from 'drizzle-orm';
 import { preparedByShape, unseen } from '../db/prepared';
 import { users } from '../db/tables/accounts';
 import { listings, revisions, type ListingRow, type RevisionRow } from '../db/tables/listings';
@@ -19,15 +19,18 @@ const versionInForce = sql`case
   when ${listings.state} in ('pending', 'removed') then ${listings.submittedVersion}
   else ${listings.workingVersion} end`;
 
+// The revision says the same, and these are most of a row.
+const { tokens: _tokens, cover: _cover, attributes: _attributes, title: _title, ...ownColumns } = getTableColumns(listings);
+
 export interface ListingView extends ShopProfileRow {
-  listing: ListingRow;
+  listing: Pick<ListingRow, keyof typeof ownColumns>;
   revision: RevisionRow;
 }
 
 /** Listings with their shop and one revision each. Add the `where`. */
 export const selectListingViews = (ctx: Pick<Context, 'db'>, version: SQLWrapper = versionInForce) =>
   ctx.db
-    .select({ listing: listings, revision: revisions, ...shopProfileColumns })
+    .select({ listing: ownColumns, revision: revisions, ...shopProfileColumns })
     .from(listings)
     .innerJoin(revisions, and(eq(revisions.listingId, listings.id), eq(revisions.version, version)))
     .innerJoin(shops, isListingShop)
@@ -38,8 +41,8 @@ export const ownedBy = (userId: string | SQLWrapper) => and(eq(shops.ownerId, us
 /** What the revision says, with the listing's stock and counts. */
 export function presentRevision(view: ListingView): Listing {
   const { listing, revision } = view;
-  return {
-    ...revision.content,
+  // Not a spread, after which each added field is slow in Node 20.
+  return Object.assign({}, revision.content, {
     photos: revision.content.photos.map((photo, order) => ({ ...photo, order })),
     id: listing.id,
     ref: listing.id,
@@ -52,7 +55,7 @@ export function presentRevision(view: ListingView): Listing {
     shop: presentShop(view),
     publishedAt: listing.publishedAt?.toISOString() ?? null,
     updatedAt: listing.updatedAt.toISOString(),
-  };
+  });
 }
 
 const ownerFields = ({ listing }: ListingView) => ({
@@ -65,11 +68,11 @@ const ownerFields = ({ listing }: ListingView) => ({
 /** A published listing carries today's price, which a promotion may have changed since its revision. */
 export function presentListing(view: ListingView, viewerId: string | null): Listing {
   const offer = isPublicState(view.listing.state) && offerNow(asPublished(view.listing));
-  return {
-    ...presentRevision(view),
-    ...(offer && { ...offer, oldPriceMinor: offer.oldPriceMinor ?? null, discountEndsAt: offer.discountEndsAt ?? null }),
-    ...(view.shop.ownerId === viewerId && ownerFields(view)),
-  };
+  return Object.assign(
+    presentRevision(view),
+    offer && { priceMinor: offer.priceMinor, oldPriceMinor: offer.oldPriceMinor ?? null, discountEndsAt: offer.discountEndsAt ?? null },
+    view.shop.ownerId === viewerId && ownerFields(view)
+  );
 }
 
 const readSeenBy = preparedByShape((db, isSignedIn: boolean) => {

@@ -4,7 +4,9 @@ import { STOP_SIGNALS } from './listening';
 const REPLACE_AFTER_MS = 1000;
 
 // glibc gives each picture thread an arena of its own, and hands little of it back.
-const WORKER_ENV = { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: '262144' };
+export const WORKER_ENV = { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: '262144' };
+// On a machine with memory to spare, V8 would let the heap grow to four times what is in use.
+export const WORKER_FLAGS = ['--heap-growing-percent=50'];
 
 /** In the shape of the workers' own log lines. */
 const log = (level: number, msg: string, details: object) =>
@@ -12,6 +14,7 @@ const log = (level: number, msg: string, details: object) =>
 
 /** Keeps `count` copies of this command running on one port. The first starts alone, so that a failure to start is reported once. */
 export function superviseWorkers(count: number): void {
+  cluster.setupPrimary({ execArgv: [...WORKER_FLAGS, ...process.execArgv] });
   const workers = new Set<Worker>();
   let phase: 'starting' | 'running' | 'stopping' = 'starting';
   const fork = () => phase !== 'stopping' && workers.add(cluster.fork(WORKER_ENV));

@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { openPostgres } from '../db/postgres';
 import { claimDatabase } from '../db/purpose';
 import { initialSetting } from '../db/storedSettings';
@@ -9,8 +8,6 @@ import { WEB_FOLDER } from './settings';
 
 /** The server for real users. Nothing here or below it imports a stand-in. */
 export async function buildRealServer(settings: ServeSettings): Promise<Marketplace> {
-  // Each upload is decoded once, so libvips' cache would only hold memory.
-  sharp.cache(false);
   const database = await openPostgres(settings.DATABASE_URL);
   await claimDatabase(database.db, 'serve');
   await initialSetting(database.db, 'cdfPerUsd', settings.CDF_PER_USD);

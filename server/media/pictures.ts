@@ -6,6 +6,9 @@ import sharp, { type Sharp } from 'sharp';
 import { Refusal } from '../http/refusal';
 import { fingerprintOf } from './fingerprints';
 
+// Each upload is decoded once, so libvips' cache would only hold memory.
+sharp.cache(false);
+
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 
 export const SHARE_EDGE = 600;

@@ -28,7 +28,7 @@ interface Kept {
 
 // Changes drop replies at once. This only bounds what time alone changes, such as a price filter when a discount ends.
 const KEPT_MS = 30_000;
-const KEPT_BYTES = 48 * 1024 * 1024;
+const KEPT_BYTES = 64 * 1024 * 1024;
 const BYTES_BESIDE_BODY = 2500;
 
 /** Where a reply is kept for this person, if the guests' one will not do for them. */

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { tagOf, type Need } from './tokens';
+import { partsOf, tagOf, type Need } from './tokens';
 
 /** What PostgreSQL's last ANALYZE saw. It chooses how a list is read, and never what the list holds. */
 export interface Census {
@@ -49,11 +49,17 @@ export function censusOf(db: Db): Promise<Census> {
 /** Words and filter values go together, so each further one is taken to narrow less than it would alone. */
 const together = (shares: number[]): number => shares.sort((a, b) => a - b).reduce((all, share, i) => all * share ** (0.5 ** i), 1);
 
-export function shareOfOne({ shares, otherShare }: Census, { anyOf, prefix }: Need): number {
+/** Nought for a word that is too rare to have been counted. */
+function shareOfToken({ shares, otherShare }: Census, token: string): number {
+  const parts = shares.has(token) ? [] : partsOf(token);
+  return parts.length > 1 ? parts.reduce((all, part) => all * (shares.get(part) ?? otherShare), 1) : (shares.get(token) ?? 0);
+}
+
+export function shareOfOne(census: Census, { anyOf, prefix }: Need): number {
   let share = 0;
-  for (const tokens of anyOf) share += together(tokens.map(token => shares.get(token) ?? 0));
-  if (prefix) for (const [token, its] of shares) if (token.startsWith(prefix)) share += its;
-  return Math.min(1, Math.max(share, otherShare));
+  for (const tokens of anyOf) share += together(tokens.map(token => shareOfToken(census, token)));
+  if (prefix) for (const [token, its] of census.shares) if (token.startsWith(prefix)) share += its;
+  return Math.min(1, share || census.otherShare);
 }
 
 /** The share of listings likely to meet every need. */

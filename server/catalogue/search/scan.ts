@@ -1,49 +1,9 @@
-import { and, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { preparedByShape, selectFields, unseen } from '../../db/prepared';
-import { listings } from '../../db/tables/listings';
-import { shops } from '../../db/tables/shops';
-import { cardColumns, isListingShop, type CardRow } from '../cards';
 import { censusOf, shareOf, type Census } from './census';
 import { needsOf } from './filters';
 import { ORDER_SQL, orderValues, recentStretch, stretchUpTo, type Order, type Position } from './orders';
-import { inPriceBands, matchedSql, parametersOf, selectedSql, visibleSql, type Selection, type SelectionShape } from './selection';
-
-type Method = 'walk' | 'sample' | 'gatherStretch' | 'gather';
-type Shape = SelectionShape & { by: Order['by']; method: Method };
-
-const cardFields = { ...cardColumns, verified: sql`(select ${shops.verified} from ${shops} where ${isListingShop})` };
-
-/** `behind` is set on the rows that do not match the selection's `ahead`. */
-export type ScannedRow = CardRow & { behind: boolean };
-const isBehind = sql`not ${listings.tokens} @@ ${unseen('ahead', 'tsquery')}`;
-
-// Each subquery takes the table's own name, so that the same conditions read either.
-function sortedRows({ by, method, ...shape }: Shape, orderBy: SQL): SQL {
-  const { window, after, inStretch } = ORDER_SQL[by];
-  const sorted = (rows: SQL, where: SQL | undefined) => sql`select * from (${rows}) as ${listings} where ${where} order by ${orderBy}`;
-  if (method === 'walk') return sorted(window(shape), selectedSql(shape));
-  if (method === 'sample') return sorted(ORDER_SQL.newest.window(shape), and(selectedSql(shape), sql`(${after})`));
-
-  // "is true" and "offset 0" stop the planner from walking an ordered index instead, which could read the whole table for one match.
-  const where = and(matchedSql(shape), inPriceBands(shape), sql`(${after}) is true`, method === 'gatherStretch' ? inStretch : undefined);
-  const matches = sql`select ctid as place, * from ${listings} where ${where} offset 0`;
-  // Only the matches' places are sorted. Rows are then fetched and checked one by one, in that order, until the page is full.
-  return sql`
-    select ${listings}.* from (select place from (${matches}) as ${listings} order by ${orderBy} offset 0) as places,
-      lateral (select * from ${listings} where ctid = place and ${visibleSql(shape)} offset 0) as ${listings}`;
-}
-
-const readRows = preparedByShape((db, shape: Shape) => {
-  const orderBy = sql.join([...(shape.ahead ? [isBehind] : []), ORDER_SQL[shape.by].orderBy], sql`, `);
-  return selectFields<ScannedRow>(
-    db,
-    { ...cardFields, behind: shape.ahead ? isBehind : sql`false` },
-    sql`from (${sortedRows(shape, orderBy)} limit ${unseen('take', 'int')}) as ${listings}`
-  );
-});
-
-const SAMPLE = { window: 3000, take: 6, time: 'infinity' };
+import { readRows, type Method, type ScannedRow } from './scanStatements';
+import { parametersOf, type Selection } from './selection';
 
 export interface Scan {
   viewerId: string | null;
@@ -55,16 +15,22 @@ export interface Scan {
 
 // Sorting this many rows costs about what one more statement would.
 const FEW = 200;
-/** Every estimate is rough, so a stretch is chosen to hold this many times the rows wanted. */
+// Estimates are rough, so a window or a stretch is chosen to hold this many times the rows wanted.
 const MARGIN = 2.5;
-const WALK_MARGIN = 1.5;
-const ONE_WEEK_AT_LEAST = 0.02;
+const WORTH_A_WALK = 1.5;
+// A stretch is whole weeks, so it holds about this share of the listings however little was asked for.
+const SHORTEST_STRETCH = 0.02;
+const SAMPLE = { window: 3000, take: 6, time: 'infinity' };
 
 /** The share of all listings that the selection is likely to hold, before its prices narrow it. */
 function shareSelected(census: Census, { match, unless = [] }: Selection): number {
   const share = shareOf(census, match);
   return unless.length > 0 ? Math.max(share - shareOf(census, [...match, ...unless]), share / 10) : share;
 }
+
+/** The share of all listings that the selection's ordered index holds. */
+const shareIndexed = (census: Census, { city, category }: Selection): number =>
+  shareOf(census, needsOf({ ...(city && { city: [city] }), ...(category && { category: [category] }) }));
 
 /** Whether it is quickest to fetch every match and sort them. */
 export const isFew = (census: Census, selection: Selection): boolean =>
@@ -83,12 +49,10 @@ export async function scanCards(db: Db, { viewerId, selection, order, after, tak
     readRows(db, Object.assign({ by: order.by, method }, shape), more ? Object.assign({}, values, more) : values);
   if (isFew(census, selection)) return read('gather');
 
-  const { city, category } = selection;
-  const shareWalked = shareOf(census, needsOf({ ...(city && { city: [city] }), ...(category && { category: [category] }) }));
+  const shareWalked = shareIndexed(census, selection);
   let share = shareSelected(census, selection);
-
   const [perRow, mostPerRow] = ORDER_SQL[order.by].windowSizes;
-  let window = share * mostPerRow >= shareWalked * WALK_MARGIN ? perRow * take : Infinity;
+  let window = share * mostPerRow >= shareWalked * WORTH_A_WALK ? perRow * take : Infinity;
   while (window <= mostPerRow * take) {
     const rows = await read('walk', { window });
     if (rows.length === take) return rows;
@@ -101,7 +65,7 @@ export async function scanCards(db: Db, { viewerId, selection, order, after, tak
     for (let stretch; (stretch = recentStretch(census, after, part));) {
       const rows = await read('gatherStretch', stretch);
       if (rows.length === take) return rows;
-      part = (Math.max(part, ONE_WEEK_AT_LEAST) * MARGIN * take) / (rows.length || 1);
+      part = (Math.max(part, SHORTEST_STRETCH) * MARGIN * take) / (rows.length || 1);
     }
   } else if (order.by !== 'nearest' && share * census.listings > SAMPLE.window) {
     // Words go with prices: there may be 100,000 phones, and none among the cheapest things on sale. The newest show where they start.

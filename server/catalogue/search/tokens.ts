@@ -28,6 +28,7 @@ const quoted = (token: string): string => `'${token}'`;
 /** Any two or three of these also have a token together: the index is slow to find the few listings that long lists have in common. */
 export const JOINT_FILTERS = ['brand', 'colour', 'city'] as const;
 export const jointTag = (tags: string[]): string => tags.join('');
+export const partsOf = (token: string): string[] => token.split(/(?==)/);
 
 function jointTags(listing: Searchable): string[] {
   const tags = JOINT_FILTERS.flatMap(filter => (listing[filter] ? tagOf(filter, listing[filter]) : []));
