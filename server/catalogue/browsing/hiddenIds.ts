@@ -10,6 +10,7 @@ export interface Hidden {
   serial: number;
 }
 
+const NOTHING: Hidden = { ids: [], serial: 0 };
 const VIEWERS_KEPT = 20_000;
 
 /** What each person has blocked or reported. It only tells whether the guests' reply will do; `visibleTo` decides the rest. */
@@ -26,8 +27,9 @@ export function hiddenIds({ db, signals }: Context) {
   }
 
   return {
-    ifKnown: (viewerId: string): Hidden | undefined => byViewer.get(viewerId)?.known,
-    of(viewerId: string): Promise<Hidden> {
+    ifKnown: (viewerId: string | null): Hidden | undefined => (viewerId ? byViewer.get(viewerId)?.known : NOTHING),
+    of(viewerId: string | null): Hidden | Promise<Hidden> {
+      if (!viewerId) return NOTHING;
       const entry = byViewer.get(viewerId) ?? { reading: read(viewerId) };
       byViewer.set(viewerId, entry);
       entry.reading.then(

@@ -15,7 +15,6 @@ export interface Answer {
   body: unknown;
   /** What a listing must meet to be able to change the reply. It may take in too many, never too few. */
   concern: Need[];
-  /** The listings shown. Absent when the reply also depends on listings that it does not show, as counts do. */
   cards?: ListingCard[];
 }
 
@@ -23,7 +22,7 @@ interface Kept {
   packed: PackedReply;
   concern: Need[];
   /** The ids of the listings and shops shown, as one text to save memory. */
-  shown?: string;
+  shown: string;
 }
 
 // Changes drop replies at once. This only bounds what time alone changes, such as a price filter when a discount ends.
@@ -31,9 +30,11 @@ const KEPT_MS = 30_000;
 const KEPT_BYTES = 64 * 1024 * 1024;
 const BYTES_BESIDE_BODY = 2500;
 
-/** Where a reply is kept for this person, if the guests' one will not do for them. */
-const personalKey = (url: string, { shown }: Kept, hidden: Hidden | undefined): string | undefined =>
-  hidden?.ids.some(id => shown?.includes(id) ?? true) ? `${hidden.serial} ${url}` : undefined;
+/** A `list` of cards depends on a hidden listing only if it shows it. A `summary`, such as counts, may depend on any. */
+type Kind = 'list' | 'summary';
+
+const personalKey = (url: string, { serial }: Hidden): string => `${serial} ${url}`;
+const showsAny = ({ shown }: Kept, { ids }: Hidden): boolean => ids.some(id => shown.includes(id));
 
 /**
  * Keeps guests' replies by URL until a listing that concerns them changes. A signed-in person gets the same reply unless it shows
@@ -62,9 +63,9 @@ export function replyCache(ctx: Context) {
 
   function readOnce(key: string, answer: () => Promise<Answer>): Promise<Kept> {
     const reading: Promise<Kept> = answer()
-      .then(({ body, concern, cards }) => {
-        const entry = { packed: packReply(body), concern, shown: cards?.map(card => card.id + card.shopId).join() };
-        const endings = (cards ?? []).flatMap(card => (card.discountEndsAt ? Date.parse(card.discountEndsAt) - Date.now() : []));
+      .then(({ body, concern, cards = [] }) => {
+        const entry = { packed: packReply(body), concern, shown: cards.map(card => card.id + card.shopId).join() };
+        const endings = cards.flatMap(card => (card.discountEndsAt ? Date.parse(card.discountEndsAt) - Date.now() : []));
         if (underWay.get(key) === reading) kept.set(key, entry, { ttl: Math.max(1, Math.min(KEPT_MS, ...endings)) });
         return entry;
       })
@@ -75,22 +76,24 @@ export function replyCache(ctx: Context) {
 
   const replyAt = (key: string, answer: () => Promise<Answer>) => kept.get(key) ?? underWay.get(key) ?? readOnce(key, answer);
 
-  function keptReply(viewerId: string | null, reply: FastifyReply): Buffer | undefined {
-    const { url } = reply.request;
-    const [guests, hidden] = [kept.get(url), viewerId ? hiddenFrom.ifKnown(viewerId) : undefined];
-    if (!guests || (viewerId && !hidden)) return undefined;
-    const key = personalKey(url, guests, hidden);
-    const entry = key ? kept.get(key) : guests;
-    return entry && unpackFor(reply, entry.packed);
-  }
+  return <C extends Call>(kind: Kind, answerFor: (viewerId: string | null, query: Incoming<C>['query']) => Promise<Answer>): Handler<C> => {
+    const mayShare = (hidden: Hidden) => kind === 'list' || hidden.ids.length === 0;
 
-  return <C extends Call>(answerFor: (viewerId: string | null, query: Incoming<C>['query']) => Promise<Answer>): Handler<C> => {
     async function handle(_ctx: Context, { viewerId, query, reply }: Incoming<C>): Promise<Buffer> {
       const { url } = reply.request;
-      const hidden = viewerId ? await hiddenFrom.of(viewerId) : undefined;
-      const guests = await replyAt(url, () => answerFor(null, query));
-      const key = personalKey(url, guests, hidden);
-      return unpackFor(reply, (key ? await replyAt(key, () => answerFor(viewerId, query)) : guests).packed);
+      const hidden = await hiddenFrom.of(viewerId);
+      let entry = mayShare(hidden) ? await replyAt(url, () => answerFor(null, query)) : undefined;
+      if (!entry || showsAny(entry, hidden)) entry = await replyAt(personalKey(url, hidden), () => answerFor(viewerId, query));
+      return unpackFor(reply, entry.packed);
+    }
+
+    function keptReply(viewerId: string | null, reply: FastifyReply): Buffer | undefined {
+      const { url } = reply.request;
+      const hidden = hiddenFrom.ifKnown(viewerId);
+      if (!hidden) return undefined;
+      let entry = mayShare(hidden) ? kept.get(url) : undefined;
+      if (!entry || showsAny(entry, hidden)) entry = kept.get(personalKey(url, hidden));
+      return entry && unpackFor(reply, entry.packed);
     }
     return Object.assign(handle, { keptReply });
   };

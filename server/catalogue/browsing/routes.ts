@@ -24,26 +24,26 @@ export const browsingArea: Area = {
       const isAllInCity = city && body.nextCursor && body.items.every(card => card.city === city);
       return { body, cards: body.items, concern: isAllInCity ? needsOf({ city: [city] }) : ANY_LISTING };
     }
-    route('GET /feed', cached(cityPage));
+    route('GET /feed', cached('list', cityPage));
     route(
       'GET /deals',
-      cached((viewerId, query) => cityPage(viewerId, { ...query, discounted: true }))
+      cached('list', (viewerId, query) => cityPage(viewerId, { ...query, discounted: true }))
     );
 
     route(
       'GET /search',
-      cached(async (viewerId, query) => {
+      cached('list', async (viewerId, query) => {
         const { body, concern } = await searchListings(db, viewerId, query, await rate());
         return { body, cards: body.items, concern: findReference(query.q ?? '') ? ANY_LISTING : concern };
       })
     );
     route(
       'GET /search/facets',
-      cached(async (viewerId, query) => ({ body: await countFacets(db, viewerId, query, await rate()), concern: ANY_LISTING }))
+      cached('summary', async (viewerId, query) => ({ body: await countFacets(db, viewerId, query, await rate()), concern: ANY_LISTING }))
     );
     route(
       'GET /suggestions/search',
-      cached(async (viewerId, { q }) => ({
+      cached('summary', async (viewerId, { q }) => ({
         body: { items: await completeQuery(db, viewerId, q) },
         concern: queryTerms(q, { unfinished: true }),
       }))

@@ -13,7 +13,6 @@ export interface Census {
   times: number[];
 }
 
-const ANY_CITY = tagOf('city', '');
 const RENEW_MS = 60_000;
 // Before any ANALYZE, everything is taken for common: that way of reading is never very slow.
 const UNKNOWN: Census = { listings: Infinity, shares: new Map(), otherShare: 1, times: [] };
@@ -55,21 +54,32 @@ function shareOfToken({ shares, otherShare }: Census, token: string): number {
   return parts.length > 1 ? parts.reduce((all, part) => all * (shares.get(part) ?? otherShare), 1) : (shares.get(token) ?? 0);
 }
 
+// Synonyms are often in the same listings.
+const BEYOND_THE_COMMONEST = 0.25;
+
 export function shareOfOne(census: Census, { anyOf, prefix }: Need): number {
-  let share = 0;
-  for (const tokens of anyOf) share += together(tokens.map(token => shareOfToken(census, token)));
-  if (prefix) for (const [token, its] of census.shares) if (token.startsWith(prefix)) share += its;
-  return Math.min(1, share || census.otherShare);
+  const shares = anyOf.map(tokens => together(tokens.map(token => shareOfToken(census, token))));
+  if (prefix) for (const [token, share] of census.shares) if (token.startsWith(prefix)) shares.push(share);
+  const [commonest, sum] = [Math.max(0, ...shares), shares.reduce((all, share) => all + share, 0)];
+  return Math.min(1, commonest + (sum - commonest) * BEYOND_THE_COMMONEST || census.otherShare);
 }
+
+const NEUTRAL_TAGS = [tagOf('city', ''), tagOf('colour', '')];
+/** A city or a colour says next to nothing about a listing's words, kind or price. */
+export const isNeutral = ({ anyOf }: Need): boolean => NEUTRAL_TAGS.some(start => anyOf[0]?.[0]?.startsWith(start));
 
 /** The share of listings likely to meet every need. */
 export function shareOf(census: Census, needs: Need[]): number {
-  // Only the city says nothing about the rest.
-  const city = needs.find(need => need.anyOf[0]?.[0]?.startsWith(ANY_CITY));
-  return together(needs.flatMap(need => (need === city ? [] : shareOfOne(census, need)))) * (city ? shareOfOne(census, city) : 1);
+  const related = together(needs.flatMap(need => (isNeutral(need) ? [] : shareOfOne(census, need))));
+  return needs.filter(isNeutral).reduce((all, need) => all * shareOfOne(census, need), related);
 }
 
 /** How far back from `until` one must go to pass this share of the listings. There is no such time if too few are older. */
 export function timeBack({ times }: Census, until: number, share: number): number | undefined {
-  return times[times.findLastIndex(time => time <= until) - Math.ceil(share * (times.length - 1))];
+  const lot = times.findLastIndex(time => time <= until);
+  const [start = NaN, end = Infinity] = times.slice(lot, lot + 2);
+  const place = lot + (until - start) / (end - start) - share * (times.length - 1);
+  if (!(place >= 0)) return undefined;
+  const [from = 0, to = from] = times.slice(Math.floor(place));
+  return from + (to - from) * (place % 1);
 }

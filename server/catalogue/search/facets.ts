@@ -1,7 +1,7 @@
 import type { Facets } from '@marketplace/contract/api/browsing';
 import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { preparedByShape, selectFields } from '../../db/prepared';
+import { preparedByShape, selectFields, unseen } from '../../db/prepared';
 import { listings } from '../../db/tables/listings';
 import { isDiscountedSql } from '../offers';
 import { censusOf, shareOf } from './census';
@@ -14,6 +14,8 @@ import { filterValues, tagOf, type Filterable, type Need } from './tokens';
 
 /** Counting further would be slow, and a count of part of the matches would be wrong. */
 export const COUNTED_MAX = 1000;
+// Where the statistics expect too many, and the latest twentieth of the listings points to three times too many, nothing is counted.
+const SAMPLE = { share: 0.05, matches: 150 };
 
 const { category, kind, brand, colour, condition, city, commune, attributes } = listings;
 const COLUMNS = { category, kind, brand, colour, condition, city, commune, attributes, discounted: isDiscountedSql };
@@ -22,11 +24,11 @@ type ColumnName = keyof typeof COLUMNS;
 /** Matches that agree on every column read. `total` counts the matches of all groups. */
 type Group = Partial<Filterable> & { discounted?: boolean | null; count: number; total: number };
 
-/** Past `COUNTED_MAX` matches it gives one group, for its total alone. */
+/** It stops past `most` matches, and then gives one group, for its total alone. */
 const readGroups = preparedByShape((db, { only, isStretch, ...shape }: SelectionShape & { only?: ColumnName; isStretch: boolean }) => {
   const names = only ? [only] : (Object.keys(COLUMNS) as ColumnName[]);
   const list = (write: (name: ColumnName) => SQLWrapper) => sql.join(names.map(write), sql`, `);
-  const most = sql.raw(String(COUNTED_MAX));
+  const most = unseen('most', 'int');
   const matches = sql`
     select ${list(name => sql`${COLUMNS[name]} as ${sql.identifier(name)}`)} from ${listings}
     where ${and(selectedSql(shape), inPriceBands(shape), isStretch ? ORDER_SQL.newest.inStretch : undefined)} limit ${most} + 1`;
@@ -69,14 +71,22 @@ export async function countFacets(db: Db, viewerId: string | null, query: Filter
   const { q = '', discounted } = query;
   const choices = readChoices(query);
   if (await cardByReference(db, viewerId, q)) return { total: 1, options: {} };
+  const prices = priceRanges(query, cdfPerUsd);
   const census = await censusOf(db);
-  async function matching(some: Choices, words: Need[], only?: ColumnName): Promise<Group[]> {
+  /** Null when there are too many to count. */
+  async function matching(some: Choices, words: Need[], only?: ColumnName): Promise<Group[] | null> {
     const { match } = chosen(some, words);
-    const { shape, values } = parametersOf(census, viewerId, { match, discounted, prices: priceRanges(query, cdfPerUsd) });
-    // The last few weeks may show that there are too many, far sooner than the whole index would.
-    const stretch = recentStretch(census, undefined, (2 * COUNTED_MAX) / (shareOf(census, match) * census.listings));
-    const recent = stretch ? await readGroups(db, { ...shape, only: 'category', isStretch: true }, { ...values, ...stretch }) : [];
-    return totalOf(recent) > COUNTED_MAX ? recent : readGroups(db, { ...shape, only, isStretch: false }, values);
+    const { shape, values } = parametersOf(census, viewerId, { match, discounted, prices }, prices);
+    async function upTo(most: number, stretch?: object) {
+      const groups = await readGroups(
+        db,
+        { ...shape, only: stretch ? 'category' : only, isStretch: !!stretch },
+        { ...values, ...stretch, most }
+      );
+      return totalOf(groups) > most ? null : groups;
+    }
+    const latest = shareOf(census, match) * census.listings > COUNTED_MAX && recentStretch(census, undefined, SAMPLE.share);
+    return latest && !(await upTo(SAMPLE.matches, latest)) ? null : upTo(COUNTED_MAX);
   }
 
   // The same reading as the results: the first that finds something, else the words as typed.
@@ -86,20 +96,19 @@ export async function countFacets(db: Db, viewerId: string | null, query: Filter
     if (!reading) continue;
     const words = reading.wording.terms;
     const groups = await matching(choices, words);
+    if (!groups) return { total: null, options: {} };
     if (!counted || groups.length > 0) counted = { words, groups };
     if (groups.length > 0) break;
   }
   if (!counted) return { total: 0, options: {} };
-  const { words, groups } = counted;
-  if (totalOf(groups) > COUNTED_MAX) return { total: null, options: {} };
 
-  const options = tally(groups);
+  const options = tally(counted.groups);
   // A filter in use is counted without itself, since choosing another of its values replaces it.
   for (const filter of Object.keys(choices)) {
     const rest = Object.fromEntries(Object.entries(choices).filter(([name]) => !dependsOn(name, filter)));
-    const others = await matching(rest, words, filter in COLUMNS ? (filter as ColumnName) : 'attributes');
-    if (totalOf(others) > COUNTED_MAX) delete options[filter];
-    else options[filter] = tally(others)[filter] ?? {};
+    const others = await matching(rest, counted.words, filter in COLUMNS ? (filter as ColumnName) : 'attributes');
+    if (others) options[filter] = tally(others)[filter] ?? {};
+    else delete options[filter];
   }
-  return { total: totalOf(groups), options };
+  return { total: totalOf(counted.groups), options };
 }

@@ -6,7 +6,7 @@ import type { FieldProblem, FieldProblems } from '@marketplace/contract/errors';
 import { LIMITS } from '@marketplace/contract/limits';
 import { MAX_MINOR } from '@marketplace/contract/money';
 import { refuseProblems } from '../../http/refusal';
-import type { PriceRanges } from './bands';
+import type { PriceRanges } from './priceRanges';
 import type { Selection } from './selection';
 import { JOINT_FILTERS, jointTag, tagOf, type Need } from './tokens';
 

@@ -2,12 +2,13 @@ import { CITIES, citiesByDistance, findCity } from '@marketplace/contract/cities
 import { CURRENCY_IDS } from '@marketplace/contract/money';
 import { priceNow } from '@marketplace/contract/pricing';
 import { and, sql, type SQL } from 'drizzle-orm';
+import { PRICE_BANDS, runsCovering, TIME_BANDS, timeBandOf } from '../../db/bands';
 import { unseen } from '../../db/prepared';
-import { listings, PRICE_BANDS, TIME_BANDS } from '../../db/tables/listings';
+import { listings } from '../../db/tables/listings';
 import { asPublished, type CardRow } from '../cards';
 import { priceNowSql } from '../offers';
-import { bandsOfFrancs, weeksBetween } from './bands';
 import { timeBack, type Census } from './census';
+import { bandsTouched, type PriceRanges } from './priceRanges';
 import { indexedSql, type SelectionShape } from './selection';
 
 type PriceOrder = { by: 'price_asc' | 'price_desc'; cdfPerUsd: number };
@@ -114,21 +115,23 @@ export function orderValues(order: Order, position: Position | undefined): Recor
 // Another server's clock may be ahead of this one's.
 const CLOCK_SLACK_MS = 24 * 3600 * 1000;
 
-// Each band asked for slows the index, until reading every match is quicker.
-const WEEKS_MAX = 30;
+// Past this many values, reading every match is quicker.
+const RUNS_MAX = 16;
 
-/** The parameters of `inStretch`, for the newest first: the weeks that hold this share of the listings, if they are few. */
+/** The parameters of `inStretch`, for the newest first: the days that hold this share of the listings, if they are few. */
 export function recentStretch(census: Census, position: Position | undefined, share: number) {
   const until = Math.min(position?.[1] ?? Infinity, Date.now() + CLOCK_SLACK_MS);
   const from = timeBack(census, until, share);
-  const stretchBands = from === undefined ? [] : weeksBetween(from, until);
-  return stretchBands.length > 0 && stretchBands.length <= WEEKS_MAX ? { stretchBands } : undefined;
+  const stretchBands = from === undefined ? [] : runsCovering(timeBandOf(from), timeBandOf(until));
+  return stretchBands.length > 0 && stretchBands.length <= RUNS_MAX ? { stretchBands } : undefined;
 }
 
 /** The same for a sort by price: as far as the price of `last`. */
 export function stretchUpTo(order: PriceOrder, position: Position | undefined, last: CardRow) {
   const [start, [stretchEnd]] = [position?.[0] ?? startOf(order), positionOf(order, last)];
-  return { stretchEnd, stretchBands: bandsOfFrancs(Math.min(start, stretchEnd), Math.max(start, stretchEnd), order.cdfPerUsd) };
+  const [low, high] = [Math.min(start, stretchEnd), Math.max(start, stretchEnd)];
+  const prices: PriceRanges = { CDF: [low, high], USD: [low / order.cdfPerUsd, high / order.cdfPerUsd] };
+  return { prices, stretchEnd, stretchBands: runsCovering(...bandsTouched(prices)) };
 }
 
 export function positionOf(order: Order, cardRow: CardRow): Position {

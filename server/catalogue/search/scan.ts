@@ -2,6 +2,7 @@ import type { Db } from '../../db/database';
 import { censusOf, shareOf, type Census } from './census';
 import { needsOf } from './filters';
 import { ORDER_SQL, orderValues, recentStretch, stretchUpTo, type Order, type Position } from './orders';
+import type { PriceRanges } from './priceRanges';
 import { readRows, type Method, type ScannedRow } from './scanStatements';
 import { parametersOf, type Selection } from './selection';
 
@@ -15,11 +16,12 @@ export interface Scan {
 
 // Sorting this many rows costs about what one more statement would.
 const FEW = 200;
+// An ordered index this short is walked to its end, so that a short page needs no second look.
+const SHORT_INDEX = 2000;
 // Estimates are rough, so a window or a stretch is chosen to hold this many times the rows wanted.
 const MARGIN = 2.5;
 const WORTH_A_WALK = 1.5;
-// A stretch is whole weeks, so it holds about this share of the listings however little was asked for.
-const SHORTEST_STRETCH = 0.02;
+const WORTH_A_SAMPLE = 800;
 const SAMPLE = { window: 3000, take: 6, time: 'infinity' };
 
 /** The share of all listings that the selection is likely to hold, before its prices narrow it. */
@@ -43,14 +45,21 @@ export const isFew = (census: Census, selection: Selection): boolean =>
  */
 export async function scanCards(db: Db, { viewerId, selection, order, after, take }: Scan): Promise<ScannedRow[]> {
   const census = await censusOf(db);
-  const { shape, values } = parametersOf(census, viewerId, selection);
-  Object.assign(values, orderValues(order, after), { take });
-  const read = (method: Method, more?: object) =>
-    readRows(db, Object.assign({ by: order.by, method }, shape), more ? Object.assign({}, values, more) : values);
-  if (isFew(census, selection)) return read('gather');
-
+  function read(method: Method, more?: Record<string, unknown> & { prices?: PriceRanges }) {
+    const { shape, values } = parametersOf(
+      census,
+      viewerId,
+      selection,
+      method === 'walk' || method === 'sample' ? undefined : (more?.prices ?? selection.prices)
+    );
+    return readRows(db, Object.assign(shape, { by: order.by, method }), Object.assign(values, orderValues(order, after), { take }, more));
+  }
   const shareWalked = shareIndexed(census, selection);
   let share = shareSelected(census, selection);
+  const isMostOfIndex = order.by === 'newest' && !selection.rare && share * 2 >= shareWalked;
+  if (isMostOfIndex && shareWalked * census.listings <= SHORT_INDEX) return read('walk', { window: null });
+  if (isFew(census, selection)) return read('gather');
+
   const [perRow, mostPerRow] = ORDER_SQL[order.by].windowSizes;
   let window = share * mostPerRow >= shareWalked * WORTH_A_WALK ? perRow * take : Infinity;
   while (window <= mostPerRow * take) {
@@ -65,9 +74,9 @@ export async function scanCards(db: Db, { viewerId, selection, order, after, tak
     for (let stretch; (stretch = recentStretch(census, after, part));) {
       const rows = await read('gatherStretch', stretch);
       if (rows.length === take) return rows;
-      part = (Math.max(part, SHORTEST_STRETCH) * MARGIN * take) / (rows.length || 1);
+      part = (part * MARGIN * take) / (rows.length || 1);
     }
-  } else if (order.by !== 'nearest' && share * census.listings > SAMPLE.window) {
+  } else if (order.by !== 'nearest' && share * census.listings > WORTH_A_SAMPLE) {
     // Words go with prices: there may be 100,000 phones, and none among the cheapest things on sale. The newest show where they start.
     const sample = await read('sample', SAMPLE);
     // In a large catalogue each sampled row stands for hundreds, so the second is nearly always far enough.

@@ -1,12 +1,13 @@
 import { CURRENCY_IDS, type Currency } from '@marketplace/contract/money';
 import { and, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import { PRICE_BANDS, runsCovering, TIERED_TOKENS, tiersCovering } from '../../db/bands';
 import { unseen } from '../../db/prepared';
-import { listings, PRICE_BANDS } from '../../db/tables/listings';
+import { listings } from '../../db/tables/listings';
 import { isDiscountedSql, priceNowSql } from '../offers';
 import { visibleTo } from '../visibility';
-import { bandsOf, type PriceRanges } from './bands';
-import { shareOfOne, type Census } from './census';
-import { tsqueryOf, type Need } from './tokens';
+import { isNeutral, shareOfOne, type Census } from './census';
+import { bandsTouched, type PriceRanges } from './priceRanges';
+import { tsqueryBehind, tsqueryOf, type Need } from './tokens';
 
 /** Which live listings a list holds. */
 export interface Selection {
@@ -25,18 +26,35 @@ export interface Selection {
   ahead?: Need[];
 }
 
-export type SelectionShape = Record<'viewer' | 'also' | Exclude<keyof Selection, 'rare'>, boolean>;
+export type SelectionShape = Record<'viewer' | 'also' | 'tiered' | Exclude<keyof Selection, 'rare'>, boolean>;
 
-// The index would decode much of so common a token's entries, only to rule out a few rows.
-const CHECKED_ON_ROW_FROM = 0.25;
+// The index would decode much of a far commoner token's entries only to rule out a few rows, so such a one is checked on the rows.
+const COMMON_TIMES_RAREST = 200;
+// It cannot skip through a prefix's entries at all.
+const PREFIX_WEIGHT = 20;
+const TIERED_FROM_MATCHES = 2000;
 
-/** What decides the text of a selection's SQL, and that SQL's parameters. */
-export function parametersOf(census: Census, viewerId: string | null, selection: Selection) {
+/** Parts the needs into those asked of the index with `within`'s tiers, those asked of it plainly, and those checked on each row. */
+function queriesFor(census: Census, needs: Need[], within: PriceRanges | undefined) {
+  const weighed = needs
+    .map(need => ({ need, weight: shareOfOne(census, need) * (need.prefix ? PREFIX_WEIGHT : 1) }))
+    .sort((a, b) => a.weight - b.weight);
+  const lightest = weighed[0]?.weight ?? 0;
+  const heaviestIndexed = lightest * COMMON_TIMES_RAREST;
+  const priced = within && lightest * census.listings > TIERED_FROM_MATCHES && weighed.find(({ need }) => !isNeutral(need));
+  const tiered = priced ? tsqueryBehind(tiersCovering(...bandsTouched(within)), priced.need) : '';
+  const others = weighed.filter(one => !tiered || one !== priced);
+  return {
+    tiered,
+    match: tsqueryOf(others.flatMap(({ need, weight }) => (weight <= heaviestIndexed ? need : []))),
+    also: tsqueryOf(others.flatMap(({ need, weight }) => (weight > heaviestIndexed ? need : []))),
+  };
+}
+
+/** What decides the text of a selection's SQL, and that SQL's parameters. Give `within` only where the token index is read. */
+export function parametersOf(census: Census, viewerId: string | null, selection: Selection, within?: PriceRanges) {
   const { city, category, discounted, prices } = selection;
-  const shares = selection.match.map(need => shareOfOne(census, need));
-  const mostIndexed = Math.max(CHECKED_ON_ROW_FROM, Math.min(...shares));
-  const match = tsqueryOf(selection.match.filter((_, i) => (shares[i] ?? 0) <= mostIndexed));
-  const also = tsqueryOf(selection.match.filter((_, i) => (shares[i] ?? 0) > mostIndexed));
+  const { tiered, match, also } = queriesFor(census, selection.match, within);
   const [unless, ahead] = [tsqueryOf(selection.unless), tsqueryOf(selection.ahead)];
   const [minCDF, maxCDF] = prices?.CDF ?? [];
   const [minUSD, maxUSD] = prices?.USD ?? [];
@@ -44,6 +62,7 @@ export function parametersOf(census: Census, viewerId: string | null, selection:
     viewer: !!viewerId,
     match: !!match,
     also: !!also,
+    tiered: !!tiered,
     unless: !!unless,
     ahead: !!ahead,
     city: !!city,
@@ -51,8 +70,8 @@ export function parametersOf(census: Census, viewerId: string | null, selection:
     discounted: !!discounted,
     prices: !!prices,
   };
-  const bands = prices && bandsOf(prices);
-  return { shape, values: { viewerId, match, also, unless, ahead, city, category, minCDF, maxCDF, minUSD, maxUSD, bands } };
+  const bands = prices && runsCovering(...bandsTouched(prices));
+  return { shape, values: { viewerId, match, also, tiered, unless, ahead, city, category, minCDF, maxCDF, minUSD, maxUSD, bands } };
 }
 
 const isLive = sql`${listings.state} = 'live'`;
@@ -80,6 +99,7 @@ export const matchedSql = (shape: SelectionShape): SQL =>
   and(
     isLive,
     shape.match ? sql`${listings.tokens} @@ ${unseen('match', 'tsquery')}` : undefined,
+    shape.tiered ? sql`${TIERED_TOKENS} @@ ${unseen('tiered', 'tsquery')}` : undefined,
     // "is true" keeps it away from the index.
     shape.also ? sql`(${listings.tokens} @@ ${unseen('also', 'tsquery')}) is true` : undefined,
     shape.unless ? sql`not ${listings.tokens} @@ ${unseen('unless', 'tsquery')}` : undefined,

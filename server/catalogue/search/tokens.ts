@@ -56,16 +56,20 @@ export function changeOf(before: string | null, after: string | null): { tokens:
 /** One condition on a listing's tokens: all those of any one group, or one that starts with the prefix. */
 export type Need = Pick<Term, 'anyOf' | 'prefix'>;
 
-export const inTitle = (terms: Need[]): Need[] =>
-  terms.map(({ anyOf, prefix }) => ({
-    anyOf: anyOf.map(words => words.map(word => TITLE_MARK + word)),
-    prefix: prefix && TITLE_MARK + prefix,
-  }));
+const marked = (mark: string, { anyOf, prefix }: Need): Need => ({
+  anyOf: anyOf.map(tokens => tokens.map(token => mark + token)),
+  prefix: prefix && mark + prefix,
+});
+
+export const inTitle = (terms: Need[]): Need[] => terms.map(term => marked(TITLE_MARK, term));
 
 const alternatives = ({ anyOf, prefix }: Need): string[] => [
   ...anyOf.map(tokens => tokens.map(quoted).join('&')),
   ...(prefix ? [`${quoted(prefix)}:*`] : []),
 ];
+
+/** The tsquery that holds when the need is met behind any one of these marks. */
+export const tsqueryBehind = (marks: string[], need: Need): string => marks.flatMap(mark => alternatives(marked(mark, need))).join('|');
 
 /** The tsquery that holds when every need is met. */
 export const tsqueryOf = (needs: Need[] = []): string => needs.map(need => `(${alternatives(need).join('|')})`).join('&');

@@ -8,6 +8,7 @@ import type { ListingState } from '@marketplace/contract/listingStates';
 import type { Currency } from '@marketplace/contract/money';
 import { sql } from 'drizzle-orm';
 import { boolean, customType, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { PRICE_BANDS, TIERED_TOKENS, TIME_BANDS } from '../bands';
 import { instant, minorUnits, stamp } from '../columns';
 import { userColumn } from './accounts';
 import { shopColumn } from './shops';
@@ -15,18 +16,6 @@ import { shopColumn } from './shops';
 const LIVE = sql`state = 'live'`;
 const LIVE_WITH_OLD_PRICE = sql`state = 'live' and old_price_minor is not null`;
 const LIVE_WITH_DISCOUNT_END = sql`state = 'live' and discount_ends_at is not null`;
-
-export const BANDS_PER_E = 3;
-/** Prices below about a dollar share the first few bands: each band asked for slows a search. */
-export const BAND_UNIT: Record<Currency, number> = { CDF: 300_000, USD: 100 };
-const inBandUnits = (price: string) => `${price}::float8 / case currency when 'USD' then ${BAND_UNIT.USD} else ${BAND_UNIT.CDF} end`;
-const bandOf = (price: string) => `floor(ln(${inBandUnits(price)} + 1) * ${BANDS_PER_E})::int * 2 + (currency = 'USD')::int`;
-/** Where the price and the old price fall on a logarithmic scale, so that the token index can narrow by price too. */
-export const PRICE_BANDS = sql.raw(`(array[${bandOf('price_minor')}, ${bandOf('coalesce(old_price_minor, price_minor)')}])`);
-
-export const TIME_BAND_SECONDS = 7 * 24 * 3600;
-/** The week of publication, for the same purpose. */
-export const TIME_BANDS = sql.raw(`(array[floor(date_part('epoch', published_at at time zone 'UTC') / ${TIME_BAND_SECONDS})::int])`);
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
@@ -89,7 +78,7 @@ export const listings = pgTable(
     index('listings_by_old_price').on(t.currency, t.oldPriceMinor, t.id).where(LIVE_WITH_DISCOUNT_END),
     index('listings_by_old_price_in_category').on(t.category, t.currency, t.oldPriceMinor, t.id).where(LIVE_WITH_DISCOUNT_END),
     // Without a pending list, which every search would have to read through.
-    index('listings_tokens').using('gin', t.tokens, PRICE_BANDS, TIME_BANDS).with({ fastupdate: 'off' }).where(LIVE),
+    index('listings_tokens').using('gin', t.tokens, TIERED_TOKENS, PRICE_BANDS, TIME_BANDS).with({ fastupdate: 'off' }).where(LIVE),
     index('listings_shown_in_shop')
       .on(t.shopId, t.publishedAt, t.id)
       .where(sql`state in ('live', 'sold')`),

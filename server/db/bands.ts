@@ -1,0 +1,54 @@
+// The token index knows no order, so prices and times go into it as numbered bands. Each rule stands here twice, for the index in SQL
+// and for queries in JavaScript. Changing one needs a migration.
+import type { Currency } from '@marketplace/contract/money';
+import { sql } from 'drizzle-orm';
+
+/** Each value asked of the index slows it, so aligned runs of this many bands have a value too. */
+const RUN_WIDTHS = [16, 8, 4, 2, 1];
+const runsOf = (band: string): string[] => RUN_WIDTHS.map(width => `${band} / ${width} * 100 + ${width}`);
+const arrayOf = (values: string[]) => sql.raw(`(array[${values.join(', ')}])`);
+
+/** A few values of `PRICE_BANDS` or `TIME_BANDS` that cover these bands and no others. */
+export function runsCovering(first: number, last: number): number[] {
+  const values: number[] = [];
+  for (let band = first; band <= last;) {
+    const width = RUN_WIDTHS.find(run => band % run === 0 && band + run - 1 <= last) ?? 1;
+    values.push((band / width) * 100 + width);
+    band += width;
+  }
+  return values;
+}
+
+const DAY_SECONDS = 24 * 3600;
+/** The day of publication. */
+export const TIME_BANDS = arrayOf(runsOf(`floor(date_part('epoch', published_at at time zone 'UTC') / ${DAY_SECONDS})::int`));
+export const timeBandOf = (ms: number): number => Math.floor(ms / 1000 / DAY_SECONDS);
+
+const BANDS_PER_E = 6;
+/** About the same worth in both currencies, so that a range of prices is much the same bands in each. */
+const BAND_UNIT: Record<Currency, number> = { CDF: 300_000, USD: 100 };
+const unit = `case currency when 'USD' then ${BAND_UNIT.USD} else ${BAND_UNIT.CDF} end`;
+const BANDS_OF_ROW = ['price_minor', 'coalesce(old_price_minor, price_minor)'].map(
+  price => `floor(ln(${price}::float8 / ${unit} + 1) * ${BANDS_PER_E})::int`
+);
+/** Where the price and the old price fall on a logarithmic scale. */
+export const PRICE_BANDS = arrayOf(BANDS_OF_ROW.flatMap(runsOf));
+
+// JavaScript and PostgreSQL may round a logarithm differently.
+const SLACK = 1e-9;
+/** `lean` says which way to err. */
+export const priceBandOf = (minor: number, currency: Currency, lean: -1 | 1): number =>
+  Math.max(0, Math.floor(Math.log(minor / BAND_UNIT[currency] + 1) * BANDS_PER_E + lean * SLACK));
+
+/** A tier of prices is this many bands, and ends at about twice the price at which it starts. */
+const TIER_WIDTH = 4;
+const behindTier = (band: string) => `replace(' ' || tokens::text, ' ''', ' ''' || (${band} / ${TIER_WIDTH})::text || '$')::tsvector`;
+/** Each token again behind its tier, as "5$phone". The cheapest of 200,000 phones are then found without reading past the others. */
+export const TIERED_TOKENS = sql.raw(`(${BANDS_OF_ROW.map(behindTier).join(' || ')})`);
+
+/** The starts of `TIERED_TOKENS` that cover these bands. */
+export function tiersCovering(first: number, last: number): string[] {
+  const marks: string[] = [];
+  for (let tier = Math.floor(first / TIER_WIDTH); tier * TIER_WIDTH <= last; tier++) marks.push(`${tier}$`);
+  return marks;
+}
