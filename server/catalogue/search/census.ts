@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { partsOf, tagOf, type Need } from './tokens';
+import { tagOf, type Need } from './tokens';
 
 /** What PostgreSQL's last ANALYZE saw. It chooses how a list is read, and never what the list holds. */
 export interface Census {
@@ -48,17 +48,11 @@ export function censusOf(db: Db): Promise<Census> {
 /** Words and filter values go together, so each further one is taken to narrow less than it would alone. */
 const together = (shares: number[]): number => shares.sort((a, b) => a - b).reduce((all, share, i) => all * share ** (0.5 ** i), 1);
 
-/** Nought for a word that is too rare to have been counted. */
-function shareOfToken({ shares, otherShare }: Census, token: string): number {
-  const parts = shares.has(token) ? [] : partsOf(token);
-  return parts.length > 1 ? parts.reduce((all, part) => all * (shares.get(part) ?? otherShare), 1) : (shares.get(token) ?? 0);
-}
-
 // Synonyms are often in the same listings.
 const BEYOND_THE_COMMONEST = 0.25;
 
 export function shareOfOne(census: Census, { anyOf, prefix }: Need): number {
-  const shares = anyOf.map(tokens => together(tokens.map(token => shareOfToken(census, token))));
+  const shares = anyOf.map(tokens => together(tokens.map(token => census.shares.get(token) ?? 0)));
   if (prefix) for (const [token, share] of census.shares) if (token.startsWith(prefix)) shares.push(share);
   const [commonest, sum] = [Math.max(0, ...shares), shares.reduce((all, share) => all + share, 0)];
   return Math.min(1, commonest + (sum - commonest) * BEYOND_THE_COMMONEST || census.otherShare);

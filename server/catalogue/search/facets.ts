@@ -76,7 +76,7 @@ export async function countFacets(db: Db, viewerId: string | null, query: Filter
   /** Null when there are too many to count. */
   async function matching(some: Choices, words: Need[], only?: ColumnName): Promise<Group[] | null> {
     const { match } = chosen(some, words);
-    const { shape, values } = parametersOf(census, viewerId, { match, discounted, prices }, prices);
+    const { shape, values } = parametersOf(census, viewerId, { match, discounted, prices }, { within: prices });
     async function upTo(most: number, stretch?: object) {
       const groups = await readGroups(
         db,

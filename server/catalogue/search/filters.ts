@@ -8,7 +8,7 @@ import { MAX_MINOR } from '@marketplace/contract/money';
 import { refuseProblems } from '../../http/refusal';
 import type { PriceRanges } from './priceRanges';
 import type { Selection } from './selection';
-import { JOINT_FILTERS, jointTag, tagOf, type Need } from './tokens';
+import { tagOf, type Need } from './tokens';
 
 export type FilterQuery = Parsed<'GET /search/facets', 'query'>;
 
@@ -63,13 +63,8 @@ export function readChoices(query: FilterQuery): Choices {
   return choices;
 }
 
-export function needsOf(choices: Choices): Need[] {
-  const joint: string[] = JOINT_FILTERS.filter(filter => choices[filter]?.length === 1);
-  const tagsOf = (filter: string) => (choices[filter] ?? []).map(value => tagOf(filter, value));
-  const apart = Object.keys(choices).flatMap(filter => (joint.includes(filter) ? [] : [tagsOf(filter)]));
-  const groups = joint.length > 0 ? [[jointTag(joint.flatMap(tagsOf))], ...apart] : apart;
-  return groups.map(tags => ({ anyOf: tags.map(tag => [tag]) }));
-}
+export const needsOf = (choices: Choices): Need[] =>
+  Object.entries(choices).map(([filter, values]) => ({ anyOf: values.map(value => [tagOf(filter, value)]) }));
 
 /** The bounds in each currency. Until a moderator has set a rate, only prices in the bounds' own currency can be compared. */
 export function priceRanges({ minPrice, maxPrice, currency = 'CDF' }: FilterQuery, cdfPerUsd: number | undefined): PriceRanges | undefined {
@@ -84,6 +79,5 @@ export function priceRanges({ minPrice, maxPrice, currency = 'CDF' }: FilterQuer
 
 export const chosen = (choices: Choices, words: Need[] = []): Selection => ({
   match: [...words, ...needsOf(choices)],
-  city: choices.city?.[0],
-  category: choices.category?.[0],
+  indexed: { city: choices.city?.[0], category: choices.category?.[0], brand: choices.brand?.[0], colour: choices.colour?.[0] },
 });

@@ -30,9 +30,14 @@ function shareSelected(census: Census, { match, unless = [] }: Selection): numbe
   return unless.length > 0 ? Math.max(share - shareOf(census, [...match, ...unless]), share / 10) : share;
 }
 
-/** The share of all listings that the selection's ordered index holds. */
-const shareIndexed = (census: Census, { city, category }: Selection): number =>
-  shareOf(census, needsOf({ ...(city && { city: [city] }), ...(category && { category: [category] }) }));
+/** The share of all listings that the order's indexes pick out for the selection. Those by price hold only the category. */
+function shareIndexed(census: Census, { indexed = {} }: Selection, { by }: Order): number {
+  const held = Object.entries(by === 'newest' || by === 'nearest' ? indexed : { category: indexed.category });
+  return shareOf(
+    census,
+    held.flatMap(([filter, value]) => (value ? needsOf({ [filter]: [value] }) : []))
+  );
+}
 
 /** Whether it is quickest to fetch every match and sort them. */
 export const isFew = (census: Census, selection: Selection): boolean =>
@@ -46,19 +51,23 @@ export const isFew = (census: Census, selection: Selection): boolean =>
 export async function scanCards(db: Db, { viewerId, selection, order, after, take }: Scan): Promise<ScannedRow[]> {
   const census = await censusOf(db);
   function read(method: Method, more?: Record<string, unknown> & { prices?: PriceRanges }) {
-    const { shape, values } = parametersOf(
-      census,
-      viewerId,
-      selection,
-      method === 'walk' || method === 'sample' ? undefined : (more?.prices ?? selection.prices)
-    );
+    const access = method === 'walk' || method === 'sample' ? 'ordered' : { within: more?.prices ?? selection.prices };
+    const { shape, values } = parametersOf(census, viewerId, selection, access);
     return readRows(db, Object.assign(shape, { by: order.by, method }), Object.assign(values, orderValues(order, after), { take }, more));
   }
-  const shareWalked = shareIndexed(census, selection);
+  const shareWalked = shareIndexed(census, selection, order);
   let share = shareSelected(census, selection);
   const isMostOfIndex = order.by === 'newest' && !selection.rare && share * 2 >= shareWalked;
   if (isMostOfIndex && shareWalked * census.listings <= SHORT_INDEX) return read('walk', { window: null });
   if (isFew(census, selection)) return read('gather');
+
+  // The nearest start with the newest of one city, which are quicker to find.
+  if (order.by === 'nearest' && (!after || after[0] === 1)) {
+    const { city } = order;
+    const inCity = { ...selection, match: [...selection.match, ...needsOf({ city: [city] })], indexed: { ...selection.indexed, city } };
+    const rows = await scanCards(db, { viewerId, selection: inCity, order: { by: 'newest' }, after, take });
+    if (rows.length === take) return rows;
+  }
 
   const [perRow, mostPerRow] = ORDER_SQL[order.by].windowSizes;
   let window = share * mostPerRow >= shareWalked * WORTH_A_WALK ? perRow * take : Infinity;

@@ -1,4 +1,5 @@
 import { CURRENCY_IDS, type Currency } from '@marketplace/contract/money';
+import { nameKey } from '@marketplace/contract/text';
 import { and, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import { PRICE_BANDS, runsCovering, TIERED_TOKENS, tiersCovering } from '../../db/bands';
 import { unseen } from '../../db/prepared';
@@ -9,15 +10,16 @@ import { isNeutral, shareOfOne, type Census } from './census';
 import { bandsTouched, type PriceRanges } from './priceRanges';
 import { tsqueryBehind, tsqueryOf, type Need } from './tokens';
 
+export type IndexedFilter = 'city' | 'category' | 'brand' | 'colour';
+
 /** Which live listings a list holds. */
 export interface Selection {
   /** Words and filter values. */
   match: Need[];
   /** What an earlier stage has shown. It is kept apart because a negation slows the index down. */
   unless?: Need[];
-  /** These two repeat what `match` says, because they have indexes in the order of the list. */
-  city?: string;
-  category?: string;
+  /** Repeats the filters of `match` that the indexes by time hold. */
+  indexed?: Partial<Record<IndexedFilter, string>>;
   discounted?: boolean;
   prices?: PriceRanges;
   /** Known to match few listings. */
@@ -26,7 +28,7 @@ export interface Selection {
   ahead?: Need[];
 }
 
-export type SelectionShape = Record<'viewer' | 'also' | 'tiered' | Exclude<keyof Selection, 'rare'>, boolean>;
+export type SelectionShape = Record<'viewer' | 'also' | 'tiered' | IndexedFilter | Exclude<keyof Selection, 'rare' | 'indexed'>, boolean>;
 
 // The index would decode much of a far commoner token's entries only to rule out a few rows, so such a one is checked on the rows.
 const COMMON_TIMES_RAREST = 200;
@@ -51,10 +53,15 @@ function queriesFor(census: Census, needs: Need[], within: PriceRanges | undefin
   };
 }
 
-/** What decides the text of a selection's SQL, and that SQL's parameters. Give `within` only where the token index is read. */
-export function parametersOf(census: Census, viewerId: string | null, selection: Selection, within?: PriceRanges) {
-  const { city, category, discounted, prices } = selection;
-  const { tiered, match, also } = queriesFor(census, selection.match, within);
+/** How a statement finds its rows: in an ordered index, or in the token index, looking no further than some prices. */
+export type Access = 'ordered' | { within: PriceRanges | undefined };
+
+/** What decides the text of a selection's SQL, and that SQL's parameters. */
+export function parametersOf(census: Census, viewerId: string | null, selection: Selection, access: Access) {
+  const { discounted, prices } = selection;
+  const { city, category, brand, colour } = (access === 'ordered' && selection.indexed) || {};
+  const { tiered, match, also } =
+    access === 'ordered' ? { tiered: '', match: tsqueryOf(selection.match), also: '' } : queriesFor(census, selection.match, access.within);
   const [unless, ahead] = [tsqueryOf(selection.unless), tsqueryOf(selection.ahead)];
   const [minCDF, maxCDF] = prices?.CDF ?? [];
   const [minUSD, maxUSD] = prices?.USD ?? [];
@@ -67,11 +74,14 @@ export function parametersOf(census: Census, viewerId: string | null, selection:
     ahead: !!ahead,
     city: !!city,
     category: !!category,
+    brand: !!brand,
+    colour: !!colour,
     discounted: !!discounted,
     prices: !!prices,
   };
-  const bands = prices && runsCovering(...bandsTouched(prices));
-  return { shape, values: { viewerId, match, also, tiered, unless, ahead, city, category, minCDF, maxCDF, minUSD, maxUSD, bands } };
+  const [brandKey, bands] = [brand && nameKey(brand), prices && runsCovering(...bandsTouched(prices))];
+  const values = { viewerId, match, also, tiered, unless, ahead, city, category, brandKey, colour, minCDF, maxCDF, minUSD, maxUSD, bands };
+  return { shape, values };
 }
 
 const isLive = sql`${listings.state} = 'live'`;
@@ -82,6 +92,8 @@ export const indexedSql = (shape: Partial<SelectionShape>): SQL =>
     isLive,
     shape.city ? sql`${listings.city} = ${unseen('city', 'text')}` : undefined,
     shape.category ? sql`${listings.category} = ${unseen('category', 'text')}` : undefined,
+    shape.brand ? sql`${listings.brandKey} = ${unseen('brandKey', 'text')}` : undefined,
+    shape.colour ? sql`${listings.colour} = ${unseen('colour', 'text')}` : undefined,
     shape.discounted ? isNotNull(listings.oldPriceMinor) : undefined
   ) as SQL;
 

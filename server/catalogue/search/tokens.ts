@@ -25,21 +25,10 @@ export const tagOf = (filter: string, value: string): string => `=${filter}:${/^
 // Tokens hold no quote or backslash: their words are runs of letters and digits.
 const quoted = (token: string): string => `'${token}'`;
 
-/** Any two or three of these also have a token together: the index is slow to find the few listings that long lists have in common. */
-export const JOINT_FILTERS = ['brand', 'colour', 'city'] as const;
-export const jointTag = (tags: string[]): string => tags.join('');
-export const partsOf = (token: string): string[] => token.split(/(?==)/);
-
-function jointTags(listing: Searchable): string[] {
-  const tags = JOINT_FILTERS.flatMap(filter => (listing[filter] ? tagOf(filter, listing[filter]) : []));
-  const subsets = tags.reduce<string[][]>((smaller, tag) => [...smaller, ...smaller.map(subset => [...subset, tag])], [[]]);
-  return subsets.filter(subset => subset.length > 1).map(jointTag);
-}
-
 export function tokenVector(listing: Searchable): string {
   const { title, all } = listingWords(listing);
   const tags = filterValues(listing).map(([filter, value]) => tagOf(filter, value));
-  return [...all, ...title.map(word => TITLE_MARK + word), ...tags, ...jointTags(listing)].map(quoted).join(' ');
+  return [...all, ...title.map(word => TITLE_MARK + word), ...tags].map(quoted).join(' ');
 }
 
 export const tokensIn = (vector: string | null): string[] => (vector ? vector.slice(1, -1).split("' '") : []);

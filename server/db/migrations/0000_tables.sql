@@ -478,10 +478,12 @@ CREATE INDEX "services_shop_id_created_at_id_index" ON "services" USING btree ("
 CREATE INDEX "favourites_listing_id_index" ON "favourites" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "known_words_prefixes" ON "known_words" USING btree ("stem" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "known_words_trigrams" ON "known_words" USING gin ("stem" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
-CREATE INDEX "listings_newest" ON "listings" USING btree ("published_at","id") WHERE state = 'live';--> statement-breakpoint
-CREATE INDEX "listings_newest_in_city" ON "listings" USING btree ("city","published_at","id") WHERE state = 'live';--> statement-breakpoint
-CREATE INDEX "listings_newest_in_category" ON "listings" USING btree ("category","published_at","id") WHERE state = 'live';--> statement-breakpoint
-CREATE INDEX "listings_newest_in_city_category" ON "listings" USING btree ("city","category","published_at","id") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_newest" ON "listings" USING btree ("published_at","id","colour") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_newest_in_city" ON "listings" USING btree ("city","published_at","id","colour") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_newest_in_category" ON "listings" USING btree ("category","published_at","id","colour") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_newest_in_city_category" ON "listings" USING btree ("city","category","published_at","id","colour") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_newest_of_brand" ON "listings" USING btree ("brand_key","published_at","id","category","colour") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_newest_of_brand_in_city" ON "listings" USING btree ("brand_key","city","published_at","id","category","colour") WHERE state = 'live';--> statement-breakpoint
 CREATE INDEX "listings_newest_deals" ON "listings" USING btree ("published_at","id") WHERE state = 'live' and old_price_minor is not null;--> statement-breakpoint
 CREATE INDEX "listings_newest_deals_in_city" ON "listings" USING btree ("city","published_at","id") WHERE state = 'live' and old_price_minor is not null;--> statement-breakpoint
 CREATE INDEX "listings_by_price" ON "listings" USING btree ("currency","price_minor","id") WHERE state = 'live';--> statement-breakpoint

@@ -67,10 +67,13 @@ export const listings = pgTable(
     tokens: tsvector(),
   },
   t => [
-    index('listings_newest').on(t.publishedAt, t.id).where(LIVE),
-    index('listings_newest_in_city').on(t.city, t.publishedAt, t.id).where(LIVE),
-    index('listings_newest_in_category').on(t.category, t.publishedAt, t.id).where(LIVE),
-    index('listings_newest_in_city_category').on(t.city, t.category, t.publishedAt, t.id).where(LIVE),
+    // A filter that follows the id is checked within the index, without reading the rows that fail it.
+    index('listings_newest').on(t.publishedAt, t.id, t.colour).where(LIVE),
+    index('listings_newest_in_city').on(t.city, t.publishedAt, t.id, t.colour).where(LIVE),
+    index('listings_newest_in_category').on(t.category, t.publishedAt, t.id, t.colour).where(LIVE),
+    index('listings_newest_in_city_category').on(t.city, t.category, t.publishedAt, t.id, t.colour).where(LIVE),
+    index('listings_newest_of_brand').on(t.brandKey, t.publishedAt, t.id, t.category, t.colour).where(LIVE),
+    index('listings_newest_of_brand_in_city').on(t.brandKey, t.city, t.publishedAt, t.id, t.category, t.colour).where(LIVE),
     index('listings_newest_deals').on(t.publishedAt, t.id).where(LIVE_WITH_OLD_PRICE),
     index('listings_newest_deals_in_city').on(t.city, t.publishedAt, t.id).where(LIVE_WITH_OLD_PRICE),
     index('listings_by_price').on(t.currency, t.priceMinor, t.id).where(LIVE),
