@@ -17,7 +17,7 @@ const within = (edge: number) => ({ width: edge, height: edge, fit: 'inside', wi
 
 const RENDITIONS: Record<PhotoSize, (picture: Sharp) => Sharp> = {
   // Cards crop their picture, so it is the short edge that must be long enough.
-  thumb: picture => picture.resize({ ...within(360), fit: 'outside' }).webp({ quality: 54, effort: 2 }),
+  thumb: picture => picture.resize({ ...within(360), fit: 'outside' }).webp({ quality: 54, effort: 3 }),
   medium: picture => picture.resize(within(800)).webp({ quality: 68, effort: 2 }),
   full: picture => picture.webp({ quality: 75, effort: 1 }),
   // WhatsApp previews only a JPEG at least 300 px wide and under 300 KB.
