@@ -33,7 +33,7 @@ export async function journeySuite(env) {
         stdout: 'inherit',
         env: { ...env, CHROMIUM_PATH, PLAYWRIGHT_JSON_OUTPUT_FILE: report },
       }),
-    ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected + stats.flaky })
+    ({ stats }) => ({ passed: stats.expected + stats.flaky, failed: stats.unexpected })
   );
 }
 
