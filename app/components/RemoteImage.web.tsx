@@ -5,6 +5,11 @@ import type { RemoteImageProps } from './RemoteImage';
 const FILL: CSSProperties = { position: 'absolute', width: '100%', height: '100%' };
 const FITS = { cover: { ...FILL, objectFit: 'cover' }, contain: { ...FILL, objectFit: 'contain' } } as const;
 
+// A browser never asks again for an image that failed, unless its address is set anew.
+window.addEventListener('online', () => {
+  for (const image of document.querySelectorAll<HTMLImageElement>('img[hidden]')) Object.assign(image, { hidden: false, src: image.src });
+});
+
 /** The browser's own image: see docs/adr/photos-on-the-website.md. */
 export function RemoteImage({ uri, label = '', contentFit = 'cover', loading = 'lazy', style }: RemoteImageProps) {
   return (
