@@ -128,6 +128,18 @@ test.describe('someone signed in', () => {
     }
   });
 
+  test('is not offered a call to a shop they blocked, but still sees a listing they reported', async ({ market, openAs }) => {
+    const [blocked, reported] = [await market.publish(await market.seller()), await market.publish(await market.seller())];
+    const person = await market.buyer();
+    await person.put(`/me/blocks/${blocked.shopId}`);
+    await person.post('/reports', { targetType: 'listing', targetId: reported.id, reason: 'wrong_info' });
+    const page = await openAs(person, '/my/account');
+    await expect.poll(listsAsked(page)).toBe('kinshasa');
+    const offersCall = async path => (await (await page.request.get(path)).text()).includes(`href="${path}/call`);
+    const paths = [blocked, reported].flatMap(({ id, shopId }) => [`/item/${id}`, `/shop/${shopId}`]);
+    expect(await Promise.all(paths.map(offersCall))).toEqual([false, false, true, true]);
+  });
+
   test('is not shown the guests’ feed when the server knows nothing of them', async ({ market, openAs }) => {
     const page = await openAs(await market.buyer(), '/my/account');
     await expect.poll(listsAsked(page)).toBe('kinshasa');

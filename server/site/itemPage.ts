@@ -89,6 +89,7 @@ export async function itemPage(ctx: Context, reader: Reader, typedRef: string): 
   const { id } = found(byListingId.safeParse({ id: typedRef }).data);
   // A guest is given only what has been published, and publishing needs these fields.
   const [item, wording] = await Promise.all([listingSeenBy(ctx, null, id) as Promise<Published>, wordingFor(ctx, reader)]);
+  if (reader.hidden.includes(item.shop.id)) return {};
   const isSold = item.state === 'sold';
   const price = wordedPrice(item, isSold, wording);
   const links = !isSold && contactLinks(itemPath(id), item.shop, language);

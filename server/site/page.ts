@@ -19,7 +19,7 @@ export interface Reader {
   origin: string;
   /** What the app asked for on an earlier visit. */
   lists?: string;
-  /** The ids of the shops and listings that the app asked to have left out of them. */
+  /** The ids of the shops and listings that the app asked to have left out of them. A shop named here is blocked, so none of its pages is drawn. */
   hidden: string[];
 }
 

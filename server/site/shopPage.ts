@@ -43,6 +43,7 @@ export async function shopPage(ctx: Context, reader: Reader, typedId: string): P
   const words = PAGE_WORDS[language];
   const { id } = found(byId.safeParse({ id: typedId }).data);
   const shop = await shopSeenBy(ctx, null, id);
+  if (reader.hidden.includes(id)) return {};
   const [{ items }, wording] = await Promise.all([shopListings(ctx, null, id, FIRST_PAGE), wordingFor(ctx, reader)]);
   const path = shopPath(id);
   const content = markup`
