@@ -7,6 +7,7 @@ import {
   type StackActionType,
 } from '@react-navigation/native';
 import { useCallback, useContext, useMemo } from 'react';
+import { ignoreSecondTap } from '../utils/doubleTap';
 
 export const TAB_NAMES = ['Home', 'Search', 'Sell', 'Cart', 'Account'] as const;
 export type TabName = (typeof TAB_NAMES)[number];
@@ -33,6 +34,7 @@ export function useGo() {
       (action: (name: string, params?: object) => StackActionType) =>
       (...[name, params]: Destination) => {
         if (isTabName(name)) return toTab(name, params);
+        ignoreSecondTap();
         const current = root?.getCurrentRoute();
         // A second tap, on a slow phone, must not open the screen twice.
         const isOpen = current?.name === name && JSON.stringify(current.params) === JSON.stringify(params);

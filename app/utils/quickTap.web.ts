@@ -1,4 +1,5 @@
 import type { TouchEvent } from 'react';
+import { isSecondTap } from './doubleTap.web';
 
 // Well short of a long press.
 const LONGEST_TAP_MS = 300;
@@ -16,7 +17,7 @@ document.addEventListener('scroll', event => (scrolledAt = event.timeStamp), { c
  */
 export const QUICK_TAP = {
   onTouchStart(event: TouchEvent) {
-    tapStartedAt = event.touches.length === 1 ? event.timeStamp : undefined;
+    tapStartedAt = event.touches.length === 1 && !isSecondTap() ? event.timeStamp : undefined;
   },
   onTouchMove() {
     tapStartedAt = undefined;
