@@ -141,6 +141,8 @@ test.each([1, 1100, 50_000, 5_000_000])('lists and counts are the same when the 
     }
     const titlesFirst = (a, b) => (b.title === 'Itel') - (a.title === 'Itel') || newest(a, b);
     expect(await idsFound({ q: 'itel' })).toEqual(idsOf(item => [item.title, item.brand].includes('Itel'), titlesFirst));
+    expect(await idsFound({ q: 'rariss' })).toEqual(idsOf(item => item.description === 'rarissime', newest));
+    expect((await searchListings(db, null, searchQuery.parse({ q: 'rarsisime' }), RATE)).body.correctedTo).toBe('rarissime');
     throw undo;
   });
   await expect(reading).rejects.toBe(undo);

@@ -1,6 +1,8 @@
 import { queryTerms, type Term } from '@marketplace/contract/catalogue/query';
 import type { Db } from '../../db/database';
+import { censusOf } from './census';
 import { wordingOf, type Wording } from './knownWords';
+import { isFew } from './scan';
 import { correctedQuery } from './spelling';
 
 export interface Reading {
@@ -10,7 +12,9 @@ export interface Reading {
 }
 
 async function readingOf(db: Db, terms: Term[], correctedTo?: string): Promise<Reading | undefined> {
-  const wording = await wordingOf(db, terms);
+  // Where a word is sure to be rare, finding its matches costs no more than asking about it first.
+  const census = await censusOf(db);
+  const wording = terms.some(term => isFew(census, { match: [term] })) ? { terms, unknown: [], rare: true } : await wordingOf(db, terms);
   return wording.unknown.length > 0 ? undefined : { terms, wording, correctedTo };
 }
 

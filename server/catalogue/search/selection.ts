@@ -33,7 +33,7 @@ export type SelectionShape = Record<'viewer' | 'also' | 'tiered' | IndexedFilter
 // The index would decode much of a far commoner token's entries only to rule out a few rows, so such a one is checked on the rows.
 const COMMON_TIMES_RAREST = 200;
 // It cannot skip through a prefix's entries at all.
-const PREFIX_WEIGHT = 20;
+const PREFIX_WEIGHT = 50;
 const TIERED_FROM_MATCHES = 2000;
 
 /** Parts the needs into those asked of the index with `within`'s tiers, those asked of it plainly, and those checked on each row. */
