@@ -1,4 +1,5 @@
 import { isSmallWord, queryTerms } from '@marketplace/contract/catalogue/query';
+import { piecesOf } from '@marketplace/contract/catalogue/words';
 import { fold, nameKey } from '@marketplace/contract/text';
 import type { Db } from '../../db/database';
 import { wordingOf } from './knownWords';
@@ -14,10 +15,10 @@ const wordsOf = (text: string): string[] =>
     .toLowerCase()
     .match(/[\p{L}\p{N}]+(?:['’&-][\p{L}\p{N}]+)*/gu) ?? [];
 
-/** The word of the title that finishes `start`, alone and with the word that follows it. */
+/** The word of the title that finishes `start` ("ray-ban" for "ban" too), alone and with the word that follows it. */
 function continuations(title: string, start: string): string[] {
   const words = wordsOf(title);
-  const at = words.findIndex(word => nameKey(word).startsWith(start));
+  const at = words.findIndex(word => [nameKey(word), ...piecesOf(word).map(piece => piece.text)].some(part => part.startsWith(start)));
   if (at < 0) return [];
   const next = words.findIndex((word, i) => i > at && !isSmallWord(fold(word)));
   return [at, ...(next < 0 ? [] : [next])].map(end => words.slice(at, end + 1).join(' '));

@@ -12,7 +12,7 @@ export interface Reading {
 }
 
 async function readingOf(db: Db, terms: Term[], correctedTo?: string): Promise<Reading | undefined> {
-  // Where a word is sure to be rare, finding its matches costs no more than asking about it first.
+  // Where the statistics call a word rare, finding its matches costs no more than asking about it first.
   const census = await censusOf(db);
   const wording = terms.some(term => isFew(census, { match: [term] })) ? { terms, unknown: [], rare: true } : await wordingOf(db, terms);
   return wording.unknown.length > 0 ? undefined : { terms, wording, correctedTo };

@@ -34,7 +34,9 @@ export type SelectionShape = Record<'viewer' | 'also' | 'tiered' | IndexedFilter
 const COMMON_TIMES_RAREST = 200;
 // It cannot skip through a prefix's entries at all.
 const PREFIX_WEIGHT = 50;
+// Tiers pay where a need has many matches, unless they multiply it into many tokens.
 const TIERED_FROM_MATCHES = 2000;
+const TIERED_TOKENS_MAX = 100;
 
 /** Parts the needs into those asked of the index with `within`'s tiers, those asked of it plainly, and those checked on each row. */
 function queriesFor(census: Census, needs: Need[], within: PriceRanges | undefined) {
@@ -44,7 +46,8 @@ function queriesFor(census: Census, needs: Need[], within: PriceRanges | undefin
   const lightest = weighed[0]?.weight ?? 0;
   const heaviestIndexed = lightest * COMMON_TIMES_RAREST;
   const priced = within && lightest * census.listings > TIERED_FROM_MATCHES && weighed.find(({ need }) => !isNeutral(need));
-  const tiered = priced ? tsqueryBehind(tiersCovering(...bandsTouched(within)), priced.need) : '';
+  const tiers = priced ? tiersCovering(...bandsTouched(within)) : [];
+  const tiered = priced && tiers.length * priced.need.anyOf.length <= TIERED_TOKENS_MAX ? tsqueryBehind(tiers, priced.need) : '';
   const others = weighed.filter(one => !tiered || one !== priced);
   return {
     tiered,

@@ -136,6 +136,11 @@ test('completions finish the word and offer the next', async () => {
   expect(await completions('')).toEqual([]);
 });
 
+test('the second half of a joined word completes to the whole', async () => {
+  await market.publish(seller, { title: 'Lunettes Ray-Ban dorées' });
+  expect(await completions('ban')).toEqual(['ray-ban', 'ray-ban dorées']);
+});
+
 test('neither completions nor corrections reveal the words of a listing that is not live', async () => {
   await market.submit(seller, { title: 'Confidentiel' });
   await seller.delete(`/listings/${(await market.publish(seller, { title: 'Retiree depuis' })).id}`);
