@@ -182,6 +182,8 @@ test('a brand is one brand however it is typed', async () => {
   for (const brand of ['Maison Kivu', 'MAISON KIVU ']) await market.publish(seller, { brand, category: 'home' });
   expect((await market.guest.get('/search?brand=maison-kivu')).items).toHaveLength(2);
   expect(Object.values((await market.guest.get('/search/facets?category=home')).options.brand)).toEqual([2]);
+  const { id } = await market.publish(seller, { brand: '3.1', category: 'perfume' });
+  for (const brand of ['3.1', '31', '3 1']) expect(await allPages('/search', { brand })).toEqual([id]);
 });
 
 test('a value that no listing could have is refused by name', async () => {

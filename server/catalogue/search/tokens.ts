@@ -19,8 +19,9 @@ export function filterValues(listing: Partial<Filterable>): [string, string][] {
   return named;
 }
 
-/** "NIKE" and "Nike " are one value; 1.5 and 15 are two. */
-export const tagOf = (filter: string, value: string): string => `=${filter}:${/^[\d.]+$/.test(value) ? value : nameKey(value)}`;
+/** "NIKE" and "Nike " are one brand, as are "3.1" and "31"; 1.5 and 15 inches are two sizes. */
+export const tagOf = (filter: string, value: string): string =>
+  `=${filter}:${filter !== 'brand' && /^[\d.]+$/.test(value) ? value : nameKey(value)}`;
 
 // Tokens hold no quote or backslash: their words are runs of letters and digits.
 const quoted = (token: string): string => `'${token}'`;
