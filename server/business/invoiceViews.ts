@@ -2,6 +2,7 @@ import type { Invoice, InvoiceSummary, LedgerPayment } from '@marketplace/contra
 import type { Page } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import { invoiceNumber, receiptNumber } from '@marketplace/contract/bookkeeping';
+import { awaitsPayment } from '@marketplace/contract/orderStates';
 import { and, desc, eq, or } from 'drizzle-orm';
 import { invoices, payments, serviceRequests, type InvoiceRow, type PaymentRow } from '../db/tables/business';
 import { orders } from '../db/tables/orders';
@@ -17,9 +18,7 @@ const selectInvoices = (ctx: Context) =>
     .select({
       invoice: invoices,
       sellerId: shops.ownerId,
-      orderStatus: orders.status,
-      orderPaidAt: orders.paidAt,
-      orderPayMethod: orders.payMethod,
+      order: { status: orders.status, payMethod: orders.payMethod, payStatus: orders.payStatus, paidAt: orders.paidAt },
       requestStatus: serviceRequests.status,
     })
     .from(invoices)
@@ -30,12 +29,12 @@ const selectInvoices = (ctx: Context) =>
 type InvoiceView = Awaited<ReturnType<typeof selectInvoices>>[number];
 
 /** The standing is worked out on reading, so that it follows the order with nothing to keep in step. */
-export function summaryOf({ invoice, orderStatus, orderPaidAt, orderPayMethod, requestStatus }: InvoiceView): InvoiceSummary {
+export function summaryOf({ invoice, order, requestStatus }: InvoiceView): InvoiceSummary {
   const { totalMinor, receiptedMinor } = invoice;
-  const cancelled = orderStatus === 'cancelled' || requestStatus === 'closed';
-  const paidMinor = orderPaidAt ? totalMinor : receiptedMinor;
+  const cancelled = order?.status === 'cancelled' || requestStatus === 'closed';
+  const paidMinor = order?.paidAt ? totalMinor : receiptedMinor;
   // A charge is for the order's whole total, so a deposit would be paid twice.
-  const awaitsCharge = orderPayMethod !== null && orderPayMethod !== 'cod' && !orderPaidAt;
+  const awaitsCharge = order && awaitsPayment(order);
   return {
     ...invoice,
     number: invoiceNumber(invoice.serial),
