@@ -1,7 +1,6 @@
 import type { PageQuery } from '@marketplace/contract/api/fields';
 import { queryTerms } from '@marketplace/contract/catalogue/query';
 import { readTitle } from '@marketplace/contract/catalogue/titleReading';
-import { findReference } from '@marketplace/contract/references';
 import type { Area } from '../../http/area';
 import { found } from '../../http/refusal';
 import { completeQuery } from '../search/completions';
@@ -34,7 +33,7 @@ export const browsingArea: Area = {
       'GET /search',
       cached('list', async (viewerId, query) => {
         const { body, concern } = await searchListings(db, viewerId, query, await rate());
-        return { body, cards: body.items, concern: findReference(query.q ?? '') ? ANY_LISTING : concern };
+        return { body, cards: body.items, concern };
       })
     );
     route(

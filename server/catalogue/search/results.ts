@@ -7,7 +7,7 @@ import { shops } from '../../db/tables/shops';
 import { cardColumns, isListingShop, presentCard } from '../cards';
 import { visibleTo } from '../visibility';
 import { censusOf } from './census';
-import { chosen, needsOf, priceRanges, readChoices } from './filters';
+import { chosen, priceRanges, readChoices } from './filters';
 import type { Order } from './orders';
 import { READERS } from './readings';
 import { isFew } from './scan';
@@ -50,6 +50,8 @@ export async function searchListings(db: Db, viewerId: string | null, query: Sea
   // Later pages keep the first one's reading and rate, or a change of either would repeat or skip listings.
   const [firstReader, firstRate] = from?.memo ?? [];
   const cdfPerUsd = firstRate && firstRate >= 1 ? firstRate : rateNow;
+  // The listing that a reference names may yet appear, whatever its words and the filters.
+  const concernOf = (terms: Need[]) => (findReference(q) ? [] : chosen(choices, terms).match);
   const narrowed = { discounted, prices: priceRanges(query, cdfPerUsd) };
   for (const [reader, read] of READERS.entries()) {
     const reading = from && reader !== firstReader ? undefined : await read(db, viewerId, q);
@@ -67,7 +69,7 @@ export async function searchListings(db: Db, viewerId: string | null, query: Sea
     const stages = sort === 'relevance' && terms.length > 0 ? titlesFirst : [selection];
     const page = await stagedPage(db, { viewerId, stages, order: orderOf(query, cdfPerUsd), from, limit, memo: [reader, cdfPerUsd ?? 0] });
     const body = { items: page.items, nextCursor: page.nextCursor, correctedTo: reading.correctedTo };
-    if (page.items.length > 0) return { body, concern: chosen(choices, reader === 0 ? reading.terms : []).match };
+    if (page.items.length > 0) return { body, concern: concernOf(reader === 0 ? reading.terms : []) };
   }
-  return { body: { items: [], nextCursor: null }, concern: needsOf(choices) };
+  return { body: { items: [], nextCursor: null }, concern: concernOf([]) };
 }
