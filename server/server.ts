@@ -1,4 +1,3 @@
-import { mkdir } from 'node:fs/promises';
 import type { FastifyInstance } from 'fastify';
 import { AREAS } from './areas';
 import type { Database } from './db/database';
@@ -22,7 +21,6 @@ export interface Marketplace {
 
 /** The whole server, ready to listen. Closing `app` stops its jobs and closes the database. */
 export async function buildServer({ database, logLevel, trustedProxies, ...parts }: ServerParts): Promise<Marketplace> {
-  await mkdir(parts.settings.mediaFolder, { recursive: true });
   const app = await createFramework(logLevel, trustedProxies);
   const ctx: Context = { ...parts, db: database.db, signals: await openSignals(database), log: app.log };
 

@@ -4,7 +4,7 @@ import { PHOTO_SIZES } from '@marketplace/contract/references';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import sharp from 'sharp';
-import { photoFile } from '../media/photos';
+import { photoFile } from '../media/photoFiles';
 import { freePort, workshop } from '../testing/commandLine';
 import { peopleAt, testPicture } from '../testing/people';
 import { targetOf } from '../testing/reportScenes';

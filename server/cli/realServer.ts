@@ -1,6 +1,7 @@
 import { openPostgres } from '../db/postgres';
 import { claimDatabase } from '../db/purpose';
 import { initialSetting } from '../db/storedSettings';
+import { folderStore } from '../gateways/folderStore';
 import { kannelSms } from '../gateways/kannel';
 import { buildServer, type Marketplace } from '../server';
 import type { ServeSettings } from './serveSettings';
@@ -15,6 +16,7 @@ export async function buildRealServer(settings: ServeSettings): Promise<Marketpl
     database,
     logLevel: settings.LOG_LEVEL,
     trustedProxies: settings.TRUSTED_PROXIES,
+    photoStore: folderStore(settings.MEDIA_DIR),
     sms: kannelSms(
       { url: settings.KANNEL_URL, username: settings.KANNEL_USER, password: settings.KANNEL_PASSWORD },
       { callingCodes: settings.SMS_CALLING_CODES, textsPerDay: settings.SMS_PER_DAY }
@@ -23,7 +25,6 @@ export async function buildRealServer(settings: ServeSettings): Promise<Marketpl
       demo: false,
       secret: settings.SECRET,
       publicUrl: settings.PUBLIC_URL,
-      mediaFolder: settings.MEDIA_DIR,
       webFolder: WEB_FOLDER,
       androidCertificates: settings.ANDROID_CERTIFICATES,
       appleTeamId: settings.APPLE_TEAM_ID,

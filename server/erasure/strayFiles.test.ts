@@ -3,7 +3,7 @@ import { mkdir, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { PHOTO_SIZES } from '@marketplace/contract/references';
 import { users } from '../db/tables/accounts';
-import { photoFile } from '../media/photos';
+import { photoFile } from '../media/photoFiles';
 import { serverForTests } from '../testing/testServer';
 import { clearStrayFiles } from './strayFiles';
 
@@ -11,7 +11,7 @@ const market = serverForTests();
 
 const daysAgo = days => new Date(Date.now() - days * 86_400_000);
 const filesOf = key => PHOTO_SIZES.map(size => photoFile(key, size));
-const inMedia = file => path.join(market.ctx.settings.mediaFolder, file);
+const inMedia = file => path.join(market.mediaFolder, file);
 
 async function written(days, files) {
   for (const file of files.map(inMedia)) {

@@ -1,7 +1,4 @@
-import { rm } from 'node:fs/promises';
-import path from 'node:path';
 import { LIMITS } from '@marketplace/contract/limits';
-import { PHOTO_SIZES } from '@marketplace/contract/references';
 import { and, eq, isNotNull, isNull, lt, not, sql, type SQL } from 'drizzle-orm';
 import { users } from '../db/tables/accounts';
 import { listings, revisions } from '../db/tables/listings';
@@ -10,7 +7,7 @@ import { orderLines } from '../db/tables/orders';
 import { keptPhotos } from '../db/tables/reports';
 import { shops } from '../db/tables/shops';
 import { transaction, type Context } from '../http/context';
-import { photoFile } from '../media/photos';
+import { removePhotoFiles } from '../media/photoFiles';
 
 const among = (keys: SQL) => sql`exists (select from (${keys}) as used (key) where used.key = ${media.key})`;
 
@@ -26,7 +23,7 @@ const IN_USE = among(sql`${OTHERS_NEED} union all select ${users.avatarKey} from
 const deletePhotos = (ctx: Context, which: SQL | undefined): Promise<void> =>
   transaction(ctx, async tx => {
     for (const { key } of await tx.db.delete(media).where(which).returning({ key: media.key })) {
-      await Promise.all(PHOTO_SIZES.map(size => rm(path.join(tx.settings.mediaFolder, photoFile(key, size)), { force: true })));
+      await removePhotoFiles(tx, key);
     }
   });
 

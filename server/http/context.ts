@@ -2,6 +2,7 @@ import { createHmac } from 'node:crypto';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Db } from '../db/database';
 import type { Signals, SignalTable, Topic } from '../db/signals';
+import type { FileStore } from '../gateways/fileStore';
 import type { MobileMoneyGateway } from '../gateways/mobileMoney';
 import type { SmsGateway } from '../gateways/sms';
 
@@ -10,7 +11,6 @@ export interface Settings {
   secret: string;
   /** Without a final slash. The demo has none, and answers with whatever address it was reached at. */
   publicUrl?: string;
-  mediaFolder: string;
   /** The website's build. */
   webFolder: string;
   /** Who signed the phone app. With these, Android and iOS let it open the site's links. */
@@ -23,6 +23,7 @@ export interface Context {
   db: Db;
   settings: Settings;
   signals: Signals;
+  photoStore: FileStore;
   sms: SmsGateway;
   /** Without one, orders are cash on delivery only. */
   mobileMoney?: MobileMoneyGateway;

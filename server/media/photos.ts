@@ -1,21 +1,16 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import path from 'node:path';
 import type { Photo } from '@marketplace/contract/api/media';
-import { photoPath, type PhotoSize } from '@marketplace/contract/references';
+import { photoPath } from '@marketplace/contract/references';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { newId } from '../db/columns';
 import { media } from '../db/tables/media';
 import type { Context } from '../http/context';
 import { Refusal } from '../http/refusal';
+import { photoFile } from './photoFiles';
 import { renderPicture } from './pictures';
 import { takingTurns } from './turns';
 
 // A decoded picture takes tens of megabytes, and two already keep every picture thread busy.
 const inTurn = takingTurns(2);
-
-/** Within the media folder. */
-export const photoFile = (key: string, size: PhotoSize): string =>
-  path.join(key.slice(0, 2), `${key}-${size}.${size === 'share' ? 'jpg' : 'webp'}`);
 
 export const avatarUrlOf = (key: string | null): string | null => key && photoPath(key, 'thumb');
 
@@ -25,13 +20,7 @@ export type StoredPhoto = Photo & { fingerprint: string };
 export async function writePhotoFiles(ctx: Context, upload: Buffer): Promise<StoredPhoto> {
   const { files, ...facts } = await inTurn(() => renderPicture(upload));
   const key = newId();
-  await Promise.all(
-    files.map(async ({ size, bytes }) => {
-      const file = path.join(ctx.settings.mediaFolder, photoFile(key, size));
-      await mkdir(path.dirname(file), { recursive: true });
-      await writeFile(file, bytes, { flush: true });
-    })
-  );
+  await Promise.all(files.map(({ size, bytes }) => ctx.photoStore.write(photoFile(key, size), bytes)));
   return { key, ...facts };
 }
 

@@ -54,7 +54,7 @@ export async function startTestServer() {
     await postgres?.drop();
     await rm(folder, { recursive: true });
   }
-  return { ...peopleAt(url), app, ctx, databaseUrl: postgres?.url, listen, stop };
+  return { ...peopleAt(url), ...folders, app, ctx, databaseUrl: postgres?.url, listen, stop };
 }
 
 /** One server for a test file. Its members are there once the tests run. */

@@ -113,7 +113,7 @@ test('twenty cards are compressed into 3 KB, and cost nothing when unchanged', a
 });
 
 onPostgres('another process hears of a sale', async () => {
-  const { app } = await buildDemoServer(await openPostgres(market.databaseUrl), market.ctx.settings, 'error');
+  const { app } = await buildDemoServer(await openPostgres(market.databaseUrl), market, 'error');
   try {
     const elsewhere = caller(await app.listen({ port: 0, host: '127.0.0.1' }));
     const seller = await market.seller();
