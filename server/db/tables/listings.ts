@@ -31,6 +31,8 @@ export const listings = pgTable(
     submittedVersion: integer(),
     publishedVersion: integer(),
     submittedAt: instant(),
+    /** While pending, its place in the moderators' queue: see catalogue/reviewQueue.ts. */
+    queuedAt: stamp(),
     /** First publication: edits never bump a listing. */
     publishedAt: instant(),
     /** The seller deleted it. The row stays for orders and reports. */
@@ -91,7 +93,7 @@ export const listings = pgTable(
       .where(sql`withdrawn_at is null`),
     index('listings_submitted_by_shop').on(t.shopId, t.submittedAt),
     index('listings_pending')
-      .on(t.submittedAt, t.id)
+      .on(t.queuedAt, t.id)
       .where(sql`state = 'pending'`),
   ]
 );

@@ -21,8 +21,8 @@ export const notices = pgTable(
   ]
 );
 
-export const devices = pgTable('devices', {
-  pushToken: text().primaryKey(),
-  userId: userColumn(),
-  platform: text().notNull(),
-});
+export const devices = pgTable(
+  'devices',
+  { pushToken: text().primaryKey(), userId: userColumn(), platform: text().notNull(), registeredAt: stamp() },
+  t => [index().on(t.userId)]
+);

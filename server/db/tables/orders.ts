@@ -4,7 +4,7 @@ import type { OrderStatus, PayStatus } from '@marketplace/contract/orderStates';
 import type { Operator, PayMethod } from '@marketplace/contract/payMethods';
 import { REFERENCE_ALPHABET } from '@marketplace/contract/references';
 import { sql } from 'drizzle-orm';
-import { index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { idColumn, instant, minorUnits, randomText, stamp } from '../columns';
 import { userColumn } from './accounts';
 import { listingColumn } from './listings';
@@ -55,6 +55,10 @@ export const orders = pgTable(
     paidAt: instant(),
     /** What the seller owes the buyer: the total of a cancelled order that was paid, and any second payment. */
     refundDueMinor: minorUnits().notNull().default(0),
+    /** When it is cancelled, if by then it is neither confirmed nor paid. */
+    lapsesAt: instant(),
+    /** Cancelled by that deadline, not by a person. */
+    lapsed: boolean().notNull().default(false),
     createdAt: stamp(),
   },
   t => [
@@ -63,6 +67,9 @@ export const orders = pgTable(
     index('orders_holding')
       .on(t.id)
       .where(sql`stock_claim = 'held'`),
+    index('orders_to_lapse')
+      .on(t.lapsesAt)
+      .where(sql`status = 'placed' and paid_at is null`),
   ]
 );
 export type OrderRow = typeof orders.$inferSelect;
@@ -129,3 +136,10 @@ export const reviews = pgTable(
   t => [uniqueIndex().on(t.orderId, t.listingId, t.size), index().on(t.listingId, t.createdAt, t.id)]
 );
 export type ReviewRow = typeof reviews.$inferSelect;
+
+/** Buyers from whom a shop takes no order or booking. The hash of their number holds against a new account. */
+export const refusedBuyers = pgTable(
+  'refused_buyers',
+  { shopId: shopColumn(), buyerId: userColumn(), numberHash: text().notNull(), createdAt: stamp() },
+  t => [primaryKey({ columns: [t.shopId, t.buyerId] }), index().on(t.numberHash)]
+);
