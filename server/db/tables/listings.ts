@@ -42,6 +42,10 @@ export const listings = pgTable(
     stock: integer().notNull().default(1),
     /** Sold because its stock ran out, not by hand. */
     soldOut: boolean().notNull().default(false),
+    /** Sold by hand. It outlasts a correction, after which the listing is still sold. */
+    markedSold: boolean().notNull().default(false),
+    /** What orders have taken from the stock and not given back. */
+    unitsSold: integer().notNull().default(0),
     views: integer().notNull().default(0),
     callTaps: integer().notNull().default(0),
     whatsappTaps: integer().notNull().default(0),
@@ -111,8 +115,10 @@ export const revisions = pgTable(
     listingId: listingColumn(),
     version: integer().notNull(),
     content: jsonb().$type<ListingContent>().notNull(),
-    /** A count that the seller typed, which becomes the listing's stock on submission. */
+    /** A count that the seller typed, which becomes the listing's stock on submission, less what has sold since. */
     stock: integer(),
+    /** The listing's `unitsSold` when that count was typed. */
+    unitsSold: integer().notNull().default(0),
     submittedAt: instant(),
     /** Set once buyers could see this revision. */
     approvedAt: instant(),
