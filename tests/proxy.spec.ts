@@ -43,8 +43,10 @@ async function startNginx(port, upstreamUrl) {
     '/var/log/nginx': shop.folder,
   });
   const scratch = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'].map(kind => `${kind}_temp_path ${inShop(kind)};`).join('\n');
+  // Lets a test on loopback come from any address, as nginx sees it.
+  const anyAddress = 'set_real_ip_from 127.0.0.1; real_ip_header X-Test-Address;';
   const main = `daemon off; master_process off; pid ${inShop('nginx.pid')}; error_log stderr notice; events {}`;
-  await writeFile(inShop('nginx.conf'), `${main}\nhttp {\n${scratch}\n${site}}`);
+  await writeFile(inShop('nginx.conf'), `${main}\nhttp {\n${scratch}\n${anyAddress}\n${site}}`);
   await shop.launch(NGINX, ['-e', 'stderr', '-c', inShop('nginx.conf')]).printed(/RLIMIT_NOFILE/);
 }
 
@@ -57,7 +59,6 @@ test('serve works behind the documented nginx: sign-in by SMS, the socket and a 
     ...(await shop.serveSettings()),
     PUBLIC_URL,
     KANNEL_URL: kannel.KANNEL_URL,
-    TRUSTED_PROXIES: '127.0.0.1',
     WORKERS: '2',
   };
   await startNginx(port, (await shop.serve(settings)).url);
@@ -88,11 +89,15 @@ test('serve works behind the documented nginx: sign-in by SMS, the socket and a 
   });
   expect([file.buffer.length > 5_000_000, upload.status()]).toEqual([true, 201]);
 
-  // Had the visitor's own X-Forwarded-For got through, this would have been counted against that address.
-  await page.request.post(`${PUBLIC_URL}/auth/otp/request`, { headers: { 'x-forwarded-for': '203.0.113.7' }, data: { phone } });
-  const counts = await withConnection(settings.DATABASE_URL, client =>
-    client.query("select from rate_counts where key like 'codes-from:%'")
-  );
-  expect(counts.rowCount).toBe(0);
+  // With no setting, a visitor is counted by the address that nginx saw, whatever address they claim.
+  const askCodeFrom = async (address, claimed) => {
+    const headers = { 'x-test-address': address, 'x-forwarded-for': claimed };
+    await page.request.post(`${PUBLIC_URL}/auth/otp/request`, { headers, data: { phone: newPhone() } });
+    const counted = "select count from rate_counts where key like 'codes-from:%' order by count";
+    return (await withConnection(settings.DATABASE_URL, client => client.query(counted))).rows.map(row => row.count);
+  };
+  expect(await askCodeFrom('203.0.113.7', '127.0.0.1')).toEqual([1]);
+  expect(await askCodeFrom('203.0.113.7', '203.0.113.9')).toEqual([2]);
+  expect(await askCodeFrom('203.0.113.8', '203.0.113.7')).toEqual([1, 2]);
   expect(refusedByPolicy).toEqual([]);
 });

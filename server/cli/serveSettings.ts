@@ -51,7 +51,7 @@ const SERVE_SETTINGS = {
   TRUSTED_PROXIES: list
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).refine(range => !range.endsWith('/0'))))
     .default([])
-    .describe("your proxies' IP addresses or ranges, such as 127.0.0.1,10.0.0.0/8"),
+    .describe('the IP addresses or ranges of your proxies on other machines, such as 192.168.1.5,10.0.0.0/8'),
   ANDROID_CERTIFICATES: list
     .transform(prints => prints.map(print => print.toUpperCase()))
     .pipe(z.array(z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/)))

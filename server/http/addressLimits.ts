@@ -3,7 +3,7 @@ import { LIMITS } from '@marketplace/contract/limits';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Refusal } from './refusal';
 
-/** Such a request comes from the operator, or through a proxy that was not declared and so stands for everyone. */
+/** Such a request comes from the operator: one that a local proxy passes on has its visitor's address. */
 export const isThisMachine = (address: string): boolean => /^(::1$|(::ffff:)?127\.)/.test(address);
 
 /** A brake on floods, counted in each process. It is generous because a mobile network puts thousands of people behind one address. */

@@ -32,7 +32,8 @@ export async function createFramework(logLevel: string, trustedProxies: string[]
     bodyLimit: LIMITS.bodyBytes,
     frameworkErrors: replyWithError,
     logger: loggerOptions(logLevel),
-    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    // This machine is free of the limits by address, so a proxy on it must always be believed, or all its visitors would be too.
+    trustProxy: ['loopback', ...trustedProxies],
     requestTimeout: LIMITS.requestSeconds * 1000,
     // A request that arrives on an open connection during a stop is served like the others under way.
     return503OnClosing: false,
