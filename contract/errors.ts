@@ -1,4 +1,4 @@
-import { LIMITS } from './limits';
+import { LIMITS, type DailyLimit } from './limits';
 
 /** Every refusal the server can give: its status and its English message. The app words the code in its own language. */
 export const REFUSALS = {
@@ -25,17 +25,22 @@ export const REFUSALS = {
   photo_damaged: [415, 'That picture is damaged or incomplete'],
   photo_too_many_bytes: [413, `That file is over ${LIMITS.photoBytes / 2 ** 20} MB`],
   photo_too_many_pixels: [413, `That picture has more than ${LIMITS.photoPixels / 1e6} million pixels`],
+  photos_await_approval: [429, `A shop stores at most ${LIMITS.photosBeforeApproval} photos until one of its listings is approved`],
+  review_queue_full: [429, `A shop has at most ${LIMITS.newListingsAwaitingReview} new listings awaiting review`],
 
   shop_exists: [409, 'This account already has a shop'],
   shop_required: [409, 'Open a shop first'],
   shop_suspended: [403, 'This shop is suspended'],
-  contact_needs_account: [429, 'Many shops were contacted from this address today: sign in to go on'],
+  contact_needs_account: [429, 'Many shops were contacted from this address: sign in to go on'],
 
   out_of_stock: [409, 'Not enough of this item is available'],
   total_changed: [409, 'The total is no longer the one that was shown'],
   cart_empty: [409, 'The cart is empty'],
   cart_full: [409, 'The cart holds as many lines as it can'],
   unpaid_order: [409, 'This order has not been paid yet'],
+  order_limit: [409, 'That is more than this account may order for now: call or WhatsApp the seller for a large order'],
+  order_lapsed: [409, 'This order was not paid in time: order again, at today’s price'],
+  buyer_refused: [403, 'This shop takes no orders or bookings from this account'],
   already_reviewed: [409, 'This order line already has its review'],
 
   favourites_full: [409, `An account keeps at most ${LIMITS.favourites} favourites`],
@@ -101,4 +106,6 @@ export interface ErrorReply {
   fields?: FieldProblems;
   /** In seconds. */
   retryAfter?: number;
+  /** With `too_many`: the daily limit that was reached. */
+  limit?: DailyLimit;
 }

@@ -12,6 +12,12 @@ export const LIMITS = {
   nameMax: 60,
   noteMax: 1000,
   socketsPerUser: 20,
+  devicesPerUser: 20,
+  profileChangesPerDay: 100,
+  blocksPerDay: 200,
+  repeatsPerDay: 1000,
+  readNoticeDays: 90,
+  unreadNoticeDays: 365,
 
   codeLifeSeconds: 600,
   codeGuesses: 5,
@@ -21,12 +27,17 @@ export const LIMITS = {
   shopCodesPerUserPerDay: 10,
   shopsContactedPerAccountPerDay: 500,
   shopsContactedPerAddressPerDay: 3000,
+  shopsContactedPerAddressPerHour: 300,
+  guestTapsPerAddressPerDay: 20,
+  guestViewsPerAddressPerDay: 200,
 
   photoBytes: 12 * 1024 * 1024,
   photoPixels: 64_000_000,
   photoLongEdge: 1600,
   photosPerListing: 8,
   photosPerUserPerDay: 5000,
+  photosWithoutShopPerDay: 40,
+  photosBeforeApproval: 1600,
   unusedPhotoDays: 30,
 
   titleMin: 3,
@@ -37,20 +48,51 @@ export const LIMITS = {
   queryMax: 200,
   favourites: 2000,
   follows: 1000,
+  draftsPerDay: 500,
+  submissionsPerDay: 3000,
+  newListingsAwaitingReview: 200,
+  queuePlacesPerHour: 10,
+  stockChangesPerDay: 3000,
+  unseenRevisionDays: 7,
 
   cartLines: 100,
   addressMax: 300,
   chargesPerBuyerPerHour: 60,
+  newBuyerListingsHeld: 15,
+  newBuyerUnitsHeld: 50,
+  newBuyerListingsPerMonth: 40,
+  buyerListingsHeld: 100,
+  buyerListingsPerDay: 200,
+  cashOrderHours: 72,
+  unpaidOrderHours: 24,
 
   servicesPerShop: 50,
+  serviceChangesPerDay: 300,
   packagesPerService: 10,
   serviceRequestsPerUserPerDay: 50,
   invoiceLines: 200,
+  invoicesPerDay: 500,
+  ledgerEntriesPerDay: 1000,
   ledgerLabelMax: 160,
   listingsPerPromotion: 200,
   promotionPercentMax: 90,
+  promotionsPerDay: 100,
 
   reportsPerUserPerDay: 30,
   changesPerReportPerDay: 20,
   evidenceDays: 90,
 } as const;
+
+/** The limits that a 429 names in `limit`, so that the app can say which was reached. */
+export type DailyLimit =
+  | 'profileChangesPerDay'
+  | 'blocksPerDay'
+  | 'repeatsPerDay'
+  | 'photosWithoutShopPerDay'
+  | 'draftsPerDay'
+  | 'submissionsPerDay'
+  | 'stockChangesPerDay'
+  | 'promotionsPerDay'
+  | 'serviceChangesPerDay'
+  | 'invoicesPerDay'
+  | 'ledgerEntriesPerDay';

@@ -29,8 +29,12 @@ export const failedWith = (error: unknown, ...codes: FailureCode[]): error is Ca
   error instanceof CallFailure && codes.includes(error.code);
 
 /** One sentence for any error. A newer server may send a code that this build has no words for. */
-export const failureText = (error: unknown): string =>
-  error instanceof CallFailure && error.code in en.errors.refusal ? t(`errors.refusal.${error.code}`) : t('errors.unexpected');
+export function failureText(error: unknown): string {
+  if (!(error instanceof CallFailure && error.code in en.errors.refusal)) return t('errors.unexpected');
+  const limit = error.reply?.limit;
+  if (limit && limit in en.errors.dailyLimit) return t('errors.untilTomorrow', { what: t(`errors.dailyLimit.${limit}`) });
+  return t(`errors.refusal.${error.code}`);
+}
 
 export const problemText = (problem: FieldProblem | null | undefined): string | undefined =>
   problem ? t(`errors.field.${problem in en.errors.field ? problem : 'invalid'}`) : undefined;

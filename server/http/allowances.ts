@@ -1,3 +1,4 @@
+import type { DailyLimit } from '@marketplace/contract/limits';
 import { eq, inArray, lte, sql } from 'drizzle-orm';
 import { theRow } from '../db/database';
 import { rateCounts } from '../db/tables/system';
@@ -7,23 +8,35 @@ import { Refusal } from './refusal';
 export const HOUR = 3600;
 export const DAY = 24 * HOUR;
 
-/** Counts one use, across processes, and refuses those past `max` in the period. A rollback gives the use back. */
-export async function spendAllowance(ctx: Context, key: string, max: number, seconds: number): Promise<void> {
+interface Spending {
+  uses?: number;
+  /** Named in the refusal. */
+  limit?: DailyLimit;
+}
+
+/** Counts a use, across processes, and refuses those past `max` in the period. A rollback gives the use back. */
+export async function spendAllowance(
+  ctx: Context,
+  key: string,
+  max: number,
+  seconds: number,
+  { uses = 1, limit }: Spending = {}
+): Promise<void> {
   const lapsed = sql`${rateCounts.resetsAt} <= now()`;
   const { count, resetsAt } = theRow(
     await ctx.db
       .insert(rateCounts)
-      .values({ key, count: 1, resetsAt: sql`now() + make_interval(secs => ${seconds})` })
+      .values({ key, count: uses, resetsAt: sql`now() + make_interval(secs => ${seconds})` })
       .onConflictDoUpdate({
         target: rateCounts.key,
         set: {
-          count: sql`case when ${lapsed} then 1 else ${rateCounts.count} + 1 end`,
+          count: sql`case when ${lapsed} then 0 else ${rateCounts.count} end + excluded.count`,
           resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${rateCounts.resetsAt} end`,
         },
       })
       .returning()
   );
-  if (count > max) throw new Refusal('too_many', { retryAfter: Math.max(1, Math.ceil((resetsAt.getTime() - Date.now()) / 1000)) });
+  if (count > max) throw new Refusal('too_many', { limit, retryAfter: Math.max(1, Math.ceil((resetsAt.getTime() - Date.now()) / 1000)) });
 }
 
 /** True for the first use of a key in the period, across processes. */

@@ -5,12 +5,12 @@ export class Refusal extends Error {
   readonly status: number;
   readonly reply: ErrorReply;
 
-  constructor(code: RefusalCode, { fields, retryAfter }: Pick<ErrorReply, 'fields' | 'retryAfter'> = {}) {
+  constructor(code: RefusalCode, { fields, retryAfter, limit }: Omit<ErrorReply, 'code' | 'message'> = {}) {
     const [status, summary] = REFUSALS[code];
     const causes = Object.entries(fields ?? {}).map(([field, problem]) => `${field} ${FIELD_PROBLEMS[problem]}`);
     super(causes.length ? `${summary}: ${causes.join('; ')}` : summary);
     this.status = status;
-    this.reply = { code, message: this.message, fields, retryAfter };
+    this.reply = { code, message: this.message, fields, retryAfter, limit };
   }
 }
 

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { UserRow } from '../db/tables/accounts';
 import { readAccessToken, signedInUser } from './accessTokens';
 import { keyedHash, transaction, type Context } from './context';
+import { countWrite } from './dailyLimits';
 import { earlierReply, onlyOnce, type Attempt } from './idempotency';
 import { Refusal } from './refusal';
 
@@ -45,6 +46,7 @@ const errorReply = z.object({
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
   retryAfter: z.int().optional(),
+  limit: z.string().optional(),
 });
 
 const BEARER: Record<string, string[]> = { bearer: [] };
@@ -109,9 +111,10 @@ export function routeMaker(app: FastifyInstance, ctx: Context): Route {
           ? { userId: viewerId ?? '', key: String(key), requestHash: keyedHash(ctx, call, JSON.stringify([params, body])) }
           : undefined;
         const incoming = { viewerId, user, params, query, body, attempt, request, reply } as Incoming<typeof call>;
-        if (endpoint.takesKey) return handle(ctx, incoming, undefined as Parameters<typeof handle>[2]);
-        const earlier = attempt && (await earlierReply(ctx, attempt));
+        const earlier = attempt && endpoint.creates && (await earlierReply(ctx, attempt));
         if (earlier) return earlier;
+        await countWrite(ctx, call, user);
+        if (endpoint.takesKey) return handle(ctx, incoming, undefined as Parameters<typeof handle>[2]);
 
         const prepared = (await prepare?.(ctx, incoming)) as Parameters<typeof handle>[2];
         const work = (within: Context) => handle(within, incoming, prepared);

@@ -1,4 +1,5 @@
 import type { FieldProblem, RefusalCode } from '@marketplace/contract/errors';
+import type { DailyLimit } from '@marketplace/contract/limits';
 
 export const errors = {
   unexpected: 'Something went wrong. Try again.',
@@ -30,17 +31,22 @@ export const errors = {
     photo_damaged: 'This photo is damaged or incomplete. Add it again.',
     photo_too_many_bytes: 'This file is over 12 MB. Choose a smaller one.',
     photo_too_many_pixels: 'This picture has more than 64 million pixels. Choose a smaller one.',
+    photos_await_approval: 'Your shop can add more photos once one of its listings is approved.',
+    review_queue_full: 'Many of your listings are under review. This draft is kept: submit it once some have been checked.',
 
     shop_exists: 'You already have a shop.',
     shop_required: 'Open your shop first.',
     shop_suspended: 'This shop is suspended.',
-    contact_needs_account: 'Many sellers were contacted from your network today. Sign in to go on.',
+    contact_needs_account: 'Many sellers were contacted from your network. Sign in to go on.',
 
     out_of_stock: 'An item is no longer available in that quantity.',
     total_changed: 'The total has changed. Check it and confirm again.',
     cart_empty: 'Your cart is empty.',
     cart_full: 'Your cart is full. Remove an item first.',
     unpaid_order: 'This order has not been paid yet.',
+    order_limit: 'That is more than your account can order for now. For a large order, call or WhatsApp the seller.',
+    order_lapsed: 'This order was not paid in time. Order again, at today’s price.',
+    buyer_refused: 'This shop does not take orders or bookings from your account.',
     already_reviewed: 'You have already reviewed this item.',
 
     favourites_full: 'Your favourites are full. Remove some to save this one.',
@@ -52,6 +58,21 @@ export const errors = {
     already_decided: 'A moderator has already decided this.',
     already_answered: 'You have already answered this decision.',
   } satisfies Record<RefusalCode | 'network' | 'timeout', string>,
+
+  untilTomorrow: 'You have reached the daily limit on {{what}}. Try again tomorrow.',
+  dailyLimit: {
+    profileChangesPerDay: 'changes to your profile and shop',
+    blocksPerDay: 'blocking and refusing people',
+    repeatsPerDay: 'attempts',
+    photosWithoutShopPerDay: 'photos for an account with no shop',
+    draftsPerDay: 'new listings',
+    submissionsPerDay: 'listings sent for review',
+    stockChangesPerDay: 'stock changes',
+    promotionsPerDay: 'promotions',
+    serviceChangesPerDay: 'changes to your services',
+    invoicesPerDay: 'invoices',
+    ledgerEntriesPerDay: 'payments and expenses',
+  } satisfies Record<DailyLimit, string>,
 
   field: {
     required: 'This is required.',

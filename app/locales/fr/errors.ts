@@ -31,17 +31,24 @@ export const errors: Wording<typeof english> = {
     photo_damaged: 'Cette photo est abîmée ou incomplète. Ajoutez-la à nouveau.',
     photo_too_many_bytes: 'Ce fichier dépasse 12 Mo. Choisissez-en un plus léger.',
     photo_too_many_pixels: 'Cette image dépasse 64 millions de pixels. Choisissez-en une plus petite.',
+    photos_await_approval: 'Votre boutique pourra ajouter d’autres photos dès qu’une de ses annonces sera validée.',
+    review_queue_full:
+      'Beaucoup de vos annonces sont en vérification. Ce brouillon est gardé : envoyez-le quand certaines auront été vérifiées.',
 
     shop_exists: 'Vous avez déjà une boutique.',
     shop_required: 'Ouvrez d’abord votre boutique.',
     shop_suspended: 'Cette boutique est suspendue.',
-    contact_needs_account: 'Beaucoup de vendeurs ont été contactés depuis votre réseau aujourd’hui. Connectez-vous pour continuer.',
+    contact_needs_account: 'Beaucoup de vendeurs ont été contactés depuis votre réseau. Connectez-vous pour continuer.',
 
     out_of_stock: 'Un article n’est plus disponible dans cette quantité.',
     total_changed: 'Le total a changé. Vérifiez-le et confirmez à nouveau.',
     cart_empty: 'Votre panier est vide.',
     cart_full: 'Votre panier est plein. Retirez d’abord un article.',
     unpaid_order: 'Cette commande n’est pas encore payée.',
+    order_limit:
+      'C’est plus que votre compte ne peut commander pour le moment. Pour une grosse commande, appelez le vendeur ou écrivez-lui sur WhatsApp.',
+    order_lapsed: 'Cette commande n’a pas été payée à temps. Commandez à nouveau, au prix du jour.',
+    buyer_refused: 'Cette boutique n’accepte ni commandes ni réservations de votre compte.',
     already_reviewed: 'Vous avez déjà donné votre avis sur cet article.',
 
     favourites_full: 'Vos favoris sont pleins. Retirez-en pour garder celui-ci.',
@@ -52,6 +59,21 @@ export const errors: Wording<typeof english> = {
     own_shop: 'Impossible pour votre propre boutique.',
     already_decided: 'La modération a déjà pris une décision.',
     already_answered: 'Vous avez déjà répondu à cette décision.',
+  },
+
+  untilTomorrow: 'Vous avez atteint la limite du jour pour {{what}}. Réessayez demain.',
+  dailyLimit: {
+    profileChangesPerDay: 'les modifications du profil et de la boutique',
+    blocksPerDay: 'les blocages et les refus',
+    repeatsPerDay: 'les tentatives',
+    photosWithoutShopPerDay: 'les photos d’un compte sans boutique',
+    draftsPerDay: 'les nouvelles annonces',
+    submissionsPerDay: 'les annonces envoyées en vérification',
+    stockChangesPerDay: 'les modifications de stock',
+    promotionsPerDay: 'les promotions',
+    serviceChangesPerDay: 'les modifications de services',
+    invoicesPerDay: 'les factures',
+    ledgerEntriesPerDay: 'les paiements et les dépenses',
   },
 
   field: {

@@ -1,0 +1,51 @@
+import { LIMITS } from '@marketplace/contract/limits';
+import { EXPENSE, inAWeek, INVOICE, SERVICE } from '../testing/ownedThings';
+import { serverForTests } from '../testing/testServer';
+
+const market = serverForTests();
+afterEach(() => jest.restoreAllMocks());
+
+const WRITES = {
+  profileChangesPerDay: (seller, n) => seller.send('PATCH', '/me', { name: `Vendeuse ${n}` }),
+  blocksPerDay: async seller => seller.send('PUT', `/me/blocks/${(await market.seller()).shop.id}`),
+  repeatsPerDay: async seller =>
+    seller.send('POST', '/reports', { targetType: 'shop', targetId: (await market.seller()).shop.id, reason: 'other' }),
+  draftsPerDay: seller => seller.send('POST', '/listings', { title: 'Robe' }),
+  submissionsPerDay: async seller => seller.send('POST', `/listings/${(await market.draft(seller)).id}/submit`),
+  stockChangesPerDay: async seller => seller.send('POST', `/listings/${(await market.publish(seller)).id}/sold`),
+  promotionsPerDay: async seller =>
+    seller.send('POST', '/promotions', { percent: 10, endsAt: inAWeek(), listingIds: [(await market.publish(seller)).id] }),
+  serviceChangesPerDay: seller => seller.send('POST', '/services', SERVICE),
+  invoicesPerDay: seller => seller.send('POST', '/invoices', INVOICE),
+  ledgerEntriesPerDay: seller => seller.send('POST', '/expenses', EXPENSE),
+};
+
+test.each(Object.keys(WRITES))('%s stops one account, names itself, and leaves the others alone', async limit => {
+  const [flooder, neighbour] = [await market.seller(), await market.seller()];
+  // Setting up a profile was the first change to it.
+  jest.replaceProperty(LIMITS, limit, limit === 'profileChangesPerDay' ? 3 : 2);
+  for (const n of [1, 2]) expect((await WRITES[limit](flooder, n)).status).toBeLessThan(300);
+
+  expect(await WRITES[limit](flooder, 3)).toMatchObject({ status: 429, body: { code: 'too_many', limit, retryAfter: expect.any(Number) } });
+  expect((await WRITES[limit](neighbour, 1)).status).toBeLessThan(300);
+});
+
+test('simultaneous writes stop at the limit, and a repeat of one that succeeded still gets its reply', async () => {
+  jest.replaceProperty(LIMITS, 'invoicesPerDay', 5);
+  const seller = await market.seller();
+  const issue = key => seller.send('POST', '/invoices', INVOICE, { 'idempotency-key': key });
+  const first = await issue('first');
+  await Promise.all(Array.from({ length: 12 }, (_, n) => issue(`key-${n}`)));
+
+  expect((await seller.get('/invoices')).items).toHaveLength(5);
+  expect(await issue('first')).toMatchObject({ status: 201, body: { id: first.body.id } });
+});
+
+test('a new account on the same number does not start afresh', async () => {
+  jest.replaceProperty(LIMITS, 'draftsPerDay', 1);
+  const seller = await market.seller();
+  await market.draft(seller);
+  await seller.delete('/me');
+  const again = await market.seller({ phone: seller.phone });
+  expect((await again.send('POST', '/listings', {})).body.limit).toBe('draftsPerDay');
+});
