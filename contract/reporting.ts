@@ -5,6 +5,10 @@ export type ReportReason = (typeof REPORT_REASONS)[number];
 export const TARGET_TYPES = ['listing', 'shop'] as const;
 export type TargetType = (typeof TARGET_TYPES)[number];
 
+/** An account is never reported, but can be suspended. */
+export const DECISION_TARGET_TYPES = [...TARGET_TYPES, 'account'] as const;
+export type DecisionTargetType = (typeof DECISION_TARGET_TYPES)[number];
+
 /** How far a reporter had gone with the seller. */
 export const DEALINGS = ['none', 'contacted', 'ordered'] as const;
 export type Dealing = (typeof DEALINGS)[number];

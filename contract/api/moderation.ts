@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 import { LISTING_STATES } from '../listingStates';
 import { DEALINGS } from '../reporting';
 import type { Endpoints } from './endpoint';
-import { byId, byListingId, currency, id, line, note, pageOf, pageQuery, paragraphs, problem, version } from './fields';
+import { byId, byListingId, currency, id, line, note, pageOf, pageQuery, problem, version } from './fields';
 import { listingContent } from './listingFields';
 import { listing } from './listings';
 import { photo } from './media';
@@ -41,6 +41,10 @@ const evidence = z.object({
 export type Evidence = z.output<typeof evidence>;
 
 const loggedDecision = sellerDecision.omit({ canAnswer: true }).extend({
+  message: z.string().nullable(),
+  privateNote: z.string().nullable(),
+  /** The message, or else the private note. */
+  note: z.string().nullable(),
   caseId: z.string().nullable(),
   moderator: z.object({ id: z.string(), name: z.string() }),
 });
@@ -96,21 +100,29 @@ const caseFile = caseSummary.extend({
 });
 export type CaseFile = z.output<typeof caseFile>;
 
-const noteRequired = { ...problem('required'), path: ['note'] };
+/** What a moderator writes with a decision. */
+const notes = z.object({
+  message: note.optional().describe('For the person whom the decision is about.'),
+  privateNote: note.optional().describe('Only moderators read it.'),
+  note: note.optional().describe('Stands for `message`, but with a dismissal or an approval for `privateNote`.'),
+});
+export type Notes = z.output<typeof notes>;
 
-const listingDecision = z
-  .object({ decision: z.enum(['approve', 'needs_fix']), version, note: note.optional() })
-  .refine(body => body.decision !== 'needs_fix' || body.note, noteRequired);
+const hasMessage = (body: Notes) => body.message || body.note;
+const messageRequired = { ...problem('required'), path: ['note'] };
 
-const caseDecision = z
-  .object({
+const listingDecision = notes
+  .extend({ decision: z.enum(['approve', 'needs_fix']), version })
+  .refine(body => body.decision !== 'needs_fix' || hasMessage(body), messageRequired);
+
+const caseDecision = notes
+  .extend({
     outcome: caseOutcome,
     version,
-    note: note.optional(),
     /** Reports sent or changed since `version` stay open, and do not make it stale. */
     leaveNewer: z.boolean().optional(),
   })
-  .refine(body => body.outcome !== 'needs_fix' || body.note, noteRequired);
+  .refine(body => body.outcome !== 'needs_fix' || hasMessage(body), messageRequired);
 
 const access = 'moderator';
 
@@ -153,7 +165,7 @@ export const moderationEndpoints = {
     summary: 'Undo a removal or a suspension',
     access,
     params: byId,
-    body: z.object({ note: paragraphs(LIMITS.noteMax, 1) }),
+    body: notes.refine(hasMessage, messageRequired),
     reply: loggedDecision,
   },
 
@@ -168,7 +180,7 @@ export const moderationEndpoints = {
     summary: 'Grant or withdraw the verified badge; a 409 if `name` is no longer the shop’s',
     access,
     params: byId,
-    body: z.object({ verified: z.boolean(), name: line(LIMITS.nameMax).optional(), note: note.optional() }),
+    body: notes.extend({ verified: z.boolean(), name: line(LIMITS.nameMax).optional() }),
     reply: shopRecord,
   },
 } satisfies Endpoints;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { CASE_OUTCOMES, DECISION_ACTIONS, REPORT_REASONS, TARGET_TYPES } from '../reporting';
+import { CASE_OUTCOMES, DECISION_ACTIONS, DECISION_TARGET_TYPES, REPORT_REASONS, TARGET_TYPES } from '../reporting';
 import type { Endpoints } from './endpoint';
 import { byId, id, note, pageOf, pageQuery, paragraphs, version } from './fields';
 
@@ -28,11 +28,16 @@ const report = namedTarget.extend({
 });
 export type Report = z.output<typeof report>;
 
+/** An account is shown by its name and avatar, and has no `shopId`. */
+const decisionTarget = namedTarget.extend({ targetType: z.enum(DECISION_TARGET_TYPES), shopId: z.string().nullable() });
+export type DecisionTarget = z.output<typeof decisionTarget>;
+
 /** Says nothing of the reports, their number or the moderator. */
-export const sellerDecision = namedTarget.extend({
+export const sellerDecision = decisionTarget.extend({
   id: z.string(),
   action: decisionAction,
   reason: reportReason.nullable(),
+  /** The moderator's message. */
   note: z.string().nullable(),
   answer: z.string().nullable(),
   canAnswer: z.boolean(),

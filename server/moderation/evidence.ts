@@ -1,5 +1,5 @@
 import type { Evidence } from '@marketplace/contract/api/moderation';
-import type { NamedTarget, Target } from '@marketplace/contract/api/reports';
+import type { DecisionTarget, NamedTarget, Target } from '@marketplace/contract/api/reports';
 import { LIMITS } from '@marketplace/contract/limits';
 import { photoPath } from '@marketplace/contract/references';
 import { and, desc, eq, gt, isNotNull, lt, sql } from 'drizzle-orm';
@@ -121,10 +121,7 @@ export const namedShop = ({ shop, owner }: ShopProfileRow): NamedTarget => ({
   pictureUrl: avatarUrlOf(owner.avatarKey),
 });
 
-export const namedTargetOf = ({ targetType, targetId, shopId, title, pictureUrl }: NamedTarget): NamedTarget => ({
-  targetType,
-  targetId,
-  shopId,
-  title,
-  pictureUrl,
-});
+export function namedTargetOf<Row extends DecisionTarget>(row: Row): Pick<Row, keyof DecisionTarget> {
+  const { targetType, targetId, shopId, title, pictureUrl } = row;
+  return { targetType, targetId, shopId, title, pictureUrl };
+}

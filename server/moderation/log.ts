@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
-import type { LoggedDecision } from '@marketplace/contract/api/moderation';
+import type { LoggedDecision, Notes } from '@marketplace/contract/api/moderation';
+import type { DecisionAction } from '@marketplace/contract/reporting';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { theRow } from '../db/database';
 import { users } from '../db/tables/accounts';
@@ -10,12 +11,19 @@ import { markStale, MODERATORS } from '../notices/notify';
 import { isOthersShop } from './caseRows';
 import { namedTargetOf } from './evidence';
 
+/** `choice` is what the moderator chose, not what came of it: who reads their words never depends on the state of the case. */
+export function notesOf({ message, privateNote, note }: Notes, choice: DecisionAction): Pick<DecisionRow, 'message' | 'privateNote'> {
+  return choice === 'dismiss' || choice === 'approve'
+    ? { message: message || null, privateNote: privateNote || note || null }
+    : { message: message || note || null, privateNote: privateNote || null };
+}
+
 export async function logDecision(ctx: Context, entry: typeof decisions.$inferInsert): Promise<DecisionRow> {
   await markStale(ctx, MODERATORS, '/moderation');
   return theRow(
     await ctx.db
       .insert(decisions)
-      .values({ ...entry, note: entry.note || null, createdAt: new Date() })
+      .values({ ...entry, createdAt: new Date() })
       .returning()
   );
 }
@@ -26,7 +34,7 @@ export const decisionFacts = (row: DecisionRow) => ({
   id: row.id,
   action: row.action,
   reason: row.reason,
-  note: row.note,
+  note: row.message,
   answer: row.answer,
   reversed: row.reversed,
   createdAt: row.createdAt.toISOString(),
@@ -44,7 +52,10 @@ export async function readLog({ db }: Context, where: SQL | undefined, query: Pa
   return pager.page(
     rows,
     ({ decision }) => [decision.createdAt, decision.id],
-    ({ decision, moderator }) => ({ ...decisionFacts(decision), caseId: decision.caseId, moderator })
+    ({ decision, moderator }) => {
+      const { caseId, message, privateNote } = decision;
+      return { ...decisionFacts(decision), caseId, moderator, message, privateNote, note: message ?? privateNote };
+    }
   );
 }
 

@@ -17,7 +17,7 @@ import { notify } from '../notices/notify';
 import { refuseOwnShop } from './caseRows';
 import { namedListing } from './evidence';
 import { flaggerFor } from './flags';
-import { logDecision } from './log';
+import { logDecision, notesOf } from './log';
 
 const AWAITS_REVIEW = and(sql`${listings.state} = 'pending'`, isNull(listings.withdrawnAt), isNull(shops.suspendedAt));
 
@@ -61,7 +61,12 @@ export async function pendingListing(ctx: Context, moderatorId: string, id: stri
 
 type Decision = Parsed<'POST /moderation/listings/:id/decision', 'body'>;
 
-export const decideListing = (ctx: Context, moderatorId: string, id: string, { decision, version, note }: Decision): Promise<Listing> =>
+export const decideListing = (
+  ctx: Context,
+  moderatorId: string,
+  id: string,
+  { decision, version, ...written }: Decision
+): Promise<Listing> =>
   transaction(ctx, async tx => {
     const locked = await lockListing(tx, id);
     if (!locked.listing.submittedVersion) throw new Refusal('not_found');
@@ -69,12 +74,13 @@ export const decideListing = (ctx: Context, moderatorId: string, id: string, { d
     if (locked.listing.state !== 'pending' || locked.listing.withdrawnAt || locked.shop.suspendedAt) throw new Refusal('wrong_state');
     refuseStale(version, locked.listing.submittedVersion);
 
+    const notes = notesOf(written, decision);
     const { listing } =
       decision === 'approve'
         ? await publishRevision(tx, locked, version)
-        : await changeListing(tx, locked, { state: stateAfter(locked.listing, 'needs_fix'), modNote: note });
+        : await changeListing(tx, locked, { state: stateAfter(locked.listing, 'needs_fix'), modNote: notes.message });
     const decided = presentRevision(theRow(await selectListingViews(tx, listings.submittedVersion).where(eq(listings.id, id))));
-    await logDecision(tx, { ...namedListing(listing, decided), moderatorId, action: decision, note });
+    await logDecision(tx, { ...namedListing(listing, decided), ...notes, moderatorId, action: decision });
     await notify(tx, locked.shop.ownerId, {
       type: 'listing.state',
       id,

@@ -35,7 +35,7 @@ export const moderationArea: Area = {
     route('POST /moderation/cases/:id/decision', (ctx, { user, params, body }) => decideCase(ctx, user.id, params.id, body));
 
     route('GET /moderation/decisions', (ctx, { user, query }) => decisionLog(ctx, user.id, query));
-    route('POST /moderation/decisions/:id/reversal', (ctx, { user, params, body }) => reverseDecision(ctx, user.id, params.id, body.note));
+    route('POST /moderation/decisions/:id/reversal', (ctx, { user, params, body }) => reverseDecision(ctx, user.id, params.id, body));
 
     route('GET /moderation/shops', (ctx, { query }) => findShops(ctx, query));
     route('GET /moderation/shops/:id', (ctx, { params }) => shopRecordOf(ctx, params.id));

@@ -20,7 +20,7 @@ const isToldTo = (sellerId: string) => and(eq(shops.ownerId, sellerId), eq(decis
 
 /** `state` is the listing's, when the decision changed it. */
 export async function tellSeller(ctx: Context, { id, ownerId }: ShopRow, decision: DecisionRow, state?: ListingState): Promise<void> {
-  const { id: decisionId, targetId, title, action, note } = decision;
+  const { id: decisionId, targetId, title, action, message: note } = decision;
   const reason = decision.reason ?? undefined;
   await notify(
     ctx,

@@ -15,7 +15,7 @@ import { found, Refusal } from '../http/refusal';
 import { isShopOwner, presentShop, shopProfileColumns } from '../shops/queries';
 import { refuseOwnShop } from './caseRows';
 import { namedShop } from './evidence';
-import { logDecision } from './log';
+import { logDecision, notesOf } from './log';
 import { tellSeller } from './sellerDecisions';
 
 export async function shopRecordOf({ db }: Context, shopId: string): Promise<ShopRecord> {
@@ -57,7 +57,12 @@ export async function findShops({ db }: Context, { q, ...query }: Parsed<'GET /m
 
 type BadgeChange = Parsed<'PUT /moderation/shops/:id/badge', 'body'>;
 
-export const setBadge = (ctx: Context, moderatorId: string, shopId: string, { verified, name, note }: BadgeChange): Promise<ShopRecord> =>
+export const setBadge = (
+  ctx: Context,
+  moderatorId: string,
+  shopId: string,
+  { verified, name, ...notes }: BadgeChange
+): Promise<ShopRecord> =>
   transaction(ctx, async tx => {
     const rows = await tx.db
       .select(shopProfileColumns)
@@ -73,7 +78,8 @@ export const setBadge = (ctx: Context, moderatorId: string, shopId: string, { ve
     if (verified !== profile.shop.verified) {
       await tx.db.update(shops).set({ verified }).where(eq(shops.id, shopId));
       const action = verified ? 'verify' : 'unverify';
-      await tellSeller(tx, profile.shop, await logDecision(tx, { ...namedShop(profile), moderatorId, action, note, sellerTold: true }));
+      const decision = await logDecision(tx, { ...namedShop(profile), ...notesOf(notes, action), moderatorId, action, sellerTold: true });
+      await tellSeller(tx, profile.shop, decision);
       await signal(tx, 'catalogue', null);
     }
     return shopRecordOf(tx, shopId);

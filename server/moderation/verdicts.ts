@@ -1,5 +1,5 @@
 import type { Parsed } from '@marketplace/contract/api/index';
-import type { CaseFile, LoggedDecision } from '@marketplace/contract/api/moderation';
+import type { CaseFile, LoggedDecision, Notes } from '@marketplace/contract/api/moderation';
 import type { ListingState } from '@marketplace/contract/listingStates';
 import { isReversible, isSanction, outcomesFor, type CaseOutcome, type DecisionAction } from '@marketplace/contract/reporting';
 import { and, eq, type SQL } from 'drizzle-orm';
@@ -12,7 +12,7 @@ import { notify } from '../notices/notify';
 import { endTurn, isSeenReportOf, lockCase, refuseOwnShop, tallyOf } from './caseRows';
 import { caseFileOf } from './cases';
 import { namedShop, namedTargetOf, subjectOf } from './evidence';
-import { logDecision, readLog } from './log';
+import { logDecision, notesOf, readLog } from './log';
 import { reinstateShop, removeListing, restoreListing, suspendShop } from './sanctions';
 import { tellSeller } from './sellerDecisions';
 
@@ -24,7 +24,7 @@ interface Effect {
 }
 
 /** A sanction already in force is upheld, not given again, so each has one entry to answer and to reverse. */
-async function carryOut(ctx: Context, row: CaseRow, outcome: CaseOutcome, note: string | null): Promise<Effect> {
+async function carryOut(ctx: Context, row: CaseRow, outcome: CaseOutcome, message: string | null): Promise<Effect> {
   if (outcome === 'dismiss') return { action: row.answered ? 'uphold' : 'dismiss' };
   if (outcome === 'suspend') return { action: (await suspendShop(ctx, row.shopId)) ? 'suspend' : 'uphold' };
   // Asking again, after an answer and with no new report, would give the seller a second answer.
@@ -35,11 +35,11 @@ async function carryOut(ctx: Context, row: CaseRow, outcome: CaseOutcome, note: 
   const formerState = locked.listing.state;
   if (outcome === 'remove') {
     if (formerState === 'removed') return { action: 'uphold' };
-    await removeListing(ctx, locked, row.id, note);
+    await removeListing(ctx, locked, row.id, message);
     return { action: 'remove', formerState, state: 'removed' };
   }
   const state = formerState === 'needs_fix' ? formerState : stateAfter(locked.listing, 'needs_fix');
-  await changeListing(ctx, locked, { state, modNote: note });
+  await changeListing(ctx, locked, { state, modNote: message });
   return { action: correction, state };
 }
 
@@ -56,7 +56,8 @@ type Verdict = Parsed<'POST /moderation/cases/:id/decision', 'body'>;
 
 export const decideCase = (ctx: Context, moderatorId: string, caseId: string, verdict: Verdict): Promise<CaseFile> =>
   transaction(ctx, async tx => {
-    const { outcome, version, note, leaveNewer } = verdict;
+    const { outcome, version, leaveNewer } = verdict;
+    const notes = notesOf(verdict, outcome);
     const row = await lockCase(tx, caseId);
     const subject = await subjectOf(tx, row);
     refuseOwnShop(subject.shop, moderatorId);
@@ -67,21 +68,22 @@ export const decideCase = (ctx: Context, moderatorId: string, caseId: string, ve
 
     const isSeen = isSeenReportOf(caseId, version);
     const seen = await tallyOf(tx, row, isSeen);
-    const { action, formerState, state } = await carryOut(tx, row, outcome, note || null);
+    const { action, formerState, state } = await carryOut(tx, row, outcome, notes.message);
     // News of a dismissed report would change nothing for the seller, and set them guessing at who sent it.
     const sellerTold = isSanction(action) || row.answered;
     const target = outcome === 'suspend' ? namedShop(subject) : namedTargetOf(row);
-    const decision = await logDecision(tx, { ...target, moderatorId, caseId, action, reason: seen.reason, note, formerState, sellerTold });
+    const reason = outcome === 'dismiss' && sellerTold ? null : seen.reason;
+    const decision = await logDecision(tx, { ...target, ...notes, moderatorId, caseId, action, reason, formerState, sellerTold });
     if (sellerTold) await tellSeller(tx, subject.shop, decision, state);
     await settleReports(tx, isSeen, outcome, decision.id);
     await endTurn(tx, { ...row, answered: false, openedAt: null });
     return caseFileOf(tx, moderatorId, caseId);
   });
 
-export const reverseDecision = (ctx: Context, moderatorId: string, id: string, note: string): Promise<LoggedDecision> =>
+export const reverseDecision = (ctx: Context, moderatorId: string, id: string, notes: Notes): Promise<LoggedDecision> =>
   transaction(ctx, async tx => {
     const original = found((await tx.db.select().from(decisions).where(eq(decisions.id, id)))[0]);
-    const { shop } = await subjectOf(tx, { targetType: 'shop', targetId: original.shopId });
+    const { shop } = await subjectOf(tx, { targetType: 'shop', targetId: found(original.shopId) });
     refuseOwnShop(shop, moderatorId);
     if (!original.caseId || !isReversible(original.action)) throw new Refusal('wrong_state');
     const row = await lockCase(tx, original.caseId);
@@ -100,7 +102,7 @@ export const reverseDecision = (ctx: Context, moderatorId: string, id: string, n
       moderatorId,
       caseId: row.id,
       action: 'reverse',
-      note,
+      ...notesOf(notes, 'reverse'),
       sellerTold: true,
     });
     await tellSeller(tx, shop, reversal, state);

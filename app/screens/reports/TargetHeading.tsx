@@ -1,4 +1,4 @@
-import type { NamedTarget } from '@marketplace/contract/api/reports';
+import type { DecisionTarget } from '@marketplace/contract/api/reports';
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
@@ -11,13 +11,13 @@ import { RADIUS } from '../../utils/theme';
 const SIZE = 56;
 
 interface Props {
-  target: Pick<NamedTarget, 'targetType' | 'title' | 'pictureUrl'>;
+  target: Pick<DecisionTarget, 'targetType' | 'title' | 'pictureUrl'>;
   caption: string;
   /** Pills, under the caption. */
   children?: ReactNode;
 }
 
-/** The listing or shop that a report, a case or a decision is about. */
+/** What a report, a case or a decision is about. */
 export function TargetHeading({ target: { targetType, title, pictureUrl }, caption, children }: Props) {
   const styles = useStyles();
   return (

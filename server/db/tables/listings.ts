@@ -123,7 +123,12 @@ export const revisions = pgTable(
     /** Set once buyers could see this revision. */
     approvedAt: instant(),
   },
-  t => [primaryKey({ columns: [t.listingId, t.version] })]
+  t => [
+    primaryKey({ columns: [t.listingId, t.version] }),
+    index('revisions_photos')
+      .using('gin', sql`(content -> 'photos') jsonb_path_ops`)
+      .with({ fastupdate: 'off' }),
+  ]
 );
 export type RevisionRow = typeof revisions.$inferSelect;
 

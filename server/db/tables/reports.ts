@@ -1,11 +1,11 @@
 import type { Evidence } from '@marketplace/contract/api/moderation';
 import type { ListingState } from '@marketplace/contract/listingStates';
-import type { CaseOutcome, Dealing, DecisionAction, ReportReason, TargetType } from '@marketplace/contract/reporting';
+import type { CaseOutcome, Dealing, DecisionAction, DecisionTargetType, ReportReason, TargetType } from '@marketplace/contract/reporting';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { idColumn, instant, stamp } from '../columns';
 import { userColumn } from './accounts';
-import { shopColumn } from './shops';
+import { shopColumn, shops } from './shops';
 
 /** The title and picture are copies, so that a seller's edits cannot disguise an entry in a list. */
 const targetColumns = () => ({
@@ -52,9 +52,17 @@ export const decisions = pgTable(
     moderatorId: userColumn(),
     action: text().$type<DecisionAction>().notNull(),
     ...targetColumns(),
+    targetType: text().$type<DecisionTargetType>().notNull(),
+    /** Null for a decision about an account. */
+    shopId: text().references(() => shops.id),
     caseId: text().references(() => cases.id),
+    /** The suspension that brought this one with it. They are reversed together. */
+    causeId: text(),
     reason: text().$type<ReportReason>(),
-    note: text(),
+    /** Written for the person whom the decision is about. */
+    message: text(),
+    /** Only moderators read it, so it may name a reporter. */
+    privateNote: text(),
     sellerTold: boolean().notNull().default(false),
     answer: text(),
     /** What a removed listing returns to if the removal is reversed. */
@@ -62,7 +70,7 @@ export const decisions = pgTable(
     reversed: boolean().notNull().default(false),
     createdAt: stamp(),
   },
-  t => [index().on(t.createdAt, t.id), index().on(t.shopId, t.createdAt, t.id), index().on(t.caseId)]
+  t => [index().on(t.createdAt, t.id), index().on(t.shopId, t.createdAt, t.id), index().on(t.caseId), index().on(t.targetId)]
 );
 export type DecisionRow = typeof decisions.$inferSelect;
 
@@ -79,6 +87,8 @@ export const reports = pgTable(
     note: text(),
     dealing: text().$type<Dealing>().notNull(),
     evidence: jsonb().$type<Evidence>().notNull(),
+    /** The photos that the reporter may still open once they are taken down. */
+    photoKeys: text().array().notNull().default([]),
     /** The first version of the case to show the report as it now reads. */
     caseVersion: integer().notNull().default(0),
     /** Both null while the report is open. */

@@ -1,3 +1,4 @@
+import type { ReportReason } from '@marketplace/contract/reporting';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { idColumn, instant, stamp } from '../columns';
@@ -14,10 +15,13 @@ export const shops = pgTable(
     verified: boolean().notNull().default(false),
     sample: boolean().notNull().default(false),
     suspendedAt: instant(),
+    suspendedFor: text().$type<ReportReason>(),
     /** Its owner deleted their account. */
     closedAt: instant(),
     /** Kept while the closed shop can still be reported or judged, so that a late suspension holds against their number. */
     ownerNumberHash: text(),
+    /** The latest shop that was opened with its owner's number after it closed. */
+    successorId: text(),
     followerCount: integer().notNull().default(0),
     ratingSum: integer().notNull().default(0),
     ratingCount: integer().notNull().default(0),
@@ -27,6 +31,12 @@ export const shops = pgTable(
     index('shops_shut')
       .on(t.id)
       .where(sql`${t.suspendedAt} is not null or ${t.closedAt} is not null`),
+    index('shops_by_owner_number')
+      .on(t.ownerNumberHash)
+      .where(sql`${t.ownerNumberHash} is not null`),
+    index('shops_by_successor')
+      .on(t.successorId)
+      .where(sql`${t.successorId} is not null`),
   ]
 );
 export type ShopRow = typeof shops.$inferSelect;
@@ -37,7 +47,10 @@ export const shopColumn = () =>
     .references(() => shops.id);
 
 const userAndShop = (name: string) =>
-  pgTable(name, { userId: userColumn(), shopId: shopColumn(), createdAt: stamp() }, t => [primaryKey({ columns: [t.userId, t.shopId] })]);
+  pgTable(name, { userId: userColumn(), shopId: shopColumn(), createdAt: stamp() }, t => [
+    primaryKey({ columns: [t.userId, t.shopId] }),
+    index().on(t.shopId),
+  ]);
 
 export const follows = userAndShop('follows');
 export const blocks = userAndShop('blocks');
