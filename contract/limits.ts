@@ -8,6 +8,11 @@ export const LIMITS = {
   readsPerAddressPerMinute: 30_000,
   writesPerAddressPerMinute: 3000,
 
+  databaseSilenceSeconds: 5,
+  statementSeconds: 10,
+  jobStatementSeconds: 1800,
+  queriesWaiting: 1000,
+
   nameMin: 2,
   nameMax: 60,
   noteMax: 1000,
@@ -33,6 +38,12 @@ export const LIMITS = {
 
   photoBytes: 12 * 1024 * 1024,
   photoPixels: 64_000_000,
+  jpegPixels: 210_000_000,
+  avifPixels: 17_000_000,
+  decoderBytes: 340 * 1024 * 1024,
+  decoderSeconds: 10,
+  uploadsAtOnce: 100,
+  uploadsAtOncePerUser: 10,
   photoLongEdge: 1600,
   photosPerListing: 8,
   photosPerUserPerDay: 5000,
