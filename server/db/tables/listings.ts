@@ -137,10 +137,16 @@ export const favourites = pgTable('favourites', { userId: userColumn(), listingI
   index().on(t.listingId),
 ]);
 
-/** Every word ever published. A word is only ever shown once a visible listing is found with it. */
+/** Every word published since the search index was built. A word is only ever shown once a visible listing is found with it. */
 export const knownWords = pgTable(
   'known_words',
-  { stem: text().primaryKey(), spelling: text().notNull(), uses: integer().notNull() },
+  {
+    stem: text().primaryKey(),
+    spelling: text().notNull(),
+    uses: integer().notNull(),
+    /** The version of the search index under which `uses` was counted. Release 0.1.0 had none, and counts as 0. */
+    indexVersion: text().notNull().default('0'),
+  },
   t => [
     index('known_words_prefixes').on(t.stem.op('text_pattern_ops')),
     index('known_words_trigrams').using('gin', t.stem.op('gin_trgm_ops')).with({ fastupdate: 'off' }),

@@ -28,3 +28,13 @@ export const jobClaims = pgTable('job_claims', {
   name: text().primaryKey(),
   dueAt: instant().notNull(),
 });
+
+/** How far each background pass over stored rows has got; see http/backfills.ts. */
+export const backfills = pgTable('backfills', {
+  name: text().primaryKey(),
+  version: text().notNull(),
+  /** The id of the last row done. */
+  position: text().notNull().default(''),
+  rowsDone: integer().notNull().default(0),
+  finishedAt: instant(),
+});
