@@ -1,3 +1,4 @@
+import { serverNow } from './clock';
 import type { Currency } from './money';
 
 export const LEDGER_METHODS = ['cash', 'mobile_money'] as const;
@@ -27,5 +28,5 @@ const [WEST_OFFSET_MS, EAST_OFFSET_MS] = [HOUR_MS, 2 * HOUR_MS];
 const dayNumber = (wallClock: number) => Math.floor(wallClock / (24 * HOUR_MS));
 
 /** Books are kept by the day, and a day begins in Lubumbashi (UTC+2) an hour before it does in Kinshasa (UTC+1). */
-export const hasDayBegun = (instant: number, now: number = Date.now()): boolean =>
+export const hasDayBegun = (instant: number, now: number = serverNow()): boolean =>
   dayNumber(instant + WEST_OFFSET_MS) <= dayNumber(now + EAST_OFFSET_MS);

@@ -34,3 +34,14 @@ test('a discount lasts until its end, when the old price is the price again', ()
 test.each([null, 700, 800])('an old price of %s is no discount on 800', oldPriceMinor => {
   expect(priceNow({ priceMinor: 800, oldPriceMinor })).toEqual({ priceMinor: 800, discount: null });
 });
+
+test.each([
+  [99_900, undefined],
+  [99_501, undefined],
+  [99_500, 1],
+  [501, 99],
+  [1, 99],
+])('%i that was 100,000 shows a discount of %s', (price, percent) => {
+  const { priceMinor, discount } = priceNow({ priceMinor: price * 100, oldPriceMinor: 10_000_000 });
+  expect([priceMinor, discount?.percent]).toEqual([price * 100, percent]);
+});

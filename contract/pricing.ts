@@ -1,3 +1,5 @@
+import { serverNow } from './clock';
+
 export interface Offer {
   priceMinor: number;
   oldPriceMinor?: number | null;
@@ -13,12 +15,16 @@ export interface PriceNow {
 export const discountPercent = (oldMinor: number, minor: number): number =>
   Math.floor(((oldMinor - minor) * 200 + oldMinor) / (oldMinor * 2));
 
-/** What an item costs at `now`. Once a discount has ended, the old price is the price again. */
-export function priceNow({ priceMinor, oldPriceMinor, discountEndsAt }: Offer, now: number = Date.now()): PriceNow {
+/** "−100%" would say that the item is free. */
+const HIGHEST_PERCENT = 99;
+
+/** What an item costs at `now`. Once a discount has ended, the old price is the price again. One that rounds to 0% is no deal. */
+export function priceNow({ priceMinor, oldPriceMinor, discountEndsAt }: Offer, now: number = serverNow()): PriceNow {
   if (!oldPriceMinor || oldPriceMinor <= priceMinor) return { priceMinor, discount: null };
   const endsAt = discountEndsAt ? new Date(discountEndsAt).getTime() : null;
   if (endsAt !== null && endsAt <= now) return { priceMinor: oldPriceMinor, discount: null };
-  return { priceMinor, discount: { oldPriceMinor, percent: discountPercent(oldPriceMinor, priceMinor), endsAt } };
+  const percent = Math.min(discountPercent(oldPriceMinor, priceMinor), HIGHEST_PERCENT);
+  return { priceMinor, discount: percent > 0 ? { oldPriceMinor, percent, endsAt } : null };
 }
 
 export const discountBadge = (percent: number): string => `−${percent}%`;

@@ -20,6 +20,7 @@ test.each([
 
 test('leaves out an item whose discount ends later, or whose price would not move or would vanish', () => {
   expect(promote({ priceMinor: 800_000, oldPriceMinor: 1_000_000, discountEndsAt: day(6) })).toEqual({ problem: 'discount_ends_later' });
+  expect(promote({ priceMinor: 999_900, oldPriceMinor: 1_000_000, discountEndsAt: day(6) })).toEqual({ problem: 'discount_ends_later' });
   expect(promote({ priceMinor: 1000 }, 1)).toEqual({ problem: 'too_small' });
   expect(promote({ priceMinor: 100 }, 90)).toEqual({ problem: 'too_small' });
 });

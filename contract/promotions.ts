@@ -1,3 +1,4 @@
+import { serverNow } from './clock';
 import { SMALLEST_MINOR, type Currency } from './money';
 import { priceNow, type Offer } from './pricing';
 
@@ -20,10 +21,10 @@ export interface PromotedOffer {
 export function promotedOffer(
   own: Offer & { currency: Currency },
   { percent, endsAt }: PromotionTerms,
-  now: number = Date.now()
+  now: number = serverNow()
 ): { offer: PromotedOffer } | { problem: 'discount_ends_later' | 'too_small' } {
   const afterwards = priceNow(own, endsAt.getTime());
-  if (afterwards.discount?.endsAt) return { problem: 'discount_ends_later' };
+  if (afterwards.priceMinor !== priceNow(own, Infinity).priceMinor) return { problem: 'discount_ends_later' };
 
   const today = priceNow(own, now).priceMinor;
   const step = SMALLEST_MINOR[own.currency];

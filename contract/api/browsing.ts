@@ -69,6 +69,8 @@ export const browsingEndpoints = {
       correctedTo: z.string().optional(),
       /** Set when the query is the reference of the one listing given. */
       byReference: z.literal(true).optional(),
+      /** The rate at which dollars were compared with francs, for a sort or a filter by price. */
+      cdfPerUsd: z.number().optional(),
     }),
   },
   'GET /search/facets': { summary: 'How many listings each filter option gives', access: 'public', query: searchFilters, reply: facets },

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { findCity } from '../cities';
+import { serverNow } from '../clock';
 import type { FieldProblem } from '../errors';
 import { LIMITS } from '../limits';
 import { amountProblem, CURRENCY_IDS, MAX_MINOR, type Currency } from '../money';
@@ -42,7 +43,7 @@ export const byListingId = z.object({ id: listingId });
 
 export const version = z.int32().min(1);
 export const instant = z.iso.datetime({ offset: true }).refine(text => /^2\d{3}/.test(text), problem('invalid'));
-export const futureInstant = instant.refine(text => Date.parse(text) > Date.now(), problem('in_the_past'));
+export const futureInstant = instant.refine(text => Date.parse(text) > serverNow(), problem('in_the_past'));
 export const currency = z.enum(CURRENCY_IDS);
 export const minor = z.int().min(0).max(MAX_MINOR.CDF, problem('amount_too_large'));
 export const city = readAs(typed => findCity(typed)?.id, 'unknown_value');

@@ -4,12 +4,13 @@ import { listings } from '../db/tables/listings';
 
 const { priceMinor, oldPriceMinor, discountEndsAt } = listings;
 
-/** The contract's `priceNow`, for filters and sorting. A property test holds the two together. */
+/** The contract's `priceNow`, for filters and sorting. offers.test.ts holds the two together. */
 export const priceNowSql =
   sql`(case when ${oldPriceMinor} > ${priceMinor} and ${discountEndsAt} <= now() then ${oldPriceMinor} else ${priceMinor} end)`.mapWith(
     Number
   );
-export const isDiscountedSql = sql<boolean>`(${oldPriceMinor} > ${priceMinor} and (${discountEndsAt} is null or ${discountEndsAt} > now()))`;
+/** A discount of under half a percent, one part in 200, rounds to 0% and is no deal. */
+export const isDiscountedSql = sql<boolean>`((${oldPriceMinor} - ${priceMinor}) * 200 >= ${oldPriceMinor} and (${discountEndsAt} is null or ${discountEndsAt} > now()))`;
 
 /** The price fields as buyers get them: a discount that has ended is gone. */
 export function offerNow(offer: Offer): { priceMinor: number; oldPriceMinor?: number; discountEndsAt?: string } {

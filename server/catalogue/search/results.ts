@@ -53,6 +53,7 @@ export async function searchListings(db: Db, viewerId: string | null, query: Sea
   // The listing that a reference names may yet appear, whatever its words and the filters.
   const concernOf = (terms: Need[]) => (findReference(q) ? [] : chosen(choices, terms).match);
   const narrowed = { discounted, prices: priceRanges(query, cdfPerUsd) };
+  const byPrice = (narrowed.prices || sort === 'price_asc' || sort === 'price_desc') && { cdfPerUsd };
   for (const [reader, read] of READERS.entries()) {
     const reading = from && reader !== firstReader ? undefined : await read(db, viewerId, q);
     if (!reading) continue;
@@ -68,7 +69,7 @@ export async function searchListings(db: Db, viewerId: string | null, query: Sea
           ];
     const stages = sort === 'relevance' && terms.length > 0 ? titlesFirst : [selection];
     const page = await stagedPage(db, { viewerId, stages, order: orderOf(query, cdfPerUsd), from, limit, memo: [reader, cdfPerUsd ?? 0] });
-    const body = { items: page.items, nextCursor: page.nextCursor, correctedTo: reading.correctedTo };
+    const body = { items: page.items, nextCursor: page.nextCursor, correctedTo: reading.correctedTo, ...byPrice };
     if (page.items.length > 0) return { body, concern: concernOf(reader === 0 ? reading.terms : []) };
   }
   return { body: { items: [], nextCursor: null }, concern: concernOf([]) };
