@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { LANGUAGES } from './language';
-import { amountProblem, CURRENCY_IDS, MAX_MINOR, priceText, readAmount, SMALLEST_MINOR, writeAmount } from './money';
+import { amountProblem, CURRENCY_IDS, MAX_MINOR, priceText, readAmount, readSign, SMALLEST_MINOR, writeAmount } from './money';
 import { TYPED_PRICES } from './testing/typedPrices';
 
 fc.configureGlobal({ seed: 243, numRuns: 1000 });
@@ -33,11 +33,23 @@ test('a sign between dollars and cents is not dropped to make a hundredfold pric
   expect(readAmount('12$50', 'USD')).toEqual({ problem: 'amount_unreadable' });
 });
 
+test.each([
+  ['25$', { currency: 'USD', figure: '25' }],
+  ['US$ 12.50', { currency: 'USD', figure: '12.50' }],
+  ['15 000 FC', { currency: 'CDF', figure: '15 000' }],
+  ['150 Mille frs', { currency: 'CDF', figure: '150 Mille' }],
+  ['25', undefined],
+  ['$', undefined],
+  ['prix neuf', undefined],
+  ['$25 FC', undefined],
+])('the sign in "%s" gives %j', (typed, sign) => expect(readSign(typed)).toEqual(sign));
+
 test('what the editor or a card shows reads back as the same amount', () => {
   fc.assert(
     fc.property(amounts, fc.constantFrom(...LANGUAGES), ({ minor, currency }, language) => {
       expect(readAmount(writeAmount(minor, language), currency)).toEqual({ minor });
       expect(readAmount(priceText(minor, currency, language), currency)).toEqual({ minor });
+      expect(readSign(priceText(minor, currency, language))?.currency).toBe(currency);
     })
   );
 });

@@ -18,29 +18,58 @@ export function amountProblem(minor: number, currency: Currency): AmountProblem 
   return minor % SMALLEST_MINOR[currency] === 0 ? null : 'amount_whole_francs';
 }
 
-const SIGNS: Record<Currency, RegExp> = { CDF: /cdf|francs?|fc|f$/, USD: /usd|dollars?|(?:us)?\$(?:us)?/ };
-// Whole part, either plain or in threes around one separator; then decimals after a different one; then "k".
-const AMOUNT = /^(\d+|[1-9]\d{0,2}([ .,'’])\d{3}(?:\2\d{3})*)(?:([.,])(\d{1,2}))? ?(k)?$/;
+export const otherCurrency = (currency: Currency): Currency => (currency === 'CDF' ? 'USD' : 'CDF');
 
-/** Reads a price as people type it: "25 000 FC", "25.000", "2,5k", "$12.50". */
-export function readAmount(typed: string, currency: Currency): { minor: number } | { problem: AmountProblem } {
-  const text = typed
+const SIGNS: Record<Currency, RegExp> = {
+  CDF: /cdf|(?:de )?francs?(?: congolais)?|f(?:rc?s?|\.?c)?\.?(?![a-z])/i,
+  USD: /usd|(?:de |us )?dol(?:l?ar)?s?(?: us| am[eé]ricains?)?|(?:us ?)?\$(?: ?us)?/i,
+};
+// Whole part, either plain or in threes around one separator; then decimals after a different one; then a word for thousands.
+const FIGURE = /^(\d+|[1-9]\d{0,2}([ .,'’])\d{3}(?:\2\d{3})*)(?:([.,])(\d{1,2}))? ?(k|mil|milles?|thousand)?$/;
+// No groups of three: "1,250 million" could be one million and a quarter, or a thousand times that.
+const MILLIONS = /^(\d{1,5})(?:[.,](\d{1,2}))? ?millions?$/;
+// "1 million 200 mille", "15 mille 500". Not "1 million 200", which is said for 1,200,000.
+const IN_PARTS = /^(?:(\d{1,4}) ?millions? )?(?:(\d{1,3}) ?)?mille(?: ?(\d{3}))?$/;
+
+const hundredths = (whole: string, decimals = '') => Number(whole.replace(/\D/g, '') + decimals.padEnd(2, '0'));
+
+function readFigure(text: string): number | undefined {
+  const [, whole, groupMark, decimalMark, decimals, inThousands] = FIGURE.exec(text) ?? [];
+  if (whole) return groupMark && groupMark === decimalMark ? undefined : hundredths(whole, decimals) * (inThousands ? 1000 : 1);
+  const [, wholeMillions, fraction] = MILLIONS.exec(text) ?? [];
+  if (wholeMillions) return hundredths(wholeMillions, fraction) * 1e6;
+  const [isInParts, millions = 0, thousands = 1, units = 0] = IN_PARTS.exec(text) ?? [];
+  return isInParts ? (Number(millions) * 1e6 + Number(thousands) * 1000 + Number(units)) * 100 : undefined;
+}
+
+const tidied = (typed: string) =>
+  typed
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .replace(/\s+/g, ' ')
-    .trim()
-    .toLowerCase();
+    .trim();
+
+/** Reads a price as people type it: "25 000 FC", "25.000", "15000frs", "2,5k", "150 mille", "$12.50". */
+export function readAmount(typed: string, currency: Currency): { minor: number } | { problem: AmountProblem } {
+  const text = tidied(typed).toLowerCase();
   if (!text) return { problem: 'required' };
-  if (SIGNS[currency === 'CDF' ? 'USD' : 'CDF'].test(text)) return { problem: 'amount_currency' };
+  if (SIGNS[otherCurrency(currency)].test(text)) return { problem: 'amount_currency' };
 
   // A sign goes before or after the figure: taking it out of "12$50" would read 1,250 dollars.
   const [figure = '', ...rest] = text.split(SIGNS[currency]).filter(Boolean);
-  const [, whole, groupMark, decimalMark, decimals = '', thousands] = AMOUNT.exec(figure.trim()) ?? [];
-  if (!whole || rest.length > 0 || (groupMark && groupMark === decimalMark)) return { problem: 'amount_unreadable' };
-
-  const minor = Number(whole.replace(/\D/g, '') + decimals.padEnd(2, '0')) * (thousands ? 1000 : 1);
+  const minor = rest.length === 0 ? readFigure(figure.trim()) : undefined;
+  if (minor === undefined) return { problem: 'amount_unreadable' };
   const problem = amountProblem(minor, currency);
   return problem ? { problem } : { minor };
+}
+
+/** For a figure typed with its sign, as "25$" or "15 000 FC": the currency that it names, and the figure alone. */
+export function readSign(typed: string): { currency: Currency; figure: string } | undefined {
+  for (const currency of CURRENCY_IDS) {
+    const parts = tidied(typed).split(SIGNS[currency]);
+    const [figure = '', ...rest] = parts.filter(Boolean).map(part => part.trim());
+    if (parts.length > 1 && rest.length === 0 && readFigure(figure.toLowerCase()) !== undefined) return { currency, figure };
+  }
 }
 
 const NO_BREAK_SPACE = '\u00A0';
@@ -62,3 +91,9 @@ export function priceText(minor: number, currency: Currency, language: Language)
 /** For comparing and for the "≈" hint only: nobody is ever charged a converted amount. */
 export const inFrancs = (minor: number, currency: Currency, cdfPerUsd: number): number =>
   currency === 'CDF' ? minor : Math.round((minor * cdfPerUsd) / 100) * 100;
+
+/** The same in either direction, and never less than the other currency's smallest amount. */
+export const inOtherCurrency = (minor: number, currency: Currency, cdfPerUsd: number): number =>
+  currency === 'USD'
+    ? Math.max(inFrancs(minor, currency, cdfPerUsd), SMALLEST_MINOR.CDF)
+    : Math.max(Math.round(minor / cdfPerUsd), SMALLEST_MINOR.USD);
