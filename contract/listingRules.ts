@@ -4,6 +4,7 @@ import { brandName } from './catalogue/brands';
 import { CATALOGUE } from './catalogue/table';
 import { findCommune } from './cities';
 import type { FieldProblems } from './errors';
+import { label, type Language } from './language';
 import { LIMITS } from './limits';
 import { amountProblem } from './money';
 import { characterCount, shorten } from './text';
@@ -29,6 +30,9 @@ export const BLANK_LISTING: ListingContent = {
   photos: [],
 };
 
+/** All in the listing's one currency. */
+export const AMOUNT_FIELDS = ['priceMinor', 'oldPriceMinor', 'deliveryFeeMinor'] as const;
+
 type Wording = Omit<ListingContent, 'photos'>;
 
 /**
@@ -52,7 +56,7 @@ export function settleListing<Content extends Wording>(draft: Content): { conten
     discountEndsAt: draft.discountEndsAt && new Date(draft.discountEndsAt).toISOString(),
     deliveryFeeMinor: draft.deliveryMode === 'paid' ? draft.deliveryFeeMinor : 0,
   };
-  for (const field of ['priceMinor', 'oldPriceMinor', 'deliveryFeeMinor'] as const) {
+  for (const field of AMOUNT_FIELDS) {
     const amount = content[field];
     const problem = amount && amountProblem(amount, content.currency);
     if (problem) problems[field] = problem;
@@ -60,16 +64,23 @@ export function settleListing<Content extends Wording>(draft: Content): { conten
   return { content, problems };
 }
 
-/** What still keeps a draft from being submitted. */
-export function submitProblems(draft: Wording & { photos: unknown[]; stock: number }): FieldProblems {
+/** What still keeps a draft from being submitted. The correction of a listing that `staysSold` needs no stock. */
+export function submitProblems(draft: Wording & { photos: unknown[]; stock: number }, staysSold = false): FieldProblems {
   const problems: FieldProblems = {};
   if (draft.photos.length === 0) problems.photos = 'required';
   if (characterCount(draft.title) < LIMITS.titleMin) problems.title = draft.title ? 'too_short' : 'required';
   if (!draft.category) problems.category = 'required';
   if (!draft.priceMinor) problems.priceMinor = draft.priceMinor === 0 ? 'amount_zero' : 'required';
-  if (draft.stock < 1) problems.stock = 'too_small';
+  if (draft.stock < 1 && !staysSold) problems.stock = 'too_small';
   if (!draft.city) problems.city = 'required';
   return problems;
 }
 
-export const copyTitle = (title: string, prefix: string): string => shorten(`${prefix} ${title}`.trim(), LIMITS.titleMax);
+const COPY_PREFIX = label('Copie de', 'Copy of');
+const COPY_PREFIXES = new RegExp(`^(?:(?:${Object.values(COPY_PREFIX).join('|')})(?: |$))+`);
+
+export const copyTitle = (title: string, language: Language): string =>
+  shorten(`${COPY_PREFIX[language]} ${title}`.trim(), LIMITS.titleMax);
+
+/** The words that duplicating put before a title, once for each copy, or '' if there are none. */
+export const copyPrefixOf = (title: string): string => COPY_PREFIXES.exec(title)?.[0].trim() ?? '';

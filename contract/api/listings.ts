@@ -55,6 +55,12 @@ export const listing = listingContent.extend({
   taps: z.object({ call: z.int(), whatsapp: z.int() }).optional(),
   /** For the owner only: the working copy is newer than the last submission. */
   hasUnsubmittedChanges: z.boolean().optional(),
+  /** For the owner only: what orders have taken from the stock and not given back. */
+  unitsSold: z.int().optional(),
+  /** For the owner only: it was sold before it was sent for correction, and approval will not put it on sale. */
+  staysSold: z.boolean().optional(),
+  /** In the working copy only: the running promotion, which applies to whatever price is approved. */
+  promotion: z.object({ percent: z.int(), endsAt: z.string() }).optional(),
 });
 export type Listing = z.output<typeof listing>;
 
@@ -67,7 +73,11 @@ export const listingDefaults = listingContent.pick({
 });
 export type ListingDefaults = z.output<typeof listingDefaults>;
 
-const change = listingFields.extend({ version: version.optional() });
+const change = listingFields.extend({
+  version: version.optional(),
+  /** The listing's `unitsSold` when `stock` was counted; by default, now. What sells after that is taken off the count. */
+  unitsSold: z.int32().min(0).optional(),
+});
 const atVersion = z.object({ version: version.optional() });
 const ownerCall = { access: 'user', params: byListingId, reply: listing } as const;
 

@@ -8,7 +8,7 @@ import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { asPublished } from '../catalogue/cards';
 import { lockOwnListing } from '../catalogue/listingRows';
 import { isPromotionOfListing, isRunning } from '../catalogue/promotedOffers';
-import { shiftStock } from '../catalogue/stock';
+import { recountStock } from '../catalogue/stock';
 import { promotedListings, promotions } from '../db/tables/business';
 import { listings, type ListingRow } from '../db/tables/listings';
 import type { Context } from '../http/context';
@@ -64,7 +64,7 @@ export async function countStock(
   const locked = await lockOwnListing(ctx, userId, listingId);
   if (!locked.listing.publishedAt || locked.listing.state === 'removed') throw new Refusal('wrong_state');
   const corrected = Math.min(Math.max(0, locked.listing.stock + stock - seenStock), LIMITS.stockMax);
-  const { listing } = await shiftStock(ctx, locked, corrected - locked.listing.stock);
+  const { listing } = await recountStock(ctx, locked, corrected);
   await markStale(ctx, userId, '/me/stock');
   return listing;
 }

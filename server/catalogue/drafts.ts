@@ -1,6 +1,6 @@
 import type { ListingContent, ListingFields } from '@marketplace/contract/api/listingFields';
-import { label, type Language } from '@marketplace/contract/language';
-import { BLANK_LISTING, copyTitle, settleListing } from '@marketplace/contract/listingRules';
+import type { Language } from '@marketplace/contract/language';
+import { AMOUNT_FIELDS, BLANK_LISTING, copyTitle, settleListing } from '@marketplace/contract/listingRules';
 import { REFERENCE_ALPHABET, REFERENCE_LENGTH } from '@marketplace/contract/references';
 import { eq, max } from 'drizzle-orm';
 import { randomText } from '../db/columns';
@@ -12,12 +12,10 @@ import { markStale } from '../notices/notify';
 import { ownShop } from '../shops/queries';
 import { isRevision, lockOwnListing, revisionOf, stateAfter, stockWith, type LockedListing } from './listingRows';
 
-export type ListingChange = ListingFields & { version?: number };
-
-const COPY_PREFIX = label('Copie de', 'Copy of');
+export type ListingChange = ListingFields & { version?: number; unitsSold?: number };
 
 async function withChange(ctx: Context, userId: string, base: ListingContent, change: ListingChange): Promise<ListingContent> {
-  const { photos, stock: _stock, version: _version, ...wording } = change;
+  const { photos, stock: _stock, version: _version, unitsSold: _unitsSold, ...wording } = change;
   const attached = photos
     ? await ownPhotos(
         ctx,
@@ -27,6 +25,10 @@ async function withChange(ctx: Context, userId: string, base: ListingContent, ch
       )
     : base.photos;
   const { content, problems } = settleListing({ ...base, ...wording, photos: attached });
+  // Kept as they are, 5,000 francs would become 5,000 dollars.
+  for (const field of AMOUNT_FIELDS) {
+    if (content.currency !== base.currency && content[field] && !(field in change)) problems[field] = 'amount_currency';
+  }
   // A kind, attribute or commune left over from the former category or city is dropped; one sent now is refused.
   const isLeftOver = (path: string) => /^(kind|attributes|commune)/.test(path) && !(path.replace(/\..*/, '') in change);
   refuseProblems(Object.fromEntries(Object.entries(problems).filter(([path]) => !isLeftOver(path))));
@@ -69,7 +71,7 @@ export const saveDraft = (ctx: Context, userId: string, id: string, change: List
     const next = {
       version: await nextVersion(tx, id),
       content: await withChange(tx, userId, working.content, change),
-      stock: change.stock,
+      ...(change.stock !== undefined && { stock: change.stock, unitsSold: change.unitsSold ?? listing.unitsSold }),
     };
     if (working.submittedAt) await tx.db.insert(revisions).values({ listingId: id, ...next });
     else await tx.db.update(revisions).set(next).where(isRevision(id, working.version));
@@ -94,6 +96,6 @@ export const duplicateListing = (ctx: Context, userId: string, id: string, langu
   transaction(ctx, async tx => {
     const { listing } = await lockOwnListing(tx, userId, id);
     const working = await revisionOf(tx, id, listing.workingVersion);
-    const title = copyTitle(working.content.title, COPY_PREFIX[language]);
+    const title = copyTitle(working.content.title, language);
     return createListing(tx, userId, { ...working.content, title, stock: Math.max(stockWith(listing, working), 1) });
   });

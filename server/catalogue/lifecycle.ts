@@ -6,7 +6,7 @@ import { refuseProblems, refuseStale } from '../http/refusal';
 import { markStale } from '../notices/notify';
 import { refuseSuspended } from '../shops/queries';
 import { saveDraft, type ListingChange } from './drafts';
-import { changeListing, isRevision, lockOwnListing, revisionOf, stateAfter, stockWith, type LockedListing } from './listingRows';
+import { changeListing, isRevision, lockOwnListing, revisionOf, stateAfter, staysSold, stockWith, type LockedListing } from './listingRows';
 
 async function sendToReview(ctx: Context, locked: LockedListing): Promise<void> {
   const { listing, shop } = locked;
@@ -17,10 +17,12 @@ async function sendToReview(ctx: Context, locked: LockedListing): Promise<void> 
   if (working.submittedAt && listing.state !== 'needs_fix') return;
 
   const stock = stockWith(listing, working);
-  refuseProblems(submitProblems({ ...working.content, stock }));
+  const isSold = staysSold(listing, stock);
+  refuseProblems(submitProblems({ ...working.content, stock }, isSold));
   const submittedAt = new Date();
   if (!working.submittedAt) await ctx.db.update(revisions).set({ submittedAt }).where(isRevision(listing.id, working.version));
-  await changeListing(ctx, locked, { state, stock, submittedAt, submittedVersion: working.version, modNote: null, soldOut: false });
+  const forSale = !isSold && { soldOut: false, markedSold: false };
+  await changeListing(ctx, locked, { state, stock, submittedAt, submittedVersion: working.version, modNote: null, ...forSale });
 }
 
 export const submitListing = (ctx: Context, userId: string, id: string, version?: number): Promise<void> =>
@@ -40,7 +42,7 @@ export const editListing = (ctx: Context, userId: string, id: string, change: Li
 export const markSold = (ctx: Context, userId: string, id: string): Promise<void> =>
   transaction(ctx, async tx => {
     const locked = await lockOwnListing(tx, userId, id);
-    await changeListing(tx, locked, { state: stateAfter(locked.listing, 'sell'), soldOut: false });
+    await changeListing(tx, locked, { state: stateAfter(locked.listing, 'sell'), soldOut: false, markedSold: true });
   });
 
 export const undoSold = (ctx: Context, userId: string, id: string): Promise<void> =>
@@ -49,7 +51,7 @@ export const undoSold = (ctx: Context, userId: string, id: string): Promise<void
     const state = stateAfter(locked.listing, 'relist');
     refuseSuspended(locked.shop);
     if (locked.listing.stock < 1) refuseProblems({ stock: 'too_small' });
-    await changeListing(tx, locked, { state });
+    await changeListing(tx, locked, { state, markedSold: false });
   });
 
 /** What was never submitted is deleted. Anything else is only hidden, since orders and reports may point at it. */

@@ -1,3 +1,4 @@
+import { LIMITS } from '@marketplace/contract/limits';
 import { isPublicState, listingStateAfter, type ListingAction, type ListingState } from '@marketplace/contract/listingStates';
 import { and, eq } from 'drizzle-orm';
 import { theRow } from '../db/database';
@@ -58,6 +59,12 @@ export async function revisionOf(ctx: Context, listingId: string, version: numbe
   return theRow(await ctx.db.select().from(revisions).where(isRevision(listingId, version)));
 }
 
-/** The count typed into an unsubmitted revision, or else the listing's own. */
-export const stockWith = (listing: Pick<ListingRow, 'stock'>, revision: RevisionRow): number =>
-  (revision.submittedAt ? null : revision.stock) ?? listing.stock;
+/** The count typed into an unsubmitted revision less what has sold since, or else the listing's own. */
+export function stockWith(listing: Pick<ListingRow, 'stock' | 'unitsSold'>, revision: RevisionRow): number {
+  if (revision.submittedAt || revision.stock === null) return listing.stock;
+  return Math.min(Math.max(0, revision.stock - (listing.unitsSold - revision.unitsSold)), LIMITS.stockMax);
+}
+
+/** Correcting a sold listing does not put it on sale. Submitting one unasked does, as does new `stock` for one that ran out. */
+export const staysSold = ({ state, markedSold, soldOut }: Pick<ListingRow, 'state' | 'markedSold' | 'soldOut'>, stock: number): boolean =>
+  (state === 'needs_fix' || state === 'pending') && (markedSold || (soldOut && stock === 0));

@@ -9,8 +9,9 @@ import type { Context } from '../http/context';
 import { found } from '../http/refusal';
 import { isShopOwner, presentShop, ratingOf, shopProfileColumns, type ShopProfileRow } from '../shops/queries';
 import { asPublished, isListingShop } from './cards';
-import { stockWith } from './listingRows';
+import { staysSold, stockWith } from './listingRows';
 import { offerNow } from './offers';
+import { promotionOf } from './promotedOffers';
 import { visibleTo } from './visibility';
 
 /** The revision that a listing's state is about. */
@@ -58,11 +59,13 @@ export function presentRevision(view: ListingView): Listing {
   });
 }
 
-const ownerFields = ({ listing }: ListingView) => ({
+const ownerFields = ({ listing, revision }: ListingView) => ({
   modNote: listing.modNote,
   draftVersion: listing.workingVersion,
   hasUnsubmittedChanges: listing.workingVersion > (listing.submittedVersion ?? Infinity),
   taps: { call: listing.callTaps, whatsapp: listing.whatsappTaps },
+  unitsSold: listing.unitsSold,
+  staysSold: staysSold(listing, stockWith(listing, revision)),
 });
 
 /** A published listing carries today's price, which a promotion may have changed since its revision. */
@@ -88,5 +91,6 @@ export async function listingSeenBy(ctx: Context, viewerId: string | null, id: s
 
 export async function workingCopy(ctx: Context, userId: string, id: string): Promise<Listing> {
   const view = found((await selectListingViews(ctx, listings.workingVersion).where(and(eq(listings.id, id), ownedBy(userId))))[0]);
-  return { ...presentRevision(view), ...ownerFields(view) };
+  const terms = await promotionOf(ctx, id);
+  return { ...presentRevision(view), ...ownerFields(view), promotion: terms && { ...terms, endsAt: terms.endsAt.toISOString() } };
 }

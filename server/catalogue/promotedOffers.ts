@@ -21,17 +21,21 @@ export const ownOffer = ({ priceMinor, oldPriceMinor, discountEndsAt }: ListingC
 export const underPromotion = (content: ListingContent, terms: PromotionTerms) =>
   promotedOffer({ ...content, priceMinor: content.priceMinor as number }, terms);
 
-/** A running promotion applies to a newly approved revision too. A revision that cannot take it leaves the promotion. */
-export async function offerOnApproval(ctx: Context, listingId: string, content: ListingContent): Promise<OfferColumns> {
-  const isListing = eq(promotedListings.listingId, listingId);
+export async function promotionOf(ctx: Context, listingId: string): Promise<PromotionTerms | undefined> {
   const [terms] = await ctx.db
     .select({ percent: promotions.percent, endsAt: promotions.endsAt })
     .from(promotedListings)
     .innerJoin(promotions, isPromotionOfListing)
-    .where(and(isListing, isRunning()));
+    .where(and(eq(promotedListings.listingId, listingId), isRunning()));
+  return terms;
+}
+
+/** A running promotion applies to a newly approved revision too. A revision that cannot take it leaves the promotion. */
+export async function offerOnApproval(ctx: Context, listingId: string, content: ListingContent): Promise<OfferColumns> {
+  const terms = await promotionOf(ctx, listingId);
   if (!terms) return ownOffer(content);
   const result = underPromotion(content, terms);
   if ('offer' in result) return result.offer;
-  await ctx.db.delete(promotedListings).where(isListing);
+  await ctx.db.delete(promotedListings).where(eq(promotedListings.listingId, listingId));
   return ownOffer(content);
 }

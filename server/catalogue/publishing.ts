@@ -30,11 +30,11 @@ export async function publishRevision(ctx: Context, locked: LockedListing, versi
   const { content } = theRow(await ctx.db.update(revisions).set({ approvedAt: now }).where(isRevision(listing.id, version)).returning());
   await rememberWords(ctx.db, [content]);
   // A payment begun before the edit may have taken the last unit meanwhile.
-  const soldOut = listing.stock < 1;
+  const soldOut = listing.stock < 1 && !listing.markedSold;
   return changeListing(ctx, locked, {
     ...publishedColumns(content),
     ...(await offerOnApproval(ctx, listing.id, content)),
-    state: soldOut ? 'sold' : approvedState,
+    state: soldOut || listing.markedSold ? 'sold' : approvedState,
     soldOut,
     modNote: null,
     publishedVersion: version,
