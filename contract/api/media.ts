@@ -15,7 +15,7 @@ export type Photo = z.output<typeof photo>;
 export const mediaEndpoints = {
   'POST /media': { summary: 'Upload a picture as the multipart field `file`', access: 'user', reply: photo, creates: true },
   'GET /media/:key/:size': {
-    summary: 'A picture at one of its sizes',
+    summary: 'A picture at one of its sizes; one that was taken down needs the token of someone who may still see it',
     access: 'public',
     params: z.object({ key: id, size: z.enum(PHOTO_SIZES) }),
   },

@@ -8,6 +8,9 @@ type Viewer = string | SQLWrapper | null;
 // Not `not exists`, which becomes a join that the planner expects to leave one row, and so sorts instead of walking an index.
 const none = (rows: SQL): SQL => sql`exists (${rows}) is false`;
 
+export const isOpenReportBy = (viewerId: string | SQLWrapper): SQL =>
+  sql`${reports.reporterId} = ${viewerId} and ${reports.outcome} is null`;
+
 /** The shop is not suspended, closed, or blocked by the viewer. */
 export const shopOpenTo = (viewerId: Viewer, shopId: SQLWrapper): SQL =>
   and(
@@ -17,8 +20,8 @@ export const shopOpenTo = (viewerId: Viewer, shopId: SQLWrapper): SQL =>
 
 /**
  * Who may see a listing, other than as its owner or a moderator. Every list and lookup goes through this.
- * `browse` is feed, search and the like: live listings that the viewer has not reported. `lookup` is a link, a shop page,
- * favourites or the cart, where sold and reported ones stay.
+ * `browse` is feed, search and the like: live listings on which the viewer has no open report. `lookup` is a link,
+ * a shop page, favourites or the cart, where sold and reported ones stay.
  */
 export const visibleTo = (viewerId: Viewer, scope: 'browse' | 'lookup'): SQL =>
   and(
@@ -27,6 +30,6 @@ export const visibleTo = (viewerId: Viewer, scope: 'browse' | 'lookup'): SQL =>
     isNull(listings.withdrawnAt),
     shopOpenTo(viewerId, listings.shopId),
     viewerId && scope === 'browse'
-      ? none(sql`select from ${reports} where ${reports.reporterId} = ${viewerId} and ${reports.targetId} = ${listings.id}`)
+      ? none(sql`select from ${reports} where ${isOpenReportBy(viewerId)} and ${reports.targetId} = ${listings.id}`)
       : undefined
   ) as SQL;

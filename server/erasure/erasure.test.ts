@@ -14,7 +14,7 @@ import { clearUnusedPhotos } from './unusedPhotos';
 const market = serverForTests();
 
 const statusOf = async (path, person = market.guest) => (await person.send('GET', path)).status;
-const isServed = async ({ key }) => (await statusOf(`/media/${key}/full`)) === 200;
+const isServed = async ({ key }) => (await (await market.moderator()).send('GET', `/media/${key}/full`)).status === 200;
 const withNewPhoto = async seller => ({ ...seller, photo: await seller.upload() });
 
 async function tablesHolding(text) {

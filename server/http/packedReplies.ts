@@ -20,8 +20,9 @@ export interface PackedReply {
   compressed: Partial<Record<Encoding, Buffer>>;
 }
 
-export function packReply(body: unknown): PackedReply {
-  const bytes = Buffer.from(JSON.stringify(body));
+/** Written by the route's own serialiser, which leaves out any field that its schema does not name. */
+export function packReply(reply: FastifyReply, body: unknown): PackedReply {
+  const bytes = Buffer.from(reply.serialize(body) as string);
   return { bytes, etag: `W/"${hash('sha1', bytes, 'base64')}"`, compressed: {} };
 }
 

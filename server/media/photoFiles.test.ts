@@ -8,7 +8,7 @@ test('a photo is sent with its type and length, to be kept for good', async () =
     const url = `${market.url}/media/${photo.key}/${size}`;
     const reply = await fetch(url);
     const length = String((await reply.arrayBuffer()).byteLength);
-    const expected = { 'content-type': type, 'content-length': length, 'cache-control': 'public, max-age=31536000, immutable' };
+    const expected = { 'content-type': type, 'content-length': length, 'cache-control': 'private, max-age=31536000, immutable' };
     expect(Object.fromEntries(reply.headers)).toMatchObject(expected);
     expect(Object.fromEntries((await fetch(url, { method: 'HEAD' })).headers)).toMatchObject(expected);
     expect((await fetch(url, { headers: { 'if-none-match': reply.headers.get('etag') } })).status).toBe(304);

@@ -1,10 +1,10 @@
 import { LIMITS } from '@marketplace/contract/limits';
 import { DAY, spendAllowance } from '../http/allowances';
 import type { Area } from '../http/area';
-import { sendPhotoFile } from './photoFiles';
 import { recordPhoto, type StoredPhoto } from './photos';
 import { receivePhoto } from './uploads';
 
+/** Uploads only. Who may open a photo depends on listings, orders and reports: see moderation/photoAccess.ts. */
 export const mediaArea: Area = {
   routes(route) {
     route(
@@ -14,10 +14,6 @@ export const mediaArea: Area = {
         await spendAllowance(ctx, `photos:${user.id}`, LIMITS.photosPerUserPerDay, DAY);
         return receivePhoto(ctx, request);
       }
-    );
-
-    route('GET /media/:key/:size', async (ctx, { params, reply }) =>
-      sendPhotoFile(ctx, reply.header('cache-control', 'public, max-age=31536000, immutable'), params.key, params.size)
     );
   },
 };

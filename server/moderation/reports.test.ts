@@ -69,7 +69,7 @@ test('the evidence is the version seen, though the seller rewrote, renamed and w
     formerly: [{ name: 'Boutique test', callPhone: seller.phone }],
   });
   expect(file).toMatchObject({ title: 'iPhone 15 neuf', listingState: 'withdrawn', now: { listing: { title: 'Coque' } } });
-  expect((await market.guest.send('GET', `/media/${seller.photo.key}/full`)).status).toBe(200);
+  expect((await (await market.moderator()).send('GET', `/media/${seller.photo.key}/full`)).status).toBe(200);
 });
 
 test('a shop’s evidence stays as it stood', async () => {

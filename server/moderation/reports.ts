@@ -4,6 +4,7 @@ import type { Report } from '@marketplace/contract/api/reports';
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 import { isRevision } from '../catalogue/listingRows';
+import { isOpenReportBy } from '../catalogue/visibility';
 import { theRow } from '../db/database';
 import { revisions, type ListingRow, type RevisionRow } from '../db/tables/listings';
 import { decisions, reports, type ReportRow } from '../db/tables/reports';
@@ -15,6 +16,7 @@ import { markStale } from '../notices/notify';
 import { isOpenReportOf, lockCase, lockCaseOf, nextVersionOf, recount, refuseOwnShop } from './caseRows';
 import { dealingOf } from './dealings';
 import { evidenceOf, keepPhotos, namedListing, namedShop, namedTargetOf, subjectOf } from './evidence';
+import { unrestrictedPhotos } from './photoAccess';
 
 /** Where a listing can show. */
 export const LISTING_PATHS = ['/feed', '/deals', '/search', '/listings', '/shops'];
@@ -43,7 +45,7 @@ async function revisionSeen({ db }: Context, listing: ListingRow, version?: numb
   return revision;
 }
 
-async function tellOwnDevices(ctx: Context, userId: string, ...paths: string[]): Promise<void> {
+export async function tellReporterDevices(ctx: Context, userId: string, ...paths: string[]): Promise<void> {
   await signal(ctx, 'viewer', { userId });
   await markStale(ctx, userId, '/me/reports', ...paths);
 }
@@ -77,12 +79,16 @@ export const fileReport = (ctx: Context, reporterId: string, sent: Parsed<'POST 
       await spendAllowance(tx, `reports:${reporterId}`, LIMITS.reportsPerUserPerDay, DAY);
       const evidence = await evidenceOf(tx, subject, revision);
       const photos = evidence.listing?.photos ?? evidence.goods.map(item => item.photo);
-      await keepPhotos(tx, [subject.owner.avatarKey, ...photos.map(({ key }) => key)]);
-      const values = { ...target, ...said, reporterId, caseId: locked.id, evidence };
+      const keys = [subject.owner.avatarKey ?? [], ...photos.map(({ key }) => key)].flat();
+      await keepPhotos(tx, keys);
+      // Otherwise anyone could reopen photos that were taken down, by reporting them.
+      const hasDealt = (await dealingOf(tx, reporterId, subject.shop.id, false)) !== 'none';
+      const photoKeys = hasDealt ? keys : await unrestrictedPhotos(tx, keys);
+      const values = { ...target, ...said, reporterId, caseId: locked.id, evidence, photoKeys };
       report = theRow(await tx.db.insert(reports).values(values).returning(reportColumns));
     }
     await recount(tx, locked.openedAt ? locked : { ...locked, ...target });
-    await tellOwnDevices(tx, reporterId);
+    await tellReporterDevices(tx, reporterId);
     return presentReport(report);
   });
 
@@ -97,7 +103,7 @@ export const takeBackReport = (ctx: Context, reporterId: string, id: string): Pr
       .returning({ id: reports.id });
     if (deleted.length === 0) throw new Refusal('already_decided');
     await recount(tx, locked);
-    await tellOwnDevices(tx, reporterId, ...LISTING_PATHS);
+    await tellReporterDevices(tx, reporterId, ...LISTING_PATHS);
   });
 
 export async function ownReports({ db }: Context, reporterId: string, query: PageQuery): Promise<Page<Report>> {
@@ -118,6 +124,5 @@ export async function ownReports({ db }: Context, reporterId: string, query: Pag
 
 export async function ownOpenReports({ db }: Context, reporterId: string): Promise<Reply<'GET /me/reports/open'>> {
   const { id, targetId, shopId, reason, note } = reports;
-  const isMineAndOpen = and(eq(reports.reporterId, reporterId), isNull(reports.outcome));
-  return { items: await db.select({ id, targetId, shopId, reason, note }).from(reports).where(isMineAndOpen) };
+  return { items: await db.select({ id, targetId, shopId, reason, note }).from(reports).where(isOpenReportBy(reporterId)) };
 }

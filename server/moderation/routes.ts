@@ -4,6 +4,7 @@ import { blockedShops, blockShop, unblockShop } from './blocks';
 import { caseFileOf, caseReports, openCases, waitingCounts } from './cases';
 import { forgetOldDetails } from './evidence';
 import { decisionLog } from './log';
+import { servePhoto } from './photoAccess';
 import { fileReport, ownOpenReports, ownReports, takeBackReport } from './reports';
 import { decideListing, pendingListing, pendingListings } from './review';
 import { answerDecision, sellerDecisions } from './sellerDecisions';
@@ -12,6 +13,8 @@ import { decideCase, reverseDecision } from './verdicts';
 
 export const moderationArea: Area = {
   routes(route) {
+    route('GET /media/:key/:size', (ctx, { params, reply }) => servePhoto(ctx, reply, params.key, params.size));
+
     route('POST /reports', (ctx, { user, body }) => fileReport(ctx, user.id, body));
     route('DELETE /reports/:id', (ctx, { user, params }) => takeBackReport(ctx, user.id, params.id));
     route('GET /me/reports', (ctx, { user, query }) => ownReports(ctx, user.id, query));

@@ -13,6 +13,7 @@ import { endTurn, isSeenReportOf, lockCase, refuseOwnShop, tallyOf } from './cas
 import { caseFileOf } from './cases';
 import { namedShop, namedTargetOf, subjectOf } from './evidence';
 import { logDecision, notesOf, readLog } from './log';
+import { LISTING_PATHS, tellReporterDevices } from './reports';
 import { reinstateShop, removeListing, restoreListing, suspendShop } from './sanctions';
 import { tellSeller } from './sellerDecisions';
 
@@ -49,7 +50,11 @@ async function settleReports(ctx: Context, which: SQL | undefined, outcome: Case
     .set({ outcome, decisionId })
     .where(which)
     .returning({ reportId: reports.id, reporterId: reports.reporterId, title: reports.title });
-  for (const { reporterId, ...report } of settled) await notify(ctx, reporterId, { type: 'report.decided', ...report, outcome });
+  for (const { reporterId, ...report } of settled) {
+    await notify(ctx, reporterId, { type: 'report.decided', ...report, outcome });
+    // A listing was kept out of their lists while the report was open.
+    await tellReporterDevices(ctx, reporterId, ...(outcome === 'dismiss' ? LISTING_PATHS : []));
+  }
 }
 
 type Verdict = Parsed<'POST /moderation/cases/:id/decision', 'body'>;

@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { reports } from '../../db/tables/reports';
 import { blocks } from '../../db/tables/shops';
 import type { Context } from '../../http/context';
+import { isOpenReportBy } from '../visibility';
 
 export interface Hidden {
   ids: string[];
@@ -13,7 +14,7 @@ export interface Hidden {
 const NOTHING: Hidden = { ids: [], serial: 0 };
 const VIEWERS_KEPT = 20_000;
 
-/** What each person has blocked or reported. It only tells whether the guests' reply will do; `visibleTo` decides the rest. */
+/** What each person has blocked, or has an open report on. It only tells whether the guests' reply will do; `visibleTo` decides the rest. */
 export function hiddenIds({ db, signals }: Context) {
   const byViewer = new LRUCache<string, { reading: Promise<Hidden>; known?: Hidden }>({ max: VIEWERS_KEPT });
   let readings = 0;
@@ -22,7 +23,7 @@ export function hiddenIds({ db, signals }: Context) {
 
   async function read(viewerId: string): Promise<Hidden> {
     const blocked = db.select({ id: blocks.shopId }).from(blocks).where(eq(blocks.userId, viewerId));
-    const rows = await blocked.unionAll(db.select({ id: reports.targetId }).from(reports).where(eq(reports.reporterId, viewerId)));
+    const rows = await blocked.unionAll(db.select({ id: reports.targetId }).from(reports).where(isOpenReportBy(viewerId)));
     return { ids: rows.map(row => row.id), serial: ++readings };
   }
 

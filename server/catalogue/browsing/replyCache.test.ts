@@ -1,9 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { openPostgres } from '../../db/postgres';
 import { listings } from '../../db/tables/listings';
 import { buildDemoServer } from '../../demo/demoServer';
 import { caller } from '../../testing/people';
+import { decide, report } from '../../testing/reportScenes';
 import { onPostgres, serverForTests } from '../../testing/testServer';
 
 const market = serverForTests();
@@ -126,4 +127,25 @@ onPostgres('another process hears of a sale', async () => {
   } finally {
     await app.close();
   }
+});
+
+test('a cached list holds only the fields that its schema names', async () => {
+  const { id } = await market.publish(await market.seller(), fields('mabele'));
+  await market.ctx.db
+    .update(listings)
+    .set({ cover: sql`${listings.cover} || '{"unlisted": true}'` })
+    .where(eq(listings.id, id));
+  for (const path of ['/feed?limit=3', '/deals?limit=3', '/search?q=mabele']) {
+    for (const { items } of [await market.guest.get(path), await market.guest.get(path)]) {
+      expect(Object.keys(items.find(card => card.id === id).photo).sort()).toEqual(['height', 'key', 'placeholder', 'width']);
+    }
+  }
+});
+
+test('a reported listing is back in its reporter’s lists once the report is dismissed', async () => {
+  const [buyer, listing] = [await market.buyer(), await market.publish(await market.seller(), fields('likuta'))];
+  await report(buyer, listing);
+  expect(await showing(buyer, listing)).toEqual([false]);
+  await decide(market, listing, 'dismiss');
+  expect(await showing(buyer, listing)).toEqual([true]);
 });

@@ -61,10 +61,10 @@ export function replyCache(ctx: Context) {
   ctx.signals.on('catalogue', forget);
   ctx.signals.on('gap', forget);
 
-  function readOnce(key: string, answer: () => Promise<Answer>): Promise<Kept> {
+  function readOnce(key: string, reply: FastifyReply, answer: () => Promise<Answer>): Promise<Kept> {
     const reading: Promise<Kept> = answer()
       .then(({ body, concern, cards = [] }) => {
-        const entry = { packed: packReply(body), concern, shown: cards.map(card => card.id + card.shopId).join() };
+        const entry = { packed: packReply(reply, body), concern, shown: cards.map(card => card.id + card.shopId).join() };
         const endings = cards.flatMap(card => (card.discountEndsAt ? Date.parse(card.discountEndsAt) - Date.now() : []));
         if (underWay.get(key) === reading) kept.set(key, entry, { ttl: Math.max(1, Math.min(KEPT_MS, ...endings)) });
         return entry;
@@ -74,7 +74,8 @@ export function replyCache(ctx: Context) {
     return reading;
   }
 
-  const replyAt = (key: string, answer: () => Promise<Answer>) => kept.get(key) ?? underWay.get(key) ?? readOnce(key, answer);
+  const replyAt = (key: string, reply: FastifyReply, answer: () => Promise<Answer>) =>
+    kept.get(key) ?? underWay.get(key) ?? readOnce(key, reply, answer);
 
   return <C extends Call>(kind: Kind, answerFor: (viewerId: string | null, query: Incoming<C>['query']) => Promise<Answer>): Handler<C> => {
     const mayShare = (hidden: Hidden) => kind === 'list' || hidden.ids.length === 0;
@@ -82,8 +83,8 @@ export function replyCache(ctx: Context) {
     async function handle(_ctx: Context, { viewerId, query, reply }: Incoming<C>): Promise<Buffer> {
       const { url } = reply.request;
       const hidden = await hiddenFrom.of(viewerId);
-      let entry = mayShare(hidden) ? await replyAt(url, () => answerFor(null, query)) : undefined;
-      if (!entry || showsAny(entry, hidden)) entry = await replyAt(personalKey(url, hidden), () => answerFor(viewerId, query));
+      let entry = mayShare(hidden) ? await replyAt(url, reply, () => answerFor(null, query)) : undefined;
+      if (!entry || showsAny(entry, hidden)) entry = await replyAt(personalKey(url, hidden), reply, () => answerFor(viewerId, query));
       return unpackFor(reply, entry.packed);
     }
 

@@ -1,0 +1,87 @@
+import type { PhotoSize } from '@marketplace/contract/references';
+import { and, arrayContains, eq, exists, inArray, isNotNull, not, notExists, or, sql, type SQL } from 'drizzle-orm';
+import type { FastifyReply } from 'fastify';
+import { shopOpenTo, visibleTo } from '../catalogue/visibility';
+import { preparedByShape, unseen } from '../db/prepared';
+import { users } from '../db/tables/accounts';
+import { listings, revisions } from '../db/tables/listings';
+import { media } from '../db/tables/media';
+import { orderLines, orders } from '../db/tables/orders';
+import { reports } from '../db/tables/reports';
+import { shops } from '../db/tables/shops';
+import { readAccessToken, signedInUser } from '../http/accessTokens';
+import type { Context } from '../http/context';
+import { found, Refusal } from '../http/refusal';
+import { sendPhotoFile } from '../media/photoFiles';
+
+type Reader = Pick<Context, 'db'>;
+
+const ONE = { one: sql`1` };
+
+// Written as the `revisions_photos` index is.
+const SHOWS_PHOTO = sql`${revisions.content} -> 'photos' @> jsonb_build_array(jsonb_build_object('key', ${media.key}))`;
+
+const listingsWithPhoto = ({ db }: Reader, which: SQL | undefined) =>
+  db.select(ONE).from(revisions).innerJoin(listings, eq(listings.id, revisions.listingId)).where(and(SHOWS_PHOTO, which));
+
+/**
+ * A photo opens for anyone who has its random address, until it is taken down: its owner's shop is closed or suspended, or a listing
+ * with it was removed or deleted and nothing on show still uses it.
+ */
+function isRestricted(ctx: Reader): SQL<boolean> {
+  const { db } = ctx;
+  const shutShop = db
+    .select(ONE)
+    .from(shops)
+    .where(and(eq(shops.ownerId, media.ownerId), not(shopOpenTo(null, shops.id))));
+  const asAvatar = db
+    .select(ONE)
+    .from(users)
+    .where(and(eq(users.id, media.ownerId), eq(users.avatarKey, media.key)));
+  const takenDown = listingsWithPhoto(ctx, or(eq(listings.state, 'removed'), isNotNull(listings.withdrawnAt)));
+  const onShow = listingsWithPhoto(ctx, and(eq(revisions.version, listings.publishedVersion), visibleTo(null, 'lookup')));
+  return sql<boolean>`${or(exists(shutShop), and(exists(takenDown), notExists(onShow), notExists(asAvatar)))}`;
+}
+
+const readPhoto = preparedByShape(db =>
+  db
+    .select({ ownerId: media.ownerId, restricted: isRestricted({ db }) })
+    .from(media)
+    .where(eq(media.key, unseen('key', 'text')))
+);
+
+/** Those of `keys` that anyone may open. */
+export async function unrestrictedPhotos(ctx: Context, keys: string[]): Promise<string[]> {
+  const rows = await ctx.db
+    .select({ key: media.key })
+    .from(media)
+    .where(and(inArray(media.key, keys), not(isRestricted(ctx))));
+  return rows.map(({ key }) => key);
+}
+
+async function holdsPhoto({ db }: Context, userId: string, key: string): Promise<boolean> {
+  if (await db.$count(reports, and(eq(reports.reporterId, userId), arrayContains(reports.photoKeys, [key])))) return true;
+  const lines = await db
+    .select(ONE)
+    .from(orderLines)
+    .innerJoin(orders, eq(orders.id, orderLines.orderId))
+    .where(and(eq(orders.buyerId, userId), sql`${orderLines.photo} ->> 'key' = ${key}`))
+    .limit(1);
+  return lines.length > 0;
+}
+
+/** A restricted photo is for moderators, its owner, and those whose order or report holds it. */
+async function mayOpenRestricted(ctx: Context, authorization: string | undefined, key: string, ownerId: string): Promise<boolean> {
+  if (!authorization) return false;
+  const user = await signedInUser(ctx, await readAccessToken(ctx, authorization.replace(/^Bearer /i, '')));
+  return user.role === 'moderator' || user.id === ownerId || holdsPhoto(ctx, user.id, key);
+}
+
+/** Every photo leaves the server here. */
+export async function servePhoto(ctx: Context, reply: FastifyReply, key: string, size: PhotoSize): Promise<FastifyReply> {
+  const { ownerId, restricted } = found((await readPhoto(ctx.db, null, { key }))[0]);
+  if (restricted && !(await mayOpenRestricted(ctx, reply.request.headers.authorization, key, ownerId))) throw new Refusal('not_found');
+  // A device keeps what it was shown, to save data. A shared cache would go on showing it to others after it is taken down.
+  reply.header('cache-control', restricted ? 'no-store' : 'private, max-age=31536000, immutable');
+  return sendPhotoFile(ctx, reply, key, size);
+}
