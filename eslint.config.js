@@ -45,6 +45,9 @@ const zones = [
   forbid('app/screens', ['app/repositories', 'app/services']),
 ];
 
+const RAW_CONTROLS = ['Button', 'Pressable', 'Switch', 'TouchableHighlight', 'TouchableOpacity', 'TouchableWithoutFeedback'];
+const USE_TOUCHABLE = 'Build controls on Touchable, which takes a double tap as one.';
+
 const TYPED = ['**/*.{ts,tsx}'];
 
 module.exports = defineConfig([
@@ -88,6 +91,21 @@ module.exports = defineConfig([
       'react-native/no-inline-styles': 'error',
       'react-native/no-color-literals': 'error',
       'react/jsx-no-literals': 'error',
+    },
+  },
+  {
+    files: ['app/**/*.tsx'],
+    // A photo's drag handle is held, never pressed.
+    ignores: [...TESTS, 'app/components/Touchable.tsx', 'app/screens/selling/photos/PhotoTile.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        ...['react-native', 'react-native-gesture-handler'].map(name => ({ name, importNames: RAW_CONTROLS, message: USE_TOUCHABLE })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'JSXOpeningElement[name.name=/^(App)?Text$/] > JSXAttribute[name.name="onPress"]', message: USE_TOUCHABLE },
+      ],
     },
   },
 ]);

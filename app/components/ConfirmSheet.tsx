@@ -2,7 +2,6 @@ import { useWords } from '../hooks/useWords';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Callout } from './Callout';
-import { FinalButton } from './FinalButton';
 import { Column } from './Layout';
 import { Sheet } from './Sheet';
 
@@ -14,23 +13,20 @@ interface Props {
   /** For where "Cancel" could be read as the action itself. */
   cancelLabel?: string;
   danger?: boolean;
-  /** For money: the tap that opened the sheet, doubled, does not confirm it. */
-  final?: boolean;
   busy?: boolean;
   error?: string;
   onConfirm: () => void;
   onClose: () => void;
 }
 
-export function ConfirmSheet({ message, confirmLabel, cancelLabel, danger, final, busy, error, onConfirm, ...sheet }: Props) {
+export function ConfirmSheet({ message, confirmLabel, cancelLabel, danger, busy, error, onConfirm, ...sheet }: Props) {
   const { t } = useWords();
-  const Confirm = final ? FinalButton : Button;
   return (
     <Sheet {...sheet}>
       {message && <AppText colour="muted">{message}</AppText>}
       {error && <Callout tone="danger" text={error} />}
       <Column gap="sm">
-        <Confirm label={confirmLabel} variant={danger ? 'danger' : 'primary'} busy={busy} onPress={() => onConfirm()} />
+        <Button label={confirmLabel} variant={danger ? 'danger' : 'primary'} busy={busy} onPress={() => onConfirm()} />
         <Button label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={() => sheet.onClose()} />
       </Column>
     </Sheet>

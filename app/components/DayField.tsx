@@ -51,12 +51,19 @@ function MonthGrid({ value, onChange, today, among }: Choice) {
           icon={mdiChevronLeft}
           label={t('business.previousMonth')}
           disabled={isThisMonth && among === 'future'}
+          repeats
           onPress={turn(-1)}
         />
         <AppText variant="strong" centred grow aria-live="polite">
           {monthText(month)}
         </AppText>
-        <IconButton icon={mdiChevronRight} label={t('business.nextMonth')} disabled={isThisMonth && among === 'past'} onPress={turn(1)} />
+        <IconButton
+          icon={mdiChevronRight}
+          label={t('business.nextMonth')}
+          disabled={isThisMonth && among === 'past'}
+          repeats
+          onPress={turn(1)}
+        />
       </Row>
       <Row gap="none" aria-hidden>
         {/* The second week is always whole. */}

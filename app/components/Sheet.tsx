@@ -3,6 +3,7 @@ import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenPlaceContext } from '../contexts/screenPlace';
+import { useSingleTap } from '../hooks/useSingleTap';
 import { themedStyles } from '../hooks/useTheme';
 import { useWidth } from '../hooks/useWidth';
 import { useWords } from '../hooks/useWords';
@@ -26,6 +27,21 @@ interface Props {
   tall?: boolean;
 }
 
+/** Not a `Touchable`, which could take the focus as the sheet opens. */
+function Scrim({ onPress }: { onPress: () => void }) {
+  const { ref, press } = useSingleTap(onPress);
+  return (
+    <View
+      ref={ref}
+      testID="scrim"
+      style={StyleSheet.absoluteFill}
+      aria-hidden
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={press}
+    />
+  );
+}
+
 /** Rises from the bottom on a phone, and is a dialog on a wider screen. Escape, Android's Back and a tap outside close it. */
 export function Sheet({ visible, title, onClose, children, top, footer, flush, tall }: Props) {
   const styles = useStyles();
@@ -39,7 +55,7 @@ export function Sheet({ visible, title, onClose, children, top, footer, flush, t
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose} aria-label={title}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, !isPhone && styles.centred]}>
-        <View style={StyleSheet.absoluteFill} aria-hidden onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <Scrim onPress={onClose} />
         <View style={[styles.sheet, !isPhone && styles.dialog, tall && styles.tall, clearOfBars]} onAccessibilityEscape={onClose}>
           <View style={styles.bar}>
             <AppText variant="heading" level={2} grow>

@@ -7,7 +7,6 @@ import {
   type StackActionType,
 } from '@react-navigation/native';
 import { useCallback, useContext, useMemo } from 'react';
-import { ignoreSecondTap } from '../utils/doubleTap';
 
 export const TAB_NAMES = ['Home', 'Search', 'Sell', 'Cart', 'Account'] as const;
 export type TabName = (typeof TAB_NAMES)[number];
@@ -32,14 +31,8 @@ export function useGo() {
     const toTab = (screen: TabName, params?: object) => root?.dispatch(CommonActions.navigate('Tabs', { screen, params }, { pop: true }));
     const move =
       (action: (name: string, params?: object) => StackActionType) =>
-      (...[name, params]: Destination) => {
-        if (isTabName(name)) return toTab(name, params);
-        ignoreSecondTap();
-        const current = root?.getCurrentRoute();
-        // A second tap, on a slow phone, must not open the screen twice.
-        const isOpen = current?.name === name && JSON.stringify(current.params) === JSON.stringify(params);
-        if (!isOpen) root?.dispatch(action(name, params));
-      };
+      (...[name, params]: Destination) =>
+        isTabName(name) ? toTab(name, params) : root?.dispatch(action(name, params));
 
     return {
       /** Opens a screen on top of this one, or returns to a tab. */
@@ -47,6 +40,10 @@ export function useGo() {
       /** Opens a screen in place of this one, so that Back skips it. From a tab, use `to`. */
       replace: move(StackActions.replace),
       back: () => (root?.canGoBack() ? root.goBack() : toTab('Home')),
+      isAt(...[name, params]: Destination) {
+        const current = root?.getCurrentRoute();
+        return current?.name === name && JSON.stringify(current.params) === JSON.stringify(params);
+      },
     };
   }, [root]);
 }

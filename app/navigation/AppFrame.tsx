@@ -17,7 +17,6 @@ import { useWidth } from '../hooks/useWidth';
 import { loadDeferred } from '../screens/deferred';
 import { ReportHost } from '../screens/reports/ReportHost';
 import { WaitingDrafts } from '../screens/selling/WaitingDrafts';
-import { watchDoubleTaps } from '../utils/doubleTap';
 import { TopBar } from './TopBar';
 import { WithGlance } from './WithGlance';
 
@@ -33,7 +32,6 @@ const Background = memo(function Background() {
   useFirstViewReplacement();
   useNextFirstView();
   useHiddenListings();
-  useEffect(() => watchDoubleTaps(), []);
   return (
     <>
       <DemoMark />

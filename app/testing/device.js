@@ -54,6 +54,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+require('react-native').View.prototype.getBoundingClientRect = jest.fn();
+
 const screenSize = { width: 360, height: 740, scale: 2, fontScale: 1 };
 require('react-native').Dimensions.set({ window: screenSize, screen: screenSize });
 

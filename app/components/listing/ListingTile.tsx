@@ -8,7 +8,6 @@ import { useUser } from '../../hooks/session/useUser';
 import { startReport } from '../../hooks/useReportTarget';
 import { useWords } from '../../hooks/useWords';
 import { linkTo } from '../../utils/linkTo';
-import { QUICK_TAP } from '../../utils/quickTap';
 import { swallowRelease } from '../../utils/swallowRelease';
 import { RADIUS } from '../../utils/theme';
 import { Touchable } from '../Touchable';
@@ -57,7 +56,7 @@ export const ListingTile = memo(function ListingTile({
 
   return (
     <View style={styles.tile}>
-      <Touchable {...linkTo(itemPath(card.id), open)} {...QUICK_TAP} {...reporting} aria-label={words.spoken} style={styles.tile}>
+      <Touchable {...linkTo(itemPath(card.id), open)} {...reporting} aria-label={words.spoken} style={styles.tile}>
         <WordedFace card={card} shape={shape} words={words} />
       </Touchable>
       <HeartButton listing={card} onPhoto onRemoved={onUnsaved} />

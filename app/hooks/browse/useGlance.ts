@@ -2,7 +2,6 @@ import type { ListingCard } from '@marketplace/contract/api/listings';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { afterNextFrame } from '../../utils/afterNextFrame';
-import { ignoreSecondTap } from '../../utils/doubleTap';
 
 /** The phone app answers a tap by sliding the screen in. */
 export const GLANCES = Platform.OS === 'web';
@@ -12,7 +11,6 @@ export const useGlance = create<{ card?: ListingCard }>(() => ({}));
 /** Changing screens takes a slow phone's browser several frames, so a tap is first answered with what its card holds. */
 export function glanceThenOpen(card: ListingCard, open: () => void): void {
   if (!GLANCES) return open();
-  ignoreSecondTap();
   useGlance.setState({ card });
   afterNextFrame(() => {
     useGlance.setState({ card: undefined });

@@ -19,7 +19,6 @@ export function useConfirmedRemoval<Row extends { id: string }>(
     sheet: {
       visible: row !== undefined,
       danger: true,
-      final: true,
       busy: write.isPending,
       error: write.error ? failureText(write.error) : undefined,
       onConfirm: () => row && write.mutate({ params: { id: row.id } }),

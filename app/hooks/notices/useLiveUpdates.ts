@@ -47,7 +47,7 @@ export function useLiveUpdates(): void {
         const meaning = meaningOf(event);
         if (!meaning) return;
         const { text, opens = ['Notices'] } = meaning;
-        showToast({ text, actions: [{ label: t('common.open'), onPress: () => go.to(...opens) }] });
+        showToast({ text, actions: go.isAt(...opens) ? [] : [{ label: t('common.open'), onPress: () => go.to(...opens) }] });
       }),
     [push, go]
   );

@@ -36,7 +36,8 @@ export function useCheckoutForm() {
   const placing = useWrite('POST /orders', {
     refreshes: ['/cart', '/orders', '/listings'],
     showsOwnError: true,
-    onError: error => void (error.status && refresh(['/cart', '/info'])),
+    // Returned, so that the button stays busy until a price that has changed is on the screen.
+    onError: error => error.status && refresh(['/cart', '/info']),
   });
 
   const edit = (field: keyof DeliveryDetails) => (value: string) => {

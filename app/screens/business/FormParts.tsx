@@ -2,7 +2,6 @@ import { CURRENCY_IDS, type Currency } from '@marketplace/contract/money';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { FinalButton } from '../../components/FinalButton';
 import { Row } from '../../components/Layout';
 import { QueryView, type Loadable } from '../../components/QueryView';
 import { ScreenFrame } from '../../components/ScreenFrame';
@@ -19,7 +18,7 @@ export function SubmitButton({ form, label }: { form: FormState; label: string }
   return (
     <>
       {form.failure && <Callout tone="danger" text={form.failure} />}
-      <FinalButton label={label} busy={form.isSending} disabled={!online} onPress={form.submit} />
+      <Button label={label} busy={form.isSending} disabled={!online} onPress={form.submit} />
     </>
   );
 }

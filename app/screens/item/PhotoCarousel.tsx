@@ -1,6 +1,7 @@
 import type { Photo } from '@marketplace/contract/api/media';
 import { useRef, useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Touchable } from '../../components/Touchable';
 import { usePalette } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { PhotoSlides } from './PhotoSlides';
@@ -36,17 +37,17 @@ export function PhotoCarousel({ photos, width, height, firstPhoto }: Props) {
   }
 
   const slide = (photo: Photo, index: number) => (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={t('browse.item.enlarge', { number: index + 1, total })}
       aria-hidden={index !== current}
       tabIndex={index === current ? 0 : -1}
       onPress={() => setEnlarged(true)}
+      undimmed
       style={size}
     >
       {/* Data is dear: only the neighbours of the photo in view are downloaded. */}
       {index === 0 ? firstPhoto : Math.abs(index - current) <= 1 && <WholePhoto photo={photo} size="medium" />}
-    </Pressable>
+    </Touchable>
   );
 
   return (

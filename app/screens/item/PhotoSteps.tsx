@@ -12,6 +12,7 @@ interface ButtonProps {
   label: string;
   onPress: () => void;
   disabled?: boolean;
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,10 +35,22 @@ export function PhotoSteps({ current, total, onStep }: { current: number; total:
   return (
     <>
       {current > 0 && (
-        <OverPhotoButton icon={mdiChevronLeft} label={t('browse.item.previous')} onPress={() => onStep(current - 1)} style={sides.left} />
+        <OverPhotoButton
+          icon={mdiChevronLeft}
+          label={t('browse.item.previous')}
+          repeats
+          onPress={() => onStep(current - 1)}
+          style={sides.left}
+        />
       )}
       {current < total - 1 && (
-        <OverPhotoButton icon={mdiChevronRight} label={t('browse.item.next')} onPress={() => onStep(current + 1)} style={sides.right} />
+        <OverPhotoButton
+          icon={mdiChevronRight}
+          label={t('browse.item.next')}
+          repeats
+          onPress={() => onStep(current + 1)}
+          style={sides.right}
+        />
       )}
       <View accessible role="img" aria-label={t('browse.item.photo', { number: current + 1, total })} style={styles.counter}>
         <PhotoTag text={`${current + 1} / ${total}`} />

@@ -29,8 +29,8 @@ export function ZoomablePhoto({ photo, onSwipe, children }: Props) {
         </View>
       </GestureDetector>
       <Row gap="none" padding="xs" style={[styles.buttons, { top }]}>
-        <OverPhotoButton icon={mdiMagnifyMinusOutline} label={t('browse.item.zoomOut')} onPress={zoom.zoomOut} />
-        <OverPhotoButton icon={mdiMagnifyPlusOutline} label={t('browse.item.zoomIn')} onPress={zoom.zoomIn} />
+        <OverPhotoButton icon={mdiMagnifyMinusOutline} label={t('browse.item.zoomOut')} repeats onPress={zoom.zoomOut} />
+        <OverPhotoButton icon={mdiMagnifyPlusOutline} label={t('browse.item.zoomIn')} repeats onPress={zoom.zoomIn} />
       </Row>
     </GestureHandlerRootView>
   );

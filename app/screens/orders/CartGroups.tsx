@@ -30,11 +30,11 @@ function LineControls({ line }: { line: CartLine }) {
     <Row justify={isAdjustable ? 'space-between' : 'flex-end'} wrap style={styles.underText}>
       {isAdjustable && (
         <Row gap="none" style={styles.stepper}>
-          <IconButton icon={mdiMinus} size={20} label={t('orders.cart.fewer', { name })} disabled={!fewer} onPress={fewer} />
+          <IconButton icon={mdiMinus} size={20} label={t('orders.cart.fewer', { name })} disabled={!fewer} repeats onPress={fewer} />
           <AppText variant="strong" centred role="status" aria-label={t('orders.cart.quantity', { count: qty })} style={styles.count}>
             {qty}
           </AppText>
-          <IconButton icon={mdiPlus} size={20} label={t('orders.cart.more', { name })} disabled={!more} onPress={more} />
+          <IconButton icon={mdiPlus} size={20} label={t('orders.cart.more', { name })} disabled={!more} repeats onPress={more} />
         </Row>
       )}
       <IconButton icon={mdiTrashCanOutline} colour="muted" label={t('common.removeNamed', { name })} disabled={!remove} onPress={remove} />

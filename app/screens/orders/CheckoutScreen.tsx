@@ -1,7 +1,6 @@
 import { mdiCartOutline } from '@mdi/js';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { FinalButton } from '../../components/FinalButton';
 import { CityPicker } from '../../components/CityPicker';
 import { EmptyState } from '../../components/EmptyState';
 import { Panel } from '../../components/Panel';
@@ -31,7 +30,7 @@ export function CheckoutScreen() {
       ) : (
         <>
           <AmountRow label={t('orders.total')} amount={totalsText(query.data.totals, language)} strong />
-          <FinalButton label={t('orders.checkout.place')} busy={form.isPlacing} disabled={!form.canPlace} onPress={form.place} />
+          <Button label={t('orders.checkout.place')} busy={form.isPlacing} disabled={!form.canPlace} onPress={form.place} />
         </>
       )}
     </>

@@ -6,7 +6,6 @@ import { phoneText } from '@marketplace/contract/phone';
 import { mdiAccountOutline, mdiFlag, mdiFlagOutline, mdiMapMarkerOutline, mdiPhoneOutline, mdiWalletOutline } from '@mdi/js';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { FinalButton } from '../../components/FinalButton';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/Layout';
@@ -92,7 +91,7 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
   const payLabel = t(`orders.payment.${order.charging ? 'follow' : order.payStatus === 'failed' ? 'retry' : 'pay'}`);
 
   const footer = advance ? (
-    <FinalButton label={t(`orders.move.${advance}`)} busy={moves.isMoving} disabled={!online} onPress={() => moves.move(advance)} />
+    <Button label={t(`orders.move.${advance}`)} busy={moves.isMoving} disabled={!online} onPress={() => moves.move(advance)} />
   ) : (
     isUnpaid && side === 'buyer' && <Button label={payLabel} disabled={!online} onPress={() => go.to('Payment', { id: order.id })} />
   );
@@ -128,7 +127,6 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
         confirmLabel={t('orders.cancel')}
         cancelLabel={t('orders.keep')}
         danger
-        final
         busy={moves.isMoving}
         onConfirm={() => moves.move('cancelled')}
         onClose={() => moves.setAskingToCancel(false)}

@@ -68,6 +68,7 @@ export function PhotoSheet({ album, index, onShow }: Props) {
           icon={mdiRotateRight}
           label={t('selling.photos.rotate')}
           busy={busy}
+          repeats
           onPress={() => retouching.mutate({ quarterTurn: true })}
         />
         <Button
@@ -75,6 +76,7 @@ export function PhotoSheet({ album, index, onShow }: Props) {
           icon={mdiArrowLeft}
           label={t('selling.photos.earlier')}
           disabled={index === 0}
+          repeats
           onPress={() => moveTo(index - 1)}
         />
         <Button
@@ -82,6 +84,7 @@ export function PhotoSheet({ album, index, onShow }: Props) {
           icon={mdiArrowRight}
           label={t('selling.photos.later')}
           disabled={index === album.photos.length - 1}
+          repeats
           onPress={() => moveTo(index + 1)}
         />
         <Button {...tool} icon={mdiStarOutline} label={t('selling.photos.makeCover')} disabled={index === 0} onPress={() => moveTo(0)} />

@@ -1,2 +1,0 @@
-/** Only a browser is slow to turn a touch into a press. */
-export const QUICK_TAP = {};
