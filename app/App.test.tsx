@@ -44,6 +44,19 @@ test('a link opens on its content even at the first launch, with Home beneath', 
   expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
 });
 
+test('a link opens with the punctuation that followed it in a message', async () => {
+  const seller = await market.seller({ name: 'Chez Ponctuation' });
+  const { id } = await market.publish(seller, { title: 'Robe partagée' });
+  for (const [path, name] of [
+    [`/item/${id}).`, 'Robe partagée'],
+    [`/shop/${seller.shop.id},`, 'Chez Ponctuation'],
+  ]) {
+    const app = await openApp({ path });
+    expect(await screen.findAllByRole('heading', { name })).not.toHaveLength(0);
+    app.close();
+  }
+});
+
 test('a link that was cut short is a page not found', async () => {
   await openApp({ path: '/my/%E2%8' });
   expect(await screen.findByText('Page not found')).toBeOnTheScreen();

@@ -2,14 +2,20 @@
 export const REFERENCE_ALPHABET = '23456789BCDFGHJKMNPQRSTVWXZ';
 export const REFERENCE_LENGTH = 8;
 
-const REFERENCE = new RegExp(`\\b[${REFERENCE_ALPHABET}]{${REFERENCE_LENGTH}}\\b`, 'i');
+// Not \b, which would miss one in WhatsApp's _italics_.
+const REFERENCE = new RegExp(`(?:^|[^a-z\\d])([${REFERENCE_ALPHABET}]{${REFERENCE_LENGTH}})(?![a-z\\d])`, 'i');
 
 /** The reference in a query, a pasted link or a quoted message. */
-export const findReference = (text: string): string | undefined => REFERENCE.exec(text)?.[0].toUpperCase();
+export const findReference = (text: string): string | undefined => REFERENCE.exec(text)?.[1]?.toUpperCase();
 
 export const itemPath = (ref: string): string => `/item/${ref}`;
 export const shopPath = (shopId: string): string => `/shop/${shopId}`;
 export const categoryPath = (category: string): string => `/browse/${category}`;
+
+const LINK_THEN_TEXT = /^(\/?(?:item|shop|browse)\/[a-z\d]+(?:\/[a-z]+)?)\/?[^a-z\d/?#][^?#]*/i;
+
+/** A shared link's path without what followed it in the message: a full stop, a bracket, an emoji, or the next sentence. */
+export const withoutTrailingText = (path: string): string => path.replace(LINK_THEN_TEXT, '$1');
 
 export const PHOTO_SIZES = ['thumb', 'medium', 'full', 'share'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];

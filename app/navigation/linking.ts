@@ -1,3 +1,4 @@
+import { withoutTrailingText } from '@marketplace/contract/references';
 import { getStateFromPath, type LinkingOptions, type NavigatorScreenParams, type ParamListBase } from '@react-navigation/native';
 import { serverUrl } from '../utils/serverUrl';
 import { STACK_ROUTES, TAB_ROUTES, type NamedRoute } from './routeLists';
@@ -12,7 +13,7 @@ export const createLinking = (): LinkingOptions<RootParams> => ({
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(TAB_ROUTES) }, ...pathsOf(STACK_ROUTES) } },
   getStateFromPath(path, config) {
     try {
-      return getStateFromPath(path, config);
+      return getStateFromPath(withoutTrailingText(path), config);
     } catch {
       // A link cut short in the middle of a %-escape cannot be decoded.
       return getStateFromPath('/not-found', config);

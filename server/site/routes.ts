@@ -1,6 +1,7 @@
 import path from 'node:path';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
+import { withoutTrailingText } from '@marketplace/contract/references';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Area } from '../http/area';
 import type { Context } from '../http/context';
@@ -68,6 +69,10 @@ export const siteArea: Area = {
     await app.register(async site => {
       site.addHook('onRoute', options => void (options.schema = { ...options.schema, hide: true }));
       await site.register(helmet, securityHeaders(ctx.settings));
+      site.addHook('onRequest', async ({ url }, reply) => {
+        const meant = withoutTrailingText(url);
+        if (meant !== url) return reply.redirect(meant, 301);
+      });
       pageRoutes(site, ctx);
       crawlerRoutes(site, ctx);
       await site.register(files => fileRoutes(files, ctx));

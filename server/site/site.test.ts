@@ -1,9 +1,9 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { brotliCompressSync } from 'node:zlib';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import sharp from 'sharp';
-import { listings } from '../db/tables/listings';
+import { listings, revisions } from '../db/tables/listings';
 import { shops } from '../db/tables/shops';
 import { testPicture } from '../testing/people';
 import { serverForTests, WEBSITE_BUNDLE as BUNDLE } from '../testing/testServer';
@@ -25,6 +25,50 @@ beforeAll(async () => {
   await writeFile(`${bundle}.br`, brotliCompressSync('precompressed'));
 });
 afterEach(() => jest.restoreAllMocks());
+
+test('a link leads to its page, whatever followed it in the message', async () => {
+  const seller = await market.seller();
+  const { ref } = await market.publish(seller);
+  for (const link of [`/item/${ref}`, `/shop/${seller.shop.id}`, `/item/${ref}/report`, '/browse/wax']) {
+    for (const rest of [
+      '.',
+      ',',
+      ').',
+      ']',
+      '!',
+      ';',
+      ':',
+      '*',
+      '_',
+      '~',
+      '"',
+      '’',
+      '…',
+      '\u00A0»',
+      '👍',
+      '/)',
+      '.Merci',
+      `,${'a'.repeat(200)}`,
+    ]) {
+      const { status, headers } = await open(link + rest);
+      expect([rest, status, headers.get('location')]).toEqual([rest, 301, link]);
+    }
+    expect((await open(`${link}?from=a.b,`)).status).toBe(200);
+  }
+  expect((await open(`/item/${ref}.?fbclid=1`)).headers.get('location')).toBe(`/item/${ref}?fbclid=1`);
+});
+
+test('a title stored with stacked accents is drawn without the pile', async () => {
+  const { id } = await market.publish(await market.seller());
+  const title = `Sac${'\u030D'.repeat(60)}`;
+  await market.ctx.db.update(listings).set({ title }).where(eq(listings.id, id));
+  await market.ctx.db
+    .update(revisions)
+    .set({ content: sql`${revisions.content} || jsonb_build_object('title', ${title}::text)` })
+    .where(eq(revisions.listingId, id));
+  const { body } = await open(`/item/${id}`);
+  expect(body).toContain('<h1>Sac\u030D\u030D</h1>');
+});
 
 describe('a shared item', () => {
   test('has its photo, price, attributes and links before any JavaScript, in the reader’s language', async () => {
