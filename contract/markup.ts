@@ -1,3 +1,5 @@
+import { withoutStackedAccents } from './text';
+
 /** Text that is already safe to put in a page. */
 export class Markup {
   constructor(readonly text: string) {}
@@ -10,7 +12,7 @@ const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;
 const written = (part: Part): string => {
   if (part instanceof Markup) return part.text;
   if (Array.isArray(part)) return part.map(written).join('');
-  return part || part === 0 ? String(part).replace(/[&<>"']/g, mark => ENTITIES[mark] ?? mark) : '';
+  return part || part === 0 ? withoutStackedAccents(String(part)).replace(/[&<>"']/g, mark => ENTITIES[mark] ?? mark) : '';
 };
 
 /** Escapes every value that is not itself `Markup`, and drops the template's own indentation. For XML too. */

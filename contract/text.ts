@@ -14,7 +14,19 @@ export const nameKey = (text: string): string => fold(text).replace(/[^\p{L}\p{N
 // Joiners stay, because emoji are built with them. Direction overrides could disguise a text.
 const INVISIBLE = /(?![\n\t\r])\p{Cc}|[\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/gu;
 
-const visible = (text: string): string => text.replace(INVISIBLE, '').normalize('NFC');
+// Invisible characters between two accents don't end their stack.
+const STACKED_ACCENTS = /([\p{Mn}\p{Me}]\p{Cf}*[\p{Mn}\p{Me}])(?:\p{Cf}*[\p{Mn}\p{Me}])+/gu;
+
+/** Leaves a letter two accents, enough for Lingala's tones or a keycap emoji. A pile of them draws over the lines around it. */
+export const withoutStackedAccents = (text: string): string => text.replace(STACKED_ACCENTS, '$1');
+
+const visible = (text: string): string => withoutStackedAccents(text.replace(INVISIBLE, '').normalize('NFC'));
+
+// Format characters, variation selectors, the frame of a keycap emoji, and the blanks that pass for letters or symbols.
+const AROUND_DIGITS = /[\p{Cf}\p{M}\u115F\u1160\u2800]/gu;
+
+/** A typed or pasted number with ordinary digits, and without what cannot be seen in it. Every reader of numbers starts here. */
+export const plainNumberText = (typed: string): string => visible(typed).normalize('NFKC').replace(AROUND_DIGITS, '');
 
 export const tidyLine = (text: string): string => visible(text).replace(/\s+/g, ' ').trim();
 

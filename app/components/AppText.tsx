@@ -1,3 +1,5 @@
+import { withoutStackedAccents } from '@marketplace/contract/text';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { themedStyles } from '../hooks/useTheme';
 import { TYPE, type Tint } from '../utils/theme';
@@ -12,10 +14,16 @@ interface Props extends TextProps {
   level?: 1 | 2 | 3;
 }
 
-export function AppText({ variant = 'body', colour = 'text', centred, grow, level, style, ...props }: Props) {
+const legible = (child: ReactNode) => (typeof child === 'string' ? withoutStackedAccents(child) : child);
+
+export function AppText({ variant = 'body', colour = 'text', centred, grow, level, style, children, ...props }: Props) {
   const inks = useInks();
   const heading = level && { role: 'heading' as const, 'aria-level': level };
-  return <Text {...heading} {...props} style={[styles[variant], inks[colour], centred && styles.centred, grow && styles.grow, style]} />;
+  return (
+    <Text {...heading} {...props} style={[styles[variant], inks[colour], centred && styles.centred, grow && styles.grow, style]}>
+      {Array.isArray(children) ? Children.map(children, legible) : legible(children)}
+    </Text>
+  );
 }
 
 const styles = StyleSheet.create({ ...TYPE, centred: { textAlign: 'center' }, grow: { flex: 1, minWidth: 0 } });

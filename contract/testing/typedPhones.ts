@@ -23,6 +23,8 @@ export const TYPED_PHONES = [
   ['direction embedding marks pasted from WhatsApp', '\u202A+243 812 345 678\u202C', '243', '+243812345678'],
   ['left-to-right and right-to-left marks', '\u200E+243 812 345 678\u200F', '243', '+243812345678'],
   ['direction isolates and non-breaking hyphens', '\u2066+243\u00A0812\u2011345\u2011678\u2069', '243', '+243812345678'],
+  ['a variation selector', '081\uFE0F 234 5678\uFE0F', '243', '+243812345678'],
+  ['keycap emoji', '0️⃣8️⃣1️⃣2️⃣3️⃣4️⃣5️⃣6️⃣7️⃣8️⃣', '243', '+243812345678'],
   ['zero-width spaces', '081\u200B234\u200B5678', '243', '+243812345678'],
   ['full-width plus and digits', '\uFF0B\uFF12\uFF14\uFF13\uFF18\uFF11\uFF12\uFF13\uFF14\uFF15\uFF16\uFF17\uFF18', '243', '+243812345678'],
   ['prefix 82', '082 345 6789', '243', '+243823456789'],
