@@ -22,13 +22,13 @@ export interface Marketplace {
 /** The whole server, ready to listen. Closing `app` stops its jobs and closes the database. */
 export async function buildServer({ database, logLevel, trustedProxies, ...parts }: ServerParts): Promise<Marketplace> {
   const app = await createFramework(logLevel, trustedProxies);
-  const ctx: Context = { ...parts, db: database.db, signals: await openSignals(database), log: app.log };
+  const ctx: Context = { ...parts, db: database.forRequests ?? database.db, signals: await openSignals(database), log: app.log };
 
   const route = routeMaker(app, ctx);
   for (const area of AREAS) await area.routes(route, app, ctx);
 
   const stopJobs = startJobs(
-    ctx,
+    { ...ctx, db: database.db },
     AREAS.flatMap(area => area.jobs ?? [])
   );
   app.addHook('onClose', async () => {

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import * as tar from 'tar';
 import { SetupError } from '../db/setupError';
+import { WRITE_TEST_FILE } from '../gateways/fileStore';
 import { dumperFor } from './databaseDumps';
 import { say, showProgress } from './progress';
 import { configuredStorage, requireData } from './storage';
@@ -12,7 +13,8 @@ const PHOTOS = 'media';
 const MEGABYTE = 1024 * 1024;
 
 // A folder that is a disk of its own always holds lost+found.
-const entriesOf = async (folder: string) => (await readdir(folder)).filter(name => name !== 'lost+found');
+const NOT_PHOTOS = ['lost+found', WRITE_TEST_FILE];
+const entriesOf = async (folder: string) => (await readdir(folder)).filter(name => !NOT_PHOTOS.includes(name));
 
 async function inScratchFolder(prefix: string, work: (folder: string) => Promise<void>): Promise<void> {
   const folder = await mkdtemp(prefix);

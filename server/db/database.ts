@@ -11,7 +11,10 @@ interface RowsResult extends PgQueryResultHKT {
 export type Db = PgDatabase<RowsResult>;
 
 export interface Database {
+  /** For commands and timed work, whose statements may be long. */
   db: Db;
+  /** The same database, where a statement is soon given up. Absent where it cannot hang apart from this process. */
+  forRequests?: Db;
   /** Hears what other processes publish. `onGap` says that some may have been missed. Absent where there can be no other process. */
   listen?(channel: string, onPayload: (payload: string) => void, onGap: () => void): Promise<void>;
   close(): Promise<void>;

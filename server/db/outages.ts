@@ -1,14 +1,22 @@
-// Socket errors, then PostgreSQL's: connection exception, shutting down or starting up, too many connections, deadlock.
-const PASSING_CODE =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|0800[0-6]|57P0[1-3]|53300|40P01)$/;
+/** Something that the server depends on is failing, and the same request can succeed later. */
+export class Outage extends Error {}
+
+const PASSING_CODES = new Set([
+  ...['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT', 'EHOSTUNREACH', 'ENETUNREACH', 'ENOTFOUND', 'EAI_AGAIN'],
+  // PostgreSQL's: connection exceptions, then shutting down or starting up.
+  ...['08000', '08001', '08003', '08004', '08006', '57P01', '57P02', '57P03'],
+  // A full disk, too many connections, a deadlock, and a statement or a transaction that ran out of time.
+  ...['53100', '53300', '40P01', '57014', '25P03'],
+]);
 // The driver gives these no code.
 const PASSING_MESSAGE = /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
 
-/** Whether the database failed in a way that passes, so that the same request can succeed later. */
+/** Whether the failure is one that passes. */
 export function isOutage(error: unknown): boolean {
+  if (error instanceof Outage) return true;
   if (!(error instanceof Object)) return false;
   const { code = '', syscall, message, cause } = error as NodeJS.ErrnoException;
   // A stopped PostgreSQL takes its Unix socket's file away.
   const socketGone = code === 'ENOENT' && syscall === 'connect';
-  return socketGone || PASSING_CODE.test(code) || PASSING_MESSAGE.test(message) || isOutage(cause);
+  return socketGone || PASSING_CODES.has(code) || PASSING_MESSAGE.test(message) || isOutage(cause);
 }

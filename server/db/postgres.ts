@@ -1,15 +1,28 @@
+import { LIMITS } from '@marketplace/contract/limits';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Client, Pool, type ClientConfig, type PoolClient } from 'pg';
-import { MIGRATIONS, PLANNER_SETTINGS, type Database, type Db } from './database';
+import { Client, type ClientConfig } from 'pg';
+import { MIGRATIONS, PLANNER_SETTINGS, theRow, type Database, type Db } from './database';
+import { keepListening } from './listener';
+import { BoundedPool } from './pool';
 import { SetupError } from './setupError';
 
 const MIGRATION_LOCK = 243;
-const RELISTEN_MS = 1000;
-// A new connection must parse and plan every prepared statement again.
-const IDLE_CONNECTION_MS = 600_000;
 
-const ignore = () => {};
+// With the one that listens, these make the 11 connections that docs/operating.md allows a process.
+const FOR_REQUESTS = {
+  max: 8,
+  statement_timeout: LIMITS.statementSeconds * 1000,
+  connectionTimeoutMillis: LIMITS.statementSeconds * 1000,
+  // A transaction whose connection was lost unnoticed would keep its locks.
+  idle_in_transaction_session_timeout: 60_000,
+};
+const FOR_LONG_WORK = {
+  max: 2,
+  statement_timeout: LIMITS.jobStatementSeconds * 1000,
+  connectionTimeoutMillis: LIMITS.jobStatementSeconds * 1000,
+  idle_in_transaction_session_timeout: LIMITS.jobStatementSeconds * 1000,
+};
 
 const configFor = (connectionString: string): ClientConfig => ({
   connectionString,
@@ -21,55 +34,31 @@ const configFor = (connectionString: string): ClientConfig => ({
     .join(' '),
 });
 
+/** Any other encoding fails on the first name that it cannot hold, and in `normalize()`. */
+async function requireUtf8(client: Client): Promise<void> {
+  const encoding = theRow((await client.query<{ server_encoding: string }>('show server_encoding')).rows).server_encoding;
+  if (encoding === 'UTF8') return;
+  throw new SetupError(
+    `DATABASE_URL leads to a database in ${encoding}, and it must be in UTF8. Make one with "createdb --encoding=UTF8 ` +
+      '--locale=C.UTF-8 --template=template0", and move any data with "marketplace backup" and "marketplace restore".'
+  );
+}
+
 /** Does some work on a connection of its own, with no migration. */
 export async function withConnection<T>(connectionString: string, work: (client: Client) => Promise<T>): Promise<T> {
-  const client = new Client(configFor(connectionString)).on('error', ignore);
+  const client = new Client(configFor(connectionString)).on('error', () => {});
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new SetupError(`DATABASE_URL does not lead to a working PostgreSQL (${error.message || error.code})`);
   });
-  return work(client).finally(() => client.end());
-}
-
-function openPool(config: ClientConfig): Pool {
-  const borrowed = new Set<PoolClient>();
-  // A lost connection fails its own query, and the pool opens another when one is next needed.
-  const pool = new Pool({ ...config, idleTimeoutMillis: IDLE_CONNECTION_MS }).on('error', ignore);
-  pool.on('acquire', client => borrowed.add(client));
-  pool.on('release', (_error, client) => borrowed.delete(client));
-  pool.on('connect', client =>
-    client.on('error', error => {
-      if (!borrowed.has(client)) return;
-      // Drizzle never gives a connection back if its BEGIN fails, so each outage would shrink the pool for good.
-      client.release(error);
-      client.release = ignore;
-    })
-  );
-  return pool;
-}
-
-/** Listens until the function that it gives is called, through any number of lost connections. */
-async function keepListening(config: ClientConfig, ...[channel, onPayload, onGap]: Parameters<Required<Database>['listen']>) {
-  let client: Client;
-  let retry: NodeJS.Timeout | undefined;
-  let stopped = false;
-
-  async function listen() {
-    client = new Client(config).on('error', ignore);
-    client.on('notification', ({ payload }) => payload && onPayload(payload));
-    client.once('end', () => {
-      if (!stopped) retry = setTimeout(() => listen().then(onGap, () => client.end()), RELISTEN_MS);
-    });
-    await client.connect();
-    await client.query(`listen ${client.escapeIdentifier(channel)}`);
+  try {
+    await requireUtf8(client);
+    return await work(client);
+  } finally {
+    await client.end();
   }
-  await listen();
-
-  return () => {
-    stopped = true;
-    clearTimeout(retry);
-    return client.end();
-  };
 }
+
+const dbOn = (client: BoundedPool) => drizzle({ client, casing: 'snake_case' }) as unknown as Db;
 
 export async function openPostgres(connectionString: string): Promise<Database> {
   await withConnection(connectionString, async client => {
@@ -77,15 +66,18 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     await migrate(drizzle({ client }), MIGRATIONS);
   });
   const config = configFor(connectionString);
-  const pool = openPool(config);
+  const pools = [new BoundedPool({ ...config, ...FOR_LONG_WORK }), new BoundedPool({ ...config, ...FOR_REQUESTS })] as const;
   let stopListening: (() => Promise<void>) | undefined;
   return {
-    db: drizzle({ client: pool, casing: 'snake_case' }) as unknown as Db,
+    db: dbOn(pools[0]),
+    forRequests: dbOn(pools[1]),
     async listen(...args) {
-      stopListening = await keepListening(config, ...args);
+      stopListening = await keepListening(config, isSilent => pools.forEach(pool => pool.setSuspended(isSilent)), ...args);
     },
     async close() {
-      await Promise.all([pool.end(), stopListening?.()]);
+      // The listener goes last: it is what ends the wait for a database that hangs.
+      await Promise.all(pools.map(pool => pool.end()));
+      await stopListening?.();
     },
   };
 }

@@ -1,5 +1,8 @@
 import type { Readable } from 'node:stream';
 
+/** The health check writes this file and removes it again. */
+export const WRITE_TEST_FILE = 'write-test';
+
 export interface StoredFile {
   body: Readable;
   length: number;
@@ -7,7 +10,7 @@ export interface StoredFile {
 
 /** Where the photos' files are kept. A name is a relative path, with `/` between its parts. */
 export interface FileStore {
-  /** Resolves once the file would outlast a power cut. */
+  /** Resolves once the file would outlast a power cut. A failure leaves no part of it. */
   write(name: string, bytes: Buffer): Promise<void>;
   /** The caller reads `body` to its end, or destroys it. */
   read(name: string): Promise<StoredFile | undefined>;

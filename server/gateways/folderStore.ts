@@ -20,7 +20,10 @@ export const folderStore = (root: string): FileStore => ({
   async write(name, bytes) {
     const file = path.join(root, name);
     await mkdir(path.dirname(file), { recursive: true });
-    await writeFile(file, bytes, { flush: true });
+    await writeFile(file, bytes, { flush: true }).catch(async error => {
+      await Promise.allSettled([rm(file)]);
+      throw error;
+    });
   },
   async read(name) {
     const file = path.join(root, name);

@@ -3,12 +3,14 @@ import { idempotencyKeys, rateCounts } from '../db/tables/system';
 import { payMethodsOf } from '../gateways/mobileMoney';
 import { HOUR } from './allowances';
 import type { Area } from './area';
+import { healthCheck } from './health';
 import { originOf } from './routes';
 
 export const systemArea: Area = {
   routes(route, app) {
+    const checkHealth = healthCheck();
     route('GET /health', async ctx => {
-      await ctx.db.execute(sql`select 1`);
+      await checkHealth(ctx);
       return { status: 'ok' as const };
     });
     route('GET /info', async (ctx, { request }) => ({

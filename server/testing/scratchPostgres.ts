@@ -10,8 +10,8 @@ async function administer(statement) {
 }
 
 /** A new database on the PostgreSQL at TEST_DATABASE_URL. */
-export async function scratchPostgres() {
+export async function scratchPostgres(options = '') {
   const name = `test_${newId()}`;
-  await administer(`create database ${name}`);
+  await administer(`create database ${name} ${options}`);
   return { url: new URL(`/${name}`, TEST_DATABASE_URL).href, drop: () => administer(`drop database ${name} with (force)`) };
 }
