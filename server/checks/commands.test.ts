@@ -43,6 +43,22 @@ test('serve has no default for what matters, and names it all at once', async ()
   );
 });
 
+test('.env is read as editors save it, and the environment comes first', async () => {
+  const elsewhere = workshop();
+  shop.atEnd(elsewhere.clear);
+  const lines = [
+    '\uFEFFKANNEL_USER=marketplace',
+    '   ',
+    'KANNEL_PASSWORD = "a#b c" ',
+    '\t',
+    '  # a comment',
+    'PUBLIC_URL=https://market.example',
+    'CDF_PER_USD=0',
+  ];
+  await writeFile(path.join(elsewhere.folder, '.env'), lines.join('\r\n'));
+  expect(settingsNamed(await elsewhere.run(['serve'], { CDF_PER_USD: '2900' })).join(' ')).toBe('DATABASE_URL KANNEL_URL MEDIA_DIR SECRET');
+});
+
 test('serve names every wrong setting, and quotes no secret', async () => {
   await writeFile(path.join(shop.folder, 'a-file'), '');
   const wrong = {

@@ -1,11 +1,13 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { Argument, program } from 'commander';
+import { parse, populate } from 'dotenv';
 import { version } from '../../package.json';
 import { SetupError } from '../db/setupError';
 import type { DemoOptions } from './demo';
 import { say } from './progress';
 
-if (existsSync('.env')) process.loadEnvFile();
+// Node 20's own reader loses the setting that follows a line of spaces.
+if (existsSync('.env')) populate(process.env, parse(readFileSync('.env')));
 
 // Each command loads only its own code: `serve` never runs the demo's, nor the embedded database.
 program.name('marketplace').description('Settings come from the environment, or from .env in this folder.').version(version);
