@@ -5,6 +5,7 @@ import { deviceLanguage } from '../locales';
 import { loadContactBook } from '../repositories/contactBook';
 import { chosenLanguage, hasLaunched } from '../repositories/preferences';
 import type { AppServices } from '../services/appServices';
+import { restoreClock } from '../services/clock';
 import { watchDevice } from '../services/network/watchDevice';
 import { log } from '../utils/log';
 
@@ -14,7 +15,13 @@ interface Launch {
 
 async function launch({ session }: AppServices): Promise<Launch> {
   watchDevice();
-  const [language, launchedBefore] = await Promise.all([chosenLanguage.read(), hasLaunched.read(), session.restore(), loadContactBook()]);
+  const [language, launchedBefore] = await Promise.all([
+    chosenLanguage.read(),
+    hasLaunched.read(),
+    session.restore(),
+    loadContactBook(),
+    restoreClock(),
+  ]);
   await changeLanguage(language ?? deviceLanguage());
   hasLaunched.write(true).catch(log.warn);
   // The website opens on its content; a fresh phone app opens on sign-in.

@@ -1,11 +1,21 @@
-import { useEffect, useState } from 'react';
+import { serverNow } from '@marketplace/contract/clock';
+import { useCallback, useEffect, useState } from 'react';
+import { clockOffset } from '../services/clock';
 
-/** The time, renewed at this interval, for ages and countdowns. */
+/** The server's time, and a function that renews it. It renews itself when the device's clock is found to be wrong. */
+export function useServerTime(): [now: number, renew: () => void] {
+  const [now, setNow] = useState(serverNow);
+  const renew = useCallback(() => setNow(serverNow()), []);
+  useEffect(() => clockOffset.subscribe(renew), [renew]);
+  return [now, renew];
+}
+
+/** The same, renewed at this interval, for ages and countdowns. */
 export function useNow(everyMs = 60_000): number {
-  const [now, setNow] = useState(Date.now);
+  const [now, renew] = useServerTime();
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), everyMs);
+    const timer = setInterval(renew, everyMs);
     return () => clearInterval(timer);
-  }, [everyMs]);
+  }, [everyMs, renew]);
   return now;
 }

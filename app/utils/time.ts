@@ -1,3 +1,4 @@
+import { serverNow } from '@marketplace/contract/clock';
 import i18next, { t } from 'i18next';
 
 type Instant = string | number | Date;
@@ -27,7 +28,7 @@ export function spanText(milliseconds: number): string {
 }
 
 /** "just now", "3 h ago", and the date after a month. Hermes has no Intl.RelativeTimeFormat. */
-export function ageText(instant: Instant, now: number = Date.now()): string {
+export function ageText(instant: Instant, now: number = serverNow()): string {
   const age = now - new Date(instant).getTime();
   if (age < MINUTE) return t('common.justNow');
   return age < 31 * DAY ? t('common.ago', { span: spanText(age) }) : dateText(instant);

@@ -12,12 +12,15 @@ const market = serverForTests();
 const HOUR_MS = 3_600_000;
 
 // Old prices gather where the rule turns: at the price itself, and at half a percent above it.
-const prices = fc.oneof(fc.integer({ min: 3, max: 2000 }), fc.integer({ min: 3, max: MAX_MINOR.USD })).chain(priceMinor => {
-  const around = middle => fc.integer({ min: middle - 2, max: middle + 2 });
-  const halfPercentUp = Math.round((priceMinor * 200) / 199);
-  const old = fc.oneof(around(priceMinor), around(halfPercentUp), fc.integer({ min: 1, max: priceMinor * 3 }), fc.constant(null));
-  return fc.record({ priceMinor: fc.constant(priceMinor), oldPriceMinor: old });
-});
+const exactlyHalfPercentOff = fc.integer({ min: 1, max: 10 }).map(count => count * 199);
+const prices = fc
+  .oneof(fc.integer({ min: 3, max: 2000 }), fc.integer({ min: 3, max: MAX_MINOR.USD }), exactlyHalfPercentOff)
+  .chain(priceMinor => {
+    const around = middle => fc.integer({ min: middle - 2, max: middle + 2 });
+    const halfPercentUp = Math.round((priceMinor * 200) / 199);
+    const old = fc.oneof(around(priceMinor), around(halfPercentUp), fc.integer({ min: 1, max: priceMinor * 3 }), fc.constant(null));
+    return fc.record({ priceMinor: fc.constant(priceMinor), oldPriceMinor: old });
+  });
 const offers = ends => fc.tuple(prices, fc.constantFrom(null, ...ends)).map(([amounts, endsIn]) => ({ ...amounts, endsIn }));
 
 test('the SQL gives the price and the deal that the contract gives, to the millisecond', async () => {

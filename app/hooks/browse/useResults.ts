@@ -10,6 +10,7 @@ import { useReply } from '../api/useReply';
 import { useScreenParams } from '../useGo';
 import { useWords } from '../useWords';
 import { isFirstWait } from './isFirstWait';
+import { useSameRate } from './useExchangeRate';
 import { useMyCity } from './useMyCity';
 
 const NOTHING = { items: [], data: undefined };
@@ -65,6 +66,7 @@ export function useResults(fixed?: CategoryId) {
   };
 
   const answer = pages.isPlaceholderData ? undefined : pages.firstPage;
+  useSameRate(answer?.cdfPerUsd);
   return {
     filters,
     sort,

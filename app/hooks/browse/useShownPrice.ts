@@ -1,7 +1,9 @@
+import { serverNow } from '@marketplace/contract/clock';
 import { inFrancs, priceText, type Currency } from '@marketplace/contract/money';
 import { discountBadge, priceNow, type Offer } from '@marketplace/contract/pricing';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { spanText } from '../../utils/time';
+import { useServerTime } from '../useNow';
 import { useWords } from '../useWords';
 import { useExchangeRate } from './useExchangeRate';
 
@@ -16,20 +18,20 @@ export interface ShownPrice {
   discount?: { oldText: string; badge: string; endsAt: number | null; timeLeft?: string };
 }
 
-/** An offer in words, kept true by the device's clock: a promotion ends on time, on a cached card and offline too. */
+/** An offer in words, kept true as time passes: a promotion ends on time, on a cached card and offline too. */
 export function useShownPrice(offer: Offer & { currency: Currency }): ShownPrice {
   const { t, language } = useWords();
   const { cdfPerUsd } = useExchangeRate();
-  const [now, setNow] = useState(Date.now);
+  const [now, renew] = useServerTime();
   const { priceMinor, discount } = priceNow(offer, now);
   const endsAt = discount?.endsAt;
 
   useEffect(() => {
     if (!endsAt) return;
     // A recycled card brings an old `now`, which is then renewed at once.
-    const timer = setTimeout(() => setNow(Date.now()), Math.min(now + MINUTE, endsAt) - Date.now());
+    const timer = setTimeout(renew, Math.min(now + MINUTE, endsAt) - serverNow());
     return () => clearTimeout(timer);
-  }, [endsAt, now]);
+  }, [endsAt, now, renew]);
 
   const { currency } = offer;
   return {

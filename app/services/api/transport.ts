@@ -2,6 +2,7 @@ import type { Call, Reply } from '@marketplace/contract/api/index';
 import axios, { isAxiosError, isCancel } from 'axios';
 import { CallFailure } from '../../utils/failure';
 import { serverUrl } from '../../utils/serverUrl';
+import { checkClock } from '../clock';
 import { methodOf, pathOf, type LooseInput } from './calls';
 
 const TIMEOUT_MS = 20_000;
@@ -27,7 +28,8 @@ function asFailure(error: unknown): unknown {
 
 export const httpTransport: Transport = async (call, input, accessToken) => {
   try {
-    const { data } = await axios.request({
+    const sentAt = Date.now();
+    const { data, headers } = await axios.request({
       method: methodOf(call),
       url: serverUrl(pathOf(call, input.params)),
       params: input.query,
@@ -40,6 +42,7 @@ export const httpTransport: Transport = async (call, input, accessToken) => {
     });
     // An operator's "buy more data" page answers 200 to anything.
     if (typeof data === 'string' && data !== '') throw new CallFailure('network');
+    checkClock(headers.date, sentAt);
     return data || undefined;
   } catch (error) {
     throw asFailure(error);

@@ -2,6 +2,7 @@ import { EARLY_TAP_KEY, type EarlyTap } from '@marketplace/contract/firstView';
 import { deviceValue } from '../../repositories/storedValue';
 import { failedWith } from '../../utils/failure';
 import type { ApiClient } from '../api/client';
+import { clockOffset } from '../clock';
 import { itemTarget } from './contactTarget';
 import { rememberContacted } from './taps';
 
@@ -13,7 +14,7 @@ export async function adoptEarlyTap(api: ApiClient): Promise<void> {
   if (!tap) return;
   try {
     const { item, shopName } = itemTarget(await api.call('GET /listings/:id', { params: { id: tap.ref } }));
-    await rememberContacted({ item, shopName, channel: tap.channel, at: tap.at });
+    await rememberContacted({ item, shopName, channel: tap.channel, at: tap.at + clockOffset.getState() });
   } catch (error) {
     // Kept for the next launch.
     if (!failedWith(error, 'not_found')) return;

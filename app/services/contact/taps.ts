@@ -1,3 +1,4 @@
+import { serverNow } from '@marketplace/contract/clock';
 import { changeContactBook, contactBook, type Contacted, type Tap } from '../../repositories/contactBook';
 import { deviceId } from '../../repositories/deviceId';
 import { CallFailure } from '../../utils/failure';
@@ -33,7 +34,7 @@ export const forgetContacted = (listingId: string): Promise<void> =>
 /** Adds the item to Recently contacted, and tells the server when the network allows. */
 export async function recordTap(api: ApiClient, entry: Omit<Contacted, 'at'>): Promise<void> {
   const tap = { listingId: entry.item.id, channel: entry.channel };
-  await rememberContacted({ ...entry, at: Date.now() });
+  await rememberContacted({ ...entry, at: serverNow() });
   await changeContactBook(({ unsentTaps }) => ({ unsentTaps: [tap, ...unsentTaps.filter(otherThan(tap))].slice(0, ENTRIES_KEPT) }));
   await sendTaps(api);
 }
