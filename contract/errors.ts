@@ -30,6 +30,7 @@ export const REFUSALS = {
 
   shop_exists: [409, 'This account already has a shop'],
   shop_required: [409, 'Open a shop first'],
+  account_suspended: [403, 'This account is suspended'],
   shop_suspended: [403, 'This shop is suspended'],
   contact_needs_account: [429, 'Many shops were contacted from this address: sign in to go on'],
 
@@ -69,6 +70,11 @@ export const FIELD_PROBLEMS = {
   bad_characters: 'holds characters that cannot be stored',
 
   phone_invalid: 'is not a mobile number',
+
+  name_unreadable: 'has too few letters or digits',
+  name_holds_number: 'holds a phone number',
+  name_reserved: 'could be taken for the marketplace, its staff or its badge',
+  name_taken: 'could be taken for the name of a verified shop',
 
   amount_unreadable: 'cannot be read as one amount',
   amount_zero: 'must be more than zero',

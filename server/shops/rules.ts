@@ -6,6 +6,7 @@ import { signal, transaction, type Context } from '../http/context';
 import { found, Refusal } from '../http/refusal';
 import { markStale } from '../notices/notify';
 import { rememberDetails } from './formerDetails';
+import { refuseMisleadingName } from './names';
 import { redeemNumberCodes, type Proof, type ShopChange } from './numberCodes';
 import { refuseSuspended } from './queries';
 import { refuseSuspendedSignIn } from './suspendedNumbers';
@@ -15,6 +16,7 @@ export async function openShop(ctx: Context, user: UserRow, fields: Parsed<'POST
   const [shop] = await ctx.db.insert(shops).values({ ownerId: user.id, name, callPhone, whatsappPhone }).onConflictDoNothing().returning();
   if (!shop) throw new Refusal('shop_exists');
   await refuseSuspendedSignIn(ctx, user.phone);
+  await refuseMisleadingName(ctx, user.id, name);
   await redeemNumberCodes(ctx, proofs);
   await markStale(ctx, user.id, '/me');
   return shop;
@@ -32,9 +34,10 @@ export const changeShop = (ctx: Context, user: UserRow, shopId: string, change: 
       )[0]
     );
     refuseSuspended(shop);
+    const { name = shop.name, callPhone, whatsappPhone } = change;
+    if (name !== shop.name) await refuseMisleadingName(tx, user.id, name);
     await redeemNumberCodes(tx, proofs);
     await rememberDetails(tx, shop, change);
-    const { name = shop.name, callPhone, whatsappPhone } = change;
     // The badge vouched for the old name.
     await tx.db
       .update(shops)

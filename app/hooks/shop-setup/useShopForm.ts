@@ -48,6 +48,10 @@ export function useShopForm(user: User, saved?: SavedShop) {
       showToast({ text: t(saved ? 'common.saved' : 'shopSetup.opened'), tone: 'success' });
     },
     onError(error: CallFailure) {
+      if (error.fields.name) {
+        sms.stopAsking();
+        return setProblems(error.fields);
+      }
       setFailure(error);
       if (failedWith(error, 'shop_exists')) void refresh(['/me']);
       const field = NUMBER_FIELDS.find(name => error.fields[`${name}Code`]);

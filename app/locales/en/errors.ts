@@ -36,6 +36,7 @@ export const errors = {
 
     shop_exists: 'You already have a shop.',
     shop_required: 'Open your shop first.',
+    account_suspended: 'Your account is suspended. See why, and answer, under Account.',
     shop_suspended: 'This shop is suspended.',
     contact_needs_account: 'Many sellers were contacted from your network. Sign in to go on.',
 
@@ -85,6 +86,10 @@ export const errors = {
     unknown_value: 'Choose from the list.',
     bad_characters: 'This has characters that cannot be saved.',
 
+    name_unreadable: 'Write the name in letters or digits.',
+    name_holds_number: 'Leave the phone number out of the name: buyers get it from the Call button.',
+    name_reserved: 'This could be taken for the marketplace, its staff or the verified badge. Choose another name, with no tick.',
+    name_taken: 'A verified shop has this name, or one that looks like it. Choose another.',
     phone_invalid: 'Enter a valid mobile number, such as 081 234 5678.',
 
     amount_unreadable: 'Enter one amount, such as 25,000.',

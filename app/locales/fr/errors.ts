@@ -37,6 +37,7 @@ export const errors: Wording<typeof english> = {
 
     shop_exists: 'Vous avez déjà une boutique.',
     shop_required: 'Ouvrez d’abord votre boutique.',
+    account_suspended: 'Votre compte est suspendu. Lisez pourquoi, et répondez, dans Compte.',
     shop_suspended: 'Cette boutique est suspendue.',
     contact_needs_account: 'Beaucoup de vendeurs ont été contactés depuis votre réseau. Connectez-vous pour continuer.',
 
@@ -87,6 +88,10 @@ export const errors: Wording<typeof english> = {
     unknown_value: 'Choisissez dans la liste.',
     bad_characters: 'Certains caractères ne peuvent pas être enregistrés.',
 
+    name_unreadable: 'Écrivez le nom en lettres ou en chiffres.',
+    name_holds_number: 'Retirez le numéro du nom : les acheteurs l’obtiennent avec le bouton Appeler.',
+    name_reserved: 'Ce nom peut passer pour le marché, son équipe ou le badge vérifié. Choisissez-en un autre, sans coche.',
+    name_taken: 'Une boutique vérifiée porte ce nom, ou un nom qui lui ressemble. Choisissez-en un autre.',
     phone_invalid: 'Saisissez un numéro mobile valide, par exemple 081 234 5678.',
 
     amount_unreadable: 'Saisissez un seul montant, par exemple 25 000.',

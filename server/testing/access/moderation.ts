@@ -6,6 +6,12 @@ const deciding = (thing, decision) => async things => {
   return { params: [id], body: { ...decision, version } };
 };
 
+// No other shop may take a verified name.
+async function verifying({ owner }) {
+  await owner.patch(`/shops/${owner.shop.id}`, { name: `Boutique ${owner.shop.id}` });
+  return { params: [owner.shop.id], body: { verified: true } };
+}
+
 export const MODERATION = {
   'POST /reports': [SIGNED_IN, async ({ partnersListing }) => ({ body: { ...targetOf(await partnersListing()), reason: 'scam' } })],
   'DELETE /reports/:id': [OWNER, about('report')],
@@ -27,5 +33,5 @@ export const MODERATION = {
   'POST /moderation/decisions/:id/reversal': [MODERATOR, about('removal', { note: 'Erreur' })],
   'GET /moderation/shops': [MODERATOR, plain],
   'GET /moderation/shops/:id': [MODERATOR, aboutShop()],
-  'PUT /moderation/shops/:id/badge': [MODERATOR, aboutShop({ verified: true })],
+  'PUT /moderation/shops/:id/badge': [MODERATOR, verifying],
 };
