@@ -128,7 +128,12 @@ const access = 'moderator';
 
 export const moderationEndpoints = {
   'GET /moderation/waiting': { summary: 'How much awaits a decision', access, reply: z.object({ listings: z.int(), cases: z.int() }) },
-  'GET /moderation/listings': { summary: 'Pending listings, oldest first', access, query: pageQuery, reply: pageOf(pendingListing) },
+  'GET /moderation/listings': {
+    summary: 'Pending listings, oldest first, with a shop’s large batch spread out',
+    access,
+    query: pageQuery,
+    reply: pageOf(pendingListing),
+  },
   'GET /moderation/listings/:id': { summary: 'One pending listing', access, params: byListingId, reply: pendingListing },
   'POST /moderation/listings/:id/decision': {
     summary: 'Approve the version seen, or ask for a correction',

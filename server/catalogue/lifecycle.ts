@@ -7,6 +7,7 @@ import { markStale } from '../notices/notify';
 import { refuseSuspended } from '../shops/queries';
 import { saveDraft, type ListingChange } from './drafts';
 import { changeListing, isRevision, lockOwnListing, revisionOf, stateAfter, staysSold, stockWith, type LockedListing } from './listingRows';
+import { placeInQueue } from './reviewQueue';
 
 async function sendToReview(ctx: Context, locked: LockedListing): Promise<void> {
   const { listing, shop } = locked;
@@ -19,10 +20,11 @@ async function sendToReview(ctx: Context, locked: LockedListing): Promise<void> 
   const stock = stockWith(listing, working);
   const isSold = staysSold(listing, stock);
   refuseProblems(submitProblems({ ...working.content, stock }, isSold));
+  const queuedAt = await placeInQueue(ctx, listing);
   const submittedAt = new Date();
   if (!working.submittedAt) await ctx.db.update(revisions).set({ submittedAt }).where(isRevision(listing.id, working.version));
   const forSale = !isSold && { soldOut: false, markedSold: false };
-  await changeListing(ctx, locked, { state, stock, submittedAt, submittedVersion: working.version, modNote: null, ...forSale });
+  await changeListing(ctx, locked, { state, stock, submittedAt, queuedAt, submittedVersion: working.version, modNote: null, ...forSale });
 }
 
 export const submitListing = (ctx: Context, userId: string, id: string, version?: number): Promise<void> =>

@@ -36,7 +36,7 @@ async function publishedRevisions({ db }: Context, views: ListingView[]) {
 }
 
 export async function pendingListings(ctx: Context, moderatorId: string, query: PageQuery, only?: SQL): Promise<Page<PendingListing>> {
-  const pager = pageByTime('oldest', listings.submittedAt, listings.id, query);
+  const pager = pageByTime('oldest', listings.queuedAt, listings.id, query);
   const views = await selectListingViews(ctx, listings.submittedVersion)
     .where(and(AWAITS_REVIEW, only, pager.after))
     .orderBy(...pager.order)
@@ -44,7 +44,7 @@ export async function pendingListings(ctx: Context, moderatorId: string, query: 
   const [published, flagsOf] = await Promise.all([publishedRevisions(ctx, views), flaggerFor(ctx, views)]);
   return pager.page(
     views,
-    ({ listing }) => [listing.submittedAt, listing.id],
+    ({ listing }) => [listing.queuedAt, listing.id],
     view => ({
       ...presentRevision(view),
       submittedAt: (view.listing.submittedAt ?? view.listing.updatedAt).toISOString(),
