@@ -1,6 +1,5 @@
-import { LIMITS } from '@marketplace/contract/limits';
-import { DAY, spendAllowance } from '../http/allowances';
 import type { Area } from '../http/area';
+import { countUpload } from './photoLimits';
 import { recordPhoto, type StoredPhoto } from './photos';
 import { receivePhoto } from './uploads';
 
@@ -11,7 +10,7 @@ export const mediaArea: Area = {
       'POST /media',
       (ctx, { user }, photo: StoredPhoto) => recordPhoto(ctx, user.id, photo),
       async (ctx, { user, request }) => {
-        await spendAllowance(ctx, `photos:${user.id}`, LIMITS.photosPerUserPerDay, DAY);
+        await countUpload(ctx, user);
         return receivePhoto(ctx, request);
       }
     );

@@ -1,0 +1,27 @@
+import { LIMITS } from '@marketplace/contract/limits';
+import { and, eq, exists, isNotNull } from 'drizzle-orm';
+import type { UserRow } from '../db/tables/accounts';
+import { listings } from '../db/tables/listings';
+import { media } from '../db/tables/media';
+import { shops } from '../db/tables/shops';
+import { DAY, spendAllowance } from '../http/allowances';
+import type { Context } from '../http/context';
+import { keyByNumber, spendDailyLimit } from '../http/dailyLimits';
+import { Refusal } from '../http/refusal';
+
+/** Counts an upload before its bytes are read. Anyone can open a shop, so the full limit waits until a moderator has approved a listing. */
+export async function countUpload(ctx: Context, user: UserRow): Promise<void> {
+  const approved = ctx.db
+    .select({ id: listings.id })
+    .from(listings)
+    .where(and(eq(listings.shopId, shops.id), isNotNull(listings.publishedAt)));
+  const [shop] = await ctx.db
+    .select({ hasApproved: exists(approved).mapWith(Boolean) })
+    .from(shops)
+    .where(eq(shops.ownerId, user.id));
+  if (!shop) return spendDailyLimit(ctx, user, 'photosWithoutShopPerDay');
+  if (!shop.hasApproved && (await ctx.db.$count(media, eq(media.ownerId, user.id))) >= LIMITS.photosBeforeApproval) {
+    throw new Refusal('photos_await_approval');
+  }
+  await spendAllowance(ctx, keyByNumber(ctx, 'photos', user), LIMITS.photosPerUserPerDay, DAY);
+}
