@@ -1,13 +1,21 @@
+import { LIMITS } from '@marketplace/contract/limits';
 import { and, eq, sql } from 'drizzle-orm';
 import { listings } from '../db/tables/listings';
 import { contactedShops, shops } from '../db/tables/shops';
-import { transaction, type Context } from '../http/context';
-import { found } from '../http/refusal';
-import { isFirstToday, personOf, type Visitor } from '../http/visitors';
+import { DAY, spendAllowance } from '../http/allowances';
+import { keyedHash, transaction, type Context } from '../http/context';
+import { found, Refusal } from '../http/refusal';
+import { addressOf, isFirstToday, personOf, type Visitor } from '../http/visitors';
 import { isListingShop } from './cards';
 import { visibleTo } from './visibility';
 
 type Counter = 'views' | 'callTaps' | 'whatsappTaps';
+
+/** A guest makes up their own device id, so only the address bounds what one person can add. */
+function spendGuestVisit(ctx: Context, { request }: Visitor, listingId: string, counter: Counter): Promise<void> {
+  const max = counter === 'views' ? LIMITS.guestViewsPerAddressPerDay : LIMITS.guestTapsPerAddressPerDay;
+  return spendAllowance(ctx, `visits:${keyedHash(ctx, counter, addressOf(request), listingId)}`, max, DAY);
+}
 
 /** Counts once a person a day and never the owner, so the app may send the same one again after losing the network. */
 export async function countVisit(ctx: Context, visitor: Visitor, listingId: string, counter: Counter, deviceId?: string): Promise<void> {
@@ -23,9 +31,13 @@ export async function countVisit(ctx: Context, visitor: Visitor, listingId: stri
 
   await transaction(ctx, async tx => {
     if (!(await isFirstToday(tx, counter, personOf(visitor, deviceId), listingId))) return;
+    if (!userId) await spendGuestVisit(tx, visitor, listingId, counter);
     await tx.db
       .update(listings)
       .set({ [counter]: sql`${listings[counter]} + 1` })
       .where(eq(listings.id, listingId));
+  }).catch((error: unknown) => {
+    // Past the limit a guest goes uncounted and leaves no row, but their call must still go through.
+    if (userId || !(error instanceof Refusal)) throw error;
   });
 }

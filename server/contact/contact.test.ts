@@ -53,20 +53,31 @@ describe('the daily limit', () => {
     expect(await statusOf(buyer, c)).toBe(200);
   });
 
-  test('asks a guest to sign in, which lifts it', async () => {
-    jest.replaceProperty(LIMITS, 'shopsContactedPerAddressPerDay', 2);
-    await aDayPasses();
-    const [a, b, c] = await threeShops();
-    for (const path of [a, b]) await market.guest.get(path);
-    expect((await market.guest.send('GET', c)).body.code).toBe('contact_needs_account');
-    expect(await statusOf(await market.buyer(), c)).toBe(200);
-
-    const seller = await market.seller();
-    const pages = { item: (await market.publish(seller)).ref, shop: seller.shop.id };
-    for (const [page, id] of Object.entries(pages)) {
-      expect((await market.guest.send('GET', `/${page}/${id}/call`)).headers.get('location')).toBe(`/sign-in?${page}=${id}`);
-    }
+  test('follows the number to a new account', async () => {
+    jest.replaceProperty(LIMITS, 'shopsContactedPerAccountPerDay', 1);
+    const [[a, b], buyer] = [await threeShops(), await market.buyer()];
+    await buyer.get(a);
+    await buyer.delete('/me');
+    expect(await statusOf(await market.buyer({ phone: buyer.phone }), b)).toBe(429);
   });
+
+  test.each(['shopsContactedPerAddressPerDay', 'shopsContactedPerAddressPerHour'])(
+    '%s asks a guest to sign in, which lifts it',
+    async limit => {
+      jest.replaceProperty(LIMITS, limit, 2);
+      await aDayPasses();
+      const [a, b, c] = await threeShops();
+      for (const path of [a, b]) await market.guest.get(path);
+      expect((await market.guest.send('GET', c)).body.code).toBe('contact_needs_account');
+      expect(await statusOf(await market.buyer(), c)).toBe(200);
+
+      const seller = await market.seller();
+      const pages = { item: (await market.publish(seller)).ref, shop: seller.shop.id };
+      for (const [page, id] of Object.entries(pages)) {
+        expect((await market.guest.send('GET', `/${page}/${id}/call`)).headers.get('location')).toBe(`/sign-in?${page}=${id}`);
+      }
+    }
+  );
 });
 
 describe('taps', () => {
@@ -90,6 +101,22 @@ describe('taps', () => {
     await tap(buyer, 'call');
     expect(await taps()).toEqual({ call: 2, whatsapp: 4 });
     expect(await buyer.get(`/listings/${id}`)).not.toHaveProperty('taps');
+  });
+
+  test('from made-up devices stop counting at the limit of their address, as views do, and leave no rows', async () => {
+    jest.replaceProperty(LIMITS, 'guestViewsPerAddressPerDay', 3);
+    const [{ seller, id, tap, taps }, buyer] = [await listed(), await market.buyer()];
+    const rowsBefore = await market.ctx.db.$count(rateCounts);
+    const devices = Array.from({ length: LIMITS.guestTapsPerAddressPerDay + 20 }, (_, n) => `device-${n}`);
+    await Promise.all(devices.map(device => tap(market.guest, 'call', device)));
+    expect((await market.ctx.db.$count(rateCounts)) - rowsBefore).toBe(LIMITS.guestTapsPerAddressPerDay + 1);
+    expect((await market.guest.send('GET', `/item/${id}/call`)).headers.get('location')).toBe(`tel:${seller.phone}`);
+
+    await tap(buyer, 'call');
+    await tap(market.guest, 'whatsapp', 'device-0');
+    expect(await taps()).toEqual({ call: LIMITS.guestTapsPerAddressPerDay + 1, whatsapp: 1 });
+    for (const deviceId of devices.slice(0, 5)) await market.guest.post(`/listings/${id}/views`, { deviceId });
+    expect((await seller.get('/me/listings')).items[0].views).toBe(3);
   });
 
   onPostgres('sent many times at once count once', async () => {

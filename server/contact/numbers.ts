@@ -5,10 +5,12 @@ import { and, eq, or } from 'drizzle-orm';
 import { isListingShop } from '../catalogue/cards';
 import { ownedBy } from '../catalogue/listingViews';
 import { shopOpenTo, visibleTo } from '../catalogue/visibility';
+import { users } from '../db/tables/accounts';
 import { listings } from '../db/tables/listings';
 import { shops, type ShopRow } from '../db/tables/shops';
-import { DAY, spendAllowance } from '../http/allowances';
+import { DAY, HOUR, spendAllowance } from '../http/allowances';
 import { keyedHash, transaction, type Context } from '../http/context';
+import { keyByNumber } from '../http/dailyLimits';
 import { found, Refusal } from '../http/refusal';
 import { addressOf, isFirstToday, type Visitor } from '../http/visitors';
 
@@ -18,13 +20,22 @@ const present = ({ callPhone, whatsappPhone }: Pick<ShopRow, 'callPhone' | 'what
   written: { callPhone: callPhone && phoneText(callPhone), whatsappPhone: whatsappPhone && phoneText(whatsappPhone) },
 });
 
+async function spendForAccount(ctx: Context, userId: string): Promise<void> {
+  const [user] = await ctx.db.select().from(users).where(eq(users.id, userId));
+  await spendAllowance(ctx, keyByNumber(ctx, 'numbers', found(user)), LIMITS.shopsContactedPerAccountPerDay, DAY);
+}
+
+async function spendForGuests(ctx: Context, address: string): Promise<void> {
+  await spendAllowance(ctx, `numbers:${keyedHash(ctx, address)}`, LIMITS.shopsContactedPerAddressPerDay, DAY);
+  await spendAllowance(ctx, `numbers-hourly:${keyedHash(ctx, address)}`, LIMITS.shopsContactedPerAddressPerHour, HOUR);
+}
+
 /** Keeps the numbers from being harvested. A shop already seen today is free, and a refused one is not marked as seen. */
 async function spendOnShop(ctx: Context, { viewerId, request }: Visitor, shopId: string): Promise<void> {
   const asker = viewerId ?? addressOf(request);
-  const max = viewerId ? LIMITS.shopsContactedPerAccountPerDay : LIMITS.shopsContactedPerAddressPerDay;
   try {
     await transaction(ctx, async tx => {
-      if (await isFirstToday(tx, 'numbers', asker, shopId)) await spendAllowance(tx, `numbers:${keyedHash(tx, asker)}`, max, DAY);
+      if (await isFirstToday(tx, 'numbers', asker, shopId)) await (viewerId ? spendForAccount : spendForGuests)(tx, asker);
     });
   } catch (error) {
     throw !viewerId && error instanceof Refusal ? new Refusal('contact_needs_account', error.reply) : error;
