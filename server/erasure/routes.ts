@@ -1,8 +1,10 @@
 import { DAY } from '../http/allowances';
 import type { Area } from '../http/area';
 import { deleteAccount } from './accountDeletion';
+import { clearOldNotices } from './oldNotices';
 import { forgetClosedShops } from './shopClosing';
 import { clearStrayFiles } from './strayFiles';
+import { clearSupersededRevisions } from './supersededRevisions';
 import { clearUnusedPhotos } from './unusedPhotos';
 
 export const erasureArea: Area = {
@@ -13,5 +15,7 @@ export const erasureArea: Area = {
     { name: 'clear unused photos', everySeconds: DAY, run: clearUnusedPhotos },
     { name: 'clear stray photo files', everySeconds: DAY, run: clearStrayFiles },
     { name: 'forget closed shops', everySeconds: DAY, run: forgetClosedShops },
+    { name: 'clear old notices', everySeconds: DAY, run: clearOldNotices },
+    { name: 'clear superseded revisions', everySeconds: DAY, run: clearSupersededRevisions },
   ],
 };

@@ -36,11 +36,14 @@ const presentReport = (row: Omit<ReportRow, 'evidence'>, reversed = false): Repo
 });
 
 /** Only a revision that buyers could see: guessing versions must not reveal a draft. */
-async function revisionSeen({ db }: Context, listing: ListingRow, version?: number): Promise<RevisionRow> {
-  const [revision] = await db
+async function revisionSeen(ctx: Context, listing: ListingRow, version?: number): Promise<RevisionRow> {
+  const published = found(listing.publishedVersion);
+  const [revision] = await ctx.db
     .select()
     .from(revisions)
-    .where(isRevision(listing.id, version ?? found(listing.publishedVersion)));
+    .where(isRevision(listing.id, version ?? published));
+  // A device may remember a revision that has since been cleared, and its owner must still be able to report.
+  if (!revision && version && version < published) return revisionSeen(ctx, listing);
   if (!revision?.approvedAt) throw new Refusal('invalid', { fields: { version: 'unknown_value' } });
   return revision;
 }

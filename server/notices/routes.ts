@@ -1,4 +1,5 @@
-import { and, eq, lte, not } from 'drizzle-orm';
+import { LIMITS } from '@marketplace/contract/limits';
+import { and, desc, eq, inArray, lte, not } from 'drizzle-orm';
 import { devices, notices } from '../db/tables/notices';
 import type { Area } from '../http/area';
 import { pageByTime } from '../http/paging';
@@ -41,8 +42,15 @@ export const noticesArea: Area = {
     });
 
     route('POST /devices', async ({ db }, { user, body }) => {
-      const device = { ...body, userId: user.id };
+      const device = { ...body, userId: user.id, registeredAt: new Date() };
       await db.insert(devices).values(device).onConflictDoUpdate({ target: devices.pushToken, set: device });
+      const oldest = db
+        .select({ pushToken: devices.pushToken })
+        .from(devices)
+        .where(eq(devices.userId, user.id))
+        .orderBy(desc(devices.registeredAt))
+        .offset(LIMITS.devicesPerUser);
+      await db.delete(devices).where(inArray(devices.pushToken, oldest));
     });
   },
 };

@@ -1,0 +1,11 @@
+import { LIMITS } from '@marketplace/contract/limits';
+import { and, eq, lt, or } from 'drizzle-orm';
+import { daysAgo } from '../db/times';
+import { notices } from '../db/tables/notices';
+import type { Context } from '../http/context';
+
+/** What a notice told stays where it happened: on the order, the listing or the decision. */
+export async function clearOldNotices({ db }: Context): Promise<void> {
+  const wasReadLongAgo = and(eq(notices.read, true), lt(notices.createdAt, daysAgo(LIMITS.readNoticeDays)));
+  await db.delete(notices).where(or(wasReadLongAgo, lt(notices.createdAt, daysAgo(LIMITS.unreadNoticeDays))));
+}
