@@ -1,5 +1,7 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
+import { useState } from 'react';
 import type { ImageStyle, StyleProp } from 'react-native';
+import { useRestrictedPhoto } from '../hooks/useRestrictedPhoto';
 
 export interface RemoteImageProps {
   uri: string;
@@ -11,9 +13,14 @@ export interface RemoteImageProps {
   style?: StyleProp<ImageStyle>;
 }
 
-/** A picture from the server, kept on the device. Size it with `style`. */
-export function RemoteImage({ uri, label = '', ...props }: RemoteImageProps) {
-  return (
-    <Image source={uri} recyclingKey={uri} cachePolicy="memory-disk" accessible={label !== ''} accessibilityLabel={label} {...props} />
-  );
+function RestrictedImage({ uri, ...props }: ImageProps & { uri: string }) {
+  return <Image source={useRestrictedPhoto(uri)} cachePolicy="none" {...props} />;
+}
+
+/** A picture from the server, kept on the device unless it was taken down. Size it with `style`. */
+export function RemoteImage({ uri, label = '', ...given }: RemoteImageProps) {
+  const [failedUri, setFailedUri] = useState<string>();
+  const props = { recyclingKey: uri, accessible: label !== '', accessibilityLabel: label, ...given };
+  if (failedUri === uri) return <RestrictedImage uri={uri} {...props} />;
+  return <Image source={uri} cachePolicy="memory-disk" onError={() => setFailedUri(uri)} {...props} />;
 }

@@ -1,5 +1,6 @@
-import type { CSSProperties } from 'react';
+import { useState, type CSSProperties } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useRestrictedPhoto } from '../hooks/useRestrictedPhoto';
 import type { RemoteImageProps } from './RemoteImage';
 
 const FILL: CSSProperties = { position: 'absolute', width: '100%', height: '100%' };
@@ -10,8 +11,14 @@ window.addEventListener('online', () => {
   for (const image of document.querySelectorAll<HTMLImageElement>('img[hidden]')) Object.assign(image, { hidden: false, src: image.src });
 });
 
+function RestrictedImage({ uri, ...props }: { uri: string; alt: string; style: CSSProperties }) {
+  const src = useRestrictedPhoto(uri);
+  return src && <img {...props} draggable={false} src={src} />;
+}
+
 /** The browser's own image: see docs/adr/photos-on-the-website.md. */
 export function RemoteImage({ uri, label = '', contentFit = 'cover', loading = 'lazy', style }: RemoteImageProps) {
+  const [failedUri, setFailedUri] = useState<string>();
   return (
     <View style={[styles.frame, style]}>
       {/* Keyed, so that a recycled card never shows the last one's photo. One that fails leaves the ground showing. */}
@@ -22,8 +29,13 @@ export function RemoteImage({ uri, label = '', contentFit = 'cover', loading = '
         draggable={false}
         style={FITS[contentFit]}
         src={uri}
-        onError={event => event.currentTarget.toggleAttribute('hidden', true)}
+        onError={({ currentTarget }) => {
+          currentTarget.toggleAttribute('hidden', true);
+          if (navigator.onLine) setFailedUri(uri);
+        }}
+        onLoad={() => setFailedUri(undefined)}
       />
+      {failedUri === uri && <RestrictedImage uri={uri} alt={label} style={FITS[contentFit]} />}
     </View>
   );
 }

@@ -40,7 +40,7 @@ export function useItemScreen() {
   const drawn = useDeferredValue(query.data ?? null, null);
   const listing = !isGone && drawn?.id === id ? drawn : undefined;
   const isOwn = Boolean(user?.shopId) && user?.shopId === (listing ?? card)?.shopId;
-  const isPublic = listing ? isPublicState(listing.state) : false;
+  const isPublic = listing ? isPublicState(listing.state) && !listing.shop.suspended : false;
   useViewCount(isPublic && !isOwn ? id : undefined);
 
   const [picked, pickSize] = useState<string>();

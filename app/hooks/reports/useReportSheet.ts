@@ -29,7 +29,8 @@ export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
   const { report, isOwn } = useReportTarget(target);
   const visible = useReportSheetState(state => state.visible);
   const [note, setNote] = useState<string>();
-  const [isWriting, setWriting] = useState(false);
+  // Held apart from the open report, which goes if a moderator decides it while its details are being typed.
+  const [writingAbout, setWritingAbout] = useState<ReportReason>();
 
   async function remember(confirmed?: OpenReport) {
     // A fetch begun before the write would answer with the older list.
@@ -46,7 +47,8 @@ export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
     takesCorrections: true,
     async onSuccess(confirmed) {
       await remember(confirmed);
-      setWriting(false);
+      setWritingAbout(undefined);
+      setNote(undefined);
       if (useReportSheetState.getState().visible) AccessibilityInfo.announceForAccessibility(t('reports.sent'));
       else showToast({ text: t('reports.sent'), tone: 'success' });
     },
@@ -93,8 +95,11 @@ export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
     followUpError: followUpError && failureText(followUpError),
     isUndoing: undoing.isPending,
     blocking,
-    isWriting,
-    setWriting,
+    isWriting: writingAbout !== undefined,
+    setWriting(isWriting: boolean) {
+      setNote(note ?? report?.note ?? undefined);
+      setWritingAbout(isWriting ? report?.reason : undefined);
+    },
     note: note ?? report?.note ?? '',
     setNote,
     close() {
@@ -111,7 +116,7 @@ export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
         post({ reason });
       });
     },
-    sendNote: () => report && post({ reason: report.reason, note }),
+    sendNote: () => writingAbout && post({ reason: report?.reason ?? writingAbout, note }),
     undo: () => report && undoing.mutate({ params: { id: report.id } }),
   };
 }

@@ -8,6 +8,7 @@ import { showToast } from '../../contexts/toasts';
 import { log } from '../../utils/log';
 import { useWrite } from '../api/useWrite';
 import { useShareLink } from '../contact/useShareLink';
+import { useIsSuspended } from '../reports/useIsSuspended';
 import { useGo } from '../useGo';
 import { useWords } from '../useWords';
 import { useDesk } from './useDesk';
@@ -32,6 +33,7 @@ export function useListingActions() {
   const { refresh } = useServices();
   const { t, language } = useWords();
   const { shareItem } = useShareLink();
+  const isSuspended = useIsSuspended();
   const [toDelete, setToDelete] = useState<OwnItem>();
 
   const relist = useWrite('DELETE /listings/:id/sold', {
@@ -62,7 +64,8 @@ export function useListingActions() {
     if (state === 'removed') return [];
     const params = { id };
     const edit: ListingAction = { name: 'edit', icon: mdiPencilOutline, run: () => go.to('EditListing', params) };
-    if (!listing) return [edit];
+    // Nobody else could open a link to it, or buy it.
+    if (!listing || isSuspended) return [edit];
     const copy: ListingAction = {
       name: 'duplicate',
       icon: mdiContentCopy,

@@ -1,4 +1,4 @@
-import type { CaseFile, LoggedDecision, PendingListing, ShopRecord } from '@marketplace/contract/api/moderation';
+import type { CaseFile, LoggedDecision, Notes, PendingListing, ShopRecord } from '@marketplace/contract/api/moderation';
 import { outcomesFor, type CaseOutcome, type DecisionAction } from '@marketplace/contract/reporting';
 import { t } from 'i18next';
 import { useState } from 'react';
@@ -8,10 +8,13 @@ import { useWrite } from '../api/useWrite';
 
 const MODERATION = ['/moderation'];
 
+export type Written = Pick<Notes, 'message' | 'privateNote'>;
+
 export interface Choice {
   action: DecisionAction;
-  /** `note` is empty for an approval, which asks nothing. */
-  decide: (note: string) => void;
+  /** A dismissal that also settles the seller's answer, so that they hear of it. */
+  alsoUpholds?: boolean;
+  decide: (written: Written) => void;
 }
 
 export interface Deciding {
@@ -50,7 +53,7 @@ export function useListingDecision({ id, title, version }: PendingListing, onDec
   });
   const choices = (['needs_fix', 'approve'] as const).map(decision => ({
     action: decision,
-    decide: (note: string) => write.mutate({ params: { id }, body: { decision, version: seen, note } }),
+    decide: (written: Written) => write.mutate({ params: { id }, body: { decision, version: seen, ...written } }),
   }));
   return { choices, write, acknowledgeChange };
 }
@@ -77,7 +80,8 @@ export function useCaseDecision(file: CaseFile, onDecided: () => void): Deciding
     if (action)
       choices.set(action, {
         action,
-        decide: note => write.mutate({ params: { id: file.id }, body: { outcome, version: seen, note, leaveNewer: true } }),
+        alsoUpholds: action === 'dismiss' && file.answered,
+        decide: written => write.mutate({ params: { id: file.id }, body: { outcome, version: seen, ...written, leaveNewer: true } }),
       });
   }
   const news = seen < file.turnVersion ? { acknowledgeChange } : { acknowledgeReports: acknowledgeChange };
@@ -87,7 +91,7 @@ export function useCaseDecision(file: CaseFile, onDecided: () => void): Deciding
 export function useReversal({ id, title }: LoggedDecision): Deciding {
   const { options, announce } = useSettling();
   const write = useWrite('POST /moderation/decisions/:id/reversal', { ...options, onSuccess: () => announce('reverse', title) });
-  return { choices: [{ action: 'reverse', decide: note => write.mutate({ params: { id }, body: { note } }) }], write };
+  return { choices: [{ action: 'reverse', decide: body => write.mutate({ params: { id }, body }) }], write };
 }
 
 export function useBadgeDecision({ id, name, verified }: ShopRecord): Deciding {
@@ -96,6 +100,6 @@ export function useBadgeDecision({ id, name, verified }: ShopRecord): Deciding {
     ...options,
     onSuccess: shop => announce(shop.verified ? 'verify' : 'unverify', name),
   });
-  const decide = (note: string) => write.mutate({ params: { id }, body: { verified: !verified, name, note } });
+  const decide = (written: Written) => write.mutate({ params: { id }, body: { verified: !verified, name, ...written } });
   return { choices: [{ action: verified ? 'unverify' : 'verify', decide }], write };
 }

@@ -26,6 +26,7 @@ export const reports = {
   editDetails: 'Edit details',
   details: 'What happened?',
   detailsHint: 'Only moderators read this.',
+  decidedMeanwhile: 'Your report has just been closed. These details will go to a moderator as a new report.',
   sendDetails: 'Send details',
   money: {
     title: 'Already sent money?',
@@ -55,6 +56,8 @@ export const reports = {
   decisions: 'Moderation decisions',
   readDecision: 'See the decision',
   suspended: 'Your shop is suspended. Nobody else sees it, and you cannot publish.',
+  hidden: 'Hidden',
+  hiddenBySuspension: 'Hidden: shop suspended',
   noDecisions: 'No decisions',
   noDecisionsHint: 'If a moderator acts on your shop or a listing, you can read why and answer here.',
   action: {

@@ -43,6 +43,7 @@ export const staff = {
   },
   effect: {
     dismiss: 'Nothing changes for the seller. The reporters are told that no breach was found.',
+    dismissAnswered: 'The reporters are told that no breach was found. The seller is told that the earlier decision stands.',
     needs_fix: 'The seller is asked to correct it. A listing stays hidden until it is approved again.',
     remove: 'The listing disappears for everyone and cannot be resubmitted. This can be reversed.',
     suspend: 'The shop and all its listings disappear, and the seller can no longer publish. This can be reversed.',
@@ -51,9 +52,10 @@ export const staff = {
     verify: 'The badge vouches for the shop under this name. Renaming the shop withdraws it.',
     unverify: 'The badge goes from the shop and its listings, and the seller is told.',
   },
-  noteToSeller: 'Note to the seller',
-  noteToSellerHint: 'The seller reads this: name no reporter.',
-  noteToLog: 'Note for the log',
+  note: {
+    message: { label: 'Note to the seller', hint: 'The seller reads this: name no reporter.', add: 'Reply to the seller' },
+    privateNote: { label: 'Note for the log', hint: 'Only moderators read this.', add: 'Add a private note' },
+  },
 
   reporters_one: '{{count}} reporter',
   reporters_other: '{{count}} reporters',

@@ -29,6 +29,7 @@ export const reports: Wording<typeof english> = {
   editDetails: 'Modifier les détails',
   details: 'Que s’est-il passé ?',
   detailsHint: 'Seule la modération lit ce message.',
+  decidedMeanwhile: 'Votre signalement vient d’être clos. Ces précisions iront à un modérateur comme un nouveau signalement.',
   sendDetails: 'Envoyer les détails',
   money: {
     title: 'Vous avez déjà envoyé de l’argent ?',
@@ -58,6 +59,8 @@ export const reports: Wording<typeof english> = {
   decisions: 'Décisions de la modération',
   readDecision: 'Voir la décision',
   suspended: 'Votre boutique est suspendue. Personne d’autre ne la voit, et vous ne pouvez rien publier.',
+  hidden: 'Masquées',
+  hiddenBySuspension: 'Masquée : boutique suspendue',
   noDecisions: 'Aucune décision',
   noDecisionsHint: 'Si la modération agit sur votre boutique ou une annonce, vous pourrez lire pourquoi et répondre ici.',
   action: {

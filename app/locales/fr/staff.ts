@@ -46,6 +46,8 @@ export const staff: Wording<typeof english> = {
   },
   effect: {
     dismiss: 'Rien ne change pour le vendeur. Les auteurs des signalements apprennent qu’aucune infraction n’a été trouvée.',
+    dismissAnswered:
+      'Les auteurs des signalements apprennent qu’aucune infraction n’a été trouvée, et le vendeur que la décision est maintenue.',
     needs_fix: 'Le vendeur est invité à corriger. Une annonce reste masquée jusqu’à sa nouvelle approbation.',
     remove: 'L’annonce disparaît pour tout le monde et ne peut pas être renvoyée. Cette décision peut être annulée.',
     suspend: 'La boutique et toutes ses annonces disparaissent, et le vendeur ne peut plus publier. Cette décision peut être annulée.',
@@ -54,9 +56,14 @@ export const staff: Wording<typeof english> = {
     verify: 'Le badge garantit la boutique sous ce nom. Il est retiré si elle change de nom.',
     unverify: 'Le badge disparaît de la boutique et de ses annonces, et le vendeur en est informé.',
   },
-  noteToSeller: 'Message au vendeur',
-  noteToSellerHint: 'Le vendeur lira ce message : ne citez aucun auteur de signalement.',
-  noteToLog: 'Note pour le journal',
+  note: {
+    message: {
+      label: 'Message au vendeur',
+      hint: 'Le vendeur lira ce message : ne citez aucun auteur de signalement.',
+      add: 'Répondre au vendeur',
+    },
+    privateNote: { label: 'Note pour le journal', hint: 'Seuls les modérateurs la lisent.', add: 'Ajouter une note privée' },
+  },
 
   reporters_one: '{{count}} personne',
   reporters_other: '{{count}} personnes',

@@ -40,11 +40,10 @@ function AnswerButton({ decision }: { decision: SellerDecision }) {
         visible={isAsking}
         title={decision.title}
         message={t('reports.answerHint')}
-        label={t('reports.yourAnswer')}
-        required
+        field={{ name: 'answer', label: t('reports.yourAnswer'), required: true }}
         confirmLabel={t('reports.sendAnswer')}
         write={write}
-        onConfirm={send}
+        onConfirm={({ answer = '' }) => send(answer)}
         onClose={() => setAsking(false)}
       />
     </>

@@ -1,5 +1,6 @@
 import { LIMITS } from '@marketplace/contract/limits';
 import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
 import { Column } from '../../components/Layout';
 import { TextField } from '../../components/TextField';
 import type { ReportSheetModel } from '../../hooks/reports/useReportSheet';
@@ -9,6 +10,7 @@ export function ReportDetails({ sheet }: { sheet: ReportSheetModel }) {
   const { t } = useWords();
   return (
     <>
+      {!sheet.report && <Callout text={t('reports.decidedMeanwhile')} />}
       <TextField
         label={t('reports.details')}
         hint={t('reports.detailsHint')}

@@ -25,11 +25,11 @@ function ReportSheet({ target, onBlocked }: { target: ReportTarget; onBlocked: (
   const { t } = useWords();
   const sheet = useReportSheet(target, onBlocked);
   const { report, isWriting } = sheet;
-  const title = report ? t(isWriting ? 'reports.addDetails' : 'reports.sent') : t(`reports.sheetTitle.${target.type}`);
+  const title = t(isWriting ? 'reports.addDetails' : report ? 'reports.sent' : `reports.sheetTitle.${target.type}`);
   return (
-    <Sheet visible={sheet.visible} title={title} onClose={sheet.close} flush={!report}>
-      {!report && <ReasonList sheet={sheet} subject={target.title} />}
-      {report && (isWriting ? <ReportDetails sheet={sheet} /> : <ReportReceipt sheet={sheet} report={report} />)}
+    <Sheet visible={sheet.visible} title={title} onClose={sheet.close} flush={!report && !isWriting}>
+      {isWriting && <ReportDetails sheet={sheet} />}
+      {!isWriting && (report ? <ReportReceipt sheet={sheet} report={report} /> : <ReasonList sheet={sheet} subject={target.title} />)}
     </Sheet>
   );
 }

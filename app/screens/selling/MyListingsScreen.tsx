@@ -1,13 +1,17 @@
+import type { ListingState } from '@marketplace/contract/listingStates';
 import { mdiTagOutline } from '@mdi/js';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Chip, ChipRow } from '../../components/Chip';
+import { Column } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { ScreenFrame } from '../../components/ScreenFrame';
+import { useIsSuspended } from '../../hooks/reports/useIsSuspended';
 import { useListingActions } from '../../hooks/selling/useListingActions';
 import { useMyListingsScreen } from '../../hooks/selling/useMyListingsScreen';
 import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
+import { SuspensionNotice } from '../reports/SuspensionNotice';
 import { DeleteSheet } from './DeleteSheet';
 import { OwnListingRow } from './listings/OwnListingRow';
 
@@ -17,20 +21,29 @@ export function MyListingsScreen() {
   const { state, choose, pages, total, chips } = useMyListingsScreen();
   const actions = useListingActions();
   const { toDelete, deletion } = actions;
+  const isSuspended = useIsSuspended();
+
+  function chipLabel(of: ListingState) {
+    if (of === 'live' && isSuspended) return t('reports.hidden');
+    return t(of === 'draft' ? 'selling.mine.drafts' : `selling.state.${of}`);
+  }
 
   const header = (
-    <ChipRow scrolls>
-      <Chip label={t('selling.mine.all')} count={total} selected={!state} onPress={() => choose(undefined)} />
-      {chips.map(chip => (
-        <Chip
-          key={chip.state}
-          label={chip.state === 'draft' ? t('selling.mine.drafts') : t(`selling.state.${chip.state}`)}
-          count={chip.count}
-          selected={chip.state === state}
-          onPress={() => choose(chip.state)}
-        />
-      ))}
-    </ChipRow>
+    <Column gap="sm">
+      {isSuspended && <SuspensionNotice />}
+      <ChipRow scrolls>
+        <Chip label={t('selling.mine.all')} count={total} selected={!state} onPress={() => choose(undefined)} />
+        {chips.map(chip => (
+          <Chip
+            key={chip.state}
+            label={chipLabel(chip.state)}
+            count={chip.count}
+            selected={chip.state === state}
+            onPress={() => choose(chip.state)}
+          />
+        ))}
+      </ChipRow>
+    </Column>
   );
   const empty = {
     icon: mdiTagOutline,

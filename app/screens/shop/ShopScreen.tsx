@@ -75,7 +75,7 @@ function ShopActions({ shop }: { shop: Shop }) {
   return (
     <>
       <ReportButton target={{ type: 'shop', id: shop.id, shopId: shop.id, title: shop.name }} style={styles.report} />
-      <IconButton icon={mdiShareVariantOutline} label={t('browse.share')} onPress={() => shareShop(shop)} />
+      {!shop.suspended && <IconButton icon={mdiShareVariantOutline} label={t('browse.share')} onPress={() => shareShop(shop)} />}
     </>
   );
 }

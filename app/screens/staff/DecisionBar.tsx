@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Column, Row } from '../../components/Layout';
-import type { Choice, Deciding } from '../../hooks/staff/useDecisions';
+import type { Choice, Deciding, Written } from '../../hooks/staff/useDecisions';
 import { useShortcuts } from '../../hooks/staff/useShortcuts';
 import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../hooks/useWords';
@@ -23,7 +23,9 @@ const LOOKS: Record<DecisionAction, { variant: ComponentProps<typeof Button>['va
   unverify: { variant: 'secondary' },
 };
 
-/** The buttons of a decision, their keys, and the sheet that asks for its note. An approval asks nothing. */
+const NEED_MESSAGE: DecisionAction[] = ['needs_fix', 'reverse'];
+
+/** The buttons of a decision, their keys, and the sheet that asks for its notes. An approval asks nothing. */
 export function DecisionBar({ choices, write, acknowledgeChange, acknowledgeReports }: Deciding) {
   const { t } = useWords();
   const { isDesktop } = useWidth();
@@ -34,13 +36,19 @@ export function DecisionBar({ choices, write, acknowledgeChange, acknowledgeRepo
   function choose({ action, decide }: Choice) {
     if (write.isPending || acknowledgeChange) return;
     write.reset();
-    if (action === 'approve') decide('');
+    if (action === 'approve') decide({});
     else setAsked({ action, visible: true });
   }
   useShortcuts(Object.fromEntries(choices.map(each => [LOOKS[each.action].key, () => choose(each)])));
 
   // A stale version has its own message, until the moderator has read the change.
   const error = failedWith(write.error, 'stale_version') && choices.length > 1 ? null : write.error;
+  const noteField = (name: keyof Written) => ({
+    name,
+    label: t(`staff.note.${name}.label`),
+    hint: t(`staff.note.${name}.hint`),
+    addLabel: t(`staff.note.${name}.add`),
+  });
   const close = () => setAsked(asked && { ...asked, visible: false });
   return (
     <Column gap="sm">
@@ -83,12 +91,13 @@ export function DecisionBar({ choices, write, acknowledgeChange, acknowledgeRepo
       )}
       {asked && choice && (
         <NoteSheet
+          key={asked.action}
           visible={isAsking}
           title={t(`staff.do.${asked.action}`)}
-          message={t(`staff.effect.${asked.action}`)}
-          label={t(asked.action === 'dismiss' ? 'staff.noteToLog' : 'staff.noteToSeller')}
-          hint={asked.action === 'dismiss' ? undefined : t('staff.noteToSellerHint')}
-          required={asked.action === 'needs_fix' || asked.action === 'reverse'}
+          message={t(choice.alsoUpholds ? 'staff.effect.dismissAnswered' : `staff.effect.${asked.action}`)}
+          {...(asked.action === 'dismiss'
+            ? { field: noteField('privateNote'), extra: choice.alsoUpholds ? noteField('message') : undefined }
+            : { field: { ...noteField('message'), required: NEED_MESSAGE.includes(asked.action) }, extra: noteField('privateNote') })}
           confirmLabel={t(`staff.do.${asked.action}`)}
           danger={LOOKS[asked.action].variant === 'danger'}
           write={{ isPending: write.isPending, error }}

@@ -1,7 +1,8 @@
 import type { LoggedDecision } from '@marketplace/contract/api/moderation';
 import { isReversible } from '@marketplace/contract/reporting';
-import { mdiHistory } from '@mdi/js';
+import { mdiHistory, mdiLockOutline } from '@mdi/js';
 import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
 import { PagedList } from '../../components/PagedList';
 import { Panel } from '../../components/Panel';
 import { FrameWidthContext } from '../../contexts/screenPlace';
@@ -31,14 +32,15 @@ export function LogEntry({ decision, linksToCase }: { decision: LoggedDecision; 
   const { t } = useWords();
   const go = useGo();
   const reversal = useReversal(decision);
-  const { caseId, moderator } = decision;
+  const { caseId, moderator, message, privateNote } = decision;
   return (
     <Panel gap="sm">
       <DecisionSummary
-        decision={decision}
+        decision={{ ...decision, note: message }}
         caption={t('staff.by', { name: moderator.name || moderator.id, date: dateTimeText(decision.createdAt) })}
         answerTitle={t('staff.sellerAnswer')}
       />
+      {privateNote && <Callout tone="neutral" icon={mdiLockOutline} title={t('staff.note.privateNote.label')} text={privateNote} />}
       {isReversible(decision.action) && !decision.reversed && <DecisionBar {...reversal} />}
       {linksToCase && caseId && (
         <Button label={t('staff.openCase')} variant="plain" compact onPress={() => go.to('Staff', { section: 'cases', id: caseId })} />

@@ -8,6 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { StatusPill } from '../../../components/StatusPill';
+import { useIsSuspended } from '../../../hooks/reports/useIsSuspended';
 import type { OwnItem } from '../../../hooks/selling/useMyListingsScreen';
 import { themedStyles } from '../../../hooks/useTheme';
 import { useWords } from '../../../hooks/useWords';
@@ -27,6 +28,7 @@ const STATE_TONES: Record<ListingState, Tone> = {
 export function OwnListingSummary({ item: { title, state, cover, priceMinor, currency, changedAt, mark, listing } }: { item: OwnItem }) {
   const styles = useStyles();
   const { t, language } = useWords();
+  const isHidden = useIsSuspended() && (state === 'live' || state === 'pending');
   return (
     <Column gap="sm" style={styles.summary}>
       <Row align="flex-start" style={styles.top}>
@@ -41,7 +43,11 @@ export function OwnListingSummary({ item: { title, state, cover, priceMinor, cur
           <AppText colour={title ? 'text' : 'muted'}>{title ? withQuotesAttached(title) : t('selling.mine.untitled')}</AppText>
           {priceMinor ? <AppText variant="strong">{priceText(priceMinor, currency, language)}</AppText> : null}
           <Row wrap>
-            <StatusPill label={t(`selling.state.${state}`)} tone={STATE_TONES[state]} />
+            {isHidden ? (
+              <StatusPill label={t('reports.hiddenBySuspension')} tone="danger" />
+            ) : (
+              <StatusPill label={t(`selling.state.${state}`)} tone={STATE_TONES[state]} />
+            )}
             <AppText variant="caption" colour="muted">
               {ageText(changedAt)}
             </AppText>
