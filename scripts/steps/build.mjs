@@ -14,8 +14,8 @@ export const buildServer = () =>
     const { dependencies } = JSON.parse(await readFile(inRoot('package.json'), 'utf8'));
     await rm(inRoot(SERVER.output), { recursive: true, force: true });
     await esbuild.build({
-      entryPoints: [inRoot('server/cli/main.ts')],
-      outfile: inRoot(SERVER.output, 'marketplace.js'),
+      entryPoints: { marketplace: inRoot('server/cli/main.ts'), decoderProcess: inRoot('server/media/decoderProcess.js') },
+      outdir: inRoot(SERVER.output),
       banner: { js: '#!/usr/bin/env node' },
       bundle: true,
       platform: 'node',

@@ -9,6 +9,7 @@ let seller;
 beforeAll(async () => void (seller = await market.seller()));
 
 const plain = (width, height, background = 'red', channels: 3 | 4 = 3) => sharp({ create: { width, height, channels, background } });
+const half = bytes => bytes.subarray(0, bytes.length / 2);
 const download = async (key, size) => Buffer.from(await (await fetch(`${market.url}/media/${key}/${size}`)).arrayBuffer());
 async function colourAt(bytes, left, top) {
   const pixel = await sharp(bytes).extract({ left, top, width: 1, height: 1 }).raw().toBuffer();
@@ -62,6 +63,7 @@ test('no size keeps the position or any other tag', async () => {
 test.each([
   [4000, 3000, 1600, 1200],
   [3000, 4000, 1200, 1600],
+  [9248, 6936, 1600, 1200],
   [200, 100, 200, 100],
   [1, 1, 1, 1],
   [9000, 2, 1600, 1],
@@ -78,6 +80,8 @@ test.each([
   ['a 16-bit PNG', () => plain(40, 40).toColourspace('rgb16').png(), [1, 0, 0]],
   ['a WebP', () => plain(40, 40).webp(), [1, 0, 0]],
   ['a GIF', () => plain(40, 40).gif(), [1, 0, 0]],
+  ['a transparent WebP, on white', () => plain(40, 40, '#00000000', 4).webp(), [1, 1, 1]],
+  ['an Ultra HDR JPEG', () => plain(40, 40).withGainMap().jpeg(), [1, 0, 0]],
   ['an AVIF', () => plain(40, 40).avif(), [1, 0, 0]],
 ])('%s keeps its colour, and has it as placeholder', async (_name, picture, colour) => {
   const photo = await seller.upload(await picture().toBuffer());
@@ -91,10 +95,48 @@ test.each([
   ['an SVG', async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), 415, 'not_a_picture'],
   ['a HEIC', async () => Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'), 415, 'photo_heic'],
   ['half a JPEG', async () => (await testPicture({ seed: 1 })).subarray(0, 3000), 415, 'photo_damaged'],
+  ['a JPEG that lacks its last 20 bytes', async () => (await testPicture({ seed: 1 })).subarray(0, -20), 415, 'photo_damaged'],
+  ['half a large JPEG', async () => half(await testPicture({ seed: 1, width: 6400, height: 4800 })), 415, 'photo_damaged'],
+  [
+    'half a progressive JPEG',
+    async () =>
+      half(
+        await sharp(await testPicture({ seed: 1 }))
+          .jpeg({ progressive: true })
+          .toBuffer()
+      ),
+    415,
+    'photo_damaged',
+  ],
+  [
+    'half a PNG',
+    async () =>
+      half(
+        await sharp(await testPicture({ seed: 1 }))
+          .png()
+          .toBuffer()
+      ),
+    415,
+    'photo_damaged',
+  ],
+  ['a TIFF', () => plain(40, 40).tiff().toBuffer(), 415, 'not_a_picture'],
   ['a file over the limit', async () => Buffer.alloc(LIMITS.photoBytes + 1), 413, 'photo_too_many_bytes'],
   ['a small file of 81 million pixels', () => plain(9000, 9000).png().toBuffer(), 413, 'photo_too_many_pixels'],
 ])('%s is refused with its cause', async (_name, file, status, code) => {
   expect(await seller.sendPhoto(await file())).toMatchObject({ status, body: { code } });
+});
+
+test.each([
+  ['that lacks its end marker', {}, bytes => bytes.subarray(0, -2)],
+  ['that lacks half its end marker', {}, bytes => bytes.subarray(0, -1)],
+  ['that is progressive and lacks its end marker', { progressive: true }, bytes => bytes.subarray(0, -2)],
+  ['followed by a video, as a motion photo is', {}, bytes => Buffer.concat([bytes, Buffer.from('\0\0\0\x18ftypmp42')])],
+])('a JPEG %s gives the same photo as the plain one', async (_name, options, alter) => {
+  const whole = await sharp(await testPicture({ seed: 2 }))
+    .jpeg(options)
+    .toBuffer();
+  const [expected, altered] = [await seller.upload(whole), await seller.upload(alter(whole))];
+  expect((await download(altered.key, 'full')).equals(await download(expected.key, 'full'))).toBe(true);
 });
 
 test('an upload repeated with its key gives the same photo', async () => {

@@ -9,8 +9,11 @@ import type { Context } from '../http/context';
 import { keyByNumber, spendDailyLimit } from '../http/dailyLimits';
 import { Refusal } from '../http/refusal';
 
-/** Counts an upload before its bytes are read. Anyone can open a shop, so the full limit waits until a moderator has approved a listing. */
-export async function countUpload(ctx: Context, user: UserRow): Promise<void> {
+/**
+ * Counts an upload before its bytes are read, and gives the key of that count.
+ * Anyone can open a shop, so the full limit waits until a moderator has approved a listing.
+ */
+export async function countUpload(ctx: Context, user: UserRow): Promise<string> {
   const approved = ctx.db
     .select({ id: listings.id })
     .from(listings)
@@ -19,9 +22,14 @@ export async function countUpload(ctx: Context, user: UserRow): Promise<void> {
     .select({ hasApproved: exists(approved).mapWith(Boolean) })
     .from(shops)
     .where(eq(shops.ownerId, user.id));
-  if (!shop) return spendDailyLimit(ctx, user, 'photosWithoutShopPerDay');
+  if (!shop) {
+    await spendDailyLimit(ctx, user, 'photosWithoutShopPerDay');
+    return keyByNumber(ctx, 'photosWithoutShopPerDay', user);
+  }
   if (!shop.hasApproved && (await ctx.db.$count(media, eq(media.ownerId, user.id))) >= LIMITS.photosBeforeApproval) {
     throw new Refusal('photos_await_approval');
   }
-  await spendAllowance(ctx, keyByNumber(ctx, 'photos', user), LIMITS.photosPerUserPerDay, DAY);
+  const key = keyByNumber(ctx, 'photos', user);
+  await spendAllowance(ctx, key, LIMITS.photosPerUserPerDay, DAY);
+  return key;
 }

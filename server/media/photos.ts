@@ -2,27 +2,29 @@ import type { Photo } from '@marketplace/contract/api/media';
 import { photoPath } from '@marketplace/contract/references';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { newId } from '../db/columns';
+import { Outage } from '../db/outages';
 import { media } from '../db/tables/media';
 import type { Context } from '../http/context';
 import { Refusal } from '../http/refusal';
-import { photoFile } from './photoFiles';
-import { renderPicture } from './pictures';
-import { takingTurns } from './turns';
-
-// A decoded picture takes tens of megabytes, and two already keep every picture thread busy.
-const inTurn = takingTurns(2);
+import { photoFile, removePhotoFiles } from './photoFiles';
+import { renderDrawing, type Renditions } from './pictures';
 
 export const avatarUrlOf = (key: string | null): string | null => key && photoPath(key, 'thumb');
 
 export type StoredPhoto = Photo & { fingerprint: string };
 
-/** The files reach the disk before the row exists, so a stored key always has its pictures. */
-export async function writePhotoFiles(ctx: Context, upload: Buffer): Promise<StoredPhoto> {
-  const { files, ...facts } = await inTurn(() => renderPicture(upload));
+/** The files reach the store before the row exists, so a stored key always has its pictures. A failure leaves none of them. */
+export async function storePhoto(ctx: Context, { files, ...facts }: Renditions): Promise<StoredPhoto> {
   const key = newId();
-  await Promise.all(files.map(({ size, bytes }) => ctx.photoStore.write(photoFile(key, size), bytes)));
-  return { key, ...facts };
+  const writes = await Promise.allSettled(files.map(({ size, bytes }) => ctx.photoStore.write(photoFile(key, size), bytes)));
+  const failed = writes.find(write => write.status === 'rejected');
+  if (!failed) return { key, ...facts };
+  await Promise.allSettled([removePhotoFiles(ctx, key)]);
+  throw new Outage('Photos cannot be stored', { cause: failed.reason });
 }
+
+/** For a picture that the server drew itself. */
+export const writePhotoFiles = async (ctx: Context, drawing: Buffer): Promise<StoredPhoto> => storePhoto(ctx, await renderDrawing(drawing));
 
 export async function recordPhoto(ctx: Context, ownerId: string, { fingerprint, ...photo }: StoredPhoto): Promise<Photo> {
   await ctx.db.insert(media).values({ ...photo, fingerprint, ownerId });

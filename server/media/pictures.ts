@@ -1,15 +1,10 @@
-import type { RefusalCode } from '@marketplace/contract/errors';
-import { isHeic } from '@marketplace/contract/heic';
 import { LIMITS } from '@marketplace/contract/limits';
 import { PHOTO_SIZES, type PhotoSize } from '@marketplace/contract/references';
 import sharp, { type Sharp } from 'sharp';
-import { Refusal } from '../http/refusal';
+import { decode, inspect } from './decoding';
 import { fingerprintOf } from './fingerprints';
-
-// Each upload is decoded once, so libvips' cache would only hold memory.
-sharp.cache(false);
-
-const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
+import { takingTurns } from './turns';
+import { uprightPixels, type Pixels } from './uprightPixels';
 
 export const SHARE_EDGE = 600;
 
@@ -32,30 +27,7 @@ export interface Renditions {
   files: { size: PhotoSize; bytes: Buffer }[];
 }
 
-const refuse = (code: RefusalCode) => (): never => {
-  throw new Refusal(code);
-};
-
-/** Upright pixels only: going through them leaves every tag behind, GPS above all. */
-async function decode(upload: Buffer) {
-  if (upload.length === 0) throw new Refusal('not_a_picture');
-  if (isHeic(upload)) throw new Refusal('photo_heic');
-  const picture = sharp(upload, { limitInputPixels: false, failOn: 'error' });
-  const { format, width, height } = await picture.metadata().catch(refuse('not_a_picture'));
-  if (!ACCEPTED_FORMATS.includes(format)) throw new Refusal('not_a_picture');
-  if (width * height > LIMITS.photoPixels) throw new Refusal('photo_too_many_pixels');
-  return picture
-    .autoOrient()
-    .resize(within(LIMITS.photoLongEdge))
-    .flatten({ background: 'white' })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(refuse('photo_damaged'));
-}
-
-export async function renderPicture(upload: Buffer): Promise<Renditions> {
-  const { data, info } = await decode(upload);
+async function render({ data, info }: Pixels): Promise<Renditions> {
   const pixels = () => sharp(data, { raw: info });
   const [average, files] = await Promise.all([
     pixels().resize(1, 1, { fit: 'fill' }).raw().toBuffer(),
@@ -64,3 +36,20 @@ export async function renderPicture(upload: Buffer): Promise<Renditions> {
   const fingerprint = await fingerprintOf(pixels(), average);
   return { width: info.width, height: info.height, placeholder: `#${average.toString('hex', 0, 3)}`, fingerprint, files };
 }
+
+// A decoded picture takes tens of megabytes, and two already keep every picture thread busy.
+const inTurn = takingTurns(2);
+const inDecoderTurn = takingTurns(1);
+
+export async function renderUpload(file: string): Promise<Renditions> {
+  const upload = await inspect(file);
+  if (upload.isLight) return inTurn(async () => render(await decode(upload)));
+  // The turn lasts until the pixels are used, so that they never pile up.
+  return inDecoderTurn(async () => {
+    const pixels = await decode(upload);
+    return inTurn(() => render(pixels));
+  });
+}
+
+export const renderDrawing = (drawing: Buffer): Promise<Renditions> =>
+  inTurn(async () => render(await uprightPixels(drawing, { longEdge: LIMITS.photoLongEdge })));

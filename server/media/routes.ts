@@ -1,5 +1,4 @@
 import type { Area } from '../http/area';
-import { countUpload } from './photoLimits';
 import { recordPhoto, type StoredPhoto } from './photos';
 import { receivePhoto } from './uploads';
 
@@ -9,10 +8,7 @@ export const mediaArea: Area = {
     route(
       'POST /media',
       (ctx, { user }, photo: StoredPhoto) => recordPhoto(ctx, user.id, photo),
-      async (ctx, { user, request }) => {
-        await countUpload(ctx, user);
-        return receivePhoto(ctx, request);
-      }
+      (ctx, { user, request }) => receivePhoto(ctx, user, request)
     );
   },
 };

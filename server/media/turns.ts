@@ -1,8 +1,10 @@
+export type InTurn = <T>(work: () => Promise<T>) => Promise<T>;
+
 /** Runs at most `atOnce` pieces of work together. The rest wait, in order. */
-export function takingTurns(atOnce: number) {
+export function takingTurns(atOnce: number): InTurn {
   const waiting: (() => void)[] = [];
   let running = 0;
-  return async <T>(work: () => Promise<T>): Promise<T> => {
+  return async work => {
     if (running < atOnce) running++;
     else await new Promise<void>(resolve => waiting.push(resolve));
     try {

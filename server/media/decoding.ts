@@ -1,0 +1,81 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { appendFile, open } from 'node:fs/promises';
+import path from 'node:path';
+import type { RefusalCode } from '@marketplace/contract/errors';
+import { HEIC_HEAD_BYTES, isHeic } from '@marketplace/contract/heic';
+import { LIMITS } from '@marketplace/contract/limits';
+import sharp from 'sharp';
+import { Outage } from '../db/outages';
+import { Refusal } from '../http/refusal';
+import { uprightPixels, type Decoding, type Pixels } from './uprightPixels';
+
+// The build puts it beside the bundle.
+const DECODER = path.join(__dirname, 'decoderProcess.js');
+
+export interface Upload {
+  file: string;
+  isJpeg: boolean;
+  mostPixels: number;
+  /** A baseline JPEG, which is decoded a few lines at a time: whatever its size, it needs some 25 MB. Cameras and the app make these. */
+  isLight: boolean;
+}
+
+/** sharp's errors have no codes. */
+function refusalFor(message: string): RefusalCode {
+  if (message.includes('unsupported image format')) return 'not_a_picture';
+  return message.includes('exceeds pixel limit') ? 'photo_too_many_pixels' : 'photo_damaged';
+}
+
+async function headOf(file: string): Promise<Buffer> {
+  const handle = await open(file);
+  return (await handle.read(Buffer.alloc(HEIC_HEAD_BYTES)).finally(() => handle.close())).buffer;
+}
+
+/** Reads no header but a JPEG's: a PNG's alone can hold a gigabyte of compressed text. */
+export async function inspect(file: string): Promise<Upload> {
+  const head = await headOf(file);
+  if (isHeic(head)) throw new Refusal('photo_heic');
+  if (head.toString('hex', 0, 3) !== 'ffd8ff') {
+    const isAvif = head.toString('latin1', 4, 8) === 'ftyp';
+    return { file, isJpeg: false, isLight: false, mostPixels: isAvif ? LIMITS.avifPixels : LIMITS.photoPixels };
+  }
+  const facts = await sharp(file, { limitInputPixels: false, failOn: 'error' })
+    .metadata()
+    .catch(() => Promise.reject(new Refusal('photo_damaged')));
+  return { file, isJpeg: true, isLight: !facts.isProgressive, mostPixels: LIMITS.jpegPixels };
+}
+
+const decodeHere = (file: string, decoding: Decoding): Promise<Pixels> =>
+  uprightPixels(file, decoding).catch((error: Error) => Promise.reject(new Refusal(refusalFor(error.message))));
+
+/** What any other picture needs cannot be told from its size, so it is decoded where it can be stopped. */
+async function decodeApart(file: string, decoding: Decoding): Promise<Pixels> {
+  const task = { file, decoding, mostBytes: LIMITS.decoderBytes, mostSeconds: LIMITS.decoderSeconds };
+  const decoder = fork(DECODER, [JSON.stringify(task)], { execArgv: [], serialization: 'advanced', stdio: 'ignore' });
+  let outcome: { pixels?: Pixels; failure?: string } = {};
+  decoder.once('message', (message: typeof outcome) => (outcome = message));
+  const [code, signal] = await once(decoder, 'close').catch(cause => Promise.reject(new Outage('The decoder did not start', { cause })));
+
+  if (outcome.pixels) return outcome.pixels;
+  if (outcome.failure) throw new Refusal(refusalFor(outcome.failure));
+  if (signal === 'SIGKILL') throw new Refusal('photo_too_many_pixels');
+  if (signal === 'SIGSEGV' || signal === 'SIGABRT') throw new Refusal('photo_damaged');
+  throw new Outage(`The decoder ended with ${signal ?? code}`);
+}
+
+const JPEG_END_MARKER = Buffer.from('ffd9', 'hex');
+
+export async function decode({ file, isJpeg, isLight, mostPixels }: Upload): Promise<Pixels> {
+  const attempt = (failOn: Decoding['failOn']) =>
+    (isLight ? decodeHere : decodeApart)(file, { longEdge: LIMITS.photoLongEdge, limitInputPixels: mostPixels, failOn });
+  try {
+    // Some phones' whole photos draw warnings.
+    return await attempt('error');
+  } catch (error) {
+    if (!isJpeg || !(error instanceof Refusal) || error.reply.code !== 'photo_damaged') throw error;
+    // Some programs leave the marker out. With it, a picture that lacks anything more draws a warning.
+    await appendFile(file, JPEG_END_MARKER);
+    return attempt('warning');
+  }
+}
