@@ -8,6 +8,7 @@ import { mediaEndpoints } from './media';
 import { moderationEndpoints } from './moderation';
 import { noticeEndpoints } from './notices';
 import { orderEndpoints } from './orders';
+import { refusedBuyerEndpoints } from './refusedBuyers';
 import { reportEndpoints } from './reports';
 import { savedEndpoints } from './saved';
 import { serviceEndpoints } from './services';
@@ -26,6 +27,7 @@ export const API = {
   ...savedEndpoints,
   ...contactEndpoints,
   ...orderEndpoints,
+  ...refusedBuyerEndpoints,
   ...serviceEndpoints,
   ...businessEndpoints,
   ...reportEndpoints,

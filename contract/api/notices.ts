@@ -12,6 +12,8 @@ const orderNews = z.object({
   at: z.string(),
   payStatus: z.enum(PAY_STATUSES),
   refundDue: z.boolean(),
+  /** Cancelled for not being confirmed or paid in time. */
+  lapsed: z.literal(true).optional(),
 });
 
 /** What a person is told. Each is stored as a notice, and sent over the WebSocket with its `noticeId`. */

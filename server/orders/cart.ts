@@ -12,6 +12,7 @@ import { shops } from '../db/tables/shops';
 import { transaction, type Context } from '../http/context';
 import { found, Refusal } from '../http/refusal';
 import { markStale } from '../notices/notify';
+import { checkBuyerAccepted } from '../shops/refusedBuyers';
 import { cartOf, linesOf, termsOf } from './cartView';
 
 type LineKey = { listingId: string; size?: string | null };
@@ -49,6 +50,7 @@ async function writeLine(ctx: Context, userId: string, wanted: LineKey, qty: num
     .where(and(eq(listings.id, listingId), visibleTo(userId, 'lookup')));
   const { listing, ownerId } = found(rows[0]);
   if (ownerId === userId) throw new Refusal('own_shop');
+  await checkBuyerAccepted(ctx, listing.shopId, userId);
   const size = findSize(listing, wanted.size);
   if (size === undefined) throw new Refusal('invalid', { fields: { size: wanted.size ? 'unknown_value' : 'required' } });
 

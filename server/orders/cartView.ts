@@ -10,6 +10,7 @@ import { listings, type ListingRow } from '../db/tables/listings';
 import { cartLines } from '../db/tables/orders';
 import { shops } from '../db/tables/shops';
 import type { Context } from '../http/context';
+import { shopsRefusing } from '../shops/refusedBuyers';
 import { heldUnitsSql } from './supply';
 
 export function termsOf(row: ListingRow): string {
@@ -65,9 +66,15 @@ function priceLine(row: CartRow, rows: CartRow[]) {
   };
 }
 
+async function cartRowsOf(ctx: Context, userId: string): Promise<CartRow[]> {
+  const rows = await selectCartRows(ctx, userId);
+  const refusing = rows.length ? await shopsRefusing(ctx, userId) : undefined;
+  return rows.map(row => (refusing?.has(row.listing.shopId) ? { ...row, visible: false } : row));
+}
+
 /** The cart at today's prices. Checkout places exactly these groups. */
 export async function cartOf(ctx: Context, userId: string): Promise<Cart> {
-  const rows = await selectCartRows(ctx, userId);
+  const rows = await cartRowsOf(ctx, userId);
   const groups: CartGroup[] = [];
   const totals: Cart['totals'] = {};
   for (const { listing, shopName } of rows) {

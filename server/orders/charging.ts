@@ -46,6 +46,7 @@ const openCharge = (ctx: Context, userId: string, id: string, { operator, phone,
     const { order } = locked;
     if (sideIn(locked, userId) !== 'buyer') throw new Refusal('forbidden');
     if (order.status !== 'cancelled' && (order.payStatus === 'paid' || order.stockClaim === 'held')) return undefined;
+    if (order.lapsed || (awaitsPayment(order) && order.lapsesAt && order.lapsesAt <= new Date())) throw new Refusal('order_lapsed');
     refuseStale(version, order.version);
     if (!awaitsPayment(order)) throw new Refusal('wrong_state');
     if (!payMethodsOf(tx.mobileMoney).includes(operator)) refuseProblems({ operator: 'not_offered' });

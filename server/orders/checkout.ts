@@ -4,19 +4,25 @@ import type { FieldProblem } from '@marketplace/contract/errors';
 import { CURRENCY_IDS } from '@marketplace/contract/money';
 import { eq } from 'drizzle-orm';
 import { theRow } from '../db/database';
+import type { UserRow } from '../db/tables/accounts';
 import { cartLines, orderLines, orders, type CartLineRow } from '../db/tables/orders';
 import { payMethodsOf } from '../gateways/mobileMoney';
 import type { Context } from '../http/context';
 import { Refusal, refuseProblems } from '../http/refusal';
 import { markStale } from '../notices/notify';
+import { countOrdered } from './buyerLimits';
 import { linePath, lockCart } from './cart';
 import { cartOf, linesOf } from './cartView';
+import { deadlineOf } from './lapsing';
 import { announce, lockOrder } from './orderRows';
 import { lockDemands, takeStock } from './supply';
 
 type Checkout = Parsed<'POST /orders', 'body'>;
 
-function refuseUnlessAsSeen(cart: Cart, stored: CartLineRow[], expected: Checkout['expectedTotals']): void {
+const isAsExpected = ({ totals }: Cart, { expectedTotals }: Checkout): boolean =>
+  !expectedTotals || CURRENCY_IDS.every(currency => (expectedTotals[currency] ?? 0) === (totals[currency] ?? 0));
+
+function refuseUnlessAsSeen(cart: Cart, stored: CartLineRow[], checkout: Checkout): void {
   const lines = linesOf(cart);
   const flagged = lines.flatMap(line => (line.problem ? [[linePath(line), line.problem] as const] : []));
   if (flagged.length) throw new Refusal('out_of_stock', { fields: Object.fromEntries(flagged) });
@@ -27,9 +33,7 @@ function refuseUnlessAsSeen(cart: Cart, stored: CartLineRow[], expected: Checkou
     ...lines.filter(line => line.priceChanged).map(line => [linePath(line), 'price_changed'] as const),
   ]);
   if (lines.length === 0) throw new Refusal('cart_empty', { fields: changes });
-  if (expected && CURRENCY_IDS.some(currency => (expected[currency] ?? 0) !== (cart.totals[currency] ?? 0))) {
-    throw new Refusal('total_changed', { fields: changes });
-  }
+  if (!isAsExpected(cart, checkout)) throw new Refusal('total_changed', { fields: changes });
 }
 
 async function placeOrder(ctx: Context, buyerId: string, group: CartGroup, { address, city, phone, payMethod }: Checkout): Promise<string> {
@@ -40,6 +44,7 @@ async function placeOrder(ctx: Context, buyerId: string, group: CartGroup, { add
       .insert(orders)
       .values({
         ...{ buyerId, shopId, currency, deliveryFeeMinor, totalMinor, address, city, phone, payMethod, createdAt },
+        lapsesAt: deadlineOf(payMethod, createdAt),
         history: [{ status: 'placed', at: createdAt.toISOString() }],
         ...(payMethod === 'cod' ? { payStatus: 'cod_due', stockClaim: 'taken' } : { payStatus: 'pending', stockClaim: 'none' }),
       })
@@ -51,13 +56,15 @@ async function placeOrder(ctx: Context, buyerId: string, group: CartGroup, { add
 }
 
 /** All or nothing, inside the route's transaction. Gives the new orders' ids in the cart's order. */
-export async function checkOut(ctx: Context, buyerId: string, checkout: Checkout): Promise<string[]> {
+export async function checkOut(ctx: Context, buyer: UserRow, checkout: Checkout): Promise<string[]> {
+  const buyerId = buyer.id;
   if (!payMethodsOf(ctx.mobileMoney).includes(checkout.payMethod)) refuseProblems({ payMethod: 'not_offered' });
   const stored = await lockCart(ctx, buyerId);
   // Locked before pricing, so that neither stock nor price moves between the check and the order.
   await lockDemands(ctx, stored);
   const cart = await cartOf(ctx, buyerId);
-  refuseUnlessAsSeen(cart, stored, checkout.expectedTotals);
+  refuseUnlessAsSeen(cart, stored, checkout);
+  await countOrdered(ctx, buyer, linesOf(cart));
 
   if (checkout.payMethod === 'cod') await takeStock(ctx, await lockDemands(ctx, linesOf(cart)));
   const ids: string[] = [];

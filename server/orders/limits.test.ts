@@ -1,11 +1,12 @@
 import { LIMITS } from '@marketplace/contract/limits';
-import { checkoutBody, fillCart } from '../testing/shopping';
+import { checkoutBody, fillCart, placeOrder, receiveOrder } from '../testing/shopping';
 import { serverForTests } from '../testing/testServer';
 
 const market = serverForTests();
 
-test('a full cart refuses a new line, lets its own lines change, and checks out whole', async () => {
+test('a full cart refuses a new line, lets its own lines change, and checks out whole for a buyer who is not new', async () => {
   const [seller, buyer] = await Promise.all([market.seller(), market.buyer()]);
+  await receiveOrder(seller, buyer, await placeOrder(buyer, [await market.publish(seller)]));
   const sizes = ['S', 'M', 'L', 'XL'];
   const lines = [];
   while (lines.length <= LIMITS.cartLines) {

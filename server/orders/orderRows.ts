@@ -1,5 +1,5 @@
 import { ORDER_SIDES, type OrderSide, type OrderStatus } from '@marketplace/contract/orderStates';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { theRow } from '../db/database';
 import { orderLines, orders, type OrderRow } from '../db/tables/orders';
 import { shops } from '../db/tables/shops';
@@ -13,6 +13,9 @@ export interface LockedOrder {
   /** Each side's user id. */
   people: Record<OrderSide, string>;
 }
+
+/** The seller has not confirmed it and the buyer has not paid. Written as the `orders_to_lapse` index is. */
+export const IS_UNCOMMITTED = sql`${orders.status} = 'placed' and ${orders.paidAt} is null`;
 
 export const isOrderShop = eq(shops.id, orders.shopId);
 
@@ -61,8 +64,9 @@ export async function announce(
   type: 'order.status' | 'order.payment',
   to: readonly OrderSide[]
 ): Promise<void> {
-  const { id: orderId, status, payStatus, refundDueMinor, history } = locked.order;
+  const { id: orderId, status, payStatus, refundDueMinor, history, lapsed } = locked.order;
   const at = (type === 'order.status' && history.at(-1)?.at) || new Date().toISOString();
-  for (const side of to) await notify(ctx, locked.people[side], { type, orderId, status, at, payStatus, refundDue: refundDueMinor > 0 });
+  const news = { type, orderId, status, at, payStatus, refundDue: refundDueMinor > 0, ...(lapsed && { lapsed }) };
+  for (const side of to) await notify(ctx, locked.people[side], news);
   await markOrderStale(ctx, locked);
 }

@@ -1,12 +1,12 @@
 import type { Parsed } from '@marketplace/contract/api/index';
-import { awaitsPayment, mayEverSet, nextStatuses, type OrderStatus } from '@marketplace/contract/orderStates';
-import { eq } from 'drizzle-orm';
+import { awaitsPayment, mayEverSet, nextStatuses, type OrderSide, type OrderStatus } from '@marketplace/contract/orderStates';
+import { eq, inArray, type SQL } from 'drizzle-orm';
 import { invoices } from '../db/tables/business';
-import type { OrderRow } from '../db/tables/orders';
+import { orderLines, orders, type OrderRow } from '../db/tables/orders';
 import { transaction, type Context } from '../http/context';
 import { Refusal, refuseStale } from '../http/refusal';
 import { announce, changeOrder, lockOrder, lockOrderDemands, sideIn, withStatus } from './orderRows';
-import { returnStock } from './supply';
+import { lockDemands, returnStock } from './supply';
 
 async function paidSoFar(ctx: Context, order: OrderRow): Promise<number> {
   if (order.paidAt) return order.totalMinor;
@@ -20,6 +20,25 @@ async function consequences(ctx: Context, order: OrderRow, status: OrderStatus):
   if (status !== 'cancelled') return {};
   if (order.stockClaim === 'taken') await returnStock(ctx, await lockOrderDemands(ctx, order.id));
   return { stockClaim: 'none', refundDueMinor: order.refundDueMinor + (await paidSoFar(ctx, order)) };
+}
+
+/** Cancels, inside a transaction, the orders that meet `which` once they are locked. It is for the caller to choose ones that may be. */
+export async function cancelOrders(
+  ctx: Context,
+  which: SQL | undefined,
+  tell: readonly OrderSide[],
+  set?: Partial<OrderRow>
+): Promise<void> {
+  const ids = (await ctx.db.select({ id: orders.id }).from(orders).where(which).orderBy(orders.id).for('no key update')).map(
+    ({ id }) => id
+  );
+  // All their listings at once, in the order that a checkout takes them.
+  await lockDemands(ctx, await ctx.db.select().from(orderLines).where(inArray(orderLines.orderId, ids)));
+  for (const id of ids) {
+    const locked = await lockOrder(ctx, id);
+    const change = { ...withStatus(locked.order, 'cancelled'), ...(await consequences(ctx, locked.order, 'cancelled')), ...set };
+    await announce(ctx, await changeOrder(ctx, locked, change), 'order.status', tell);
+  }
 }
 
 export const moveOrder = (ctx: Context, userId: string, id: string, move: Parsed<'PATCH /orders/:id/status', 'body'>): Promise<void> =>

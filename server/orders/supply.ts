@@ -5,7 +5,7 @@ import { listings } from '../db/tables/listings';
 import { orderLines, orders } from '../db/tables/orders';
 import type { Context } from '../http/context';
 
-interface Units {
+export interface Units {
   listingId: string;
   qty: number;
 }

@@ -13,6 +13,12 @@ async function review({ owner, partner, purchase, partnersListing }) {
   return { body: { orderId: order.id, listingId: (await partnersListing()).id, stars: 5 } };
 }
 
+async function refused({ owner, sale }) {
+  const { buyerId } = await sale();
+  await owner.put(`/me/refused-buyers/${buyerId}`);
+  return buyerId;
+}
+
 export const TRADE = {
   'GET /cart': [SIGNED_IN, withFullCart],
   'PUT /cart/:listingId': [SIGNED_IN, about('partnersListing', { qty: 1 })],
@@ -25,6 +31,9 @@ export const TRADE = {
   'GET /orders/:id': [OWNER, about('purchase')],
   'POST /orders/:id/pay': [OWNER, about('unpaidPurchase', { operator: 'mpesa' })],
   'PATCH /orders/:id/status': [OWNER, about('sale', { status: 'confirmed' })],
+  'GET /me/refused-buyers': [SIGNED_IN, async things => ({ shows: await refused(things) })],
+  'PUT /me/refused-buyers/:id': [OWNER, async ({ sale }) => ({ params: [(await sale()).buyerId] })],
+  'DELETE /me/refused-buyers/:id': [SIGNED_IN, async things => ({ params: [await refused(things)] })],
   'POST /reviews': [OWNER, review],
   'GET /listings/:id/reviews': [ANYONE, about('live')],
 

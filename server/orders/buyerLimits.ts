@@ -1,0 +1,41 @@
+import { LIMITS } from '@marketplace/contract/limits';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { UserRow } from '../db/tables/accounts';
+import { orderLines, orders } from '../db/tables/orders';
+import { DAY, spendAllowance } from '../http/allowances';
+import type { Context } from '../http/context';
+import { keyByNumber } from '../http/dailyLimits';
+import { Refusal } from '../http/refusal';
+import { IS_UNCOMMITTED } from './orderRows';
+import type { Units } from './supply';
+
+/** A buyer is new until one of their orders has been delivered. Two accounts can stage that, so the others have limits too. */
+const limitsFor = (isNew: boolean) =>
+  isNew
+    ? { listings: LIMITS.newBuyerListingsHeld, units: LIMITS.newBuyerUnitsHeld, inPeriod: LIMITS.newBuyerListingsPerMonth, days: 30 }
+    : { listings: LIMITS.buyerListingsHeld, units: Infinity, inPeriod: LIMITS.buyerListingsPerDay, days: 1 };
+
+const listingsIn = (lines: Units[]): number => new Set(lines.map(line => line.listingId)).size;
+
+/**
+ * Bounds the goods that one person can keep from others for nothing. Call it with the cart locked. An unpaid mobile money order
+ * counts from the start, since it can hold its stock at any moment.
+ */
+export async function countOrdered(ctx: Context, buyer: UserRow, wanted: Units[]): Promise<void> {
+  const isTheirs = eq(orders.buyerId, buyer.id);
+  const isNew = !(await ctx.db.$count(orders, and(isTheirs, inArray(orders.status, ['delivered', 'received']))));
+  const most = limitsFor(isNew);
+  const held = await ctx.db
+    .select({ listingId: orderLines.listingId, qty: orderLines.qty })
+    .from(orderLines)
+    .innerJoin(orders, eq(orders.id, orderLines.orderId))
+    .where(and(isTheirs, IS_UNCOMMITTED));
+  const lines = [...held, ...wanted];
+  if (listingsIn(lines) > most.listings || lines.reduce((sum, { qty }) => sum + qty, 0) > most.units) throw new Refusal('order_limit');
+
+  // Cancelling frees what is held but not this count, which also outlasts the account.
+  const key = keyByNumber(ctx, `ordered in ${most.days} days`, buyer);
+  await spendAllowance(ctx, key, most.inPeriod, most.days * DAY, { uses: listingsIn(wanted) }).catch((error: unknown) => {
+    throw error instanceof Refusal ? new Refusal('order_limit', error.reply) : error;
+  });
+}

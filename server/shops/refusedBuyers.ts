@@ -1,0 +1,20 @@
+import { eq } from 'drizzle-orm';
+import { users } from '../db/tables/accounts';
+import { refusedBuyers } from '../db/tables/orders';
+import type { Context } from '../http/context';
+import { found, Refusal } from '../http/refusal';
+import { numberHash } from './suspendedNumbers';
+
+/** The shops that refused this account, or an earlier one with its number. */
+export async function shopsRefusing(ctx: Context, buyerId: string): Promise<Set<string>> {
+  const [buyer] = await ctx.db.select({ phone: users.phone }).from(users).where(eq(users.id, buyerId));
+  const rows = await ctx.db
+    .select({ shopId: refusedBuyers.shopId })
+    .from(refusedBuyers)
+    .where(eq(refusedBuyers.numberHash, numberHash(ctx, found(buyer).phone)));
+  return new Set(rows.map(({ shopId }) => shopId));
+}
+
+export async function checkBuyerAccepted(ctx: Context, shopId: string, buyerId: string): Promise<void> {
+  if ((await shopsRefusing(ctx, buyerId)).has(shopId)) throw new Refusal('buyer_refused');
+}
