@@ -1,0 +1,322 @@
+import type { Locator, Page } from '@playwright/test';
+import { newPhone } from '../server/testing/people';
+import { openCase, report } from '../server/testing/reportScenes';
+import { advanceOrder, DELIVERY, fillCart, placeOrder } from '../server/testing/shopping';
+import { daysAhead, offerService } from '../server/testing/trading';
+import { card, heart, TOUCH } from './support/catalogue';
+import { button, field, fillEssentials } from './support/editor';
+import { DESKTOP, expect, shown, test } from './support/fixtures';
+import { holdBack } from './support/network';
+
+test.use({ site: 'taps' });
+
+const GAP_MS = 300;
+// What the app sends in its own time.
+const BACKGROUND = /^\/(auth\/(refresh|sign-out)|devices|media|listings|listings\/\w+\/(views|draft)|me\/notices\/read)$/;
+
+const sheet = (page: Page) => page.getByRole('dialog');
+const nextFrames = (page: Page) => page.evaluate(() => new Promise(done => requestAnimationFrame(() => requestAnimationFrame(done))));
+
+/**
+ * Gives `tapTwice(control, writes)`. Its second tap comes once the server has answered and the screen has changed, but
+ * states its own time, so the two are 300 ms apart however busy the machine is. The first must send that many writes,
+ * and the second must send none, open nothing and close nothing.
+ */
+async function doubleTapper(page: Page, pointer: 'finger' | 'mouse' = 'finger') {
+  const device = await page.context().newCDPSession(page);
+  const underWay = new Set();
+  const sent: string[] = [];
+  page.on('request', request => {
+    const { pathname } = new URL(request.url());
+    if (request.resourceType() !== 'image') underWay.add(request);
+    if (request.method() !== 'GET' && !BACKGROUND.test(pathname)) sent.push(`${request.method()} ${pathname}`);
+  });
+  page.on('requestfinished', request => underWay.delete(request));
+  page.on('requestfailed', request => underWay.delete(request));
+  page.on('domcontentloaded', () => underWay.clear());
+
+  async function press(point, at: number) {
+    const timestamp = at / 1000;
+    if (pointer === 'mouse') {
+      for (const type of ['mousePressed', 'mouseReleased'] as const)
+        await device.send('Input.dispatchMouseEvent', { type, ...point, button: 'left', clickCount: 1, timestamp });
+    } else {
+      await Promise.all([
+        device.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point], timestamp }),
+        device.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp }),
+      ]);
+    }
+  }
+
+  async function settled() {
+    await nextFrames(page);
+    await expect.poll(() => nextFrames(page).then(() => underWay.size), { intervals: [20] }).toBe(0);
+    // A sheet gets its role only once it has faded in.
+    return { url: page.url(), sheets: await page.locator('[aria-modal]').count(), sent: [...sent] };
+  }
+
+  return async (control: Locator, writes = 1) => {
+    await expect(control).toBeVisible();
+    await settled();
+    await control.click({ trial: true });
+    const { x, y, width, height } = await control.boundingBox();
+    const point = { x: x + width / 2, y: y + height / 2 };
+    sent.length = 0;
+
+    const start = Date.now();
+    await press(point, start);
+    await expect.poll(() => Date.now() > start + GAP_MS && sent.length, { intervals: [20] }).toBe(writes);
+    const afterOne = await settled();
+    await press(point, start + GAP_MS);
+    expect(await settled(), `a second tap on ${control}`).toEqual(afterOne);
+  };
+}
+
+for (const height of [640, 740]) {
+  test.describe(`on a screen ${height} high, two taps do what one does`, () => {
+    async function onPhone(openAs, person, path) {
+      const page = await openAs(person, path, { ...TOUCH, viewport: { width: 360, height } });
+      return { page, tapTwice: await doubleTapper(page) };
+    }
+
+    test('signing in, opening a shop, posting, and leaving', async ({ market, openAs }) => {
+      const { page, tapTwice } = await onPhone(openAs, null, '/sign-in');
+      await field(page, 'Phone number').fill(newPhone());
+      await tapTwice(button(page, 'Send code'));
+      await field(page, '6-digit code').fill('123456');
+      await field(page, 'Display name').fill('Mado');
+      await tapTwice(button(page, /^City/), 0);
+      await tapTwice(page.getByRole('radio', { name: /^Kinshasa/ }), 0);
+      await tapTwice(button(page, 'Continue'));
+
+      await tapTwice(page.getByRole('tab', { name: 'Sell' }), 0);
+      await field(page, 'Shop name').fill(`Chez Mado ${height}`);
+      await tapTwice(button(page, 'Open my shop'));
+      await fillEssentials(page, 'Robe en double');
+      await tapTwice(button(page, 'Submit'));
+      await expect(button(page, 'Under review (1)')).toBeVisible();
+
+      await page.goto('/my/settings');
+      await tapTwice(button(page, 'Delete my account'), 0);
+      await tapTwice(button(page, 'Delete for good'));
+
+      const other = await onPhone(openAs, await market.buyer(), '/my/profile');
+      await field(other.page, 'Display name').fill('Autre nom');
+      await other.tapTwice(button(other.page, 'Save'));
+      await other.page.goto('/my/settings');
+      await other.tapTwice(button(other.page, 'Sign out'), 0);
+      await other.tapTwice(button(sheet(other.page), 'Sign out'), 0);
+    });
+
+    test('saving, following, reporting and blocking', async ({ market, openAs }) => {
+      const [seller, buyer] = await Promise.all([market.seller(), market.buyer()]);
+      await market.publish(seller, { title: 'Montre', stock: 3 });
+      const { page, tapTwice } = await onPhone(openAs, buyer, `/shop/${seller.shop.id}`);
+      await tapTwice(button(page, 'Follow'));
+      await tapTwice(heart(page, 'Montre'));
+      await tapTwice(card(page, 'Montre'), 0);
+      await tapTwice(button(page, 'Add to cart'));
+
+      for (const reason of [/^Scam/, /^Prohibited/, /^Wrong information/]) {
+        await tapTwice(button(page, 'Report'), 0);
+        await tapTwice(button(sheet(page), reason));
+        await tapTwice(button(sheet(page), 'Undo'));
+      }
+      await button(page, 'Report').tap();
+      await tapTwice(button(sheet(page), /^Other/));
+      await tapTwice(button(page, 'Add details'), 0);
+      await sheet(page).getByRole('textbox').fill('Il exige un acompte');
+      await tapTwice(button(page, 'Send details'));
+      await tapTwice(button(sheet(page), 'Block seller'));
+
+      await buyer.put(`/me/blocks/${(await market.seller()).shop.id}`);
+      await page.goto('/my/blocked');
+      await tapTwice(button(page, /^Unblock/).first());
+      await expect(button(page, /^Unblock/)).toHaveCount(1);
+    });
+
+    test('from the cart to the review, past a price that has changed', async ({ market, openAs }) => {
+      const [seller, buyer] = await Promise.all([market.seller(), market.buyer()]);
+      const items = [];
+      for (const title of ['Robe', 'Sac']) items.push(await market.publish(seller, { title, stock: 9, priceMinor: 10_000_000 }));
+      const promotion = await seller.post('/promotions', { percent: 50, endsAt: daysAhead(2), listingIds: items.map(({ id }) => id) });
+      await fillCart(buyer, items);
+      const { page, tapTwice } = await onPhone(openAs, buyer, '/my/cart');
+      await tapTwice(button(page, /^Remove/).first());
+      await tapTwice(button(page, 'Checkout'), 0);
+      await field(page, 'Address').fill(DELIVERY.address);
+      await page.getByRole('radio', { name: 'Cash on delivery' }).tap();
+
+      await seller.delete(`/promotions/${promotion.id}`);
+      await tapTwice(button(page, 'Place order'));
+      await expect(shown(page, /^100,000\sFC$/).last()).toBeInViewport();
+      expect((await buyer.get('/orders')).items).toEqual([]);
+      await tapTwice(button(page, 'Place order'));
+
+      const [order] = (await buyer.get('/orders')).items;
+      const shop = await onPhone(openAs, seller, `/my/orders/${order.id}`);
+      for (const step of ['Confirm order', 'Mark as shipped', 'Mark as delivered']) await shop.tapTwice(button(shop.page, step));
+      await tapTwice(button(page, 'Confirm receipt'));
+      await tapTwice(button(page, /^Leave a review/), 0);
+      await tapTwice(page.getByRole('radio', { name: '4 stars' }), 0);
+      await tapTwice(button(page, 'Publish review'));
+
+      const unpaid = await placeOrder(buyer, [items[0]], { payMethod: 'mpesa' });
+      await page.goto(`/my/orders/${unpaid.id}`);
+      await tapTwice(button(page, 'Pay now'));
+      const unwanted = await placeOrder(buyer, [items[0]]);
+      await page.goto(`/my/orders/${unwanted.id}`);
+      await tapTwice(button(page, 'Cancel order'), 0);
+      await tapTwice(button(sheet(page), 'Cancel order'));
+    });
+
+    test('a seller’s listings, stock and promotions', async ({ market, openAs }) => {
+      const seller = await market.seller();
+      for (const title of ['Robe', 'Sac', 'Pagne', 'Veste']) await market.publish(seller, { title });
+      const { page, tapTwice } = await onPhone(openAs, seller, '/my/listings?state=live');
+      await tapTwice(button(page, /^Mark (as )?sold: Veste/));
+      await expect(button(page, 'Sold (1)')).toBeVisible();
+      await tapTwice(button(page.getByRole('status'), 'Undo'));
+      await tapTwice(button(page, 'Delete: Veste'), 0);
+      await tapTwice(button(sheet(page), 'Delete'));
+      await tapTwice(button(page, 'Duplicate: Pagne'));
+
+      await page.goto('/my/stock');
+      await tapTwice(button(page, /^Sac.*1 in stock/), 0);
+      await field(page, 'Units in stock').fill('15');
+      await tapTwice(button(page, 'Save'));
+
+      await page.goto('/my/promotions');
+      await tapTwice(button(page, 'New promotion'), 0);
+      await field(page, 'Discount').fill('20');
+      await tapTwice(button(page, /^Last day,/), 0);
+      await button(page, 'Next month').tap();
+      await tapTwice(page.getByRole('radio', { name: /^\w+ 10 / }), 0);
+      await tapTwice(page.getByRole('checkbox', { name: /^Robe/ }), 0);
+      await tapTwice(button(page, 'Start promotion'));
+      await tapTwice(button(page, 'Stop promotion'), 0);
+      await tapTwice(button(sheet(page), 'Stop promotion'));
+    });
+
+    test('services, invoices and expenses', async ({ market, openAs }) => {
+      const [seller, buyer] = await Promise.all([market.seller(), market.buyer()]);
+      const service = await offerService(seller);
+      const client = await onPhone(openAs, buyer, `/my/book/${service.id}`);
+      await field(client.page, 'Message').fill('Pour samedi');
+      await client.tapTwice(button(client.page, 'Send request'));
+      await client.tapTwice(button(client.page, 'Cancel request'), 0);
+      await client.tapTwice(button(sheet(client.page), 'Cancel request'));
+
+      const order = await advanceOrder(seller, await placeOrder(buyer, [await market.publish(seller)]), 'confirmed');
+      const { page, tapTwice } = await onPhone(openAs, seller, `/my/orders/${order.id}`);
+      await tapTwice(button(page, 'Create invoice'), 0);
+      await tapTwice(button(page, 'Issue invoice'));
+      await tapTwice(button(page, 'Record payment'), 0);
+      await tapTwice(button(page, 'Save'));
+
+      await page.goto('/my/expenses');
+      await tapTwice(button(page, 'Add an expense'), 0);
+      await field(page, 'Amount').fill('4 500');
+      await tapTwice(button(page, 'Transport'), 0);
+      await tapTwice(button(page, 'Save'));
+      await tapTwice(button(page, /^Remove Transport/), 0);
+      await tapTwice(button(sheet(page), 'Delete'));
+
+      await page.goto('/my/services');
+      await tapTwice(button(page, 'Add a service'), 0);
+      await field(page, 'Title').fill('Tresses');
+      await tapTwice(button(page, 'On quote'), 0);
+      await tapTwice(button(page, 'Publish service'));
+      await tapTwice(button(page, /^Tresses/), 0);
+      await tapTwice(button(page, /^Delete/), 0);
+      await tapTwice(button(sheet(page), /^Delete/));
+    });
+
+    test('moderating, and answering a decision', async ({ market, openAs }) => {
+      const seller = await market.seller();
+      const first = await market.submit(seller, { title: 'Premier' });
+      for (const title of ['Deuxième', 'Troisième']) await market.submit(seller, { title });
+      const { page, tapTwice } = await onPhone(openAs, await market.moderator(), `/staff/listings/${first.id}`);
+      async function decide(action: string) {
+        await tapTwice(button(page, action), 0);
+        await sheet(page).getByRole('textbox').first().fill('Vu et vérifié');
+        await tapTwice(button(sheet(page), action));
+      }
+      await tapTwice(button(page, 'Approve'));
+      await decide('Needs correction');
+
+      for (const [target, action] of [
+        [first, 'Dismiss'],
+        [first, 'Remove listing'],
+        [seller.shop, 'Suspend shop'],
+      ]) {
+        await report(await market.buyer(), target);
+        await page.goto(`/staff/cases/${(await openCase(market, target)).id}`);
+        await decide(action);
+      }
+
+      const shop = await onPhone(openAs, seller, '/my/decisions');
+      await shop.tapTwice(button(shop.page, 'Answer').first(), 0);
+      await sheet(shop.page).getByRole('textbox').fill('J’ai livré');
+      await shop.tapTwice(button(shop.page, 'Send answer'));
+      await page.goto(`/staff/cases/${(await openCase(market, seller.shop)).id}`);
+      await decide('Reverse');
+
+      await page.goto(`/staff/shops/${seller.shop.id}`);
+      await decide('Grant verified badge');
+      await page.goto('/staff/rate');
+      await field(page, /^Francs for one dollar/).fill(String(2200 + height));
+      await tapTwice(button(page, 'Save'));
+    });
+  });
+}
+
+test('a mouse that clicks a card twice presses nothing on its listing, until it clicks again', async ({ market, openAs }) => {
+  const { shopId } = await market.publish(await market.seller(), { title: 'Robe doublée' });
+  const page = await openAs(null, `/shop/${shopId}`, DESKTOP);
+  const clickTwice = await doubleTapper(page, 'mouse');
+  await clickTwice(card(page, 'Robe doublée').locator('img'), 0);
+  await clickTwice(button(page, /^Enlarge photo 1/), 0);
+  await expect(sheet(page)).toBeVisible();
+});
+
+test('a tap that comes just after a slow answer approves nothing unread', async ({ market, openAs }) => {
+  const seller = await market.seller();
+  const first = await market.submit(seller, { title: 'Déjà lu' });
+  await market.submit(seller, { title: 'Pas encore lu' });
+  const page = await openAs(await market.moderator(), `/staff/listings/${first.id}`, TOUCH);
+  const decisions = [];
+  page.on('request', request => request.url().endsWith('/decision') && decisions.push(request));
+  const { release } = await holdBack(page, '**/decision');
+  await button(page, 'Approve').tap();
+  await expect(page.locator('#waiting-spot')).toHaveCount(0);
+
+  // Made in the page, in the frame that shows the next listing, so that a busy machine cannot make it late.
+  const hastyTap = button(page, 'Approve').evaluate(async pressed => {
+    const { x, y, width, height } = pressed.getBoundingClientRect();
+    const next = () => document.querySelector('[aria-label=Approve]:not([aria-busy=true])');
+    while (!next()) await new Promise(requestAnimationFrame);
+    next().dispatchEvent(new MouseEvent('click', { bubbles: true, detail: 1, clientX: x + width / 2, clientY: y + height / 2 }));
+  });
+  await nextFrames(page);
+  release();
+  await hastyTap;
+  await button(page, 'Approve').tap({ trial: true });
+  expect(decisions).toHaveLength(1);
+});
+
+test('a quantity’s + takes every tap, and a report takes two however quick', async ({ market, openAs }) => {
+  const [seller, buyer] = await Promise.all([market.seller(), market.buyer()]);
+  const item = await market.publish(seller, { stock: 9 });
+  await fillCart(buyer, [item]);
+  const page = await openAs(buyer, '/my/cart', TOUCH);
+  // Forced, so that nothing waits for the control to be ready.
+  await expect(button(page, /^One more/)).toBeEnabled();
+  for (let tap = 0; tap < 3; tap++) await button(page, /^One more/).tap({ force: true });
+  await expect.poll(async () => (await buyer.get('/cart')).groups[0].lines[0].qty).toBe(4);
+
+  await page.goto(`/item/${item.id}`);
+  await button(page, 'Report').tap();
+  await button(page, /^Scam/).tap({ force: true });
+  await expect(page.getByRole('heading', { name: 'Report sent' })).toBeVisible();
+});
