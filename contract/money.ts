@@ -1,4 +1,5 @@
 import type { Language } from './language';
+import { plainNumberText } from './text';
 
 export const CURRENCY_IDS = ['CDF', 'USD'] as const;
 export type Currency = (typeof CURRENCY_IDS)[number];
@@ -42,12 +43,7 @@ function readFigure(text: string): number | undefined {
   return isInParts ? (Number(millions) * 1e6 + Number(thousands) * 1000 + Number(units)) * 100 : undefined;
 }
 
-const tidied = (typed: string) =>
-  typed
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
-    .replace(/\s+/g, ' ')
-    .trim();
+const tidied = (typed: string) => plainNumberText(typed).replace(/\s+/g, ' ').trim();
 
 /** Reads a price as people type it: "25 000 FC", "25.000", "15000frs", "2,5k", "150 mille", "$12.50". */
 export function readAmount(typed: string, currency: Currency): { minor: number } | { problem: AmountProblem } {

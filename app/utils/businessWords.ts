@@ -4,6 +4,7 @@ import { EXPENSE_CATEGORIES } from '@marketplace/contract/bookkeeping';
 import type { Language } from '@marketplace/contract/language';
 import { priceText } from '@marketplace/contract/money';
 import { pricesOf } from '@marketplace/contract/serviceRules';
+import { plainNumberText } from '@marketplace/contract/text';
 import { t } from 'i18next';
 
 export function servicePriceText(service: Service, language: Language): string {
@@ -26,7 +27,7 @@ export const joined = (...parts: (string | null | undefined | false)[]): string 
 
 /** Reads "12", "1 200" or "1.200". Null for an empty field, and NaN, which no schema takes, for anything else. */
 export function readCount(typed: string): number | null {
-  const text = typed.normalize('NFKC').trim();
+  const text = plainNumberText(typed).trim();
   if (!text) return null;
   return /^(\d+|[1-9]\d{0,2}([ .,]\d{3})+)$/.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
 }
