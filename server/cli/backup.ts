@@ -5,6 +5,7 @@ import { pipeline } from 'node:stream/promises';
 import * as tar from 'tar';
 import { SetupError } from '../db/setupError';
 import { WRITE_TEST_FILE } from '../gateways/fileStore';
+import { OWNER_FILE } from '../media/storeOwner';
 import { dumperFor } from './databaseDumps';
 import { say, showProgress } from './progress';
 import { configuredStorage, requireData } from './storage';
@@ -12,8 +13,8 @@ import { configuredStorage, requireData } from './storage';
 const PHOTOS = 'media';
 const MEGABYTE = 1024 * 1024;
 
-// A folder that is a disk of its own always holds lost+found.
-const NOT_PHOTOS = ['lost+found', WRITE_TEST_FILE];
+// A folder that is a disk of its own always holds lost+found. A restored database is a new one, and claims its folder at its first start.
+const NOT_PHOTOS = ['lost+found', WRITE_TEST_FILE, OWNER_FILE];
 const entriesOf = async (folder: string) => (await readdir(folder)).filter(name => !NOT_PHOTOS.includes(name));
 
 async function inScratchFolder(prefix: string, work: (folder: string) => Promise<void>): Promise<void> {
@@ -70,7 +71,8 @@ export async function runRestore(file: string): Promise<void> {
   if (!(await dumper.isEmpty()))
     throw new SetupError('The database already holds data, and a restore overwrites nothing. Give it an empty one.');
   await mkdir(mediaFolder, { recursive: true });
-  if ((await entriesOf(mediaFolder)).length) throw new SetupError(`${mediaFolder} is not empty, and a restore overwrites nothing.`);
+  const isInUse = existsSync(path.join(mediaFolder, OWNER_FILE)) || (await entriesOf(mediaFolder)).length > 0;
+  if (isInUse) throw new SetupError(`${mediaFolder} is not empty, and a restore overwrites nothing.`);
 
   await inScratchFolder(path.join(mediaFolder, 'restoring-'), async scratch => {
     await unpack(file, scratch).catch((error: Error) => {

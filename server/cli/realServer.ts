@@ -3,6 +3,7 @@ import { claimDatabase } from '../db/purpose';
 import { initialSetting } from '../db/storedSettings';
 import { folderStore } from '../gateways/folderStore';
 import { kannelSms } from '../gateways/kannel';
+import { claimPhotoStore } from '../media/storeOwner';
 import { buildServer, type Marketplace } from '../server';
 import type { ServeSettings } from './serveSettings';
 import { WEB_FOLDER } from './settings';
@@ -11,12 +12,14 @@ import { WEB_FOLDER } from './settings';
 export async function buildRealServer(settings: ServeSettings): Promise<Marketplace> {
   const database = await openPostgres(settings.DATABASE_URL);
   await claimDatabase(database.db, 'serve');
+  const photoStore = folderStore(settings.MEDIA_DIR);
+  await claimPhotoStore(database.db, photoStore);
   await initialSetting(database.db, 'cdfPerUsd', settings.CDF_PER_USD);
   return buildServer({
     database,
     logLevel: settings.LOG_LEVEL,
     trustedProxies: settings.TRUSTED_PROXIES,
-    photoStore: folderStore(settings.MEDIA_DIR),
+    photoStore,
     sms: kannelSms(
       { url: settings.KANNEL_URL, username: settings.KANNEL_USER, password: settings.KANNEL_PASSWORD },
       { callingCodes: settings.SMS_CALLING_CODES, textsPerDay: settings.SMS_PER_DAY }

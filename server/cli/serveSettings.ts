@@ -97,8 +97,8 @@ export async function checkServeSettings(env: NodeJS.ProcessEnv): Promise<ServeS
   const { values, problems } = readSettings(SERVE_SETTINGS, env);
   const note = (error: Error) => void problems.push(error.message);
   if (values.DATABASE_URL) await withConnection(values.DATABASE_URL, client => client.query('select 1')).catch(note);
-  if (values.MEDIA_DIR) await tryFolder(values.MEDIA_DIR).catch(note);
-  // A worker that replaces another must start whatever the gateway now says.
+  // A worker that replaces another must start whatever has become of the disk and the gateway.
+  if (cluster.isPrimary && values.MEDIA_DIR) await tryFolder(values.MEDIA_DIR).catch(note);
   if (cluster.isPrimary) await tryKannel(values).catch(note);
   if (problems.length) throw new SetupError(['Cannot serve until these settings are put right:', ...problems].join('\n  '));
   return values as ServeSettings;

@@ -1,9 +1,10 @@
 import { existsSync } from 'node:fs';
-import { mkdir, utimes, writeFile } from 'node:fs/promises';
+import { mkdir, rm, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { PHOTO_SIZES } from '@marketplace/contract/references';
 import { users } from '../db/tables/accounts';
 import { photoFile } from '../media/photoFiles';
+import { claimPhotoStore, OWNER_FILE } from '../media/storeOwner';
 import { serverForTests } from '../testing/testServer';
 import { clearStrayFiles } from './strayFiles';
 
@@ -36,4 +37,18 @@ test('files that no row names go after 30 days, unless they are older than the d
   await clearStrayFiles(market.ctx);
 
   expect([...stray, ...spared].filter(file => existsSync(inMedia(file)))).toEqual(spared);
+});
+
+test('nothing goes that was in a folder before this database took it, nor from one that another has taken since', async () => {
+  await market.seller();
+  await market.ctx.db.update(users).set({ createdAt: daysAgo(60) });
+  const others = await written(31, filesOf('ccanother000'));
+
+  await writeFile(inMedia(OWNER_FILE), '{"database":"1/1"}');
+  await expect(clearStrayFiles(market.ctx)).rejects.toThrow('belongs to another database');
+  await rm(inMedia(OWNER_FILE));
+  await claimPhotoStore(market.ctx.db, market.ctx.photoStore);
+  await clearStrayFiles(market.ctx);
+
+  expect(others.filter(file => existsSync(inMedia(file)))).toEqual(others);
 });

@@ -5,6 +5,7 @@ import { media } from '../db/tables/media';
 import { DAY } from '../http/allowances';
 import type { Context } from '../http/context';
 import { photoKeyOf } from '../media/photoFiles';
+import { requireOwner } from '../media/storeOwner';
 
 const KEYS_PER_QUERY = 1000;
 
@@ -26,11 +27,12 @@ async function withoutRows(ctx: Context, names: string[]): Promise<string[]> {
 
 /**
  * A photo's files are written before its row, so a crash or a refusal between the two leaves files that no row names.
- * Files older than the first account are spared: they belong to another database, as when DATABASE_URL is set wrong.
+ * Files that were there before this database are spared: they may be another's.
  */
 export async function clearStrayFiles(ctx: Context): Promise<void> {
+  const { adoptedAt } = await requireOwner(ctx.db, ctx.photoStore);
   const [accounts] = await ctx.db.select({ since: min(users.createdAt) }).from(users);
-  const [since, until] = [accounts?.since, new Date(Date.now() - LIMITS.unusedPhotoDays * DAY * 1000)];
+  const [since, until] = [adoptedAt ?? accounts?.since, new Date(Date.now() - LIMITS.unusedPhotoDays * DAY * 1000)];
   if (!since || since >= until) return;
 
   for await (const files of ctx.photoStore.list()) {
