@@ -71,6 +71,12 @@ const isWholeNumber = ({ text, seam }: Piece, before: Piece | undefined): boolea
   /^\p{N}{1,2}$/u.test(text) &&
   (seam === 'apart' || (!!before && /^\p{L}{4,}$/u.test(before.text)) || (seam === 'touching' && before?.text.length === 3));
 
+/** The same word again, which whatever satisfies `earlier` satisfies too. Its neighbours may have made it ask for something else. */
+const repeats = (term: Term, earlier: Term): boolean =>
+  term.typed === earlier.typed && earlier.anyOf.every(words => term.anyOf.some(same => same.join() === words.join()));
+
+const withoutRepeats = (terms: Term[]): Term[] => terms.filter((term, i) => !terms.slice(0, i).some(earlier => repeats(term, earlier)));
+
 /**
  * Reads a query with the same folding as a listing. Its last word is also a prefix; with `unfinished`, which is for a second try,
  * so is a last letter, code or long number.
@@ -88,7 +94,7 @@ export function queryTerms(text: string, { unfinished = false } = {}): Term[] {
   });
 
   const meaningful = all.filter(term => !smallWords.has(term.typed));
-  const terms = (meaningful.length > 0 ? meaningful : all).slice(0, TERMS_MAX);
+  const terms = meaningful.length > 0 ? meaningful : all;
   for (let start = 0; start < terms.length; start++) {
     for (let end = start + 1; end <= Math.min(start + PHRASE_MAX, terms.length); end++) {
       const span = terms.slice(start, end);
@@ -96,7 +102,8 @@ export function queryTerms(text: string, { unfinished = false } = {}): Term[] {
       if (line) for (const term of span) term.anyOf.push(...line);
     }
   }
-  return terms.map(term => ({ ...term, anyOf: [...new Map(term.anyOf.map(words => [words.join(' '), words])).values()] }));
+  const tidied = terms.map(term => ({ ...term, anyOf: [...new Map(term.anyOf.map(words => [words.join(' '), words])).values()] }));
+  return withoutRepeats(tidied).slice(0, TERMS_MAX);
 }
 
 /** The same test that the database makes, for a listing whose words are at hand. */

@@ -32,6 +32,8 @@ export type SelectionShape = Record<'viewer' | 'also' | 'tiered' | IndexedFilter
 
 // The index would decode much of a far commoner token's entries only to rule out a few rows, so such a one is checked on the rows.
 const COMMON_TIMES_RAREST = 200;
+// Each need costs a pass through its entries, and after the rarest few there are hardly any rows left to rule out.
+const INDEXED_NEEDS_MAX = 6;
 // It cannot skip through a prefix's entries at all.
 const PREFIX_WEIGHT = 50;
 // Tiers pay where a need has many matches, unless they multiply it into many tokens.
@@ -49,10 +51,11 @@ function queriesFor(census: Census, needs: Need[], within: PriceRanges | undefin
   const tiers = priced ? tiersCovering(...bandsTouched(within)) : [];
   const tiered = priced && tiers.length * priced.need.anyOf.length <= TIERED_TOKENS_MAX ? tsqueryBehind(tiers, priced.need) : '';
   const others = weighed.filter(one => !tiered || one !== priced);
+  const indexed = others.filter(({ weight }) => weight <= heaviestIndexed).slice(0, INDEXED_NEEDS_MAX);
   return {
     tiered,
-    match: tsqueryOf(others.flatMap(({ need, weight }) => (weight <= heaviestIndexed ? need : []))),
-    also: tsqueryOf(others.flatMap(({ need, weight }) => (weight > heaviestIndexed ? need : []))),
+    match: tsqueryOf(indexed.map(({ need }) => need)),
+    also: tsqueryOf(others.slice(indexed.length).map(({ need }) => need)),
   };
 }
 
