@@ -271,12 +271,13 @@ for (const height of [640, 740]) {
   });
 }
 
-test('a mouse that clicks a card twice presses nothing on its listing, until it clicks again', async ({ market, openAs }) => {
+test('two clicks of a mouse do what one does', async ({ market, openAs }) => {
   const { shopId } = await market.publish(await market.seller(), { title: 'Robe doublée' });
-  const page = await openAs(null, `/shop/${shopId}`, DESKTOP);
+  const page = await openAs(await market.buyer(), `/shop/${shopId}`, DESKTOP);
   const clickTwice = await doubleTapper(page, 'mouse');
-  await clickTwice(card(page, 'Robe doublée').locator('img'), 0);
-  await clickTwice(button(page, /^Enlarge photo 1/), 0);
+  await clickTwice(button(page, 'Follow'));
+  await clickTwice(card(page, 'Robe doublée'), 0);
+  await clickTwice(button(page, 'Report'), 0);
   await expect(sheet(page)).toBeVisible();
 });
 
