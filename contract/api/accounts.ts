@@ -47,5 +47,9 @@ export const accountEndpoints = {
   'POST /auth/sign-out': { summary: 'End this session', access: 'public', body: refreshTokenOrCookie },
   'GET /me': { summary: 'The signed-in user', access: 'user', reply: user },
   'PATCH /me': { summary: 'Change name, city or avatar', access: 'user', body: profileChange, reply: user },
-  'DELETE /me': { summary: "Delete the account and its shop; other people's orders and invoices, and evidence, stay", access: 'user' },
+  'DELETE /me': {
+    summary: "Delete the account and its shop; other people's orders and invoices, and evidence, stay",
+    access: 'user',
+    commitsItself: true,
+  },
 } satisfies Endpoints;

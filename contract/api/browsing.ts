@@ -95,5 +95,11 @@ export const browsingEndpoints = {
     reply: cardPage,
   },
   'GET /exchange-rate': { summary: 'The rate used to compare francs with dollars', access: 'public', reply: exchangeRate },
-  'PUT /moderation/exchange-rate': { summary: 'Set that rate', access: 'moderator', body: exchangeRate, reply: exchangeRate },
+  'PUT /moderation/exchange-rate': {
+    summary: 'Set that rate',
+    access: 'moderator',
+    commitsItself: true,
+    body: exchangeRate,
+    reply: exchangeRate,
+  },
 } satisfies Endpoints;

@@ -11,8 +11,10 @@ export interface Endpoint {
   reply?: z.ZodType;
   /** Answers 201, and takes an Idempotency-Key. */
   creates?: true;
-  /** Takes an Idempotency-Key too, but its handler applies it, having work to do after the commit. */
+  /** Takes an Idempotency-Key too, though it answers 200. */
   takesKey?: true;
+  /** The handler opens its own transactions and applies its own key, having work to do after a commit. */
+  commitsItself?: true;
 }
 
 /** Keyed by method and path, so that the app needs only the table's type and ships none of its schemas. */

@@ -143,6 +143,7 @@ export const orderEndpoints = {
     summary: 'Charge the order’s number, or `phone`; while a charge is under way, no other starts',
     body: z.object({ operator: z.enum(OPERATORS), phone: phone.optional(), version: version.optional() }),
     takesKey: true,
+    commitsItself: true,
   },
   'PATCH /orders/:id/status': {
     ...orderCall,

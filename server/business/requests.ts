@@ -7,7 +7,7 @@ import { mayClose, type RequestStatus, type ServicePackage } from '@marketplace/
 import { and, eq, or } from 'drizzle-orm';
 import { theRow } from '../db/database';
 import { users } from '../db/tables/accounts';
-import { invoices, serviceRequests, type ServiceRow } from '../db/tables/business';
+import { invoices, serviceRequests, services, type ServiceRow } from '../db/tables/business';
 import { shops } from '../db/tables/shops';
 import { DAY, spendAllowance } from '../http/allowances';
 import { transaction, type Context } from '../http/context';
@@ -98,6 +98,8 @@ function chosenPackage({ packages }: ServiceRow, { kind, packageName }: RequestF
 
 export async function requestService(ctx: Context, buyerId: string, fields: RequestFields): Promise<ServiceRequest> {
   const { kind, slot, message, expectedPriceMinor } = fields;
+  // Held, so that a shop which is closing either sees this request or has already withdrawn the service.
+  await ctx.db.select({ id: services.id }).from(services).where(eq(services.id, fields.serviceId)).for('share');
   const service = await serviceSeenBy(ctx, buyerId, fields.serviceId);
   const { id: serviceId, shopId, title, currency } = service;
   if ((await findOwnShop(ctx, buyerId))?.id === shopId) throw new Refusal('own_shop');

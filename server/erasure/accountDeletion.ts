@@ -7,10 +7,11 @@ import { devices, notices } from '../db/tables/notices';
 import { cartLines, orders } from '../db/tables/orders';
 import { blocks, contactedShops, follows, shops } from '../db/tables/shops';
 import { idempotencyKeys } from '../db/tables/system';
-import { signal, transaction, type Context } from '../http/context';
-import { found } from '../http/refusal';
+import { deletedPhone, holdAccount } from '../http/accountHold';
+import { signal, type Context } from '../http/context';
 import { moveOrder } from '../orders/progress';
 import { findOwnShop } from '../shops/queries';
+import { transactionGivingWay } from './givingWay';
 import { closeShop, emptyShop } from './shopClosing';
 import { deletePhotosOf } from './unusedPhotos';
 
@@ -48,22 +49,15 @@ async function forgetPerson(ctx: Context, { id, phone }: UserRow): Promise<void>
   // Orders, reviews and reports point at the row. The number is free to start a new account.
   await db
     .update(users)
-    .set({ phone: `deleted:${id}`, name: '', city: '', avatarKey: null, role: 'user' })
+    .set({ phone: deletedPhone(id), name: '', city: '', avatarKey: null, role: 'user' })
     .where(eq(users.id, id));
 }
 
-export async function deleteAccount(outside: Context, user: UserRow): Promise<void> {
-  await transaction(outside, async ctx => {
-    // A second, simultaneous deletion waits here, and then finds nobody with the number.
-    found(
-      (
-        await ctx.db
-          .select()
-          .from(users)
-          .where(and(eq(users.id, user.id), eq(users.phone, user.phone)))
-          .for('update')
-      )[0]
-    );
+export async function deleteAccount(writing: Context, user: UserRow): Promise<void> {
+  // This write takes the account for itself, in place of the hold that other writes share.
+  const outside = { ...writing, writerId: undefined };
+  await transactionGivingWay(outside, async ctx => {
+    await holdAccount(ctx.db, user.id, 'update');
     const shop = await findOwnShop(ctx, user.id);
     if (shop) await closeShop(ctx, shop, user.phone);
     await endDealings(ctx, user.id, shop?.id);

@@ -5,6 +5,7 @@ import type { Signals, SignalTable, Topic } from '../db/signals';
 import type { FileStore } from '../gateways/fileStore';
 import type { MobileMoneyGateway } from '../gateways/mobileMoney';
 import type { SmsGateway } from '../gateways/sms';
+import { holdAccount } from './accountHold';
 
 export interface Settings {
   demo: boolean;
@@ -28,6 +29,8 @@ export interface Context {
   /** Without one, orders are cash on delivery only. */
   mobileMoney?: MobileMoneyGateway;
   log: FastifyBaseLogger;
+  /** Present during a signed-in write. Each of its transactions first makes sure that this account exists, and keeps it so. */
+  writerId?: string;
   /** Present inside a transaction. */
   afterCommit?: (() => void)[];
 }
@@ -36,7 +39,10 @@ export interface Context {
 export async function transaction<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
   if (ctx.afterCommit) return work(ctx);
   const afterCommit: (() => void)[] = [];
-  const result = await ctx.db.transaction(db => work({ ...ctx, db, afterCommit }));
+  const result = await ctx.db.transaction(async db => {
+    if (ctx.writerId) await holdAccount(db, ctx.writerId, 'key share');
+    return work({ ...ctx, db, afterCommit });
+  });
   for (const step of afterCommit) step();
   return result;
 }

@@ -31,8 +31,8 @@ export interface Handler<C extends Call, Prepared = undefined> {
 }
 
 /**
- * Serves one call of the API table, with its access check and its schemas. A call that `creates` runs in a transaction;
- * slow work, and whatever must outlast a refusal, goes in `prepare`, which runs before it.
+ * Serves one call of the API table, with its access check and its schemas. A signed-in write runs in one transaction, during
+ * which its account cannot be deleted. Slow work, and whatever must outlast a refusal, goes in `prepare`, which runs before it.
  */
 export type Route = <C extends Call, Prepared = undefined>(
   call: C,
@@ -92,8 +92,8 @@ export function routeMaker(app: FastifyInstance, ctx: Context): Route {
       onRequest(request, reply, done) {
         identify(ctx, request, endpoint.access)
           .then(caller => {
-            // A device may keep a reply, but asks each time whether its ETag still holds.
-            if (method === 'GET') reply.header('cache-control', 'private, no-cache');
+            // A device may keep what a guest reads, asking each time whether its ETag still holds. All else would outlast a sign-out.
+            reply.header('cache-control', method === 'GET' && !caller.viewerId ? 'private, no-cache' : 'no-store');
             const kept = handle.keptReply?.(caller.viewerId, reply);
             if (kept) return void reply.send(kept);
             request.setDecorator('caller', caller);
@@ -114,12 +114,14 @@ export function routeMaker(app: FastifyInstance, ctx: Context): Route {
         const earlier = attempt && endpoint.creates && (await earlierReply(ctx, attempt));
         if (earlier) return earlier;
         await countWrite(ctx, call, user);
-        if (endpoint.takesKey) return handle(ctx, incoming, undefined as Parameters<typeof handle>[2]);
 
-        const prepared = (await prepare?.(ctx, incoming)) as Parameters<typeof handle>[2];
+        const writing = viewerId && method !== 'GET' ? { ...ctx, writerId: viewerId } : undefined;
+        const outside = writing ?? ctx;
+        const prepared = (await prepare?.(outside, incoming)) as Parameters<typeof handle>[2];
         const work = (within: Context) => handle(within, incoming, prepared);
-        if (attempt) return onlyOnce(ctx, attempt, work);
-        return endpoint.creates ? transaction(ctx, work) : work(ctx);
+        if (endpoint.commitsItself) return work(outside);
+        if (attempt) return onlyOnce(outside, attempt, work);
+        return writing || endpoint.creates ? transaction(outside, work) : work(outside);
       },
     });
   };

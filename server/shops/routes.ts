@@ -9,10 +9,11 @@ export const shopsArea: Area = {
   routes(route) {
     route('GET /shops/:id', (ctx, { viewerId, params }) => shopSeenBy(ctx, viewerId, params.id));
 
-    route('POST /shops/number-code', async (ctx, { user, body }) => {
-      await sendNumberCode(ctx, user, body.phone, body.language);
-      return { phone: body.phone, expiresIn: LIMITS.codeLifeSeconds };
-    });
+    route(
+      'POST /shops/number-code',
+      async (_ctx, { body }) => ({ phone: body.phone, expiresIn: LIMITS.codeLifeSeconds }),
+      (ctx, { user, body }) => sendNumberCode(ctx, user, body.phone, body.language)
+    );
 
     route(
       'POST /shops',
