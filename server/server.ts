@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { AREAS } from './areas';
 import type { Database } from './db/database';
 import { openSignals } from './db/signals';
+import { startBackfills } from './http/backfills';
 import type { Context } from './http/context';
 import { createFramework } from './http/framework';
 import { startJobs } from './http/jobs';
@@ -19,7 +20,7 @@ export interface Marketplace {
   ctx: Context;
 }
 
-/** The whole server, ready to listen. Closing `app` stops its jobs and closes the database. */
+/** The whole server, ready to listen. Closing `app` stops its background work and closes the database. */
 export async function buildServer({ database, logLevel, trustedProxies, ...parts }: ServerParts): Promise<Marketplace> {
   const app = await createFramework(logLevel, trustedProxies);
   const ctx: Context = { ...parts, db: database.forRequests ?? database.db, signals: await openSignals(database), log: app.log };
@@ -27,12 +28,17 @@ export async function buildServer({ database, logLevel, trustedProxies, ...parts
   const route = routeMaker(app, ctx);
   for (const area of AREAS) await area.routes(route, app, ctx);
 
+  const background = { ...ctx, db: database.db };
+  const stopBackfills = await startBackfills(
+    background,
+    AREAS.flatMap(area => area.backfills ?? [])
+  );
   const stopJobs = startJobs(
-    { ...ctx, db: database.db },
+    background,
     AREAS.flatMap(area => area.jobs ?? [])
   );
   app.addHook('onClose', async () => {
-    await stopJobs();
+    await Promise.all([stopJobs(), stopBackfills()]);
     await database.close();
   });
   return { app, ctx };

@@ -1,12 +1,11 @@
 import type { ListingContent } from '@marketplace/contract/api/listingFields';
-import { nameKey } from '@marketplace/contract/text';
 import { revisions, type ListingRow } from '../db/tables/listings';
 import { theRow } from '../db/database';
 import type { Context } from '../http/context';
 import { changeListing, isRevision, stateAfter, type LockedListing } from './listingRows';
 import { offerOnApproval } from './promotedOffers';
 import { rememberWords } from './search/knownWords';
-import { tokenVector } from './search/tokens';
+import { searchColumns } from './search/searchIndex';
 
 /** The fields that lists and search read from the listing's own row. */
 export function publishedColumns(content: ListingContent) {
@@ -15,10 +14,9 @@ export function publishedColumns(content: ListingContent) {
   return {
     ...{ title, category, kind, attributes, condition, colour, priceMinor, currency, oldPriceMinor, deliveryFeeMinor, city, commune },
     brand: content.brand,
-    brandKey: content.brand && nameKey(content.brand),
     discountEndsAt: content.discountEndsAt ? new Date(content.discountEndsAt) : null,
     cover: content.photos[0],
-    tokens: tokenVector(content),
+    ...searchColumns(content),
   } satisfies Partial<ListingRow>;
 }
 

@@ -56,7 +56,10 @@ test.each(kept)('the data folder of %s opens, shows what it held and takes new w
   // A PGlite built on another major version of PostgreSQL could not open the real folder.
   expect((await readFile(`${DATA_DIR}/database/PG_VERSION`, 'utf8')).trim()).toBe(release.embeddedVersion);
 
-  const market = peopleAt((await shop.demo({ DATA_DIR })).url);
+  const demo = await shop.demo({ DATA_DIR, LOG_LEVEL: 'info' });
+  // That release had no version for its search index.
+  if (name === '0.1.0.json') await demo.printed(/"backfill":"search index".*"backfill finished"/);
+  const market = peopleAt(demo.url);
   const [seller, buyer, moderator] = [
     await market.signIn(release.sellerPhone),
     await market.signIn(release.buyerPhone),

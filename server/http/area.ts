@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import type { Backfill } from './backfills';
 import type { Context } from './context';
 import type { Route } from './routes';
 
@@ -12,4 +13,5 @@ export interface Job {
 export interface Area {
   routes(route: Route, app: FastifyInstance, ctx: Context): void | Promise<void>;
   jobs?: Job[];
+  backfills?: Backfill[];
 }

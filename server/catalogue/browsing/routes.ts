@@ -6,6 +6,7 @@ import { found } from '../../http/refusal';
 import { completeQuery } from '../search/completions';
 import { countFacets } from '../search/facets';
 import { needsOf } from '../search/filters';
+import { searchIndexRebuild } from '../search/rebuild';
 import { searchListings } from '../search/results';
 import { exchangeRateOf, setExchangeRate } from './exchangeRate';
 import { cityFirst, shopListings, similarListings } from './lists';
@@ -58,4 +59,5 @@ export const browsingArea: Area = {
       return body;
     });
   },
+  backfills: [searchIndexRebuild],
 };

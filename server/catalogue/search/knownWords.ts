@@ -2,10 +2,11 @@ import { listingWords, type Searchable } from '@marketplace/contract/catalogue/l
 import type { Term } from '@marketplace/contract/catalogue/query';
 import { oneSlipFrom } from '@marketplace/contract/catalogue/slips';
 import { piecesOf, stem } from '@marketplace/contract/catalogue/words';
-import { sql } from 'drizzle-orm';
+import { inArray, ne, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { preparedByShape, unseen } from '../../db/prepared';
 import { knownWords } from '../../db/tables/listings';
+import { SEARCH_INDEX_VERSION } from './searchIndex';
 
 /** Uses are counted no further: all that matters is whether every match can be fetched cheaply. */
 const RARE_BELOW = 500;
@@ -18,11 +19,27 @@ export async function rememberWords(db: Db, published: Searchable[]): Promise<vo
       words.set(word, { spelling: spellings.get(word) ?? word, uses: (words.get(word)?.uses ?? 0) + 1 });
   }
   const rows = JSON.stringify([...words].map(([word, row]) => ({ stem: word, ...row })));
+  // A word last counted under another version of the index starts afresh.
+  const isOutdated = sql`${knownWords.indexVersion} <> excluded.index_version`;
   // In order, so that two approvals at once cannot deadlock.
   await db.execute(sql`
-    insert into ${knownWords} (stem, spelling, uses)
-    select stem, spelling, uses from json_populate_recordset(null::${knownWords}, ${rows}::text::json) order by stem
-    on conflict (stem) do update set uses = ${knownWords.uses} + excluded.uses where ${knownWords.uses} < ${RARE_BELOW}`);
+    insert into ${knownWords} (stem, spelling, uses, index_version)
+    select stem, spelling, uses, ${SEARCH_INDEX_VERSION} from json_populate_recordset(null::${knownWords}, ${rows}::text::json) order by stem
+    on conflict (stem) do update set
+      spelling = case when ${isOutdated} then excluded.spelling else ${knownWords.spelling} end,
+      uses = case when ${isOutdated} then 0 else ${knownWords.uses} end + excluded.uses,
+      index_version = excluded.index_version
+    where ${isOutdated} or ${knownWords.uses} < ${RARE_BELOW}`);
+}
+
+/** Ends a rebuild by dropping the words that no listing gave again. A locked word is one that an approval is giving now. */
+export async function forgetOutdatedWords(db: Db): Promise<void> {
+  const outdated = db
+    .select({ stem: knownWords.stem })
+    .from(knownWords)
+    .where(ne(knownWords.indexVersion, SEARCH_INDEX_VERSION))
+    .for('update', { skipLocked: true });
+  await db.delete(knownWords).where(inArray(knownWords.stem, outdated));
 }
 
 const COMPLETIONS_MAX = 32;

@@ -1,0 +1,39 @@
+import { hash } from 'node:crypto';
+import { COLOURS } from '@marketplace/contract/catalogue/colours';
+import { CONDITIONS } from '@marketplace/contract/catalogue/conditions';
+import type { Searchable } from '@marketplace/contract/catalogue/listingWords';
+import { CATALOGUE } from '@marketplace/contract/catalogue/table';
+import { CITIES } from '@marketplace/contract/cities';
+import { nameKey } from '@marketplace/contract/text';
+import { version as release } from '../../../package.json';
+import type { ListingRow } from '../../db/tables/listings';
+import { tokenVector } from './tokens';
+
+/** What search derives from a published revision and stores on the listing. A column added here is filled in by the rebuild too. */
+export const searchColumns = (content: Searchable) =>
+  ({
+    brandKey: content.brand && nameKey(content.brand),
+    tokens: tokenVector(content),
+  }) satisfies Partial<ListingRow>;
+
+/** Gives the rules that cut and fold words something to do. A new rule needs an example here to take effect before the next release. */
+const PROBE: Searchable = {
+  title: 'T-shirts J’adore Galaxy A15 S 24 iPhone13 128G 4G 1,5 m',
+  description: 'Œuvre d’ÉTÉ, 𝐩𝐫𝐨𝐦𝐨™ : 3 pièces H&M, ray-ban, bijoux et chaussures n°42 à 25 000 FC',
+  category: 'phones',
+  kind: 'smartphone',
+  attributes: { storage: 128 },
+  condition: 'new',
+  brand: 'Dolce & Gabbana',
+  colour: 'black',
+  city: 'kinshasa',
+  commune: 'gombe',
+};
+
+const rulesHash = hash('sha1', JSON.stringify([CATALOGUE, COLOURS, CONDITIONS, CITIES, searchColumns(PROBE)])).slice(0, 8);
+
+/**
+ * Derived, so that nobody can forget to raise it: every release rebuilds the index. Between releases, so does a change to the
+ * catalogue's labels or to what the probe is indexed under.
+ */
+export const SEARCH_INDEX_VERSION = `${release}+${rulesHash}`;
