@@ -79,6 +79,16 @@ module.exports = defineConfig([
     },
   },
   {
+    files: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'MemberExpression[property.name="only"], CallExpression[callee.name=/^f(it|describe)$/]', message: 'Run every test.' },
+        { selector: 'MemberExpression[property.name="retryTimes"], Property[key.name="retries"]', message: 'Mend a flaky test.' },
+      ],
+    },
+  },
+  {
     files: ['contract/**', 'app/services/**', 'app/repositories/**'],
     ignores: TESTS,
     rules: { 'no-restricted-imports': ['error', { paths: ['react'], patterns: ['node:*'] }] },

@@ -14,8 +14,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  // A shared machine can stall for longer than a toast lasts. The report names a journey that needed its second try as flaky.
-  retries: process.env.CI ? 1 : 0,
+  forbidOnly: Boolean(process.env.CI),
   use: {
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? installedChromium,
