@@ -7,7 +7,14 @@ const onNode = name => ({
   transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
 });
 
+const server = {
+  ...onNode('server'),
+  globalSetup: './server/testing/makeTemplate.ts',
+  globalTeardown: './server/testing/dropTemplate.ts',
+};
+
 module.exports = {
   testTimeout: 60_000,
-  projects: [onNode('contract'), onNode('server'), onPhone('android'), onPhone('ios')],
+  globalSetup: './scripts/steps/testData.mjs',
+  projects: [onNode('contract'), server, onPhone('android'), onPhone('ios')],
 };

@@ -6,15 +6,8 @@ import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { pathToFileURL } from 'node:url';
+import { BUILT_COMMAND, ROOT } from './builtCommand';
 import { scratchPostgres } from './scratchPostgres';
-
-export const ROOT = path.resolve(__dirname, '../..');
-const FROM_SOURCE = [
-  '--import',
-  pathToFileURL(path.join(ROOT, 'node_modules/tsx/dist/loader.mjs')).href,
-  path.join(ROOT, 'server/cli/main.ts'),
-];
 
 /** Asks again until the answer is truthy, and gives it. */
 export async function eventually(ask, what = 'the condition') {
@@ -61,7 +54,7 @@ export function workshop() {
       }, pattern);
     return { pid: child.pid, ended, stop, printed, output: () => output };
   }
-  const marketplace = (args, env) => launch(process.execPath, [...FROM_SOURCE, ...args], { PORT: '0', ...env });
+  const marketplace = (args, env) => launch(process.execPath, [BUILT_COMMAND, ...args], { PORT: '0', ...env });
 
   async function postgres() {
     const { url, drop } = await scratchPostgres();

@@ -13,5 +13,5 @@ async function administer(statement) {
 export async function scratchPostgres(options = '') {
   const name = `test_${newId()}`;
   await administer(`create database ${name} ${options}`);
-  return { url: new URL(`/${name}`, TEST_DATABASE_URL).href, drop: () => administer(`drop database ${name} with (force)`) };
+  return { name, url: new URL(`/${name}`, TEST_DATABASE_URL).href, drop: () => administer(`drop database ${name} with (force)`) };
 }

@@ -6,10 +6,11 @@ import { WebSocket } from 'ws';
 import { openEmbedded } from '../db/embedded';
 import { openPostgres } from '../db/postgres';
 import { buildDemoServer } from '../demo/demoServer';
+import { emptySnapshot } from './emptyDatabase';
 import { peopleAt } from './people';
 import { scratchPostgres } from './scratchPostgres';
 
-const { TEST_DATABASE_URL } = process.env;
+const { TEST_DATABASE_URL, TEST_DATABASE_TEMPLATE } = process.env;
 
 /** Races need real connections: the embedded database has only one. */
 export const onPostgres = TEST_DATABASE_URL ? test : test.skip;
@@ -27,8 +28,8 @@ const websiteShell = async () =>
 export async function startTestServer() {
   const folder = await mkdtemp(path.join(tmpdir(), 'marketplace-'));
   await writeFile(path.join(folder, 'index.html'), await websiteShell());
-  const postgres = TEST_DATABASE_URL ? await scratchPostgres() : undefined;
-  const database = await (postgres ? openPostgres(postgres.url) : openEmbedded());
+  const postgres = TEST_DATABASE_URL ? await scratchPostgres(`template ${TEST_DATABASE_TEMPLATE}`) : undefined;
+  const database = await (postgres ? openPostgres(postgres.url) : openEmbedded(await emptySnapshot()));
   const folders = { mediaFolder: path.join(folder, 'media'), webFolder: folder };
   const { app, ctx } = await buildDemoServer(database, folders, 'error');
   const url = await app.listen({ port: 0, host: '127.0.0.1' });

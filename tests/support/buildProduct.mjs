@@ -1,2 +1,8 @@
-// Builds whatever is stale, so that one journey can be run by itself.
-export { build as default } from '../../scripts/steps/build.mjs';
+import { buildWebsite } from '../../scripts/steps/build.mjs';
+import prepareTestData from '../../scripts/steps/testData.mjs';
+
+/** Builds whatever is stale, so that one journey can be run by itself. */
+export default async function buildProduct() {
+  await prepareTestData();
+  await buildWebsite();
+}

@@ -3,17 +3,15 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-
-const ROOT = path.resolve(__dirname, '../..');
-
-export const AS_BUILT = ['dist/server/marketplace.js'];
-export const FROM_SOURCE = ['--import', 'tsx', 'server/cli/main.ts'];
+import { BUILT_COMMAND, ROOT } from '../../server/testing/builtCommand';
+import { copyEmptyDatabase } from '../../server/testing/emptyDatabase';
 
 /** Runs `marketplace demo` on a free port with a data folder of its own. */
-export async function startDemo(program, { samples = false } = {}) {
+export async function startDemo({ samples = false } = {}) {
   const folder = await mkdtemp(path.join(tmpdir(), 'marketplace-'));
+  await copyEmptyDatabase(folder);
   const { DATABASE_URL, PUBLIC_URL, ...inherited } = process.env;
-  const child = spawn(process.execPath, [...program, 'demo', ...(samples ? [] : ['--empty'])], {
+  const child = spawn(process.execPath, [BUILT_COMMAND, 'demo', ...(samples ? [] : ['--empty'])], {
     cwd: ROOT,
     env: { ...inherited, PORT: '0', DATA_DIR: folder },
     stdio: ['ignore', 'pipe', 'inherit'],

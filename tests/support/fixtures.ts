@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { peopleAt } from '../../server/testing/people';
-import { AS_BUILT, startDemo } from './demoProcess';
+import { startDemo } from './demoProcess';
 import { guardPage } from './pageGuards';
 
 export { expect };
@@ -17,7 +17,7 @@ export const test = base.extend<{ openAs: OpenAs; refusedByPolicy: string[] }, {
 
   market: [
     async ({ site }, provide) => {
-      const demo = await startDemo(AS_BUILT, { samples: site === 'samples' });
+      const demo = await startDemo({ samples: site === 'samples' });
       await provide(peopleAt(demo.url));
       await demo.stop();
     },
