@@ -55,6 +55,7 @@ export const ROUTES: Partial<Record<ScreenName, Route>> = {
   Payment: { path: 'my/orders/:id/pay', screen: deferredScreen('PaymentScreen'), needs: 'account' },
   Orders: { path: 'my/orders', screen: deferredScreen('OrdersScreen'), needs: 'account' },
   Order: { path: 'my/orders/:id', screen: deferredScreen('OrderScreen'), needs: 'account' },
+  RefusedBuyers: { path: 'my/refused-buyers', screen: deferredScreen('RefusedBuyersScreen'), needs: 'account' },
 
   Business: { path: 'my/business', screen: deferredScreen('BusinessScreen'), needs: 'account' },
   OwnServices: { path: 'my/services', screen: deferredScreen('OwnServicesScreen'), needs: 'account' },

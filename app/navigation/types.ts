@@ -30,6 +30,7 @@ declare global {
     ShopReport: { id: string };
     OwnReports: undefined;
     BlockedShops: undefined;
+    RefusedBuyers: undefined;
     Decisions: undefined;
     Staff: { section?: string; id?: string } | undefined;
     Checkout: undefined;

@@ -30,6 +30,7 @@ export { CheckoutScreen } from './orders/CheckoutScreen';
 export { OrderScreen } from './orders/OrderScreen';
 export { OrdersScreen } from './orders/OrdersScreen';
 export { PaymentScreen } from './orders/PaymentScreen';
+export { RefusedBuyersScreen } from './orders/RefusedBuyersScreen';
 export { DraftSender } from './selling/DraftSender';
 export { EditListingScreen } from './selling/EditListingScreen';
 export { MyListingsScreen } from './selling/MyListingsScreen';

@@ -7,7 +7,7 @@ import type { ScrollView } from 'react-native';
 import { useServices } from '../../contexts/services';
 import { showToast } from '../../contexts/toasts';
 import { deliveryDetails, type DeliveryDetails } from '../../repositories/deliveryDetails';
-import { failureText } from '../../utils/failure';
+import { failedWith, failureText } from '../../utils/failure';
 import { log } from '../../utils/log';
 import { useWrite } from '../api/useWrite';
 import { useUser } from '../session/useUser';
@@ -40,6 +40,9 @@ export function useCheckoutForm() {
     onError: error => error.status && refresh(['/cart', '/info']),
   });
 
+  const isOverLimit = failedWith(placing.error, 'order_limit');
+  useEffect(() => void (isOverLimit && scrollRef.current?.scrollTo({ y: 0 })), [isOverLimit]);
+
   const edit = (field: keyof DeliveryDetails) => (value: string) => {
     const next = { ...details, [field]: value };
     setTyped(next);
@@ -67,9 +70,9 @@ export function useCheckoutForm() {
 
   return {
     ...cart,
-    ...{ details, problems, methods, edit, place, scrollRef },
+    ...{ details, problems, methods, edit, place, scrollRef, isOverLimit },
     isPlacing: placing.isPending || placing.isSuccess,
     canPlace: online && !cart.isBlocked,
-    failure: placing.error ? failureText(placing.error) : undefined,
+    failure: placing.error && !isOverLimit ? failureText(placing.error) : undefined,
   };
 }

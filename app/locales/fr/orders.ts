@@ -36,6 +36,8 @@ export const orders: Wording<typeof english> = {
     split: 'Cela fait {{count}} commandes, livrées et payées séparément.',
     place: 'Passer la commande',
     backToCart: 'Retour au panier',
+    newBuyerLimit:
+      'Jusqu’à sa première livraison, un compte peut avoir {{listings}} articles différents, et {{units}} unités en tout, en attente de confirmation.',
     placed_one: 'Commande passée',
     placed_other: '{{count}} commandes passées',
   },
@@ -93,6 +95,35 @@ export const orders: Wording<typeof english> = {
     seller: 'Vous devez {{amount}} à {{name}}. Appelez pour rendre cette somme.',
   },
   unpaidHint: 'Vous pourrez confirmer cette commande une fois payée. N’envoyez rien avant.',
+  deadline: {
+    confirmation: {
+      buyer: 'Cette commande sera annulée si le vendeur ne la confirme pas avant le {{time}}.',
+      seller: 'Confirmez cette commande avant le {{time}}, sinon elle sera annulée et ses articles remis en vente.',
+    },
+    payment: {
+      buyer: 'Payez avant le {{time}}, sinon cette commande sera annulée.',
+      seller: 'Cette commande sera annulée si elle n’est pas payée avant le {{time}}.',
+    },
+  },
+  lapsed: {
+    confirmation: 'Cette commande a été annulée, faute de confirmation à temps.',
+    payment: 'Cette commande a été annulée, faute de paiement à temps.',
+  },
+  refusal: {
+    refuse: 'Refuser cet acheteur',
+    question: 'Refuser {{name}} ?',
+    hint: 'Cette personne ne pourra plus commander ni réserver chez vous. Ses commandes ni confirmées ni payées seront annulées. Vous pourrez l’accepter à nouveau.',
+    confirm: 'Refuser',
+    refused: 'Acheteur refusé',
+    standing: 'Cet acheteur ne peut plus commander ni réserver chez vous.',
+    accept: 'Accepter',
+    acceptNamed: 'Accepter : {{name}}',
+    accepted: 'Cet acheteur peut à nouveau commander',
+    title: 'Acheteurs refusés',
+    since: 'Refusé le {{date}}',
+    none: 'Aucun acheteur refusé',
+    noneHint: 'Vous pouvez refuser un acheteur depuis une de ses commandes ou demandes.',
+  },
   move: {
     confirmed: 'Confirmer la commande',
     shipped: 'Marquer comme expédiée',
@@ -130,6 +161,8 @@ export const orders: Wording<typeof english> = {
     delivered: 'La commande {{number}} a été livrée. Confirmez sa réception.',
     received: 'L’acheteur a reçu la commande {{number}}.',
     cancelled: 'La commande {{number}} a été annulée.',
+    unconfirmed: 'La commande {{number}} a été annulée, faute de confirmation à temps.',
+    unpaid: 'La commande {{number}} a été annulée, faute de paiement à temps.',
     paid: 'La commande {{number}} est payée.',
     failed: 'Le paiement de la commande {{number}} a échoué.',
     refund: 'Un remboursement est dû pour la commande {{number}}.',

@@ -1,6 +1,6 @@
 import { LANGUAGES, type Language } from '@marketplace/contract/language';
 import { phoneText } from '@marketplace/contract/phone';
-import { mdiAccountCancelOutline, mdiAccountEditOutline, mdiCellphone, mdiLogout } from '@mdi/js';
+import { mdiAccountCancelOutline, mdiAccountEditOutline, mdiCartOff, mdiCellphone, mdiLogout } from '@mdi/js';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ChoiceRow } from '../../components/ChoiceRow';
@@ -31,6 +31,7 @@ export function PreferencesScreen() {
           <ListRow icon={mdiCellphone} title={phoneText(user.phone)} subtitle={t('signIn.phone')} />
           <ListRow icon={mdiAccountEditOutline} title={t('account.editProfile')} onPress={() => go.to('Profile')} />
           <ListRow icon={mdiAccountCancelOutline} title={t('reports.blockedSellers')} onPress={() => go.to('BlockedShops')} />
+          {user.shopId && <ListRow icon={mdiCartOff} title={t('orders.refusal.title')} onPress={() => go.to('RefusedBuyers')} />}
         </Panel>
       )}
       <Panel rows title={t('account.language')}>

@@ -15,6 +15,7 @@ import { problemText } from '../../utils/failure';
 import { totalsText } from '../../utils/orderWords';
 import { CartGroups } from './CartGroups';
 import { MethodChoice } from './MethodChoice';
+import { OrderLimitNotice } from './OrderLimitNotice';
 import { AmountRow } from './Totals';
 
 export function CheckoutScreen() {
@@ -25,7 +26,7 @@ export function CheckoutScreen() {
   const footer = query.data && !form.isEmpty && (
     <>
       {(form.failure || form.isBlocked) && <Callout tone="danger" text={form.failure ?? t('orders.cart.blocked')} />}
-      {form.isBlocked ? (
+      {form.isBlocked || form.isOverLimit ? (
         <Button label={t('orders.checkout.backToCart')} onPress={() => go.to('Cart')} />
       ) : (
         <>
@@ -55,6 +56,7 @@ export function CheckoutScreen() {
             nothingToOrder
           ) : (
             <>
+              {form.isOverLimit && <OrderLimitNotice groups={groups} />}
               <Panel title={t('orders.delivery')}>
                 <TextField
                   label={t('orders.checkout.address')}

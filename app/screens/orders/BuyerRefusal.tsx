@@ -1,0 +1,57 @@
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { useAcceptBuyer, useBuyerRefusal } from '../../hooks/orders/useBuyerRefusal';
+import { useOnline } from '../../hooks/useOnline';
+import { useWords } from '../../hooks/useWords';
+
+interface Buyer {
+  id: string;
+  /** Empty once the account is deleted. */
+  name: string;
+}
+
+export function AcceptBuyerButton({ id, name }: Buyer) {
+  const { t } = useWords();
+  const { accept, isAccepting } = useAcceptBuyer(id);
+  return (
+    <Button
+      compact
+      variant="tonal"
+      label={t('orders.refusal.accept')}
+      aria-label={t('orders.refusal.acceptNamed', { name: name || t('account.formerUser') })}
+      busy={isAccepting}
+      onPress={accept}
+    />
+  );
+}
+
+/** For the seller, under an order or a service request. */
+export function BuyerRefusal({ id, name }: Buyer) {
+  const { t } = useWords();
+  const online = useOnline();
+  const { isRefused, isAsking, setAsking, isRefusing, refuse } = useBuyerRefusal(id);
+  if (isRefused) {
+    return (
+      <Callout tone="neutral" text={t('orders.refusal.standing')}>
+        <AcceptBuyerButton id={id} name={name} />
+      </Callout>
+    );
+  }
+  if (!name) return null;
+  return (
+    <>
+      <Button variant="plain" label={t('orders.refusal.refuse')} disabled={!online} onPress={() => setAsking(true)} />
+      <ConfirmSheet
+        visible={isAsking}
+        title={t('orders.refusal.question', { name })}
+        message={t('orders.refusal.hint')}
+        confirmLabel={t('orders.refusal.confirm')}
+        danger
+        busy={isRefusing}
+        onConfirm={refuse}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
