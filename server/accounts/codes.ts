@@ -35,7 +35,7 @@ export async function sendCode(ctx: Context, use: CodeUse, word: (code: string) 
   await ctx.db
     .insert(phoneCodes)
     .values({ ...use, ...set })
-    .onConflictDoUpdate({ target: [phoneCodes.phone, phoneCodes.purpose], set });
+    .onConflictDoUpdate({ target: [phoneCodes.phone, phoneCodes.purpose, phoneCodes.asker], set });
   await deliverText(ctx, use.phone, word(code), sendsKey(ctx, use));
 }
 

@@ -37,6 +37,10 @@ export const sessions = pgTable(
     userId: userColumn(),
     /** Counts refreshes. The refresh token is derived from it, so none is stored. */
     generation: integer().notNull().default(1),
+    /** Of the number, code and device key that opened it: the same three again are a repeat after a lost reply. */
+    signInHash: text(),
+    /** For a session kept in a cookie, which is then refreshed only together with this key. */
+    deviceKeyHash: text(),
     expiresAt: instant().notNull(),
   },
   t => [index().on(t.userId)]
@@ -47,8 +51,12 @@ export const phoneCodes = pgTable(
   {
     phone: text().notNull(),
     purpose: text().notNull(),
+    /** Each asker has a code of their own, which nobody else's request replaces. */
+    asker: text().notNull().default(''),
     codeHash: text().notNull(),
+    /** The keys of the rate counts that hold this code as unused. */
+    unusedIn: text().array().notNull().default([]),
     expiresAt: instant().notNull(),
   },
-  t => [primaryKey({ columns: [t.phone, t.purpose] })]
+  t => [primaryKey({ columns: [t.phone, t.purpose, t.asker] })]
 );
