@@ -8,6 +8,7 @@ import { countFacets } from '../search/facets';
 import { needsOf } from '../search/filters';
 import { searchIndexRebuild } from '../search/rebuild';
 import { searchListings } from '../search/results';
+import { searchTurns } from '../search/searchTurns';
 import { exchangeRateOf, setExchangeRate } from './exchangeRate';
 import { cityFirst, shopListings, similarListings } from './lists';
 import { ANY_LISTING, replyCache, type Answer } from './replyCache';
@@ -17,6 +18,7 @@ export const browsingArea: Area = {
     const { db } = ctx;
     const rate = exchangeRateOf(ctx);
     const cached = replyCache(ctx);
+    const inTurn = searchTurns();
 
     async function cityPage(viewerId: string | null, query: PageQuery & { city?: string; discounted?: boolean }): Promise<Answer> {
       const body = await cityFirst(db, viewerId, query);
@@ -33,18 +35,21 @@ export const browsingArea: Area = {
     route(
       'GET /search',
       cached('list', async (viewerId, query) => {
-        const { body, concern } = await searchListings(db, viewerId, query, await rate());
+        const { body, concern } = await inTurn(query.q, async () => searchListings(db, viewerId, query, await rate()));
         return { body, cards: body.items, concern };
       })
     );
     route(
       'GET /search/facets',
-      cached('summary', async (viewerId, query) => ({ body: await countFacets(db, viewerId, query, await rate()), concern: ANY_LISTING }))
+      cached('summary', async (viewerId, query) => ({
+        body: await inTurn(query.q, async () => countFacets(db, viewerId, query, await rate())),
+        concern: ANY_LISTING,
+      }))
     );
     route(
       'GET /suggestions/search',
       cached('summary', async (viewerId, { q }) => ({
-        body: { items: await completeQuery(db, viewerId, q) },
+        body: { items: await inTurn(q, () => completeQuery(db, viewerId, q)) },
         concern: queryTerms(q, { unfinished: true }),
       }))
     );
