@@ -17,6 +17,7 @@ export const REFUSALS = {
 
   wrong_code: [422, 'That code is not the one we sent'],
   expired_code: [422, 'That code has expired or was already used, ask for a new one'],
+  account_deleted: [401, 'This account has been deleted'],
   sms_country: [422, 'Codes cannot be sent to numbers in that country'],
   sms_unavailable: [503, 'The code could not be sent, try again in a few minutes'],
 

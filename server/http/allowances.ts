@@ -14,16 +14,10 @@ interface Spending {
   limit?: DailyLimit;
 }
 
-/** Counts a use, across processes, and refuses those past `max` in the period. A rollback gives the use back. */
-export async function spendAllowance(
-  ctx: Context,
-  key: string,
-  max: number,
-  seconds: number,
-  { uses = 1, limit }: Spending = {}
-): Promise<void> {
+/** Adds to a count that all processes share, and gives it with the end of its period. A rollback takes the uses back. */
+export async function countUses(ctx: Context, key: string, seconds: number, uses = 1): Promise<{ count: number; resetsAt: Date }> {
   const lapsed = sql`${rateCounts.resetsAt} <= now()`;
-  const { count, resetsAt } = theRow(
+  return theRow(
     await ctx.db
       .insert(rateCounts)
       .values({ key, count: uses, resetsAt: sql`now() + make_interval(secs => ${seconds})` })
@@ -36,6 +30,17 @@ export async function spendAllowance(
       })
       .returning()
   );
+}
+
+/** Counts a use, and refuses those past `max` in the period. */
+export async function spendAllowance(
+  ctx: Context,
+  key: string,
+  max: number,
+  seconds: number,
+  { uses, limit }: Spending = {}
+): Promise<void> {
+  const { count, resetsAt } = await countUses(ctx, key, seconds, uses);
   if (count > max) throw new Refusal('too_many', { limit, retryAfter: Math.max(1, Math.ceil((resetsAt.getTime() - Date.now()) / 1000)) });
 }
 

@@ -23,6 +23,7 @@ export const errors = {
 
     wrong_code: 'Wrong code. Check the SMS and try again.',
     expired_code: 'This code has expired. Ask for a new one.',
+    account_deleted: 'Your account has been deleted.',
     sms_country: 'We cannot send codes to numbers in that country. Use another number.',
     sms_unavailable: 'We could not send the text. Try again in a few minutes.',
 

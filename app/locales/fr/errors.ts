@@ -23,6 +23,7 @@ export const errors: Wording<typeof english> = {
 
     wrong_code: 'Code incorrect. Vérifiez le SMS et réessayez.',
     expired_code: 'Ce code a expiré. Demandez-en un nouveau.',
+    account_deleted: 'Votre compte a été supprimé.',
     sms_country: 'Nous ne pouvons pas envoyer de code dans ce pays. Utilisez un autre numéro.',
     sms_unavailable: 'Le SMS n’a pas pu être envoyé. Réessayez dans quelques minutes.',
 
