@@ -2,7 +2,7 @@ import { mdiAccount } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { themedStyles } from '../hooks/useTheme';
 import { serverUrl } from '../utils/serverUrl';
-import { RADIUS } from '../utils/theme';
+import { RADIUS, UNDER_PICTURES } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { RemoteImage } from './RemoteImage';
@@ -19,6 +19,7 @@ const initialsOf = (name: string): string =>
 export function Avatar({ name, url, size = 40 }: { name: string; url?: string | null; size?: number }) {
   const styles = useStyles();
   const initials = initialsOf(name);
+  const isUploaded = url?.startsWith('/');
   const sizes = { disc: { width: size, height: size }, text: { fontSize: size * 0.38, lineHeight: size * 0.5 } };
   return (
     <View aria-hidden style={[styles.disc, sizes.disc]}>
@@ -29,7 +30,9 @@ export function Avatar({ name, url, size = 40 }: { name: string; url?: string | 
       ) : (
         <Icon path={mdiAccount} size={size * 0.6} colour="primary" />
       )}
-      {url ? <RemoteImage uri={url.startsWith('/') ? serverUrl(url) : url} style={StyleSheet.absoluteFill} /> : null}
+      {url ? (
+        <RemoteImage uri={isUploaded ? serverUrl(url) : url} style={[StyleSheet.absoluteFill, !isUploaded && UNDER_PICTURES]} />
+      ) : null}
     </View>
   );
 }

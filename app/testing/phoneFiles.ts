@@ -23,11 +23,17 @@ class Entry {
   delete() {
     fs.rmSync(this.path, { recursive: true });
   }
+  /** A picture that exists only by its name (see phonePictures.ts) begins as a JPEG does. */
+  open() {
+    const bytes = this.exists ? fs.readFileSync(this.path) : Buffer.from('ffd8ff', 'hex');
+    return { readBytes: length => bytes.subarray(0, length), close() {} };
+  }
   move(to) {
     return fs.promises.rename(this.path, to.path);
   }
 }
 
 export { Entry as Directory, Entry as File };
+export const FileMode = { ReadOnly: 'r' };
 export const Paths = { document: new Entry(root, 'document'), cache: new Entry(root, 'cache') };
 Paths.cache.create();

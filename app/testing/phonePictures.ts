@@ -1,24 +1,47 @@
-// Stands in for expo-image-manipulator. It "decodes" a name such as IMG-4032x3024.HEIC, and saves a real picture of the size asked for.
+// Stands in for expo-image-manipulator. It decodes a real file, or makes up a picture from a name such as IMG-4032x3024.HEIC.
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { File, Paths } from './phoneFiles';
 
-export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
+export const SaveFormat = { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' };
+
+/** What the app has decoded, and how many native objects it has not released. */
+export const phoneMemory = { decoded: [], held: 0 };
+
+function releasable() {
+  phoneMemory.held++;
+  return () => void phoneMemory.held--;
+}
+
+function load(uri) {
+  const file = new File(uri);
+  if (file.exists) return sharp(file.path);
+  const [, width, height] = /(\d+)x(\d+)\.\w+$/.exec(uri) ?? [];
+  return sharp({ create: { width: Number(width), height: Number(height), channels: 3, background: 'teal' } });
+}
 
 function manipulate(uri) {
-  const [, width, height] = /(\d+)x(\d+)\.\w+$/.exec(uri) ?? [];
-  let size = { width: Number(width), height: Number(height) };
-  const release = () => {};
-
-  async function saveAsync({ format }) {
-    const file = new File(Paths.cache, `${randomUUID()}.${format}`);
-    await sharp({ create: { ...size, channels: 3, background: 'teal' } }).toFile(file.path);
-    return { uri: file.uri, ...size };
+  phoneMemory.decoded.push(uri);
+  const steps = [];
+  async function renderAsync() {
+    const picture = () => steps.reduce((so, step) => step(so), load(uri));
+    const { width, height } = steps.length
+      ? (await picture().raw().toBuffer({ resolveWithObject: true })).info
+      : await load(uri).metadata();
+    async function saveAsync({ format }) {
+      const file = new File(Paths.cache, `${randomUUID()}.${format}`);
+      // Like Android's, this JPEG encoder drops transparency and leaves black.
+      await picture().toFile(file.path);
+      return { uri: file.uri, width, height };
+    }
+    return { width, height, saveAsync, release: releasable() };
   }
   return {
-    resize: next => void (size = next),
-    renderAsync: async () => (width ? { ...size, saveAsync, release } : Promise.reject(new Error('Could not load the image'))),
-    release,
+    crop: ({ originX, originY, ...size }) => void steps.push(picture => picture.extract({ left: originX, top: originY, ...size })),
+    resize: size => void steps.push(picture => picture.resize({ ...size, fit: 'fill' })),
+    rotate: degrees => void steps.push(picture => picture.rotate(degrees)),
+    renderAsync,
+    release: releasable(),
   };
 }
 

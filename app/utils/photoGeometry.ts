@@ -15,14 +15,17 @@ export interface CropFrame {
 
 export type Retouch = { crop?: CropFrame; quarterTurn?: never } | { crop?: never; quarterTurn: true };
 
+/** A retouch, or for an avatar the middle square, at most `squareEdge` wide. */
+export type Shaping = Partial<{ crop: CropFrame; quarterTurn: true; squareEdge: number }>;
+
 export const WHOLE_PICTURE: CropFrame = { left: 0, top: 0, right: 1, bottom: 1 };
 const SMALLEST_SHARE = 0.15;
 
 const clamp = (value: number, min: number, max: number) => Math.min(Math.max(value, min), max);
 
 /** The size to upload: never enlarged. */
-export function uploadSize({ width, height }: Size): Size {
-  const scale = Math.min(1, LIMITS.photoLongEdge / Math.max(width, height));
+function uploadSize({ width, height }: Size, longEdge: number = LIMITS.photoLongEdge): Size {
+  const scale = Math.min(1, longEdge / Math.max(width, height));
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
 
@@ -42,6 +45,12 @@ export function centredFrame(ratio: number, { width, height }: Size): CropFrame 
   const left = Math.max(0, (1 - (height * ratio) / width) / 2);
   const top = Math.max(0, (1 - width / ratio / height) / 2);
   return { left, top, right: 1 - left, bottom: 1 - top };
+}
+
+/** The part of a picture to keep, and the size to give it before any turn. */
+export function cutOf(picture: Size, { crop = WHOLE_PICTURE, squareEdge }: Shaping) {
+  const part = pixelsIn(squareEdge ? centredFrame(1, picture) : crop, picture);
+  return { part, size: uploadSize(part, squareEdge) };
 }
 
 export type FrameGrip = 'whole' | readonly ['left' | 'right', 'top' | 'bottom'];

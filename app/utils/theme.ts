@@ -14,6 +14,9 @@ export const TONES: Record<Tone, { ink: Tint; ground: Tint }> = {
   deal: { ink: 'deal', ground: 'dealSoft' },
 };
 
+/** What the server lays a transparent picture on, in either theme. A picture that is still on the phone is shown on the same. */
+export const UNDER_PICTURES = { backgroundColor: 'white' } as const;
+
 export const SPACE = { none: 0, xxs: 2, xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 export type Space = keyof typeof SPACE;
 

@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { appendFile, open } from 'node:fs/promises';
 import path from 'node:path';
 import type { RefusalCode } from '@marketplace/contract/errors';
-import { HEIC_HEAD_BYTES, isHeic } from '@marketplace/contract/heic';
 import { LIMITS } from '@marketplace/contract/limits';
+import { HEAD_BYTES, isHeic, isJpeg, JPEG_END_MARKER } from '@marketplace/contract/pictureFormats';
 import sharp from 'sharp';
 import { Outage } from '../db/outages';
 import { Refusal } from '../http/refusal';
@@ -29,14 +29,14 @@ function refusalFor(message: string): RefusalCode {
 
 async function headOf(file: string): Promise<Buffer> {
   const handle = await open(file);
-  return (await handle.read(Buffer.alloc(HEIC_HEAD_BYTES)).finally(() => handle.close())).buffer;
+  return (await handle.read(Buffer.alloc(HEAD_BYTES)).finally(() => handle.close())).buffer;
 }
 
 /** Reads no header but a JPEG's: a PNG's alone can hold a gigabyte of compressed text. */
 export async function inspect(file: string): Promise<Upload> {
   const head = await headOf(file);
   if (isHeic(head)) throw new Refusal('photo_heic');
-  if (head.toString('hex', 0, 3) !== 'ffd8ff') {
+  if (!isJpeg(head)) {
     const isAvif = head.toString('latin1', 4, 8) === 'ftyp';
     return { file, isJpeg: false, isLight: false, mostPixels: isAvif ? LIMITS.avifPixels : LIMITS.photoPixels };
   }
@@ -64,17 +64,16 @@ async function decodeApart(file: string, decoding: Decoding): Promise<Pixels> {
   throw new Outage(`The decoder ended with ${signal ?? code}`);
 }
 
-const JPEG_END_MARKER = Buffer.from('ffd9', 'hex');
-
-export async function decode({ file, isJpeg, isLight, mostPixels }: Upload): Promise<Pixels> {
+export async function decode(upload: Upload): Promise<Pixels> {
+  const { file, isLight, mostPixels } = upload;
   const attempt = (failOn: Decoding['failOn']) =>
     (isLight ? decodeHere : decodeApart)(file, { longEdge: LIMITS.photoLongEdge, limitInputPixels: mostPixels, failOn });
   try {
     // Some phones' whole photos draw warnings.
     return await attempt('error');
   } catch (error) {
-    if (!isJpeg || !(error instanceof Refusal) || error.reply.code !== 'photo_damaged') throw error;
-    // Some programs leave the marker out. With it, a picture that lacks anything more draws a warning.
+    if (!upload.isJpeg || !(error instanceof Refusal) || error.reply.code !== 'photo_damaged') throw error;
+    // With the marker, a picture that lacks anything more draws a warning.
     await appendFile(file, JPEG_END_MARKER);
     return attempt('warning');
   }

@@ -1,7 +1,8 @@
-import { File, Paths } from 'expo-file-system';
+import { HEAD_BYTES, isHeic, isJpeg } from '@marketplace/contract/pictureFormats';
+import { File, FileMode, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { CallFailure } from '../../utils/failure';
-import { pixelsIn, uploadSize, type Retouch, type Size } from '../../utils/photoGeometry';
+import { cutOf, type Shaping, type Size } from '../../utils/photoGeometry';
 import { JPEG_QUALITY } from './photoSources';
 
 async function localUri(uri: string): Promise<string> {
@@ -10,22 +11,38 @@ async function localUri(uri: string): Promise<string> {
   return (await download.catch(() => Promise.reject(new CallFailure('network')))).uri;
 }
 
-/** An upright JPEG of the size to upload, from anything that the phone can decode, HEIC included. */
-export async function preparePhoto(uri: string, { crop, quarterTurn }: Retouch = {}): Promise<Size & { uri: string }> {
-  const steps = ImageManipulator.manipulate(await localUri(uri));
+/**
+ * The manipulator cannot paint a ground, and Android's JPEG turns transparency black. So whatever may have some goes as WebP, which the
+ * server lays on white. A PNG of a screenshot would cost several times the data.
+ */
+function formatFor(uri: string): SaveFormat {
+  const handle = new File(uri).open(FileMode.ReadOnly);
+  try {
+    const head = handle.readBytes(HEAD_BYTES);
+    return isJpeg(head) || isHeic(head) ? SaveFormat.JPEG : SaveFormat.WEBP;
+  } finally {
+    handle.close();
+  }
+}
+
+/** Upright and of the size to upload, from anything that the phone can decode, HEIC included. */
+export async function preparePhoto(uri: string, shaping: Shaping = {}): Promise<Size & { uri: string }> {
+  const source = await localUri(uri);
+  const steps = ImageManipulator.manipulate(source);
+  const held: { release(): void }[] = [steps];
   try {
     // The picker's own figures ignore the EXIF orientation on some phones.
     const original = await steps.renderAsync().catch(() => Promise.reject(new CallFailure('not_a_picture', 415)));
-    const part = crop && pixelsIn(crop, original);
-    if (part) steps.crop(part);
-    steps.resize(uploadSize(part ?? original));
-    if (quarterTurn) steps.rotate(90);
+    held.push(original);
+    const { part, size } = cutOf(original, shaping);
+    if (part.width < original.width || part.height < original.height) steps.crop(part);
+    steps.resize(size);
+    if (shaping.quarterTurn) steps.rotate(90);
     const result = await steps.renderAsync();
-    const saved = await result.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    // Eight decoded camera pictures waiting for the garbage collector would end the app on a small phone.
-    [original, result].forEach(image => image.release());
-    return saved;
+    held.push(result);
+    return await result.saveAsync({ format: formatFor(source), compress: JPEG_QUALITY });
   } finally {
-    steps.release();
+    // Eight decoded camera pictures waiting for the garbage collector would end the app on a small phone.
+    held.forEach(thing => thing.release());
   }
 }
