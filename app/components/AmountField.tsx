@@ -1,49 +1,55 @@
-import { readAmount, writeAmount, type AmountProblem, type Currency } from '@marketplace/contract/money';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { CURRENCY_SIGNS, otherCurrency, readAmount, readSign, type Currency } from '@marketplace/contract/money';
+import { useState } from 'react';
+import { useAmountNotes } from '../hooks/useAmountNotes';
 import { useWords } from '../hooks/useWords';
 import { problemText } from '../utils/failure';
+import { minorIn, textIn, typedAmount, type TypedAmount } from '../utils/typedAmount';
 import { TextField, type TextFieldProps } from './TextField';
 
-const SIGNS: Record<Currency, string> = { CDF: 'FC', USD: '$' };
-
 interface Props extends Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText'> {
-  /** In hundredths. */
-  value: number | null;
+  value: TypedAmount;
+  /** The form's. */
   currency: Currency;
-  /** Null for an empty field, and, with its problem, for text that is no amount. */
-  onChange: (minor: number | null, problem?: AmountProblem) => void;
+  /** For where the currency is not this field's to choose: a sign of the other one is then an error. */
+  keepsCurrency?: boolean;
+  /** A typed sign, as in "25$", gives the amount that currency, which the form then takes as its own. */
+  onChange: (amount: TypedAmount) => void;
 }
 
-/** Takes a price as people type it, and writes it neatly when they leave the field. */
-export function AmountField({ value, currency, onChange, error, onBlur, ...props }: Props) {
+/** Takes a price as people type it, shows dollars in francs too, and writes it neatly when they leave the field. */
+export function AmountField({ value, currency, keepsCurrency, onChange, hint, error, onBlur, ...props }: Props) {
   const { language } = useWords();
-  // What was typed stands for as long as it means the value held.
-  const [typed, setTyped] = useState<{ text: string; minor: number | null; problem?: AmountProblem; left?: boolean }>();
-  const current = typed?.minor === (value || null) ? typed : undefined;
+  const { converted, askToRetype } = useAmountNotes();
+  // "25 0" is on its way to "25 000".
+  const [isTyping, setTyping] = useState(false);
+  const text = textIn(value, currency);
+  const minor = minorIn(value, currency);
+  const setAsideNote = text === value.text ? undefined : askToRetype('setAside', value);
+  const inFrancs = minor && currency === 'USD' && converted(minor, currency);
 
-  function read(text: string) {
+  function ownError(): string | undefined {
     const reading = readAmount(text, currency);
-    const minor = 'minor' in reading ? reading.minor : null;
-    const problem = 'problem' in reading && reading.problem !== 'required' ? reading.problem : undefined;
-    setTyped({ text, minor, problem });
-    onChange(minor, problem);
+    if ('minor' in reading || reading.problem === 'required') return undefined;
+    const inOther = reading.problem === 'amount_currency' && askToRetype('otherSign', { text, currency: otherCurrency(currency) });
+    return inOther || problemText(reading.problem);
   }
-
-  // "12.50" is no amount in francs, but becomes one when the seller switches to dollars.
-  const readAgain = useEffectEvent(() => current?.problem && read(current.text));
-  // eslint-disable-next-line react-hooks/set-state-in-effect
-  useEffect(() => void readAgain(), [currency]);
 
   return (
     <TextField
       inputMode="decimal"
-      suffix={SIGNS[currency]}
+      suffix={CURRENCY_SIGNS[currency]}
       {...props}
-      value={current?.text ?? (value === null ? '' : writeAmount(value, language))}
-      error={(current?.left || error ? problemText(current?.problem) : undefined) ?? error}
-      onChangeText={read}
+      value={text}
+      hint={setAsideNote ?? [inFrancs, hint].filter(Boolean).join(' · ')}
+      error={error ? (setAsideNote ?? ownError() ?? error) : isTyping ? undefined : ownError()}
+      onChangeText={typed => {
+        setTyping(true);
+        onChange({ text: typed, currency: (!keepsCurrency && readSign(typed)?.currency) || currency });
+      }}
       onBlur={event => {
-        setTyped(current?.problem ? { ...current, left: true } : undefined);
+        setTyping(false);
+        const neat = typedAmount(minor, currency, language);
+        if (minor && neat.text !== text) onChange(neat);
         onBlur?.(event);
       }}
     />

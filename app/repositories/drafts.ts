@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Draft } from '../utils/draftTypes';
 import { draftPhotoFiles } from './draftPhotoFiles';
+import { watchOtherTabs } from './otherTabs';
 import { deviceValue, personalValue } from './storedValue';
 
 export const DRAFT_FORMAT = 1;
@@ -23,6 +24,13 @@ export const storedDraftIds = async (): Promise<string[]> =>
 
 export const readDrafts = async (): Promise<Draft[]> =>
   (await Promise.all((await storedDraftIds()).map(id => stored(id).read()))).flatMap(upgrade);
+
+/** Gives each draft that another tab writes or removes, until the function it returns is called. */
+export const watchDrafts = (listener: (id: string, draft: Draft | undefined) => void): (() => void) =>
+  watchOtherTabs(async key => {
+    const id = key.slice(PREFIX.length);
+    if (key.startsWith(PREFIX)) listener(id, upgrade(await stored(id).read())[0]);
+  });
 
 export const writeDraft = (draft: Draft): Promise<void> => stored(draft.id).write({ format: DRAFT_FORMAT, draft });
 export const removeDraft = (id: string): Promise<void> => stored(id).clear();

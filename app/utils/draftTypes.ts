@@ -1,7 +1,9 @@
 import type { ListingContent, ListingFields } from '@marketplace/contract/api/listingFields';
 import type { Listing } from '@marketplace/contract/api/listings';
 import type { Photo } from '@marketplace/contract/api/media';
+import type { CategoryId } from '@marketplace/contract/catalogue/table';
 import type { ListingState } from '@marketplace/contract/listingStates';
+import type { Currency } from '@marketplace/contract/money';
 import type { FailureCode } from './failure';
 
 export interface DraftPhoto {
@@ -25,13 +27,20 @@ export interface DraftForm extends Omit<ListingContent, 'photos' | 'priceMinor' 
   deliveryFee: string;
   stock: string;
   photos: DraftPhoto[];
+  /** The currency in which each of these was typed, by default the form's. See `TypedAmount`. */
+  typedIn?: Partial<Record<AmountName, Currency>>;
+  /** What was typed under the categories and cities that the seller has left, for when they come back. */
+  formerDetails?: Partial<Record<CategoryId, Pick<ListingContent, 'kind' | 'attributes'>>>;
+  formerCommunes?: Record<string, string | null>;
 }
+
+export type AmountName = 'price' | 'oldPrice' | 'deliveryFee';
 
 /** A form as the server stores it. */
 export type DraftFields = Required<ListingFields>;
 
 /** What the device last knew of the listing on the server. */
-export interface KnownListing {
+export interface KnownListing extends Pick<Listing, 'unitsSold' | 'staysSold' | 'promotion'> {
   id: string;
   version: number;
   state: ListingState;
@@ -41,7 +50,7 @@ export interface KnownListing {
   saved: DraftFields;
 }
 
-/** Stored on the device as it is: a change to its shape needs a new `DRAFT_FORMAT` and a step in `upgrade`. */
+/** Stored on the device as it is: a change to its shape, other than a new optional field, needs a new `DRAFT_FORMAT` and a step in `upgrade`. */
 export interface Draft {
   id: string;
   form: DraftForm;

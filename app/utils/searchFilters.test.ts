@@ -90,3 +90,9 @@ describe('options', () => {
     ]);
   });
 });
+
+test('a bound in another currency drops the bound that was there, and one in the same keeps it', () => {
+  const filters = readFilters({ minPrice: '5000000' });
+  expect(changeFilters(filters, { maxPrice: '10000', currency: 'USD' })).toEqual({ maxPrice: '10000', currency: 'USD' });
+  expect(changeFilters(filters, { maxPrice: '9000000', currency: 'CDF' })).toMatchObject({ minPrice: '5000000' });
+});

@@ -72,11 +72,14 @@ export function readFilters(given: Record<string, unknown>): Filters {
   return Object.fromEntries(Object.entries(filters).filter(([, value]) => value));
 }
 
-/** Another category drops the kind and attributes of the last one, and another city its commune. */
+/** Another category drops the kind and attributes of the last one, another city its commune, and another currency its prices. */
 export function changeFilters(filters: Filters, changes: FilterChanges): Filters {
   const leaves = (name: string) => name in changes && changes[name] !== filters[name];
+  const leavesCurrency = changes.currency !== undefined && changes.currency !== (filters.currency ?? 'CDF');
   const isDropped = (name: string) =>
-    (leaves('category') && (name === 'kind' || name.startsWith(ATTRIBUTE_PREFIX))) || (leaves('city') && name === 'commune');
+    (leavesCurrency && (name === 'minPrice' || name === 'maxPrice')) ||
+    (leaves('category') && (name === 'kind' || name.startsWith(ATTRIBUTE_PREFIX))) ||
+    (leaves('city') && name === 'commune');
   return readFilters({ ...Object.fromEntries(Object.entries(filters).filter(([name]) => !isDropped(name))), ...changes });
 }
 

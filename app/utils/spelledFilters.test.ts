@@ -10,6 +10,8 @@ test.each([
   ['iphone pro max 256 mbuji mayi', { q: 'iphone pro max 256', city: 'mbuji-mayi' }],
   ['ordi à partir de 100$ jusqu’à $250,50', { q: 'ordi', minPrice: '10000', maxPrice: '25050', currency: 'USD' }],
   ['robe,ndjili', { q: 'robe', city: 'kinshasa', commune: 'ndjili' }],
+  ['wax moins de 150 mille frs', { q: 'wax', ...under150 }],
+  ['wax moins de 150 000 FC plus de 20$', { q: 'wax plus de 20$', ...under150 }],
   ['Goma', { q: '', city: 'goma' }],
 ])('“%s” spells filters out', (text, filters) => expect(spelledFilters(text)).toEqual(filters));
 

@@ -1,5 +1,5 @@
 import { CITIES, findCity, findCommune } from '@marketplace/contract/cities';
-import { CURRENCY_IDS, readAmount, type Currency } from '@marketplace/contract/money';
+import { readAmount, readSign } from '@marketplace/contract/money';
 import { nameKey, tidyLine } from '@marketplace/contract/text';
 import type { FilterChanges } from './searchFilters';
 
@@ -22,17 +22,16 @@ function placeIn(words: string[]): FilterChanges | undefined {
   }
 }
 
-function boundIn(words: string[]): FilterChanges | undefined {
+/** Both bounds share one currency, so a second one in the other stays among the words. */
+function boundIn(words: string[], currencySoFar: string | undefined): FilterChanges | undefined {
   for (const [lead, rest] of halves(words)) {
     const name = Object.entries(BOUND_WORDS).find(([, leads]) => leads.includes(lead))?.[0];
     if (!name) continue;
-    const readings = CURRENCY_IDS.flatMap((currency): [Currency, number][] => {
-      const amount = readAmount(rest.replace(/[,.;]$/, ''), currency);
-      return 'minor' in amount ? [[currency, amount.minor]] : [];
-    });
-    // A figure that reads in both currencies has no sign, and "Pro Max 256" is not a price.
-    const [only, other] = readings;
-    if (only && !other && /[$a-jl-z]/i.test(rest)) return { [name]: String(only[1]), currency: only[0] };
+    // Without a sign, "Pro Max 256" is not a price.
+    const signed = readSign(rest.replace(/[,.;]$/, ''));
+    if (!signed || (currencySoFar && signed.currency !== currencySoFar)) continue;
+    const amount = readAmount(signed.figure, signed.currency);
+    if ('minor' in amount) return { [name]: String(amount.minor), currency: signed.currency };
   }
 }
 
@@ -46,7 +45,7 @@ export function spelledFilters(text = ''): FilterChanges | undefined {
   let found: FilterChanges | undefined;
   while (words.length > 0) {
     let length = Math.min(LONGEST_PHRASE, words.length);
-    const read = () => placeIn(words.slice(0, length)) ?? boundIn(words.slice(0, length));
+    const read = () => placeIn(words.slice(0, length)) ?? boundIn(words.slice(0, length), found?.currency);
     while (length > 1 && !read()) length--;
     const filters = read();
     const phrase = words.splice(0, length);

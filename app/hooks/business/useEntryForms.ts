@@ -7,10 +7,10 @@ import {
   type StockItem,
 } from '@marketplace/contract/api/business';
 import type { LedgerMethod } from '@marketplace/contract/bookkeeping';
-import type { Currency } from '@marketplace/contract/money';
 import { showToast } from '../../contexts/toasts';
 import { readCount } from '../../utils/businessWords';
 import { dayOf, timeOnDay } from '../../utils/days';
+import { minorOf, NO_AMOUNT, typedAmount, type TypedAmount } from '../../utils/typedAmount';
 import { useWrite } from '../api/useWrite';
 import { useGo } from '../useGo';
 import { useNow } from '../useNow';
@@ -18,20 +18,22 @@ import { useWords } from '../useWords';
 import { useCheckedForm } from './useCheckedForm';
 import { useOnceSaved } from './useOnceSaved';
 
-const NO_AMOUNT = { amountMinor: null as number | null, currency: 'CDF' as Currency, note: '' };
 const NOON = 12 * 60;
 
+const amountFields = (amount: TypedAmount) => ({ amountMinor: minorOf(amount), currency: amount.currency });
+
 export function usePaymentEntry(invoice: Invoice | undefined, onRecorded: (payment: LedgerPayment) => void) {
+  const { language } = useWords();
   const write = useWrite('POST /payments', {
     refreshes: ['/payments', '/invoices', '/orders', '/service-requests', '/me/business'],
     showsOwnError: true,
     onSuccess: payment => onRecorded(payment),
   });
-  const owed = invoice && { amountMinor: invoice.unreceiptedMinor as number | null, currency: invoice.currency };
+  const owed = invoice && typedAmount(invoice.unreceiptedMinor, invoice.currency, language);
   return useCheckedForm({
-    initial: { ...NO_AMOUNT, ...owed, method: 'cash' as LedgerMethod },
+    initial: { amount: owed ?? NO_AMOUNT, note: '', method: 'cash' as LedgerMethod },
     schema: paymentFields,
-    bodyOf: values => ({ ...values, invoiceId: invoice?.id }),
+    bodyOf: ({ amount, ...values }) => ({ ...values, ...amountFields(amount), invoiceId: invoice?.id }),
     write,
     send: body => write.mutate({ body }),
   });
@@ -43,10 +45,14 @@ export function useExpenseForm() {
   const write = useWrite('POST /expenses', { refreshes: ['/expenses', '/me/business'], showsOwnError: true });
   useOnceSaved(write, go.back);
   const form = useCheckedForm({
-    initial: { ...NO_AMOUNT, category: '', day: today },
+    initial: { amount: NO_AMOUNT, note: '', category: '', day: today },
     schema: expenseFields,
     // Noon is the same day in both of the country's zones.
-    bodyOf: ({ day, ...values }) => ({ ...values, at: day === today ? undefined : new Date(timeOnDay(day, NOON)).toISOString() }),
+    bodyOf: ({ amount, day, ...values }) => ({
+      ...values,
+      ...amountFields(amount),
+      at: day === today ? undefined : new Date(timeOnDay(day, NOON)).toISOString(),
+    }),
     write,
     send: body => write.mutate({ body }),
   });

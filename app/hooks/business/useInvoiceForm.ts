@@ -7,22 +7,24 @@ import type { Currency } from '@marketplace/contract/money';
 import { t } from 'i18next';
 import { joined, readCount } from '../../utils/businessWords';
 import { lineName } from '../../utils/orderWords';
+import { minorIn, NO_AMOUNT, typedAmount } from '../../utils/typedAmount';
 import { useWrite } from '../api/useWrite';
 import { useGo } from '../useGo';
+import { useWords } from '../useWords';
 import { keyed, rowEditor, useCheckedForm } from './useCheckedForm';
 import { useOnceSaved } from './useOnceSaved';
 
-const BLANK_LINE = { label: '', qty: '1', unitMinor: null as number | null };
+const BLANK_LINE = { label: '', qty: '1', price: NO_AMOUNT };
 
 export interface InvoiceStart {
   customerName: string;
   currency: Currency;
-  lines: (typeof BLANK_LINE)[];
+  lines: { label: string; qty: string; unitMinor: number | null }[];
   requestId?: string;
   orderId?: string;
 }
 
-export const BLANK_INVOICE: InvoiceStart = { customerName: '', currency: 'CDF', lines: [BLANK_LINE] };
+export const BLANK_INVOICE: InvoiceStart = { customerName: '', currency: 'CDF', lines: [{ label: '', qty: '1', unitMinor: null }] };
 
 export const startFromRequest = ({ id, buyerName, currency, title, packageName, priceMinor }: ServiceRequest): InvoiceStart => ({
   requestId: id,
@@ -41,25 +43,32 @@ export const startFromOrder = ({ id, buyerName, currency, lines, deliveryFeeMino
   ],
 });
 
+const readLines = (lines: (typeof BLANK_LINE)[], currency: Currency) =>
+  lines.map(({ label, qty, price }) => ({ label, qty: readCount(qty), unitMinor: minorIn(price, currency) }));
+
 export function useInvoiceForm(start: InvoiceStart) {
+  const { language } = useWords();
   const go = useGo();
   const write = useWrite('POST /invoices', {
     refreshes: ['/invoices', '/orders', '/service-requests', '/me/business'],
     showsOwnError: true,
   });
   const form = useCheckedForm({
-    initial: { ...start, lines: keyed(start.lines) },
+    initial: {
+      ...start,
+      lines: keyed(start.lines.map(({ unitMinor, ...line }) => ({ ...line, price: typedAmount(unitMinor, start.currency, language) }))),
+    },
     schema: invoiceFields,
-    bodyOf: values => ({ ...values, lines: values.lines.map(line => ({ ...line, qty: readCount(line.qty) })) }),
+    bodyOf: values => ({ ...values, lines: readLines(values.lines, values.currency) }),
     write,
     send: body => write.mutate({ body }),
   });
   useOnceSaved(write, ({ id }) => go.replace('Invoice', { id }));
 
-  const { lines } = form.values;
+  const { lines, currency } = form.values;
   return {
     form,
     lineRows: rowEditor(lines, BLANK_LINE, changed => form.edit({ lines: changed })),
-    totalMinor: invoiceTotal(lines.map(line => ({ qty: readCount(line.qty) || 0, unitMinor: line.unitMinor ?? 0 }))),
+    totalMinor: invoiceTotal(readLines(lines, currency).map(line => ({ qty: line.qty || 0, unitMinor: line.unitMinor ?? 0 }))),
   };
 }

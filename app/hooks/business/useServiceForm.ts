@@ -3,24 +3,24 @@ import type { Currency } from '@marketplace/contract/money';
 import type { PricingMode } from '@marketplace/contract/serviceRules';
 import { useState } from 'react';
 import { showToast } from '../../contexts/toasts';
+import { minorIn, NO_AMOUNT, typedAmount } from '../../utils/typedAmount';
 import { useWrite } from '../api/useWrite';
 import { useGo } from '../useGo';
 import { useWords } from '../useWords';
 import { keyed, rowEditor, useCheckedForm } from './useCheckedForm';
 import { useOnceSaved } from './useOnceSaved';
 
-const BLANK_PACKAGE = { name: '', priceMinor: null as number | null };
+const BLANK_PACKAGE = { name: '', price: NO_AMOUNT };
 const BLANK = {
   title: '',
   description: '',
   pricingMode: 'fixed' as PricingMode,
   currency: 'CDF' as Currency,
-  priceMinor: null as number | null,
 };
 const OPTIONS = { refreshes: ['/services', '/shops'], showsOwnError: true };
 
 export function useServiceForm(service?: Service) {
-  const { t } = useWords();
+  const { t, language } = useWords();
   const go = useGo();
   const [isAskingToDelete, setAskingToDelete] = useState(false);
   const create = useWrite('POST /services', OPTIONS);
@@ -28,10 +28,18 @@ export function useServiceForm(service?: Service) {
   const removal = useWrite('DELETE /services/:id', { ...OPTIONS, refreshes: ['/shops'] });
   const write = service ? replace : create;
 
+  const start = { ...BLANK, ...service };
+  const typed = (minor: number | null | undefined) => typedAmount(minor, start.currency, language);
+  const offered = service?.packages.map(({ name, priceMinor }) => ({ name, price: typed(priceMinor) }));
   const form = useCheckedForm({
-    initial: { ...BLANK, ...service, packages: keyed(service?.packages.length ? service.packages : [BLANK_PACKAGE]) },
+    initial: { ...start, price: typed(service?.priceMinor), packages: keyed(offered?.length ? offered : [BLANK_PACKAGE]) },
     schema: serviceFields,
-    bodyOf: values => ({ ...values, packages: values.pricingMode === 'packages' ? values.packages : [] }),
+    bodyOf: ({ price, packages, ...values }) => ({
+      ...values,
+      priceMinor: minorIn(price, values.currency),
+      packages:
+        values.pricingMode === 'packages' ? packages.map(row => ({ name: row.name, priceMinor: minorIn(row.price, values.currency) })) : [],
+    }),
     write,
     send: body => (service ? replace.mutate({ params: { id: service.id }, body }) : create.mutate({ body })),
   });

@@ -1,11 +1,13 @@
 import type { FieldProblems } from '@marketplace/contract/errors';
 import { LIMITS } from '@marketplace/contract/limits';
 import { useMemo, useState } from 'react';
-import { blankForm, readForm } from '../../services/drafts/form';
-import type { DraftForm } from '../../utils/draftTypes';
+import { withoutEndedDiscount } from '../../services/drafts/edits';
+import { amountOf, blankForm, readForm } from '../../services/drafts/form';
+import type { AmountName, DraftForm } from '../../utils/draftTypes';
 import { problemText } from '../../utils/failure';
 import { useReply } from '../api/useReply';
 import { useUser } from '../session/useUser';
+import { useNow } from '../useNow';
 import { useWords } from '../useWords';
 import { useDesk, useShelf } from './useDesk';
 
@@ -20,8 +22,11 @@ export function useDraftForm(id: string) {
   const draft = useShelf(state => state.drafts[id]);
   const defaults = useReply('GET /me/listing-defaults', { persist: true, enabled: !draft }).data;
   const blank = useMemo(() => blankForm(defaults ?? { city }, language), [defaults, city, language]);
-  const form = draft?.form ?? blank;
-  const reading = useMemo(() => readForm(form), [form]);
+  const now = useNow();
+  const stored = draft?.form ?? blank;
+  const form = useMemo(() => withoutEndedDiscount(stored, now), [stored, now]);
+  const { staysSold, unitsSold } = draft?.listing ?? {};
+  const reading = useMemo(() => readForm(form, staysSold), [form, staysSold]);
   const [typingIn, setTypingIn] = useState<string>();
   const [showsMissing, setShowsMissing] = useState(false);
 
@@ -34,6 +39,7 @@ export function useDraftForm(id: string) {
     if (field === 'photos') return t('selling.problem.photos');
     if (field === 'title' && problem !== 'bad_characters')
       return t('selling.problem.title', { min: LIMITS.titleMin, max: LIMITS.titleMax });
+    if (field === 'stock' && form.stock === '0' && unitsSold) return t('selling.problem.soldOut');
     if (field === 'stock') return t('selling.problem.stock', { max: LIMITS.stockMax.toLocaleString(language) });
     return problemText(problem);
   }
@@ -43,6 +49,10 @@ export function useDraftForm(id: string) {
     draft,
     form,
     fields: reading.fields,
+    amount: (name: AmountName) => amountOf(form, name),
+    now,
+    /** The discount whose end has put the old price in the price's field. The next edit makes that so in the draft too. */
+    endedDiscount: form.price === stored.price ? undefined : readForm(stored).fields,
     blocking,
     errorAt,
     showMissing: () => setShowsMissing(true),

@@ -19,31 +19,40 @@ export function useDraftPhotos({ id, form, edit }: DraftFormState) {
   const { t } = useWords();
   const [preparing, setPreparing] = useState(0);
   const [denied, setDenied] = useState<PhotoSource>();
-  const [message, setMessage] = useState<string>();
+  const [messages, setMessages] = useState<string[]>([]);
   const room = LIMITS.photosPerListing - form.photos.length - preparing;
 
   const arrange = (change: (photos: DraftPhoto[]) => DraftPhoto[]) =>
     edit(({ photos }) => ({ photos: change(photos).slice(0, LIMITS.photosPerListing) }));
 
+  const say = (message: string) => setMessages(said => [...new Set([...said, message])]);
+
   function report(error: unknown) {
     if (!(error instanceof CallFailure)) log.warn(error);
-    setMessage(error instanceof CallFailure ? failureText(error) : t('selling.photos.failed'));
+    say(error instanceof CallFailure ? failureText(error) : t('selling.photos.failed'));
+  }
+
+  /** Takes from the head of `waiting`. A picture that is refused leaves its place to the next. */
+  async function firstReadable(waiting: string[]): Promise<DraftPhoto | undefined> {
+    const uri = waiting.shift();
+    return uri === undefined ? undefined : ((await takeIn(uri).catch(report)) ?? firstReadable(waiting));
   }
 
   /** In turn, since decoding several camera pictures at once takes more memory than a small phone has. */
   async function bringIn(uris: string[]) {
-    if (uris.length > room) setMessage(t('selling.photos.tooMany', { max: LIMITS.photosPerListing }));
-    const kept = uris.slice(0, room);
-    setPreparing(count => count + kept.length);
-    for (const uri of kept) {
-      const photo = await takeIn(uri).catch(report);
+    const waiting = [...uris];
+    const places = Math.max(0, Math.min(room, uris.length));
+    setPreparing(count => count + places);
+    for (let place = 0; place < places; place++) {
+      const photo = await firstReadable(waiting);
       setPreparing(count => count - 1);
       if (photo) await arrange(photos => [...photos, photo]).then(desk.sendAll);
     }
+    if (waiting.length > 0) say(t('selling.photos.tooMany', { max: LIMITS.photosPerListing }));
   }
 
   async function add(source: PhotoSource) {
-    setMessage(undefined);
+    setMessages([]);
     setDenied(undefined);
     try {
       // Android may end the app while the camera is open, so the draft must be on the device by then.
@@ -69,7 +78,7 @@ export function useDraftPhotos({ id, form, edit }: DraftFormState) {
     preparing,
     isFull: room <= 0,
     denied,
-    message,
+    messages,
     add,
     openSettings: () => Linking.openSettings().catch(log.warn),
     retry: desk.sendAll,

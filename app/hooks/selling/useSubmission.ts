@@ -8,7 +8,9 @@ import { CallFailure, failureText, problemText } from '../../utils/failure';
 import { useOnline } from '../useOnline';
 import { useWords } from '../useWords';
 import { useDesk, useShelf } from './useDesk';
+import { useDoubts } from './useDoubts';
 import type { DraftFormState } from './useDraftForm';
+import { useStillInEditor } from './useStillInEditor';
 
 export type SubmissionState = ReturnType<typeof useSubmission>;
 
@@ -20,10 +22,9 @@ interface Options {
 }
 
 /** Where a draft stands with the server, and the ways of ending it. */
-export function useSubmission(
-  { id, draft, form, fields, blocking, showMissing }: DraftFormState,
-  { onBlocked, onSubmitted, onDeleted }: Options
-) {
+export function useSubmission(editor: DraftFormState, { onBlocked, onSubmitted, onDeleted }: Options) {
+  const { id, draft, form, fields, blocking, showMissing } = editor;
+  const isStillHere = useStillInEditor(id);
   const desk = useDesk();
   const { refresh } = useServices();
   const { t } = useWords();
@@ -36,15 +37,19 @@ export function useSubmission(
 
   const submission = useMutation({
     mutationFn: () => desk.submit(id),
-    onError: showFailure,
+    onError(error) {
+      showFailure(error);
+      if (error instanceof CallFailure) onBlocked(Object.keys(error.fields));
+    },
     onSuccess(listing) {
       void refresh(['/me/listings', '/me/listing-defaults', `/listings/${listing.id}`]);
-      onSubmitted();
+      if (isStillHere()) onSubmitted();
       showToast({ text: t('selling.submitted'), tone: 'success' });
     },
   });
-  const deletion = useMutation({ mutationFn: () => desk.remove(id), onSuccess: () => onDeleted?.() });
+  const deletion = useMutation({ mutationFn: () => desk.remove(id), onSuccess: () => isStillHere() && onDeleted?.() });
   const discarding = useMutation({ mutationFn: () => desk.discardChanges(id) });
+  const { question, submitOnceSure } = useDoubts(editor, submission.mutate, onBlocked);
 
   function submit() {
     Keyboard.dismiss();
@@ -55,7 +60,7 @@ export function useSubmission(
       ...(draft?.conflict ? ['conflict'] : []),
     ];
     if (blocked.length > 0) onBlocked(blocked);
-    else submission.mutate();
+    else submitOnceSure();
   }
 
   function saveStatus(): 'saved' | 'saving' | 'onDevice' | undefined {
@@ -84,6 +89,7 @@ export function useSubmission(
     canSubmit: online && state !== 'removed' && (hasChanges || state === 'draft' || state === 'needs_fix'),
     isSubmitting: submission.isPending,
     submit,
+    question,
     deletion,
     discarding,
     conflict: draft?.conflict && { theirs: draft.conflict, fields: differingFields(fields, fieldsOf(draft.conflict)) },

@@ -1,32 +1,32 @@
-import type { FieldProblem } from '@marketplace/contract/errors';
-import { t } from 'i18next';
 import { useState } from 'react';
 import { showToast } from '../../contexts/toasts';
 import { problemText } from '../../utils/failure';
+import { minorOf, typedAmount, type TypedAmount } from '../../utils/typedAmount';
 import { useWrite } from '../api/useWrite';
+import { useWords } from '../useWords';
 
 /** The rate is typed as the price of a dollar, in francs. */
 export function useRateForm(cdfPerUsd: number | undefined) {
-  const [typed, setTyped] = useState<{ minor: number | null; problem?: FieldProblem }>({
-    minor: cdfPerUsd ? Math.round(cdfPerUsd * 100) : null,
-  });
+  const { t, language } = useWords();
+  const [rate, setRate] = useState(typedAmount(cdfPerUsd && Math.round(cdfPerUsd * 100), 'CDF', language));
+  const minor = minorOf(rate);
   const [wasTried, setTried] = useState(false);
   const write = useWrite('PUT /moderation/exchange-rate', {
     refreshes: ['/exchange-rate', '/search'],
     onSuccess: () => showToast({ text: t('common.saved'), tone: 'success' }),
   });
-  const problem = typed.problem ?? (typed.minor === null ? 'required' : write.error?.fields.cdfPerUsd);
+  const problem = minor === null ? 'required' : write.error?.fields.cdfPerUsd;
   return {
-    minor: typed.minor,
+    rate,
     error: wasTried ? problemText(problem) : undefined,
     isSaving: write.isPending,
-    change(minor: number | null, amountProblem?: FieldProblem) {
+    change(typed: TypedAmount) {
       write.reset();
-      setTyped({ minor, problem: amountProblem });
+      setRate(typed);
     },
     save() {
       setTried(true);
-      if (typed.minor !== null && !typed.problem) write.mutate({ body: { cdfPerUsd: typed.minor / 100 } });
+      if (minor !== null) write.mutate({ body: { cdfPerUsd: minor / 100 } });
     },
   };
 }

@@ -1,38 +1,22 @@
-import { CURRENCY_IDS, type Currency } from '@marketplace/contract/money';
-import { useState } from 'react';
+import { CURRENCY_IDS } from '@marketplace/contract/money';
 import { StyleSheet } from 'react-native';
 import { AmountField } from '../../components/AmountField';
 import { Chip, ChipRow } from '../../components/Chip';
 import { Row } from '../../components/Layout';
-import { useAfterTyping } from '../../hooks/browse/useAfterTyping';
+import { usePriceFilter } from '../../hooks/browse/usePriceFilter';
 import type { Results } from '../../hooks/browse/useResults';
 import { useWords } from '../../hooks/useWords';
+import type { TypedAmount } from '../../utils/typedAmount';
 
-type Range = { minPrice?: string; maxPrice?: string; currency: Currency };
-
-const isCrossed = ({ minPrice, maxPrice }: Range) => Number(minPrice) > Number(maxPrice);
-
-export function PriceFilter({ results: { filters, change } }: { results: Results }) {
+export function PriceFilter({ results }: { results: Results }) {
   const { t } = useWords();
-  const { minPrice, maxPrice, currency } = filters;
-  const inForce = [minPrice, maxPrice, currency].join();
-  const [range, setRange] = useState({ minPrice, maxPrice, currency: currency ?? 'CDF', inForce });
-  if (range.inForce !== inForce) setRange({ minPrice, maxPrice, currency: currency ?? range.currency, inForce });
-
-  const applySoon = useAfterTyping((typed: Range) => {
-    if (!isCrossed(typed)) change({ minPrice: typed.minPrice, maxPrice: typed.maxPrice, currency: typed.currency });
-  });
-
-  function edit(part: Partial<Range>) {
-    setRange({ ...range, ...part });
-    applySoon({ ...range, ...part });
-  }
+  const { range, isCrossed, edit, applyNow } = usePriceFilter(results);
 
   const bound = (name: 'minPrice' | 'maxPrice') => ({
     currency: range.currency,
-    value: range[name] ? Number(range[name]) : null,
-    onChange: (minor: number | null) => edit({ [name]: minor?.toString() }),
-    onBlur: () => applySoon.flush(),
+    value: range[name],
+    onChange: (amount: TypedAmount) => edit({ [name]: amount, currency: amount.currency }),
+    onBlur: applyNow,
     style: styles.bound,
   });
 
@@ -45,11 +29,7 @@ export function PriceFilter({ results: { filters, change } }: { results: Results
       </ChipRow>
       <Row align="flex-start" wrap>
         <AmountField label={t('browse.filters.min')} {...bound('minPrice')} />
-        <AmountField
-          label={t('browse.filters.max')}
-          {...bound('maxPrice')}
-          error={isCrossed(range) ? t('browse.filters.crossed') : undefined}
-        />
+        <AmountField label={t('browse.filters.max')} {...bound('maxPrice')} error={isCrossed ? t('browse.filters.crossed') : undefined} />
       </Row>
     </>
   );

@@ -30,7 +30,8 @@ function RatePanel({ cdfPerUsd }: { cdfPerUsd?: number }) {
         hint={t('staff.rateHint')}
         error={form.error}
         currency="CDF"
-        value={form.minor}
+        keepsCurrency
+        value={form.rate}
         onChange={form.change}
       />
       <Button label={t('common.save')} busy={form.isSaving} onPress={form.save} />

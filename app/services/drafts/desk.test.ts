@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 import fs from 'node:fs';
 import { testPicture } from '../../../server/testing/people';
+import { placeOrder } from '../../../server/testing/shopping';
 import { draftPhotoFiles } from '../../repositories/draftPhotoFiles';
 import { readDrafts } from '../../repositories/drafts';
 import format1 from '../../testing/draftFormat1.json';
@@ -155,6 +156,69 @@ test('editing a title does not undo a sale made meanwhile', async () => {
   await buyer.post('/orders', { address: '12 avenue Kasa-Vubu', city: 'kinshasa', phone: buyer.phone, payMethod: 'cod' });
   await app.type(id, { title: 'Robe bleue' });
   expect(await app.submit(app.draft(id).id)).toMatchObject({ title: 'Robe bleue', stock: 2 });
+});
+
+/** A listing with 6 in stock, open in the editor. */
+async function editing(faults = []) {
+  const [seller, buyer] = [await market.seller(), await market.buyer()];
+  const { id } = await market.publish(seller, { stock: 6 });
+  const app = await launch(seller, faults);
+  await app.open(id);
+  return { seller, id, app, sell: qty => placeOrder(buyer, [{ id, qty }]) };
+}
+
+test.each([
+  ['was saved', undefined],
+  ['never left', 'request'],
+  ['lost its reply', 'reply'],
+])('a count that %s before 3 sold does not undo those sales, whether or not the editor is opened again', async (_, fault) => {
+  for (const reopens of [true, false]) {
+    const { id, app, sell } = await editing([undefined, fault]);
+    await app.type(id, { stock: '7' });
+    await app.send(id);
+    await sell(3);
+    if (reopens) await app.open(id);
+    await app.type(id, { price: '30 000' });
+    expect(await app.submit(app.draft(id).id)).toMatchObject({ priceMinor: 3_000_000, stock: 4 });
+  }
+});
+
+test('a count typed after a sale that the editor has shown is taken as it is', async () => {
+  const { id, app, sell } = await editing();
+  await app.type(id, { title: 'Robe bleue' });
+  await sell(3);
+  await app.open(id);
+  expect(app.draft(id).form).toMatchObject({ title: 'Robe bleue', stock: '3' });
+  await app.type(id, { stock: '6' });
+  expect((await app.submit(app.draft(id).id)).stock).toBe(6);
+});
+
+test('keeping this device’s version in a conflict does not undo sales', async () => {
+  const { seller, id, app, sell } = await editing();
+  await seller.put(`/listings/${id}/draft`, { title: 'Ailleurs' });
+  await sell(3);
+  await app.type(id, { title: 'Ici' });
+  await app.send(id);
+  await app.resolve(app.draft(id).id, 'mine');
+  expect(await app.submit(app.draft(id).id)).toMatchObject({ title: 'Ici', stock: 3 });
+});
+
+test('when the last unit sells just before Submit, the form learns of it', async () => {
+  const { id, app, sell } = await editing();
+  await app.type(id, { title: 'Robe bleue' });
+  await app.send(id);
+  await sell(6);
+  await expect(app.submit(app.draft(id).id)).rejects.toMatchObject({ fields: { stock: 'too_small' } });
+  expect(app.draft(id).form).toMatchObject({ title: 'Robe bleue', stock: '0' });
+});
+
+test('a photo that is ready only after its draft was deleted brings nothing back, and is not kept', async () => {
+  const seller = await market.seller();
+  const app = await launch(seller);
+  await app.type('d', { title: 'À jeter' });
+  await app.remove('d');
+  await app.type('d', { photos: [await keepPhoto('late', await testPicture())] });
+  expect([app.draft('d'), await readDrafts(), await draftPhotoFiles.uriOf('late')]).toEqual([undefined, [], null]);
 });
 
 test('deleting a draft whose creation was never confirmed leaves nothing on the server', async () => {

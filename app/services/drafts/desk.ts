@@ -1,12 +1,14 @@
 import type { Listing } from '@marketplace/contract/api/listings';
+import { serverNow } from '@marketplace/contract/clock';
 import type { Language } from '@marketplace/contract/language';
 import type { Draft, DraftForm } from '../../utils/draftTypes';
 import { CallFailure, failedWith } from '../../utils/failure';
 import { randomKey } from '../../utils/randomKey';
 import type { ApiClient } from '../api/client';
-import { differingFields, fieldsOf, formOf, isBlank, isSynced, withEdit } from './form';
+import { withEdit, withoutEndedDiscount } from './edits';
+import { differingFields, fieldsOf, formOf, isBlank, isSynced } from './form';
 import { createOutbox } from './outbox';
-import { detached, knownListing, saveToServer } from './saving';
+import { caughtUp, detached, knownListing, saveToServer, standingOf } from './saving';
 import { createShelf } from './shelf';
 
 /** A draft that the server holds too stays on the device this long, to be opened offline. */
@@ -15,7 +17,7 @@ const KEPT_FOR_MS = 14 * 24 * 60 * 60 * 1000;
 export type ConflictChoice = 'mine' | 'theirs' | 'both';
 export type DraftDesk = ReturnType<typeof createDraftDesk>;
 
-export const newDraft = (id: string, form: DraftForm): Draft => ({ id, form, creationKey: randomKey(), editedAt: Date.now() });
+export const newDraft = (id: string, form: DraftForm): Draft => ({ id, form, creationKey: randomKey(), editedAt: serverNow() });
 
 /** By its own id, or by its listing's. */
 export const findDraft = (drafts: Record<string, Draft>, id: string): Draft | undefined =>
@@ -32,7 +34,7 @@ export function createDraftDesk(api: ApiClient, language: () => Language) {
 
   const started = shelf.loaded.then(async () => {
     const { drafts, sellTabId } = shelf.store.getState();
-    const isSpent = (draft: Draft) => isBlank(draft) || (isSynced(draft) && Date.now() - draft.editedAt > KEPT_FOR_MS);
+    const isSpent = (draft: Draft) => isBlank(draft) || (isSynced(draft) && serverNow() - draft.editedAt > KEPT_FOR_MS);
     const spent = Object.values(drafts).filter(draft => draft.id !== sellTabId && isSpent(draft));
     await Promise.all(spent.map(draft => shelf.forget(draft.id)));
     outbox.sendAll();
@@ -45,11 +47,15 @@ export function createDraftDesk(api: ApiClient, language: () => Language) {
     const draft = find(id);
     if (!draft?.listing) return shelf.put({ ...newDraft(randomKey(), formOf(copy, language())), listing: knownListing(copy) });
 
-    const { version, saved } = draft.listing;
-    if (isSynced(draft) && differingFields(fieldsOf(copy), saved).length > 0) await adopt(draft.id, copy);
-    // With changes on this side, the version stays, so that the next save meets the other device's.
-    else await shelf.change(draft.id, () => ({ listing: { ...knownListing(copy, saved), ...(!isSynced(draft) && { version }) } }));
-    if (copy.state !== 'draft' && draft.id === shelf.store.getState().sellTabId && isSynced(draft)) shelf.clearSellTab();
+    const { listing, sending, conflict } = draft;
+    const synced = isSynced(draft);
+    if (synced && copy.state !== 'draft' && draft.id === shelf.store.getState().sellTabId) shelf.clearSellTab('elsewhere');
+    if (synced && differingFields(fieldsOf(copy), { ...listing.saved, stock: copy.stock }).length > 0) return adopt(draft.id, copy);
+    const isSameCopy = synced || (copy.version === listing.version && !sending && !conflict);
+    // With changes on both sides, the version stays, so that the next save meets the other device's.
+    return shelf.change(draft.id, () =>
+      isSameCopy ? caughtUp(draft, copy, listing.saved) : { listing: { ...listing, ...standingOf(copy) } }
+    );
   }
 
   return {
@@ -57,13 +63,15 @@ export function createDraftDesk(api: ApiClient, language: () => Language) {
     started,
     send: outbox.send,
     sendAll: outbox.sendAll,
-    clearSellTab: shelf.clearSellTab,
+    clearSellTab: () => shelf.clearSellTab(),
 
-    /** `blank` is the form to start from, if this is the draft's first edit. */
+    /** `blank` is the form to start from, if this is the draft's first edit. An edit of a draft that has ended does nothing. */
     edit(id: string, blank: DraftForm, edit: (form: DraftForm) => Partial<DraftForm>): Promise<void> {
       const draft = shelf.get(id) ?? newDraft(id, blank);
       outbox.sendAfterPause();
-      return shelf.put({ ...draft, form: withEdit(draft.form, edit(draft.form)), editedAt: Date.now() });
+      const form = withoutEndedDiscount(draft.form, serverNow());
+      // Tabs compare `editedAt`, so it must grow even if the clock is set back.
+      return shelf.put({ ...draft, form: withEdit(form, edit(form)), editedAt: Math.max(serverNow(), draft.editedAt + 1) });
     },
 
     setAwaitingCamera: (id: string, awaitingCamera: boolean) => shelf.change(id, () => ({ awaitingCamera })),
@@ -75,7 +83,7 @@ export function createDraftDesk(api: ApiClient, language: () => Language) {
         .inTurn(() => takeFromServer(id))
         .catch(async (error: unknown) => {
           const draft = find(id);
-          if (draft && isSynced(draft) && failedWith(error, 'not_found')) await shelf.forget(draft.id);
+          if (draft && isSynced(draft) && failedWith(error, 'not_found')) await shelf.forget(draft.id, 'elsewhere');
           throw error;
         });
     },
@@ -92,17 +100,23 @@ export function createDraftDesk(api: ApiClient, language: () => Language) {
           await shelf.forget(id);
           return submitted;
         } catch (error) {
-          if (failedWith(error, 'stale_version')) await takeFromServer(id);
+          // Invalid, though the form found nothing wrong: the last unit has just sold.
+          if (failedWith(error, 'stale_version', 'invalid')) await takeFromServer(id);
           throw error;
         }
       });
     },
 
     async resolve(id: string, choice: ConflictChoice): Promise<void> {
-      const theirs = shelf.get(id)?.conflict;
-      if (!theirs) return;
+      const { conflict: theirs, listing } = shelf.get(id) ?? {};
+      if (!theirs || !listing) return;
+      // Even with "mine", a count that the seller left alone gives way to the server's.
+      const keepMine = (draft: Draft) => ({
+        ...caughtUp(draft, theirs, { ...fieldsOf(theirs), stock: listing.saved.stock }),
+        conflict: undefined,
+      });
       if (choice === 'theirs') await adopt(id, theirs);
-      else await shelf.change(id, () => (choice === 'both' ? detached() : { listing: knownListing(theirs), conflict: undefined }));
+      else await shelf.change(id, choice === 'both' ? detached : keepMine);
       outbox.sendAll();
     },
 

@@ -6,7 +6,9 @@ import { BLANK_LISTING, settleListing, submitProblems } from '@marketplace/contr
 import { readAmount, writeAmount } from '@marketplace/contract/money';
 import { check } from '@marketplace/contract/validation';
 import { hashKey } from '@tanstack/react-query';
-import type { Draft, DraftFields, DraftForm, DraftPhoto } from '../../utils/draftTypes';
+import { readCount } from '../../utils/businessWords';
+import type { AmountName, Draft, DraftFields, DraftForm, DraftPhoto } from '../../utils/draftTypes';
+import { textIn, type TypedAmount } from '../../utils/typedAmount';
 
 const BLANK_FIELDS: DraftFields = { ...BLANK_LISTING, stock: 1 };
 const FIELD_NAMES = Object.keys(BLANK_FIELDS) as (keyof DraftFields)[];
@@ -48,6 +50,11 @@ export function formOf(listing: Listing, language: Language, held: DraftPhoto[] 
   return { ...typedOut(fieldsOf(listing), language), photos };
 }
 
+export const amountOf = (form: DraftForm, name: AmountName): TypedAmount => ({
+  text: form[name],
+  currency: form.typedIn?.[name] ?? form.currency,
+});
+
 export interface FormReading {
   /** What can be saved. A field with a problem is blank here, and stays as typed in the form. */
   fields: DraftFields;
@@ -58,22 +65,22 @@ export interface FormReading {
 }
 
 /** Runs the same schema and rules as the server. */
-export function readForm({ price, oldPrice, deliveryFee, stock, photos, ...wording }: DraftForm): FormReading {
+export function readForm(form: DraftForm, staysSold?: boolean): FormReading {
+  const { currency, photos } = form;
   const problems: FieldProblems = {};
-  function amount(field: string, typed: string) {
-    const reading = readAmount(typed, wording.currency);
+  function amount(name: AmountName) {
+    const reading = readAmount(textIn(amountOf(form, name), currency), currency);
     if ('minor' in reading) return reading.minor;
-    if (reading.problem !== 'required') problems[field] = reading.problem;
+    if (reading.problem !== 'required') problems[`${name}Minor`] = reading.problem;
     return null;
   }
-  const count = stock.replace(/\s/g, '');
-  const isPaid = wording.deliveryMode === 'paid';
+  const isPaid = form.deliveryMode === 'paid';
   const typed = {
-    ...wording,
-    priceMinor: amount('priceMinor', price),
-    oldPriceMinor: amount('oldPriceMinor', oldPrice),
-    deliveryFeeMinor: (isPaid && amount('deliveryFeeMinor', deliveryFee)) || 0,
-    stock: /^\d*$/.test(count) ? Number(count) : count,
+    ...form,
+    priceMinor: amount('price'),
+    oldPriceMinor: amount('oldPrice'),
+    deliveryFeeMinor: (isPaid && amount('deliveryFee')) || 0,
+    stock: readCount(form.stock) ?? 0,
     photos: photos.flatMap(({ uploaded }) => (uploaded ? [{ key: uploaded.key }] : [])),
   };
 
@@ -84,18 +91,9 @@ export function readForm({ price, oldPrice, deliveryFee, stock, photos, ...wordi
     Object.assign(problems, checked.problems);
   }
   const settled = settleListing(valid);
-  const missing = submitProblems({ ...settled.content, photos });
+  const missing = submitProblems({ ...settled.content, photos }, staysSold);
   if (isPaid && !typed.deliveryFeeMinor) missing.deliveryFeeMinor = 'required';
   return { fields: settled.content, problems: { ...settled.problems, ...problems }, missing };
-}
-
-/** Applies an edit. A new category or city drops the kind, attributes or commune that belonged to the old one. */
-export function withEdit(form: DraftForm, edit: Partial<DraftForm>): DraftForm {
-  const next = { ...form, ...edit };
-  if (next.category === form.category && next.city === form.city) return next;
-  const { content } = settleListing({ ...BLANK_LISTING, ...next, discountEndsAt: null });
-  const ofCategory = next.category !== form.category && { kind: content.kind, attributes: content.attributes };
-  return { ...next, commune: content.commune, ...ofCategory };
 }
 
 export const differingFields = (a: DraftFields, b: DraftFields): (keyof DraftFields)[] =>

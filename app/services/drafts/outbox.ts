@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
+import { oneTabAtATime } from '../../repositories/otherTabs';
 import { CallFailure } from '../../utils/failure';
 import type { ApiClient } from '../api/client';
 import { saveToServer } from './saving';
@@ -43,7 +44,7 @@ export function createOutbox(api: ApiClient, shelf: Shelf): Outbox {
   async function send(id: string): Promise<void> {
     const save = () => inTurn(() => saveToServer(api, shelf, id));
     try {
-      await Promise.all([save(), afterOtherUploads(() => uploadPhotos(api, shelf, id))]);
+      await Promise.all([save(), afterOtherUploads(() => oneTabAtATime(`photos of ${id}`, () => uploadPhotos(api, shelf, id)))]);
       await save();
       if (shelf.store.getState().troubles[id]) retryMs = AUTOSAVE_MS;
       noteTrouble(id, undefined);

@@ -1,4 +1,5 @@
 import type { Listing } from '@marketplace/contract/api/listings';
+import { readCount } from '../../utils/businessWords';
 import type { Draft, DraftFields, KnownListing } from '../../utils/draftTypes';
 import { failedWith } from '../../utils/failure';
 import { randomKey } from '../../utils/randomKey';
@@ -6,37 +7,62 @@ import type { ApiClient } from '../api/client';
 import { differingFields, fieldsOf, isBlank, readForm } from './form';
 import type { Shelf } from './shelf';
 
+/** What is true of a listing whichever version the device holds. */
+export const standingOf = ({ state, modNote = null, hasUnsubmittedChanges = false, staysSold, promotion }: Listing) => ({
+  state,
+  modNote,
+  hasChanges: hasUnsubmittedChanges,
+  staysSold,
+  promotion,
+});
+
 export const knownListing = (copy: Listing, saved: DraftFields = fieldsOf(copy)): KnownListing => ({
+  ...standingOf(copy),
   id: copy.id,
   version: copy.version,
-  state: copy.state,
-  modNote: copy.modNote ?? null,
-  hasChanges: copy.hasUnsubmittedChanges ?? false,
+  unitsSold: copy.unitsSold,
   saved,
 });
+
+/** A count made when the device knew `known`, less what `copy` shows to have sold since. */
+const lessSales = (count: number, known: KnownListing | undefined, { unitsSold = 0 }: Listing): number =>
+  Math.max(0, count - (unitsSold - (known?.unitsSold ?? unitsSold)));
+
+/** Takes note that the server's `copy` holds the `agreed` fields, apart from its stock, which sales move. The form's count moves with it. */
+export function caughtUp({ form, listing }: Draft, copy: Listing, agreed: DraftFields): Partial<Draft> {
+  const typed = readCount(form.stock) ?? NaN;
+  const count = typed === agreed.stock ? copy.stock : lessSales(typed, listing, copy);
+  const hasMoved = !Number.isNaN(count) && count !== typed;
+  return { form: hasMoved ? { ...form, stock: String(count) } : form, listing: knownListing(copy, { ...agreed, stock: copy.stock }) };
+}
 
 /** Makes it a draft that the server has yet to hear of. */
 export const detached = (): Partial<Draft> => ({ listing: undefined, sending: undefined, conflict: undefined, creationKey: randomKey() });
 
-/** Gives what the draft becomes: confirmed, in conflict, or ready to be sent again on a newer version. */
-async function send(api: ApiClient, { listing, creationKey }: Draft, fields: DraftFields): Promise<Partial<Draft>> {
-  if (!listing) return { listing: knownListing(await api.call('POST /listings', { body: fields, idempotencyKey: creationKey }), fields) };
+/** The server's copy, and which of our fields it holds: those sent, or those saved before. With neither, the two are in conflict. */
+interface Outcome {
+  copy: Listing;
+  agreed?: DraftFields;
+}
+
+async function send(api: ApiClient, { listing, creationKey }: Draft, fields: DraftFields): Promise<Outcome> {
+  if (!listing) return { copy: await api.call('POST /listings', { body: fields, idempotencyKey: creationKey }), agreed: fields };
 
   const params = { id: listing.id };
   // A count that the seller left alone is not sent, as it would undo the sales made meanwhile.
   const stock = fields.stock === listing.saved.stock ? undefined : fields.stock;
   try {
-    const saved = await api.call('PUT /listings/:id/draft', { params, body: { ...fields, stock, version: listing.version } });
-    return { listing: knownListing(saved, fields) };
+    const body = { ...fields, stock, unitsSold: listing.unitsSold, version: listing.version };
+    return { copy: await api.call('PUT /listings/:id/draft', { params, body }), agreed: fields };
   } catch (error) {
     if (!failedWith(error, 'stale_version')) throw error;
   }
 
-  const theirs = await api.call('GET /listings/:id/draft', { params });
-  const matches = (ours: DraftFields) => differingFields(fieldsOf(theirs), ours).every(name => name === 'stock' && stock === undefined);
+  const copy = await api.call('GET /listings/:id/draft', { params });
+  const countOf = (ours: DraftFields) => (stock === undefined ? copy.stock : lessSales(ours.stock, listing, copy));
+  const matches = (ours: DraftFields) => differingFields(fieldsOf(copy), { ...ours, stock: countOf(ours) }).length === 0;
   // The newer version is this very save if its reply was lost, or else may say what the older one said.
-  const agreed = [fields, listing.saved].find(matches);
-  return agreed ? { listing: knownListing(theirs, agreed) } : { conflict: theirs };
+  return { copy, agreed: [fields, listing.saved].find(matches) };
 }
 
 /** Brings the server's working copy up to the form. A save is noted on the device before it leaves, so it takes effect exactly once. */
@@ -51,10 +77,16 @@ export async function saveToServer(api: ApiClient, shelf: Shelf, id: string): Pr
   await shelf.change(id, () => ({ sending }));
   const outcome = await send(api, draft, sending).catch(async (error: unknown) => {
     // Deleted on another device, or removed by a moderator: what was typed here lives on as a new draft.
-    if (failedWith(error, 'key_reused') || (draft.listing && failedWith(error, 'not_found', 'wrong_state'))) return detached();
+    if (failedWith(error, 'key_reused') || (draft.listing && failedWith(error, 'not_found', 'wrong_state'))) return undefined;
     if (failedWith(error, 'invalid')) await shelf.change(id, () => ({ sending: undefined }));
     throw error;
   });
-  await shelf.change(id, () => ({ sending: undefined, ...outcome }));
-  if (!isSaved(outcome)) await saveToServer(api, shelf, id);
+  await shelf.change(id, now => {
+    // Another tab may have repeated this save, had its reply first, and gone on.
+    if (!now.sending || now.creationKey !== draft.creationKey || now.listing?.version !== draft.listing?.version) return {};
+    if (!outcome) return detached();
+    const { copy, agreed } = outcome;
+    return { sending: undefined, ...(agreed ? caughtUp(now, copy, agreed) : { conflict: copy }) };
+  });
+  if (!isSaved(shelf.get(id) ?? {})) await saveToServer(api, shelf, id);
 }

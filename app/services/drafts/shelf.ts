@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { draftPhotoFiles } from '../../repositories/draftPhotoFiles';
-import { readDrafts, removeDraft, sellTabDraftId, writeDraft } from '../../repositories/drafts';
+import { readDrafts, removeDraft, sellTabDraftId, watchDrafts, writeDraft } from '../../repositories/drafts';
 import type { Draft } from '../../utils/draftTypes';
 import { log } from '../../utils/log';
 import { randomKey } from '../../utils/randomKey';
@@ -10,6 +10,8 @@ export interface ShelfState {
   drafts: Record<string, Draft>;
   /** Names no draft until the first edit. */
   sellTabId: string;
+  /** The Sell tab's last draft was submitted or deleted in another tab or on another device. */
+  sellTabEndedElsewhere: boolean;
   /** The device refused the last write. */
   storageFailed: boolean;
   /** By draft: why the last attempt to send it failed. */
@@ -18,16 +20,17 @@ export interface ShelfState {
   upload: { photoId: string; share: number } | null;
 }
 
-/** The drafts on this device. Every change shows at once and is written at once; its promise waits for the write. */
+/** The drafts on this device. Every change shows at once and is written at once; its promise waits for the write. A browser's tabs share them. */
 export interface Shelf {
   store: StoreApi<ShelfState>;
   loaded: Promise<void>;
   get(id: string): Draft | undefined;
+  /** Does nothing for a draft that was forgotten, so that a photo which was still being prepared cannot bring it back. */
   put(draft: Draft): Promise<void>;
   /** Does nothing for a draft that is gone. */
   change(id: string, change: (draft: Draft) => Partial<Draft>): Promise<void>;
-  forget(id: string): Promise<void>;
-  clearSellTab(): void;
+  forget(id: string, ended?: 'elsewhere'): Promise<void>;
+  clearSellTab(ended?: 'elsewhere'): void;
   /** After this nothing is read or written, so that a late reply cannot leave data behind a sign-out. */
   close(): void;
 }
@@ -37,11 +40,13 @@ export function createShelf(): Shelf {
     loaded: false,
     drafts: {},
     sellTabId: randomKey(),
+    sellTabEndedElsewhere: false,
     storageFailed: false,
     troubles: {},
     upload: null,
   }));
   const get = (id: string) => store.getState().drafts[id];
+  const forgotten = new Set<string>();
   let closed = false;
 
   async function load() {
@@ -51,29 +56,48 @@ export function createShelf(): Shelf {
     store.setState({ drafts: byId, ...(lastId && byId[lastId] && { sellTabId: lastId }) });
   }
 
-  async function write(id: string, next: Draft | undefined) {
-    if (closed) return;
-    const {
-      drafts: { [id]: previous, ...others },
-      sellTabId,
-    } = store.getState();
+  function show(id: string, next: Draft | undefined) {
+    const { [id]: _previous, ...others } = store.getState().drafts;
+    if (!next) forgotten.add(id);
     store.setState({ drafts: next ? { ...others, [id]: next } : others });
+  }
+
+  async function removeUnheldPhotos(draft: Draft | undefined) {
+    const held = Object.values(store.getState().drafts).flatMap(({ form }) => form.photos.map(photo => photo.id));
+    const dropped = draft?.form.photos.filter(photo => photo.onDevice && !held.includes(photo.id)) ?? [];
+    await Promise.all(dropped.map(photo => draftPhotoFiles.remove(photo.id).catch(log.warn)));
+  }
+
+  async function write(id: string, next: Draft | undefined) {
+    if (closed || forgotten.has(id)) return removeUnheldPhotos(next);
+    const previous = get(id);
+    const startsSellTab = !previous && id === store.getState().sellTabId;
+    show(id, next);
     try {
-      await Promise.all([next ? writeDraft(next) : removeDraft(id), !previous && id === sellTabId && sellTabDraftId.write(id)]);
+      await Promise.all([next ? writeDraft(next) : removeDraft(id), startsSellTab && sellTabDraftId.write(id)]);
       store.setState({ storageFailed: false });
-      const held = Object.values(store.getState().drafts).flatMap(draft => draft.form.photos.map(photo => photo.id));
-      const dropped = previous?.form.photos.filter(photo => photo.onDevice && !held.includes(photo.id)) ?? [];
-      await Promise.all(dropped.map(photo => draftPhotoFiles.remove(photo.id).catch(log.warn)));
+      await removeUnheldPhotos(previous);
     } catch (error) {
       log.warn('Could not store a draft', error);
       store.setState({ storageFailed: true });
     }
   }
 
-  function clearSellTab() {
-    store.setState({ sellTabId: randomKey() });
+  const renewSellTab = (ended?: 'elsewhere') => store.setState({ sellTabId: randomKey(), sellTabEndedElsewhere: ended === 'elsewhere' });
+
+  function clearSellTab(ended?: 'elsewhere') {
+    renewSellTab(ended);
     sellTabDraftId.clear().catch(log.warn);
   }
+
+  const stopWatching = watchDrafts((id, theirs) => {
+    if (closed || forgotten.has(id)) return;
+    const ours = get(id);
+    // The other tab wrote before our last keystroke had reached it.
+    if (ours && theirs && theirs.editedAt < ours.editedAt) return void write(id, ours);
+    if (!theirs && id === store.getState().sellTabId) renewSellTab('elsewhere');
+    show(id, theirs);
+  });
 
   return {
     store,
@@ -86,13 +110,14 @@ export function createShelf(): Shelf {
       const draft = get(id);
       if (draft) await write(id, { ...draft, ...change(draft) });
     },
-    forget(id) {
-      if (id === store.getState().sellTabId) clearSellTab();
+    forget(id, ended) {
+      if (id === store.getState().sellTabId) clearSellTab(ended);
       return write(id, undefined);
     },
     clearSellTab,
     close() {
       closed = true;
+      stopWatching();
       store.setState({ drafts: {} });
     },
   };

@@ -8,6 +8,7 @@ import { TextField } from '../../../components/TextField';
 import { useExpenseForm } from '../../../hooks/business/useEntryForms';
 import { useWords } from '../../../hooks/useWords';
 import { expenseCategoryText } from '../../../utils/businessWords';
+import { relabelled } from '../../../utils/typedAmount';
 import { ChipField } from '../../selling/editor/ChipField';
 import { CurrencyChoice, SubmitButton } from '../FormParts';
 import { forSellers } from '../forSellers';
@@ -21,12 +22,12 @@ export const NewExpenseScreen = forSellers(function NewExpense() {
       <Panel>
         <AmountField
           label={t('business.amount')}
-          currency={values.currency}
-          value={values.amountMinor}
+          currency={values.amount.currency}
+          value={values.amount}
           error={errorAt('amountMinor')}
-          onChange={amountMinor => edit({ amountMinor })}
+          onChange={amount => edit({ amount })}
         />
-        <CurrencyChoice value={values.currency} onChange={currency => edit({ currency })} />
+        <CurrencyChoice value={values.amount.currency} onChange={currency => edit({ amount: relabelled(values.amount, currency) })} />
         <ChipField
           label={t('business.expenses.category')}
           options={EXPENSE_CATEGORIES.map(value => ({ value, label: expenseCategoryText(value) }))}

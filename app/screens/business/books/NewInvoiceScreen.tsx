@@ -59,8 +59,12 @@ function InvoiceForm({ start }: { start: InvoiceStart }) {
             {...field('unitMinor', t('business.invoices.unitPrice'))}
             style={styles.price}
             currency={currency}
-            value={line.unitMinor}
-            onChange={unitMinor => lineRows.change(line, { unitMinor })}
+            keepsCurrency={Boolean(start.orderId)}
+            value={line.price}
+            onChange={price => {
+              lineRows.change(line, { price });
+              form.edit({ currency: price.currency });
+            }}
           />
         </Row>
       </Panel>

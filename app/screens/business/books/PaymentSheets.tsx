@@ -10,6 +10,7 @@ import { TextField } from '../../../components/TextField';
 import { usePaymentEntry } from '../../../hooks/business/useEntryForms';
 import { useWords } from '../../../hooks/useWords';
 import { dateTimeText } from '../../../utils/time';
+import { relabelled } from '../../../utils/typedAmount';
 import { AmountRow } from '../../orders/Totals';
 import { ChipField } from '../../selling/editor/ChipField';
 import { CurrencyChoice, EntrySheet } from '../FormParts';
@@ -31,12 +32,15 @@ function PaymentEntry({ invoice, onRecorded, onClose }: EntryProps) {
       {invoice?.status === 'paid' && <Callout text={t('business.invoices.paidByOrder')} />}
       <AmountField
         label={t('business.amount')}
-        currency={values.currency}
-        value={values.amountMinor}
+        currency={values.amount.currency}
+        keepsCurrency={Boolean(invoice)}
+        value={values.amount}
         error={errorAt('amountMinor')}
-        onChange={amountMinor => edit({ amountMinor })}
+        onChange={amount => edit({ amount })}
       />
-      {!invoice && <CurrencyChoice value={values.currency} onChange={currency => edit({ currency })} />}
+      {!invoice && (
+        <CurrencyChoice value={values.amount.currency} onChange={currency => edit({ amount: relabelled(values.amount, currency) })} />
+      )}
       <ChipField
         label={t('business.payments.method')}
         options={LEDGER_METHODS.map(value => ({ value, label: t(`business.payments.methods.${value}`) }))}

@@ -51,9 +51,12 @@ function ServiceForm({ service }: { service?: Service }) {
         <AmountField
           label={t('business.services.packagePrice', { number: index + 1 })}
           currency={currency}
-          value={row.priceMinor}
+          value={row.price}
           error={errorAt(`packages.${index}.priceMinor`)}
-          onChange={priceMinor => packageRows.change(row, { priceMinor })}
+          onChange={price => {
+            packageRows.change(row, { price });
+            edit({ currency: price.currency });
+          }}
         />
       </Column>
     );
@@ -92,9 +95,9 @@ function ServiceForm({ service }: { service?: Service }) {
           <AmountField
             label={t('business.services.price')}
             currency={currency}
-            value={values.priceMinor}
+            value={values.price}
             error={errorAt('priceMinor')}
-            onChange={priceMinor => edit({ priceMinor })}
+            onChange={price => edit({ price, currency: price.currency })}
           />
         )}
         {pricingMode === 'packages' && packages.map(packageFields)}

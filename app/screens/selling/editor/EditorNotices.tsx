@@ -3,6 +3,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { useIsSuspended } from '../../../hooks/reports/useIsSuspended';
+import { useShelf } from '../../../hooks/selling/useDesk';
 import type { DraftFormState } from '../../../hooks/selling/useDraftForm';
 import type { SubmissionState } from '../../../hooks/selling/useSubmission';
 import { useWords } from '../../../hooks/useWords';
@@ -14,6 +15,7 @@ const CHOICES = ['both', 'mine', 'theirs'] as const;
 export function EditorNotices({ editor, submission }: { editor: DraftFormState; submission: SubmissionState }) {
   const { t, language } = useWords();
   const isSuspended = useIsSuspended();
+  const followsEndedDraft = useShelf(shelf => shelf.sellTabEndedElsewhere) && !editor.draft;
   const { state, modNote, conflict, saveError } = submission;
   const summary = ({ title, priceMinor, currency }: { title: string; priceMinor: number | null; currency: Currency }) =>
     [title || t('selling.mine.untitled'), priceMinor && priceText(priceMinor, currency, language)].filter(Boolean).join(' · ');
@@ -21,6 +23,7 @@ export function EditorNotices({ editor, submission }: { editor: DraftFormState; 
   return (
     <>
       {isSuspended && <SuspensionNotice />}
+      {followsEndedDraft && <Callout text={t('selling.endedElsewhere')} />}
       {saveError && <Callout tone="danger" text={saveError} />}
       {conflict && (
         <Callout tone="warning" title={t('selling.conflict.title')} text={t('selling.conflict.text')}>
@@ -42,6 +45,7 @@ export function EditorNotices({ editor, submission }: { editor: DraftFormState; 
       )}
       {modNote && <Callout tone="warning" title={t('selling.moderatorNote')} text={modNote} />}
       {state !== 'draft' && <Callout title={t(`selling.state.${state}`)} text={t(`selling.effect.${state}`)} />}
+      {editor.draft?.listing?.staysSold && <Callout text={t('selling.staysSold')} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { CATEGORY_ICONS } from '@marketplace/contract/catalogue/icons';
 import { CONDITION_IDS, CONDITIONS } from '@marketplace/contract/catalogue/conditions';
 import { CATALOGUE, CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
+import { copyPrefixOf } from '@marketplace/contract/listingRules';
 import { mdiAutoFix } from '@mdi/js';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -17,6 +18,7 @@ export function ItemPanel({ editor, anchor }: PanelProps) {
   const { t, language } = useWords();
   const { form, edit, typing, errorAt } = editor;
   const proposal = useTitleProposal(editor);
+  const prefix = copyPrefixOf(editor.fields.title);
 
   return (
     <Panel title={t('selling.section.item')}>
@@ -24,6 +26,7 @@ export function ItemPanel({ editor, anchor }: PanelProps) {
         <TextField
           label={t('selling.field.title')}
           placeholder={t('selling.titleExample')}
+          hint={prefix && t('selling.copyHint', { prefix })}
           value={form.title}
           onChangeText={title => edit({ title })}
           {...typing('title')}

@@ -11,6 +11,7 @@ import { SPACE } from '../../../utils/theme';
 import { PhotosPanel } from '../photos/PhotosPanel';
 import { CardPreview, PREVIEW_WIDTH } from './CardPreview';
 import { DetailsPanel } from './DetailsPanel';
+import { DoubtSheet } from './DoubtSheet';
 import { EditorNotices } from './EditorNotices';
 import { GiveUpButton } from './GiveUpButton';
 import { ItemPanel } from './ItemPanel';
@@ -63,6 +64,7 @@ export function ListingEditor({ draftId, title, actions, onSubmitted, onDeleted 
           </View>
         )}
       </View>
+      {submission.question && <DoubtSheet key={submission.question.title} question={submission.question} />}
     </ScreenFrame>
   );
 }

@@ -1,39 +1,29 @@
-import { CURRENCY_SIGNS, readAmount, writeAmount } from '@marketplace/contract/money';
 import { View } from 'react-native';
+import { AmountField } from '../../../components/AmountField';
 import type { FieldProps } from '../../../components/FieldFrame';
-import { TextField } from '../../../components/TextField';
 import { useWords } from '../../../hooks/useWords';
+import type { AmountName } from '../../../utils/draftTypes';
 import type { PanelProps } from './panelProps';
 
 interface Props extends PanelProps, Pick<FieldProps, 'optional' | 'hint'> {
-  name: 'price' | 'oldPrice' | 'deliveryFee';
+  name: AmountName;
 }
 
-/** Unlike `AmountField`, it keeps the text in the draft, so that "12,50" outlasts a restart or a change of currency. */
-export function PriceInput({ editor, anchor, name, ...field }: Props) {
-  const { t, language } = useWords();
-  const { form, edit } = editor;
+/** One of a draft's amounts. Once there is a price, only its own sign changes the currency: a fee's would change the price unseen. */
+export function PriceInput({ editor: { form, amount, edit, typing }, anchor, name, ...field }: Props) {
+  const { t } = useWords();
   const fieldName = `${name}Minor` as const;
-  const typing = editor.typing(fieldName);
-
-  function tidy() {
-    typing.onBlur();
-    const reading = readAmount(form[name], form.currency);
-    const neat = 'minor' in reading ? writeAmount(reading.minor, language) : form[name];
-    if (neat !== form[name]) void edit({ [name]: neat });
-  }
 
   return (
     <View ref={anchor(fieldName)}>
-      <TextField
+      <AmountField
         {...field}
-        {...typing}
+        {...typing(fieldName)}
         label={t(`selling.field.${fieldName}`)}
-        inputMode="decimal"
-        suffix={CURRENCY_SIGNS[form.currency]}
-        value={form[name]}
-        onChangeText={text => edit({ [name]: text })}
-        onBlur={tidy}
+        currency={form.currency}
+        keepsCurrency={name !== 'price' && form.price.trim() !== ''}
+        value={amount(name)}
+        onChange={({ text, currency }) => edit({ [name]: text, currency })}
       />
     </View>
   );

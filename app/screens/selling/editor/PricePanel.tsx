@@ -1,3 +1,4 @@
+import { serverNow } from '@marketplace/contract/clock';
 import { CURRENCY_IDS } from '@marketplace/contract/money';
 import { discountBadge, priceNow } from '@marketplace/contract/pricing';
 import { View } from 'react-native';
@@ -6,23 +7,25 @@ import { Column } from '../../../components/Layout';
 import { Panel } from '../../../components/Panel';
 import { SelectField } from '../../../components/SelectField';
 import { TextField } from '../../../components/TextField';
-import { useNow } from '../../../hooks/useNow';
+import { buyersOffer } from '../../../hooks/selling/buyersOffer';
 import { useWords } from '../../../hooks/useWords';
 import { dateTimeText } from '../../../utils/time';
 import { ChipField } from './ChipField';
 import type { PanelProps } from './panelProps';
 import { PriceInput } from './PriceInput';
+import { PriceNotices } from './PriceNotices';
 
 const DISCOUNT_DAYS = [1, 3, 7, 30];
-const MINUTE_MS = 60_000;
-const inDays = (days: number) => new Date(Date.now() + days * 24 * 60 * MINUTE_MS).toISOString();
+const DAY_MS = 24 * 3600 * 1000;
+const inDays = (days: number) => new Date(serverNow() + days * DAY_MS).toISOString();
 
 export function PricePanel(props: PanelProps) {
   const { t } = useWords();
-  const now = useNow(MINUTE_MS);
-  const { form, fields, edit, typing } = props.editor;
+  const { form, fields, now, edit, typing } = props.editor;
   const { priceMinor, oldPriceMinor, discountEndsAt } = fields;
-  const discount = priceMinor ? priceNow({ priceMinor, oldPriceMinor }).discount : null;
+  const offer = buyersOffer(props.editor)?.offer;
+  const discount = offer && priceNow(offer, now).discount;
+  const isReduced = priceMinor !== null && (oldPriceMinor ?? 0) > priceMinor;
   const oldPriceHint = discount ? t('selling.oldPriceShown', { badge: discountBadge(discount.percent) }) : t('selling.oldPriceLow');
 
   return (
@@ -44,11 +47,11 @@ export function PricePanel(props: PanelProps) {
           onChange={negotiable => edit({ negotiable })}
         />
       </Column>
+      <PriceNotices editor={props.editor} />
       <PriceInput {...props} name="oldPrice" optional hint={oldPriceMinor && priceMinor ? oldPriceHint : undefined} />
-      {discount && (
+      {isReduced && (
         <SelectField<string | number | null>
           label={t('selling.field.discountEndsAt')}
-          hint={discountEndsAt && Date.parse(discountEndsAt) <= now ? t('selling.discountEnded') : undefined}
           options={[
             ...(discountEndsAt ? [{ value: discountEndsAt, label: dateTimeText(discountEndsAt) }] : []),
             { value: null, label: t('selling.discountEnd.never') },

@@ -36,7 +36,7 @@ interface Props {
 export function PhotosPanel({ album, error, isStalled }: Props) {
   const styles = useStyles();
   const { t } = useWords();
-  const { photos, preparing, denied, message } = album;
+  const { photos, preparing, denied, messages } = album;
   const [openIndex, setOpenIndex] = useState<number>();
   const isEmpty = photos.length + preparing === 0;
   const refusal = photos.find(photo => photo.refusal)?.refusal;
@@ -88,7 +88,9 @@ export function PhotosPanel({ album, error, isStalled }: Props) {
           ))}
         </Row>
       </FieldFrame>
-      {message && <Callout tone="danger" text={message} />}
+      {messages.map(message => (
+        <Callout key={message} tone="danger" text={message} />
+      ))}
       {refusal && <Callout tone="danger" text={t(`errors.refusal.${refusal}`)} />}
       {denied && (
         <Callout tone="warning" text={t(`selling.photos.denied.${denied}`)}>
