@@ -10,10 +10,18 @@ export type PayStatus = (typeof PAY_STATUSES)[number];
 export const ORDER_SIDES = ['buyer', 'seller'] as const;
 export type OrderSide = (typeof ORDER_SIDES)[number];
 
+type Moves = Record<OrderSide, Partial<Record<OrderStatus, OrderStatus[]>>>;
+
 /** For each side, the statuses that it may set and where from. The app's buttons and the server's guard both read this. */
-const MOVES: Record<OrderSide, Partial<Record<OrderStatus, OrderStatus[]>>> = {
+const MOVES: Moves = {
   seller: { confirmed: ['placed'], shipped: ['confirmed'], delivered: ['shipped'], cancelled: ['placed', 'confirmed'] },
   buyer: { received: ['delivered'], cancelled: ['placed'] },
+};
+
+/** A suspended shop takes no step forward, and the steps that it took are only its word: the buyer says how the order ends. */
+const MOVES_WHILE_SUSPENDED: Moves = {
+  seller: { cancelled: MOVES.seller.cancelled },
+  buyer: { received: ['shipped', 'delivered'], cancelled: ['placed', 'confirmed', 'shipped', 'delivered'] },
 };
 
 interface Progress {
@@ -28,8 +36,11 @@ export const awaitsPayment = ({ status, payMethod, payStatus }: Progress): boole
 export const mayEverSet = (side: OrderSide, status: OrderStatus): boolean => status in MOVES[side];
 
 /** An unpaid mobile money order can only be cancelled. */
-export const nextStatuses = (order: Progress, side: OrderSide): OrderStatus[] =>
-  ORDER_STATUSES.filter(next => MOVES[side][next]?.includes(order.status) && (next === 'cancelled' || !awaitsPayment(order)));
+export const nextStatuses = (order: Progress & { shopSuspended?: boolean }, side: OrderSide): OrderStatus[] => {
+  const moves = (order.shopSuspended ? MOVES_WHILE_SUSPENDED : MOVES)[side];
+  return ORDER_STATUSES.filter(next => moves[next]?.includes(order.status) && (next === 'cancelled' || !awaitsPayment(order)));
+};
 
 /** Short enough to read out on a call. */
-export const orderNumber = (orderId: string): string => orderId.slice(0, 6);
+export const ORDER_NUMBER_LENGTH = 6;
+export const orderNumber = (orderId: string): string => orderId.slice(0, ORDER_NUMBER_LENGTH);

@@ -12,6 +12,8 @@ export const user = z.object({
   avatarUrl: z.string().nullable(),
   role: z.enum(['user', 'moderator']),
   shopId: z.string().nullable(),
+  /** A suspended account can read, but create nothing. */
+  suspended: z.boolean(),
   blockedIds: z.array(z.string()),
   createdAt: z.string(),
 });

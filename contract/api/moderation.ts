@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { LISTING_STATES } from '../listingStates';
 import { DEALINGS } from '../reporting';
+import { user } from './accounts';
 import type { Endpoints } from './endpoint';
 import { byId, byListingId, currency, id, line, note, pageOf, pageQuery, problem, version } from './fields';
 import { listingContent } from './listingFields';
@@ -14,6 +15,8 @@ import { shop } from './shops';
 const flag = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('removed_photo'), photoKey: z.string(), removedKey: z.string(), listingId: z.string(), caseId: z.string() }),
   z.object({ kind: z.literal('suspended_number'), shopId: z.string(), shopName: z.string() }),
+  /** The owner's number had this shop, which was reported or sanctioned, before its account was deleted. */
+  z.object({ kind: z.literal('former_shop'), shopId: z.string(), shopName: z.string() }),
   z.object({ kind: z.literal('open_case'), caseId: z.string() }),
 ]);
 export type Flag = z.output<typeof flag>;
@@ -59,6 +62,23 @@ const shopRecord = shop.extend({
   suspensions: z.int(),
 });
 export type ShopRecord = z.output<typeof shopRecord>;
+
+const account = user.pick({ id: true, name: true, city: true, avatarUrl: true, role: true, shopId: true, createdAt: true }).extend({
+  /** The last four digits of the sign-in number. */
+  phoneEnding: z.string(),
+  suspended: z.boolean(),
+  /** The person's answer to their suspension awaits a decision. */
+  answered: z.boolean(),
+});
+export type Account = z.output<typeof account>;
+
+const accountRecord = account.extend({
+  openOrders: z.int(),
+  completedOrders: z.int(),
+  cancelledOrders: z.int(),
+  decisions: z.array(loggedDecision),
+});
+export type AccountRecord = z.output<typeof accountRecord>;
 
 const caseSummary = namedTarget.extend({
   id: z.string(),
@@ -127,7 +147,11 @@ const caseDecision = notes
 const access = 'moderator';
 
 export const moderationEndpoints = {
-  'GET /moderation/waiting': { summary: 'How much awaits a decision', access, reply: z.object({ listings: z.int(), cases: z.int() }) },
+  'GET /moderation/waiting': {
+    summary: 'How much awaits a decision',
+    access,
+    reply: z.object({ listings: z.int(), cases: z.int(), accounts: z.int() }),
+  },
   'GET /moderation/listings': {
     summary: 'Pending listings, oldest first, with a shop’s large batch spread out',
     access,
@@ -187,5 +211,20 @@ export const moderationEndpoints = {
     params: byId,
     body: notes.extend({ verified: z.boolean(), name: line(LIMITS.nameMax).optional() }),
     reply: shopRecord,
+  },
+
+  'GET /moderation/accounts': {
+    summary: 'Accounts by phone number or order number; without `q`, those whose answer to a suspension is waiting',
+    access,
+    query: pageQuery.extend({ q: line(LIMITS.queryMax).optional() }),
+    reply: pageOf(account),
+  },
+  'GET /moderation/accounts/:id': { summary: 'An account and its record as a buyer', access, params: byId, reply: accountRecord },
+  'POST /moderation/accounts/:id/suspension': {
+    summary: 'Suspend an account, with its shop, and cancel its open orders; or uphold that after its answer',
+    access,
+    params: byId,
+    body: notes.extend({ reason: reportReason.optional() }),
+    reply: accountRecord,
   },
 } satisfies Endpoints;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LISTING_STATES } from '../listingStates';
-import { CASE_OUTCOMES, DECISION_ACTIONS, REPORT_REASONS } from '../reporting';
+import { CASE_OUTCOMES, DECISION_ACTIONS, REPORT_REASONS, WARNINGS } from '../reporting';
 import { ORDER_STATUSES, PAY_STATUSES } from '../orderStates';
 import { REQUEST_KINDS, REQUEST_STATUSES } from '../serviceRules';
 import type { Endpoints } from './endpoint';
@@ -36,6 +36,16 @@ export const noticeEvent = z.discriminatedUnion('type', [
     reason: z.enum(REPORT_REASONS).optional(),
     note: z.string().nullable(),
   }),
+  z.object({
+    type: z.literal('shop.warning'),
+    shopName: z.string(),
+    warning: z.enum(WARNINGS),
+    /** The decision was reversed. */
+    lifted: z.boolean(),
+    /** One of the two is there. */
+    orderId: z.string().optional(),
+    requestId: z.string().optional(),
+  }),
   z.object({ type: z.literal('report.decided'), reportId: z.string(), title: z.string(), outcome: z.enum(CASE_OUTCOMES) }),
   orderNews.extend({ type: z.literal('order.status') }),
   orderNews.extend({ type: z.literal('order.payment') }),
@@ -45,6 +55,8 @@ export const noticeEvent = z.discriminatedUnion('type', [
     title: z.string(),
     kind: z.enum(REQUEST_KINDS),
     status: z.enum(REQUEST_STATUSES),
+    /** Closed because the other side's account was deleted or suspended. */
+    accountGone: z.literal(true).optional(),
   }),
 ]);
 export type NoticeEvent = z.output<typeof noticeEvent>;

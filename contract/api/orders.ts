@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { ORDER_SIDES, ORDER_STATUSES, PAY_STATUSES } from '../orderStates';
 import { OPERATORS, PAY_METHODS } from '../payMethods';
+import { WARNINGS } from '../reporting';
 import type { Endpoints } from './endpoint';
 import { byId, byListingId, city, currency, id, line, listingId, note, pageOf, pageQuery, paragraphs, version } from './fields';
 import { photo } from './media';
@@ -66,6 +67,9 @@ export const order = z.object({
   shopName: z.string(),
   /** Null if the shop publishes no number. */
   shopPhone: z.string().nullable(),
+  /** The seller can then only cancel, and the buyer can cancel at any step. */
+  shopSuspended: z.boolean(),
+  warning: z.enum(WARNINGS).nullable(),
   lines: z.array(orderLine),
   deliveryFeeMinor: z.int(),
   totalMinor: z.int(),

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { CASE_OUTCOMES, DECISION_ACTIONS, DECISION_TARGET_TYPES, REPORT_REASONS, TARGET_TYPES } from '../reporting';
+import { CASE_OUTCOMES, DECISION_ACTIONS, DECISION_TARGET_TYPES, REPORT_REASONS, TARGET_TYPES, WARNINGS } from '../reporting';
 import type { Endpoints } from './endpoint';
-import { byId, id, note, pageOf, pageQuery, paragraphs, version } from './fields';
+import { byId, id, listingId, note, pageOf, pageQuery, paragraphs, version } from './fields';
 
 export const reportReason = z.enum(REPORT_REASONS);
 export const caseOutcome = z.enum(CASE_OUTCOMES);
@@ -74,18 +74,26 @@ export const reportEndpoints = {
     reply: z.object({ items: z.array(report.pick({ id: true, targetId: true, shopId: true, reason: true, note: true })) }),
   },
 
+  'GET /shops/:id/warning': {
+    summary: 'Whether a shop is suspended, or `listingId` was removed as a scam',
+    access: 'public',
+    params: byId,
+    query: z.object({ listingId: listingId.optional() }),
+    reply: z.object({ warning: z.enum(WARNINGS).nullable() }),
+  },
+
   'GET /me/blocks': { summary: 'Blocked shops, latest first', access: 'user', query: pageQuery, reply: pageOf(blockedShop) },
   'PUT /me/blocks/:shopId': { summary: 'Block a shop, and stop following it', access: 'user', params: byShopId },
   'DELETE /me/blocks/:shopId': { summary: 'Unblock a shop', access: 'user', params: byShopId },
 
   'GET /me/decisions': {
-    summary: 'What moderators decided about the seller’s shop after reports, newest first',
+    summary: 'What moderators decided about the person’s shop or account, newest first',
     access: 'user',
     query: pageQuery,
     reply: pageOf(sellerDecision),
   },
   'POST /me/decisions/:id/answer': {
-    summary: 'Answer a decision, once; its case reopens',
+    summary: 'Answer a decision, once; a moderator looks at it again',
     access: 'user',
     params: byId,
     body: z.object({ answer: paragraphs(LIMITS.noteMax, 1) }),

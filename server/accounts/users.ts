@@ -7,11 +7,13 @@ import { blocks, shops } from '../db/tables/shops';
 import { signal, type Context } from '../http/context';
 import { avatarUrlOf, ownPhotos } from '../media/photos';
 import { markStale } from '../notices/notify';
+import { inheritSuspension } from './suspension';
 
 /** Creates the user if the number is new. */
 export async function userWithPhone(ctx: Context, phone: string, set: Partial<UserRow> = {}): Promise<UserRow> {
   const values = { ...set, phone };
-  return theRow(await ctx.db.insert(users).values(values).onConflictDoUpdate({ target: users.phone, set: values }).returning());
+  const user = theRow(await ctx.db.insert(users).values(values).onConflictDoUpdate({ target: users.phone, set: values }).returning());
+  return inheritSuspension(ctx, user);
 }
 
 export async function presentUser({ db }: Context, userId: string): Promise<User> {
@@ -27,6 +29,7 @@ export async function presentUser({ db }: Context, userId: string): Promise<User
     city,
     role,
     shopId,
+    suspended: user.suspensionId !== null,
     avatarUrl: avatarUrlOf(user.avatarKey),
     blockedIds: blocked.map(row => row.shopId),
     createdAt: user.createdAt.toISOString(),

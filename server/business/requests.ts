@@ -4,7 +4,7 @@ import type { ServiceRequest } from '@marketplace/contract/api/services';
 import { LIMITS } from '@marketplace/contract/limits';
 import type { OrderSide } from '@marketplace/contract/orderStates';
 import { mayClose, type RequestStatus, type ServicePackage } from '@marketplace/contract/serviceRules';
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import { theRow } from '../db/database';
 import { users } from '../db/tables/accounts';
 import { invoices, serviceRequests, services, type ServiceRow } from '../db/tables/business';
@@ -76,16 +76,28 @@ export async function requestsOf(
 }
 
 /** The side that did not take the step gets a notice of it. */
-async function announceStep(ctx: Context, { request, sellerId }: RequestView, status: RequestStatus, by: OrderSide): Promise<void> {
+async function announceStep(
+  ctx: Context,
+  { request, sellerId }: RequestView,
+  status: RequestStatus,
+  by: OrderSide,
+  accountGone?: true
+): Promise<void> {
   const { id: requestId, title, kind, buyerId } = request;
-  await notify(ctx, by === 'buyer' ? sellerId : buyerId, { type: 'request.status', requestId, title, kind, status });
+  await notify(ctx, by === 'buyer' ? sellerId : buyerId, { type: 'request.status', requestId, title, kind, status, accountGone });
   for (const userId of [sellerId, buyerId]) await markStale(ctx, userId, '/service-requests', '/invoices', '/me/business');
 }
 
 /** Call it with the shop's books locked. */
-export async function moveRequest(ctx: Context, view: RequestView, status: RequestStatus, by: OrderSide): Promise<void> {
+export async function moveRequest(
+  ctx: Context,
+  view: RequestView,
+  status: RequestStatus,
+  by: OrderSide,
+  accountGone?: true
+): Promise<void> {
   await ctx.db.update(serviceRequests).set({ status }).where(eq(serviceRequests.id, view.request.id));
-  await announceStep(ctx, view, status, by);
+  await announceStep(ctx, view, status, by, accountGone);
 }
 
 /** A booking needs one when the service has any. */
@@ -131,3 +143,13 @@ export const closeRequest = (outside: Context, userId: string, id: string): Prom
     await moveRequest(ctx, view, 'closed', sideIn(view, userId));
     return presentRequest({ ...view, request: { ...view.request, status: 'closed' } }, userId);
   });
+
+/** Closes the unfinished requests that meet `which`, of someone whose account is ending. Nothing stays due on their invoices. */
+export async function closeRequests(ctx: Context, userId: string, which: SQL | undefined): Promise<void> {
+  const read = () =>
+    selectRequests(ctx)
+      .where(and(which, inArray(serviceRequests.status, ['open', 'invoiced'])))
+      .orderBy(serviceRequests.shopId);
+  for (const shopId of new Set((await read()).map(({ request }) => request.shopId))) await lockBooks(ctx, shopId);
+  for (const view of await read()) await moveRequest(ctx, view, 'closed', sideIn(view, userId), true);
+}

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import * as tar from 'tar';
 import { SetupError } from '../db/setupError';
-import { WRITE_TEST_FILE } from '../gateways/fileStore';
+import { FORMER_SECRET_FILE, WRITE_TEST_FILE } from '../gateways/fileStore';
 import { OWNER_FILE } from '../media/storeOwner';
 import { dumperFor } from './databaseDumps';
 import { say, showProgress } from './progress';
@@ -14,7 +14,7 @@ const PHOTOS = 'media';
 const MEGABYTE = 1024 * 1024;
 
 // A folder that is a disk of its own always holds lost+found. A restored database is a new one, and claims its folder at its first start.
-const NOT_PHOTOS = ['lost+found', WRITE_TEST_FILE, OWNER_FILE];
+const NOT_PHOTOS = ['lost+found', WRITE_TEST_FILE, OWNER_FILE, FORMER_SECRET_FILE];
 const entriesOf = async (folder: string) => (await readdir(folder)).filter(name => !NOT_PHOTOS.includes(name));
 
 async function inScratchFolder(prefix: string, work: (folder: string) => Promise<void>): Promise<void> {

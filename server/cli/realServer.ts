@@ -3,6 +3,7 @@ import { claimDatabase } from '../db/purpose';
 import { initialSetting } from '../db/storedSettings';
 import { folderStore } from '../gateways/folderStore';
 import { kannelSms } from '../gateways/kannel';
+import { openLastingKeys } from '../http/lastingKeys';
 import { claimPhotoStore } from '../media/storeOwner';
 import { buildServer, type Marketplace } from '../server';
 import type { ServeSettings } from './serveSettings';
@@ -20,6 +21,7 @@ export async function buildRealServer(settings: ServeSettings): Promise<Marketpl
     logLevel: settings.LOG_LEVEL,
     trustedProxies: settings.TRUSTED_PROXIES,
     photoStore,
+    lastingKeys: await openLastingKeys(database.db, photoStore, settings.SECRET),
     sms: kannelSms(
       { url: settings.KANNEL_URL, username: settings.KANNEL_USER, password: settings.KANNEL_PASSWORD },
       { callingCodes: settings.SMS_CALLING_CODES, textsPerDay: settings.SMS_PER_DAY }

@@ -1,5 +1,6 @@
 import { nextStatuses } from '@marketplace/contract/orderStates';
 import { and, eq, inArray, notInArray, or, sql } from 'drizzle-orm';
+import { closeRequests } from '../business/requests';
 import { phoneCodes, sessions, users, type UserRow } from '../db/tables/accounts';
 import { serviceRequests } from '../db/tables/business';
 import { favourites } from '../db/tables/listings';
@@ -15,7 +16,7 @@ import { transactionGivingWay } from './givingWay';
 import { closeShop, emptyShop } from './shopClosing';
 import { deletePhotosOf } from './unusedPhotos';
 
-/** Ends what the person could have ended by hand, so that nobody waits for them. An order already on its way is left to arrive. */
+/** Ends the person's bookings and the orders that they could have cancelled, so that nobody waits for them. An order already on its way is left to arrive. */
 async function endDealings(ctx: Context, userId: string, shopId = ''): Promise<void> {
   const underWay = await ctx.db
     .select()
@@ -26,10 +27,7 @@ async function endDealings(ctx: Context, userId: string, shopId = ''): Promise<v
     const mayCancel = nextStatuses(order, order.buyerId === userId ? 'buyer' : 'seller').includes('cancelled');
     if (mayCancel) await moveOrder(ctx, userId, order.id, { status: 'cancelled' });
   }
-  await ctx.db
-    .update(serviceRequests)
-    .set({ status: 'closed' })
-    .where(and(or(eq(serviceRequests.buyerId, userId), eq(serviceRequests.shopId, shopId)), eq(serviceRequests.status, 'open')));
+  await closeRequests(ctx, userId, or(eq(serviceRequests.buyerId, userId), eq(serviceRequests.shopId, shopId)));
 }
 
 async function forgetPerson(ctx: Context, { id, phone }: UserRow): Promise<void> {

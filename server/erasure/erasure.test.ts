@@ -8,6 +8,7 @@ import { decide, openCase, report, reportAndDecide } from '../testing/reportScen
 import { advanceOrder, placeOrder, receiveOrder } from '../testing/shopping';
 import { everyRow } from '../testing/storedData';
 import { serverForTests } from '../testing/testServer';
+import { askQuote, invoiceBody, offerService, paymentBody } from '../testing/trading';
 import { forgetClosedShops } from './shopClosing';
 import { clearUnusedPhotos } from './unusedPhotos';
 
@@ -90,7 +91,12 @@ describe('deleting an account', () => {
     });
     expect((await buyer.get(`/orders/${confirmed.id}`)).status).toBe('cancelled');
     expect((await buyer.get('/me/notices')).items[0].event).toMatchObject({ orderId: confirmed.id, status: 'cancelled' });
-    expect(await (await partner()).get(`/invoices/${invoice.id}`)).toEqual(invoiceBefore);
+    expect(await (await partner()).get(`/invoices/${invoice.id}`)).toEqual({
+      ...invoiceBefore,
+      cancelled: true,
+      dueMinor: 0,
+      unreceiptedMinor: 0,
+    });
     expect(await isServed(seller.photo)).toBe(true);
     await report(buyer, seller.shop);
   });
@@ -185,3 +191,23 @@ describe('clearing unused photos', () => {
     await expect(market.draft(neverUsed)).rejects.toThrow('photo_not_yours');
   });
 });
+
+test.each(['seller', 'buyer'])(
+  'when the %s goes, the other side is told that each booking is closed, and nothing stays due',
+  async side => {
+    const [seller, buyer] = await Promise.all([market.seller(), market.buyer()]);
+    const service = await offerService(seller);
+    const requests = [await askQuote(buyer, service), await askQuote(buyer, service), await askQuote(buyer, service)];
+    const [unpaid, partPaid] = await Promise.all(
+      requests.slice(1).map(({ id }) => seller.post('/invoices', invoiceBody(5000, { requestId: id })))
+    );
+    await seller.post('/payments', paymentBody(partPaid, 2000));
+    const [leaving, staying] = side === 'seller' ? [seller, buyer] : [buyer, seller];
+    await leaving.delete('/me');
+
+    const closings = (await staying.get('/me/notices')).items.filter(({ event }) => event.status === 'closed' && event.accountGone);
+    expect(closings.map(({ event }) => event.requestId).sort()).toEqual(requests.map(({ id }) => id).sort());
+    expect(await staying.get(`/invoices/${unpaid.id}`)).toMatchObject({ cancelled: true, dueMinor: 0 });
+    expect(await staying.get(`/invoices/${partPaid.id}`)).toMatchObject({ cancelled: true, dueMinor: 0, paidMinor: 2000 });
+  }
+);

@@ -1,13 +1,13 @@
 import { and, eq, inArray, isNotNull, isNull, notExists, sql } from 'drizzle-orm';
+import { numberHash } from '../accounts/numberHashes';
 import { expenses, invoices, payments, promotions, services } from '../db/tables/business';
 import { listings, revisions } from '../db/tables/listings';
 import { orderLines } from '../db/tables/orders';
 import { cases } from '../db/tables/reports';
-import { follows, shops, type ShopRow } from '../db/tables/shops';
+import { blocks, follows, shops, type ShopRow } from '../db/tables/shops';
 import { signal, type Context } from '../http/context';
 import { markStale, MODERATORS } from '../notices/notify';
 import { rememberDetails } from '../shops/formerDetails';
-import { numberHash } from '../shops/suspendedNumbers';
 import { CLOSED_LONG_AGO, deletePhotosOf } from './unusedPhotos';
 
 const NO_NUMBERS = { callPhone: null, whatsappPhone: null };
@@ -62,6 +62,7 @@ export async function forgetClosedShops(ctx: Context): Promise<void> {
     .where(and(eq(cases.shopId, shops.id), isNotNull(cases.openedAt)));
   const ordered = db.select(one).from(orderLines).where(eq(orderLines.listingId, listings.id));
   const reported = db.select(one).from(cases).where(eq(cases.targetId, listings.id));
+  const blocked = db.select(one).from(blocks).where(eq(blocks.shopId, shops.id));
   const due = await db
     .select()
     .from(shops)
@@ -69,7 +70,10 @@ export async function forgetClosedShops(ctx: Context): Promise<void> {
   for (const { id, ownerId } of due) {
     await db.delete(listings).where(and(eq(listings.shopId, id), notExists(ordered), notExists(reported)));
     await deletePhotosOf(ctx, ownerId);
-    // Last, so that a run cut short finds the shop again.
-    await db.update(shops).set({ ownerNumberHash: null }).where(eq(shops.id, id));
+    // Last, so that a run cut short finds the shop again. A block follows the number for as long as it stands.
+    await db
+      .update(shops)
+      .set({ ownerNumberHash: null })
+      .where(and(eq(shops.id, id), notExists(blocked)));
   }
 }

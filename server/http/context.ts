@@ -6,6 +6,7 @@ import type { FileStore } from '../gateways/fileStore';
 import type { MobileMoneyGateway } from '../gateways/mobileMoney';
 import type { SmsGateway } from '../gateways/sms';
 import { holdAccount } from './accountHold';
+import type { LastingKeys } from './lastingKeys';
 
 export interface Settings {
   demo: boolean;
@@ -23,6 +24,7 @@ export interface Settings {
 export interface Context {
   db: Db;
   settings: Settings;
+  lastingKeys: LastingKeys;
   signals: Signals;
   photoStore: FileStore;
   sms: SmsGateway;
@@ -55,5 +57,13 @@ export async function signal<T extends Topic>(ctx: Context, topic: T, detail: Si
   else tell();
 }
 
-export const keyedHash = ({ settings }: Context, ...parts: string[]): string =>
-  createHmac('sha256', settings.secret).update(parts.join('\0')).digest('base64url');
+const hmac = (key: string, parts: string[]): string => createHmac('sha256', key).update(parts.join('\0')).digest('base64url');
+
+/** For what signs people in, and for counts that last a day at most: a change of SECRET forgets them. */
+export const keyedHash = ({ settings }: Context, ...parts: string[]): string => hmac(settings.secret, parts);
+
+/** For whatever is kept longer. Store the first, and look for both. */
+export const lastingHashes = ({ lastingKeys: { current, former } }: Context, ...parts: string[]): [string, string] => [
+  hmac(current, parts),
+  hmac(former, parts),
+];

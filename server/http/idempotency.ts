@@ -6,21 +6,25 @@ import { Refusal } from './refusal';
 export interface Attempt {
   userId: string;
   key: string;
-  requestHash: string;
+  requestHashes: [string, string];
 }
 
 const rowOf = ({ userId, key }: Attempt) => and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key));
 
 export async function earlierReply(ctx: Context, attempt: Attempt): Promise<unknown> {
   const [earlier] = await ctx.db.select().from(idempotencyKeys).where(rowOf(attempt));
-  if (earlier && earlier.requestHash !== attempt.requestHash) throw new Refusal('key_reused');
+  if (earlier && !attempt.requestHashes.includes(earlier.requestHash)) throw new Refusal('key_reused');
   return earlier?.reply;
 }
 
 /** The key commits with the work, so a refused attempt can be tried again, and a simultaneous one waits for the first. */
 export const onlyOnce = (ctx: Context, attempt: Attempt, work: (ctx: Context) => Promise<unknown>): Promise<unknown> =>
   transaction(ctx, async tx => {
-    const claimed = await tx.db.insert(idempotencyKeys).values(attempt).onConflictDoNothing().returning({ key: idempotencyKeys.key });
+    const claimed = await tx.db
+      .insert(idempotencyKeys)
+      .values({ ...attempt, requestHash: attempt.requestHashes[0] })
+      .onConflictDoNothing()
+      .returning({ key: idempotencyKeys.key });
     if (claimed.length === 0) return earlierReply(tx, attempt);
     const reply = await work(tx);
     await tx.db.update(idempotencyKeys).set({ reply }).where(rowOf(attempt));

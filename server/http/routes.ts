@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods } from 
 import { z } from 'zod';
 import type { UserRow } from '../db/tables/accounts';
 import { readAccessToken, signedInUser } from './accessTokens';
-import { keyedHash, transaction, type Context } from './context';
+import { lastingHashes, transaction, type Context } from './context';
 import { countWrite } from './dailyLimits';
 import { earlierReply, onlyOnce, type Attempt } from './idempotency';
 import { Refusal } from './refusal';
@@ -108,11 +108,12 @@ export function routeMaker(app: FastifyInstance, ctx: Context): Route {
 
         const key = (endpoint.creates || endpoint.takesKey) && request.headers['idempotency-key'];
         const attempt = key
-          ? { userId: viewerId ?? '', key: String(key), requestHash: keyedHash(ctx, call, JSON.stringify([params, body])) }
+          ? { userId: viewerId ?? '', key: String(key), requestHashes: lastingHashes(ctx, call, JSON.stringify([params, body])) }
           : undefined;
         const incoming = { viewerId, user, params, query, body, attempt, request, reply } as Incoming<typeof call>;
         const earlier = attempt && endpoint.creates && (await earlierReply(ctx, attempt));
         if (earlier) return earlier;
+        if (endpoint.creates && user?.suspensionId) throw new Refusal('account_suspended');
         await countWrite(ctx, call, user);
 
         const writing = viewerId && method !== 'GET' ? { ...ctx, writerId: viewerId } : undefined;

@@ -9,7 +9,7 @@ import { avatarUrlOf } from '../media/photos';
 import { markStale } from '../notices/notify';
 import { isShopOwner } from '../shops/queries';
 import { refuseOwnShop } from './caseRows';
-import { subjectOf } from './evidence';
+import { subjectOf, type Subject } from './evidence';
 import { LISTING_PATHS } from './reports';
 
 async function tellOwnDevices(ctx: Context, userId: string, ...paths: string[]): Promise<void> {
@@ -17,20 +17,28 @@ async function tellOwnDevices(ctx: Context, userId: string, ...paths: string[]):
   await markStale(ctx, userId, '/me', '/cart', ...paths);
 }
 
+async function blockOne(ctx: Context, userId: string, shopId: string): Promise<void> {
+  await ctx.db.insert(blocks).values({ userId, shopId }).onConflictDoNothing();
+  const ended = await ctx.db
+    .delete(follows)
+    .where(and(eq(follows.userId, userId), eq(follows.shopId, shopId)))
+    .returning();
+  if (ended.length === 0) return;
+  await ctx.db
+    .update(shops)
+    .set({ followerCount: sql`${shops.followerCount} - 1` })
+    .where(eq(shops.id, shopId));
+  await signal(ctx, 'catalogue', null);
+}
+
+/** Blocking a closed shop also blocks the one that its owner has opened since. */
 export const blockShop = (ctx: Context, userId: string, shopId: string): Promise<void> =>
   transaction(ctx, async tx => {
-    refuseOwnShop((await subjectOf(tx, { targetType: 'shop', targetId: shopId })).shop, userId);
-    await tx.db.insert(blocks).values({ userId, shopId }).onConflictDoNothing();
-    const ended = await tx.db
-      .delete(follows)
-      .where(and(eq(follows.userId, userId), eq(follows.shopId, shopId)))
-      .returning();
-    if (ended.length) {
-      await tx.db
-        .update(shops)
-        .set({ followerCount: sql`${shops.followerCount} - 1` })
-        .where(eq(shops.id, shopId));
-      await signal(tx, 'catalogue', null);
+    for (let id: string | null = shopId; id;) {
+      const { shop }: Subject = await subjectOf(tx, { targetType: 'shop', targetId: id });
+      refuseOwnShop(shop, userId);
+      await blockOne(tx, userId, id);
+      id = shop.successorId;
     }
     // The apps drop the shop from their long lists themselves, once `/me` names it.
     await tellOwnDevices(tx, userId, '/listings', '/shops');

@@ -9,6 +9,7 @@ import { cases, decisions, reports, type CaseRow, type ReportRow } from '../db/t
 import type { Context } from '../http/context';
 import { cursorTime, pageByTime, pageFrom, readCursor } from '../http/paging';
 import { found } from '../http/refusal';
+import { countAnsweredAccounts } from './accountRecords';
 import { isOthersShop } from './caseRows';
 import { evidenceOf, namedTargetOf, subjectOf } from './evidence';
 import { readLog } from './log';
@@ -35,6 +36,7 @@ const presentCase = (row: CaseRow): CaseSummary => ({
 export const waitingCounts = async (ctx: Context, moderatorId: string): Promise<Reply<'GET /moderation/waiting'>> => ({
   listings: await countPending(ctx),
   cases: await ctx.db.$count(cases, and(isNotNull(cases.openedAt), isOthersCase(moderatorId))),
+  accounts: await countAnsweredAccounts(ctx),
 });
 
 export async function openCases({ db }: Context, moderatorId: string, { cursor, limit }: PageQuery): Promise<Page<CaseSummary>> {

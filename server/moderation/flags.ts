@@ -1,14 +1,15 @@
 import type { Flag } from '@marketplace/contract/api/moderation';
-import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { REVERSIBLE_ACTIONS } from '@marketplace/contract/reporting';
+import { and, eq, exists, inArray, isNotNull, or, sql } from 'drizzle-orm';
+import { numberHashes } from '../accounts/numberHashes';
 import type { ListingView } from '../catalogue/listingViews';
 import { theRow } from '../db/database';
 import { users } from '../db/tables/accounts';
 import { media } from '../db/tables/media';
-import { cases, removedPhotos, suspendedNumbers } from '../db/tables/reports';
+import { cases, decisions, removedPhotos, suspendedNumbers } from '../db/tables/reports';
 import { shops } from '../db/tables/shops';
 import type { Context } from '../http/context';
 import { findLookalike } from '../media/fingerprints';
-import { numberHash } from '../shops/suspendedNumbers';
 
 type Flagger = (view: ListingView) => Flag[];
 
@@ -42,7 +43,7 @@ async function suspendedNumberFlagger(ctx: Context, views: ListingView[]): Promi
   const owners = await ctx.db.select({ id: users.id, phone: users.phone }).from(users).where(inArray(users.id, ownerIds));
   const hashesOf = ({ shop }: ListingView) =>
     [shop.callPhone, shop.whatsappPhone, owners.find(({ id }) => id === shop.ownerId)?.phone].flatMap(phone =>
-      phone ? numberHash(ctx, phone) : []
+      phone ? numberHashes(ctx, phone) : []
     );
   const matches = await ctx.db
     .select({ hash: suspendedNumbers.hash, shopId: shops.id, shopName: shops.name })
@@ -65,8 +66,36 @@ async function openCaseFlagger({ db }: Context, views: ListingView[]): Promise<F
   return view => open.filter(({ targetId }) => targetsOf(view).includes(targetId)).map(({ id }) => ({ kind: 'open_case', caseId: id }));
 }
 
+/** Deleting the account and opening another shop leaves neither open reports nor removals behind. */
+async function formerShopFlagger({ db }: Context, views: ListingView[]): Promise<Flagger> {
+  const isSanctioned = and(eq(decisions.shopId, shops.id), inArray(decisions.action, REVERSIBLE_ACTIONS), eq(decisions.reversed, false));
+  const rows = await db
+    .selectDistinctOn([shops.id], { shopId: shops.id, shopName: shops.name, successorId: shops.successorId, caseId: cases.id })
+    .from(shops)
+    .leftJoin(cases, and(eq(cases.shopId, shops.id), isNotNull(cases.openedAt)))
+    .where(
+      and(
+        inArray(
+          shops.successorId,
+          views.map(({ shop }) => shop.id)
+        ),
+        or(isNotNull(cases.id), exists(db.select({ id: decisions.id }).from(decisions).where(isSanctioned)))
+      )
+    )
+    .orderBy(shops.id, cases.rank);
+  return view =>
+    rows
+      .filter(({ successorId }) => successorId === view.shop.id)
+      .flatMap<Flag>(({ shopId, shopName, caseId }) => [
+        { kind: 'former_shop', shopId, shopName },
+        ...(caseId ? [{ kind: 'open_case' as const, caseId }] : []),
+      ]);
+}
+
 /** Worked out as the queue is read, so a listing submitted before its twin was removed is flagged too. */
 export async function flaggerFor(ctx: Context, views: ListingView[]): Promise<Flagger> {
-  const flaggers = await Promise.all([removedPhotoFlagger, suspendedNumberFlagger, openCaseFlagger].map(make => make(ctx, views)));
+  const flaggers = await Promise.all(
+    [removedPhotoFlagger, suspendedNumberFlagger, formerShopFlagger, openCaseFlagger].map(make => make(ctx, views))
+  );
   return view => flaggers.flatMap(flagger => flagger(view));
 }

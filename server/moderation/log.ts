@@ -1,9 +1,9 @@
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { LoggedDecision, Notes } from '@marketplace/contract/api/moderation';
 import type { DecisionAction } from '@marketplace/contract/reporting';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
 import { theRow } from '../db/database';
-import { users } from '../db/tables/accounts';
+import { users, type UserRow } from '../db/tables/accounts';
 import { decisions, type DecisionRow } from '../db/tables/reports';
 import type { Context } from '../http/context';
 import { pageByTime } from '../http/paging';
@@ -18,7 +18,9 @@ export function notesOf({ message, privateNote, note }: Notes, choice: DecisionA
     : { message: message || note || null, privateNote: privateNote || null };
 }
 
-export async function logDecision(ctx: Context, entry: typeof decisions.$inferInsert): Promise<DecisionRow> {
+export type LogEntry = typeof decisions.$inferInsert;
+
+export async function logDecision(ctx: Context, entry: LogEntry): Promise<DecisionRow> {
   await markStale(ctx, MODERATORS, '/moderation');
   return theRow(
     await ctx.db
@@ -27,6 +29,10 @@ export async function logDecision(ctx: Context, entry: typeof decisions.$inferIn
       .returning()
   );
 }
+
+/** With the suspension of an earlier account that had its number. */
+export const isAboutAccount = ({ id, suspensionId }: UserRow) =>
+  or(and(eq(decisions.targetType, 'account'), eq(decisions.targetId, id)), suspensionId ? eq(decisions.id, suspensionId) : undefined);
 
 /** What both the seller and the moderators may know of a decision. */
 export const decisionFacts = (row: DecisionRow) => ({
@@ -64,4 +70,8 @@ export const decisionLog = (
   moderatorId: string,
   { shopId, ...query }: PageQuery & { shopId?: string }
 ): Promise<Page<LoggedDecision>> =>
-  readLog(ctx, and(isOthersShop(decisions.shopId, moderatorId), shopId ? eq(decisions.shopId, shopId) : undefined), query);
+  readLog(
+    ctx,
+    and(or(isNull(decisions.shopId), isOthersShop(decisions.shopId, moderatorId)), shopId ? eq(decisions.shopId, shopId) : undefined),
+    query
+  );

@@ -1,15 +1,19 @@
 import { DAY } from '../http/allowances';
 import type { Area } from '../http/area';
+import { warningAbout } from '../shops/warnings';
+import { accountRecordOf, findAccounts } from './accountRecords';
+import { suspendAccount } from './accountSuspensions';
 import { blockedShops, blockShop, unblockShop } from './blocks';
 import { caseFileOf, caseReports, openCases, waitingCounts } from './cases';
 import { forgetOldDetails } from './evidence';
 import { decisionLog } from './log';
 import { servePhoto } from './photoAccess';
 import { fileReport, ownOpenReports, ownReports, takeBackReport } from './reports';
+import { reverseDecision } from './reversals';
 import { decideListing, pendingListing, pendingListings } from './review';
 import { answerDecision, sellerDecisions } from './sellerDecisions';
 import { findShops, setBadge, shopRecordOf } from './shopRecords';
-import { decideCase, reverseDecision } from './verdicts';
+import { decideCase } from './verdicts';
 
 export const moderationArea: Area = {
   routes(route) {
@@ -20,12 +24,14 @@ export const moderationArea: Area = {
     route('GET /me/reports', (ctx, { user, query }) => ownReports(ctx, user.id, query));
     route('GET /me/reports/open', (ctx, { user }) => ownOpenReports(ctx, user.id));
 
+    route('GET /shops/:id/warning', async (ctx, { params, query }) => ({ warning: await warningAbout(ctx, params.id, query.listingId) }));
+
     route('GET /me/blocks', (ctx, { user, query }) => blockedShops(ctx, user.id, query));
     route('PUT /me/blocks/:shopId', (ctx, { user, params }) => blockShop(ctx, user.id, params.shopId));
     route('DELETE /me/blocks/:shopId', (ctx, { user, params }) => unblockShop(ctx, user.id, params.shopId));
 
-    route('GET /me/decisions', (ctx, { user, query }) => sellerDecisions(ctx, user.id, query));
-    route('POST /me/decisions/:id/answer', (ctx, { user, params, body }) => answerDecision(ctx, user.id, params.id, body.answer));
+    route('GET /me/decisions', (ctx, { user, query }) => sellerDecisions(ctx, user, query));
+    route('POST /me/decisions/:id/answer', (ctx, { user, params, body }) => answerDecision(ctx, user, params.id, body.answer));
 
     route('GET /moderation/waiting', (ctx, { user }) => waitingCounts(ctx, user.id));
     route('GET /moderation/listings', (ctx, { user, query }) => pendingListings(ctx, user.id, query));
@@ -43,6 +49,10 @@ export const moderationArea: Area = {
     route('GET /moderation/shops', (ctx, { query }) => findShops(ctx, query));
     route('GET /moderation/shops/:id', (ctx, { params }) => shopRecordOf(ctx, params.id));
     route('PUT /moderation/shops/:id/badge', (ctx, { user, params, body }) => setBadge(ctx, user.id, params.id, body));
+
+    route('GET /moderation/accounts', (ctx, { query }) => findAccounts(ctx, query));
+    route('GET /moderation/accounts/:id', (ctx, { params }) => accountRecordOf(ctx, params.id));
+    route('POST /moderation/accounts/:id/suspension', (ctx, { user, params, body }) => suspendAccount(ctx, user.id, params.id, body));
   },
   jobs: [{ name: 'forget former shop details', everySeconds: DAY, run: forgetOldDetails }],
 };

@@ -1,15 +1,20 @@
 import type { ListingState } from '@marketplace/contract/listingStates';
+import type { ReportReason } from '@marketplace/contract/reporting';
 import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { numberHash } from '../accounts/numberHashes';
 import { changeListing, stateAfter, type LockedListing } from '../catalogue/listingRows';
 import { theRow } from '../db/database';
 import { users } from '../db/tables/accounts';
 import { revisions } from '../db/tables/listings';
 import { media } from '../db/tables/media';
-import { formerShopDetails, removedPhotos, suspendedNumbers } from '../db/tables/reports';
+import { formerShopDetails, removedPhotos, suspendedNumbers, type DecisionRow } from '../db/tables/reports';
 import { shops } from '../db/tables/shops';
 import { signal, type Context } from '../http/context';
-import { numberHash } from '../shops/suspendedNumbers';
-import { keepPhotos } from './evidence';
+import { warnBuyers } from './buyerWarnings';
+import { refuseOwnShop } from './caseRows';
+import { keepPhotos, namedShop, subjectOf } from './evidence';
+import { logDecision } from './log';
+import { tellSeller } from './sellerDecisions';
 
 /** Remembers the photos of every version, since the one that was reported may have been replaced. */
 export async function removeListing(ctx: Context, locked: LockedListing, caseId: string, modNote: string | null): Promise<void> {
@@ -37,10 +42,10 @@ export async function restoreListing(ctx: Context, locked: LockedListing, former
 }
 
 /** False if the shop was suspended already. */
-export async function suspendShop(ctx: Context, shopId: string): Promise<boolean> {
+export async function suspendShop(ctx: Context, shopId: string, reason: ReportReason | null): Promise<boolean> {
   const [shop] = await ctx.db
     .update(shops)
-    .set({ suspendedAt: new Date() })
+    .set({ suspendedAt: new Date(), suspendedFor: reason })
     .where(and(eq(shops.id, shopId), isNull(shops.suspendedAt)))
     .returning();
   if (!shop) return false;
@@ -55,8 +60,28 @@ export async function suspendShop(ctx: Context, shopId: string): Promise<boolean
   return true;
 }
 
+/** Suspends a shop because `cause` suspended its owner's account, or the shop that its owner had before. */
+export async function suspendAlongWith(ctx: Context, cause: DecisionRow, shopId: string): Promise<void> {
+  const { id: causeId, moderatorId, caseId, reason, message } = cause;
+  const subject = await subjectOf(ctx, { targetType: 'shop', targetId: shopId });
+  refuseOwnShop(subject.shop, moderatorId);
+  if (!(await suspendShop(ctx, shopId, reason))) return;
+  const decision = await logDecision(ctx, {
+    ...namedShop(subject),
+    causeId,
+    moderatorId,
+    caseId,
+    reason,
+    message,
+    action: 'suspend',
+    sellerTold: true,
+  });
+  await tellSeller(ctx, subject.shop, decision);
+  await warnBuyers(ctx, subject.shop, decision);
+}
+
 export async function reinstateShop(ctx: Context, shopId: string): Promise<void> {
-  await ctx.db.update(shops).set({ suspendedAt: null }).where(eq(shops.id, shopId));
+  await ctx.db.update(shops).set({ suspendedAt: null, suspendedFor: null }).where(eq(shops.id, shopId));
   await ctx.db.delete(suspendedNumbers).where(eq(suspendedNumbers.shopId, shopId));
   await signal(ctx, 'catalogue', null);
 }

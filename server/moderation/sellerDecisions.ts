@@ -2,24 +2,35 @@ import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { SellerDecision } from '@marketplace/contract/api/reports';
 import type { ListingState } from '@marketplace/contract/listingStates';
 import { isSanction } from '@marketplace/contract/reporting';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
+import type { UserRow } from '../db/tables/accounts';
 import { decisions, type DecisionRow } from '../db/tables/reports';
-import { shops, type ShopRow } from '../db/tables/shops';
+import type { ShopRow } from '../db/tables/shops';
 import { transaction, type Context } from '../http/context';
 import { pageByTime } from '../http/paging';
 import { found, Refusal } from '../http/refusal';
-import { markStale, notify } from '../notices/notify';
+import { markStale, MODERATORS, notify } from '../notices/notify';
+import { findOwnShop } from '../shops/queries';
 import { endTurn, lockCase } from './caseRows';
-import { decisionFacts } from './log';
+import { decisionFacts, isAboutAccount } from './log';
 
-const canAnswer = (row: DecisionRow) => isSanction(row.action) && row.answer === null && !row.reversed;
+// A shop that was suspended with its account has no case: the answer goes to the account's suspension.
+const canAnswer = (row: DecisionRow) =>
+  isSanction(row.action) && (row.caseId !== null || row.targetType === 'account') && row.answer === null && !row.reversed;
 const presentToSeller = (row: DecisionRow): SellerDecision => ({ ...decisionFacts(row), canAnswer: canAnswer(row) });
 
-const selectTold = ({ db }: Context) => db.select({ decision: decisions }).from(decisions).innerJoin(shops, eq(shops.id, decisions.shopId));
-const isToldTo = (sellerId: string) => and(eq(shops.ownerId, sellerId), eq(decisions.sellerTold, true));
+async function isToldTo(ctx: Context, user: UserRow) {
+  const shop = await findOwnShop(ctx, user.id);
+  return and(eq(decisions.sellerTold, true), or(isAboutAccount(user), shop && eq(decisions.shopId, shop.id)));
+}
 
 /** `state` is the listing's, when the decision changed it. */
-export async function tellSeller(ctx: Context, { id, ownerId }: ShopRow, decision: DecisionRow, state?: ListingState): Promise<void> {
+export async function tellSeller(
+  ctx: Context,
+  { ownerId }: Pick<ShopRow, 'ownerId'>,
+  decision: DecisionRow,
+  state?: ListingState
+): Promise<void> {
   const { id: decisionId, targetId, title, action, message: note } = decision;
   const reason = decision.reason ?? undefined;
   await notify(
@@ -29,34 +40,34 @@ export async function tellSeller(ctx: Context, { id, ownerId }: ShopRow, decisio
       ? { type: 'listing.state', id: targetId, title, state, modNote: note, decisionId, reason }
       : { type: 'shop.decision', decisionId, title, action, reason, note }
   );
-  await markStale(ctx, ownerId, '/me', `/shops/${id}`);
+  await markStale(ctx, ownerId, '/me', '/shops');
 }
 
-export async function sellerDecisions(ctx: Context, sellerId: string, query: PageQuery): Promise<Page<SellerDecision>> {
+export async function sellerDecisions(ctx: Context, user: UserRow, query: PageQuery): Promise<Page<SellerDecision>> {
   const pager = pageByTime('newest', decisions.createdAt, decisions.id, query);
-  const rows = await selectTold(ctx)
-    .where(and(isToldTo(sellerId), pager.after))
+  const isTold = await isToldTo(ctx, user);
+  const rows = await ctx.db
+    .select()
+    .from(decisions)
+    .where(and(isTold, pager.after))
     .orderBy(...pager.order)
     .limit(pager.take);
-  return pager.page(
-    rows,
-    ({ decision }) => [decision.createdAt, decision.id],
-    ({ decision }) => presentToSeller(decision)
-  );
+  return pager.page(rows, row => [row.createdAt, row.id], presentToSeller);
 }
 
-export const answerDecision = (ctx: Context, sellerId: string, id: string, answer: string): Promise<SellerDecision> =>
+export const answerDecision = (ctx: Context, user: UserRow, id: string, answer: string): Promise<SellerDecision> =>
   transaction(ctx, async tx => {
-    const read = async () => found((await selectTold(tx).where(and(isToldTo(sellerId), eq(decisions.id, id))))[0]).decision;
-    const { caseId } = await read();
-    if (!caseId) throw new Refusal('wrong_state');
-    const locked = await lockCase(tx, caseId);
-    const decision = await read();
+    const isThis = and(await isToldTo(tx, user), eq(decisions.id, id));
+    const select = () => tx.db.select().from(decisions).where(isThis);
+    const { caseId } = found((await select())[0]);
+    const locked = caseId && (await lockCase(tx, caseId));
+    const decision = found((await select().for('no key update'))[0]);
     // The same words again are a repeat of an answer whose reply was lost.
     if (decision.answer === answer) return presentToSeller(decision);
     if (!canAnswer(decision)) throw new Refusal(decision.answer === null ? 'wrong_state' : 'already_answered');
     await tx.db.update(decisions).set({ answer }).where(eq(decisions.id, id));
-    await endTurn(tx, { ...locked, answered: true });
-    await markStale(tx, sellerId, '/me/decisions');
+    if (locked) await endTurn(tx, { ...locked, answered: true });
+    else await markStale(tx, MODERATORS, '/moderation');
+    await markStale(tx, user.id, '/me/decisions');
     return presentToSeller({ ...decision, answer });
   });

@@ -217,3 +217,20 @@ test('only the command appoints a moderator, and its removal takes effect at onc
   await expect(runModerator(db, 'remove', phone)).rejects.toThrow('is not a moderator');
   await expect(runModerator(db, 'add', '12')).rejects.toThrow('not a mobile number');
 });
+
+test.each([
+  [{ note: 'Signalé par Fifi' }, null],
+  [{ privateNote: 'Signalé par Fifi', message: 'Merci pour votre réponse' }, 'Merci pour votre réponse'],
+])('dismissing a report with %j, after the seller’s answer, tells them nothing of it', async (written, message) => {
+  const { seller, moderator, listing } = await scene();
+  await reportAndDecide(market, listing, 'needs_fix', 'Photo floue');
+  await seller.post(`/me/decisions/${(await lastDecision(seller)).id}/answer`, { answer: 'Corrigé' });
+  await report(await market.buyer(), listing, { reason: 'prohibited' });
+  const { id, version } = await openCase(market, listing);
+  const { decisions } = await moderator.post(`/moderation/cases/${id}/decision`, { outcome: 'dismiss', version, ...written });
+
+  expect(decisions[0]).toMatchObject({ privateNote: 'Signalé par Fifi', message });
+  expect(await lastDecision(seller)).toMatchObject({ action: 'uphold', note: message });
+  const received = await Promise.all(['/me/decisions', '/me/notices', '/me/listings'].map(path => seller.get(path)));
+  expect(JSON.stringify(received)).not.toMatch(/Fifi|prohibited/);
+});

@@ -1,20 +1,20 @@
 import type { Parsed } from '@marketplace/contract/api/index';
-import type { CaseFile, LoggedDecision, Notes } from '@marketplace/contract/api/moderation';
+import type { CaseFile } from '@marketplace/contract/api/moderation';
 import type { ListingState } from '@marketplace/contract/listingStates';
-import { isReversible, isSanction, outcomesFor, type CaseOutcome, type DecisionAction } from '@marketplace/contract/reporting';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { isSanction, outcomesFor, type CaseOutcome, type DecisionAction } from '@marketplace/contract/reporting';
+import type { SQL } from 'drizzle-orm';
 import { changeListing, lockListing, stateAfter } from '../catalogue/listingRows';
-import { theRow } from '../db/database';
-import { decisions, reports, type CaseRow } from '../db/tables/reports';
+import { reports, type CaseRow, type DecisionRow } from '../db/tables/reports';
 import { transaction, type Context } from '../http/context';
-import { found, Refusal, refuseProblems, refuseStale } from '../http/refusal';
+import { Refusal, refuseProblems, refuseStale } from '../http/refusal';
 import { notify } from '../notices/notify';
+import { warnBuyers } from './buyerWarnings';
 import { endTurn, isSeenReportOf, lockCase, refuseOwnShop, tallyOf } from './caseRows';
 import { caseFileOf } from './cases';
 import { namedShop, namedTargetOf, subjectOf } from './evidence';
-import { logDecision, notesOf, readLog } from './log';
+import { logDecision, notesOf } from './log';
 import { LISTING_PATHS, tellReporterDevices } from './reports';
-import { reinstateShop, removeListing, restoreListing, suspendShop } from './sanctions';
+import { removeListing, suspendAlongWith, suspendShop } from './sanctions';
 import { tellSeller } from './sellerDecisions';
 
 interface Effect {
@@ -25,9 +25,14 @@ interface Effect {
 }
 
 /** A sanction already in force is upheld, not given again, so each has one entry to answer and to reverse. */
-async function carryOut(ctx: Context, row: CaseRow, outcome: CaseOutcome, message: string | null): Promise<Effect> {
+async function carryOut(
+  ctx: Context,
+  row: CaseRow,
+  outcome: CaseOutcome,
+  { reason, message }: Pick<DecisionRow, 'reason' | 'message'>
+): Promise<Effect> {
   if (outcome === 'dismiss') return { action: row.answered ? 'uphold' : 'dismiss' };
-  if (outcome === 'suspend') return { action: (await suspendShop(ctx, row.shopId)) ? 'suspend' : 'uphold' };
+  if (outcome === 'suspend') return { action: (await suspendShop(ctx, row.shopId, reason)) ? 'suspend' : 'uphold' };
   // Asking again, after an answer and with no new report, would give the seller a second answer.
   const correction = row.reporterCount === 0 ? 'uphold' : 'needs_fix';
   if (row.targetType === 'shop') return { action: correction };
@@ -73,44 +78,20 @@ export const decideCase = (ctx: Context, moderatorId: string, caseId: string, ve
 
     const isSeen = isSeenReportOf(caseId, version);
     const seen = await tallyOf(tx, row, isSeen);
-    const { action, formerState, state } = await carryOut(tx, row, outcome, notes.message);
+    const { action, formerState, state } = await carryOut(tx, row, outcome, { ...notes, reason: seen.reason });
     // News of a dismissed report would change nothing for the seller, and set them guessing at who sent it.
     const sellerTold = isSanction(action) || row.answered;
     const target = outcome === 'suspend' ? namedShop(subject) : namedTargetOf(row);
     const reason = outcome === 'dismiss' && sellerTold ? null : seen.reason;
     const decision = await logDecision(tx, { ...target, ...notes, moderatorId, caseId, action, reason, formerState, sellerTold });
     if (sellerTold) await tellSeller(tx, subject.shop, decision, state);
+    await warnBuyers(tx, subject.shop, decision);
+    if (outcome === 'suspend') {
+      // Read again now that the shop is locked, since its owner may have just opened another.
+      const { successorId } = (await subjectOf(tx, row)).shop;
+      if (successorId) await suspendAlongWith(tx, decision, successorId);
+    }
     await settleReports(tx, isSeen, outcome, decision.id);
     await endTurn(tx, { ...row, answered: false, openedAt: null });
     return caseFileOf(tx, moderatorId, caseId);
-  });
-
-export const reverseDecision = (ctx: Context, moderatorId: string, id: string, notes: Notes): Promise<LoggedDecision> =>
-  transaction(ctx, async tx => {
-    const original = found((await tx.db.select().from(decisions).where(eq(decisions.id, id)))[0]);
-    const { shop } = await subjectOf(tx, { targetType: 'shop', targetId: found(original.shopId) });
-    refuseOwnShop(shop, moderatorId);
-    if (!original.caseId || !isReversible(original.action)) throw new Refusal('wrong_state');
-    const row = await lockCase(tx, original.caseId);
-    const [undone] = await tx.db
-      .update(decisions)
-      .set({ reversed: true })
-      .where(and(eq(decisions.id, id), eq(decisions.reversed, false)))
-      .returning();
-    if (!undone) throw new Refusal('already_decided');
-
-    const { formerState } = undone;
-    const state = formerState ? await restoreListing(tx, await lockListing(tx, undone.targetId), formerState) : undefined;
-    if (!formerState) await reinstateShop(tx, shop.id);
-    const reversal = await logDecision(tx, {
-      ...namedTargetOf(undone),
-      moderatorId,
-      caseId: row.id,
-      action: 'reverse',
-      ...notesOf(notes, 'reverse'),
-      sellerTold: true,
-    });
-    await tellSeller(tx, shop, reversal, state);
-    await endTurn(tx, { ...row, answered: row.answered && undone.answer === null });
-    return theRow((await readLog(tx, eq(decisions.id, reversal.id), { limit: 1 })).items);
   });

@@ -49,6 +49,7 @@ const openCharge = (ctx: Context, userId: string, id: string, { operator, phone,
     if (order.lapsed || (awaitsPayment(order) && order.lapsesAt && order.lapsesAt <= new Date())) throw new Refusal('order_lapsed');
     refuseStale(version, order.version);
     if (!awaitsPayment(order)) throw new Refusal('wrong_state');
+    if (locked.shopSuspended) throw new Refusal('shop_suspended');
     if (!payMethodsOf(tx.mobileMoney).includes(operator)) refuseProblems({ operator: 'not_offered' });
     await spendAllowance(tx, `charges:${userId}`, LIMITS.chargesPerBuyerPerHour, HOUR);
     await refuseUnlessInStock(tx, order);

@@ -2,9 +2,9 @@ import type { Parsed } from '@marketplace/contract/api/index';
 import type { Cart, CartGroup } from '@marketplace/contract/api/orders';
 import type { FieldProblem } from '@marketplace/contract/errors';
 import { CURRENCY_IDS } from '@marketplace/contract/money';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { theRow } from '../db/database';
-import type { UserRow } from '../db/tables/accounts';
+import { users, type UserRow } from '../db/tables/accounts';
 import { cartLines, orderLines, orders, type CartLineRow } from '../db/tables/orders';
 import { payMethodsOf } from '../gateways/mobileMoney';
 import type { Context } from '../http/context';
@@ -60,6 +60,8 @@ export async function checkOut(ctx: Context, buyer: UserRow, checkout: Checkout)
   const buyerId = buyer.id;
   if (!payMethodsOf(ctx.mobileMoney).includes(checkout.payMethod)) refuseProblems({ payMethod: 'not_offered' });
   const stored = await lockCart(ctx, buyerId);
+  // A suspension takes the same lock, so it either came before this or will cancel these orders.
+  if (await ctx.db.$count(users, and(eq(users.id, buyerId), isNotNull(users.suspensionId)))) throw new Refusal('account_suspended');
   // Locked before pricing, so that neither stock nor price moves between the check and the order.
   await lockDemands(ctx, stored);
   const cart = await cartOf(ctx, buyerId);

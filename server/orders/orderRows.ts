@@ -12,6 +12,7 @@ export interface LockedOrder {
   order: OrderRow;
   /** Each side's user id. */
   people: Record<OrderSide, string>;
+  shopSuspended: boolean;
 }
 
 /** The seller has not confirmed it and the buyer has not paid. Written as the `orders_to_lapse` index is. */
@@ -22,13 +23,13 @@ export const isOrderShop = eq(shops.id, orders.shopId);
 /** Every change to an order or its charges starts here, inside a transaction. Its listings are locked after it, never before. */
 export async function lockOrder(ctx: Context, id: string): Promise<LockedOrder> {
   const rows = await ctx.db
-    .select({ order: orders, seller: shops.ownerId })
+    .select({ order: orders, seller: shops.ownerId, suspendedAt: shops.suspendedAt })
     .from(orders)
     .innerJoin(shops, isOrderShop)
     .where(eq(orders.id, id))
     .for('no key update', { of: orders });
-  const { order, seller } = found(rows[0]);
-  return { order, people: { buyer: order.buyerId, seller } };
+  const { order, seller, suspendedAt } = found(rows[0]);
+  return { order, people: { buyer: order.buyerId, seller }, shopSuspended: suspendedAt !== null };
 }
 
 export const sideIn = ({ people }: LockedOrder, userId: string): OrderSide => found(ORDER_SIDES.find(side => people[side] === userId));
@@ -37,13 +38,13 @@ export async function lockOrderDemands(ctx: Context, orderId: string): Promise<D
   return lockDemands(ctx, await ctx.db.select().from(orderLines).where(eq(orderLines.orderId, orderId)));
 }
 
-export async function changeOrder(ctx: Context, { order, people }: LockedOrder, set: Partial<OrderRow>): Promise<LockedOrder> {
+export async function changeOrder(ctx: Context, { order, ...rest }: LockedOrder, set: Partial<OrderRow>): Promise<LockedOrder> {
   const changed = await ctx.db
     .update(orders)
     .set({ ...set, version: order.version + 1 })
     .where(eq(orders.id, order.id))
     .returning();
-  return { order: theRow(changed), people };
+  return { ...rest, order: theRow(changed) };
 }
 
 export const withStatus = ({ history }: OrderRow, status: OrderStatus) => ({

@@ -10,6 +10,7 @@ import type { Context } from '../http/context';
 import { pageByTime } from '../http/paging';
 import { found } from '../http/refusal';
 import { findOwnShop } from '../shops/queries';
+import { removedAsScams, warningOf } from '../shops/warnings';
 import { isOrderShop } from './orderRows';
 
 const selectOrders = (ctx: Context) =>
@@ -40,6 +41,10 @@ async function presenter(ctx: Context, userId: string, views: OrderView[]): Prom
     )
     .where(inArray(orderLines.orderId, ids))
     .orderBy(orderLines.title, orderLines.listingId, orderLines.size);
+  const scams = await removedAsScams(
+    ctx,
+    lines.map(({ line }) => line.listingId)
+  );
 
   return ({ order, shop, buyerName, invoiceId, receiptedMinor }) => ({
     ...order,
@@ -49,6 +54,11 @@ async function presenter(ctx: Context, userId: string, views: OrderView[]): Prom
     buyerName,
     shopName: shop.name,
     shopPhone: shop.callPhone ?? shop.whatsappPhone,
+    shopSuspended: shop.suspendedAt !== null,
+    warning: warningOf(
+      shop,
+      lines.some(({ line }) => line.orderId === order.id && scams.has(line.listingId))
+    ),
     lines: lines.filter(({ line }) => line.orderId === order.id).map(({ line, review }) => ({ ...line, size: line.size || null, review })),
     charging: order.stockClaim === 'held',
     refundDue: order.refundDueMinor > 0,

@@ -16,7 +16,8 @@ async function paidSoFar(ctx: Context, order: OrderRow): Promise<number> {
 
 /** What a new status means for the order's stock and money. */
 async function consequences(ctx: Context, order: OrderRow, status: OrderStatus): Promise<Partial<OrderRow>> {
-  if (status === 'delivered' && order.payMethod === 'cod') return { payStatus: 'cod_collected', paidAt: new Date() };
+  const hasArrived = status === 'delivered' || status === 'received';
+  if (hasArrived && order.payStatus === 'cod_due') return { payStatus: 'cod_collected', paidAt: new Date() };
   if (status !== 'cancelled') return {};
   if (order.stockClaim === 'taken') await returnStock(ctx, await lockOrderDemands(ctx, order.id));
   return { stockClaim: 'none', refundDueMinor: order.refundDueMinor + (await paidSoFar(ctx, order)) };
@@ -45,13 +46,15 @@ export const moveOrder = (ctx: Context, userId: string, id: string, move: Parsed
   transaction(ctx, async tx => {
     const { status, version } = move;
     const locked = await lockOrder(tx, id);
-    const { order } = locked;
+    const { order, shopSuspended } = locked;
     const side = sideIn(locked, userId);
     if (!mayEverSet(side, status)) throw new Refusal(status === 'placed' ? 'wrong_state' : 'forbidden');
     // A repeat of a change whose reply was lost.
     if (order.status === status) return;
     refuseStale(version, order.version);
-    if (!nextStatuses(order, side).includes(status)) throw new Refusal(awaitsPayment(order) ? 'unpaid_order' : 'wrong_state');
+    if (!nextStatuses({ ...order, shopSuspended }, side).includes(status)) {
+      throw new Refusal(shopSuspended && side === 'seller' ? 'shop_suspended' : awaitsPayment(order) ? 'unpaid_order' : 'wrong_state');
+    }
 
     const moved = await changeOrder(tx, locked, { ...withStatus(order, status), ...(await consequences(tx, order, status)) });
     await announce(tx, moved, 'order.status', [side === 'buyer' ? 'seller' : 'buyer']);

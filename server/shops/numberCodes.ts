@@ -22,6 +22,7 @@ const codeUseFor = (user: UserRow, phone: string): CodeUse => ({ phone, purpose:
 
 export async function sendNumberCode(ctx: Context, user: UserRow, phone: string, language: Language): Promise<void> {
   const shop = await findOwnShop(ctx, user.id);
+  if (user.suspensionId) throw new Refusal('account_suspended');
   if (shop) refuseSuspended(shop);
   await spendAllowance(ctx, `shop-codes:${user.id}`, LIMITS.shopCodesPerUserPerDay, DAY);
   await sendCode(ctx, codeUseFor(user, phone), TEXT[language]);

@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
+import { numberHash } from '../accounts/numberHashes';
 import { users } from '../db/tables/accounts';
 import { refusedBuyers } from '../db/tables/orders';
 import type { Context } from '../http/context';
 import { found, Refusal } from '../http/refusal';
-import { numberHash } from './suspendedNumbers';
 
 /** The shops that refused this account, or an earlier one with its number. */
 export async function shopsRefusing(ctx: Context, buyerId: string): Promise<Set<string>> {

@@ -4,9 +4,12 @@ import { Refusal } from '../http/refusal';
 import { countNumberGuesses, sendNumberCode, type Proof } from './numberCodes';
 import { findOwnShop, shopSeenBy } from './queries';
 import { changeShop, openShop } from './rules';
+import { linkReopenedShops } from './succession';
 
 export const shopsArea: Area = {
-  routes(route) {
+  async routes(route, _app, outside) {
+    await linkReopenedShops(outside);
+
     route('GET /shops/:id', (ctx, { viewerId, params }) => shopSeenBy(ctx, viewerId, params.id));
 
     route(

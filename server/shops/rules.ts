@@ -9,12 +9,14 @@ import { rememberDetails } from './formerDetails';
 import { refuseMisleadingName } from './names';
 import { redeemNumberCodes, type Proof, type ShopChange } from './numberCodes';
 import { refuseSuspended } from './queries';
+import { succeedClosedShops } from './succession';
 import { refuseSuspendedSignIn } from './suspendedNumbers';
 
 export async function openShop(ctx: Context, user: UserRow, fields: Parsed<'POST /shops', 'body'>, proofs: Proof[]): Promise<ShopRow> {
   const { name, callPhone, whatsappPhone } = fields;
   const [shop] = await ctx.db.insert(shops).values({ ownerId: user.id, name, callPhone, whatsappPhone }).onConflictDoNothing().returning();
   if (!shop) throw new Refusal('shop_exists');
+  await succeedClosedShops(ctx, shop, user.phone);
   await refuseSuspendedSignIn(ctx, user.phone);
   await refuseMisleadingName(ctx, user.id, name);
   await redeemNumberCodes(ctx, proofs);

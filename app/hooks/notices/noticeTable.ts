@@ -1,6 +1,6 @@
 import type { NoticeEvent } from '@marketplace/contract/api/notices';
 import type { ReportReason } from '@marketplace/contract/reporting';
-import { mdiCalendarCheckOutline, mdiFlagCheckered, mdiShieldCheckOutline, mdiTagOutline } from '@mdi/js';
+import { mdiAlertOctagonOutline, mdiCalendarCheckOutline, mdiFlagCheckered, mdiShieldCheckOutline, mdiTagOutline } from '@mdi/js';
 import { t } from 'i18next';
 import type { Tone } from '../../utils/theme';
 import { orderNotice } from '../orders/orderNotice';
@@ -40,8 +40,17 @@ const NOTICES: Table = {
     opens: ['Decisions'],
     refreshes: ['/me/decisions'],
   }),
-  'request.status': ({ requestId, title, kind, status }) => ({
+  'shop.warning': ({ shopName, warning, lifted, orderId, requestId = '' }) => ({
+    text: t(`reports.warningNotice.${lifted ? 'lifted' : warning}`, { name: shopName }),
+    detail: lifted ? null : t('reports.warningAdvice'),
+    icon: lifted ? mdiShieldCheckOutline : mdiAlertOctagonOutline,
+    tone: lifted ? 'success' : 'danger',
+    opens: orderId ? ['Order', { id: orderId }] : ['ServiceRequest', { id: requestId }],
+    refreshes: ['/orders', '/shops'],
+  }),
+  'request.status': ({ requestId, title, kind, status, accountGone }) => ({
     text: t(`business.requests.notices.${status === 'open' ? kind : status}`, { title }),
+    detail: accountGone && t('reports.accountGone'),
     icon: mdiCalendarCheckOutline,
     tone: status === 'paid' ? 'success' : status === 'closed' ? 'warning' : 'info',
     opens: ['ServiceRequest', { id: requestId }],

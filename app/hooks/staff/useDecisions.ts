@@ -1,4 +1,4 @@
-import type { CaseFile, LoggedDecision, Notes, PendingListing, ShopRecord } from '@marketplace/contract/api/moderation';
+import type { AccountRecord, CaseFile, LoggedDecision, Notes, PendingListing, ShopRecord } from '@marketplace/contract/api/moderation';
 import { outcomesFor, type CaseOutcome, type DecisionAction } from '@marketplace/contract/reporting';
 import { t } from 'i18next';
 import { useState } from 'react';
@@ -12,13 +12,15 @@ export type Written = Pick<Notes, 'message' | 'privateNote'>;
 
 export interface Choice {
   action: DecisionAction;
-  /** A dismissal that also settles the seller's answer, so that they hear of it. */
-  alsoUpholds?: boolean;
+  /** Where it differs from the action's usual one. A dismissal after the seller's answer settles that too, so they hear of it. */
+  effect?: 'dismissAnswered' | 'reverseAccount';
   decide: (written: Written) => void;
 }
 
 export interface Deciding {
   choices: Choice[];
+  /** The message goes to someone who may have no shop. */
+  isAboutAccount?: boolean;
   write: { isPending: boolean; error: unknown; reset: () => void };
   /** Set while the item is newer than the one that was opened. */
   acknowledgeChange?: () => void;
@@ -80,7 +82,7 @@ export function useCaseDecision(file: CaseFile, onDecided: () => void): Deciding
     if (action)
       choices.set(action, {
         action,
-        alsoUpholds: action === 'dismiss' && file.answered,
+        effect: action === 'dismiss' && file.answered ? 'dismissAnswered' : undefined,
         decide: written => write.mutate({ params: { id: file.id }, body: { outcome, version: seen, ...written, leaveNewer: true } }),
       });
   }
@@ -88,10 +90,23 @@ export function useCaseDecision(file: CaseFile, onDecided: () => void): Deciding
   return { choices: [...choices.values()], write, ...news };
 }
 
-export function useReversal({ id, title }: LoggedDecision): Deciding {
+export function useReversal({ id, title, targetType }: LoggedDecision): Deciding {
   const { options, announce } = useSettling();
   const write = useWrite('POST /moderation/decisions/:id/reversal', { ...options, onSuccess: () => announce('reverse', title) });
-  return { choices: [{ action: 'reverse', decide: body => write.mutate({ params: { id }, body }) }], write };
+  const isAboutAccount = targetType === 'account';
+  const decide = (body: Written) => write.mutate({ params: { id }, body });
+  return { choices: [{ action: 'reverse', effect: isAboutAccount ? 'reverseAccount' : undefined, decide }], write, isAboutAccount };
+}
+
+export function useAccountDecision({ id, role, suspended, answered }: AccountRecord): Deciding {
+  const { options, announce } = useSettling();
+  const write = useWrite('POST /moderation/accounts/:id/suspension', {
+    ...options,
+    onSuccess: ({ decisions: [latest] }) => latest && announce(latest.action, latest.title),
+  });
+  const decide = (body: Written) => write.mutate({ params: { id }, body });
+  const mayDecide = suspended ? answered : role !== 'moderator';
+  return { choices: mayDecide ? [{ action: suspended ? 'uphold' : 'suspend_account', decide }] : [], write, isAboutAccount: true };
 }
 
 export function useBadgeDecision({ id, name, verified }: ShopRecord): Deciding {

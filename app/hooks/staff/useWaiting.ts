@@ -8,5 +8,5 @@ export function useWaiting() {
 
 export function useWaitingTotal(): number {
   const waiting = useWaiting();
-  return waiting ? waiting.listings + waiting.cases : 0;
+  return waiting ? waiting.listings + waiting.cases + waiting.accounts : 0;
 }

@@ -53,9 +53,25 @@ export const reports = {
   noBlocks: 'No blocked sellers',
   noBlocksHint: 'Block a seller from their shop page to hide all their listings. They are not told.',
 
+  warning: {
+    shop_scam: 'This shop was suspended for a scam',
+    shop_suspended: 'This shop is suspended',
+    listing_scam: 'This item was removed as a scam',
+  },
+  warningNotice: {
+    shop_scam: '“{{name}}” was suspended for a scam.',
+    shop_suspended: '“{{name}}” was suspended.',
+    listing_scam: 'An item that you ordered from “{{name}}” was removed as a scam.',
+    lifted: 'The warning about “{{name}}” no longer stands: a moderator reversed the decision.',
+  },
+  warningAdvice: 'Send no money to this seller.',
+  scamAdvice: 'Send no money, and never give your PIN. If you have paid, call your mobile money operator now.',
+  accountGone: 'The other person’s account was deleted or suspended. Nothing more is due.',
+
   decisions: 'Moderation decisions',
   readDecision: 'See the decision',
   suspended: 'Your shop is suspended. Nobody else sees it, and you cannot publish.',
+  accountSuspended: 'Your account is suspended. You can browse, but not order, book, report or sell.',
   hidden: 'Hidden',
   hiddenBySuspension: 'Hidden: shop suspended',
   noDecisions: 'No decisions',
@@ -66,6 +82,7 @@ export const reports = {
     needs_fix: 'Needs correction',
     remove: 'Listing removed',
     suspend: 'Shop suspended',
+    suspend_account: 'Account suspended',
     uphold: 'Decision upheld',
     reverse: 'Decision reversed',
     verify: 'Badge granted',

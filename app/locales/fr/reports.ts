@@ -56,9 +56,26 @@ export const reports: Wording<typeof english> = {
   noBlocks: 'Aucun vendeur bloqué',
   noBlocksHint: 'Bloquez un vendeur depuis sa boutique pour masquer toutes ses annonces. Il n’en est pas informé.',
 
+  warning: {
+    shop_scam: 'Cette boutique a été suspendue pour arnaque',
+    shop_suspended: 'Cette boutique est suspendue',
+    listing_scam: 'Cet article a été retiré pour arnaque',
+  },
+  warningNotice: {
+    shop_scam: '« {{name}} » a été suspendue pour arnaque.',
+    shop_suspended: '« {{name}} » a été suspendue.',
+    listing_scam: 'Un article que vous avez commandé chez « {{name}} » a été retiré pour arnaque.',
+    lifted: 'L’alerte sur « {{name}} » est levée : la modération a annulé sa décision.',
+  },
+  warningAdvice: 'N’envoyez pas d’argent à ce vendeur.',
+  scamAdvice:
+    'N’envoyez pas d’argent et ne donnez jamais votre code PIN. Si vous avez payé, appelez tout de suite votre opérateur mobile money.',
+  accountGone: 'Le compte de l’autre personne a été supprimé ou suspendu. Plus rien n’est dû.',
+
   decisions: 'Décisions de la modération',
   readDecision: 'Voir la décision',
   suspended: 'Votre boutique est suspendue. Personne d’autre ne la voit, et vous ne pouvez rien publier.',
+  accountSuspended: 'Votre compte est suspendu. Vous pouvez parcourir le marché, mais pas commander, réserver, signaler ni vendre.',
   hidden: 'Masquées',
   hiddenBySuspension: 'Masquée : boutique suspendue',
   noDecisions: 'Aucune décision',
@@ -69,6 +86,7 @@ export const reports: Wording<typeof english> = {
     needs_fix: 'À corriger',
     remove: 'Annonce retirée',
     suspend: 'Boutique suspendue',
+    suspend_account: 'Compte suspendu',
     uphold: 'Décision maintenue',
     reverse: 'Décision annulée',
     verify: 'Badge accordé',

@@ -14,6 +14,7 @@ import { StatusPill } from '../../components/StatusPill';
 import { hasProfile, useUser } from '../../hooks/session/useUser';
 import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
+import { SuspensionNotice } from '../reports/SuspensionNotice';
 import { ACCOUNT_MENU, isShown, MENU_SECTIONS, type MenuEntry } from './accountMenu';
 
 export function AccountScreen() {
@@ -22,6 +23,7 @@ export function AccountScreen() {
   return (
     <ScreenFrame title={t('common.tabs.Account')}>
       {user && hasProfile(user) ? <Identity user={user} /> : <Invitation isSignedIn={user !== null} />}
+      {user?.suspended && <SuspensionNotice of="account" />}
       {MENU_SECTIONS.map(section => {
         const entries = ACCOUNT_MENU[section].filter(entry => isShown(entry, user));
         if (entries.length === 0) return null;

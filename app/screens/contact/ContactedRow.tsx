@@ -11,10 +11,12 @@ import { Picture } from '../../components/Picture';
 import { Touchable } from '../../components/Touchable';
 import { useContact } from '../../hooks/contact/useContact';
 import type { Contacted } from '../../hooks/contact/useRecentlyContacted';
+import { useWarning } from '../../hooks/reports/useWarning';
 import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
 import { RADIUS, SPACE } from '../../utils/theme';
 import { ageText } from '../../utils/time';
+import { BuyerWarning } from '../reports/BuyerWarning';
 import { ReportButton } from '../reports/ReportButton';
 import { ContactButtons } from './ContactButtons';
 
@@ -23,6 +25,7 @@ export function ContactedRow({ entry, onRemove }: { entry: Contacted; onRemove: 
   const { t, language } = useWords();
   const go = useGo();
   const { item, shopName, size, channel, at } = entry;
+  const warning = useWarning(item.shopId, item.id);
   const contact = useContact({ shopId: item.shopId, shopName, item, size });
   return (
     <Panel gap="sm">
@@ -46,13 +49,17 @@ export function ContactedRow({ entry, onRemove }: { entry: Contacted; onRemove: 
           style={styles.remove}
         />
       </Row>
-      <ContactButtons quiet contact={contact}>
-        {!contact.canReach && (
-          <AppText variant="small" colour="muted" grow style={styles.gone}>
-            {t('contact.unreachable')}
-          </AppText>
-        )}
-      </ContactButtons>
+      {warning ? (
+        <BuyerWarning warning={warning} />
+      ) : (
+        <ContactButtons quiet contact={contact}>
+          {!contact.canReach && (
+            <AppText variant="small" colour="muted" grow style={styles.gone}>
+              {t('contact.unreachable')}
+            </AppText>
+          )}
+        </ContactButtons>
+      )}
       <ReportButton
         target={{ type: 'listing', id: item.id, version: item.version, shopId: item.shopId, title: item.title }}
         style={styles.report}

@@ -38,6 +38,7 @@ export function OrderPills({ order }: { order: Order }) {
       <StatusPill label={t(`orders.status.${status}`)} tone={STATUS_TONES[status]} />
       {status !== 'cancelled' && <PayPill order={order} />}
       {refundDue && <StatusPill label={t('orders.refundDue')} tone="warning" />}
+      {order.warning && <StatusPill label={t(`reports.action.${order.shopSuspended ? 'suspend' : 'remove'}`)} tone="danger" />}
     </Row>
   );
 }

@@ -22,7 +22,9 @@ import { useReportTarget } from '../../hooks/useReportTarget';
 import { useWords } from '../../hooks/useWords';
 import { lineKey, lineName } from '../../utils/orderWords';
 import { OrderInvoiceButton } from '../business/books/OrderInvoiceButton';
+import { BuyerWarning } from '../reports/BuyerWarning';
 import { ReportButton } from '../reports/ReportButton';
+import { SuspensionNotice } from '../reports/SuspensionNotice';
 import { LineReview } from './LineReview';
 import { LineSummary } from './LineSummary';
 import { OrderPills } from './OrderPills';
@@ -90,14 +92,36 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
   };
   const payLabel = t(`orders.payment.${order.charging ? 'follow' : order.payStatus === 'failed' ? 'retry' : 'pay'}`);
 
-  const footer = advance ? (
-    <Button label={t(`orders.move.${advance}`)} busy={moves.isMoving} disabled={!online} onPress={() => moves.move(advance)} />
+  const warning = side === 'buyer' && order.warning;
+  // After a warning, the way out is the screen's main action.
+  const leadsToCancel = warning && moves.canCancel;
+
+  const forward = advance ? (
+    <Button
+      label={t(`orders.move.${advance}`)}
+      variant={leadsToCancel ? 'secondary' : 'primary'}
+      busy={moves.isMoving}
+      disabled={!online}
+      onPress={() => moves.move(advance)}
+    />
   ) : (
-    isUnpaid && side === 'buyer' && <Button label={payLabel} disabled={!online} onPress={() => go.to('Payment', { id: order.id })} />
+    isUnpaid &&
+    side === 'buyer' &&
+    !warning && <Button label={payLabel} disabled={!online} onPress={() => go.to('Payment', { id: order.id })} />
+  );
+  const cancel = moves.canCancel && (
+    <Button
+      variant={leadsToCancel ? 'danger' : 'dangerPlain'}
+      label={t('orders.cancel')}
+      disabled={!online}
+      onPress={() => moves.setAskingToCancel(true)}
+    />
   );
 
   return (
-    <ScreenFrame title={title} footer={footer}>
+    <ScreenFrame title={title} footer={leadsToCancel ? cancel : forward}>
+      {warning && <BuyerWarning warning={warning} />}
+      {side === 'seller' && order.shopSuspended && <SuspensionNotice />}
       {order.refundDue && <Callout tone="warning" title={t('orders.refundDue')} text={t(`orders.refundHint.${side}`, refund)} />}
       {isUnpaid && side === 'seller' && <Callout tone="warning" text={t('orders.unpaidHint')} />}
       <Panel>
@@ -116,9 +140,7 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
       </Panel>
       <Particulars order={order} />
       <OrderInvoiceButton order={order} />
-      {moves.canCancel && (
-        <Button variant="dangerPlain" label={t('orders.cancel')} disabled={!online} onPress={() => moves.setAskingToCancel(true)} />
-      )}
+      {leadsToCancel ? forward : cancel}
       <ReportButton variant="plain" target={{ type: 'shop', id: order.shopId, shopId: order.shopId, title: order.shopName }} />
       <ConfirmSheet
         visible={moves.isAskingToCancel && moves.canCancel}

@@ -15,6 +15,7 @@ export const ACTION_TONES: Record<DecisionAction, Tone> = {
   needs_fix: 'warning',
   remove: 'danger',
   suspend: 'danger',
+  suspend_account: 'danger',
   uphold: 'neutral',
   reverse: 'success',
   verify: 'success',

@@ -17,16 +17,17 @@ const LOOKS: Record<DecisionAction, { variant: ComponentProps<typeof Button>['va
   needs_fix: { variant: 'secondary', key: 'C' },
   remove: { variant: 'danger', key: 'R' },
   suspend: { variant: 'danger', key: 'S' },
+  suspend_account: { variant: 'danger' },
   uphold: { variant: 'primary', key: 'U' },
   reverse: { variant: 'tonal' },
   verify: { variant: 'primary' },
   unverify: { variant: 'secondary' },
 };
 
-const NEED_MESSAGE: DecisionAction[] = ['needs_fix', 'reverse'];
+const NEED_MESSAGE: DecisionAction[] = ['needs_fix', 'suspend_account', 'reverse'];
 
 /** The buttons of a decision, their keys, and the sheet that asks for its notes. An approval asks nothing. */
-export function DecisionBar({ choices, write, acknowledgeChange, acknowledgeReports }: Deciding) {
+export function DecisionBar({ choices, write, acknowledgeChange, acknowledgeReports, isAboutAccount }: Deciding) {
   const { t } = useWords();
   const { isDesktop } = useWidth();
   const [asked, setAsked] = useState<{ action: Exclude<DecisionAction, 'approve'>; visible: boolean }>();
@@ -43,12 +44,10 @@ export function DecisionBar({ choices, write, acknowledgeChange, acknowledgeRepo
 
   // A stale version has its own message, until the moderator has read the change.
   const error = failedWith(write.error, 'stale_version') && choices.length > 1 ? null : write.error;
-  const noteField = (name: keyof Written) => ({
-    name,
-    label: t(`staff.note.${name}.label`),
-    hint: t(`staff.note.${name}.hint`),
-    addLabel: t(`staff.note.${name}.add`),
-  });
+  function noteField(name: keyof Written) {
+    const words = name === 'message' && isAboutAccount ? 'toPerson' : name;
+    return { name, label: t(`staff.note.${words}.label`), hint: t(`staff.note.${words}.hint`), addLabel: t(`staff.note.${name}.add`) };
+  }
   const close = () => setAsked(asked && { ...asked, visible: false });
   return (
     <Column gap="sm">
@@ -94,9 +93,9 @@ export function DecisionBar({ choices, write, acknowledgeChange, acknowledgeRepo
           key={asked.action}
           visible={isAsking}
           title={t(`staff.do.${asked.action}`)}
-          message={t(choice.alsoUpholds ? 'staff.effect.dismissAnswered' : `staff.effect.${asked.action}`)}
+          message={t(`staff.effect.${choice.effect ?? asked.action}`)}
           {...(asked.action === 'dismiss'
-            ? { field: noteField('privateNote'), extra: choice.alsoUpholds ? noteField('message') : undefined }
+            ? { field: noteField('privateNote'), extra: choice.effect === 'dismissAnswered' ? noteField('message') : undefined }
             : { field: { ...noteField('message'), required: NEED_MESSAGE.includes(asked.action) }, extra: noteField('privateNote') })}
           confirmLabel={t(`staff.do.${asked.action}`)}
           danger={LOOKS[asked.action].variant === 'danger'}

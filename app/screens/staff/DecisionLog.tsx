@@ -38,7 +38,7 @@ export function LogEntry({ decision, linksToCase }: { decision: LoggedDecision; 
       <DecisionSummary
         decision={{ ...decision, note: message }}
         caption={t('staff.by', { name: moderator.name || moderator.id, date: dateTimeText(decision.createdAt) })}
-        answerTitle={t('staff.sellerAnswer')}
+        answerTitle={t(decision.targetType === 'account' ? 'staff.personAnswer' : 'staff.sellerAnswer')}
       />
       {privateNote && <Callout tone="neutral" icon={mdiLockOutline} title={t('staff.note.privateNote.label')} text={privateNote} />}
       {isReversible(decision.action) && !decision.reversed && <DecisionBar {...reversal} />}

@@ -101,10 +101,10 @@ function Review({ listing, onDone }: { listing: PendingListing; onDone: () => vo
 function FlagCallout({ flag }: { flag: Flag }) {
   const { t } = useWords();
   const go = useGo();
-  const isNumber = flag.kind === 'suspended_number';
+  const namesShop = 'shopId' in flag;
   const photos = flag.kind === 'removed_photo' && ({ thisPhoto: flag.photoKey, removedPhoto: flag.removedKey } as const);
   return (
-    <Callout tone="warning" title={t(`staff.flag.${flag.kind}`, { name: isNumber && flag.shopName })} text={t('staff.flagHint')}>
+    <Callout tone="warning" title={t(`staff.flag.${flag.kind}`, { name: namesShop && flag.shopName })} text={t('staff.flagHint')}>
       <Row wrap align="flex-end">
         {photos &&
           (['thisPhoto', 'removedPhoto'] as const).map(side => (
@@ -114,10 +114,10 @@ function FlagCallout({ flag }: { flag: Flag }) {
             </Column>
           ))}
         <Button
-          label={t(isNumber ? 'staff.openShop' : 'staff.openCase')}
+          label={t(namesShop ? 'staff.openShop' : 'staff.openCase')}
           variant="secondary"
           compact
-          onPress={() => go.to('Staff', isNumber ? { section: 'shops', id: flag.shopId } : { section: 'cases', id: flag.caseId })}
+          onPress={() => go.to('Staff', namesShop ? { section: 'shops', id: flag.shopId } : { section: 'cases', id: flag.caseId })}
         />
       </Row>
     </Callout>

@@ -4,10 +4,8 @@ import { placeText } from '@marketplace/contract/cities';
 import { LIMITS } from '@marketplace/contract/limits';
 import { mdiCheckDecagram, mdiMagnify, mdiStoreSearchOutline } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { Column, Row } from '../../components/Layout';
 import { Panel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
 import { StatusPill } from '../../components/StatusPill';
@@ -16,14 +14,13 @@ import { usePages } from '../../hooks/api/usePages';
 import { useReply } from '../../hooks/api/useReply';
 import { useUser } from '../../hooks/session/useUser';
 import { useBadgeDecision } from '../../hooks/staff/useDecisions';
-import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
-import { RADIUS } from '../../utils/theme';
 import { monthText } from '../../utils/time';
 import { TargetHeading } from '../reports/TargetHeading';
 import { DecisionBar } from './DecisionBar';
 import { LogEntry } from './DecisionLog';
 import { Desk, DeskPane } from './Desk';
+import { Tallies } from './Tallies';
 
 const TALLIES = ['liveListings', 'openCases', 'dismissedCases', 'corrections', 'removedListings', 'suspensions'] as const;
 
@@ -63,21 +60,11 @@ function ShopHeading({ shop }: { shop: Shop }) {
 }
 
 export function ShopRecordPanel({ record, children }: { record: ShopRecord; children?: ReactNode }) {
-  const styles = useStyles();
   const { t } = useWords();
   return (
     <Panel title={t('staff.record')}>
       <ShopHeading shop={record} />
-      <Row wrap align="stretch">
-        {TALLIES.map(name => (
-          <Column key={name} gap="none" padding="sm" style={styles.tally}>
-            <AppText variant="title">{record[name]}</AppText>
-            <AppText variant="caption" colour="muted">
-              {t(`staff.tally.${name}`)}
-            </AppText>
-          </Column>
-        ))}
-      </Row>
+      <Tallies names={TALLIES} record={record} />
       {children}
     </Panel>
   );
@@ -109,7 +96,3 @@ function BadgeBar({ record }: { record: ShopRecord }) {
   const deciding = useBadgeDecision(record);
   return useUser()?.shopId === record.id ? <Callout text={t('staff.ownShop')} /> : <DecisionBar {...deciding} />;
 }
-
-const useStyles = themedStyles(colours => ({
-  tally: { flexGrow: 1, flexBasis: 88, borderRadius: RADIUS.md, backgroundColor: colours.background },
-}));

@@ -8,16 +8,21 @@ import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../hooks/useWords';
 import { CONTENT_WIDTH } from '../../utils/theme';
 import { NotFoundScreen } from '../NotFoundScreen';
+import { AccountDesk } from './AccountDesk';
 import { CaseDesk } from './CaseDesk';
 import { DecisionLog } from './DecisionLog';
 import { ListingDesk } from './ListingDesk';
 import { RateForm } from './RateForm';
 import { ShopDesk } from './ShopDesk';
 
-const SECTIONS = { listings: ListingDesk, cases: CaseDesk, shops: ShopDesk, log: DecisionLog, rate: RateForm } satisfies Record<
-  string,
-  ComponentType
->;
+const SECTIONS = {
+  listings: ListingDesk,
+  cases: CaseDesk,
+  shops: ShopDesk,
+  accounts: AccountDesk,
+  log: DecisionLog,
+  rate: RateForm,
+} satisfies Record<string, ComponentType>;
 const SECTION_NAMES = Object.keys(SECTIONS) as (keyof typeof SECTIONS)[];
 
 export function StaffScreen() {

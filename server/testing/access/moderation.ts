@@ -1,5 +1,5 @@
 import { targetOf } from '../reportScenes';
-import { about, aboutShop, listing, MODERATOR, OWNER, plain, SIGNED_IN } from './rules';
+import { about, aboutShop, ANYONE, listing, MODERATOR, OWNER, plain, SIGNED_IN } from './rules';
 
 const deciding = (thing, decision) => async things => {
   const { id, version } = await things[thing]();
@@ -17,6 +17,7 @@ export const MODERATION = {
   'DELETE /reports/:id': [OWNER, about('report')],
   'GET /me/reports': [SIGNED_IN, listing('report')],
   'GET /me/reports/open': [SIGNED_IN, listing('report')],
+  'GET /shops/:id/warning': [ANYONE, aboutShop()],
   'GET /me/decisions': [SIGNED_IN, listing('removal')],
   'POST /me/decisions/:id/answer': [OWNER, about('removal', { answer: 'C’est une erreur' })],
 
@@ -34,4 +35,7 @@ export const MODERATION = {
   'GET /moderation/shops': [MODERATOR, plain],
   'GET /moderation/shops/:id': [MODERATOR, aboutShop()],
   'PUT /moderation/shops/:id/badge': [MODERATOR, verifying],
+  'GET /moderation/accounts': [MODERATOR, ({ owner }) => ({ query: { q: owner.phone } })],
+  'GET /moderation/accounts/:id': [MODERATOR, ({ owner }) => ({ params: [owner.id] })],
+  'POST /moderation/accounts/:id/suspension': [MODERATOR, ({ owner }) => ({ params: [owner.id], body: { message: 'Fausses commandes' } })],
 };

@@ -13,6 +13,7 @@ import { useWords } from '../../../hooks/useWords';
 import { joined } from '../../../utils/businessWords';
 import { dateText } from '../../../utils/time';
 import { AmountRow } from '../../orders/Totals';
+import { ShopWarning } from '../../reports/BuyerWarning';
 import { Loaded } from '../FormParts';
 import { ExportButton } from './ExportButton';
 import { InvoicePill } from './InvoicePill';
@@ -33,6 +34,7 @@ function InvoiceDetails({ invoice }: { invoice: Invoice }) {
 
   return (
     <ScreenFrame title={`${t('business.invoices.one')} ${invoice.number}`} footer={footer}>
+      {invoice.side === 'buyer' && <ShopWarning shopId={invoice.shopId} />}
       <Panel gap="sm">
         <Row justify="space-between" wrap>
           <InvoicePill invoice={invoice} />

@@ -15,6 +15,7 @@ import { useGo, useScreenParams } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
 import { joined } from '../../../utils/businessWords';
 import { ageText, dateTimeText, weekdayText } from '../../../utils/time';
+import { ShopWarning } from '../../reports/BuyerWarning';
 import { Loaded } from '../FormParts';
 import { RequestPill } from './RequestPill';
 
@@ -35,6 +36,7 @@ function RequestDetails({ request }: { request: ServiceRequest }) {
 
   return (
     <ScreenFrame title={t(`business.requests.kinds.${request.kind}`)} footer={footer}>
+      {side === 'buyer' && <ShopWarning shopId={request.shopId} />}
       <Panel gap="sm">
         <Row justify="space-between" wrap>
           <RequestPill status={status} />
@@ -51,7 +53,7 @@ function RequestDetails({ request }: { request: ServiceRequest }) {
         {request.slot && <ListRow icon={mdiCalendarBlankOutline} title={`${weekdayText(request.slot)} ${dateTimeText(request.slot)}`} />}
         {terms ? <ListRow icon={mdiTagOutline} title={terms} /> : null}
         {side === 'seller' ? (
-          <ListRow icon={mdiAccountOutline} title={request.buyerName} />
+          <ListRow icon={mdiAccountOutline} title={request.buyerName || t('account.formerUser')} />
         ) : (
           <ListRow icon={mdiStorefrontOutline} title={request.shopName} onPress={() => go.to('Shop', { id: request.shopId })} />
         )}

@@ -1,0 +1,28 @@
+import type { Warning } from '@marketplace/contract/reporting';
+import { and, eq, inArray } from 'drizzle-orm';
+import { decisions } from '../db/tables/reports';
+import { shops, type ShopRow } from '../db/tables/shops';
+import type { Context } from '../http/context';
+import { found } from '../http/refusal';
+
+/** Those of the listings that stand removed as scams. */
+export async function removedAsScams({ db }: Context, listingIds: string[]): Promise<Set<string>> {
+  const isRemoval = and(eq(decisions.action, 'remove'), eq(decisions.reason, 'scam'), eq(decisions.reversed, false));
+  const rows = await db
+    .select({ id: decisions.targetId })
+    .from(decisions)
+    .where(and(inArray(decisions.targetId, listingIds), isRemoval));
+  return new Set(rows.map(({ id }) => id));
+}
+
+/** What someone who has dealt with this shop must know, the gravest first. */
+export function warningOf(shop: Pick<ShopRow, 'suspendedAt' | 'suspendedFor'>, isAboutScamListing: boolean): Warning | null {
+  if (shop.suspendedAt && shop.suspendedFor === 'scam') return 'shop_scam';
+  if (isAboutScamListing) return 'listing_scam';
+  return shop.suspendedAt && 'shop_suspended';
+}
+
+export async function warningAbout(ctx: Context, shopId: string, listingId: string | undefined): Promise<Warning | null> {
+  const shop = found((await ctx.db.select().from(shops).where(eq(shops.id, shopId)))[0]);
+  return warningOf(shop, listingId !== undefined && (await removedAsScams(ctx, [listingId])).has(listingId));
+}
