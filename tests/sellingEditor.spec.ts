@@ -31,7 +31,7 @@ test('the news that the shop is open leaves Submit clear', async ({ market, open
   // The toast's four seconds never end, however slow the machine.
   await page.evaluate(() => {
     const after = window.setTimeout;
-    window.setTimeout = ((action, delay) => after(action, delay === 4000 ? 600_000 : delay)) as typeof after;
+    window.setTimeout = ((action, delay, ...args) => after(action, delay === 4000 ? 600_000 : delay, ...args)) as typeof after;
   });
   await button(page, 'Open my shop').click();
   const toast = page.getByRole('status').filter({ hasText: 'Your shop is open' });
