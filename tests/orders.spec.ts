@@ -195,3 +195,33 @@ test('from cart to review, with the buyer on two devices', async ({ market, open
   await expect(shown(visitor, 'Grâce')).toBeVisible();
   await expectAccessible(visitor);
 });
+
+test('a first order past the limit leads to the seller, who can refuse a buyer and undo it', async ({ market, openAs }) => {
+  const [seller, buyer] = await Promise.all([market.seller({ name: 'Chez Mado' }), market.buyer({ name: 'Patrice' })]);
+  const item = await market.publish(seller, { title: 'Pagne', stock: 100 });
+  await fillCart(buyer, [{ ...item, qty: 51 }]);
+  const page = await openAs(buyer, '/my/cart');
+  await checkOut(page, { method: /Cash on delivery/ });
+  await expect(shown(page, /For a large order, call or WhatsApp the seller/)).toBeInViewport();
+  await expect(button(page, 'WhatsApp')).toBeInViewport();
+  await expectAccessible(page);
+  await button(page, 'Back to cart').click();
+  await button(page, 'One fewer: Pagne').click();
+  await expect(shown(page, '1,250,000 FC').first()).toBeVisible();
+  await checkOut(page, { method: /Cash on delivery/ });
+  await expect(shown(page, /cancelled if the seller has not confirmed it by/)).toBeVisible();
+
+  const [order] = (await buyer.get('/orders')).items;
+  const shop = await openAs(seller, `/my/orders/${order.id}`);
+  await expect(shown(shop, /^Confirm this order by/)).toBeVisible();
+  await button(shop, 'Refuse this buyer').click();
+  await button(shop, 'Refuse').click();
+  await expect(shown(shop, 'This buyer can no longer order or book from your shop.')).toBeVisible();
+  await expect(step(page, 'Cancelled')).toContainText(A_TIME);
+
+  await shop.goto('/my/settings');
+  await button(shop, 'Refused buyers').click();
+  await button(shop, 'Accept again: Patrice').click();
+  await expect(shown(shop, 'No refused buyers')).toBeVisible();
+  expect((await placeOrder(buyer, [item])).status).toBe('placed');
+});

@@ -90,6 +90,10 @@ export const order = z.object({
   dueMinor: z.int(),
   refundDue: z.boolean(),
   refundDueMinor: z.int(),
+  /** When it is cancelled unless confirmed (cash) or paid (mobile money) first; null once it is. */
+  lapsesAt: z.string().nullable(),
+  /** Cancelled by that deadline. */
+  lapsed: z.boolean(),
   status: orderStatus,
   history: z.array(z.object({ status: orderStatus, at: z.string() })),
   createdAt: z.string(),
@@ -103,6 +107,11 @@ export const checkoutFields = z.object({
   payMethod,
   /** The cart's `totals` as the buyer saw them. */
   expectedTotals: totalsByCurrency.optional(),
+  /** The cart's `groups` as the buyer saw them, in any order. Unlike the totals, they show two changes that cancel out. */
+  expectedOrders: z
+    .array(z.object({ shopId: id, currency, totalMinor: z.int().min(0) }))
+    .max(LIMITS.cartLines)
+    .optional(),
 });
 
 const review = z.object({

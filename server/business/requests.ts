@@ -15,6 +15,7 @@ import { pageByTime } from '../http/paging';
 import { found, Refusal } from '../http/refusal';
 import { markStale, notify } from '../notices/notify';
 import { findOwnShop } from '../shops/queries';
+import { checkBuyerAccepted } from '../shops/refusedBuyers';
 import { lockBooks } from './books';
 import { serviceSeenBy } from './services';
 
@@ -115,6 +116,7 @@ export async function requestService(ctx: Context, buyerId: string, fields: Requ
   const service = await serviceSeenBy(ctx, buyerId, fields.serviceId);
   const { id: serviceId, shopId, title, currency } = service;
   if ((await findOwnShop(ctx, buyerId))?.id === shopId) throw new Refusal('own_shop');
+  await checkBuyerAccepted(ctx, shopId, buyerId);
 
   const chosen = chosenPackage(service, fields);
   const priceMinor = kind === 'booking' ? (chosen?.priceMinor ?? service.priceMinor) : null;

@@ -2,7 +2,7 @@ import { and, eq, inArray, isNotNull, isNull, notExists, sql } from 'drizzle-orm
 import { numberHash } from '../accounts/numberHashes';
 import { expenses, invoices, payments, promotions, services } from '../db/tables/business';
 import { listings, revisions } from '../db/tables/listings';
-import { orderLines } from '../db/tables/orders';
+import { orderLines, refusedBuyers } from '../db/tables/orders';
 import { cases } from '../db/tables/reports';
 import { blocks, follows, shops, type ShopRow } from '../db/tables/shops';
 import { signal, type Context } from '../http/context';
@@ -49,7 +49,7 @@ export async function emptyShop({ db }: Context, { id }: ShopRow): Promise<void>
     .where(and(eq(invoices.id, payments.invoiceId), isNotNull(invoices.buyerId)));
   await db.delete(payments).where(and(eq(payments.shopId, id), notExists(clientsInvoice)));
   await db.delete(invoices).where(and(eq(invoices.shopId, id), isNull(invoices.buyerId)));
-  for (const table of [expenses, promotions, follows]) await db.delete(table).where(eq(table.shopId, id));
+  for (const table of [expenses, promotions, follows, refusedBuyers]) await db.delete(table).where(eq(table.shopId, id));
 }
 
 /** Ends the time in which a closed shop's buyers can report what it published. A case still open puts that off until it is decided. */

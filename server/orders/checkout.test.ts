@@ -84,6 +84,26 @@ test('refuses a total that the buyer did not see, such as after a discount has e
   expect((await buyer.post('/orders', checkoutBody({ expectedTotals: { CDF: 1_000_000 } }))).orders[0].totalMinor).toBe(1_000_000);
 });
 
+test('two changes of price that cancel out are refused, since each order is compared', async () => {
+  const buyer = await market.buyer();
+  const sellers = [await market.seller(), await market.seller()];
+  const items = await Promise.all(sellers.map(seller => market.publish(seller, { priceMinor: 2_000_000 })));
+  await fillCart(buyer, items);
+  const seen = await buyer.get('/cart');
+  for (const [i, priceMinor] of [3_000_000, 1_000_000].entries())
+    await market.approve(await sellers[i].patch(`/listings/${items[i].id}`, { priceMinor }));
+  const now = await buyer.get('/cart');
+  expect(now.totals).toEqual(seen.totals);
+
+  const checkOut = expectedOrders => buyer.send('POST', '/orders', checkoutBody({ expectedOrders }));
+  expect((await checkOut(seen.groups)).body).toMatchObject({
+    code: 'total_changed',
+    fields: Object.fromEntries(items.map(({ id }) => [`lines.${id}`, 'price_changed'])),
+  });
+  expect((await checkOut(now.groups.slice(1))).body.code).toBe('total_changed');
+  expect((await checkOut([...now.groups].reverse())).body.orders).toHaveLength(2);
+});
+
 test.each([
   ['edited', 'unavailable', (seller, item) => seller.patch(`/listings/${item.id}`, { title: 'Robe bleue' })],
   ['sold by hand', 'unavailable', (seller, item) => seller.post(`/listings/${item.id}/sold`)],

@@ -19,8 +19,15 @@ import { lockDemands, takeStock } from './supply';
 
 type Checkout = Parsed<'POST /orders', 'body'>;
 
-const isAsExpected = ({ totals }: Cart, { expectedTotals }: Checkout): boolean =>
-  !expectedTotals || CURRENCY_IDS.every(currency => (expectedTotals[currency] ?? 0) === (totals[currency] ?? 0));
+const totalsText = (groups: NonNullable<Checkout['expectedOrders']>): string =>
+  groups
+    .map(({ shopId, currency, totalMinor }) => `${shopId} ${currency} ${totalMinor}`)
+    .sort()
+    .join();
+
+const isAsExpected = ({ totals, groups }: Cart, { expectedTotals, expectedOrders }: Checkout): boolean =>
+  (!expectedTotals || CURRENCY_IDS.every(currency => (expectedTotals[currency] ?? 0) === (totals[currency] ?? 0))) &&
+  (!expectedOrders || totalsText(expectedOrders) === totalsText(groups));
 
 function refuseUnlessAsSeen(cart: Cart, stored: CartLineRow[], checkout: Checkout): void {
   const lines = linesOf(cart);

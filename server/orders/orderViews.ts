@@ -62,6 +62,7 @@ async function presenter(ctx: Context, userId: string, views: OrderView[]): Prom
     lines: lines.filter(({ line }) => line.orderId === order.id).map(({ line, review }) => ({ ...line, size: line.size || null, review })),
     charging: order.stockClaim === 'held',
     refundDue: order.refundDueMinor > 0,
+    lapsesAt: (order.status === 'placed' && !order.paidAt && order.lapsesAt?.toISOString()) || null,
     createdAt: order.createdAt.toISOString(),
   });
 }

@@ -42,6 +42,7 @@ test('a client can be refused too, and a new account on the number stays refused
 
   const again = await market.buyer({ phone: buyer.phone, name: 'Autre nom' });
   expect((await add(again)).body.code).toBe('buyer_refused');
+  await expect(askQuote(again, service)).rejects.toThrow('buyer_refused');
   expect((await seller.get('/me/refused-buyers')).items).toMatchObject([{ id: buyer.id, name: '' }]);
   await seller.delete(path);
   expect((await add(again)).status).toBe(200);

@@ -1,11 +1,12 @@
 import type { Page } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { RefusedBuyer } from '@marketplace/contract/api/refusedBuyers';
-import { and, eq, notLike } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { numberHash } from '../accounts/numberHashes';
 import { users } from '../db/tables/accounts';
 import { serviceRequests } from '../db/tables/business';
 import { orders, refusedBuyers } from '../db/tables/orders';
+import { ACCOUNT_EXISTS } from '../http/accountHold';
 import { transaction, type Context } from '../http/context';
 import { pageByTime } from '../http/paging';
 import { found, Refusal } from '../http/refusal';
@@ -34,7 +35,7 @@ export const refuseBuyer = (outside: Context, sellerId: string, buyerId: string)
     const [buyer] = await db
       .select()
       .from(users)
-      .where(and(eq(users.id, buyerId), notLike(users.phone, 'deleted:%')));
+      .where(and(eq(users.id, buyerId), ACCOUNT_EXISTS));
     await db
       .insert(refusedBuyers)
       .values({ shopId, buyerId, numberHash: numberHash(ctx, found(buyer).phone) })

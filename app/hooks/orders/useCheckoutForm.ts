@@ -61,7 +61,8 @@ export function useCheckoutForm() {
   }
 
   function place() {
-    const body = { ...details, payMethod: methods.method, expectedTotals: cart.query.data?.totals };
+    const expectedOrders = cart.query.data?.groups.map(({ shopId, currency, totalMinor }) => ({ shopId, currency, totalMinor }));
+    const body = { ...details, payMethod: methods.method, expectedOrders };
     const found = check(checkoutFields, body).problems;
     setProblems(found ?? {});
     if (found) scrollRef.current?.scrollTo({ y: 0 });

@@ -25,6 +25,8 @@ import { OrderInvoiceButton } from '../business/books/OrderInvoiceButton';
 import { BuyerWarning } from '../reports/BuyerWarning';
 import { ReportButton } from '../reports/ReportButton';
 import { SuspensionNotice } from '../reports/SuspensionNotice';
+import { BuyerRefusal } from './BuyerRefusal';
+import { Deadline } from './Deadline';
 import { LineReview } from './LineReview';
 import { LineSummary } from './LineSummary';
 import { OrderPills } from './OrderPills';
@@ -124,6 +126,7 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
       {side === 'seller' && order.shopSuspended && <SuspensionNotice />}
       {order.refundDue && <Callout tone="warning" title={t('orders.refundDue')} text={t(`orders.refundHint.${side}`, refund)} />}
       {isUnpaid && side === 'seller' && <Callout tone="warning" text={t('orders.unpaidHint')} />}
+      {(!order.shopSuspended || order.lapsed) && <Deadline order={order} />}
       <Panel>
         <OrderPills order={order} />
         <Timeline order={order} />
@@ -141,6 +144,7 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
       <Particulars order={order} />
       <OrderInvoiceButton order={order} />
       {leadsToCancel ? forward : cancel}
+      {side === 'seller' && <BuyerRefusal id={order.buyerId} name={order.buyerName} />}
       <ReportButton variant="plain" target={{ type: 'shop', id: order.shopId, shopId: order.shopId, title: order.shopName }} />
       <ConfirmSheet
         visible={moves.isAskingToCancel && moves.canCancel}

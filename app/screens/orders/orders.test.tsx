@@ -1,3 +1,4 @@
+import { LIMITS } from '@marketplace/contract/limits';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { DELIVERY, fillCart, placeOrder } from '../../../server/testing/shopping';
@@ -39,4 +40,16 @@ test('each side calls the other from the order', async () => {
     await waitFor(() => expect(openURL).toHaveBeenLastCalledWith(`tel:${number}`));
     app.close();
   }
+});
+
+test('a first order past the limit leads to a call to the seller', async () => {
+  const [seller, buyer] = await Promise.all([market.seller(), market.buyer()]);
+  await fillCart(buyer, [{ ...(await market.publish(seller, { stock: 100 })), qty: LIMITS.newBuyerUnitsHeld + 1 }]);
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await openApp({ as: buyer, path: '/my/checkout' });
+  fireEvent.changeText(await screen.findByLabelText('Address'), DELIVERY.address);
+  await press('Place order');
+  await screen.findByText(/For a large order, call or WhatsApp the seller/);
+  await press('Call');
+  await waitFor(() => expect(openURL).toHaveBeenLastCalledWith(`tel:${seller.phone}`));
 });

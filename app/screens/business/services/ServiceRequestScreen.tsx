@@ -15,6 +15,7 @@ import { useGo, useScreenParams } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
 import { joined } from '../../../utils/businessWords';
 import { ageText, dateTimeText, weekdayText } from '../../../utils/time';
+import { BuyerRefusal } from '../../orders/BuyerRefusal';
 import { ShopWarning } from '../../reports/BuyerWarning';
 import { Loaded } from '../FormParts';
 import { RequestPill } from './RequestPill';
@@ -60,6 +61,7 @@ function RequestDetails({ request }: { request: ServiceRequest }) {
       </Panel>
       {side === 'buyer' && status === 'open' && <Callout text={t('business.requests.waiting')} />}
       {request.canClose && <Button variant="dangerPlain" label={closeLabel} onPress={() => closing.ask(request)} />}
+      {side === 'seller' && <BuyerRefusal id={request.buyerId} name={request.buyerName} />}
       <ConfirmSheet
         {...closing.sheet}
         title={request.title}
