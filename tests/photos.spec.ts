@@ -30,7 +30,7 @@ test('a JPEG without its end marker and a transparent logo arrive as they look, 
   const [unended, logo] = [asFile(whole.subarray(0, -2)), asFile(await transparentLogo(), 'logo.png', 'image/png')];
   const coloursOf = path => cornerAndMiddle(market.url + path);
 
-  const page = await openAs(seller, '/sell');
+  const page = await openAs(seller, '/my/sell');
   await addPhotos(page, asFile(whole.subarray(0, -1000)));
   await expect(page.getByRole('alert')).toContainText('damaged');
   await fillEssentials(page, 'Logo brodé', { files: [unended, logo] });
