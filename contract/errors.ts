@@ -25,7 +25,10 @@ export const REFUSALS = {
   photo_heic: [415, 'That is a HEIC picture, which cannot be read here: convert it to JPEG'],
   photo_damaged: [415, 'That picture is damaged or incomplete'],
   photo_too_many_bytes: [413, `That file is over ${LIMITS.photoBytes / 2 ** 20} MB`],
-  photo_too_many_pixels: [413, `That picture has more than ${LIMITS.photoPixels / 1e6} million pixels`],
+  photo_too_many_pixels: [
+    413,
+    'That picture has too many pixels for its format, or takes too much to decode: send it smaller, or as a plain JPEG',
+  ],
   photos_await_approval: [429, `A shop stores at most ${LIMITS.photosBeforeApproval} photos until one of its listings is approved`],
   review_queue_full: [429, `A shop has at most ${LIMITS.newListingsAwaitingReview} new listings awaiting review`],
 

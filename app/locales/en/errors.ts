@@ -31,7 +31,7 @@ export const errors = {
     photo_heic: 'This photo is in the iPhone’s HEIC format, which cannot be read here. Choose a JPEG, or add it from the phone app.',
     photo_damaged: 'This photo is damaged or incomplete. Add it again.',
     photo_too_many_bytes: 'This file is over 12 MB. Choose a smaller one.',
-    photo_too_many_pixels: 'This picture has more than 64 million pixels. Choose a smaller one.',
+    photo_too_many_pixels: 'This picture is too large to open. Choose a smaller one.',
     photos_await_approval: 'Your shop can add more photos once one of its listings is approved.',
     review_queue_full: 'Many of your listings are under review. This draft is kept: submit it once some have been checked.',
 

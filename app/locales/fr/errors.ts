@@ -31,7 +31,7 @@ export const errors: Wording<typeof english> = {
     photo_heic: 'Cette photo est au format HEIC de l’iPhone, illisible ici. Choisissez un JPEG, ou ajoutez-la depuis l’application.',
     photo_damaged: 'Cette photo est abîmée ou incomplète. Ajoutez-la à nouveau.',
     photo_too_many_bytes: 'Ce fichier dépasse 12 Mo. Choisissez-en un plus léger.',
-    photo_too_many_pixels: 'Cette image dépasse 64 millions de pixels. Choisissez-en une plus petite.',
+    photo_too_many_pixels: 'Cette image est trop grande pour être ouverte. Choisissez-en une plus petite.',
     photos_await_approval: 'Votre boutique pourra ajouter d’autres photos dès qu’une de ses annonces sera validée.',
     review_queue_full:
       'Beaucoup de vos annonces sont en vérification. Ce brouillon est gardé : envoyez-le quand certaines auront été vérifiées.',
