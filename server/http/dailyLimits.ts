@@ -2,7 +2,7 @@ import type { Api, Call } from '@marketplace/contract/api/index';
 import { LIMITS, type DailyLimit } from '@marketplace/contract/limits';
 import type { UserRow } from '../db/tables/accounts';
 import { DAY, spendAllowance } from './allowances';
-import { keyedHash, type Context } from './context';
+import { lastingHashes, type Context } from './context';
 
 type AccountWrite = { [C in Call]: C extends `GET ${string}` ? never : Api[C]['access'] extends 'user' ? C : never }[Call];
 
@@ -63,7 +63,8 @@ const LIMIT_OF: Record<AccountWrite, DailyLimit | null> = {
 };
 
 /** Counts by the sign-in number, so that deleting the account and signing in again does not start afresh. */
-export const keyByNumber = (ctx: Context, name: string, { phone }: Pick<UserRow, 'phone'>): string => `${name}:${keyedHash(ctx, phone)}`;
+export const keyByNumber = (ctx: Context, name: string, { phone }: Pick<UserRow, 'phone'>): string =>
+  `${name}:${lastingHashes(ctx, 'count', phone)[0]}`;
 
 export const spendDailyLimit = (ctx: Context, user: UserRow, limit: DailyLimit): Promise<void> =>
   spendAllowance(ctx, keyByNumber(ctx, limit, user), LIMITS[limit], DAY, { limit });

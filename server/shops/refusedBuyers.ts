@@ -1,5 +1,5 @@
-import { eq } from 'drizzle-orm';
-import { numberHash } from '../accounts/numberHashes';
+import { eq, inArray } from 'drizzle-orm';
+import { numberHashes } from '../accounts/numberHashes';
 import { users } from '../db/tables/accounts';
 import { refusedBuyers } from '../db/tables/orders';
 import type { Context } from '../http/context';
@@ -11,7 +11,7 @@ export async function shopsRefusing(ctx: Context, buyerId: string): Promise<Set<
   const rows = await ctx.db
     .select({ shopId: refusedBuyers.shopId })
     .from(refusedBuyers)
-    .where(eq(refusedBuyers.numberHash, numberHash(ctx, found(buyer).phone)));
+    .where(inArray(refusedBuyers.numberHash, numberHashes(ctx, found(buyer).phone)));
   return new Set(rows.map(({ shopId }) => shopId));
 }
 

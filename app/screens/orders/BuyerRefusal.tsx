@@ -7,7 +7,7 @@ import { useWords } from '../../hooks/useWords';
 
 interface Buyer {
   id: string;
-  /** Empty once the account is deleted. */
+  /** Empty if the account gave none, or was deleted. */
   name: string;
 }
 
@@ -38,13 +38,12 @@ export function BuyerRefusal({ id, name }: Buyer) {
       </Callout>
     );
   }
-  if (!name) return null;
   return (
     <>
       <Button variant="plain" label={t('orders.refusal.refuse')} disabled={!online} onPress={() => setAsking(true)} />
       <ConfirmSheet
         visible={isAsking}
-        title={t('orders.refusal.question', { name })}
+        title={name ? t('orders.refusal.question', { name }) : t('orders.refusal.refuse')}
         message={t('orders.refusal.hint')}
         confirmLabel={t('orders.refusal.confirm')}
         danger
