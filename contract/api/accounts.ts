@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint';
 import { city, displayName, id } from './fields';
-import { phone, phoneCode } from './phoneField';
+import { phone, signInCode } from './phoneField';
 
 export const user = z.object({
   id: z.string(),
@@ -27,23 +27,37 @@ export type Tokens = z.output<typeof tokens>;
 
 const refreshTokenOrCookie = z.object({ refreshToken: z.string().max(200).optional() });
 
+const deviceKey = z
+  .string()
+  .regex(/^[\w-]{22,100}$/)
+  .optional()
+  .describe('A random secret of the device. A code asked with it, or a cookie got with it, works only together with it.');
+
 export const accountEndpoints = {
   'POST /auth/otp/request': {
     summary: 'Send a sign-in code by SMS',
     access: 'public',
-    body: z.object({ phone, language: z.enum(['fr', 'en']).default('fr') }),
+    body: z.object({
+      phone,
+      language: z.enum(['fr', 'en']).default('fr'),
+      deviceKey,
+      long: z.boolean().optional().describe('Send a 16-digit code that lasts a day, for when short codes are refused.'),
+    }),
     reply: z.object({ phone: z.string(), expiresIn: z.int() }),
   },
   'POST /auth/otp/verify': {
     summary: 'Exchange the code for tokens; the first sign-in creates the user',
     access: 'public',
-    body: z.object({ phone, code: phoneCode, useCookie: z.boolean().optional() }),
+    body: z.object({ phone, code: signInCode, useCookie: z.boolean().optional(), deviceKey }),
     reply: tokens,
   },
   'POST /auth/refresh': {
     summary: 'Get new tokens; safe to repeat if the reply was lost',
     access: 'public',
-    body: refreshTokenOrCookie,
+    body: refreshTokenOrCookie.extend({
+      deviceKey,
+      userId: id.optional().describe('Whose data the device holds. If that account is gone, the refusal is account_deleted.'),
+    }),
     reply: tokens,
   },
   'POST /auth/sign-out': { summary: 'End this session', access: 'public', body: refreshTokenOrCookie },

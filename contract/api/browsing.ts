@@ -98,7 +98,6 @@ export const browsingEndpoints = {
   'PUT /moderation/exchange-rate': {
     summary: 'Set that rate',
     access: 'moderator',
-    commitsItself: true,
     body: exchangeRate,
     reply: exchangeRate,
   },

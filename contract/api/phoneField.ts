@@ -1,8 +1,15 @@
 import { readPhone } from '../phone';
-import { plainNumberText } from '../text';
+import { CODE_DIGITS, LONG_CODE_DIGITS, withoutSeparators } from '../phoneCodes';
 import { readAs } from './fields';
 
 /** Apart from the other fields because it brings libphonenumber's metadata with it. */
 export const phone = readAs(readPhone, 'phone_invalid');
 
-export const phoneCode = readAs(typed => /^\d{6}$/.exec(plainNumberText(typed).replace(/[\s-]/g, ''))?.[0], 'invalid');
+const codeOf = (...lengths: number[]) =>
+  readAs(typed => {
+    const code = withoutSeparators(typed);
+    return /^\d+$/.test(code) && lengths.includes(code.length) ? code : undefined;
+  }, 'invalid');
+
+export const phoneCode = codeOf(CODE_DIGITS);
+export const signInCode = codeOf(CODE_DIGITS, LONG_CODE_DIGITS);

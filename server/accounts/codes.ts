@@ -1,54 +1,71 @@
-import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
 import { LIMITS } from '@marketplace/contract/limits';
+import { CODE_DIGITS, LONG_CODE_DIGITS } from '@marketplace/contract/phoneCodes';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { phoneCodes } from '../db/tables/accounts';
-import { HOUR, resetAllowance, spendAllowance } from '../http/allowances';
-import { keyedHash, type Context } from '../http/context';
+import { resetAllowance, spendAllowance } from '../http/allowances';
+import { keyedHash, transaction, type Context } from '../http/context';
 import { Refusal } from '../http/refusal';
-import { chargeText, deliverText } from './texts';
+import type { CodeCharge } from './codeLimits';
+import { sendText } from './texts';
 
 /** A code proves a number for one purpose: one sent to confirm a shop's number signs nobody in. */
 export interface CodeUse {
   phone: string;
   purpose: string;
+  /** Whose code it is, where several people can ask for one. */
+  asker?: string;
 }
 
-export const signInUse = (phone: string): CodeUse => ({ phone, purpose: 'sign-in' });
+interface CodeKind {
+  digits: number;
+  lifeSeconds: number;
+}
+export const SHORT_CODE: CodeKind = { digits: CODE_DIGITS, lifeSeconds: LIMITS.codeLifeSeconds };
+export const LONG_CODE: CodeKind = { digits: LONG_CODE_DIGITS, lifeSeconds: LIMITS.longCodeLifeSeconds };
 
-// These keep to the GSM alphabet: one other character makes a text cost double.
-export const SIGN_IN_TEXT: Record<Language, (code: string) => string> = {
-  fr: code => `${code} est votre code ${PRODUCT_NAME}. Ne le donnez à personne.`,
-  en: code => `${code} is your ${PRODUCT_NAME} code. Do not give it to anyone.`,
-};
+interface Sending {
+  kind: CodeKind;
+  word: (code: string) => string;
+  charge: (ctx: Context) => Promise<CodeCharge>;
+}
 
-const sendsKey = (ctx: Context, { phone }: CodeUse) => `codes:${keyedHash(ctx, phone)}`;
-const guessesKey = (ctx: Context, { phone, purpose }: CodeUse) => `guesses:${keyedHash(ctx, phone, purpose)}`;
+const guessesKey = (ctx: Context, { phone, purpose, asker = '' }: CodeUse) => `guesses:${keyedHash(ctx, phone, purpose, asker)}`;
 const hashOf = (ctx: Context, { phone, purpose }: CodeUse, code: string) => keyedHash(ctx, 'code', phone, purpose, code);
-const unexpired = ({ phone, purpose }: CodeUse) =>
-  and(eq(phoneCodes.phone, phone), eq(phoneCodes.purpose, purpose), gt(phoneCodes.expiresAt, sql`now()`));
 
-export async function sendCode(ctx: Context, use: CodeUse, word: (code: string) => string): Promise<void> {
-  await spendAllowance(ctx, sendsKey(ctx, use), LIMITS.codesPerNumberPerHour, HOUR);
-  await chargeText(ctx, use.phone);
-  const code = ctx.sms.newCode();
-  const set = { codeHash: hashOf(ctx, use, code), expiresAt: sql`now() + make_interval(secs => ${LIMITS.codeLifeSeconds})` };
+export const unexpiredCodes = ({ phone, purpose, asker }: CodeUse) =>
+  and(
+    eq(phoneCodes.phone, phone),
+    eq(phoneCodes.purpose, purpose),
+    asker === undefined ? undefined : eq(phoneCodes.asker, asker),
+    gt(phoneCodes.expiresAt, sql`now()`)
+  );
+
+export async function sendCode(ctx: Context, use: CodeUse, { kind, word, charge }: Sending): Promise<void> {
+  const { digits, lifeSeconds } = kind;
+  const code = ctx.sms.newCode(digits);
+  const { unusedIn } = await sendText(ctx, { phone: use.phone, words: word(code), lifeSeconds }, charge);
+  // Stored only once it is sent: a failed text is not counted, so its code would be a free one to guess at.
+  const set = { codeHash: hashOf(ctx, use, code), unusedIn, expiresAt: sql`now() + make_interval(secs => ${lifeSeconds})` };
   await ctx.db
     .insert(phoneCodes)
     .values({ ...use, ...set })
     .onConflictDoUpdate({ target: [phoneCodes.phone, phoneCodes.purpose, phoneCodes.asker], set });
-  await deliverText(ctx, use.phone, word(code), sendsKey(ctx, use));
 }
 
-/** Call it before the transaction that redeems the code, or a wrong guess would be rolled back uncounted. */
-export const countGuess = (ctx: Context, use: CodeUse): Promise<void> =>
-  spendAllowance(ctx, guessesKey(ctx, use), LIMITS.codeGuesses, LIMITS.codeLifeSeconds);
+/**
+ * Call it before the transaction that redeems the code, or a wrong guess would be rolled back uncounted. A guess past `max` is not
+ * counted, so it takes nothing from someone who is allowed more.
+ */
+export const countGuess = (ctx: Context, use: CodeUse, max: number = LIMITS.codeGuesses): Promise<void> =>
+  transaction(ctx, tx => spendAllowance(tx, guessesKey(tx, use), max, LIMITS.codeLifeSeconds));
 
-export async function redeemCode(ctx: Context, use: CodeUse, code: string): Promise<void> {
-  const redeemed = await ctx.db
+/** Gives the counts that held the code as unused. */
+export async function redeemCode(ctx: Context, use: CodeUse, code: string): Promise<string[]> {
+  const [redeemed] = await ctx.db
     .delete(phoneCodes)
-    .where(and(unexpired(use), eq(phoneCodes.codeHash, hashOf(ctx, use, code))))
+    .where(and(unexpiredCodes(use), eq(phoneCodes.codeHash, hashOf(ctx, use, code))))
     .returning();
-  if (redeemed.length === 0) throw new Refusal((await ctx.db.$count(phoneCodes, unexpired(use))) ? 'wrong_code' : 'expired_code');
+  if (!redeemed) throw new Refusal((await ctx.db.$count(phoneCodes, unexpiredCodes(use))) ? 'wrong_code' : 'expired_code');
   await resetAllowance(ctx, guessesKey(ctx, use));
-  await resetAllowance(ctx, sendsKey(ctx, use));
+  return redeemed.unusedIn;
 }

@@ -1,16 +1,15 @@
 import type { Tokens } from '@marketplace/contract/api/accounts';
-import { LIMITS } from '@marketplace/contract/limits';
 import { lt, sql } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import { phoneCodes, sessions } from '../db/tables/accounts';
 import { HOUR } from '../http/allowances';
 import type { Area } from '../http/area';
-import { transaction, type Context } from '../http/context';
+import type { Context } from '../http/context';
 import { originOf } from '../http/routes';
-import { countGuess, redeemCode, sendCode, SIGN_IN_TEXT, signInUse } from './codes';
-import { endSession, openSession, refreshSession, SESSION_SECONDS, type SessionTokens } from './sessions';
-import { countCodeRequest } from './texts';
-import { changeProfile, presentUser, userWithPhone } from './users';
+import { addressOf } from '../http/visitors';
+import { endSession, refreshSession, SESSION_SECONDS, type SessionTokens } from './sessions';
+import { sendSignInCode, signIn } from './signIn';
+import { changeProfile, presentUser } from './users';
 
 const COOKIE = 'refresh';
 const COOKIE_SCOPE = { path: '/auth', httpOnly: true, sameSite: 'strict' } as const;
@@ -33,25 +32,20 @@ async function handOver(
 
 export const accountsArea: Area = {
   routes(route) {
-    route('POST /auth/otp/request', async (ctx, { body, request }) => {
-      await countCodeRequest(ctx, request.ip);
-      await sendCode(ctx, signInUse(body.phone), SIGN_IN_TEXT[body.language]);
-      return { phone: body.phone, expiresIn: LIMITS.codeLifeSeconds };
-    });
+    route('POST /auth/otp/request', async (ctx, { body, request }) => ({
+      phone: body.phone,
+      expiresIn: await sendSignInCode(ctx, addressOf(request), body),
+    }));
 
-    route('POST /auth/otp/verify', async (ctx, { body, reply }) => {
-      const use = signInUse(body.phone);
-      await countGuess(ctx, use);
-      const tokens = await transaction(ctx, async tx => {
-        await redeemCode(tx, use, body.code);
-        return openSession(tx, (await userWithPhone(tx, body.phone)).id);
-      });
-      return handOver(ctx, reply, tokens, body.useCookie);
-    });
-
-    route('POST /auth/refresh', async (ctx, { body, request, reply }) =>
-      handOver(ctx, reply, await refreshSession(ctx, body.refreshToken ?? request.cookies[COOKIE]), !body.refreshToken)
+    route('POST /auth/otp/verify', async (ctx, { body, request, reply }) =>
+      handOver(ctx, reply, await signIn(ctx, addressOf(request), body), body.useCookie)
     );
+
+    route('POST /auth/refresh', async (ctx, { body: { refreshToken, ...device }, request, reply }) => {
+      const inCookie = !refreshToken;
+      const tokens = await refreshSession(ctx, { ...device, token: refreshToken ?? request.cookies[COOKIE], inCookie });
+      return handOver(ctx, reply, tokens, inCookie);
+    });
 
     route('POST /auth/sign-out', async (ctx, { body, request, reply }) => {
       await endSession(ctx, body.refreshToken ?? request.cookies[COOKIE]);

@@ -17,9 +17,7 @@ import { onPostgres, serverForTests } from '../testing/testServer';
 const market = serverForTests();
 const rowsOf = async query => (await market.ctx.db.execute(query)).rows;
 
-const WRITES = Object.keys(ACCESS).filter(
-  call => !call.startsWith('GET ') && !call.includes(' /auth/') && !call.endsWith('/exchange-rate')
-);
+const WRITES = Object.keys(ACCESS).filter(call => !call.startsWith('GET ') && !call.includes(' /auth/'));
 
 const LOCK_WAITERS = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
 

@@ -78,7 +78,7 @@ const refusal = (status, code) => ({ status, body: { code } });
 
   test('a text that the gateway refuses later counts as not taken', async () => {
     const sms = kannelSms({ url: kannel.KANNEL_URL, username: 'marketplace', password: 'since-changed' }, undefined);
-    await expect(sms.send(newPhone(), 'code')).rejects.toBeInstanceOf(TextNotTaken);
+    await expect(sms.send(newPhone(), 'code', 60)).rejects.toBeInstanceOf(TextNotTaken);
   });
 
   test('a gateway with no link to a network gives the same error', async () => {

@@ -1,4 +1,3 @@
-import { LIMITS } from '@marketplace/contract/limits';
 import { randomText } from '../db/columns';
 import { TextNotTaken, type SmsGateway } from './sms';
 
@@ -29,10 +28,9 @@ export async function kannelObjection(account: KannelAccount): Promise<'account'
 export function kannelSms(account: KannelAccount, budget: SmsGateway['budget']): SmsGateway {
   return {
     budget,
-    newCode: () => randomText('0123456789', 6),
-    async send(to, text) {
-      // A text still waiting when its code has expired is dropped, not paid for.
-      const validity = String(LIMITS.codeLifeSeconds / 60);
+    newCode: digits => randomText('0123456789', digits),
+    async send(to, text, lifeSeconds) {
+      const validity = String(Math.ceil(lifeSeconds / 60));
       const response = await callSendsms(account, { to, text, charset: 'UTF-8', validity }).catch((error: Error) => {
         const refused = (error.cause as NodeJS.ErrnoException | undefined)?.code === 'ECONNREFUSED';
         throw refused ? new TextNotTaken('Kannel refused the connection') : error;

@@ -2,9 +2,10 @@
 export class TextNotTaken extends Error {}
 
 export interface SmsGateway {
-  /** Six digits for a person to type back. */
-  newCode(): string;
-  send(phone: string, text: string): Promise<void>;
+  /** Digits for a person to type back. */
+  newCode(digits: number): string;
+  /** A text still waiting after `lifeSeconds` is dropped, not paid for. */
+  send(phone: string, text: string, lifeSeconds: number): Promise<void>;
   /** What the operator is willing to pay for. Absent where texts cost nothing. */
   budget?: { callingCodes: string[]; textsPerDay: number };
 }

@@ -1,5 +1,5 @@
 import type { DailyLimit } from '@marketplace/contract/limits';
-import { eq, inArray, lte, sql } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 import { theRow } from '../db/database';
 import { rateCounts } from '../db/tables/system';
 import type { Context } from './context';
@@ -55,12 +55,10 @@ export async function isFirstUse(ctx: Context, key: string, seconds: number): Pr
   return marked.length > 0;
 }
 
-/** Gives back one use of each. */
+/** Gives back one use of each. One row at a time, so that it never holds a count while it waits for another. */
 export async function refundAllowance(ctx: Context, ...keys: string[]): Promise<void> {
-  await ctx.db
-    .update(rateCounts)
-    .set({ count: sql`${rateCounts.count} - 1` })
-    .where(inArray(rateCounts.key, keys));
+  const count = sql`greatest(${rateCounts.count} - 1, 0)`;
+  for (const key of keys) await ctx.db.update(rateCounts).set({ count }).where(eq(rateCounts.key, key));
 }
 
 export async function resetAllowance(ctx: Context, key: string): Promise<void> {

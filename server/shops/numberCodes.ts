@@ -2,10 +2,11 @@ import type { Parsed } from '@marketplace/contract/api/index';
 import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
 import { LIMITS } from '@marketplace/contract/limits';
 import { numbersToConfirm, type NumberField } from '@marketplace/contract/shopNumbers';
-import { countGuess, redeemCode, sendCode, type CodeUse } from '../accounts/codes';
+import { chargeShopCode } from '../accounts/codeLimits';
+import { countGuess, redeemCode, sendCode, SHORT_CODE, type CodeUse } from '../accounts/codes';
 import type { UserRow } from '../db/tables/accounts';
 import type { ShopRow } from '../db/tables/shops';
-import { DAY, spendAllowance } from '../http/allowances';
+import { DAY, resetAllowance, spendAllowance } from '../http/allowances';
 import type { Context } from '../http/context';
 import { Refusal } from '../http/refusal';
 import { findOwnShop, refuseSuspended } from './queries';
@@ -25,7 +26,7 @@ export async function sendNumberCode(ctx: Context, user: UserRow, phone: string,
   if (user.suspensionId) throw new Refusal('account_suspended');
   if (shop) refuseSuspended(shop);
   await spendAllowance(ctx, `shop-codes:${user.id}`, LIMITS.shopCodesPerUserPerDay, DAY);
-  await sendCode(ctx, codeUseFor(user, phone), TEXT[language]);
+  await sendCode(ctx, codeUseFor(user, phone), { kind: SHORT_CODE, word: TEXT[language], charge: tx => chargeShopCode(tx, phone) });
 }
 
 export interface Proof {
@@ -53,8 +54,9 @@ export async function countNumberGuesses(ctx: Context, user: UserRow, change: Sh
 /** Nobody can publish a stranger's number. */
 export async function redeemNumberCodes(ctx: Context, proofs: Proof[]): Promise<void> {
   for (const { field, use, code } of proofs) {
-    await redeemCode(ctx, use, code).catch((error: unknown) => {
+    const unusedIn = await redeemCode(ctx, use, code).catch((error: unknown) => {
       throw error instanceof Refusal ? new Refusal(error.reply.code, { fields: { [field]: 'invalid' } }) : error;
     });
+    for (const key of unusedIn) await resetAllowance(ctx, key);
   }
 }

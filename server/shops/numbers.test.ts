@@ -21,7 +21,7 @@ test('another number needs the code sent to it, and one code serves both fields'
 
   const sent = jest.spyOn(market.ctx.sms, 'send');
   await owner.post('/shops/number-code', { phone, language: 'en' });
-  expect(sent).toHaveBeenLastCalledWith(phone, expect.stringMatching(/^123456 is the code to show this number/));
+  expect(sent).toHaveBeenLastCalledWith(phone, expect.stringMatching(/^123456 is the code to show this number/), 600);
   expect((await owner.send('POST', '/shops', { ...fields, whatsappPhoneCode: '000000' })).body).toMatchObject({
     code: 'wrong_code',
     fields: { whatsappPhoneCode: 'invalid' },

@@ -59,8 +59,8 @@ export const browsingArea: Area = {
     route('GET /shops/:id/listings', (_ctx, { viewerId, params, query }) => shopListings(ctx, viewerId, params.id, query));
 
     route('GET /exchange-rate', async () => ({ cdfPerUsd: found(await rate()) }));
-    route('PUT /moderation/exchange-rate', async (_ctx, { body }) => {
-      await setExchangeRate(ctx, body.cdfPerUsd);
+    route('PUT /moderation/exchange-rate', async (tx, { body }) => {
+      await setExchangeRate(tx, body.cdfPerUsd);
       return body;
     });
   },
