@@ -5,7 +5,7 @@ import { serverUrl } from '../utils/serverUrl';
 import { useUser } from './session/useUser';
 
 /** Asks again, as the signed-in person, for a photo that did not load: they may hold it in an order or a report, or moderate it. */
-export function useRestrictedPhoto(uri: string): string | undefined {
+export function useRestrictedPhoto(uri = ''): string | undefined {
   const { session } = useServices();
   const userId = useUser()?.id;
   return useQuery({

@@ -60,6 +60,14 @@ test('a photo that another listing on show uses stays open, while those of a rem
   expect([await statusFor(market.guest, seller.photo), await statusFor(market.guest, earlier)]).toEqual([200, 404]);
 });
 
+test('deleting a listing leaves its photos open to the editor of its copy', async () => {
+  const seller = await market.seller();
+  const { id } = await market.publish(seller);
+  await seller.post(`/listings/${id}/duplicate`, {});
+  await seller.delete(`/listings/${id}`);
+  expect(await statusFor(market.guest, seller.photo)).toBe(200);
+});
+
 test('reporting what is already gone opens its photos only to someone known to have dealt with the seller', async () => {
   const { seller, stranger, listing } = await scene();
   const caller = await market.buyer();

@@ -1,5 +1,5 @@
 import type { PhotoSize } from '@marketplace/contract/references';
-import { and, arrayContains, eq, exists, inArray, isNotNull, not, notExists, or, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, eq, exists, inArray, not, notExists, or, sql, type SQL } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import { shopOpenTo, visibleTo } from '../catalogue/visibility';
 import { preparedByShape, unseen } from '../db/prepared';
@@ -14,22 +14,23 @@ import type { Context } from '../http/context';
 import { found, Refusal } from '../http/refusal';
 import { sendPhotoFile } from '../media/photoFiles';
 
-type Reader = Pick<Context, 'db'>;
-
 const ONE = { one: sql`1` };
 
-// Written as the `revisions_photos` index is.
-const SHOWS_PHOTO = sql`${revisions.content} -> 'photos' @> jsonb_build_array(jsonb_build_object('key', ${media.key}))`;
+const IS_ON_SHOW = and(eq(revisions.version, listings.publishedVersion), visibleTo(null, 'lookup'));
 
-const listingsWithPhoto = ({ db }: Reader, which: SQL | undefined) =>
-  db.select(ONE).from(revisions).innerJoin(listings, eq(listings.id, revisions.listingId)).where(and(SHOWS_PHOTO, which));
+// An aggregate, since with `exists` the planner expects an early match and reads every revision instead of the `revisions_photos` index.
+// `offset 0` likewise keeps it from joining every listing.
+const IS_TAKEN_DOWN = sql`(
+  select (bool_or(${listings.state} = 'removed') and not bool_or(${IS_ON_SHOW})) or bool_and(${listings.withdrawnAt} is not null)
+  from ${revisions}, lateral (select * from ${listings} where ${listings.id} = ${revisions.listingId} offset 0) as ${listings}
+  where ${revisions.content} -> 'photos' @> jsonb_build_array(jsonb_build_object('key', ${media.key}))
+) is true`;
 
 /**
- * A photo opens for anyone who has its random address, until it is taken down: its owner's shop is closed or suspended, or a listing
- * with it was removed or deleted and nothing on show still uses it.
+ * A photo opens for anyone who has its random address, until it is taken down: its owner's shop is closed or suspended, a listing
+ * with it was removed and nothing on show uses it, or every listing with it was deleted.
  */
-function isRestricted(ctx: Reader): SQL<boolean> {
-  const { db } = ctx;
+function isRestricted({ db }: Pick<Context, 'db'>): SQL<boolean> {
   const shutShop = db
     .select(ONE)
     .from(shops)
@@ -38,9 +39,7 @@ function isRestricted(ctx: Reader): SQL<boolean> {
     .select(ONE)
     .from(users)
     .where(and(eq(users.id, media.ownerId), eq(users.avatarKey, media.key)));
-  const takenDown = listingsWithPhoto(ctx, or(eq(listings.state, 'removed'), isNotNull(listings.withdrawnAt)));
-  const onShow = listingsWithPhoto(ctx, and(eq(revisions.version, listings.publishedVersion), visibleTo(null, 'lookup')));
-  return sql<boolean>`${or(exists(shutShop), and(exists(takenDown), notExists(onShow), notExists(asAvatar)))}`;
+  return sql<boolean>`${or(exists(shutShop), and(IS_TAKEN_DOWN, notExists(asAvatar)))}`;
 }
 
 const readPhoto = preparedByShape(db =>

@@ -11,7 +11,7 @@ import { TextField } from '../../components/TextField';
 import { usePages } from '../../hooks/api/usePages';
 import { useReply } from '../../hooks/api/useReply';
 import { useAccountDecision } from '../../hooks/staff/useDecisions';
-import { useGo } from '../../hooks/useGo';
+import { useGo, useScreenParams } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
 import { monthText } from '../../utils/time';
 import { TargetHeading } from '../reports/TargetHeading';
@@ -24,7 +24,15 @@ const TALLIES = ['openOrders', 'completedOrders', 'cancelledOrders'] as const;
 
 export function AccountDesk() {
   const { t } = useWords();
+  const [, setParams] = useScreenParams('Staff');
   const [q, setQ] = useState('');
+
+  function search(typed: string) {
+    setQ(typed);
+    // Or the last account found would stay beside the new results, with its Suspend button.
+    setParams({ id: undefined });
+  }
+
   return (
     <Desk
       pages={usePages('GET /moderation/accounts', { query: { q }, keepPrevious: true })}
@@ -35,7 +43,7 @@ export function AccountDesk() {
           placeholder={t('staff.findAccount')}
           icon={mdiMagnify}
           value={q}
-          onChangeText={setQ}
+          onChangeText={search}
           maxLength={LIMITS.nameMax}
         />
       }
