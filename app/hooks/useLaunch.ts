@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { deviceLanguage } from '../locales';
 import { loadContactBook } from '../repositories/contactBook';
 import { chosenLanguage, hasLaunched } from '../repositories/preferences';
+import { loadSignInProgress, signInProgress } from '../repositories/signInProgress';
 import type { AppServices } from '../services/appServices';
 import { restoreClock } from '../services/clock';
 import { watchDevice } from '../services/network/watchDevice';
@@ -20,12 +21,14 @@ async function launch({ session }: AppServices): Promise<Launch> {
     hasLaunched.read(),
     session.restore(),
     loadContactBook(),
+    loadSignInProgress(),
     restoreClock(),
   ]);
   await changeLanguage(language ?? deviceLanguage());
   hasLaunched.write(true).catch(log.warn);
-  // The website opens on its content; a fresh phone app opens on sign-in.
-  return { opensOnSignIn: Platform.OS !== 'web' && !launchedBefore && !session.store.getState().user };
+  // The website opens on its content; a phone app opens on sign-in when it is fresh, or was ended while a code was on its way.
+  const wantsSignIn = !launchedBefore || Boolean(signInProgress.getState().code);
+  return { opensOnSignIn: Platform.OS !== 'web' && wantsSignIn && !session.store.getState().user };
 }
 
 /** Reads what the device remembers. It never waits for the network. */

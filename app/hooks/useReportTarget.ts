@@ -1,18 +1,10 @@
 import type { Reply } from '@marketplace/contract/api/index';
-import type { TargetType } from '@marketplace/contract/reporting';
 import { create } from 'zustand';
+import type { ReportTarget } from '../repositories/signInProgress';
 import { useReply } from './api/useReply';
 import { useUser } from './session/useUser';
 
-export interface ReportTarget {
-  type: TargetType;
-  id: string;
-  /** The version of the listing that this person saw, which becomes the evidence. */
-  version?: number;
-  shopId?: string;
-  title?: string;
-}
-
+export type { ReportTarget };
 export type OpenReport = Reply<'GET /me/reports/open'>['items'][number];
 
 /** The target outlasts the sheet, so that a failed report or a half-written note is there when it opens again. */

@@ -9,7 +9,3 @@ export async function keepPdf(uri: string, name: string): Promise<string> {
   await new File(uri).move(kept, { overwrite: true });
   return kept.uri;
 }
-
-export function erasePdfs(): void {
-  if (folder().exists) folder().delete();
-}

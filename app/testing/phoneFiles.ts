@@ -20,6 +20,9 @@ class Entry {
   create() {
     fs.mkdirSync(this.path, { recursive: true });
   }
+  list() {
+    return fs.readdirSync(this.path).map(name => new Entry(this, name));
+  }
   delete() {
     fs.rmSync(this.path, { recursive: true });
   }

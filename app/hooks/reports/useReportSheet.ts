@@ -1,17 +1,20 @@
 import type { ReportReason } from '@marketplace/contract/reporting';
 import { t } from 'i18next';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../contexts/services';
 import { showToast } from '../../contexts/toasts';
 import { contactBook } from '../../repositories/contactBook';
+import { dropReport, keepReport } from '../../repositories/signInProgress';
 import { replyKey } from '../../services/api/queries';
 import { BROWSING_PATHS } from '../../services/reports/cachedLists';
 import { failedWith, failureText, problemText } from '../../utils/failure';
 import { useWrite } from '../api/useWrite';
-import { useWithAccount } from '../session/useWithAccount';
+import { hasProfile, useUser } from '../session/useUser';
 import { useBlocking } from '../useBlocking';
+import { useGo } from '../useGo';
 import { useReportTarget, useReportSheetState, type OpenReport, type ReportTarget } from '../useReportTarget';
+import { useReportToSend } from './useWaitingReports';
 
 const OPEN_REPORTS = replyKey('GET /me/reports/open');
 
@@ -25,7 +28,9 @@ export type ReportSheetModel = ReturnType<typeof useReportSheet>;
 /** "Sent" shows only for a report that the server has confirmed. */
 export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
   const { queryClient, refresh } = useServices();
-  const withAccount = useWithAccount();
+  const go = useGo();
+  const user = useUser();
+  const waiting = useReportToSend();
   const { report, isOwn } = useReportTarget(target);
   const visible = useReportSheetState(state => state.visible);
   const [note, setNote] = useState<string>();
@@ -47,13 +52,17 @@ export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
     takesCorrections: true,
     async onSuccess(confirmed) {
       await remember(confirmed);
+      dropReport(target.id);
       setWritingAbout(undefined);
       setNote(undefined);
       if (useReportSheetState.getState().visible) AccessibilityInfo.announceForAccessibility(t('reports.sent'));
       else showToast({ text: t('reports.sent'), tone: 'success' });
     },
-    // Someone who closed the sheet meanwhile must not be left believing that it went.
-    onError: () => useReportSheetState.setState({ target, visible: true }),
+    onError(error) {
+      // Someone who closed the sheet meanwhile must not be left believing that it went.
+      useReportSheetState.setState({ target, visible: true });
+      if (!error.isPassing && error.code !== 'signed_out') dropReport(target.id);
+    },
   });
 
   async function finishUndo() {
@@ -82,6 +91,10 @@ export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
       body: { targetType: target.type, targetId: target.id, version: target.version, contacted: hasContacted(target), ...said },
     });
 
+  const waitingReason = waiting?.target.id === target.id ? waiting.reason : undefined;
+  const sendWaiting = useEffectEvent((reason: ReportReason) => post({ reason }));
+  useEffect(() => void (waitingReason && sendWaiting(waitingReason)), [waitingReason]);
+
   const followUpError = blocking.error ?? (failedWith(undoing.error, 'not_found') ? null : undoing.error);
   const { error } = sending;
   return {
@@ -109,12 +122,10 @@ export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
     },
     send(reason: ReportReason) {
       if (sending.isPending) return;
-      // Sign-in, if it is needed, opens beneath the sheet.
+      if (hasProfile(user)) return post({ reason });
+      keepReport({ target, reason });
       setVisible(false);
-      withAccount(() => {
-        setVisible(true);
-        post({ reason });
-      });
+      go.to('SignIn');
     },
     sendNote: () => writingAbout && post({ reason: report?.reason ?? writingAbout, note }),
     undo: () => report && undoing.mutate({ params: { id: report.id } }),

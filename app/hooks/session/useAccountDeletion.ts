@@ -1,21 +1,17 @@
 import { useState } from 'react';
-import { showToast } from '../../contexts/toasts';
+import { useServices } from '../../contexts/services';
+import { showFailure } from '../../contexts/toasts';
 import { failureText } from '../../utils/failure';
 import { useWrite } from '../api/useWrite';
-import { useWords } from '../useWords';
-import { useSignOut } from './useSignOut';
 
 export function useAccountDeletion() {
-  const { t } = useWords();
-  const signOut = useSignOut();
+  const { session, refresh } = useServices();
   const [isAsking, setAsking] = useState(false);
   const deletion = useWrite('DELETE /me', {
     showsOwnError: true,
-    async onSuccess() {
-      // Signing out takes any toast away.
-      await signOut();
-      showToast({ text: t('account.deleted') });
-    },
+    onSuccess: () => session.signOut('deleted').catch(showFailure),
+    // If only the reply was lost, the next call finds the account gone and the session erases the device's data.
+    onError: () => void refresh(['/me']),
   });
 
   return {

@@ -1,14 +1,17 @@
 import { DEFAULT_CALLING_CODE, readPhone } from '@marketplace/contract/phone';
+import { CODE_DIGITS, codeDigitsIn, LONG_CODE_DIGITS } from '@marketplace/contract/phoneCodes';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 import { useServices } from '../../contexts/services';
 import { showToast } from '../../contexts/toasts';
+import { deviceKey } from '../../repositories/deviceKey';
+import { awaitCode, signInProgress } from '../../repositories/signInProgress';
 import { failedWith, failureText, problemText, type CallFailure } from '../../utils/failure';
 import { clockText } from '../../utils/time';
 import { useCountdown } from '../useCountdown';
 import { useWords } from '../useWords';
 
-export const CODE_DIGITS = 6;
 export const RESEND_AFTER_SECONDS = 30;
 
 /** The number, then its code. */
@@ -17,39 +20,55 @@ export function usePhoneSignIn() {
   const { t, language } = useWords();
   const [callingCode, setCallingCode] = useState(`+${DEFAULT_CALLING_CODE}`);
   const [number, setNumber] = useState('');
-  const [sentTo, setSentTo] = useState<string>();
+  const awaited = useStore(signInProgress, progress => progress.code);
   const [code, setCode] = useState('');
   const [error, setError] = useState<string>();
   const [blockedFor, block] = useCountdown();
   const [resendIn, delayResend] = useCountdown();
+  const digits = awaited?.long ? LONG_CODE_DIGITS : CODE_DIGITS;
+
+  useEffect(() => {
+    if (awaited) delayResend(Math.max(0, Math.ceil(RESEND_AFTER_SECONDS - (Date.now() - awaited.askedAt) / 1000)));
+  }, [awaited, delayResend]);
 
   function refuse(failure: CallFailure) {
-    const wait = failure.reply?.retryAfter;
-    if (wait) block(wait);
-    else setError(problemText(failure.fields.phone) ?? failureText(failure));
+    const wait = failedWith(failure, 'too_many') && failure.reply?.retryAfter;
+    block(wait || 0);
+    if (!wait) setError(problemText(failure.fields.phone) ?? failureText(failure));
+  }
+
+  function goToCode(asked: { phone: string; long: boolean }, isSent: boolean) {
+    if (asked.long !== awaited?.long) setCode('');
+    block(0);
+    awaitCode({ ...asked, isSent, askedAt: Date.now() });
   }
 
   const request = useMutation({
-    mutationFn: (phone: string) => api.call('POST /auth/otp/request', { body: { phone, language } }),
+    mutationFn: async (asked: { phone: string; long: boolean }) =>
+      api.call('POST /auth/otp/request', { body: { ...asked, language, deviceKey: await deviceKey.get() } }),
     onMutate: () => setError(undefined),
-    onError: refuse,
-    onSuccess({ phone }) {
-      if (sentTo) showToast({ text: t('signIn.resent'), tone: 'success' });
-      setSentTo(phone);
-      delayResend(RESEND_AFTER_SECONDS);
+    onError(failure: CallFailure, asked) {
+      // Whoever used up the long codes had them sent to this number.
+      if (asked.long && failedWith(failure, 'too_many', 'sms_unavailable')) goToCode(asked, false);
+      else refuse(failure);
+    },
+    onSuccess(_reply, asked) {
+      if (awaited?.long === asked.long) showToast({ text: t('signIn.resent'), tone: 'success' });
+      goToCode(asked, true);
     },
   });
 
   const verification = useMutation({
-    mutationFn: (typed: string) => session.signIn(sentTo ?? '', typed),
+    mutationFn: (typed: string) => session.signIn(awaited?.phone ?? '', typed),
     onMutate: () => setError(undefined),
     onError: refuse,
+    onSuccess: () => awaitCode(undefined),
   });
 
-  function sendCode() {
-    if (request.isPending || blockedFor > 0) return;
-    const phone = readPhone(number, callingCode.replace(/\D/g, '').replace(/^00/, '') || DEFAULT_CALLING_CODE);
-    if (phone) request.mutate(phone);
+  function ask(long: boolean) {
+    if (request.isPending) return;
+    const phone = awaited?.phone ?? readPhone(number, callingCode.replace(/\D/g, '').replace(/^00/, '') || DEFAULT_CALLING_CODE);
+    if (phone) request.mutate({ phone, long });
     else setError(problemText(number.trim() ? 'phone_invalid' : 'required'));
   }
 
@@ -63,8 +82,9 @@ export function usePhoneSignIn() {
   return {
     callingCode,
     number,
-    sentTo,
+    awaited,
     code,
+    isCodeWhole: code.length === digits,
     resendIn,
     error: blockedFor > 0 ? undefined : error,
     waitText: blockedFor > 0 ? t('signIn.waitFor', { time: clockText(blockedFor) }) : undefined,
@@ -72,15 +92,16 @@ export function usePhoneSignIn() {
     isVerifying: verification.isPending,
     editCallingCode: editing(setCallingCode),
     editNumber: editing(setNumber),
-    editCode: setCode,
-    sendCode,
+    editCode: (typed: string) => setCode(codeDigitsIn(typed, digits)),
+    sendCode: () => void (blockedFor === 0 && ask(awaited?.long ?? false)),
+    sendLongCode: () => ask(true),
     /** `onRefused` is for a code that is no use; after a network failure the same one can be sent again. */
     verify(typed: string, onRefused: () => void) {
       if (verification.isPending) return;
       verification.mutate(typed, { onError: failure => failedWith(failure, 'wrong_code', 'expired_code') && onRefused() });
     },
     changeNumber() {
-      setSentTo(undefined);
+      awaitCode(undefined);
       setCode('');
       setError(undefined);
     },

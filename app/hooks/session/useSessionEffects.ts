@@ -6,12 +6,12 @@ import { hideToast, showToast } from '../../contexts/toasts';
 import { useGo } from '../useGo';
 import { useUser } from './useUser';
 
-/** Keeps the cache to the person signed in, and returns to sign-in when the server ends the session. */
+/** Keeps the cache to the person signed in, and says so when the session expires or the account is deleted. */
 export function useSessionEffects(): void {
   const { session, queryClient, queryStorage } = useServices();
   const go = useGo();
   const userId = useUser()?.id;
-  const expired = useStore(session.store, state => state.expired);
+  const ended = useStore(session.store, state => state.ended);
   const cacheOwnerId = useRef(userId);
 
   useEffect(() => {
@@ -27,8 +27,8 @@ export function useSessionEffects(): void {
   }, [userId, queryClient, queryStorage]);
 
   useEffect(() => {
-    if (!expired) return;
-    showToast({ text: t('signIn.sessionEnded') });
-    go.to('SignIn');
-  }, [expired, go]);
+    if (!ended) return;
+    showToast({ text: t(ended === 'deleted' ? 'errors.refusal.account_deleted' : 'signIn.sessionEnded') });
+    go.to(ended === 'deleted' ? 'Account' : 'SignIn');
+  }, [ended, go]);
 }

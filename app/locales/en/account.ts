@@ -21,7 +21,6 @@ export const account = {
   deleteHint:
     'Your profile, shop, listings, photos and business records will be deleted. This cannot be undone. Listings and numbers that buyers could see are hidden now and kept for {{days}} days, in case of a report.\n\nOrders that you can still cancel will be cancelled. Other people keep their orders and invoices, with the contact details written on them. Your reviews stay, without your name, and so does the evidence in reports.',
   deleteForGood: 'Delete for good',
-  deleted: 'Your account has been deleted.',
   formerUser: 'Deleted account',
   discardQuestion: 'Discard your changes?',
   discard: 'Discard',

@@ -24,7 +24,6 @@ export const account: Wording<typeof english> = {
   deleteHint:
     'Votre profil, votre boutique, vos annonces, vos photos et vos données de gestion seront supprimés, sans retour possible. Les annonces et les numéros que les acheteurs pouvaient voir sont masqués tout de suite et gardés {{days}} jours, en cas de signalement.\n\nLes commandes que vous pouvez encore annuler seront annulées. Les autres gardent leurs commandes et leurs factures, avec les coordonnées qui y figurent. Vos avis restent, sans votre nom, ainsi que les preuves des signalements.',
   deleteForGood: 'Supprimer définitivement',
-  deleted: 'Votre compte a été supprimé.',
   formerUser: 'Compte supprimé',
   discardQuestion: 'Abandonner vos modifications ?',
   discard: 'Abandonner',

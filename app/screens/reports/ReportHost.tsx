@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 import { Sheet } from '../../components/Sheet';
 import { useReportSheet } from '../../hooks/reports/useReportSheet';
+import { useReportToSend } from '../../hooks/reports/useWaitingReports';
 import { useUser } from '../../hooks/session/useUser';
 import { useGo } from '../../hooks/useGo';
-import { useReportSheetState, type ReportTarget } from '../../hooks/useReportTarget';
+import { startReport, useReportSheetState, type ReportTarget } from '../../hooks/useReportTarget';
 import { useWords } from '../../hooks/useWords';
 import { ReasonList } from './ReasonList';
 import { ReportDetails } from './ReportDetails';
@@ -16,6 +17,9 @@ export function ReportHost({ currentScreen }: { currentScreen: string | undefine
   const target = useReportSheetState(state => state.target);
   // What someone had chosen or typed goes when they sign out.
   useEffect(() => (userId ? () => useReportSheetState.setState({ target: null }) : undefined), [userId]);
+  // The sheet sends a guest's report once they have signed in, so that they see it go and can take it back.
+  const waitingTarget = useReportToSend()?.target;
+  useEffect(() => waitingTarget && startReport(waitingTarget), [waitingTarget]);
 
   // A blocked seller's listing no longer opens, so there is nothing to stay for.
   return target && <ReportSheet key={target.id} target={target} onBlocked={() => currentScreen === 'Item' && go.back()} />;

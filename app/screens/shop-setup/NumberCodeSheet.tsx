@@ -1,11 +1,11 @@
 import { phoneText } from '@marketplace/contract/phone';
+import { CODE_DIGITS } from '@marketplace/contract/phoneCodes';
 import { useState } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Column } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
-import { CODE_DIGITS } from '../../hooks/session/usePhoneSignIn';
 import type { ShopFormState } from '../../hooks/shop-setup/useShopForm';
 import { useServerInfo } from '../../hooks/useServerInfo';
 import { useWords } from '../../hooks/useWords';

@@ -2,7 +2,6 @@ import { mdiLockOutline } from '@mdi/js';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
 import { FieldFrame } from '../../components/FieldFrame';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
@@ -12,13 +11,15 @@ import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
 import { CategoryBand } from './CategoryBand';
 import { StepHeading } from './StepHeading';
+import { WaitNotice } from './WaitNotice';
 
-export function NumberStep({ signIn }: { signIn: PhoneSignIn }) {
+/** `plain` leaves the pictures out, to make room on a small screen for a notice above. */
+export function NumberStep({ signIn, plain }: { signIn: PhoneSignIn; plain: boolean }) {
   const { t } = useWords();
   const go = useGo();
   return (
     <>
-      <CategoryBand />
+      {!plain && <CategoryBand />}
       <StepHeading headline={t('signIn.headline')} intro={t('signIn.intro')} />
       <FieldFrame label={t('signIn.phone')} error={signIn.error}>
         <Row>
@@ -45,9 +46,14 @@ export function NumberStep({ signIn }: { signIn: PhoneSignIn }) {
           />
         </Row>
       </FieldFrame>
-      {signIn.waitText && <Callout tone="warning" text={signIn.waitText} />}
+      <WaitNotice signIn={signIn} />
       <Column gap="sm">
-        <Button label={t('signIn.sendCode')} busy={signIn.isSending} disabled={Boolean(signIn.waitText)} onPress={signIn.sendCode} />
+        <Button
+          label={t('signIn.sendCode')}
+          busy={signIn.isSending && !signIn.waitText}
+          disabled={Boolean(signIn.waitText)}
+          onPress={signIn.sendCode}
+        />
         <Button label={t('signIn.browseFirst')} variant="plain" onPress={go.back} />
       </Column>
       <Row align="flex-start">

@@ -3,6 +3,7 @@ import { Brand } from '../../components/Brand';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { ScreenFrame } from '../../components/ScreenFrame';
+import { useWaitingReports } from '../../hooks/reports/useWaitingReports';
 import { usePhoneSignIn } from '../../hooks/session/usePhoneSignIn';
 import { useProfileForm } from '../../hooks/session/useProfileForm';
 import { useReturnAfterSignIn } from '../../hooks/session/useReturnAfterSignIn';
@@ -14,6 +15,7 @@ import { ProfileFields } from '../account/ProfileFields';
 import { CodeStep } from './CodeStep';
 import { NumberStep } from './NumberStep';
 import { StepHeading } from './StepHeading';
+import { WaitingReports } from './WaitingReports';
 
 /** Number, code and, on a first sign-in, profile: one screen, so that one step back returns to where the person was. */
 export function SignInScreen() {
@@ -22,11 +24,16 @@ export function SignInScreen() {
   const user = useUser();
   const signIn = usePhoneSignIn();
   const [{ item, shop }] = useScreenParams('SignIn');
+  const waiting = useWaitingReports();
   useReturnAfterSignIn();
 
   function step() {
     if (user) return hasProfile(user) ? null : <ProfileStep user={user} />;
-    return signIn.sentTo ? <CodeStep signIn={signIn} phone={signIn.sentTo} /> : <NumberStep signIn={signIn} />;
+    return signIn.awaited ? (
+      <CodeStep signIn={signIn} awaited={signIn.awaited} />
+    ) : (
+      <NumberStep signIn={signIn} plain={waiting.reports.length > 0} />
+    );
   }
 
   return (
@@ -35,9 +42,10 @@ export function SignInScreen() {
       bar={!isDesktop && <Brand />}
       width="narrow"
       plain
-      onBack={signIn.sentTo && !user ? signIn.changeNumber : undefined}
+      onBack={signIn.awaited && !user ? signIn.changeNumber : undefined}
     >
       {Boolean(item ?? shop) && !user && <Callout text={t('errors.refusal.contact_needs_account')} />}
+      <WaitingReports {...waiting} />
       {step()}
     </ScreenFrame>
   );

@@ -1,6 +1,6 @@
+import { eraseCachedFiles } from '../../repositories/cachedFiles';
 import { eraseContactBook } from '../../repositories/contactBook';
 import { eraseDrafts } from '../../repositories/drafts';
-import { erasePdfs } from '../../repositories/pdfFiles';
 import { clearPersonalValues } from '../../repositories/storedValue';
 
 /** What erases a person's data from the device. An area that keeps any outside `personalValue` adds its eraser here. */
@@ -8,7 +8,7 @@ const ERASERS: (() => Promise<void> | void)[] = [
   // Every `personalValue`.
   clearPersonalValues,
   eraseDrafts,
-  erasePdfs,
+  eraseCachedFiles,
   eraseContactBook,
 ];
 

@@ -1,9 +1,14 @@
+import { writeFileSync } from 'node:fs';
+import { waitFor } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
 import { personalValue } from '../../repositories/storedValue';
 import { refreshTokenVault } from '../../repositories/refreshToken';
 import { serverForApp } from '../../testing/serverForApp';
 import { CallFailure } from '../../utils/failure';
 import { httpTransport } from '../api/transport';
 import { createAppServices } from '../appServices';
+
+jest.mock('expo-file-system', () => jest.requireActual('../../testing/phoneFiles'));
 
 const market = serverForApp();
 const draft = personalValue('draft');
@@ -74,7 +79,7 @@ test('a refused refresh ends the session but keeps the drafts, until someone els
   await market.guest.post('/auth/sign-out', { refreshToken: await refreshTokenVault.read() });
 
   expect(await app.api.call('GET /info')).toMatchObject({ demo: true });
-  expect(app.state()).toEqual({ user: null, expired: true });
+  expect(app.state()).toEqual({ user: null, ended: 'expired' });
 
   await app.signIn(person);
   expect(await draft.read()).toBe('half written');
@@ -86,10 +91,35 @@ test('signing out erases the person’s data and ends the session on the server'
   const app = await restartedAs(await market.buyer());
   const refreshToken = await refreshTokenVault.read();
   await draft.write('half written');
+  new Directory(Paths.cache, 'ImagePicker').create();
+  for (const name of ['ImagePicker/copy.jpeg', 'retouched-photo']) writeFileSync(new URL(new File(Paths.cache, name).uri), 'photo');
   await app.session.signOut();
 
+  expect(Paths.cache.list()).toEqual([]);
   expect([await draft.read(), await refreshTokenVault.read(), (await start()).state().user]).toEqual([null, undefined, null]);
   expect((await market.guest.send('POST', '/auth/refresh', { refreshToken })).status).toBe(401);
+});
+
+test('a device erases its data when it finds that the account was deleted elsewhere', async () => {
+  const person = await market.buyer();
+  const app = await restartedAs(person);
+  await draft.write('half written');
+  await person.delete('/me');
+
+  await expect(app.api.call('GET /me')).rejects.toMatchObject({ code: 'signed_out' });
+  expect([app.state(), await draft.read(), await refreshTokenVault.read()]).toEqual([{ user: null, ended: 'deleted' }, null, undefined]);
+});
+
+test('so does one whose session had already expired, at its next start', async () => {
+  const person = await market.buyer();
+  const app = await restartedAs(person);
+  await draft.write('half written');
+  await market.guest.post('/auth/sign-out', { refreshToken: await refreshTokenVault.read() });
+  await app.api.call('GET /info');
+  await person.delete('/me');
+
+  await start();
+  await waitFor(async () => expect(await draft.read()).toBeNull());
 });
 
 test('a refresh that a sign-out overtakes does not sign the person in again', async () => {

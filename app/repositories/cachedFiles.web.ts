@@ -1,0 +1,2 @@
+/** The website keeps no such files: the browser prints by itself, and its picker copies nothing. */
+export function eraseCachedFiles(): void {}

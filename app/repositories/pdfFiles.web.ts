@@ -1,2 +1,0 @@
-/** The browser prints by itself, so the website keeps no file. */
-export function erasePdfs(): void {}
