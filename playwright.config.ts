@@ -1,11 +1,4 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-const installedChromium = (process.env.PATH ?? '')
-  .split(path.delimiter)
-  .map(folder => path.join(folder, 'chromium'))
-  .find(existsSync);
 
 export default defineConfig({
   testDir: 'tests',
@@ -17,7 +10,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   use: {
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? installedChromium,
+      // The global set-up finds one if it is not given.
+      executablePath: process.env.CHROMIUM_PATH,
       // No journey can reach another machine. lan.test is this one, seen as a phone on the local network sees it.
       args: ['--host-resolver-rules=MAP lan.test 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
     },

@@ -6,17 +6,19 @@ const packageFile = (name, file) => path.join(path.dirname(require.resolve(`${na
 /** Runs the app's tests on that platform's code paths. */
 module.exports = platform => {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const [transformer, babelOptions] = preset.transform['\\.[jt]sx?$'];
+  const [, babelOptions] = preset.transform['\\.[jt]sx?$'];
   return {
     ...preset,
     displayName: platform,
+    // Names the folder of the transform cache, which the two phones share.
+    id: 'app',
     roots: [app],
     testMatch: ['**/*.test.ts?(x)'],
     resolver: packageFile('react-native-worklets', 'jest/resolver.js'),
     transform: {
       ...preset.transform,
       '\\.[jt]sx?$': [
-        transformer,
+        require.resolve('./sharedBabel'),
         { ...babelOptions, configFile: path.join(app, 'babel.config.js'), plugins: [require.resolve('./importAsRequire')] },
       ],
     },

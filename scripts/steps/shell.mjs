@@ -1,6 +1,7 @@
 // These scripts run before anything is installed, so they import only Node's own modules at the top.
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import path from 'node:path';
+import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
@@ -14,18 +15,23 @@ export function giveUp(reason) {
   process.exit(1);
 }
 
-/** Runs a program, the project's own tools included, and tells whether it succeeded. */
-export function run(program, args, { cwd = ROOT, env = {}, stdout = process.stderr } = {}) {
-  const { status, error } = spawnSync(program, args, {
-    cwd,
-    stdio: ['ignore', stdout, 'inherit'],
-    shell: process.platform === 'win32',
-    env: { ...process.env, PATH: inRoot('node_modules', '.bin') + path.delimiter + process.env.PATH, ...env },
-  });
+const spawnOptions = ({ cwd = ROOT, env = {} } = {}) => ({
+  cwd,
+  shell: process.platform === 'win32',
+  env: { ...process.env, PATH: inRoot('node_modules', '.bin') + path.delimiter + process.env.PATH, ...env },
+});
+
+/** Runs a program, the project's own tools included, and stops the script if it fails. */
+export function mustRun(program, args, options) {
+  const { status, error } = spawnSync(program, args, { ...spawnOptions(options), stdio: ['ignore', process.stderr, 'inherit'] });
   if (error) say(error.message);
-  return status === 0;
+  if (status !== 0) giveUp(`Stopped, because this failed: ${program} ${args.join(' ')}`);
 }
 
-export function mustRun(program, args, options) {
-  if (!run(program, args, options)) giveUp(`Stopped, because this failed: ${program} ${args.join(' ')}`);
+/** Runs a program beside others, with a label before each line that it prints, and tells whether it succeeded. */
+export function runLabelled(label, program, args, env) {
+  const child = spawn(program, args, { ...spawnOptions({ env }), stdio: ['ignore', 'pipe', 'pipe'] });
+  const print = line => say(`[${label}] ${line}`);
+  for (const input of [child.stdout, child.stderr]) createInterface({ input }).on('line', print);
+  return new Promise(resolve => child.on('error', error => print(error.message)).on('close', status => resolve(status === 0)));
 }

@@ -54,7 +54,7 @@ export function workshop() {
       }, pattern);
     return { pid: child.pid, ended, stop, printed, output: () => output };
   }
-  const marketplace = (args, env) => launch(process.execPath, [BUILT_COMMAND, ...args], { PORT: '0', ...env });
+  const marketplace = (args, env) => launch(process.execPath, [...BUILT_COMMAND, ...args], { PORT: '0', ...env });
 
   async function postgres() {
     const { url, drop } = await scratchPostgres();

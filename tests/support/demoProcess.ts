@@ -11,7 +11,7 @@ export async function startDemo({ samples = false } = {}) {
   const folder = await mkdtemp(path.join(tmpdir(), 'marketplace-'));
   await copyEmptyDatabase(folder);
   const { DATABASE_URL, PUBLIC_URL, ...inherited } = process.env;
-  const child = spawn(process.execPath, [BUILT_COMMAND, 'demo', ...(samples ? [] : ['--empty'])], {
+  const child = spawn(process.execPath, [...BUILT_COMMAND, 'demo', ...(samples ? [] : ['--empty'])], {
     cwd: ROOT,
     env: { ...inherited, PORT: '0', DATA_DIR: folder },
     stdio: ['ignore', 'pipe', 'inherit'],
