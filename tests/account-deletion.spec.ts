@@ -1,10 +1,11 @@
 import { expect, expectAccessible, shown, test } from './support/fixtures';
 import { loseReply, loseRequest } from './support/network';
+import { expectToast } from './support/toasts';
 
 test('a seller deletes their account from settings, and their listing goes', async ({ market, openAs }) => {
   const seller = await market.seller();
   const { id } = await market.publish(seller);
-  const page = await openAs(seller, '/my/settings');
+  const page = await openAs(seller, '/my/settings', { clock: true });
   const confirm = page.getByRole('button', { name: 'Delete for good' });
 
   await page.getByRole('button', { name: 'Delete my account' }).click();
@@ -14,8 +15,7 @@ test('a seller deletes their account from settings, and their listing goes', asy
   await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
   expect((await market.guest.send('GET', `/listings/${id}`)).status).toBe(200);
 
-  await confirm.click();
-  await expect(shown(page, 'Your account has been deleted.')).toBeVisible();
+  await expectToast(page, 'Your account has been deleted.', () => confirm.click());
   await expect(shown(page, 'Welcome')).toBeVisible();
   expect((await market.guest.send('GET', `/listings/${id}`)).status).toBe(404);
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(seller.phone);

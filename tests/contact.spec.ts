@@ -2,6 +2,7 @@ import { newPhone } from '../server/testing/people';
 import { openCase } from '../server/testing/reportScenes';
 import { DESKTOP, enterPhoneAndCode, expect, expectAccessible, shown, test } from './support/fixtures';
 import { watchOutsideLinks } from './support/outsideLinks';
+import { expectToast } from './support/toasts';
 
 const TITLE = 'Robe "été" & sac #2, 100% + 🎁';
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -88,10 +89,9 @@ test('with JavaScript off, the shared page shows the item and its links work', a
 
 test('on a desktop, Call shows the number, and the number and the link can be copied', async ({ market, openAs }) => {
   const item = await market.publish(await market.seller({ phone: '+243971234567' }));
-  const page = await openAs(null, `/item/${item.ref}`, { ...DESKTOP, permissions: ['clipboard-read', 'clipboard-write'] });
+  const page = await openAs(null, `/item/${item.ref}`, { ...DESKTOP, clock: true, permissions: ['clipboard-read', 'clipboard-write'] });
   const clipboard = () => page.evaluate(() => navigator.clipboard.readText());
-  await button(page, 'Share').click();
-  await expect(page.getByRole('status')).toContainText('Link copied');
+  await expectToast(page, 'Link copied', () => button(page, 'Share').click());
   expect(await clipboard()).toBe(`${market.url}/item/${item.ref}`);
 
   await button(page, 'Call').click();
@@ -148,7 +148,7 @@ test('Recently contacted outlasts the listing, to call again or report', async (
 test('a seller chooses which numbers to publish, and confirms another one by SMS', async ({ market, openAs }) => {
   const [owner, other] = [await market.buyer(), newPhone()];
   const numbers = async () => market.guest.get(`/shops/${(await owner.get('/me')).shopId}/contact`);
-  const page = await openAs(owner, '/my/shop');
+  const page = await openAs(owner, '/my/shop', { clock: true });
   await expect(page.getByRole('switch', { checked: false })).toHaveCount(2);
   await button(page, 'Open my shop').click();
   await expect(shown(page, 'This is required.')).toBeVisible();
@@ -156,8 +156,7 @@ test('a seller chooses which numbers to publish, and confirms another one by SMS
   await page.getByRole('switch', { name: /^Buyers can call me/ }).click();
   await expect(shown(page, 'Buyers will see this number.')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Open my shop').click();
-  await expect(page.getByRole('status')).toContainText('Your shop is open');
+  await expectToast(page, 'Your shop is open', () => button(page, 'Open my shop').click());
   expect(await numbers()).toMatchObject({ callPhone: owner.phone, whatsappPhone: null });
 
   await expect(button(page, 'Save')).toBeVisible();

@@ -2,6 +2,7 @@ import { LISTS_COOKIE } from '@marketplace/contract/firstView';
 import { DESKTOP, expect, expectAccessible, shown, test } from './support/fixtures';
 import { watchOutsideLinks } from './support/outsideLinks';
 import { appTakesOver } from './support/pageGuards';
+import { expectToast } from './support/toasts';
 
 test.use({ site: 'samples' });
 
@@ -151,10 +152,10 @@ test.describe('someone signed in', () => {
 
 test('the whole site works over plain http, as a phone on the same network sees the demo', async ({ page, market }) => {
   const [{ id }] = (await market.guest.get('/feed')).items;
+  await page.clock.install();
   await page.goto(`${market.url.replace('127.0.0.1', 'lan.test')}/item/${id}`);
   expect(await page.evaluate(() => isSecureContext)).toBe(false);
-  await page.getByRole('button', { name: 'Share' }).click();
-  await expect(page.getByRole('status')).toContainText('Link copied');
+  await expectToast(page, 'Link copied', () => page.getByRole('button', { name: 'Share' }).click());
 });
 
 test('a tap made before the app has loaded is in Recently contacted', async ({ page, market }) => {

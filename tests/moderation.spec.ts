@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { testPicture } from '../server/testing/people';
 import { openCase, report, reportAndDecide } from '../server/testing/reportScenes';
 import { DESKTOP, expect, expectAccessible, shown, test } from './support/fixtures';
+import { expectToast } from './support/toasts';
 
 test.use({ site: 'moderation' });
 
@@ -38,9 +39,9 @@ test('a scam, from two reports to a flagged repost', async ({ market, openAs, pa
   await sheet(staff).getByRole('textbox').fill('Arnaque à l’acompte');
   await expectAccessible(staff);
   await sheet(staff).getByRole('button', { name: 'Remove listing' }).click();
-  await expect(shown(staff, 'No report is waiting')).toBeVisible();
 
   await Promise.all([...buyers, sellerPage].map(page => toast(page, 'removed').getByRole('button', { name: 'Open' }).click()));
+  await expect(shown(staff, 'No report is waiting')).toBeVisible();
   for (const buyer of buyers) await expect(shown(buyer, 'Listing removed')).toBeVisible();
   await expectAccessible(buyers[0]);
   await expect(shown(sellerPage, 'Reason: Scam')).toBeVisible();
@@ -131,13 +132,12 @@ test('on a phone: the seller answers a suspension, and the moderator reverses it
 test('a report that arrives while the note is being written stays open, until it has been read', async ({ market, openAs }) => {
   const listing = await market.publish(await market.seller());
   await report(await market.buyer(), listing);
-  const page = await openAs(await market.moderator(), `/staff/cases/${(await openCase(market, listing)).id}`, DESKTOP);
+  const page = await openAs(await market.moderator(), `/staff/cases/${(await openCase(market, listing)).id}`, { ...DESKTOP, clock: true });
   await button(page, 'Dismiss (D)').click();
   await sheet(page).getByRole('textbox').fill('Rien à redire');
   await report(await market.buyer(), listing, { note: 'Un second avis' });
   await expect(shown(page, 'Un second avis')).toBeVisible();
-  await sheet(page).getByRole('button', { name: 'Dismiss' }).click();
-  await expect(toast(page, 'Dismissed')).toBeVisible();
+  await expectToast(page, 'Dismissed', () => sheet(page).getByRole('button', { name: 'Dismiss' }).click());
   const left = await openCase(market, listing);
   expect(left.reports).toMatchObject([{ status: 'open', note: 'Un second avis' }, { status: 'resolved' }]);
 
@@ -174,10 +174,10 @@ test('a moderator grants the badge and sets the exchange rate', async ({ market,
   await expectAccessible(page);
   expect((await market.guest.get(`/shops/${seller.shop.id}`)).verified).toBe(true);
 
+  await page.clock.install();
   await page.goto('/staff/rate');
   await page.getByRole('textbox', { name: /Francs for one dollar/ }).fill('2 900');
-  await button(page, 'Save').click();
-  await expect(toast(page, 'Saved')).toBeVisible();
+  await expectToast(page, 'Saved', () => button(page, 'Save').click());
   await expectAccessible(page);
   expect(await market.guest.get('/exchange-rate')).toEqual({ cdfPerUsd: 2900 });
 });

@@ -23,7 +23,7 @@ test('a declined charge whose reply was lost shows as declined, and Retry starts
   const page = await openAs(buyer, `/my/orders/${order.id}`);
   await loseReply(page, `${market.url}/orders/${order.id}/pay`);
   await button(page, 'Pay now').click();
-  await expect(page.getByRole('heading', { name: 'Payment failed' })).toBeVisible({ timeout: 30_000 });
+  await expect(page.getByRole('heading', { name: 'Payment failed' })).toBeVisible();
 
   const { paymentRef } = await buyer.get(`/orders/${order.id}`);
   await Promise.all([page.waitForResponse('**/pay'), button(page, 'Retry').click()]);

@@ -1,5 +1,6 @@
 import { button, field, fillEssentials, submit } from './support/editor';
 import { expect, expectAccessible, shown, test } from './support/fixtures';
+import { expectToast } from './support/toasts';
 
 const row = (page, title) => page.getByRole('group', { name: title, exact: true });
 
@@ -94,9 +95,8 @@ test('a copy opens as a new draft, and deleting asks first', async ({ market, op
 test('on their own listing, a seller shares its link and opens the editor', async ({ market, openAs }) => {
   const seller = await market.seller();
   const { id } = await market.publish(seller, { title: 'Robe à partager' });
-  const page = await openAs(seller, `/item/${id}`, { permissions: ['clipboard-read', 'clipboard-write'] });
-  await button(page, 'Share').click();
-  await expect(page.getByRole('status')).toContainText('Link copied');
+  const page = await openAs(seller, `/item/${id}`, { clock: true, permissions: ['clipboard-read', 'clipboard-write'] });
+  await expectToast(page, 'Link copied', () => button(page, 'Share').click());
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(`${market.url}/item/${id}`);
   await button(page, 'Edit listing').click();
   await expect(field(page, 'Title')).toHaveValue('Robe à partager');

@@ -1,9 +1,8 @@
 import { advanceOrder, DELIVERY, fillCart, placeOrder } from '../server/testing/shopping';
 import { DESKTOP, expect, expectAccessible, shown, test } from './support/fixtures';
+import { holdBack } from './support/network';
 
 const DECLINED_PHONE = '081 000 0099';
-/** The stand-in answers after five seconds. */
-const AFTER_GATEWAY = { timeout: 30_000 };
 
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const step = (page, name) => page.getByRole('list', { name: 'Progress' }).getByRole('listitem').filter({ hasText: name });
@@ -53,10 +52,12 @@ test('check 8: a declined payment shows as failed, releases the stock and can be
   const item = await market.publish(seller);
   await fillCart(buyer, [item]);
   const page = await openAs(buyer, '/my/cart');
+  const charge = await holdBack(page, '**/pay');
   await checkOut(page, { phone: DECLINED_PHONE });
   await expect(page.getByRole('heading', { name: 'Approve on your phone' })).toBeVisible();
   await expectAccessible(page);
-  await expect(page.getByRole('heading', { name: 'Payment failed' })).toBeVisible(AFTER_GATEWAY);
+  charge.release();
+  await expect(page.getByRole('heading', { name: 'Payment failed' })).toBeVisible();
   await expectAccessible(page);
   expect((await rival.put(`/cart/${item.id}`, { qty: 1 })).groups[0].lines[0].maxQty).toBe(1);
 
@@ -66,7 +67,7 @@ test('check 8: a declined payment shows as failed, releases the stock and can be
   await page.getByRole('textbox', { name: 'Mobile money number' }).fill('099 123 4567');
   await expect(page.getByRole('radio', { name: 'Airtel Money' })).toBeChecked();
   await button(page, 'Retry').click();
-  await expect(shown(page, 'Paid')).toBeVisible(AFTER_GATEWAY);
+  await expect(shown(page, 'Paid')).toBeVisible();
   await expect(shown(page, 'Airtel Money')).toBeVisible();
   expect((await market.guest.get(`/listings/${item.id}`)).state).toBe('sold');
 });
@@ -93,11 +94,19 @@ test('check 9: a shipped order reaches the buyer as a push, and the timeline sho
 test('a checkout with several orders walks through paying each', async ({ market, openAs }) => {
   const { buyer, stocks } = await twoShops(market);
   const page = await openAs(buyer, '/my/cart');
+  let firstPath;
+  const isCharge =
+    isFirst =>
+    ({ pathname }) =>
+      pathname.endsWith('/pay') && ((firstPath ??= pathname) === pathname) === isFirst;
+  const [first, second] = [await holdBack(page, isCharge(true)), await holdBack(page, isCharge(false))];
   await checkOut(page, { phone: '084 123 4567' });
   await expect(page.getByRole('heading', { name: 'Payment 1 of 2' })).toBeVisible();
   await expect(shown(page, /Orange Money prompt/)).toBeVisible();
-  await expect(page.getByRole('heading', { name: 'Payment 2 of 2' })).toBeVisible(AFTER_GATEWAY);
-  await expect(page.getByRole('link', { name: /Paid/ })).toHaveCount(2, AFTER_GATEWAY);
+  first.release();
+  await expect(page.getByRole('heading', { name: 'Payment 2 of 2' })).toBeVisible();
+  second.release();
+  await expect(page.getByRole('link', { name: /Paid/ })).toHaveCount(2);
   expect(await stocks()).toEqual([2, 4]);
 });
 
@@ -137,7 +146,7 @@ test('after two minutes without an answer, a retry resumes the same charge', asy
 
   await Promise.all([page.waitForResponse('**/pay'), button(page, 'Retry').click()]);
   await page.unrouteAll();
-  await expect(shown(page, 'Paid')).toBeVisible(AFTER_GATEWAY);
+  await expect(shown(page, 'Paid')).toBeVisible();
   expect(await buyer.get(`/orders/${order.id}`)).toMatchObject({ paymentRef: charging.paymentRef, refundDue: false });
 });
 
@@ -148,7 +157,7 @@ test('cancelling a paid order shows both sides the refund, and the buyer can rep
   const buying = await openAs(buyer, `/my/orders/${order.id}`);
   await button(buying, 'Pay now').click();
   const selling = await openAs(seller, `/my/orders/${order.id}`);
-  await expect(button(selling, 'Confirm order')).toBeVisible(AFTER_GATEWAY);
+  await expect(button(selling, 'Confirm order')).toBeVisible();
   await button(selling, 'Cancel order').click();
   await button(selling.getByRole('dialog'), 'Cancel order').click();
   await expect(shown(selling, /^You owe Acheteur test 25,000\sFC/)).toBeVisible();

@@ -4,6 +4,7 @@ import { holdStill } from './support/catalogue';
 import { addPhotos, asFile, button, choose, field, fillEssentials, photoTiles, pictureFiles, submit } from './support/editor';
 import { DESKTOP, enterPhoneAndCode, expect, expectAccessible, setUpProfile, shown, test } from './support/fixtures';
 import { holdBack } from './support/network';
+import { expectToast } from './support/toasts';
 
 const widthsOf = listing => listing.photos.map(photo => photo.width);
 const plain = (width, height) => sharp({ create: { width, height, channels: 3, background: 'teal' } });
@@ -26,19 +27,15 @@ test('a guest signs in, opens a shop and reaches the editor without leaving Sell
 });
 
 test('the news that the shop is open leaves Submit clear', async ({ market, openAs }) => {
-  const page = await openAs(await market.buyer(), '/my/sell');
+  const page = await openAs(await market.buyer(), '/my/sell', { clock: true });
   await field(page, 'Shop name').fill('Chez Mado');
-  // The toast's four seconds never end, however slow the machine.
-  await page.evaluate(() => {
-    const after = window.setTimeout;
-    window.setTimeout = ((action, delay, ...args) => after(action, delay === 4000 ? 600_000 : delay, ...args)) as typeof after;
-  });
-  await button(page, 'Open my shop').click();
-  const toast = page.getByRole('status').filter({ hasText: 'Your shop is open' });
-  await expect(async () => {
-    const [news, submitButton] = await Promise.all([toast.boundingBox(), button(page, 'Submit').boundingBox()]);
+  async function expectAboveSubmit(toast) {
+    await page.clock.runFor(100);
+    const [news, submitButton] = await Promise.all([toast.boundingBox(), button(page, 'Submit').boundingBox({ timeout: 1000 })]);
     expect(news.y + news.height).toBeLessThan(submitButton.y);
-  }).toPass({ intervals: [50], timeout: 15_000 });
+  }
+  const open = () => button(page, 'Open my shop').click();
+  await expectToast(page, 'Your shop is open', open, toast => expect(() => expectAboveSubmit(toast)).toPass({ timeout: 15_000 }));
 });
 
 test('check 2: eight photos disable adding, and the dragged one is first after approval', async ({ market, openAs }) => {

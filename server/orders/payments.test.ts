@@ -196,7 +196,7 @@ test.each([
   const reference = await charge();
   const startedAt = new Date(Date.now() - 5000);
   await market.ctx.db.update(charges).set({ startedAt }).where(eq(charges.reference, reference));
-  market.ctx.mobileMoney = standInMobileMoney;
+  market.ctx.mobileMoney = standInMobileMoney();
   await followCharges(market.ctx);
   expect((await current()).payStatus).toBe(payStatus);
 });

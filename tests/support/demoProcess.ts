@@ -6,14 +6,14 @@ import path from 'node:path';
 import { BUILT_COMMAND, ROOT } from '../../server/testing/builtCommand';
 import { copyEmptyDatabase } from '../../server/testing/emptyDatabase';
 
-/** Runs `marketplace demo` on a free port with a data folder of its own. */
+/** Runs `marketplace demo` on a free port with a data folder of its own. Payments are answered at once. */
 export async function startDemo({ samples = false } = {}) {
   const folder = await mkdtemp(path.join(tmpdir(), 'marketplace-'));
   await copyEmptyDatabase(folder);
   const { DATABASE_URL, PUBLIC_URL, ...inherited } = process.env;
   const child = spawn(process.execPath, [...BUILT_COMMAND, 'demo', ...(samples ? [] : ['--empty'])], {
     cwd: ROOT,
-    env: { ...inherited, PORT: '0', DATA_DIR: folder },
+    env: { ...inherited, PORT: '0', DATA_DIR: folder, DEMO_PAYMENT_SECONDS: '0' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

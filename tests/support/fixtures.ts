@@ -7,7 +7,7 @@ import { guardPage } from './pageGuards';
 export { expect };
 
 type Market = ReturnType<typeof peopleAt>;
-type OpenAs = (person: { phone: string } | null, path?: string, device?: BrowserContextOptions) => Promise<Page>;
+type OpenAs = (person: { phone: string } | null, path?: string, device?: BrowserContextOptions & { clock?: boolean }) => Promise<Page>;
 
 export const DESKTOP = { viewport: { width: 1280, height: 800 } };
 
@@ -35,13 +35,14 @@ export const test = base.extend<{ openAs: OpenAs; refusedByPolicy: string[] }, {
 
   page: ({ page, refusedByPolicy }, provide) => provide(guardPage(page, refusedByPolicy)),
 
-  /** Opens a page on a new device, signed in as that person and listening on the socket, or as a guest. */
+  /** Opens a page on a new device, signed in as that person and listening on the socket, or as a guest. `clock` installs Playwright's. */
   openAs: async ({ browser, market, refusedByPolicy }, provide) => {
     const devices = [];
-    await provide(async (person, path = '/', device = {}) => {
+    await provide(async (person, path = '/', { clock, ...device } = {}) => {
       const storageState = person ? await signedInState(market, person.phone) : undefined;
       const context = await browser.newContext({ storageState, ...device });
       devices.push(context);
+      if (clock) await context.clock.install();
       const page = guardPage(await context.newPage(), refusedByPolicy);
       // The app registers for pushes as soon as its socket is open.
       await Promise.all([
