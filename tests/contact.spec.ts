@@ -174,7 +174,7 @@ test('a seller chooses which numbers to publish, and confirms another one by SMS
 test('a guest sent to sign-in by the daily limit is told why, and comes back to the item', async ({ page, market, openAs }) => {
   const [{ item, path, seller }, buyer] = [await listed(market), await market.buyer()];
   await page.goto(`/sign-in?item=${item.ref}`);
-  await expect(page.getByText('Many sellers were contacted from your network today.')).toBeVisible();
+  await expect(page.getByText('Many sellers were contacted from your network.')).toBeVisible();
   await enterPhoneAndCode(page, buyer.phone);
   await expect(page).toHaveURL(path);
   await expect(button(page, 'Call')).toBeVisible();
