@@ -9,12 +9,15 @@ const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'tests/**'];
 const SERVER_LAYERS = [
   'db',
   'gateways',
+  'core',
   'http',
   'notices',
   'media',
   'accounts',
   'shops',
-  'catalogue',
+  'listings',
+  'search',
+  'saved',
   'contact',
   'orders',
   'business',
@@ -22,7 +25,7 @@ const SERVER_LAYERS = [
   'erasure',
   'site',
 ];
-const APP_LAYERS = ['utils', 'repositories', 'services', 'contexts', 'hooks', 'screens', 'navigation'];
+const APP_LAYERS = ['utils', 'domain', 'repositories', 'services', 'contexts', 'queries', 'hooks', 'screens', 'navigation'];
 
 const forbid = (target, from) => ({ target: `./${target}`, from: from.map(folder => `./${folder}`) });
 const layered = (root, layers) =>
@@ -33,11 +36,17 @@ const layered = (root, layers) =>
     )
   );
 
+const serverFoldersAbove = layer => SERVER_LAYERS.slice(SERVER_LAYERS.indexOf(layer) + 1).map(above => `server/${above}`);
+
 const zones = [
   forbid('contract', ['app', 'server']),
   forbid('app', ['server']),
   forbid('server', ['app']),
-  ...layered('server', SERVER_LAYERS),
+  // Publishing a listing writes its search tokens, so search/indexing is the one part of search that lies below listings.
+  ...layered('server', SERVER_LAYERS).filter(({ target }) => target !== './server/listings'),
+  forbid('server/listings', serverFoldersAbove('search')),
+  { ...forbid('server/listings', ['server/search']), except: ['./indexing'] },
+  forbid('server/search/indexing', ['server/listings']),
   // What `serve` runs must never reach a stand-in.
   ...[...SERVER_LAYERS, 'areas.ts', 'server.ts', 'cli/realServer.ts'].map(part => forbid(`server/${part}`, ['server/demo'])),
   ...layered('app', APP_LAYERS),
@@ -89,7 +98,14 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['contract/**', 'app/services/**', 'app/repositories/**'],
+    files: serverFoldersAbove('http').map(folder => `${folder}/**`),
+    ignores: [...TESTS, 'server/*/routes.ts', 'server/search/cache/replyCache.ts', 'server/site/**'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [{ group: ['**/http/*'], message: 'Only routes use http/. Rules use core/.' }] }],
+    },
+  },
+  {
+    files: ['contract/**', 'app/domain/**', 'app/services/**', 'app/repositories/**'],
     ignores: TESTS,
     rules: { 'no-restricted-imports': ['error', { paths: ['react'], patterns: ['node:*'] }] },
   },
@@ -106,7 +122,7 @@ module.exports = defineConfig([
   {
     files: ['app/**/*.tsx'],
     // A photo's drag handle is held, never pressed.
-    ignores: [...TESTS, 'app/components/Touchable.tsx', 'app/screens/selling/photos/PhotoTile.tsx'],
+    ignores: [...TESTS, 'app/components/ui/Touchable.tsx', 'app/screens/listings/selling/photos/PhotoTile.tsx'],
     rules: {
       'no-restricted-imports': [
         'error',

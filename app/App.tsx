@@ -3,7 +3,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { CrashGuard } from './components/CrashGuard';
+import { CrashGuard } from './components/ui/CrashGuard';
 import { Presentation } from './contexts/presentation';
 import { ServicesContext } from './contexts/services';
 import { useLaunch } from './hooks/useLaunch';

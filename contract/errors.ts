@@ -1,7 +1,7 @@
 import { LIMITS, type DailyLimit } from './limits';
 
 /** Every refusal the server can give: its status and its English message. The app words the code in its own language. */
-export const REFUSALS = {
+export const API_ERRORS = {
   invalid: [422, 'Some fields are not valid'],
   malformed: [400, 'The request could not be read'],
   signed_out: [401, 'Sign in to continue'],
@@ -59,7 +59,7 @@ export const REFUSALS = {
   already_answered: [409, 'This decision has already been answered'],
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
-export type RefusalCode = keyof typeof REFUSALS;
+export type ErrorCode = keyof typeof API_ERRORS;
 
 /** What can be wrong with one field, in a form or in a request. */
 export const FIELD_PROBLEMS = {
@@ -111,7 +111,7 @@ export type FieldProblem = keyof typeof FIELD_PROBLEMS;
 export type FieldProblems = Record<string, FieldProblem>;
 
 export interface ErrorReply {
-  code: RefusalCode;
+  code: ErrorCode;
   message: string;
   fields?: FieldProblems;
   /** In seconds. */

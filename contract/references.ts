@@ -8,7 +8,7 @@ const REFERENCE = new RegExp(`(?:^|[^a-z\\d])([${REFERENCE_ALPHABET}]{${REFERENC
 /** The reference in a query, a pasted link or a quoted message. */
 export const findReference = (text: string): string | undefined => REFERENCE.exec(text)?.[1]?.toUpperCase();
 
-export const itemPath = (ref: string): string => `/item/${ref}`;
+export const listingPath = (ref: string): string => `/item/${ref}`;
 export const shopPath = (shopId: string): string => `/shop/${shopId}`;
 export const categoryPath = (category: string): string => `/browse/${category}`;
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { LIMITS } from './limits';
-import { copyTitle } from './listingRules';
-import { markup } from './markup';
+import { copyTitle } from './listings/listingRules';
+import { markup } from './site/markup';
 import { characterCount, plainNumberText, shorten, tidyLine, tidyParagraphs, withoutStackedAccents } from './text';
 
 fc.configureGlobal({ seed: 243, numRuns: 500 });

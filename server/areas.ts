@@ -1,16 +1,16 @@
 import { accountsArea } from './accounts/routes';
 import { businessArea } from './business/routes';
-import { browsingArea } from './catalogue/browsing/routes';
-import { listingsArea } from './catalogue/listingRoutes';
-import { savedArea } from './catalogue/saved/routes';
 import { contactArea } from './contact/routes';
 import { erasureArea } from './erasure/routes';
 import type { Area } from './http/area';
 import { systemArea } from './http/system';
+import { listingsArea } from './listings/routes';
 import { mediaArea } from './media/routes';
 import { moderationArea } from './moderation/routes';
 import { noticesArea } from './notices/routes';
 import { ordersArea } from './orders/routes';
+import { savedArea } from './saved/routes';
+import { searchArea } from './search/routes';
 import { shopsArea } from './shops/routes';
 import { siteArea } from './site/routes';
 
@@ -21,7 +21,7 @@ export const AREAS: Area[] = [
   accountsArea,
   shopsArea,
   listingsArea,
-  browsingArea,
+  searchArea,
   savedArea,
   // The catalogue, then what builds on it.
   contactArea,

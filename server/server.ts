@@ -1,11 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import { AREAS } from './areas';
+import { startBackfills } from './core/backfills';
+import type { Context } from './core/context';
+import { startJobs } from './core/jobs';
 import type { Database } from './db/database';
 import { openSignals } from './db/signals';
-import { startBackfills } from './http/backfills';
-import type { Context } from './http/context';
 import { createFramework } from './http/framework';
-import { startJobs } from './http/jobs';
 import { routeMaker } from './http/routes';
 
 export interface ServerParts extends Omit<Context, 'db' | 'signals' | 'log' | 'afterCommit'> {

@@ -1,6 +1,6 @@
 import { testPicture } from '../server/testing/people';
-import { enterPhoneAndCode, expect, expectAccessible, shown, test } from './support/fixtures';
 import { card, cards, heart, scrollUntil, swipe, TOUCH } from './support/catalogue';
+import { enterPhoneAndCode, expect, expectAccessible, shown, test } from './support/fixtures';
 import { holdBack } from './support/network';
 
 test.use({ site: 'browse' });

@@ -1,6 +1,6 @@
 import { inOtherCurrency, otherCurrency, priceText, type Currency } from '@marketplace/contract/money';
 import { minorOf, type TypedAmount } from '../utils/typedAmount';
-import { useExchangeRate } from './browse/useExchangeRate';
+import { useExchangeRate } from './search/useExchangeRate';
 import { useWords } from './useWords';
 
 /** What is said under a field of amounts. Until the server has a rate, no figure is converted. */

@@ -16,7 +16,7 @@ const NO_PARAMS = {};
 
 export type ScreenName = keyof ScreenParams;
 
-/** A screen and its parameters, such as `['Item', { ref }]`. */
+/** A screen and its parameters, such as `['Listing', { ref }]`. */
 export type Destination = {
   [Name in ScreenName]: undefined extends ScreenParams[Name]
     ? [name: Name, params?: ScreenParams[Name]]

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../contexts/services';
-import { fetchRestrictedPhoto } from '../services/photos/restrictedPhoto';
+import { fetchRestrictedPhoto } from '../services/media/restrictedPhoto';
 import { serverUrl } from '../utils/serverUrl';
-import { useUser } from './session/useUser';
+import { useUser } from './accounts/useUser';
 
 /** Asks again, as the signed-in person, for a photo that did not load: they may hold it in an order or a report, or moderate it. */
 export function useRestrictedPhoto(uri = ''): string | undefined {

@@ -1,24 +1,24 @@
 import { memo, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { DemoMark } from '../components/DemoMark';
-import { OfflineBanner } from '../components/OfflineBanner';
-import { ToastHost } from '../components/ToastHost';
-import { useFavouritesKeptOffline } from '../hooks/browse/useFavouriteLists';
+import { DemoMark } from '../components/ui/DemoMark';
+import { OfflineBanner } from '../components/ui/OfflineBanner';
+import { ToastHost } from '../components/ui/ToastHost';
+import { useSessionEffects } from '../hooks/accounts/useSessionEffects';
+import { useUser } from '../hooks/accounts/useUser';
 import { useTapDelivery } from '../hooks/contact/useTapDelivery';
+import { useHiddenListings } from '../hooks/moderation/reports/useHiddenListings';
 import { useLiveUpdates } from '../hooks/notices/useLiveUpdates';
-import { useHiddenListings } from '../hooks/reports/useHiddenListings';
-import { useSessionEffects } from '../hooks/session/useSessionEffects';
-import { useUser } from '../hooks/session/useUser';
-import { useFirstViewReplacement } from '../hooks/useFirstViewReplacement';
-import { useNextFirstView } from '../hooks/useNextFirstView';
+import { useOfflineFavourites } from '../hooks/saved/useFavouriteLists';
+import { useNextServerPage } from '../hooks/site/useNextServerPage';
+import { useServerPageReplacement } from '../hooks/site/useServerPageReplacement';
 import { themedStyles } from '../hooks/useTheme';
 import { useWidth } from '../hooks/useWidth';
 import { loadDeferred } from '../screens/deferred';
-import { ReportHost } from '../screens/reports/ReportHost';
-import { WaitingDrafts } from '../screens/selling/WaitingDrafts';
+import { WaitingDrafts } from '../screens/listings/selling/WaitingDrafts';
+import { ReportHost } from '../screens/moderation/reports/ReportHost';
 import { TopBar } from './TopBar';
-import { WithGlance } from './WithGlance';
+import { WithListingPreview } from './WithListingPreview';
 
 // Long enough for the first screen's photos to have the network to themselves.
 const PREFETCH_AFTER_MS = 3000;
@@ -28,9 +28,9 @@ const Background = memo(function Background() {
   useSessionEffects();
   useLiveUpdates();
   useTapDelivery();
-  useFavouritesKeptOffline();
-  useFirstViewReplacement();
-  useNextFirstView();
+  useOfflineFavourites();
+  useServerPageReplacement();
+  useNextServerPage();
   useHiddenListings();
   return (
     <>
@@ -61,7 +61,7 @@ export function AppFrame({ currentScreen, children }: { currentScreen: string | 
           <OfflineBanner />
           {isDesktop && <TopBar currentScreen={currentScreen} />}
           <View role="main" style={styles.fill}>
-            <WithGlance>{children}</WithGlance>
+            <WithListingPreview>{children}</WithListingPreview>
           </View>
           <Background />
           <ReportHost currentScreen={currentScreen} />

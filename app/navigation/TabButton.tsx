@@ -11,11 +11,11 @@ import {
 } from '@mdi/js';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../components/AppText';
-import { BarLabel } from '../components/BarLabel';
-import { CountBadge } from '../components/CountBadge';
-import { Icon } from '../components/Icon';
-import { Touchable } from '../components/Touchable';
+import { AppText } from '../components/ui/AppText';
+import { BarLabel } from '../components/ui/BarLabel';
+import { CountBadge } from '../components/ui/CountBadge';
+import { Icon } from '../components/ui/Icon';
+import { Touchable } from '../components/ui/Touchable';
 import type { TabName } from '../hooks/useGo';
 import { themedStyles } from '../hooks/useTheme';
 import { useWidth } from '../hooks/useWidth';

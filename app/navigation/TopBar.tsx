@@ -1,8 +1,8 @@
 import { PRODUCT_NAME } from '@marketplace/contract/language';
 import { View } from 'react-native';
-import { Brand } from '../components/Brand';
-import { Row } from '../components/Layout';
-import { Touchable } from '../components/Touchable';
+import { Brand } from '../components/ui/Brand';
+import { Row } from '../components/ui/Layout';
+import { Touchable } from '../components/ui/Touchable';
 import { useGo } from '../hooks/useGo';
 import { themedStyles } from '../hooks/useTheme';
 import { useWords } from '../hooks/useWords';

@@ -2,16 +2,16 @@ import type { ComponentType } from 'react';
 import { useUnreadCount } from '../hooks/notices/useNotices';
 import { useCartCount } from '../hooks/orders/useCart';
 import type { ScreenName } from '../hooks/useGo';
-import { AccountScreen } from '../screens/account/AccountScreen';
+import { AccountScreen } from '../screens/accounts/AccountScreen';
 import { deferredScreen } from '../screens/deferred';
-import { FavouritesScreen } from '../screens/favourites/FavouritesScreen';
-import { HomeScreen } from '../screens/home/HomeScreen';
-import { ItemScreen } from '../screens/item/ItemScreen';
+import { ListingScreen } from '../screens/listings/ListingScreen';
+import { ListingReportScreen, ShopReportScreen } from '../screens/moderation/reports/ReportLinkScreens';
 import { NotFoundScreen } from '../screens/NotFoundScreen';
-import { ItemReportScreen, ShopReportScreen } from '../screens/reports/ReportLinkScreens';
+import { FavouritesScreen } from '../screens/saved/FavouritesScreen';
 import { CategoryScreen } from '../screens/search/CategoryScreen';
+import { HomeScreen } from '../screens/search/home/HomeScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
-import { ShopScreen } from '../screens/shop/ShopScreen';
+import { ShopScreen } from '../screens/shops/ShopScreen';
 
 export interface Route {
   /** One of the website's own paths, which never collide with the API's: item/…, shop/…, browse…, sign-in, my/…, staff/… */
@@ -31,7 +31,7 @@ export const ROUTES: Partial<Record<ScreenName, Route>> = {
   Account: { path: 'my/account', screen: AccountScreen, useBadge: useUnreadCount },
 
   Category: { path: 'browse/:category', screen: CategoryScreen },
-  Item: { path: 'item/:ref', screen: ItemScreen },
+  Listing: { path: 'item/:ref', screen: ListingScreen },
   Shop: { path: 'shop/:id', screen: ShopScreen },
   Favourites: { path: 'my/favourites', screen: FavouritesScreen, needs: 'account' },
 
@@ -44,12 +44,12 @@ export const ROUTES: Partial<Record<ScreenName, Route>> = {
   ShopSettings: { path: 'my/shop', screen: deferredScreen('ShopSettingsScreen'), needs: 'account' },
   Notices: { path: 'my/notices', screen: deferredScreen('NoticesScreen'), needs: 'account' },
 
-  ItemReport: { path: 'item/:ref/report', screen: ItemReportScreen },
+  ListingReport: { path: 'item/:ref/report', screen: ListingReportScreen },
   ShopReport: { path: 'shop/:id/report', screen: ShopReportScreen },
   OwnReports: { path: 'my/reports', screen: deferredScreen('OwnReportsScreen'), needs: 'account' },
   BlockedShops: { path: 'my/blocked', screen: deferredScreen('BlockedShopsScreen'), needs: 'account' },
   Decisions: { path: 'my/decisions', screen: deferredScreen('DecisionsScreen'), needs: 'account' },
-  Staff: { path: 'staff/:section?/:id?', screen: deferredScreen('StaffScreen'), needs: 'moderator' },
+  Moderation: { path: 'staff/:section?/:id?', screen: deferredScreen('ModerationScreen'), needs: 'moderator' },
   Cart: { path: 'my/cart', screen: deferredScreen('CartScreen'), needs: 'account', useBadge: useCartCount },
   Checkout: { path: 'my/checkout', screen: deferredScreen('CheckoutScreen'), needs: 'account' },
   Payment: { path: 'my/orders/:id/pay', screen: deferredScreen('PaymentScreen'), needs: 'account' },

@@ -11,7 +11,7 @@ declare global {
     Account: undefined;
 
     Category: Record<string, string | undefined> & { category: string };
-    Item: { ref: string };
+    Listing: { ref: string };
     Shop: { id: string };
     Favourites: { show?: string } | undefined;
 
@@ -26,13 +26,13 @@ declare global {
     /** A listing's id, or that of a draft which only this device holds. */
     EditListing: { id: string };
 
-    ItemReport: { ref: string; version?: string };
+    ListingReport: { ref: string; version?: string };
     ShopReport: { id: string };
     OwnReports: undefined;
     BlockedShops: undefined;
     RefusedBuyers: undefined;
     Decisions: undefined;
-    Staff: { section?: string; id?: string } | undefined;
+    Moderation: { section?: string; id?: string } | undefined;
     Checkout: undefined;
     /** `among` lists, with commas, the orders of a checkout that made several. */
     Payment: { id: string; among?: string };

@@ -6,8 +6,8 @@ type StoredQuery = DehydratedState['queries'][number];
 
 /** Android cannot read back a stored value over 2 MB, and a UTF-16 unit takes at most three bytes of UTF-8. */
 export const MAX_STORED_LENGTH = 600_000;
-const PAGES_KEPT = 3;
-const FAVOURITE_PAGES_KEPT = 15;
+const MAX_PAGES = 3;
+const MAX_FAVOURITE_PAGES = 15;
 
 // What is kept before anything else, however long ago it was fetched.
 const ESSENTIAL = /^\/(feed|deals|exchange-rate|me\/(saved|favourites|follows))$/;
@@ -15,7 +15,7 @@ const isEssential = ({ queryKey: [path] }: StoredQuery) => ESSENTIAL.test(String
 
 function trimmed(query: StoredQuery): StoredQuery {
   const { pages, pageParams } = (query.state.data ?? {}) as Partial<InfiniteData<unknown>>;
-  const kept = query.queryKey[0] === '/me/favourites' ? FAVOURITE_PAGES_KEPT : PAGES_KEPT;
+  const kept = query.queryKey[0] === '/me/favourites' ? MAX_FAVOURITE_PAGES : MAX_PAGES;
   const data = pages && pageParams ? { pages: pages.slice(0, kept), pageParams: pageParams.slice(0, kept) } : query.state.data;
   // A refetch that failed says nothing after a restart.
   return { ...query, state: { ...query.state, data, status: 'success', error: null, fetchFailureCount: 0, fetchFailureReason: null } };

@@ -1,20 +1,20 @@
 import type { ShopNumbers } from '@marketplace/contract/api/contact';
 import type { Photo } from '@marketplace/contract/api/media';
-import type { Channel } from '@marketplace/contract/contactLinks';
-import type { MessageItem } from '@marketplace/contract/contactMessage';
+import type { Channel } from '@marketplace/contract/contact/contactLinks';
+import type { MessageListing } from '@marketplace/contract/contact/contactMessage';
 import { createStore } from 'zustand/vanilla';
 import { log } from '../utils/log';
 import { personalValue } from './storedValue';
 
 /** Enough of a listing to write about it or report it once it has gone. */
-export interface ItemSnapshot extends MessageItem {
+export interface ListingSnapshot extends MessageListing {
   version: number;
   shopId: string;
   photo?: Photo;
 }
 
 export interface Contacted {
-  item: ItemSnapshot;
+  item: ListingSnapshot;
   shopName?: string;
   size?: string;
   channel: Channel;

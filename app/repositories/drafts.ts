@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Draft } from '../utils/draftTypes';
+import type { Draft } from '../domain/listings/draftTypes';
 import { draftPhotoFiles } from './draftPhotoFiles';
 import { watchOtherTabs } from './otherTabs';
 import { deviceValue, personalValue } from './storedValue';

@@ -1,5 +1,5 @@
 import { LIMITS } from '@marketplace/contract/limits';
-import type { ReportReason, TargetType } from '@marketplace/contract/reporting';
+import type { ReportReason, TargetType } from '@marketplace/contract/moderation/reporting';
 import { createStore } from 'zustand/vanilla';
 import { log } from '../utils/log';
 import { watchOtherTabs } from './otherTabs';

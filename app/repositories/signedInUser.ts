@@ -1,5 +1,5 @@
 import type { User } from '@marketplace/contract/api/accounts';
-import { SIGNED_IN_KEY } from '@marketplace/contract/firstView';
+import { SIGNED_IN_KEY } from '@marketplace/contract/site/serverPage';
 import { deviceValue, personalValue } from './storedValue';
 
 /** Lets the app open signed in without a network, and spares a guest the refresh call. */

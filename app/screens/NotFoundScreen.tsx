@@ -1,6 +1,6 @@
 import { PRODUCT_NAME } from '@marketplace/contract/language';
-import { NotFoundState } from '../components/ErrorState';
-import { ScreenFrame } from '../components/ScreenFrame';
+import { NotFoundState } from '../components/ui/ErrorState';
+import { ScreenFrame } from '../components/ui/ScreenFrame';
 
 export function NotFoundScreen() {
   return (

@@ -1,8 +1,8 @@
 import { useEffect, type ComponentProps, type ComponentType, type ReactNode } from 'react';
 import { create } from 'zustand';
-import { ErrorState } from '../components/ErrorState';
-import { ScreenFrame } from '../components/ScreenFrame';
-import { SkeletonRows } from '../components/Skeleton';
+import { ErrorState } from '../components/ui/ErrorState';
+import { ScreenFrame } from '../components/ui/ScreenFrame';
+import { SkeletonRows } from '../components/ui/Skeleton';
 import { useOnline } from '../hooks/useOnline';
 import { useWords } from '../hooks/useWords';
 import { CallFailure } from '../utils/failure';

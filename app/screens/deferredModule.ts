@@ -2,9 +2,9 @@
 // reanimated belongs here, and so does any screen that a visitor does not land on. A second lazy module would put the
 // code that the two share back into the first download.
 
-export { NoticesScreen } from './account/NoticesScreen';
-export { PreferencesScreen } from './account/PreferencesScreen';
-export { ProfileScreen } from './account/ProfileScreen';
+export { NoticesScreen } from './notices/NoticesScreen';
+export { PreferencesScreen } from './accounts/PreferencesScreen';
+export { ProfileScreen } from './accounts/ProfileScreen';
 export { ContactedScreen } from './contact/ContactedScreen';
 export { BusinessScreen } from './business/BusinessScreen';
 export { ExpensesScreen } from './business/books/ExpensesScreen';
@@ -21,20 +21,20 @@ export { ServiceEditorScreen } from './business/services/ServiceEditorScreen';
 export { ServiceRequestScreen } from './business/services/ServiceRequestScreen';
 export { ServiceRequestsScreen } from './business/services/ServiceRequestsScreen';
 export { ServiceScreen } from './business/services/ServiceScreen';
-export { ZoomablePhoto } from './item/ZoomablePhoto';
-export { BlockedShopsScreen } from './reports/BlockedShopsScreen';
-export { DecisionsScreen } from './reports/DecisionsScreen';
-export { OwnReportsScreen } from './reports/OwnReportsScreen';
+export { ZoomablePhoto } from './listings/ZoomablePhoto';
+export { BlockedShopsScreen } from './moderation/reports/BlockedShopsScreen';
+export { DecisionsScreen } from './moderation/reports/DecisionsScreen';
+export { OwnReportsScreen } from './moderation/reports/OwnReportsScreen';
 export { CartScreen } from './orders/CartScreen';
 export { CheckoutScreen } from './orders/CheckoutScreen';
 export { OrderScreen } from './orders/OrderScreen';
 export { OrdersScreen } from './orders/OrdersScreen';
 export { PaymentScreen } from './orders/PaymentScreen';
 export { RefusedBuyersScreen } from './orders/RefusedBuyersScreen';
-export { DraftSender } from './selling/DraftSender';
-export { EditListingScreen } from './selling/EditListingScreen';
-export { MyListingsScreen } from './selling/MyListingsScreen';
-export { SellScreen } from './selling/SellScreen';
-export { ShopSettingsScreen } from './shop-setup/ShopSettingsScreen';
-export { SignInScreen } from './signIn/SignInScreen';
-export { StaffScreen } from './staff/StaffScreen';
+export { DraftSender } from './listings/selling/DraftSender';
+export { EditListingScreen } from './listings/selling/EditListingScreen';
+export { MyListingsScreen } from './listings/selling/MyListingsScreen';
+export { SellScreen } from './listings/selling/SellScreen';
+export { ShopSettingsScreen } from './shops/ShopSettingsScreen';
+export { SignInScreen } from './accounts/signIn/SignInScreen';
+export { ModerationScreen } from './moderation/ModerationScreen';

@@ -1,12 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { createQueryStorage, type QueryStorage } from '../repositories/queryCache';
 import { log } from '../utils/log';
+import { createSession, type Session } from './accounts/session';
 import { createApiClient, type ApiClient } from './api/client';
 import { createQueryClient, underPaths } from './api/queries';
 import { httpTransport, type Transport } from './api/transport';
-import { createLocalPush, type PushService } from './push/pushService';
-import { createEventSocket, type EventSocket } from './realtime/socket';
-import { createSession, type Session } from './session/session';
+import { createLocalPush, type PushService } from './notices/pushService';
+import { createEventSocket, type EventSocket } from './notices/socket';
 
 export interface AppServices {
   api: ApiClient;

@@ -1,8 +1,8 @@
-import type { ErrorReply, FieldProblem, FieldProblems, RefusalCode } from '@marketplace/contract/errors';
+import type { ErrorReply, FieldProblem, FieldProblems, ErrorCode } from '@marketplace/contract/errors';
 import { t } from 'i18next';
 import { en } from '../locales/en';
 
-export type FailureCode = RefusalCode | 'network' | 'timeout';
+export type FailureCode = ErrorCode | 'network' | 'timeout';
 
 /** What every call to the server rejects with. */
 export class CallFailure extends Error {

@@ -1,6 +1,6 @@
-import type { Tint } from '@marketplace/contract/palette';
+import type { Tint } from '@marketplace/contract/site/palette';
 
-export { PALETTES, type Palette, type Tint } from '@marketplace/contract/palette';
+export { PALETTES, type Palette, type Tint } from '@marketplace/contract/site/palette';
 
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger' | 'deal';
 

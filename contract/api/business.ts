@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { hasDayBegun, invoiceTotal, LEDGER_METHODS } from '../bookkeeping';
+import { hasDayBegun, invoiceTotal, LEDGER_METHODS } from '../business/bookkeeping';
 import { LIMITS } from '../limits';
-import { LISTING_STATES } from '../listingStates';
-import { ORDER_SIDES } from '../orderStates';
+import { LISTING_STATES } from '../listings/listingStates';
+import { ORDER_SIDES } from '../orders/orderStates';
 import type { Endpoints } from './endpoint';
 import {
   byId,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { CHANNELS } from '../contactLinks';
-import { QUESTION_IDS } from '../contactMessage';
+import { CHANNELS } from '../contact/contactLinks';
+import { QUESTION_IDS } from '../contact/contactMessage';
 import type { Endpoints } from './endpoint';
 import { byId, byListingId, id, listingId } from './fields';
 
@@ -10,7 +10,7 @@ const numbers = z.object({ callPhone: z.string().nullable(), whatsappPhone: z.st
 const shopNumbers = numbers.extend({ written: numbers });
 export type ShopNumbers = z.output<typeof shopNumbers>;
 
-const fromItemPage = { access: 'public', params: z.object({ ref: listingId }) } as const;
+const fromListingPage = { access: 'public', params: z.object({ ref: listingId }) } as const;
 
 export const contactEndpoints = {
   'GET /listings/:id/contact': {
@@ -27,9 +27,9 @@ export const contactEndpoints = {
     /** `deviceId` tells apart the guests who share an address. */
     body: z.object({ channel: z.enum(CHANNELS), deviceId: id.optional() }),
   },
-  'GET /item/:ref/call': { ...fromItemPage, summary: 'Redirect to the dialer, for pages without JavaScript' },
+  'GET /item/:ref/call': { ...fromListingPage, summary: 'Redirect to the dialer, for pages without JavaScript' },
   'GET /item/:ref/whatsapp': {
-    ...fromItemPage,
+    ...fromListingPage,
     summary: 'Redirect to WhatsApp with the message, for pages without JavaScript',
     query: z.object({ ask: z.enum(QUESTION_IDS).optional(), size: id.optional() }),
   },

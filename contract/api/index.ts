@@ -1,6 +1,5 @@
 import type { z } from 'zod';
 import { accountEndpoints } from './accounts';
-import { browsingEndpoints } from './browsing';
 import { businessEndpoints } from './business';
 import { contactEndpoints } from './contact';
 import { listingEndpoints } from './listings';
@@ -11,6 +10,7 @@ import { orderEndpoints } from './orders';
 import { refusedBuyerEndpoints } from './refusedBuyers';
 import { reportEndpoints } from './reports';
 import { savedEndpoints } from './saved';
+import { searchEndpoints } from './search';
 import { serviceEndpoints } from './services';
 import { shopEndpoints } from './shops';
 import { systemEndpoints } from './system';
@@ -23,7 +23,7 @@ export const API = {
   ...accountEndpoints,
   ...shopEndpoints,
   ...listingEndpoints,
-  ...browsingEndpoints,
+  ...searchEndpoints,
   ...savedEndpoints,
   ...contactEndpoints,
   ...orderEndpoints,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../language';
-import { LISTING_STATES } from '../listingStates';
+import { LISTING_STATES } from '../listings/listingStates';
 import type { Endpoints } from './endpoint';
 import { byListingId, currency, pageOf, pageQuery, version } from './fields';
 import { attributes, category, condition, listingContent, listingFields } from './listingFields';

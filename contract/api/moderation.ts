@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { LISTING_STATES } from '../listingStates';
-import { DEALINGS } from '../reporting';
+import { LISTING_STATES } from '../listings/listingStates';
+import { DEALINGS } from '../moderation/reporting';
 import { user } from './accounts';
 import type { Endpoints } from './endpoint';
 import { byId, byListingId, currency, id, line, note, pageOf, pageQuery, problem, version } from './fields';

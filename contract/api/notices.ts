@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { LISTING_STATES } from '../listingStates';
-import { CASE_OUTCOMES, DECISION_ACTIONS, REPORT_REASONS, WARNINGS } from '../reporting';
-import { ORDER_STATUSES, PAY_STATUSES } from '../orderStates';
-import { REQUEST_KINDS, REQUEST_STATUSES } from '../serviceRules';
+import { REQUEST_KINDS, REQUEST_STATUSES } from '../business/serviceRules';
+import { LISTING_STATES } from '../listings/listingStates';
+import { CASE_OUTCOMES, DECISION_ACTIONS, REPORT_REASONS, WARNINGS } from '../moderation/reporting';
+import { ORDER_STATUSES, PAY_STATUSES } from '../orders/orderStates';
 import type { Endpoints } from './endpoint';
 import { id, line, pageOf, pageQuery } from './fields';
 

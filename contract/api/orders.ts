@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { ORDER_SIDES, ORDER_STATUSES, PAY_STATUSES } from '../orderStates';
-import { OPERATORS, PAY_METHODS } from '../payMethods';
-import { WARNINGS } from '../reporting';
+import { WARNINGS } from '../moderation/reporting';
+import { ORDER_SIDES, ORDER_STATUSES, PAY_STATUSES } from '../orders/orderStates';
+import { OPERATORS, PAY_METHODS } from '../orders/payMethods';
 import type { Endpoints } from './endpoint';
 import { byId, byListingId, city, currency, id, line, listingId, note, pageOf, pageQuery, paragraphs, version } from './fields';
 import { photo } from './media';

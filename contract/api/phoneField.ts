@@ -1,5 +1,5 @@
+import { CODE_DIGITS, LONG_CODE_DIGITS, withoutSeparators } from '../accounts/phoneCodes';
 import { readPhone } from '../phone';
-import { CODE_DIGITS, LONG_CODE_DIGITS, withoutSeparators } from '../phoneCodes';
 import { readAs } from './fields';
 
 /** Apart from the other fields because it brings libphonenumber's metadata with it. */

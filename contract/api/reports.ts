@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { CASE_OUTCOMES, DECISION_ACTIONS, DECISION_TARGET_TYPES, REPORT_REASONS, TARGET_TYPES, WARNINGS } from '../reporting';
+import { CASE_OUTCOMES, DECISION_ACTIONS, DECISION_TARGET_TYPES, REPORT_REASONS, TARGET_TYPES, WARNINGS } from '../moderation/reporting';
 import type { Endpoints } from './endpoint';
 import { byId, id, listingId, note, pageOf, pageQuery, paragraphs, version } from './fields';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { cardPage } from './browsing';
 import type { Endpoints } from './endpoint';
 import { byListingId, id, listingId, pageOf, pageQuery } from './fields';
+import { cardPage } from './search';
 import { shop } from './shops';
 
 const savedIds = z.object({ listingIds: z.array(z.string()), shopIds: z.array(z.string()) });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { PRICING_MODES, REQUEST_KINDS, REQUEST_STATUSES } from '../business/serviceRules';
 import { LIMITS } from '../limits';
-import { ORDER_SIDES } from '../orderStates';
-import { PRICING_MODES, REQUEST_KINDS, REQUEST_STATUSES } from '../serviceRules';
+import { ORDER_SIDES } from '../orders/orderStates';
 import { nameKey } from '../text';
 import type { Endpoints } from './endpoint';
 import { byId, checkAmount, currency, futureInstant, id, line, minor, note, pageOf, pageQuery, paragraphs, problem } from './fields';

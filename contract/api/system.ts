@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { PAY_METHODS } from '../payMethods';
+import { PAY_METHODS } from '../orders/payMethods';
 import type { Endpoints } from './endpoint';
 
 const serverInfo = z.object({

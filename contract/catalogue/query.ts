@@ -1,5 +1,5 @@
-import { phrases } from './vocabulary/phrases';
 import { BRAND_SPELLINGS, LINE_SPELLINGS } from './vocabulary/makers';
+import { phrases } from './vocabulary/phrases';
 import { COLOUR_WORDS, SMALL_WORDS, SYNONYMS } from './vocabulary/synonyms';
 import { isModelCode, isNumber, piecesOf, stem, stemsOf, type Piece } from './words';
 

@@ -1,4 +1,4 @@
-import type { ListingSuggestion } from '../api/browsing';
+import type { ListingSuggestion } from '../api/search';
 import { COLOUR_IDS, type ColourId } from './colours';
 import { CATALOGUE, CATEGORY_IDS, type CategoryId } from './table';
 import { titleAttributes } from './titleAttributes';

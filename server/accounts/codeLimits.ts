@@ -1,12 +1,11 @@
 // Who may be sent a code, and from which part of the day's budget. docs/sign-in.md gives the reasons.
 import { LIMITS } from '@marketplace/contract/limits';
 import { eq } from 'drizzle-orm';
+import { keyedHash, type Context } from '../core/context';
+import { RequestError } from '../core/errors';
+import { countUses, DAY, HOUR, refundRateLimit, resetRateLimit, consumeRateLimit } from '../core/rateLimits';
+import { isFirstToday, isThisMachine } from '../core/visitors';
 import { users } from '../db/tables/accounts';
-import { isThisMachine } from '../http/addressLimits';
-import { countUses, DAY, HOUR, refundAllowance, resetAllowance, spendAllowance } from '../http/allowances';
-import { keyedHash, type Context } from '../http/context';
-import { Refusal } from '../http/refusal';
-import { isFirstToday } from '../http/visitors';
 import type { Charge } from './texts';
 
 export interface CodeCharge extends Charge {
@@ -26,7 +25,7 @@ type Limit = [key: string, max: number, seconds: number];
 const ALL_CODES = 'texts';
 
 async function spendEach(ctx: Context, limits: Limit[]): Promise<string[]> {
-  for (const limit of limits) await spendAllowance(ctx, ...limit);
+  for (const limit of limits) await consumeRateLimit(ctx, ...limit);
   return limits.map(([key]) => key);
 }
 
@@ -55,7 +54,7 @@ async function spendBudget(ctx: Context, standing: Standing): Promise<number> {
   if (count <= textsPerDay - withheld) return textsPerDay - reserve - count;
   const who = { new: 'new numbers', user: 'everyone but moderators', moderator: 'everyone' }[standing];
   ctx.log.error(`SMS_PER_DAY is used up for ${who}, until its 24 hours end or it is raised`);
-  throw new Refusal('sms_unavailable');
+  throw new RequestError('sms_unavailable');
 }
 
 /** Kept apart by standing, so that a flood of made-up numbers never stops the account holders behind the same address. */
@@ -89,9 +88,9 @@ export async function chargeSignInCode(ctx: Context, request: CodeRequest): Prom
 
 /** Call it after the sign-in has committed: it takes the counts in another order than a charge does. */
 export async function creditSignIn(ctx: Context, request: CodeRequest, unusedIn: string[]): Promise<void> {
-  for (const [key] of unansweredLimits(ctx, request)) await resetAllowance(ctx, key);
+  for (const [key] of unansweredLimits(ctx, request)) await resetRateLimit(ctx, key);
   // A used code also makes up for an unused one: texts go astray, and a mobile network's address carries many honest people.
-  await refundAllowance(ctx, ...unusedIn, ...unusedIn);
+  await refundRateLimit(ctx, ...unusedIn, ...unusedIn);
 }
 
 /** Any account can ask for these, so they touch neither the number's sign-in codes nor the reserve. */

@@ -1,10 +1,10 @@
+import { CODE_DIGITS, LONG_CODE_DIGITS } from '@marketplace/contract/accounts/phoneCodes';
 import { LIMITS } from '@marketplace/contract/limits';
-import { CODE_DIGITS, LONG_CODE_DIGITS } from '@marketplace/contract/phoneCodes';
 import { and, eq, gt, sql } from 'drizzle-orm';
+import { keyedHash, transaction, type Context } from '../core/context';
+import { RequestError } from '../core/errors';
+import { resetRateLimit, consumeRateLimit } from '../core/rateLimits';
 import { phoneCodes } from '../db/tables/accounts';
-import { resetAllowance, spendAllowance } from '../http/allowances';
-import { keyedHash, transaction, type Context } from '../http/context';
-import { Refusal } from '../http/refusal';
 import type { CodeCharge } from './codeLimits';
 import { sendText } from './texts';
 
@@ -57,7 +57,7 @@ export async function sendCode(ctx: Context, use: CodeUse, { kind, word, charge 
  * counted, so it takes nothing from someone who is allowed more.
  */
 export const countGuess = (ctx: Context, use: CodeUse, max: number = LIMITS.codeGuesses): Promise<void> =>
-  transaction(ctx, tx => spendAllowance(tx, guessesKey(tx, use), max, LIMITS.codeLifeSeconds));
+  transaction(ctx, tx => consumeRateLimit(tx, guessesKey(tx, use), max, LIMITS.codeLifeSeconds));
 
 /** Gives the counts that held the code as unused. */
 export async function redeemCode(ctx: Context, use: CodeUse, code: string): Promise<string[]> {
@@ -65,7 +65,7 @@ export async function redeemCode(ctx: Context, use: CodeUse, code: string): Prom
     .delete(phoneCodes)
     .where(and(unexpiredCodes(use), eq(phoneCodes.codeHash, hashOf(ctx, use, code))))
     .returning();
-  if (!redeemed) throw new Refusal((await ctx.db.$count(phoneCodes, unexpiredCodes(use))) ? 'wrong_code' : 'expired_code');
-  await resetAllowance(ctx, guessesKey(ctx, use));
+  if (!redeemed) throw new RequestError((await ctx.db.$count(phoneCodes, unexpiredCodes(use))) ? 'wrong_code' : 'expired_code');
+  await resetRateLimit(ctx, guessesKey(ctx, use));
   return redeemed.unusedIn;
 }

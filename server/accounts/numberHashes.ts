@@ -1,4 +1,4 @@
-import { lastingHashes, type Context } from '../http/context';
+import { lastingHashes, type Context } from '../core/context';
 
 /** Every hash under which this number may have been stored. */
 export const numberHashes = (ctx: Context, phone: string): [string, string] => lastingHashes(ctx, 'suspended number', phone);

@@ -1,10 +1,10 @@
 import type { Tokens } from '@marketplace/contract/api/accounts';
 import { lt, sql } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
+import type { Context } from '../core/context';
+import { HOUR } from '../core/rateLimits';
 import { phoneCodes, sessions } from '../db/tables/accounts';
-import { HOUR } from '../http/allowances';
 import type { Area } from '../http/area';
-import type { Context } from '../http/context';
 import { originOf } from '../http/routes';
 import { addressOf } from '../http/visitors';
 import { endSession, refreshSession, SESSION_SECONDS, type SessionTokens } from './sessions';

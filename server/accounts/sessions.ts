@@ -1,18 +1,18 @@
 import { timingSafeEqual } from 'node:crypto';
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, between, eq, gt, isNull, not, or, sql } from 'drizzle-orm';
+import { signAccessToken } from '../core/accessTokens';
+import { ACCOUNT_EXISTS } from '../core/accountHold';
+import { keyedHash, signal, type Context } from '../core/context';
+import { RequestError } from '../core/errors';
+import { DAY, HOUR } from '../core/rateLimits';
 import { theRow } from '../db/database';
 import { sessions, users } from '../db/tables/accounts';
-import { signAccessToken } from '../http/accessTokens';
-import { ACCOUNT_EXISTS } from '../http/accountHold';
-import { DAY, HOUR } from '../http/allowances';
-import { keyedHash, signal, type Context } from '../http/context';
-import { Refusal } from '../http/refusal';
 
 export const SESSION_SECONDS = 180 * DAY;
 const renewedExpiry = sql`now() + make_interval(secs => ${SESSION_SECONDS})`;
 const renewedWithin = (seconds: number) => gt(sessions.expiresAt, sql`now() + make_interval(secs => ${SESSION_SECONDS - seconds})`);
-const COOKIE_KEPT_SECONDS = HOUR;
+const COOKIE_MAX_AGE_SECONDS = HOUR;
 
 type SessionRow = typeof sessions.$inferSelect;
 
@@ -74,7 +74,7 @@ async function renewSession(ctx: Context, { token, inCookie, deviceKey }: Refres
   if (!held) return undefined;
   const next = held.generation + 1;
   // Tabs share the cookie. If it changed at each refresh, a late reply to one would put back a token that the others had left behind.
-  const stays = inCookie ? renewedWithin(COOKIE_KEPT_SECONDS) : sql`false`;
+  const stays = inCookie ? renewedWithin(COOKIE_MAX_AGE_SECONDS) : sql`false`;
   const keyHash = deviceKeyHashOf(ctx, deviceKey);
   const [session] = await ctx.db
     .update(sessions)
@@ -99,7 +99,7 @@ export async function refreshSession(ctx: Context, refresh: Refresh): Promise<Se
   const session = await renewSession(ctx, refresh);
   if (session) return tokensOf(ctx, session);
   const isDeleted = refresh.userId && (await ctx.db.$count(users, and(eq(users.id, refresh.userId), not(ACCOUNT_EXISTS))));
-  throw new Refusal(isDeleted ? 'account_deleted' : 'signed_out');
+  throw new RequestError(isDeleted ? 'account_deleted' : 'signed_out');
 }
 
 export async function endSession(ctx: Context, token: string | undefined): Promise<void> {

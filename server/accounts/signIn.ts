@@ -1,13 +1,13 @@
+import { LONG_CODE_DIGITS, longCodeText } from '@marketplace/contract/accounts/phoneCodes';
 import type { Parsed } from '@marketplace/contract/api/index';
 import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
 import { LIMITS } from '@marketplace/contract/limits';
-import { LONG_CODE_DIGITS, longCodeText } from '@marketplace/contract/phoneCodes';
 import { desc } from 'drizzle-orm';
+import { keyedHash, transaction, type Context } from '../core/context';
+import { RequestError } from '../core/errors';
+import { HOUR } from '../core/rateLimits';
 import { newId } from '../db/columns';
 import { phoneCodes } from '../db/tables/accounts';
-import { HOUR } from '../http/allowances';
-import { keyedHash, transaction, type Context } from '../http/context';
-import { Refusal } from '../http/refusal';
 import { chargeSignInCode, creditSignIn } from './codeLimits';
 import { countGuess, LONG_CODE, redeemCode, sendCode, SHORT_CODE, unexpiredCodes, type CodeUse } from './codes';
 import { openSession, sessionOpenedBy, type SessionTokens } from './sessions';
@@ -55,7 +55,7 @@ async function aimGuess(ctx: Context, address: string, { phone, deviceKey }: Ver
   const own = [deviceKey && deviceAsker(ctx, deviceKey), addressAsker(ctx, address)].find(asker => asker && askers.includes(asker));
   // A phone's address can change between the two calls, so a code that no device key holds can be tried from anywhere.
   const asker = own ?? askers.find(other => !other.startsWith(DEVICE));
-  if (asker === undefined) throw new Refusal('expired_code');
+  if (asker === undefined) throw new RequestError('expired_code');
   await countGuess(ctx, { ...use, asker }, own ? LIMITS.codeGuesses : LIMITS.codeGuessesFromElsewhere);
   return { ...use, asker };
 }

@@ -1,7 +1,7 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
+import type { Context } from '../core/context';
 import { theRow } from '../db/database';
 import { users, type UserRow } from '../db/tables/accounts';
-import type { Context } from '../http/context';
 import { numberHash } from './numberHashes';
 
 /** Deleting the account and signing in afresh does not end its suspension. */

@@ -1,7 +1,7 @@
+import { transaction, type Context } from '../core/context';
+import { RequestError } from '../core/errors';
+import { refundRateLimit } from '../core/rateLimits';
 import { TextNotTaken } from '../gateways/sms';
-import { refundAllowance } from '../http/allowances';
-import { transaction, type Context } from '../http/context';
-import { Refusal } from '../http/refusal';
 
 export interface Text {
   phone: string;
@@ -21,14 +21,14 @@ export interface Charge {
 /** Each kind of text brings its own `charge`, and so its own budget. All of a charge is counted or, if it refuses, none. */
 export async function sendText<C extends Charge>(ctx: Context, text: Text, charge: (ctx: Context) => Promise<C>): Promise<C> {
   const { phone, words, lifeSeconds } = text;
-  if (ctx.sms.budget?.callingCodes.every(code => !phone.startsWith(`+${code}`))) throw new Refusal('sms_country');
+  if (ctx.sms.budget?.callingCodes.every(code => !phone.startsWith(`+${code}`))) throw new RequestError('sms_country');
   const charged = await transaction(ctx, charge);
   try {
     await ctx.sms.send(phone, words, lifeSeconds);
     return charged;
   } catch (error) {
     ctx.log.error({ err: error }, 'text not sent');
-    await refundAllowance(ctx, ...charged.receiver, ...(error instanceof TextNotTaken ? charged.budget : []));
-    throw new Refusal('sms_unavailable');
+    await refundRateLimit(ctx, ...charged.receiver, ...(error instanceof TextNotTaken ? charged.budget : []));
+    throw new RequestError('sms_unavailable');
   }
 }

@@ -1,10 +1,10 @@
 import type { User } from '@marketplace/contract/api/accounts';
 import type { Parsed } from '@marketplace/contract/api/index';
 import { eq } from 'drizzle-orm';
+import { signal, type Context } from '../core/context';
 import { theRow } from '../db/database';
 import { users, type UserRow } from '../db/tables/accounts';
 import { blocks, shops } from '../db/tables/shops';
-import { signal, type Context } from '../http/context';
 import { avatarUrlOf, ownPhotos } from '../media/photos';
 import { markStale } from '../notices/notify';
 import { inheritSuspension } from './suspension';

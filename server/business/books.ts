@@ -1,16 +1,16 @@
 import type { Issuer } from '@marketplace/contract/api/business';
 import type { PageQuery } from '@marketplace/contract/api/fields';
-import type { Totals } from '@marketplace/contract/bookkeeping';
+import type { Totals } from '@marketplace/contract/business/bookkeeping';
 import type { Currency } from '@marketplace/contract/money';
 import { lt, sql, type Column, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Context } from '../core/context';
+import { found } from '../core/errors';
+import { readCursor } from '../core/paging';
 import { theRow } from '../db/database';
 import type { UserRow } from '../db/tables/accounts';
 import { bookCounters } from '../db/tables/business';
 import type { ShopRow } from '../db/tables/shops';
-import type { Context } from '../http/context';
-import { readCursor } from '../http/paging';
-import { found } from '../http/refusal';
 import { findOwnShop } from '../shops/queries';
 
 type Counter = 'invoices' | 'receipts';

@@ -1,13 +1,13 @@
 import type { Expense } from '@marketplace/contract/api/business';
 import type { PageQuery } from '@marketplace/contract/api/fields';
 import type { Parsed, Reply } from '@marketplace/contract/api/index';
-import type { Totals } from '@marketplace/contract/bookkeeping';
+import type { Totals } from '@marketplace/contract/business/bookkeeping';
 import { and, eq, sum } from 'drizzle-orm';
+import type { Context } from '../core/context';
+import { found } from '../core/errors';
+import { pageByTime } from '../core/paging';
 import { theRow } from '../db/database';
 import { expenses, type ExpenseRow } from '../db/tables/business';
-import type { Context } from '../http/context';
-import { pageByTime } from '../http/paging';
-import { found } from '../http/refusal';
 import { markStale } from '../notices/notify';
 import { ownShop } from '../shops/queries';
 import { shopHolding, totalsOf } from './books';

@@ -1,11 +1,11 @@
 import type { BusinessFigures } from '@marketplace/contract/api/business';
 import { and, eq, sql, sum, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { isRunning } from '../catalogue/promotedOffers';
+import type { Context } from '../core/context';
 import { theRow } from '../db/database';
 import { payments, promotions, serviceRequests } from '../db/tables/business';
 import { listings } from '../db/tables/listings';
 import { orders } from '../db/tables/orders';
-import type { Context } from '../http/context';
+import { isRunning } from '../listings/promotedOffers';
 import { ownShop } from '../shops/queries';
 import { totalsOf } from './books';
 import { expenseTotals } from './expenses';

@@ -1,15 +1,15 @@
 import type { Invoice, InvoiceSummary, LedgerPayment } from '@marketplace/contract/api/business';
 import type { Page } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
-import { invoiceNumber, receiptNumber } from '@marketplace/contract/bookkeeping';
-import { awaitsPayment } from '@marketplace/contract/orderStates';
+import { invoiceNumber, receiptNumber } from '@marketplace/contract/business/bookkeeping';
+import { awaitsPayment } from '@marketplace/contract/orders/orderStates';
 import { and, desc, eq, or } from 'drizzle-orm';
+import type { Context } from '../core/context';
+import { found } from '../core/errors';
+import { pageFrom } from '../core/paging';
 import { invoices, payments, serviceRequests, type InvoiceRow, type PaymentRow } from '../db/tables/business';
 import { orders } from '../db/tables/orders';
 import { shops } from '../db/tables/shops';
-import type { Context } from '../http/context';
-import { pageFrom } from '../http/paging';
-import { found } from '../http/refusal';
 import { ownShop } from '../shops/queries';
 import { beforeSerial } from './books';
 

@@ -1,14 +1,14 @@
 import type { Invoice } from '@marketplace/contract/api/business';
 import type { Parsed } from '@marketplace/contract/api/index';
-import { invoiceTotal } from '@marketplace/contract/bookkeeping';
+import { invoiceTotal } from '@marketplace/contract/business/bookkeeping';
 import { and, eq } from 'drizzle-orm';
+import type { Context } from '../core/context';
+import { found, RequestError, refuseProblems } from '../core/errors';
 import { theRow } from '../db/database';
 import type { UserRow } from '../db/tables/accounts';
 import { invoices } from '../db/tables/business';
 import { orders } from '../db/tables/orders';
 import type { ShopRow } from '../db/tables/shops';
-import type { Context } from '../http/context';
-import { found, Refusal, refuseProblems } from '../http/refusal';
 import { markStale } from '../notices/notify';
 import { ownShop, refuseSuspended } from '../shops/queries';
 import { issuerOf, lockBooks } from './books';
@@ -20,10 +20,10 @@ type InvoiceFields = Parsed<'POST /invoices', 'body'>;
 /** Gives the client's id. A suspended shop keeps its books, but asks no client of the marketplace for money. */
 async function answerRequest(ctx: Context, shop: ShopRow, requestId: string): Promise<string> {
   const view = await requestSeenBy(ctx, shop.ownerId, requestId);
-  if (view.request.shopId !== shop.id) throw new Refusal('not_found');
+  if (view.request.shopId !== shop.id) throw new RequestError('not_found');
   refuseSuspended(shop);
-  if (view.invoiceId) throw new Refusal('already_invoiced');
-  if (view.request.status !== 'open') throw new Refusal('wrong_state');
+  if (view.invoiceId) throw new RequestError('already_invoiced');
+  if (view.request.status !== 'open') throw new RequestError('wrong_state');
   await moveRequest(ctx, view, 'invoiced', 'seller');
   return view.request.buyerId;
 }
@@ -35,8 +35,8 @@ async function checkOrder(ctx: Context, shop: ShopRow, orderId: string, { curren
     .from(orders)
     .where(and(eq(orders.id, orderId), eq(orders.shopId, shop.id)));
   const order = found(rows[0]);
-  if (await ctx.db.$count(invoices, eq(invoices.orderId, orderId))) throw new Refusal('already_invoiced');
-  if (order.status === 'cancelled') throw new Refusal('wrong_state');
+  if (await ctx.db.$count(invoices, eq(invoices.orderId, orderId))) throw new RequestError('already_invoiced');
+  if (order.status === 'cancelled') throw new RequestError('wrong_state');
   if (currency !== order.currency) refuseProblems({ currency: 'amount_currency' });
   if (invoiceTotal(lines) > order.totalMinor) refuseProblems({ lines: 'over_order' });
   return order.buyerId;

@@ -1,15 +1,15 @@
 import type { LedgerPayment } from '@marketplace/contract/api/business';
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
-import { awaitsPayment } from '@marketplace/contract/orderStates';
+import { awaitsPayment } from '@marketplace/contract/orders/orderStates';
 import { and, desc, eq } from 'drizzle-orm';
+import type { Context } from '../core/context';
+import { RequestError, refuseProblems } from '../core/errors';
+import { pageFrom } from '../core/paging';
 import { theRow } from '../db/database';
 import type { UserRow } from '../db/tables/accounts';
 import { invoices, payments } from '../db/tables/business';
 import type { ShopRow } from '../db/tables/shops';
-import type { Context } from '../http/context';
-import { pageFrom } from '../http/paging';
-import { Refusal, refuseProblems } from '../http/refusal';
 import { markStale } from '../notices/notify';
 import { lockOrder, markOrderStale } from '../orders/orderRows';
 import { ownShop } from '../shops/queries';
@@ -25,8 +25,8 @@ async function creditInvoice(ctx: Context, shop: ShopRow, invoiceId: string, { a
   const locked = orderId ? await lockOrder(ctx, orderId) : undefined;
   const view = await shopInvoice(ctx, shop.id, invoiceId);
   const { cancelled, unreceiptedMinor } = summaryOf(view);
-  if (cancelled) throw new Refusal('wrong_state');
-  if (locked && awaitsPayment(locked.order)) throw new Refusal('unpaid_order');
+  if (cancelled) throw new RequestError('wrong_state');
+  if (locked && awaitsPayment(locked.order)) throw new RequestError('unpaid_order');
   if (currency !== view.invoice.currency) refuseProblems({ currency: 'amount_currency' });
   if (amountMinor > unreceiptedMinor) refuseProblems({ amountMinor: 'over_due' });
 

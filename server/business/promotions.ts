@@ -3,14 +3,14 @@ import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { FieldProblems } from '@marketplace/contract/errors';
 import { and, eq, inArray, isNull, not, sql, type SQLWrapper } from 'drizzle-orm';
-import { isPromotionOfListing, isRunning, ownOffer, underPromotion, type OfferColumns } from '../catalogue/promotedOffers';
+import { signal, transaction, type Context } from '../core/context';
+import { found, RequestError, refuseProblems } from '../core/errors';
+import { pageByTime } from '../core/paging';
 import { theRow } from '../db/database';
 import { promotedListings, promotions, type PromotionRow } from '../db/tables/business';
 import { listings, revisions } from '../db/tables/listings';
 import { shops, type ShopRow } from '../db/tables/shops';
-import { signal, transaction, type Context } from '../http/context';
-import { pageByTime } from '../http/paging';
-import { found, Refusal, refuseProblems } from '../http/refusal';
+import { isPromotionOfListing, isRunning, ownOffer, underPromotion, type OfferColumns } from '../listings/promotedOffers';
 import { markStale } from '../notices/notify';
 import { ownShop, refuseSuspended } from '../shops/queries';
 import { lockBooks, shopHolding } from './books';
@@ -114,7 +114,7 @@ const endPromotion = (outside: Context, shop: ShopRow, id: string): Promise<bool
   });
 
 export async function stopPromotion(ctx: Context, userId: string, id: string): Promise<void> {
-  if (!(await endPromotion(ctx, await shopHolding(ctx, userId), id))) throw new Refusal('not_found');
+  if (!(await endPromotion(ctx, await shopHolding(ctx, userId), id))) throw new RequestError('not_found');
 }
 
 /** The prices are back already. This returns the badge of a listing that has a discount of its own. */

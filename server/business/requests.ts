@@ -1,18 +1,18 @@
 import type { Page } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { ServiceRequest } from '@marketplace/contract/api/services';
+import { mayClose, type RequestStatus, type ServicePackage } from '@marketplace/contract/business/serviceRules';
 import { LIMITS } from '@marketplace/contract/limits';
-import type { OrderSide } from '@marketplace/contract/orderStates';
-import { mayClose, type RequestStatus, type ServicePackage } from '@marketplace/contract/serviceRules';
+import type { OrderSide } from '@marketplace/contract/orders/orderStates';
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
+import { transaction, type Context } from '../core/context';
+import { found, RequestError } from '../core/errors';
+import { pageByTime } from '../core/paging';
+import { DAY, consumeRateLimit } from '../core/rateLimits';
 import { theRow } from '../db/database';
 import { users } from '../db/tables/accounts';
 import { invoices, serviceRequests, services, type ServiceRow } from '../db/tables/business';
 import { shops } from '../db/tables/shops';
-import { DAY, spendAllowance } from '../http/allowances';
-import { transaction, type Context } from '../http/context';
-import { pageByTime } from '../http/paging';
-import { found, Refusal } from '../http/refusal';
 import { markStale, notify } from '../notices/notify';
 import { findOwnShop } from '../shops/queries';
 import { checkBuyerAccepted } from '../shops/refusedBuyers';
@@ -104,8 +104,8 @@ export async function moveRequest(
 /** A booking needs one when the service has any. */
 function chosenPackage({ packages }: ServiceRow, { kind, packageName }: RequestFields): ServicePackage | undefined {
   const chosen = packages.find(({ name }) => name === packageName);
-  if (packageName && !chosen) throw new Refusal('invalid', { fields: { packageName: 'unknown_value' } });
-  if (kind === 'booking' && packages.length && !chosen) throw new Refusal('invalid', { fields: { packageName: 'required' } });
+  if (packageName && !chosen) throw new RequestError('invalid', { fields: { packageName: 'unknown_value' } });
+  if (kind === 'booking' && packages.length && !chosen) throw new RequestError('invalid', { fields: { packageName: 'required' } });
   return chosen;
 }
 
@@ -115,13 +115,13 @@ export async function requestService(ctx: Context, buyerId: string, fields: Requ
   await ctx.db.select({ id: services.id }).from(services).where(eq(services.id, fields.serviceId)).for('share');
   const service = await serviceSeenBy(ctx, buyerId, fields.serviceId);
   const { id: serviceId, shopId, title, currency } = service;
-  if ((await findOwnShop(ctx, buyerId))?.id === shopId) throw new Refusal('own_shop');
+  if ((await findOwnShop(ctx, buyerId))?.id === shopId) throw new RequestError('own_shop');
   await checkBuyerAccepted(ctx, shopId, buyerId);
 
   const chosen = chosenPackage(service, fields);
   const priceMinor = kind === 'booking' ? (chosen?.priceMinor ?? service.priceMinor) : null;
-  if (kind === 'booking' && expectedPriceMinor !== undefined && expectedPriceMinor !== priceMinor) throw new Refusal('total_changed');
-  await spendAllowance(ctx, `service-requests:${buyerId}`, LIMITS.serviceRequestsPerUserPerDay, DAY);
+  if (kind === 'booking' && expectedPriceMinor !== undefined && expectedPriceMinor !== priceMinor) throw new RequestError('total_changed');
+  await consumeRateLimit(ctx, `service-requests:${buyerId}`, LIMITS.serviceRequestsPerUserPerDay, DAY);
 
   const terms = { title, currency, priceMinor, packageName: chosen?.name, slot: slot ? new Date(slot) : null };
   const { id } = theRow(
@@ -141,7 +141,7 @@ export const closeRequest = (outside: Context, userId: string, id: string): Prom
     const view = await requestSeenBy(ctx, userId, id);
     // A repeat of a call whose reply was lost.
     if (view.request.status === 'closed') return presentRequest(view, userId);
-    if (!mayClose(view.request.status, view.paidMinor ?? 0)) throw new Refusal('wrong_state');
+    if (!mayClose(view.request.status, view.paidMinor ?? 0)) throw new RequestError('wrong_state');
     await moveRequest(ctx, view, 'closed', sideIn(view, userId));
     return presentRequest({ ...view, request: { ...view.request, status: 'closed' } }, userId);
   });

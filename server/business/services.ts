@@ -3,13 +3,13 @@ import type { Parsed } from '@marketplace/contract/api/index';
 import type { Service } from '@marketplace/contract/api/services';
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, eq, isNull, or, sql } from 'drizzle-orm';
-import { shopOpenTo } from '../catalogue/visibility';
+import type { Context } from '../core/context';
+import { found, RequestError } from '../core/errors';
+import { pageByTime } from '../core/paging';
 import { theRow } from '../db/database';
 import { services, type ServiceRow } from '../db/tables/business';
 import { shops, type ShopRow } from '../db/tables/shops';
-import type { Context } from '../http/context';
-import { pageByTime } from '../http/paging';
-import { found, Refusal } from '../http/refusal';
+import { shopOpenTo } from '../listings/visibility';
 import { markStale } from '../notices/notify';
 import { ownShop, refuseSuspended } from '../shops/queries';
 import { lockBooks, shopHolding } from './books';
@@ -57,7 +57,7 @@ export async function publishService(ctx: Context, userId: string, fields: Servi
   const shop = await ownShop(ctx, userId);
   refuseSuspended(shop);
   await lockBooks(ctx, shop.id);
-  if ((await ctx.db.$count(services, offeredBy(shop.id))) >= LIMITS.servicesPerShop) throw new Refusal('too_many_services');
+  if ((await ctx.db.$count(services, offeredBy(shop.id))) >= LIMITS.servicesPerShop) throw new RequestError('too_many_services');
   await markServicesStale(ctx, shop);
   return theRow(
     await ctx.db

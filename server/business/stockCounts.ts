@@ -2,18 +2,18 @@ import type { StockItem } from '@marketplace/contract/api/business';
 import type { Page } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import { LIMITS } from '@marketplace/contract/limits';
-import { priceNow } from '@marketplace/contract/pricing';
+import { priceNow } from '@marketplace/contract/listings/pricing';
 import { fold } from '@marketplace/contract/text';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
-import { asPublished } from '../catalogue/cards';
-import { lockOwnListing } from '../catalogue/listingRows';
-import { isPromotionOfListing, isRunning } from '../catalogue/promotedOffers';
-import { recountStock } from '../catalogue/stock';
+import type { Context } from '../core/context';
+import { RequestError } from '../core/errors';
+import { pageByTime } from '../core/paging';
 import { promotedListings, promotions } from '../db/tables/business';
 import { listings, type ListingRow } from '../db/tables/listings';
-import type { Context } from '../http/context';
-import { pageByTime } from '../http/paging';
-import { Refusal } from '../http/refusal';
+import { asPublished } from '../listings/cards';
+import { lockOwnListing } from '../listings/listingRows';
+import { isPromotionOfListing, isRunning } from '../listings/promotedOffers';
+import { recountStock } from '../listings/stock';
 import { markStale } from '../notices/notify';
 import { ownShop } from '../shops/queries';
 
@@ -62,7 +62,7 @@ export async function countStock(
   { stock, seenStock }: Parsed<'POST /me/stock/:id/counts', 'body'>
 ): Promise<ListingRow> {
   const locked = await lockOwnListing(ctx, userId, listingId);
-  if (!locked.listing.publishedAt || locked.listing.state === 'removed') throw new Refusal('wrong_state');
+  if (!locked.listing.publishedAt || locked.listing.state === 'removed') throw new RequestError('wrong_state');
   const corrected = Math.min(Math.max(0, locked.listing.stock + stock - seenStock), LIMITS.stockMax);
   const { listing } = await recountStock(ctx, locked, corrected);
   await markStale(ctx, userId, '/me/stock');

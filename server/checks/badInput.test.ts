@@ -1,7 +1,7 @@
-import { REFUSALS } from '@marketplace/contract/errors';
+import { API_ERRORS } from '@marketplace/contract/errors';
 import { LIMITS } from '@marketplace/contract/limits';
 import fc from 'fast-check';
-import { writeCursor } from '../http/paging';
+import { writeCursor } from '../core/paging';
 import { ACCESS, documentedCalls, newCast, sendCall } from '../testing/access/table';
 import { serverForTests } from '../testing/testServer';
 
@@ -86,7 +86,7 @@ test.each(Object.keys(ACCESS))('%s names what is wrong with bad input, and never
     const { status, body } = await sendCall(person, call, withValue(example, path, path[0] === 'body' ? value : text()));
     const where = `${path.join('.')} = ${JSON.stringify(value).slice(0, 80)}`;
     expect({ where, failed: status >= 500 }).toEqual({ where, failed: false });
-    if (status >= 400) expect({ where, status }).toEqual({ where, status: REFUSALS[body.code]?.[0] });
+    if (status >= 400) expect({ where, status }).toEqual({ where, status: API_ERRORS[body.code]?.[0] });
     return { where, status, body };
   }
 

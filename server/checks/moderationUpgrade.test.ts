@@ -1,11 +1,11 @@
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { openLastingKeys } from '../core/lastingKeys';
 import { openEmbedded } from '../db/embedded';
 import { standInSms } from '../demo/standInSms';
 import { FORMER_SECRET_FILE } from '../gateways/fileStore';
 import { folderStore } from '../gateways/folderStore';
-import { openLastingKeys } from '../http/lastingKeys';
 import { photoFile } from '../media/photoFiles';
 import { buildServer } from '../server';
 import { peopleAt } from '../testing/people';

@@ -1,9 +1,9 @@
+import { openLastingKeys } from '../core/lastingKeys';
 import { openPostgres } from '../db/postgres';
 import { claimDatabase } from '../db/purpose';
 import { initialSetting } from '../db/storedSettings';
 import { folderStore } from '../gateways/folderStore';
 import { kannelSms } from '../gateways/kannel';
-import { openLastingKeys } from '../http/lastingKeys';
 import { claimPhotoStore } from '../media/storeOwner';
 import { buildServer, type Marketplace } from '../server';
 import type { ServeSettings } from './serveSettings';

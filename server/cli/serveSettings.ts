@@ -2,7 +2,7 @@ import cluster from 'node:cluster';
 import { access, constants, mkdir } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import { browsingEndpoints } from '@marketplace/contract/api/browsing';
+import { searchEndpoints } from '@marketplace/contract/api/search';
 import { z } from 'zod';
 import { withConnection } from '../db/postgres';
 import { SetupError } from '../db/setupError';
@@ -34,7 +34,7 @@ const SERVE_SETTINGS = {
     .describe('the folder for photos'),
   CDF_PER_USD: z.coerce
     .number()
-    .pipe(browsingEndpoints['GET /exchange-rate'].reply.shape.cdfPerUsd)
+    .pipe(searchEndpoints['GET /exchange-rate'].reply.shape.cdfPerUsd)
     .describe('the first exchange rate, in francs to the dollar, such as 2850'),
   KANNEL_URL: z
     .url({ protocol: /^https?$/ })

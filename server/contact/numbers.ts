@@ -2,17 +2,17 @@ import type { ShopNumbers } from '@marketplace/contract/api/contact';
 import { LIMITS } from '@marketplace/contract/limits';
 import { phoneText } from '@marketplace/contract/phone';
 import { and, eq, or } from 'drizzle-orm';
-import { isListingShop } from '../catalogue/cards';
-import { ownedBy } from '../catalogue/listingViews';
-import { shopOpenTo, visibleTo } from '../catalogue/visibility';
+import { keyedHash, transaction, type Context } from '../core/context';
+import { keyByNumber } from '../core/dailyLimits';
+import { found, RequestError } from '../core/errors';
+import { DAY, HOUR, consumeRateLimit } from '../core/rateLimits';
+import { isFirstToday, type Visitor } from '../core/visitors';
 import { users } from '../db/tables/accounts';
 import { listings } from '../db/tables/listings';
 import { shops, type ShopRow } from '../db/tables/shops';
-import { DAY, HOUR, spendAllowance } from '../http/allowances';
-import { keyedHash, transaction, type Context } from '../http/context';
-import { keyByNumber } from '../http/dailyLimits';
-import { found, Refusal } from '../http/refusal';
-import { addressOf, isFirstToday, type Visitor } from '../http/visitors';
+import { isListingShop } from '../listings/cards';
+import { ownedBy } from '../listings/listingViews';
+import { shopOpenTo, visibleTo } from '../listings/visibility';
 
 const present = ({ callPhone, whatsappPhone }: Pick<ShopRow, 'callPhone' | 'whatsappPhone'>): ShopNumbers => ({
   callPhone,
@@ -22,23 +22,23 @@ const present = ({ callPhone, whatsappPhone }: Pick<ShopRow, 'callPhone' | 'what
 
 async function spendForAccount(ctx: Context, userId: string): Promise<void> {
   const [user] = await ctx.db.select().from(users).where(eq(users.id, userId));
-  await spendAllowance(ctx, keyByNumber(ctx, 'numbers', found(user)), LIMITS.shopsContactedPerAccountPerDay, DAY);
+  await consumeRateLimit(ctx, keyByNumber(ctx, 'numbers', found(user)), LIMITS.shopsContactedPerAccountPerDay, DAY);
 }
 
 async function spendForGuests(ctx: Context, address: string): Promise<void> {
-  await spendAllowance(ctx, `numbers:${keyedHash(ctx, address)}`, LIMITS.shopsContactedPerAddressPerDay, DAY);
-  await spendAllowance(ctx, `numbers-hourly:${keyedHash(ctx, address)}`, LIMITS.shopsContactedPerAddressPerHour, HOUR);
+  await consumeRateLimit(ctx, `numbers:${keyedHash(ctx, address)}`, LIMITS.shopsContactedPerAddressPerDay, DAY);
+  await consumeRateLimit(ctx, `numbers-hourly:${keyedHash(ctx, address)}`, LIMITS.shopsContactedPerAddressPerHour, HOUR);
 }
 
 /** Keeps the numbers from being harvested. A shop already seen today is free, and a refused one is not marked as seen. */
-async function spendOnShop(ctx: Context, { viewerId, request }: Visitor, shopId: string): Promise<void> {
-  const asker = viewerId ?? addressOf(request);
+async function spendOnShop(ctx: Context, { viewerId, address }: Visitor, shopId: string): Promise<void> {
+  const asker = viewerId ?? address;
   try {
     await transaction(ctx, async tx => {
       if (await isFirstToday(tx, 'numbers', asker, shopId)) await (viewerId ? spendForAccount : spendForGuests)(tx, asker);
     });
   } catch (error) {
-    throw !viewerId && error instanceof Refusal ? new Refusal('contact_needs_account', error.reply) : error;
+    throw !viewerId && error instanceof RequestError ? new RequestError('contact_needs_account', error.reply) : error;
   }
 }
 

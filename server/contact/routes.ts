@@ -1,4 +1,5 @@
 import type { Area } from '../http/area';
+import { visitorOf } from '../http/visitors';
 import { numbersOfListing, numbersOfShop } from './numbers';
 import { countTap } from './taps';
 
@@ -6,12 +7,12 @@ export const contactArea: Area = {
   routes(route) {
     route('GET /listings/:id/contact', (ctx, incoming) => {
       incoming.reply.header('cache-control', 'no-store');
-      return numbersOfListing(ctx, incoming, incoming.params.id);
+      return numbersOfListing(ctx, visitorOf(incoming), incoming.params.id);
     });
     route('GET /shops/:id/contact', (ctx, incoming) => {
       incoming.reply.header('cache-control', 'no-store');
-      return numbersOfShop(ctx, incoming, incoming.params.id);
+      return numbersOfShop(ctx, visitorOf(incoming), incoming.params.id);
     });
-    route('POST /listings/:id/taps', (ctx, incoming) => countTap(ctx, incoming, incoming.params.id, incoming.body));
+    route('POST /listings/:id/taps', (ctx, incoming) => countTap(ctx, visitorOf(incoming), incoming.params.id, incoming.body));
   },
 };

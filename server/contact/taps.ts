@@ -1,7 +1,7 @@
-import type { Channel } from '@marketplace/contract/contactLinks';
-import { countVisit } from '../catalogue/visits';
-import type { Context } from '../http/context';
-import type { Visitor } from '../http/visitors';
+import type { Channel } from '@marketplace/contract/contact/contactLinks';
+import type { Context } from '../core/context';
+import type { Visitor } from '../core/visitors';
+import { countVisit } from '../listings/visits';
 
 const COUNTERS = { call: 'callTaps', whatsapp: 'whatsappTaps' } as const;
 

@@ -30,7 +30,7 @@ export function preparedByShape<Shape, Result>(build: (db: Db, shape: Shape) => 
 }
 
 /** A parameter that the planner cannot see, so that one plan serves every value and PostgreSQL keeps it. */
-export const unseen = (name: string, type: string): SQL => sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
+export const opaqueParam = (name: string, type: string): SQL => sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
 
 const dialect = new PgDialect({ casing: 'snake_case' });
 

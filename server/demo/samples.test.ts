@@ -1,8 +1,8 @@
 import { listingFields } from '@marketplace/contract/api/listingFields';
 import { CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
-import { settleListing, BLANK_LISTING } from '@marketplace/contract/listingRules';
-import { LISTING_STATES } from '@marketplace/contract/listingStates';
-import { priceNow } from '@marketplace/contract/pricing';
+import { settleListing, BLANK_LISTING } from '@marketplace/contract/listings/listingRules';
+import { LISTING_STATES } from '@marketplace/contract/listings/listingStates';
+import { priceNow } from '@marketplace/contract/listings/pricing';
 import { photoPath } from '@marketplace/contract/references';
 import { desc, eq } from 'drizzle-orm';
 import { listings } from '../db/tables/listings';

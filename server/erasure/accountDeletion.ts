@@ -1,6 +1,8 @@
-import { nextStatuses } from '@marketplace/contract/orderStates';
+import { nextStatuses } from '@marketplace/contract/orders/orderStates';
 import { and, eq, inArray, notInArray, or, sql } from 'drizzle-orm';
 import { closeRequests } from '../business/requests';
+import { deletedPhone, holdAccount } from '../core/accountHold';
+import { signal, type Context } from '../core/context';
 import { phoneCodes, sessions, users, type UserRow } from '../db/tables/accounts';
 import { serviceRequests } from '../db/tables/business';
 import { favourites } from '../db/tables/listings';
@@ -8,11 +10,9 @@ import { devices, notices } from '../db/tables/notices';
 import { cartLines, orders } from '../db/tables/orders';
 import { blocks, contactedShops, follows, shops } from '../db/tables/shops';
 import { idempotencyKeys } from '../db/tables/system';
-import { deletedPhone, holdAccount } from '../http/accountHold';
-import { signal, type Context } from '../http/context';
 import { moveOrder } from '../orders/progress';
 import { findOwnShop } from '../shops/queries';
-import { transactionGivingWay } from './givingWay';
+import { transactionWithLockRetry } from './lockRetry';
 import { closeShop, emptyShop } from './shopClosing';
 import { deletePhotosOf } from './unusedPhotos';
 
@@ -54,7 +54,7 @@ async function forgetPerson(ctx: Context, { id, phone }: UserRow): Promise<void>
 export async function deleteAccount(writing: Context, user: UserRow): Promise<void> {
   // This write takes the account for itself, in place of the hold that other writes share.
   const outside = { ...writing, writerId: undefined };
-  await transactionGivingWay(outside, async ctx => {
+  await transactionWithLockRetry(outside, async ctx => {
     await holdAccount(ctx.db, user.id, 'update');
     const shop = await findOwnShop(ctx, user.id);
     if (shop) await closeShop(ctx, shop, user.phone);

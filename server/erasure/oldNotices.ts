@@ -1,8 +1,8 @@
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, eq, lt, or } from 'drizzle-orm';
-import { daysAgo } from '../db/times';
+import type { Context } from '../core/context';
 import { notices } from '../db/tables/notices';
-import type { Context } from '../http/context';
+import { daysAgo } from '../db/times';
 
 /** What a notice told stays where it happened: on the order, the listing or the decision. */
 export async function clearOldNotices({ db }: Context): Promise<void> {

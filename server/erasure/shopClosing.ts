@@ -1,11 +1,11 @@
 import { and, eq, inArray, isNotNull, isNull, notExists, sql } from 'drizzle-orm';
 import { numberHash } from '../accounts/numberHashes';
+import { signal, type Context } from '../core/context';
 import { expenses, invoices, payments, promotions, services } from '../db/tables/business';
 import { listings, revisions } from '../db/tables/listings';
 import { orderLines, refusedBuyers } from '../db/tables/orders';
 import { cases } from '../db/tables/reports';
 import { blocks, follows, shops, type ShopRow } from '../db/tables/shops';
-import { signal, type Context } from '../http/context';
 import { markStale, MODERATORS } from '../notices/notify';
 import { rememberDetails } from '../shops/formerDetails';
 import { CLOSED_LONG_AGO, deletePhotosOf } from './unusedPhotos';

@@ -1,9 +1,9 @@
 import { LIMITS } from '@marketplace/contract/limits';
 import { inArray, min } from 'drizzle-orm';
+import type { Context } from '../core/context';
+import { DAY } from '../core/rateLimits';
 import { users } from '../db/tables/accounts';
 import { media } from '../db/tables/media';
-import { DAY } from '../http/allowances';
-import type { Context } from '../http/context';
 import { photoKeyOf } from '../media/photoFiles';
 import { requireOwner } from '../media/storeOwner';
 

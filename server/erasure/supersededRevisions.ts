@@ -1,11 +1,11 @@
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, eq, exists, gt, isNotNull, isNull, lt, not, notExists, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import type { Context } from '../core/context';
 import { listings, revisions } from '../db/tables/listings';
 import { orderLines } from '../db/tables/orders';
 import { cases } from '../db/tables/reports';
 import { daysAgo } from '../db/times';
-import type { Context } from '../http/context';
 
 const later = alias(revisions, 'later');
 

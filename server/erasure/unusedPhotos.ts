@@ -1,12 +1,12 @@
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, eq, isNotNull, isNull, lt, not, sql, type SQL } from 'drizzle-orm';
+import { transaction, type Context } from '../core/context';
 import { users } from '../db/tables/accounts';
 import { listings, revisions } from '../db/tables/listings';
 import { media } from '../db/tables/media';
 import { orderLines } from '../db/tables/orders';
 import { keptPhotos } from '../db/tables/reports';
 import { shops } from '../db/tables/shops';
-import { transaction, type Context } from '../http/context';
 import { removePhotoFiles } from '../media/photoFiles';
 
 const among = (keys: SQL) => sql`exists (select from (${keys}) as used (key) where used.key = ${media.key})`;

@@ -1,5 +1,5 @@
 import type { Currency } from '@marketplace/contract/money';
-import type { Operator, PayMethod } from '@marketplace/contract/payMethods';
+import type { Operator, PayMethod } from '@marketplace/contract/orders/payMethods';
 
 export interface Charge {
   /** Names one attempt. A gateway never takes money twice for the same reference. */

@@ -1,10 +1,8 @@
 import rateLimit from '@fastify/rate-limit';
 import { LIMITS } from '@marketplace/contract/limits';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { Refusal } from './refusal';
-
-/** Such a request comes from the operator: one that a local proxy passes on has its visitor's address. */
-export const isThisMachine = (address: string): boolean => /^(::1$|(::ffff:)?127\.)/.test(address);
+import { RequestError } from '../core/errors';
+import { isThisMachine } from '../core/visitors';
 
 /** A brake on floods, counted in each process. It is generous because a mobile network puts thousands of people behind one address. */
 export async function limitByAddress(app: FastifyInstance): Promise<void> {
@@ -14,7 +12,7 @@ export async function limitByAddress(app: FastifyInstance): Promise<void> {
 
   async function spend(request: FastifyRequest) {
     const count = await (request.method === 'GET' || request.method === 'HEAD' ? countRead : countWrite)(request);
-    if (!count.isAllowed && count.isExceeded) throw new Refusal('too_many', { retryAfter: count.ttlInSeconds });
+    if (!count.isAllowed && count.isExceeded) throw new RequestError('too_many', { retryAfter: count.ttlInSeconds });
   }
   app.addHook('onRequest', (request, _reply, done) => (isThisMachine(request.ip) ? done() : void spend(request).then(() => done(), done)));
 }

@@ -1,13 +1,8 @@
 import type { FastifyInstance } from 'fastify';
-import type { Backfill } from './backfills';
-import type { Context } from './context';
+import type { Backfill } from '../core/backfills';
+import type { Context } from '../core/context';
+import type { Job } from '../core/jobs';
 import type { Route } from './routes';
-
-export interface Job {
-  name: string;
-  everySeconds: number;
-  run(ctx: Context): Promise<void>;
-}
 
 /** What one folder of the server adds to it. `app` is for what the API table cannot describe: pages and the socket. */
 export interface Area {

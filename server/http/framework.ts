@@ -11,11 +11,11 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { version } from '../../package.json';
+import { RequestError } from '../core/errors';
 import { limitByAddress } from './addressLimits';
 import { drainOnClose } from './draining';
 import { replyWithError } from './errorReplies';
 import { loggerOptions } from './logging';
-import { Refusal } from './refusal';
 
 const withoutBlanks = (query: object) =>
   Object.values(query).includes('') ? Object.fromEntries(Object.entries(query).filter(([, value]) => value !== '')) : query;
@@ -23,7 +23,7 @@ const withoutBlanks = (query: object) =>
 function readPart(schema: z.ZodType, part: string | undefined, input: object | null) {
   const { value, problems } = check(schema, part === 'querystring' ? withoutBlanks(input ?? {}) : (input ?? {}));
   if (!problems) return { value };
-  return { error: part === 'params' ? new Refusal('not_found') : new Refusal('invalid', { fields: problems }) };
+  return { error: part === 'params' ? new RequestError('not_found') : new RequestError('invalid', { fields: problems }) };
 }
 
 /** Fastify with its plugins, speaking the contract's schemas and errors. It has no routes yet. */
@@ -46,7 +46,7 @@ export async function createFramework(logLevel: string, trustedProxies: string[]
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => {
-    throw new Refusal('not_found');
+    throw new RequestError('not_found');
   });
 
   // Many clients send a JSON content type with no body.

@@ -2,12 +2,12 @@ import type { Endpoint } from '@marketplace/contract/api/endpoint';
 import { API, type Api, type Call, type Parsed, type Reply } from '@marketplace/contract/api/index';
 import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods } from 'fastify';
 import { z } from 'zod';
+import { readAccessToken, signedInUser } from '../core/accessTokens';
+import { lastingHashes, transaction, type Context } from '../core/context';
+import { countWrite } from '../core/dailyLimits';
+import { RequestError } from '../core/errors';
+import { earlierReply, onlyOnce, type Attempt } from '../core/idempotency';
 import type { UserRow } from '../db/tables/accounts';
-import { readAccessToken, signedInUser } from './accessTokens';
-import { lastingHashes, transaction, type Context } from './context';
-import { countWrite } from './dailyLimits';
-import { earlierReply, onlyOnce, type Attempt } from './idempotency';
-import { Refusal } from './refusal';
 
 export interface Incoming<C extends Call> {
   params: Parsed<C, 'params'>;
@@ -27,7 +27,7 @@ type Answer<C extends Call> = (Reply<C> extends undefined ? void : Reply<C>) | F
 export interface Handler<C extends Call, Prepared = undefined> {
   (ctx: Context, incoming: Incoming<C>, prepared: Prepared): Promise<Answer<C>>;
   /** A reply that was given to the same request before, which need not be read and checked again. */
-  keptReply?(viewerId: string | null, reply: FastifyReply): Buffer | undefined;
+  cachedReply?(viewerId: string | null, reply: FastifyReply): Buffer | undefined;
 }
 
 /**
@@ -76,7 +76,7 @@ async function identify(ctx: Context, request: FastifyRequest, access: Endpoint[
     authorization && !request.url.startsWith('/auth/') ? await readAccessToken(ctx, authorization.replace(/^Bearer /i, '')) : null;
   if (access === 'public') return { viewerId: bearer?.userId ?? null };
   const user = await signedInUser(ctx, bearer);
-  if (access === 'moderator' && user.role !== 'moderator') throw new Refusal('forbidden');
+  if (access === 'moderator' && user.role !== 'moderator') throw new RequestError('forbidden');
   return { viewerId: user.id, user };
 }
 
@@ -94,8 +94,8 @@ export function routeMaker(app: FastifyInstance, ctx: Context): Route {
           .then(caller => {
             // A device may keep what a guest reads, asking each time whether its ETag still holds. All else would outlast a sign-out.
             reply.header('cache-control', method === 'GET' && !caller.viewerId ? 'private, no-cache' : 'no-store');
-            const kept = handle.keptReply?.(caller.viewerId, reply);
-            if (kept) return void reply.send(kept);
+            const cached = handle.cachedReply?.(caller.viewerId, reply);
+            if (cached) return void reply.send(cached);
             request.setDecorator('caller', caller);
             done();
           })
@@ -113,7 +113,7 @@ export function routeMaker(app: FastifyInstance, ctx: Context): Route {
         const incoming = { viewerId, user, params, query, body, attempt, request, reply } as Incoming<typeof call>;
         const earlier = attempt && endpoint.creates && (await earlierReply(ctx, attempt));
         if (earlier) return earlier;
-        if (endpoint.creates && user?.suspensionId) throw new Refusal('account_suspended');
+        if (endpoint.creates && user?.suspensionId) throw new RequestError('account_suspended');
         await countWrite(ctx, call, user);
 
         const writing = viewerId && method !== 'GET' ? { ...ctx, writerId: viewerId } : undefined;

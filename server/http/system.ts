@@ -1,9 +1,9 @@
 import { lt, sql } from 'drizzle-orm';
+import { healthCheck } from '../core/health';
+import { HOUR } from '../core/rateLimits';
 import { idempotencyKeys, rateCounts } from '../db/tables/system';
 import { payMethodsOf } from '../gateways/mobileMoney';
-import { HOUR } from './allowances';
 import type { Area } from './area';
-import { healthCheck } from './health';
 import { originOf } from './routes';
 
 export const systemArea: Area = {

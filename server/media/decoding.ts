@@ -2,12 +2,12 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { appendFile, open } from 'node:fs/promises';
 import path from 'node:path';
-import type { RefusalCode } from '@marketplace/contract/errors';
+import type { ErrorCode } from '@marketplace/contract/errors';
 import { LIMITS } from '@marketplace/contract/limits';
-import { HEAD_BYTES, isHeic, isJpeg, JPEG_END_MARKER } from '@marketplace/contract/pictureFormats';
+import { HEAD_BYTES, isHeic, isJpeg, JPEG_END_MARKER } from '@marketplace/contract/media/pictureFormats';
 import sharp from 'sharp';
+import { RequestError } from '../core/errors';
 import { Outage } from '../db/outages';
-import { Refusal } from '../http/refusal';
 import { uprightPixels, type Decoding, type Pixels } from './uprightPixels';
 
 // The build puts it beside the bundle.
@@ -22,7 +22,7 @@ export interface Upload {
 }
 
 /** sharp's errors have no codes. */
-function refusalFor(message: string): RefusalCode {
+function requestErrorFor(message: string): ErrorCode {
   if (message.includes('unsupported image format')) return 'not_a_picture';
   return message.includes('exceeds pixel limit') ? 'photo_too_many_pixels' : 'photo_damaged';
 }
@@ -35,19 +35,19 @@ async function headOf(file: string): Promise<Buffer> {
 /** Reads no header but a JPEG's: a PNG's alone can hold a gigabyte of compressed text. */
 export async function inspect(file: string): Promise<Upload> {
   const head = await headOf(file);
-  if (isHeic(head)) throw new Refusal('photo_heic');
+  if (isHeic(head)) throw new RequestError('photo_heic');
   if (!isJpeg(head)) {
     const isAvif = head.toString('latin1', 4, 8) === 'ftyp';
     return { file, isJpeg: false, isLight: false, mostPixels: isAvif ? LIMITS.avifPixels : LIMITS.photoPixels };
   }
   const facts = await sharp(file, { limitInputPixels: false, failOn: 'error' })
     .metadata()
-    .catch(() => Promise.reject(new Refusal('photo_damaged')));
+    .catch(() => Promise.reject(new RequestError('photo_damaged')));
   return { file, isJpeg: true, isLight: !facts.isProgressive, mostPixels: LIMITS.jpegPixels };
 }
 
 const decodeHere = (file: string, decoding: Decoding): Promise<Pixels> =>
-  uprightPixels(file, decoding).catch((error: Error) => Promise.reject(new Refusal(refusalFor(error.message))));
+  uprightPixels(file, decoding).catch((error: Error) => Promise.reject(new RequestError(requestErrorFor(error.message))));
 
 /** What any other picture needs cannot be told from its size, so it is decoded where it can be stopped. */
 async function decodeApart(file: string, decoding: Decoding): Promise<Pixels> {
@@ -58,9 +58,9 @@ async function decodeApart(file: string, decoding: Decoding): Promise<Pixels> {
   const [code, signal] = await once(decoder, 'close').catch(cause => Promise.reject(new Outage('The decoder did not start', { cause })));
 
   if (outcome.pixels) return outcome.pixels;
-  if (outcome.failure) throw new Refusal(refusalFor(outcome.failure));
-  if (signal === 'SIGKILL') throw new Refusal('photo_too_many_pixels');
-  if (signal === 'SIGSEGV' || signal === 'SIGABRT') throw new Refusal('photo_damaged');
+  if (outcome.failure) throw new RequestError(requestErrorFor(outcome.failure));
+  if (signal === 'SIGKILL') throw new RequestError('photo_too_many_pixels');
+  if (signal === 'SIGSEGV' || signal === 'SIGABRT') throw new RequestError('photo_damaged');
   throw new Outage(`The decoder ended with ${signal ?? code}`);
 }
 
@@ -72,7 +72,7 @@ export async function decode(upload: Upload): Promise<Pixels> {
     // Some phones' whole photos draw warnings.
     return await attempt('error');
   } catch (error) {
-    if (!upload.isJpeg || !(error instanceof Refusal) || error.reply.code !== 'photo_damaged') throw error;
+    if (!upload.isJpeg || !(error instanceof RequestError) || error.reply.code !== 'photo_damaged') throw error;
     // With the marker, a picture that lacks anything more draws a warning.
     await appendFile(file, JPEG_END_MARKER);
     return attempt('warning');

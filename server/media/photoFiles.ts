@@ -1,7 +1,7 @@
 import { PHOTO_SIZES, type PhotoSize } from '@marketplace/contract/references';
 import type { FastifyReply } from 'fastify';
-import type { Context } from '../http/context';
-import { found } from '../http/refusal';
+import type { Context } from '../core/context';
+import { found } from '../core/errors';
 
 const formatOf = (size: PhotoSize) =>
   size === 'share' ? { extension: 'jpg', type: 'image/jpeg' } : { extension: 'webp', type: 'image/webp' };

@@ -1,13 +1,13 @@
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, eq, exists, isNotNull } from 'drizzle-orm';
+import type { Context } from '../core/context';
+import { keyByNumber, spendDailyLimit } from '../core/dailyLimits';
+import { RequestError } from '../core/errors';
+import { DAY, consumeRateLimit } from '../core/rateLimits';
 import type { UserRow } from '../db/tables/accounts';
 import { listings } from '../db/tables/listings';
 import { media } from '../db/tables/media';
 import { shops } from '../db/tables/shops';
-import { DAY, spendAllowance } from '../http/allowances';
-import type { Context } from '../http/context';
-import { keyByNumber, spendDailyLimit } from '../http/dailyLimits';
-import { Refusal } from '../http/refusal';
 
 /**
  * Counts an upload before its bytes are read, and gives the key of that count.
@@ -27,9 +27,9 @@ export async function countUpload(ctx: Context, user: UserRow): Promise<string> 
     return keyByNumber(ctx, 'photosWithoutShopPerDay', user);
   }
   if (!shop.hasApproved && (await ctx.db.$count(media, eq(media.ownerId, user.id))) >= LIMITS.photosBeforeApproval) {
-    throw new Refusal('photos_await_approval');
+    throw new RequestError('photos_await_approval');
   }
   const key = keyByNumber(ctx, 'photos', user);
-  await spendAllowance(ctx, key, LIMITS.photosPerUserPerDay, DAY);
+  await consumeRateLimit(ctx, key, LIMITS.photosPerUserPerDay, DAY);
   return key;
 }

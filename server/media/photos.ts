@@ -1,11 +1,11 @@
 import type { Photo } from '@marketplace/contract/api/media';
 import { photoPath } from '@marketplace/contract/references';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import type { Context } from '../core/context';
+import { RequestError } from '../core/errors';
 import { newId } from '../db/columns';
 import { Outage } from '../db/outages';
 import { media } from '../db/tables/media';
-import type { Context } from '../http/context';
-import { Refusal } from '../http/refusal';
 import { photoFile, removePhotoFiles } from './photoFiles';
 import { renderDrawing, type Renditions } from './pictures';
 
@@ -43,7 +43,7 @@ export async function ownPhotos(ctx: Context, ownerId: string, keys: string[], f
   const rows = await ctx.db.select({ key, width, height, placeholder }).from(media).where(isWanted);
   return keys.map(wanted => {
     const photo = rows.find(row => row.key === wanted);
-    if (!photo) throw new Refusal('invalid', { fields: { [field]: 'photo_not_yours' } });
+    if (!photo) throw new RequestError('invalid', { fields: { [field]: 'photo_not_yours' } });
     return photo;
   });
 }

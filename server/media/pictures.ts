@@ -1,9 +1,9 @@
 import { LIMITS } from '@marketplace/contract/limits';
 import { PHOTO_SIZES, type PhotoSize } from '@marketplace/contract/references';
 import sharp, { type Sharp } from 'sharp';
+import { concurrencyLimiter } from '../core/concurrency';
 import { decode, inspect } from './decoding';
 import { fingerprintOf } from './fingerprints';
-import { takingTurns } from './turns';
 import { uprightPixels, type Pixels } from './uprightPixels';
 
 export const SHARE_EDGE = 600;
@@ -38,18 +38,18 @@ async function render({ data, info }: Pixels): Promise<Renditions> {
 }
 
 // A decoded picture takes tens of megabytes, and two already keep every picture thread busy.
-const inTurn = takingTurns(2);
-const inDecoderTurn = takingTurns(1);
+const limited = concurrencyLimiter(2);
+const withDecoderSlot = concurrencyLimiter(1);
 
 export async function renderUpload(file: string): Promise<Renditions> {
   const upload = await inspect(file);
-  if (upload.isLight) return inTurn(async () => render(await decode(upload)));
+  if (upload.isLight) return limited(async () => render(await decode(upload)));
   // The turn lasts until the pixels are used, so that they never pile up.
-  return inDecoderTurn(async () => {
+  return withDecoderSlot(async () => {
     const pixels = await decode(upload);
-    return inTurn(() => render(pixels));
+    return limited(() => render(pixels));
   });
 }
 
 export const renderDrawing = (drawing: Buffer): Promise<Renditions> =>
-  inTurn(async () => render(await uprightPixels(drawing, { longEdge: LIMITS.photoLongEdge })));
+  limited(async () => render(await uprightPixels(drawing, { longEdge: LIMITS.photoLongEdge })));

@@ -65,7 +65,7 @@ test('a full process answers 503, and uploads dropped at any moment give their p
 const filesKept = async () => (await readdir(market.mediaFolder, { recursive: true })).filter(name => name.includes('.')).sort();
 const health = async () => (await market.guest.send('GET', '/health')).status;
 
-test('a disk that fills midway gives 503 and keeps no part of the photo, and the failures use up no allowance', async () => {
+test('a disk that fills midway gives 503 and keeps no part of the photo, and the failures count against no limit', async () => {
   const person = await market.buyer();
   const { key } = await person.upload();
   const before = await filesKept();

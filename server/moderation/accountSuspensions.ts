@@ -1,16 +1,16 @@
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { AccountRecord } from '@marketplace/contract/api/moderation';
-import { ORDER_SIDES } from '@marketplace/contract/orderStates';
+import { ORDER_SIDES } from '@marketplace/contract/orders/orderStates';
 import { and, eq, inArray, isNull, or } from 'drizzle-orm';
 import { numberHash } from '../accounts/numberHashes';
 import { closeRequests } from '../business/requests';
+import { ACCOUNT_EXISTS } from '../core/accountHold';
+import { transaction, type Context } from '../core/context';
+import { found, RequestError } from '../core/errors';
 import { users, type UserRow } from '../db/tables/accounts';
 import { invoices, serviceRequests } from '../db/tables/business';
 import { orders } from '../db/tables/orders';
 import type { DecisionRow } from '../db/tables/reports';
-import { ACCOUNT_EXISTS } from '../http/accountHold';
-import { transaction, type Context } from '../http/context';
-import { found, Refusal } from '../http/refusal';
 import { cancelOrders } from '../orders/progress';
 import { findOwnShop } from '../shops/queries';
 import { accountRecordOf, namedAccount } from './accountRecords';
@@ -49,7 +49,7 @@ export const suspendAccount = (
       .where(and(eq(users.id, id), ACCOUNT_EXISTS))
       .for('no key update');
     const user = found(locked[0]);
-    if (user.role === 'moderator') throw new Refusal('forbidden');
+    if (user.role === 'moderator') throw new RequestError('forbidden');
     const entry = { ...notesOf(notes, 'suspend_account'), moderatorId, reason };
 
     if (user.suspensionId) {

@@ -1,10 +1,10 @@
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { BlockedShop } from '@marketplace/contract/api/reports';
 import { and, eq, sql } from 'drizzle-orm';
+import { signal, transaction, type Context } from '../core/context';
+import { pageByTime } from '../core/paging';
 import { users } from '../db/tables/accounts';
 import { blocks, follows, shops } from '../db/tables/shops';
-import { signal, transaction, type Context } from '../http/context';
-import { pageByTime } from '../http/paging';
 import { avatarUrlOf } from '../media/photos';
 import { markStale } from '../notices/notify';
 import { isShopOwner } from '../shops/queries';

@@ -1,10 +1,10 @@
-import type { Warning } from '@marketplace/contract/reporting';
+import type { Warning } from '@marketplace/contract/moderation/reporting';
 import { and, eq, inArray, notInArray } from 'drizzle-orm';
+import type { Context } from '../core/context';
 import { serviceRequests } from '../db/tables/business';
 import { orderLines, orders } from '../db/tables/orders';
 import type { DecisionRow } from '../db/tables/reports';
 import type { ShopRow } from '../db/tables/shops';
-import type { Context } from '../http/context';
 import { markStale, notify } from '../notices/notify';
 
 function warningFrom({ action, reason }: DecisionRow): Warning | undefined {

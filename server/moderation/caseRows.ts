@@ -1,11 +1,11 @@
 import type { NamedTarget } from '@marketplace/contract/api/reports';
-import type { ReportReason } from '@marketplace/contract/reporting';
+import type { ReportReason } from '@marketplace/contract/moderation/reporting';
 import { and, count, eq, isNull, lte, ne, sql, type Column, type SQL } from 'drizzle-orm';
+import type { Context } from '../core/context';
+import { found, RequestError } from '../core/errors';
 import { theRow } from '../db/database';
 import { cases, reports, type CaseRow } from '../db/tables/reports';
 import { shops, type ShopRow } from '../db/tables/shops';
-import type { Context } from '../http/context';
-import { found, Refusal } from '../http/refusal';
 import { markStale, MODERATORS } from '../notices/notify';
 import { tally } from './ranking';
 
@@ -19,7 +19,7 @@ export const isOthersShop = (shopId: Column, moderatorId: string) =>
   ne(shopId, sql`coalesce((select own.id from ${shops} as own where own.owner_id = ${moderatorId}), '')`);
 
 export function refuseOwnShop(shop: Pick<ShopRow, 'ownerId'>, userId: string): void {
-  if (shop.ownerId === userId) throw new Refusal('own_shop');
+  if (shop.ownerId === userId) throw new RequestError('own_shop');
 }
 
 /** Every change to a case, its reports or its decisions starts by locking it, and ends with `recount`. */

@@ -3,15 +3,15 @@ import type { DecisionTarget, NamedTarget, Target } from '@marketplace/contract/
 import { LIMITS } from '@marketplace/contract/limits';
 import { photoPath } from '@marketplace/contract/references';
 import { and, desc, eq, gt, isNotNull, lt, sql } from 'drizzle-orm';
-import { asPublished, isListingShop } from '../catalogue/cards';
-import { offerNow } from '../catalogue/offers';
+import type { Context } from '../core/context';
+import { found } from '../core/errors';
 import { users } from '../db/tables/accounts';
 import { services } from '../db/tables/business';
 import { listings, revisions, type ListingRow, type RevisionRow } from '../db/tables/listings';
 import { formerShopDetails, keptPhotos } from '../db/tables/reports';
 import { shops } from '../db/tables/shops';
-import type { Context } from '../http/context';
-import { found } from '../http/refusal';
+import { asPublished, isListingShop } from '../listings/cards';
+import { offerNow } from '../listings/offers';
 import { avatarUrlOf } from '../media/photos';
 import { isShopOwner, shopProfileColumns, type ShopProfileRow } from '../shops/queries';
 

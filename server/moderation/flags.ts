@@ -1,14 +1,14 @@
 import type { Flag } from '@marketplace/contract/api/moderation';
-import { REVERSIBLE_ACTIONS } from '@marketplace/contract/reporting';
+import { REVERSIBLE_ACTIONS } from '@marketplace/contract/moderation/reporting';
 import { and, eq, exists, inArray, isNotNull, or, sql } from 'drizzle-orm';
 import { numberHashes } from '../accounts/numberHashes';
-import type { ListingView } from '../catalogue/listingViews';
+import type { Context } from '../core/context';
 import { theRow } from '../db/database';
 import { users } from '../db/tables/accounts';
 import { media } from '../db/tables/media';
 import { cases, decisions, removedPhotos, suspendedNumbers } from '../db/tables/reports';
 import { shops } from '../db/tables/shops';
-import type { Context } from '../http/context';
+import type { ListingView } from '../listings/listingViews';
 import { findLookalike } from '../media/fingerprints';
 
 type Flagger = (view: ListingView) => Flag[];

@@ -1,12 +1,12 @@
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { LoggedDecision, Notes } from '@marketplace/contract/api/moderation';
-import type { DecisionAction } from '@marketplace/contract/reporting';
+import type { DecisionAction } from '@marketplace/contract/moderation/reporting';
 import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
+import type { Context } from '../core/context';
+import { pageByTime } from '../core/paging';
 import { theRow } from '../db/database';
 import { users, type UserRow } from '../db/tables/accounts';
 import { decisions, type DecisionRow } from '../db/tables/reports';
-import type { Context } from '../http/context';
-import { pageByTime } from '../http/paging';
 import { markStale, MODERATORS } from '../notices/notify';
 import { isOthersShop } from './caseRows';
 import { namedTargetOf } from './evidence';

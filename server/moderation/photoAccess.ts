@@ -1,17 +1,17 @@
 import type { PhotoSize } from '@marketplace/contract/references';
 import { and, arrayContains, eq, exists, inArray, not, notExists, or, sql, type SQL } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
-import { shopOpenTo, visibleTo } from '../catalogue/visibility';
-import { preparedByShape, unseen } from '../db/prepared';
+import { readAccessToken, signedInUser } from '../core/accessTokens';
+import type { Context } from '../core/context';
+import { found, RequestError } from '../core/errors';
+import { preparedByShape, opaqueParam } from '../db/prepared';
 import { users } from '../db/tables/accounts';
 import { listings, revisions } from '../db/tables/listings';
 import { media } from '../db/tables/media';
 import { orderLines, orders } from '../db/tables/orders';
 import { reports } from '../db/tables/reports';
 import { shops } from '../db/tables/shops';
-import { readAccessToken, signedInUser } from '../http/accessTokens';
-import type { Context } from '../http/context';
-import { found, Refusal } from '../http/refusal';
+import { shopOpenTo, visibleTo } from '../listings/visibility';
 import { sendPhotoFile } from '../media/photoFiles';
 
 const ONE = { one: sql`1` };
@@ -46,7 +46,7 @@ const readPhoto = preparedByShape(db =>
   db
     .select({ ownerId: media.ownerId, restricted: isRestricted({ db }) })
     .from(media)
-    .where(eq(media.key, unseen('key', 'text')))
+    .where(eq(media.key, opaqueParam('key', 'text')))
 );
 
 /** Those of `keys` that anyone may open. */
@@ -79,7 +79,7 @@ async function mayOpenRestricted(ctx: Context, authorization: string | undefined
 /** Every photo leaves the server here. */
 export async function servePhoto(ctx: Context, reply: FastifyReply, key: string, size: PhotoSize): Promise<FastifyReply> {
   const { ownerId, restricted } = found((await readPhoto(ctx.db, null, { key }))[0]);
-  if (restricted && !(await mayOpenRestricted(ctx, reply.request.headers.authorization, key, ownerId))) throw new Refusal('not_found');
+  if (restricted && !(await mayOpenRestricted(ctx, reply.request.headers.authorization, key, ownerId))) throw new RequestError('not_found');
   // A device keeps what it was shown, to save data. A shared cache would go on showing it to others after it is taken down.
   reply.header('cache-control', restricted ? 'no-store' : 'private, max-age=31536000, immutable');
   return sendPhotoFile(ctx, reply, key, size);

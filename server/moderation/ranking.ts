@@ -1,4 +1,4 @@
-import { REPORT_REASONS, type Dealing, type ReportReason } from '@marketplace/contract/reporting';
+import { REPORT_REASONS, type Dealing, type ReportReason } from '@marketplace/contract/moderation/reporting';
 
 /** Someone who dealt with the seller knows more than a passer-by, and is harder to fake. */
 const WEIGHTS: Record<Dealing, number> = { none: 2, contacted: 3, ordered: 4 };

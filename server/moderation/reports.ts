@@ -3,15 +3,15 @@ import type { Parsed, Reply } from '@marketplace/contract/api/index';
 import type { Report } from '@marketplace/contract/api/reports';
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
-import { isRevision } from '../catalogue/listingRows';
-import { isOpenReportBy } from '../catalogue/visibility';
+import { signal, transaction, type Context } from '../core/context';
+import { found, RequestError } from '../core/errors';
+import { pageByTime } from '../core/paging';
+import { DAY, consumeRateLimit } from '../core/rateLimits';
 import { theRow } from '../db/database';
 import { revisions, type ListingRow, type RevisionRow } from '../db/tables/listings';
 import { decisions, reports, type ReportRow } from '../db/tables/reports';
-import { DAY, spendAllowance } from '../http/allowances';
-import { signal, transaction, type Context } from '../http/context';
-import { pageByTime } from '../http/paging';
-import { found, Refusal } from '../http/refusal';
+import { isRevision } from '../listings/listingRows';
+import { isOpenReportBy } from '../listings/visibility';
 import { markStale } from '../notices/notify';
 import { isOpenReportOf, lockCase, lockCaseOf, nextVersionOf, recount, refuseOwnShop } from './caseRows';
 import { dealingOf } from './dealings';
@@ -44,7 +44,7 @@ async function revisionSeen(ctx: Context, listing: ListingRow, version?: number)
     .where(isRevision(listing.id, version ?? published));
   // A device may remember a revision that has since been cleared, and its owner must still be able to report.
   if (!revision && version && version < published) return revisionSeen(ctx, listing);
-  if (!revision?.approvedAt) throw new Refusal('invalid', { fields: { version: 'unknown_value' } });
+  if (!revision?.approvedAt) throw new RequestError('invalid', { fields: { version: 'unknown_value' } });
   return revision;
 }
 
@@ -76,10 +76,10 @@ export const fileReport = (ctx: Context, reporterId: string, sent: Parsed<'POST 
     let report = open && { ...open, ...said };
     if (report) {
       // A changed report must be read again, so endless changes could keep it open for ever.
-      await spendAllowance(tx, `report-changes:${report.id}`, LIMITS.changesPerReportPerDay, DAY);
+      await consumeRateLimit(tx, `report-changes:${report.id}`, LIMITS.changesPerReportPerDay, DAY);
       await tx.db.update(reports).set(said).where(eq(reports.id, report.id));
     } else {
-      await spendAllowance(tx, `reports:${reporterId}`, LIMITS.reportsPerUserPerDay, DAY);
+      await consumeRateLimit(tx, `reports:${reporterId}`, LIMITS.reportsPerUserPerDay, DAY);
       const evidence = await evidenceOf(tx, subject, revision);
       const photos = evidence.listing?.photos ?? evidence.goods.map(item => item.photo);
       const keys = [subject.owner.avatarKey ?? [], ...photos.map(({ key }) => key)].flat();
@@ -104,7 +104,7 @@ export const takeBackReport = (ctx: Context, reporterId: string, id: string): Pr
       .delete(reports)
       .where(and(isMine, isNull(reports.outcome)))
       .returning({ id: reports.id });
-    if (deleted.length === 0) throw new Refusal('already_decided');
+    if (deleted.length === 0) throw new RequestError('already_decided');
     await recount(tx, locked);
     await tellReporterDevices(tx, reporterId, ...LISTING_PATHS);
   });

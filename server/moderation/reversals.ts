@@ -1,11 +1,11 @@
 import type { LoggedDecision, Notes } from '@marketplace/contract/api/moderation';
-import { isReversible, REVERSIBLE_ACTIONS } from '@marketplace/contract/reporting';
+import { isReversible, REVERSIBLE_ACTIONS } from '@marketplace/contract/moderation/reporting';
 import { and, eq, inArray, or } from 'drizzle-orm';
-import { lockListing } from '../catalogue/listingRows';
+import { transaction, type Context } from '../core/context';
+import { found, RequestError } from '../core/errors';
 import { theRow } from '../db/database';
 import { decisions, type DecisionRow } from '../db/tables/reports';
-import { transaction, type Context } from '../http/context';
-import { found, Refusal } from '../http/refusal';
+import { lockListing } from '../listings/listingRows';
 import { reinstateAccount } from './accountSuspensions';
 import { warnBuyers } from './buyerWarnings';
 import { endTurn, lockCase, refuseOwnShop } from './caseRows';
@@ -31,7 +31,7 @@ async function undo(ctx: Context, undone: DecisionRow, entry: LogEntry): Promise
 export const reverseDecision = (ctx: Context, moderatorId: string, id: string, notes: Notes): Promise<LoggedDecision> =>
   transaction(ctx, async tx => {
     const { action, caseId, causeId } = found((await tx.db.select().from(decisions).where(eq(decisions.id, id)))[0]);
-    if (!isReversible(action)) throw new Refusal('wrong_state');
+    if (!isReversible(action)) throw new RequestError('wrong_state');
     const row = caseId && (await lockCase(tx, caseId));
     const madeTogether = or(eq(decisions.id, causeId ?? id), eq(decisions.causeId, causeId ?? id));
     const all = await tx.db
@@ -39,7 +39,7 @@ export const reverseDecision = (ctx: Context, moderatorId: string, id: string, n
       .set({ reversed: true })
       .where(and(madeTogether, inArray(decisions.action, REVERSIBLE_ACTIONS), eq(decisions.reversed, false)))
       .returning();
-    if (all.length === 0) throw new Refusal('already_decided');
+    if (all.length === 0) throw new RequestError('already_decided');
 
     const shared = { ...notesOf(notes, 'reverse'), moderatorId, caseId, action: 'reverse', sellerTold: true } as const;
     let reversalId = '';

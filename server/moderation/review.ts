@@ -3,16 +3,16 @@ import type { Parsed } from '@marketplace/contract/api/index';
 import type { Listing } from '@marketplace/contract/api/listings';
 import type { PendingListing } from '@marketplace/contract/api/moderation';
 import { and, count, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
-import { isListingShop } from '../catalogue/cards';
-import { changeListing, isRevision, lockListing, stateAfter } from '../catalogue/listingRows';
-import { presentRevision, selectListingViews, type ListingView } from '../catalogue/listingViews';
-import { publishRevision } from '../catalogue/publishing';
+import { transaction, type Context } from '../core/context';
+import { found, RequestError, refuseStale } from '../core/errors';
+import { pageByTime } from '../core/paging';
 import { theRow } from '../db/database';
 import { listings, revisions } from '../db/tables/listings';
 import { shops } from '../db/tables/shops';
-import { transaction, type Context } from '../http/context';
-import { pageByTime } from '../http/paging';
-import { found, Refusal, refuseStale } from '../http/refusal';
+import { isListingShop } from '../listings/cards';
+import { changeListing, isRevision, lockListing, stateAfter } from '../listings/listingRows';
+import { presentRevision, selectListingViews, type ListingView } from '../listings/listingViews';
+import { publishRevision } from '../listings/publishing';
 import { notify } from '../notices/notify';
 import { refuseOwnShop } from './caseRows';
 import { namedListing } from './evidence';
@@ -69,9 +69,9 @@ export const decideListing = (
 ): Promise<Listing> =>
   transaction(ctx, async tx => {
     const locked = await lockListing(tx, id);
-    if (!locked.listing.submittedVersion) throw new Refusal('not_found');
+    if (!locked.listing.submittedVersion) throw new RequestError('not_found');
     refuseOwnShop(locked.shop, moderatorId);
-    if (locked.listing.state !== 'pending' || locked.listing.withdrawnAt || locked.shop.suspendedAt) throw new Refusal('wrong_state');
+    if (locked.listing.state !== 'pending' || locked.listing.withdrawnAt || locked.shop.suspendedAt) throw new RequestError('wrong_state');
     refuseStale(version, locked.listing.submittedVersion);
 
     const notes = notesOf(written, decision);

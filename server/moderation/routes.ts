@@ -1,4 +1,4 @@
-import { DAY } from '../http/allowances';
+import { DAY } from '../core/rateLimits';
 import type { Area } from '../http/area';
 import { warningAbout } from '../shops/warnings';
 import { accountRecordOf, findAccounts } from './accountRecords';

@@ -1,14 +1,14 @@
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { SellerDecision } from '@marketplace/contract/api/reports';
-import type { ListingState } from '@marketplace/contract/listingStates';
-import { isSanction } from '@marketplace/contract/reporting';
+import type { ListingState } from '@marketplace/contract/listings/listingStates';
+import { isSanction } from '@marketplace/contract/moderation/reporting';
 import { and, eq, or } from 'drizzle-orm';
+import { transaction, type Context } from '../core/context';
+import { found, RequestError } from '../core/errors';
+import { pageByTime } from '../core/paging';
 import type { UserRow } from '../db/tables/accounts';
 import { decisions, type DecisionRow } from '../db/tables/reports';
 import type { ShopRow } from '../db/tables/shops';
-import { transaction, type Context } from '../http/context';
-import { pageByTime } from '../http/paging';
-import { found, Refusal } from '../http/refusal';
 import { markStale, MODERATORS, notify } from '../notices/notify';
 import { findOwnShop } from '../shops/queries';
 import { endTurn, lockCase } from './caseRows';
@@ -64,7 +64,7 @@ export const answerDecision = (ctx: Context, user: UserRow, id: string, answer: 
     const decision = found((await select().for('no key update'))[0]);
     // The same words again are a repeat of an answer whose reply was lost.
     if (decision.answer === answer) return presentToSeller(decision);
-    if (!canAnswer(decision)) throw new Refusal(decision.answer === null ? 'wrong_state' : 'already_answered');
+    if (!canAnswer(decision)) throw new RequestError(decision.answer === null ? 'wrong_state' : 'already_answered');
     await tx.db.update(decisions).set({ answer }).where(eq(decisions.id, id));
     if (locked) await endTurn(tx, { ...locked, answered: true });
     else await markStale(tx, MODERATORS, '/moderation');

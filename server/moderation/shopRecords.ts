@@ -2,16 +2,16 @@ import type { Page } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { ShopRecord } from '@marketplace/contract/api/moderation';
 import type { Shop } from '@marketplace/contract/api/shops';
-import type { DecisionAction } from '@marketplace/contract/reporting';
+import type { DecisionAction } from '@marketplace/contract/moderation/reporting';
 import { fold } from '@marketplace/contract/text';
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { signal, transaction, type Context } from '../core/context';
+import { found, RequestError } from '../core/errors';
+import { pageByTime } from '../core/paging';
 import { users } from '../db/tables/accounts';
 import { listings } from '../db/tables/listings';
 import { cases, decisions } from '../db/tables/reports';
 import { shops } from '../db/tables/shops';
-import { signal, transaction, type Context } from '../http/context';
-import { pageByTime } from '../http/paging';
-import { found, Refusal } from '../http/refusal';
 import { isShopOwner, presentShop, shopProfileColumns } from '../shops/queries';
 import { refuseOwnShop } from './caseRows';
 import { namedShop } from './evidence';
@@ -73,8 +73,8 @@ export const setBadge = (
     const profile = found(rows[0]);
     refuseOwnShop(profile.shop, moderatorId);
     // The badge vouches for the name that the moderator checked.
-    if (verified && name !== undefined && name !== profile.shop.name) throw new Refusal('stale_version');
-    if (verified && profile.shop.suspendedAt) throw new Refusal('wrong_state');
+    if (verified && name !== undefined && name !== profile.shop.name) throw new RequestError('stale_version');
+    if (verified && profile.shop.suspendedAt) throw new RequestError('wrong_state');
     if (verified !== profile.shop.verified) {
       await tx.db.update(shops).set({ verified }).where(eq(shops.id, shopId));
       const action = verified ? 'verify' : 'unverify';

@@ -1,12 +1,12 @@
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { CaseFile } from '@marketplace/contract/api/moderation';
-import type { ListingState } from '@marketplace/contract/listingStates';
-import { isSanction, outcomesFor, type CaseOutcome, type DecisionAction } from '@marketplace/contract/reporting';
+import type { ListingState } from '@marketplace/contract/listings/listingStates';
+import { isSanction, outcomesFor, type CaseOutcome, type DecisionAction } from '@marketplace/contract/moderation/reporting';
 import type { SQL } from 'drizzle-orm';
-import { changeListing, lockListing, stateAfter } from '../catalogue/listingRows';
+import { transaction, type Context } from '../core/context';
+import { RequestError, refuseProblems, refuseStale } from '../core/errors';
 import { reports, type CaseRow, type DecisionRow } from '../db/tables/reports';
-import { transaction, type Context } from '../http/context';
-import { Refusal, refuseProblems, refuseStale } from '../http/refusal';
+import { changeListing, lockListing, stateAfter } from '../listings/listingRows';
 import { notify } from '../notices/notify';
 import { warnBuyers } from './buyerWarnings';
 import { endTurn, isSeenReportOf, lockCase, refuseOwnShop, tallyOf } from './caseRows';
@@ -71,7 +71,7 @@ export const decideCase = (ctx: Context, moderatorId: string, caseId: string, ve
     const row = await lockCase(tx, caseId);
     const subject = await subjectOf(tx, row);
     refuseOwnShop(subject.shop, moderatorId);
-    if (!row.openedAt) throw new Refusal('already_decided');
+    if (!row.openedAt) throw new RequestError('already_decided');
     const onlyReportsChanged = version >= row.turnVersion && version < row.version;
     if (!(leaveNewer && onlyReportsChanged)) refuseStale(version, row.version);
     if (!outcomesFor(row.targetType).includes(outcome)) refuseProblems({ outcome: 'unknown_value' });

@@ -1,7 +1,7 @@
 import type { NoticeEvent } from '@marketplace/contract/api/notices';
+import { signal, type Context } from '../core/context';
 import { newId } from '../db/columns';
 import { notices } from '../db/tables/notices';
-import { signal, type Context } from '../http/context';
 
 export const MODERATORS = 'moderators';
 

@@ -1,9 +1,9 @@
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, desc, eq, inArray, lte, not } from 'drizzle-orm';
+import { found } from '../core/errors';
+import { pageByTime } from '../core/paging';
 import { devices, notices } from '../db/tables/notices';
 import type { Area } from '../http/area';
-import { pageByTime } from '../http/paging';
-import { found } from '../http/refusal';
 import { markStale } from './notify';
 import { serveSocket } from './socket';
 

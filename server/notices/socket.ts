@@ -1,9 +1,9 @@
-import { HEARTBEAT } from '@marketplace/contract/heartbeat';
 import { LIMITS } from '@marketplace/contract/limits';
+import { HEARTBEAT } from '@marketplace/contract/notices/heartbeat';
 import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
-import { readAccessToken, signedInUser } from '../http/accessTokens';
-import type { Context } from '../http/context';
+import { readAccessToken, signedInUser } from '../core/accessTokens';
+import type { Context } from '../core/context';
 import { MODERATORS } from './notify';
 
 const PING_MS = 30_000;

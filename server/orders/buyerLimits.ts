@@ -1,11 +1,11 @@
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, eq, inArray } from 'drizzle-orm';
+import type { Context } from '../core/context';
+import { keyByNumber } from '../core/dailyLimits';
+import { RequestError } from '../core/errors';
+import { DAY, consumeRateLimit } from '../core/rateLimits';
 import type { UserRow } from '../db/tables/accounts';
 import { orderLines, orders } from '../db/tables/orders';
-import { DAY, spendAllowance } from '../http/allowances';
-import type { Context } from '../http/context';
-import { keyByNumber } from '../http/dailyLimits';
-import { Refusal } from '../http/refusal';
 import { IS_UNCOMMITTED } from './orderRows';
 import type { Units } from './supply';
 
@@ -31,11 +31,11 @@ export async function countOrdered(ctx: Context, buyer: UserRow, wanted: Units[]
     .innerJoin(orders, eq(orders.id, orderLines.orderId))
     .where(and(isTheirs, IS_UNCOMMITTED));
   const lines = [...held, ...wanted];
-  if (listingsIn(lines) > most.listings || lines.reduce((sum, { qty }) => sum + qty, 0) > most.units) throw new Refusal('order_limit');
+  if (listingsIn(lines) > most.listings || lines.reduce((sum, { qty }) => sum + qty, 0) > most.units) throw new RequestError('order_limit');
 
   // Cancelling frees what is held but not this count, which also outlasts the account.
   const key = keyByNumber(ctx, `ordered in ${most.days} days`, buyer);
-  await spendAllowance(ctx, key, most.inPeriod, most.days * DAY, { uses: listingsIn(wanted) }).catch((error: unknown) => {
-    throw error instanceof Refusal ? new Refusal('order_limit', error.reply) : error;
+  await consumeRateLimit(ctx, key, most.inPeriod, most.days * DAY, { uses: listingsIn(wanted) }).catch((error: unknown) => {
+    throw error instanceof RequestError ? new RequestError('order_limit', error.reply) : error;
   });
 }

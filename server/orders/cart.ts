@@ -3,14 +3,14 @@ import { findChoice } from '@marketplace/contract/catalogue/attributes';
 import { offeredSizes } from '@marketplace/contract/catalogue/wording';
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, eq } from 'drizzle-orm';
-import { asPublished, isListingShop } from '../catalogue/cards';
-import { visibleTo } from '../catalogue/visibility';
+import { transaction, type Context } from '../core/context';
+import { found, RequestError } from '../core/errors';
 import { users } from '../db/tables/accounts';
 import { listings, type ListingRow } from '../db/tables/listings';
 import { cartLines, type CartLineRow } from '../db/tables/orders';
 import { shops } from '../db/tables/shops';
-import { transaction, type Context } from '../http/context';
-import { found, Refusal } from '../http/refusal';
+import { asPublished, isListingShop } from '../listings/cards';
+import { visibleTo } from '../listings/visibility';
 import { markStale } from '../notices/notify';
 import { checkBuyerAccepted } from '../shops/refusedBuyers';
 import { cartOf, linesOf, termsOf } from './cartView';
@@ -49,10 +49,10 @@ async function writeLine(ctx: Context, userId: string, wanted: LineKey, qty: num
     .innerJoin(shops, isListingShop)
     .where(and(eq(listings.id, listingId), visibleTo(userId, 'lookup')));
   const { listing, ownerId } = found(rows[0]);
-  if (ownerId === userId) throw new Refusal('own_shop');
+  if (ownerId === userId) throw new RequestError('own_shop');
   await checkBuyerAccepted(ctx, listing.shopId, userId);
   const size = findSize(listing, wanted.size);
-  if (size === undefined) throw new Refusal('invalid', { fields: { size: wanted.size ? 'unknown_value' : 'required' } });
+  if (size === undefined) throw new RequestError('invalid', { fields: { size: wanted.size ? 'unknown_value' : 'required' } });
 
   const set = { qty, seenTerms: termsOf(listing) };
   await ctx.db
@@ -64,9 +64,9 @@ async function writeLine(ctx: Context, userId: string, wanted: LineKey, qty: num
   const isThisLine = (line: LineKey) => linePath(line) === linePath({ listingId, size });
   // Asking for fewer is always allowed, also when it is still too many.
   if (qty <= (before.find(isThisLine)?.qty ?? 0)) return cart;
-  if (linesOf(cart).length > LIMITS.cartLines) throw new Refusal('cart_full');
+  if (linesOf(cart).length > LIMITS.cartLines) throw new RequestError('cart_full');
   const problem = linesOf(cart).find(isThisLine)?.problem;
-  if (problem) throw new Refusal('out_of_stock', { fields: { [linePath({ listingId, size })]: problem } });
+  if (problem) throw new RequestError('out_of_stock', { fields: { [linePath({ listingId, size })]: problem } });
   return cart;
 }
 

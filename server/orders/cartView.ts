@@ -1,15 +1,15 @@
 import type { Cart, CartGroup, CartLine } from '@marketplace/contract/api/orders';
 import { offeredSizes } from '@marketplace/contract/catalogue/wording';
+import { priceNow } from '@marketplace/contract/listings/pricing';
 import { MAX_MINOR } from '@marketplace/contract/money';
-import { orderTotals } from '@marketplace/contract/orderTotals';
-import { priceNow } from '@marketplace/contract/pricing';
+import { orderTotals } from '@marketplace/contract/orders/orderTotals';
 import { and, eq, ne } from 'drizzle-orm';
-import { asPublished, isListingShop } from '../catalogue/cards';
-import { shopOpenTo, visibleTo } from '../catalogue/visibility';
+import type { Context } from '../core/context';
 import { listings, type ListingRow } from '../db/tables/listings';
 import { cartLines } from '../db/tables/orders';
 import { shops } from '../db/tables/shops';
-import type { Context } from '../http/context';
+import { asPublished, isListingShop } from '../listings/cards';
+import { shopOpenTo, visibleTo } from '../listings/visibility';
 import { shopsRefusing } from '../shops/refusedBuyers';
 import { heldUnitsSql } from './supply';
 

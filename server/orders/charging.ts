@@ -1,16 +1,16 @@
 import type { Parsed } from '@marketplace/contract/api/index';
 import { LIMITS } from '@marketplace/contract/limits';
-import { awaitsPayment } from '@marketplace/contract/orderStates';
+import { awaitsPayment } from '@marketplace/contract/orders/orderStates';
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
-import { visibleTo } from '../catalogue/visibility';
+import { transaction, type Context } from '../core/context';
+import { RequestError, refuseProblems, refuseStale } from '../core/errors';
+import { onlyOnce, type Attempt } from '../core/idempotency';
+import { HOUR, consumeRateLimit } from '../core/rateLimits';
 import { theRow } from '../db/database';
 import { listings } from '../db/tables/listings';
 import { charges, orders, type ChargeRow, type OrderRow } from '../db/tables/orders';
 import { payMethodsOf, type Charge, type ChargeOutcome, type MobileMoneyGateway } from '../gateways/mobileMoney';
-import { HOUR, spendAllowance } from '../http/allowances';
-import { transaction, type Context } from '../http/context';
-import { onlyOnce, type Attempt } from '../http/idempotency';
-import { Refusal, refuseProblems, refuseStale } from '../http/refusal';
+import { visibleTo } from '../listings/visibility';
 import { linePath } from './cart';
 import { changeOrder, lockOrder, lockOrderDemands, markOrderStale, sideIn } from './orderRows';
 import { settleCharge } from './settling';
@@ -36,7 +36,7 @@ async function refuseUnlessInStock(ctx: Context, order: OrderRow): Promise<void>
   const short = demands.filter(({ listing, qty }) => free(listing.id) < qty);
   if (short.length === 0) return;
   const fields = Object.fromEntries(short.map(({ listing }) => [linePath({ listingId: listing.id }), 'out_of_stock'] as const));
-  throw new Refusal('out_of_stock', { fields });
+  throw new RequestError('out_of_stock', { fields });
 }
 
 /** Holds the stock and records the attempt. Gives nothing if the order is paid, or a charge is already under way. */
@@ -44,14 +44,14 @@ const openCharge = (ctx: Context, userId: string, id: string, { operator, phone,
   transaction(ctx, async tx => {
     const locked = await lockOrder(tx, id);
     const { order } = locked;
-    if (sideIn(locked, userId) !== 'buyer') throw new Refusal('forbidden');
+    if (sideIn(locked, userId) !== 'buyer') throw new RequestError('forbidden');
     if (order.status !== 'cancelled' && (order.payStatus === 'paid' || order.stockClaim === 'held')) return undefined;
-    if (order.lapsed || (awaitsPayment(order) && order.lapsesAt && order.lapsesAt <= new Date())) throw new Refusal('order_lapsed');
+    if (order.lapsed || (awaitsPayment(order) && order.lapsesAt && order.lapsesAt <= new Date())) throw new RequestError('order_lapsed');
     refuseStale(version, order.version);
-    if (!awaitsPayment(order)) throw new Refusal('wrong_state');
-    if (locked.shopSuspended) throw new Refusal('shop_suspended');
+    if (!awaitsPayment(order)) throw new RequestError('wrong_state');
+    if (locked.shopSuspended) throw new RequestError('shop_suspended');
     if (!payMethodsOf(tx.mobileMoney).includes(operator)) refuseProblems({ operator: 'not_offered' });
-    await spendAllowance(tx, `charges:${userId}`, LIMITS.chargesPerBuyerPerHour, HOUR);
+    await consumeRateLimit(tx, `charges:${userId}`, LIMITS.chargesPerBuyerPerHour, HOUR);
     await refuseUnlessInStock(tx, order);
 
     const now = new Date();

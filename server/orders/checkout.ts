@@ -3,12 +3,12 @@ import type { Cart, CartGroup } from '@marketplace/contract/api/orders';
 import type { FieldProblem } from '@marketplace/contract/errors';
 import { CURRENCY_IDS } from '@marketplace/contract/money';
 import { and, eq, isNotNull } from 'drizzle-orm';
+import type { Context } from '../core/context';
+import { RequestError, refuseProblems } from '../core/errors';
 import { theRow } from '../db/database';
 import { users, type UserRow } from '../db/tables/accounts';
 import { cartLines, orderLines, orders, type CartLineRow } from '../db/tables/orders';
 import { payMethodsOf } from '../gateways/mobileMoney';
-import type { Context } from '../http/context';
-import { Refusal, refuseProblems } from '../http/refusal';
 import { markStale } from '../notices/notify';
 import { countOrdered } from './buyerLimits';
 import { linePath, lockCart } from './cart';
@@ -32,15 +32,15 @@ const isAsExpected = ({ totals, groups }: Cart, { expectedTotals, expectedOrders
 function refuseUnlessAsSeen(cart: Cart, stored: CartLineRow[], checkout: Checkout): void {
   const lines = linesOf(cart);
   const flagged = lines.flatMap(line => (line.problem ? [[linePath(line), line.problem] as const] : []));
-  if (flagged.length) throw new Refusal('out_of_stock', { fields: Object.fromEntries(flagged) });
+  if (flagged.length) throw new RequestError('out_of_stock', { fields: Object.fromEntries(flagged) });
 
   const shown = new Set(lines.map(linePath));
   const changes = Object.fromEntries<FieldProblem>([
     ...stored.filter(line => !shown.has(linePath(line))).map(line => [linePath(line), 'unavailable'] as const),
     ...lines.filter(line => line.priceChanged).map(line => [linePath(line), 'price_changed'] as const),
   ]);
-  if (lines.length === 0) throw new Refusal('cart_empty', { fields: changes });
-  if (!isAsExpected(cart, checkout)) throw new Refusal('total_changed', { fields: changes });
+  if (lines.length === 0) throw new RequestError('cart_empty', { fields: changes });
+  if (!isAsExpected(cart, checkout)) throw new RequestError('total_changed', { fields: changes });
 }
 
 async function placeOrder(ctx: Context, buyerId: string, group: CartGroup, { address, city, phone, payMethod }: Checkout): Promise<string> {
@@ -68,7 +68,7 @@ export async function checkOut(ctx: Context, buyer: UserRow, checkout: Checkout)
   if (!payMethodsOf(ctx.mobileMoney).includes(checkout.payMethod)) refuseProblems({ payMethod: 'not_offered' });
   const stored = await lockCart(ctx, buyerId);
   // A suspension takes the same lock, so it either came before this or will cancel these orders.
-  if (await ctx.db.$count(users, and(eq(users.id, buyerId), isNotNull(users.suspensionId)))) throw new Refusal('account_suspended');
+  if (await ctx.db.$count(users, and(eq(users.id, buyerId), isNotNull(users.suspensionId)))) throw new RequestError('account_suspended');
   // Locked before pricing, so that neither stock nor price moves between the check and the order.
   await lockDemands(ctx, stored);
   const cart = await cartOf(ctx, buyerId);

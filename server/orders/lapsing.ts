@@ -1,10 +1,10 @@
 import { LIMITS } from '@marketplace/contract/limits';
-import { ORDER_SIDES } from '@marketplace/contract/orderStates';
-import type { PayMethod } from '@marketplace/contract/payMethods';
+import { ORDER_SIDES } from '@marketplace/contract/orders/orderStates';
+import type { PayMethod } from '@marketplace/contract/orders/payMethods';
 import { and, eq, lte, ne } from 'drizzle-orm';
+import { transaction, type Context } from '../core/context';
+import { HOUR } from '../core/rateLimits';
 import { orders } from '../db/tables/orders';
-import { HOUR } from '../http/allowances';
-import { transaction, type Context } from '../http/context';
 import { IS_UNCOMMITTED } from './orderRows';
 import { cancelOrders } from './progress';
 

@@ -1,10 +1,10 @@
-import { ORDER_SIDES, type OrderSide, type OrderStatus } from '@marketplace/contract/orderStates';
+import { ORDER_SIDES, type OrderSide, type OrderStatus } from '@marketplace/contract/orders/orderStates';
 import { eq, sql } from 'drizzle-orm';
+import type { Context } from '../core/context';
+import { found } from '../core/errors';
 import { theRow } from '../db/database';
 import { orderLines, orders, type OrderRow } from '../db/tables/orders';
 import { shops } from '../db/tables/shops';
-import type { Context } from '../http/context';
-import { found } from '../http/refusal';
 import { markStale, notify } from '../notices/notify';
 import { lockDemands, type Demand } from './supply';
 

@@ -1,4 +1,4 @@
-import { ORDER_STATUSES } from '@marketplace/contract/orderStates';
+import { ORDER_STATUSES } from '@marketplace/contract/orders/orderStates';
 import { advanceOrder, placeOrder, receiveOrder } from '../testing/shopping';
 import { serverForTests } from '../testing/testServer';
 

@@ -1,10 +1,10 @@
 import type { Parsed } from '@marketplace/contract/api/index';
-import { awaitsPayment, mayEverSet, nextStatuses, type OrderSide, type OrderStatus } from '@marketplace/contract/orderStates';
+import { awaitsPayment, mayEverSet, nextStatuses, type OrderSide, type OrderStatus } from '@marketplace/contract/orders/orderStates';
 import { eq, inArray, type SQL } from 'drizzle-orm';
+import { transaction, type Context } from '../core/context';
+import { RequestError, refuseStale } from '../core/errors';
 import { invoices } from '../db/tables/business';
 import { orderLines, orders, type OrderRow } from '../db/tables/orders';
-import { transaction, type Context } from '../http/context';
-import { Refusal, refuseStale } from '../http/refusal';
 import { announce, changeOrder, lockOrder, lockOrderDemands, sideIn, withStatus } from './orderRows';
 import { lockDemands, returnStock } from './supply';
 
@@ -48,12 +48,12 @@ export const moveOrder = (ctx: Context, userId: string, id: string, move: Parsed
     const locked = await lockOrder(tx, id);
     const { order, shopSuspended } = locked;
     const side = sideIn(locked, userId);
-    if (!mayEverSet(side, status)) throw new Refusal(status === 'placed' ? 'wrong_state' : 'forbidden');
+    if (!mayEverSet(side, status)) throw new RequestError(status === 'placed' ? 'wrong_state' : 'forbidden');
     // A repeat of a change whose reply was lost.
     if (order.status === status) return;
     refuseStale(version, order.version);
     if (!nextStatuses({ ...order, shopSuspended }, side).includes(status)) {
-      throw new Refusal(shopSuspended && side === 'seller' ? 'shop_suspended' : awaitsPayment(order) ? 'unpaid_order' : 'wrong_state');
+      throw new RequestError(shopSuspended && side === 'seller' ? 'shop_suspended' : awaitsPayment(order) ? 'unpaid_order' : 'wrong_state');
     }
 
     const moved = await changeOrder(tx, locked, { ...withStatus(order, status), ...(await consequences(tx, order, status)) });

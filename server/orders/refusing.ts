@@ -3,13 +3,13 @@ import type { Parsed } from '@marketplace/contract/api/index';
 import type { RefusedBuyer } from '@marketplace/contract/api/refusedBuyers';
 import { and, eq } from 'drizzle-orm';
 import { numberHash } from '../accounts/numberHashes';
+import { ACCOUNT_EXISTS } from '../core/accountHold';
+import { transaction, type Context } from '../core/context';
+import { found, RequestError } from '../core/errors';
+import { pageByTime } from '../core/paging';
 import { users } from '../db/tables/accounts';
 import { serviceRequests } from '../db/tables/business';
 import { orders, refusedBuyers } from '../db/tables/orders';
-import { ACCOUNT_EXISTS } from '../http/accountHold';
-import { transaction, type Context } from '../http/context';
-import { pageByTime } from '../http/paging';
-import { found, Refusal } from '../http/refusal';
 import { markStale } from '../notices/notify';
 import { ownShop } from '../shops/queries';
 import { lockCart } from './cart';
@@ -28,7 +28,8 @@ export const refuseBuyer = (outside: Context, sellerId: string, buyerId: string)
     const { id: shopId } = await ownShop(ctx, sellerId);
     const isTheirOrder = and(eq(orders.shopId, shopId), eq(orders.buyerId, buyerId));
     const isTheirRequest = and(eq(serviceRequests.shopId, shopId), eq(serviceRequests.buyerId, buyerId));
-    if (!(await db.$count(orders, isTheirOrder)) && !(await db.$count(serviceRequests, isTheirRequest))) throw new Refusal('not_found');
+    if (!(await db.$count(orders, isTheirOrder)) && !(await db.$count(serviceRequests, isTheirRequest)))
+      throw new RequestError('not_found');
 
     // Waits for a checkout under way, whose order is then cancelled with the others.
     await lockCart(ctx, buyerId);

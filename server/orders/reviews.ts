@@ -2,14 +2,14 @@ import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { Review } from '@marketplace/contract/api/orders';
 import { and, eq, sql } from 'drizzle-orm';
-import { listingSeenBy } from '../catalogue/listingViews';
+import { signal, type Context } from '../core/context';
+import { found, RequestError, refuseProblems } from '../core/errors';
+import { pageByTime } from '../core/paging';
 import { users, type UserRow } from '../db/tables/accounts';
 import { listings } from '../db/tables/listings';
 import { orderLines, reviews, type ReviewRow } from '../db/tables/orders';
 import { shops } from '../db/tables/shops';
-import { signal, type Context } from '../http/context';
-import { pageByTime } from '../http/paging';
-import { found, Refusal, refuseProblems } from '../http/refusal';
+import { listingSeenBy } from '../listings/listingViews';
 import { lockOrder, markOrderStale, sideIn } from './orderRows';
 
 /** Reviews are public, so they carry only the first word of the buyer's name. */
@@ -28,8 +28,8 @@ const withRating = (table: typeof listings | typeof shops, stars: number) => ({
 export async function addReview(ctx: Context, buyer: UserRow, fields: Parsed<'POST /reviews', 'body'>): Promise<Review> {
   const { orderId, listingId, size, stars, text } = fields;
   const locked = await lockOrder(ctx, orderId);
-  if (sideIn(locked, buyer.id) !== 'buyer') throw new Refusal('forbidden');
-  if (locked.order.status !== 'received') throw new Refusal('wrong_state');
+  if (sideIn(locked, buyer.id) !== 'buyer') throw new RequestError('forbidden');
+  if (locked.order.status !== 'received') throw new RequestError('wrong_state');
   const isSize = size === undefined ? undefined : eq(orderLines.size, size ?? '');
   const lines = await ctx.db
     .select({ size: orderLines.size })
@@ -42,7 +42,7 @@ export async function addReview(ctx: Context, buyer: UserRow, fields: Parsed<'PO
     .values({ orderId, listingId, size: found(lines[0]).size, buyerId: buyer.id, stars, text: text || null })
     .onConflictDoNothing()
     .returning();
-  if (!review) throw new Refusal('already_reviewed');
+  if (!review) throw new RequestError('already_reviewed');
   await ctx.db.update(listings).set(withRating(listings, stars)).where(eq(listings.id, listingId));
   await ctx.db.update(shops).set(withRating(shops, stars)).where(eq(shops.id, locked.order.shopId));
   await signal(ctx, 'catalogue', null);

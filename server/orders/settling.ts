@@ -1,9 +1,9 @@
-import { awaitsPayment, ORDER_SIDES } from '@marketplace/contract/orderStates';
+import { awaitsPayment, ORDER_SIDES } from '@marketplace/contract/orders/orderStates';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
-import { shopOpenTo } from '../catalogue/visibility';
+import { transaction, type Context } from '../core/context';
 import { listings } from '../db/tables/listings';
 import { charges, type ChargeRow } from '../db/tables/orders';
-import { transaction, type Context } from '../http/context';
+import { shopOpenTo } from '../listings/visibility';
 import { announce, changeOrder, lockOrder, lockOrderDemands, markOrderStale, withStatus, type LockedOrder } from './orderRows';
 import { freeUnits, takeStock } from './supply';
 

@@ -1,9 +1,9 @@
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import { lockListing, type LockedListing } from '../catalogue/listingRows';
-import { shiftStock } from '../catalogue/stock';
+import type { Context } from '../core/context';
 import { listings } from '../db/tables/listings';
 import { orderLines, orders } from '../db/tables/orders';
-import type { Context } from '../http/context';
+import { lockListing, type LockedListing } from '../listings/listingRows';
+import { shiftStock } from '../listings/stock';
 
 export interface Units {
   listingId: string;

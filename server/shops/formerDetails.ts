@@ -1,6 +1,6 @@
+import type { Context } from '../core/context';
 import { formerShopDetails } from '../db/tables/reports';
 import type { ShopRow } from '../db/tables/shops';
-import type { Context } from '../http/context';
 
 const DETAILS = ['name', 'callPhone', 'whatsappPhone'] as const;
 

@@ -1,8 +1,8 @@
 import { and, eq, ne } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import type { Context } from '../core/context';
+import { refuseProblems } from '../core/errors';
 import { shops } from '../db/tables/shops';
-import type { Context } from '../http/context';
-import { refuseProblems } from '../http/refusal';
 import { imitationKeys, nameProblem } from './nameRules';
 
 // Worked out here rather than stored, so that a better table of look-alikes needs no migration.

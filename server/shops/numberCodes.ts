@@ -1,14 +1,14 @@
 import type { Parsed } from '@marketplace/contract/api/index';
 import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
 import { LIMITS } from '@marketplace/contract/limits';
-import { numbersToConfirm, type NumberField } from '@marketplace/contract/shopNumbers';
+import { numbersToConfirm, type NumberField } from '@marketplace/contract/shops/shopNumbers';
 import { chargeShopCode } from '../accounts/codeLimits';
 import { countGuess, redeemCode, sendCode, SHORT_CODE, type CodeUse } from '../accounts/codes';
+import type { Context } from '../core/context';
+import { RequestError } from '../core/errors';
+import { DAY, resetRateLimit, consumeRateLimit } from '../core/rateLimits';
 import type { UserRow } from '../db/tables/accounts';
 import type { ShopRow } from '../db/tables/shops';
-import { DAY, resetAllowance, spendAllowance } from '../http/allowances';
-import type { Context } from '../http/context';
-import { Refusal } from '../http/refusal';
 import { findOwnShop, refuseSuspended } from './queries';
 
 export type ShopChange = Parsed<'PATCH /shops/:id', 'body'>;
@@ -23,9 +23,9 @@ const codeUseFor = (user: UserRow, phone: string): CodeUse => ({ phone, purpose:
 
 export async function sendNumberCode(ctx: Context, user: UserRow, phone: string, language: Language): Promise<void> {
   const shop = await findOwnShop(ctx, user.id);
-  if (user.suspensionId) throw new Refusal('account_suspended');
+  if (user.suspensionId) throw new RequestError('account_suspended');
   if (shop) refuseSuspended(shop);
-  await spendAllowance(ctx, `shop-codes:${user.id}`, LIMITS.shopCodesPerUserPerDay, DAY);
+  await consumeRateLimit(ctx, `shop-codes:${user.id}`, LIMITS.shopCodesPerUserPerDay, DAY);
   await sendCode(ctx, codeUseFor(user, phone), { kind: SHORT_CODE, word: TEXT[language], charge: tx => chargeShopCode(tx, phone) });
 }
 
@@ -40,7 +40,7 @@ const proofsIn = (user: UserRow, shop: ShopRow | undefined, change: ShopChange):
   numbersToConfirm(change, [user.phone, shop?.callPhone, shop?.whatsappPhone]).map(({ phone, fields }) => {
     const field = `${fields.find(name => change[`${name}Code`]) ?? fields[0]}Code` as const;
     const code = change[field];
-    if (!code) throw new Refusal('invalid', { fields: { [field]: 'required' } });
+    if (!code) throw new RequestError('invalid', { fields: { [field]: 'required' } });
     return { field, use: codeUseFor(user, phone), code };
   });
 
@@ -55,8 +55,8 @@ export async function countNumberGuesses(ctx: Context, user: UserRow, change: Sh
 export async function redeemNumberCodes(ctx: Context, proofs: Proof[]): Promise<void> {
   for (const { field, use, code } of proofs) {
     const unusedIn = await redeemCode(ctx, use, code).catch((error: unknown) => {
-      throw error instanceof Refusal ? new Refusal(error.reply.code, { fields: { [field]: 'invalid' } }) : error;
+      throw error instanceof RequestError ? new RequestError(error.reply.code, { fields: { [field]: 'invalid' } }) : error;
     });
-    for (const key of unusedIn) await resetAllowance(ctx, key);
+    for (const key of unusedIn) await resetRateLimit(ctx, key);
   }
 }

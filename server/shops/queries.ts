@@ -1,9 +1,9 @@
 import type { Shop } from '@marketplace/contract/api/shops';
 import { eq } from 'drizzle-orm';
+import type { Context } from '../core/context';
+import { found, RequestError } from '../core/errors';
 import { users } from '../db/tables/accounts';
 import { shops, type ShopRow } from '../db/tables/shops';
-import type { Context } from '../http/context';
-import { found, Refusal } from '../http/refusal';
 import { avatarUrlOf } from '../media/photos';
 
 /** Select these from `shops` joined to `users` on `isShopOwner`. */
@@ -48,10 +48,10 @@ export async function findOwnShop(ctx: Context, userId: string): Promise<ShopRow
 
 export async function ownShop(ctx: Context, userId: string): Promise<ShopRow> {
   const shop = await findOwnShop(ctx, userId);
-  if (!shop) throw new Refusal('shop_required');
+  if (!shop) throw new RequestError('shop_required');
   return shop;
 }
 
 export function refuseSuspended(shop: ShopRow): void {
-  if (shop.suspendedAt) throw new Refusal('shop_suspended');
+  if (shop.suspendedAt) throw new RequestError('shop_suspended');
 }

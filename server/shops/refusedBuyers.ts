@@ -1,9 +1,9 @@
 import { eq, inArray } from 'drizzle-orm';
 import { numberHashes } from '../accounts/numberHashes';
+import type { Context } from '../core/context';
+import { found, RequestError } from '../core/errors';
 import { users } from '../db/tables/accounts';
 import { refusedBuyers } from '../db/tables/orders';
-import type { Context } from '../http/context';
-import { found, Refusal } from '../http/refusal';
 
 /** The shops that refused this account, or an earlier one with its number. */
 export async function shopsRefusing(ctx: Context, buyerId: string): Promise<Set<string>> {
@@ -16,5 +16,5 @@ export async function shopsRefusing(ctx: Context, buyerId: string): Promise<Set<
 }
 
 export async function checkBuyerAccepted(ctx: Context, shopId: string, buyerId: string): Promise<void> {
-  if ((await shopsRefusing(ctx, buyerId)).has(shopId)) throw new Refusal('buyer_refused');
+  if ((await shopsRefusing(ctx, buyerId)).has(shopId)) throw new RequestError('buyer_refused');
 }

@@ -1,6 +1,6 @@
 import { LIMITS } from '@marketplace/contract/limits';
+import { RequestError } from '../core/errors';
 import type { Area } from '../http/area';
-import { Refusal } from '../http/refusal';
 import { countNumberGuesses, sendNumberCode, type Proof } from './numberCodes';
 import { findOwnShop, shopSeenBy } from './queries';
 import { changeShop, openShop } from './rules';
@@ -32,7 +32,7 @@ export const shopsArea: Area = {
       },
       async (ctx, { user, params, body }) => {
         // Somebody else's shop is a 404, whatever the change says.
-        if ((await findOwnShop(ctx, user.id))?.id !== params.id) throw new Refusal('not_found');
+        if ((await findOwnShop(ctx, user.id))?.id !== params.id) throw new RequestError('not_found');
         return countNumberGuesses(ctx, user, body);
       }
     );

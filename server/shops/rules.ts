@@ -1,9 +1,9 @@
 import type { Parsed } from '@marketplace/contract/api/index';
 import { and, eq } from 'drizzle-orm';
+import { signal, transaction, type Context } from '../core/context';
+import { found, RequestError } from '../core/errors';
 import type { UserRow } from '../db/tables/accounts';
 import { shops, type ShopRow } from '../db/tables/shops';
-import { signal, transaction, type Context } from '../http/context';
-import { found, Refusal } from '../http/refusal';
 import { markStale } from '../notices/notify';
 import { rememberDetails } from './formerDetails';
 import { refuseMisleadingName } from './names';
@@ -15,7 +15,7 @@ import { refuseSuspendedSignIn } from './suspendedNumbers';
 export async function openShop(ctx: Context, user: UserRow, fields: Parsed<'POST /shops', 'body'>, proofs: Proof[]): Promise<ShopRow> {
   const { name, callPhone, whatsappPhone } = fields;
   const [shop] = await ctx.db.insert(shops).values({ ownerId: user.id, name, callPhone, whatsappPhone }).onConflictDoNothing().returning();
-  if (!shop) throw new Refusal('shop_exists');
+  if (!shop) throw new RequestError('shop_exists');
   await succeedClosedShops(ctx, shop, user.phone);
   await refuseSuspendedSignIn(ctx, user.phone);
   await refuseMisleadingName(ctx, user.id, name);

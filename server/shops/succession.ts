@@ -1,9 +1,9 @@
 import { and, eq, gt, inArray, isNotNull, isNull, min, ne, or } from 'drizzle-orm';
 import { numberHashes } from '../accounts/numberHashes';
+import { signal, transaction, type Context } from '../core/context';
 import { readSetting, writeSetting } from '../db/storedSettings';
 import { users } from '../db/tables/accounts';
 import { blocks, shops, type ShopRow } from '../db/tables/shops';
-import { signal, transaction, type Context } from '../http/context';
 import { markStale } from '../notices/notify';
 
 /**

@@ -1,9 +1,9 @@
-import type { Warning } from '@marketplace/contract/reporting';
+import type { Warning } from '@marketplace/contract/moderation/reporting';
 import { and, eq, inArray } from 'drizzle-orm';
+import type { Context } from '../core/context';
+import { found } from '../core/errors';
 import { decisions } from '../db/tables/reports';
 import { shops, type ShopRow } from '../db/tables/shops';
-import type { Context } from '../http/context';
-import { found } from '../http/refusal';
 
 /** Those of the listings that stand removed as scams. */
 export async function removedAsScams({ db }: Context, listingIds: string[]): Promise<Set<string>> {

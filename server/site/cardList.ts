@@ -3,12 +3,12 @@ import { CONDITIONS } from '@marketplace/contract/catalogue/conditions';
 import { leadingAttributesText } from '@marketplace/contract/catalogue/wording';
 import { placeText } from '@marketplace/contract/cities';
 import { LIMITS } from '@marketplace/contract/limits';
-import { markup, type Markup } from '@marketplace/contract/markup';
-import { PAGE_WORDS } from '@marketplace/contract/pageWords';
-import { itemPath, photoPath } from '@marketplace/contract/references';
+import { listingPath, photoPath } from '@marketplace/contract/references';
+import { markup, type Markup } from '@marketplace/contract/site/markup';
+import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
 import { withQuotesAttached } from '@marketplace/contract/text';
 import { mdiCheckDecagram } from '@mdi/js';
-import { icon, wordedPrice, type Wording } from './parts';
+import { icon, wordedPrice, type PageText } from './parts';
 
 export const FIRST_PAGE = { limit: LIMITS.pageDefault };
 
@@ -17,9 +17,9 @@ const FIRST_PHOTOS = { grid: 2, strip: 3 };
 
 export const heading = (title: string | Markup, action?: Markup) => markup`<div class="heading"><h2>${title}</h2>${action}</div>`;
 
-function tile(card: ListingCard, wording: Wording, isBrief: boolean, isFirst: boolean): Markup {
-  const { language } = wording;
-  const price = wordedPrice(card, card.sold, wording);
+function cardMarkup(card: ListingCard, pageText: PageText, isBrief: boolean, isFirst: boolean): Markup {
+  const { language } = pageText;
+  const price = wordedPrice(card, card.sold, pageText);
   const facts = [card.condition && CONDITIONS[card.condition][language], leadingAttributesText(card.category, card.attributes, language)]
     .filter(Boolean)
     .join(' · ');
@@ -27,7 +27,7 @@ function tile(card: ListingCard, wording: Wording, isBrief: boolean, isFirst: bo
     ${facts && markup`<small class="clamp">${facts}</small>`}
     <small class="place"><span>${placeText(card.city, card.commune)}</span>${card.verified && icon(mdiCheckDecagram)}</small>`;
   return markup`
-    <a class="tile" href="${itemPath(card.id)}">
+    <a class="card" href="${listingPath(card.id)}">
       <div class="photo${card.sold && ' faded'}" style="background:${card.photo.placeholder}">
         <img src="${photoPath(card.photo.key, 'thumb')}" alt="" ${isFirst ? markup`fetchpriority="high"` : markup`loading="lazy"`}>${price.tag}
       </div>
@@ -40,7 +40,7 @@ function tile(card: ListingCard, wording: Wording, isBrief: boolean, isFirst: bo
 }
 
 /** Cards in a grid, or in a strip that scrolls sideways. */
-export function cardList(layout: keyof typeof FIRST_PHOTOS, cards: ListingCard[], wording: Wording): Markup {
-  if (cards.length === 0) return markup`<div class="empty"><h2>${PAGE_WORDS[wording.language].noItems}</h2></div>`;
-  return markup`<div class="${layout}">${cards.map((card, i) => tile(card, wording, layout === 'strip', i < FIRST_PHOTOS[layout]))}</div>`;
+export function cardList(layout: keyof typeof FIRST_PHOTOS, cards: ListingCard[], pageText: PageText): Markup {
+  if (cards.length === 0) return markup`<div class="empty"><h2>${PAGE_WORDS[pageText.language].noItems}</h2></div>`;
+  return markup`<div class="${layout}">${cards.map((card, i) => cardMarkup(card, pageText, layout === 'strip', i < FIRST_PHOTOS[layout]))}</div>`;
 }

@@ -1,13 +1,13 @@
-import { CHANNELS } from '@marketplace/contract/contactLinks';
-import type { Markup } from '@marketplace/contract/markup';
+import { CHANNELS } from '@marketplace/contract/contact/contactLinks';
+import type { Markup } from '@marketplace/contract/site/markup';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import phoneApp from '../../contract/phoneApp.json';
-import type { Context } from '../http/context';
-import { found } from '../http/refusal';
+import type { Context } from '../core/context';
+import { found } from '../core/errors';
 import { originOf } from '../http/routes';
 import { sitemap, sitemapPart } from './sitemap';
 
-const KEPT_FROM_CRAWLERS = [
+const DISALLOWED_PATHS = [
   ...['item', 'shop'].flatMap(page => [...CHANNELS, 'report'].map(action => `/${page}/*/${action}`)),
   '/listings/*/contact',
   '/shops/*/contact',
@@ -24,11 +24,7 @@ const sendXml = (reply: FastifyReply, { text }: Markup) =>
 /** What search engines read, and what Android and iOS read before they let the phone app open this site's links. */
 export function crawlerRoutes(site: FastifyInstance, ctx: Context): void {
   site.get('/robots.txt', (request, reply) => {
-    const lines = [
-      'User-agent: *',
-      ...KEPT_FROM_CRAWLERS.map(path => `Disallow: ${path}`),
-      `Sitemap: ${originOf(ctx, request)}/sitemap.xml`,
-    ];
+    const lines = ['User-agent: *', ...DISALLOWED_PATHS.map(path => `Disallow: ${path}`), `Sitemap: ${originOf(ctx, request)}/sitemap.xml`];
     return reply.headers(AN_HOUR).send(`${lines.join('\n')}\n`);
   });
   site.get('/sitemap.xml', async (request, reply) => sendXml(reply, await sitemap(ctx.db, originOf(ctx, request))));

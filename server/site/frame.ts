@@ -1,6 +1,6 @@
 import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
-import { markup, type Markup } from '@marketplace/contract/markup';
-import { PAGE_WORDS } from '@marketplace/contract/pageWords';
+import { markup, type Markup } from '@marketplace/contract/site/markup';
+import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
 import {
   mdiAccountOutline,
   mdiArrowLeft,

@@ -1,11 +1,11 @@
 import type { Listing } from '@marketplace/contract/api/listings';
 import type { Shop } from '@marketplace/contract/api/shops';
-import { CATALOGUE } from '@marketplace/contract/catalogue/table';
 import { COLOURS } from '@marketplace/contract/catalogue/colours';
+import { CATALOGUE } from '@marketplace/contract/catalogue/table';
 import { findCity } from '@marketplace/contract/cities';
 import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
-import { Markup, markup } from '@marketplace/contract/markup';
-import { itemPath, photoPath, shopPath } from '@marketplace/contract/references';
+import { listingPath, photoPath, shopPath } from '@marketplace/contract/references';
+import { Markup, markup } from '@marketplace/contract/site/markup';
 import { shorten, tidyLine } from '@marketplace/contract/text';
 import { SHARE_EDGE } from '../media/pictures';
 
@@ -63,7 +63,7 @@ export const productData = (item: Listing, { language, origin }: Site) => ({
   aggregateRating: ratingData(item),
   offers: {
     '@type': 'Offer',
-    url: origin + itemPath(item.ref),
+    url: origin + listingPath(item.ref),
     price: (item.priceMinor ?? 0) / 100,
     priceCurrency: item.currency,
     priceValidUntil: item.discountEndsAt?.slice(0, 10),

@@ -1,22 +1,22 @@
-import { searchQuery } from '@marketplace/contract/api/browsing';
 import type { ListingCard } from '@marketplace/contract/api/listings';
+import { searchQuery } from '@marketplace/contract/api/search';
 import { CATEGORY_ICONS } from '@marketplace/contract/catalogue/icons';
 import { CATALOGUE, CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
 import { findCity } from '@marketplace/contract/cities';
-import { LISTS } from '@marketplace/contract/firstView';
 import { PRODUCT_NAME } from '@marketplace/contract/language';
-import { markup } from '@marketplace/contract/markup';
-import { PAGE_WORDS } from '@marketplace/contract/pageWords';
 import { categoryPath } from '@marketplace/contract/references';
+import { markup } from '@marketplace/contract/site/markup';
+import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
+import { LISTS } from '@marketplace/contract/site/serverPage';
 import { mdiFire, mdiHeartOutline, mdiMagnify, mdiTuneVariant } from '@mdi/js';
-import { cityFirst } from '../catalogue/browsing/lists';
-import { searchListings } from '../catalogue/search/results';
-import type { Context } from '../http/context';
-import { found } from '../http/refusal';
+import type { Context } from '../core/context';
+import { found } from '../core/errors';
+import { cityFirst } from '../search/lists';
+import { searchListings } from '../search/results';
 import { cardList, FIRST_PAGE, heading } from './cardList';
 import { brandMark, frame } from './frame';
 import type { Reader, SitePage } from './page';
-import { chip, icon, iconLink, wordingFor } from './parts';
+import { chip, icon, iconLink, pageTextFor } from './parts';
 import { WORDS } from './words';
 
 const DEALS_SHOWN = 10;
@@ -30,10 +30,10 @@ export async function homePage(ctx: Context, reader: Reader): Promise<SitePage> 
   if (lists === LISTS.none) return {};
   const city = findCity(lists ?? '')?.id;
   const words = PAGE_WORDS[language];
-  const [feed, discounted, wording] = await Promise.all([
+  const [feed, discounted, pageText] = await Promise.all([
     cityFirst(ctx.db, null, { city, ...FIRST_PAGE }),
     cityFirst(ctx.db, null, { city, discounted: true, limit: DEALS_SHOWN }),
-    wordingFor(ctx, reader),
+    pageTextFor(ctx, reader),
   ]);
   // The app puts a heading before the other cities' cards, which would push them down.
   const cards = wantedBy(reader, feed.items).filter(card => !city || card.city === city);
@@ -51,13 +51,13 @@ export async function homePage(ctx: Context, reader: Reader): Promise<SitePage> 
   const content = markup`
     <div class="list wide">
       <nav class="chips line">${CATEGORY_IDS.map(id => chip(categoryPath(id), CATALOGUE[id].label[language], CATEGORY_ICONS[id]))}</nav>
-      ${deals.length > 0 && markup`<section class="deals">${dealsHeading}${cardList('strip', deals, wording)}</section>`}
+      ${deals.length > 0 && markup`<section class="deals">${dealsHeading}${cardList('strip', deals, pageText)}</section>`}
       ${heading(words.forYou)}
-      ${cardList('grid', cards, wording)}
+      ${cardList('grid', cards, pageText)}
     </div>`;
   return {
     forGuests: !lists,
-    firstView: frame(language, { isHome: true, bar, content }),
+    rendered: frame(language, { isHome: true, bar, content }),
     preview: { title: PRODUCT_NAME, description: WORDS.about[language], path: '/', photoKey: cards[0]?.photo.key },
   };
 }
@@ -73,7 +73,7 @@ export async function categoryPage(ctx: Context, reader: Reader, id: string, que
   const words = PAGE_WORDS[language];
   const { label, kinds, brands } = CATALOGUE[category];
   const path = categoryPath(category);
-  const [{ body }, wording] = await Promise.all([searchListings(ctx.db, null, { category, ...FIRST_PAGE }), wordingFor(ctx, reader)]);
+  const [{ body }, pageText] = await Promise.all([searchListings(ctx.db, null, { category, ...FIRST_PAGE }), pageTextFor(ctx, reader)]);
   const cards = wantedBy(reader, body.items);
   if (cards.length < Math.min(body.items.length, SCREENFUL)) return {};
   const search = `/browse?category=${category}`;
@@ -84,11 +84,11 @@ export async function categoryPage(ctx: Context, reader: Reader, id: string, que
         <nav class="chips line"><small>${words.kind}</small>${kinds.map(kind => chip(`${path}?kind=${kind.id}`, kind.label[language]))}</nav>
         <nav class="chips line"><small>${words.brand}</small>${brands.map(brand => chip(`${path}?brand=${encodeURIComponent(brand)}`, brand))}</nav>
       </aside>
-      <div>${heading(WORDS.latest[language])}${cardList('grid', cards, wording)}</div>
+      <div>${heading(WORDS.latest[language])}${cardList('grid', cards, pageText)}</div>
     </div>`;
   return {
     forGuests: !reader.lists,
-    firstView: frame(language, {
+    rendered: frame(language, {
       bar: markup`<h1 class="title">${label[language]}</h1>${iconLink(search, words.tabs.Search, mdiMagnify)}`,
       underBar: markup`<div class="chips filters">${chip(search, words.filters, mdiTuneVariant)}</div>`,
       content,

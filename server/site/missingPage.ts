@@ -1,5 +1,5 @@
-import { markup } from '@marketplace/contract/markup';
-import { PAGE_WORDS } from '@marketplace/contract/pageWords';
+import { markup } from '@marketplace/contract/site/markup';
+import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
 import { mdiTagOffOutline } from '@mdi/js';
 import { frame } from './frame';
 import type { Reader, SitePage } from './page';
@@ -15,5 +15,5 @@ export function missingPage({ language }: Reader): SitePage {
       <p>${words.notFoundHint}</p>
       <a class="button" href="/">${words.goHome}</a>
     </div>`;
-  return { status: 404, forGuests: true, firstView: frame(language, { content }) };
+  return { status: 404, forGuests: true, rendered: frame(language, { content }) };
 }

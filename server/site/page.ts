@@ -1,16 +1,16 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { APP_SCRIPTS_ID, FIRST_VIEW_ID, HIDDEN_COOKIE, HIDDEN_SEPARATOR, LISTS_COOKIE } from '@marketplace/contract/firstView';
 import { languageOf, PRODUCT_NAME, type Language } from '@marketplace/contract/language';
-import { Markup, markup } from '@marketplace/contract/markup';
-import { PAGE_WORDS } from '@marketplace/contract/pageWords';
+import { Markup, markup } from '@marketplace/contract/site/markup';
+import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
+import { APP_SCRIPTS_ID, SERVER_PAGE_ID, HIDDEN_COOKIE, HIDDEN_SEPARATOR, LISTS_COOKIE } from '@marketplace/contract/site/serverPage';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { Context } from '../http/context';
-import { Refusal } from '../http/refusal';
+import type { Context } from '../core/context';
+import { RequestError } from '../core/errors';
 import { originOf } from '../http/routes';
-import { FIRST_VIEW_STYLE } from './firstViewStyle';
 import { headTags, type Preview } from './headTags';
 import { START_APP } from './startApp';
+import { SERVER_PAGE_STYLE } from './style';
 import { WORDS } from './words';
 
 /** Whom a page is drawn for. It is always a guest: the session is known only to the app. */
@@ -32,14 +32,14 @@ export const readerOf = (ctx: Context, request: FastifyRequest): Reader => ({
 
 export const wantsPage = (request: FastifyRequest): boolean => request.headers.accept?.includes('text/html') ?? false;
 
-export const isNotFound = (error: unknown): boolean => error instanceof Refusal && error.reply.code === 'not_found';
+export const isNotFound = (error: unknown): boolean => error instanceof RequestError && error.reply.code === 'not_found';
 
 export interface SitePage {
   status?: number;
   /** Without one, the page asks not to be indexed. */
   preview?: Preview;
   /** Shown until the app has drawn the same screen beneath it. */
-  firstView?: Markup;
+  rendered?: Markup;
   /** Someone signed in might be shown other listings. */
   forGuests?: boolean;
 }
@@ -47,16 +47,16 @@ export interface SitePage {
 const SCRIPT_TAGS = /<script src=[^>]*><\/script>/g;
 
 // Replacements are functions throughout: in a string, a title's "$&" would be read as a pattern.
-function withFirstView(shell: string, ctx: Context, { language }: Reader, { firstView, forGuests }: SitePage): string {
+function withRenderedPage(shell: string, ctx: Context, { language }: Reader, { rendered, forGuests }: SitePage): string {
   const scripts = new Markup(shell.match(SCRIPT_TAGS)?.join('') ?? '');
   const view = markup`
-    <div id="${FIRST_VIEW_ID}"${forGuests && markup` data-for-guests`}>
-      ${firstView}${ctx.settings.demo && markup`<b class="demo">${PAGE_WORDS[language].demo}</b>`}
+    <div id="${SERVER_PAGE_ID}"${forGuests && markup` data-for-guests`}>
+      ${rendered}${ctx.settings.demo && markup`<b class="demo">${PAGE_WORDS[language].demo}</b>`}
     </div>`;
   const start = markup`<template id="${APP_SCRIPTS_ID}">${scripts}</template><script>${new Markup(START_APP)}</script>`;
   return shell
     .replace(SCRIPT_TAGS, '')
-    .replace('</head>', () => `<style>${FIRST_VIEW_STYLE}</style></head>`)
+    .replace('</head>', () => `<style>${SERVER_PAGE_STYLE}</style></head>`)
     .replace('<body>', () => `<body>${view.text}`)
     .replace('</body>', () => `${start.text}</body>`);
 }
@@ -70,12 +70,12 @@ const needsScript = ({ language }: Reader) => markup`
     </div>
   </noscript>`;
 
-/** The website's index.html, with this page's tags and first view in it. */
+/** The website's index.html, with this page's tags and server-rendered page in it. */
 export async function sendPage(ctx: Context, reply: FastifyReply, page: SitePage): Promise<FastifyReply> {
   const reader = readerOf(ctx, reply.request);
   const shell = await readFile(path.join(ctx.settings.webFolder, 'index.html'), 'utf8');
-  const body = page.firstView
-    ? withFirstView(shell, ctx, reader, page)
+  const body = page.rendered
+    ? withRenderedPage(shell, ctx, reader, page)
     : shell.replace('<body>', () => `<body>${needsScript(reader).text}`);
   const head = page.preview ? headTags(page.preview, reader) : markup`<title>${PRODUCT_NAME}</title><meta name="robots" content="noindex">`;
   return reply

@@ -1,21 +1,21 @@
 import type { Shop } from '@marketplace/contract/api/shops';
-import { CONTACT_LABELS } from '@marketplace/contract/contactMessage';
+import { CONTACT_LABELS } from '@marketplace/contract/contact/contactMessage';
 import type { Language } from '@marketplace/contract/language';
-import { markup, type Markup } from '@marketplace/contract/markup';
+import { discountBadge, priceNow, type Offer } from '@marketplace/contract/listings/pricing';
 import { inFrancs, priceText, type Currency } from '@marketplace/contract/money';
-import { PAGE_WORDS } from '@marketplace/contract/pageWords';
-import { discountBadge, priceNow, type Offer } from '@marketplace/contract/pricing';
+import { markup, type Markup } from '@marketplace/contract/site/markup';
+import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
 import { mdiAccount, mdiCheckDecagram, mdiFlagOutline, mdiPhone, mdiShieldCheckOutline, mdiWhatsapp } from '@mdi/js';
+import type { Context } from '../core/context';
 import { readSetting } from '../db/storedSettings';
-import type { Context } from '../http/context';
 
 /** What a price is worded with. */
-export interface Wording {
+export interface PageText {
   language: Language;
   cdfPerUsd?: number;
 }
 
-export const wordingFor = async (ctx: Context, { language }: { language: Language }): Promise<Wording> => ({
+export const pageTextFor = async (ctx: Context, { language }: { language: Language }): Promise<PageText> => ({
   language,
   cdfPerUsd: await readSetting(ctx.db, 'cdfPerUsd'),
 });
@@ -31,7 +31,7 @@ export const chip = (href: string, text: string, path?: string): Markup =>
 
 export const fact = (path: string, text: string, className = ''): Markup => markup`<p class="fact ${className}">${icon(path)}${text}</p>`;
 
-export function wordedPrice(offer: Offer & { currency: Currency }, isSold: boolean | undefined, { language, cdfPerUsd }: Wording) {
+export function wordedPrice(offer: Offer & { currency: Currency }, isSold: boolean | undefined, { language, cdfPerUsd }: PageText) {
   const { priceMinor, discount } = priceNow(offer);
   const deal = discount && !isSold ? discount : undefined;
   return {

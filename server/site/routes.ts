@@ -3,10 +3,10 @@ import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import { withoutTrailingText } from '@marketplace/contract/references';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Context } from '../core/context';
 import type { Area } from '../http/area';
-import type { Context } from '../http/context';
 import { crawlerRoutes } from './crawlerRoutes';
-import { itemPage } from './itemPage';
+import { listingPage } from './listingPage';
 import { categoryPage, homePage } from './listPages';
 import { missingPage } from './missingPage';
 import { isNotFound, readerOf, sendPage, wantsPage, type Reader, type SitePage } from './page';
@@ -35,7 +35,7 @@ function pageRoutes(site: FastifyInstance, ctx: Context): void {
 
   serve('/', reader => homePage(ctx, reader));
   serve('/browse/:id', (reader, { params, query }) => categoryPage(ctx, reader, params.id, query));
-  serve('/item/:id', (reader, { params }) => itemPage(ctx, reader, params.id));
+  serve('/item/:id', (reader, { params }) => listingPage(ctx, reader, params.id));
   serve('/shop/:id', (reader, { params }) => shopPage(ctx, reader, params.id));
   for (const url of APP_PAGES) serve(url, async () => ({}));
 }

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { FastifyHelmetOptions } from '@fastify/helmet';
-import type { Settings } from '../http/context';
+import type { Settings } from '../core/context';
 import { START_APP } from './startApp';
 
 const SELF = "'self'";

@@ -2,19 +2,19 @@ import { byId } from '@marketplace/contract/api/fields';
 import type { Shop } from '@marketplace/contract/api/shops';
 import { placeText } from '@marketplace/contract/cities';
 import type { Language } from '@marketplace/contract/language';
-import { markup, type Markup } from '@marketplace/contract/markup';
-import { PAGE_WORDS } from '@marketplace/contract/pageWords';
 import { shopPath } from '@marketplace/contract/references';
+import { markup, type Markup } from '@marketplace/contract/site/markup';
+import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
 import { mdiAccountMultipleOutline } from '@mdi/js';
-import { shopListings } from '../catalogue/browsing/lists';
-import type { Context } from '../http/context';
-import { found } from '../http/refusal';
+import type { Context } from '../core/context';
+import { found } from '../core/errors';
+import { shopListings } from '../search/lists';
 import { shopSeenBy } from '../shops/queries';
 import { cardList, FIRST_PAGE, heading } from './cardList';
 import { frame } from './frame';
 import { storeData } from './headTags';
 import type { Reader, SitePage } from './page';
-import { avatar, contactLinks, fact, reportLink, safetyLine, shopBadges, wordingFor } from './parts';
+import { avatar, contactLinks, fact, reportLink, safetyLine, shopBadges, pageTextFor } from './parts';
 
 /** The last block holds the place of Follow and Block, which need the app. */
 function profile(shop: Shop, language: Language): Markup {
@@ -44,15 +44,15 @@ export async function shopPage(ctx: Context, reader: Reader, typedId: string): P
   const { id } = found(byId.safeParse({ id: typedId }).data);
   const shop = await shopSeenBy(ctx, null, id);
   if (reader.hidden.includes(id)) return {};
-  const [{ items }, wording] = await Promise.all([shopListings(ctx, null, id, FIRST_PAGE), wordingFor(ctx, reader)]);
+  const [{ items }, pageText] = await Promise.all([shopListings(ctx, null, id, FIRST_PAGE), pageTextFor(ctx, reader)]);
   const path = shopPath(id);
   const content = markup`
     <div class="list split by-shop wide">
       ${profile(shop, language)}
-      <div>${heading(words.listings)}${cardList('grid', items, wording)}</div>
+      <div>${heading(words.listings)}${cardList('grid', items, pageText)}</div>
     </div>`;
   return {
-    firstView: frame(language, { bar: reportLink(`${path}/report`, words.report.shop), content }),
+    rendered: frame(language, { bar: reportLink(`${path}/report`, words.report.shop), content }),
     preview: {
       title: shop.name,
       description: [shop.verified && words.verified, placeText(shop.city), ...items.slice(0, 5).map(({ title }) => title)]

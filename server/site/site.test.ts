@@ -196,7 +196,7 @@ test('robots.txt keeps crawlers off the redirects', async () => {
   );
 });
 
-test('the app’s script waits behind a first view, and comes precompressed and cached for good', async () => {
+test('the app’s script waits behind a server-rendered page, and comes precompressed and cached for good', async () => {
   expect((await open('/')).body).toContain(`<template id="app-scripts"><script src="${BUNDLE}"`);
   for (const address of ['/my/orders', '/item/22222222/report', '/browse/wax?brand=Vlisco']) {
     const { status, body } = await open(address);

@@ -1,11 +1,11 @@
 import { CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
-import { markup, type Markup } from '@marketplace/contract/markup';
-import { categoryPath, itemPath, REFERENCE_ALPHABET, shopPath } from '@marketplace/contract/references';
+import { categoryPath, listingPath, REFERENCE_ALPHABET, shopPath } from '@marketplace/contract/references';
+import { markup, type Markup } from '@marketplace/contract/site/markup';
 import { and, gte, lt, type Column } from 'drizzle-orm';
-import { shopOpenTo, visibleTo } from '../catalogue/visibility';
 import type { Db } from '../db/database';
 import { listings } from '../db/tables/listings';
 import { shops } from '../db/tables/shops';
+import { shopOpenTo, visibleTo } from '../listings/visibility';
 
 // References are random, so those that start alike make an even part that the primary key finds without counting or
 // skipping rows: one part for a small catalogue, then 27, then 729.
@@ -44,7 +44,7 @@ async function addressesOf(db: Db, origin: string, starts: string[], index: numb
   const paths = [...(index === 0 ? ['/', ...CATEGORY_IDS.map(categoryPath)] : []), ...openShops.map(({ id }) => shopPath(id))];
   return markup`<urlset xmlns="${NAMESPACE}">
     ${paths.map(path => markup`<url><loc>${origin + path}</loc></url>`)}
-    ${items.map(({ id, changedAt }) => markup`<url><loc>${origin + itemPath(id)}</loc><lastmod>${changedAt.toISOString().slice(0, 10)}</lastmod></url>`)}
+    ${items.map(({ id, changedAt }) => markup`<url><loc>${origin + listingPath(id)}</loc><lastmod>${changedAt.toISOString().slice(0, 10)}</lastmod></url>`)}
   </urlset>`;
 }
 

@@ -1,4 +1,4 @@
-import { APP_SCRIPTS_ID, EARLY_TAP_KEY, FIRST_VIEW_ID, SIGNED_IN_KEY } from '@marketplace/contract/firstView';
+import { APP_SCRIPTS_ID, EARLY_TAP_KEY, SERVER_PAGE_ID, SIGNED_IN_KEY } from '@marketplace/contract/site/serverPage';
 
 const LONGEST_WAIT_MS = 2500;
 
@@ -8,7 +8,7 @@ const LONGEST_WAIT_MS = 2500;
  * A tap on Call or WhatsApp is noted for Recently contacted. In ES5, so that it runs in any browser.
  */
 export const START_APP = `(function () {
-  var view = document.getElementById('${FIRST_VIEW_ID}'), started;
+  var view = document.getElementById('${SERVER_PAGE_ID}'), started;
   function start() {
     if (started) return;
     started = true;

@@ -1,4 +1,4 @@
-import { OPERATORS } from '@marketplace/contract/payMethods';
+import { OPERATORS } from '@marketplace/contract/orders/payMethods';
 import { eq } from 'drizzle-orm';
 import { charges } from '../db/tables/orders';
 import { CHARGE_LIFE_MS, followCharges } from '../orders/charging';

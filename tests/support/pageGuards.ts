@@ -1,7 +1,7 @@
-import { FIRST_VIEW_ID } from '@marketplace/contract/firstView';
+import { SERVER_PAGE_ID } from '@marketplace/contract/site/serverPage';
 import type { Page } from '@playwright/test';
 
-export const appTakesOver = (page: Page) => page.locator(`#${FIRST_VIEW_ID}`).waitFor({ state: 'detached' });
+export const appTakesOver = (page: Page) => page.locator(`#${SERVER_PAGE_ID}`).waitFor({ state: 'detached' });
 
 /**
  * Playwright takes any change of address for the end of a Back or a Forward, even the app's `replaceState` after the one
@@ -17,7 +17,7 @@ function untilArrived(page: Page, move: Page['goBack']): Page['goBack'] {
 }
 
 /**
- * Has `goto` and `reload` wait for the app, so that a journey never presses the server's first view by accident; pass
+ * Has `goto` and `reload` wait for the app, so that a journey never presses the server-rendered page by accident; pass
  * `waitUntil` to stay on that view. Adds to `refused` whatever the content security policy blocks.
  */
 export function guardPage(page: Page, refused: string[]): Page {

@@ -1,12 +1,12 @@
 import { mdiHeart, mdiHeartOutline } from '@mdi/js';
 import { View } from 'react-native';
-import { useFavourite } from '../../hooks/browse/useSaved';
+import { useFavourite } from '../../hooks/saved/useSaved';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { RADIUS, SHADOW, TOUCH_TARGET } from '../../utils/theme';
 import { toggleState } from '../../utils/toggleState';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
 interface Props {
   listing: { id: string; title: string };
@@ -27,7 +27,7 @@ export function HeartButton({ listing, onPhoto, onRemoved }: Props) {
 
   return (
     <Touchable
-      aria-label={t('browse.favouriteNamed', { title: listing.title })}
+      aria-label={t('listings.favouriteNamed', { title: listing.title })}
       {...toggleState(isSaved)}
       onPress={toggle}
       style={[styles.target, onPhoto && styles.corner]}

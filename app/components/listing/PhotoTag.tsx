@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
 import { RADIUS, SPACE } from '../../utils/theme';
-import { AppText } from '../AppText';
+import { AppText } from '../ui/AppText';
 
 /** A short mark that stays readable over any photo: orange for a discount, dark otherwise. */
 export function PhotoTag({ text, deal }: { text: string; deal?: boolean }) {

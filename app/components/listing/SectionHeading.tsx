@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, TOUCH_TARGET, type Tint } from '../../utils/theme';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Row } from '../Layout';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Layout';
 
 interface Props {
   title: string;

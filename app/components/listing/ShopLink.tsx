@@ -8,12 +8,12 @@ import { useWords } from '../../hooks/useWords';
 import { linkTo } from '../../utils/linkTo';
 import { TOUCH_TARGET } from '../../utils/theme';
 import { monthText } from '../../utils/time';
-import { AppText } from '../AppText';
-import { Avatar } from '../Avatar';
-import { Icon } from '../Icon';
-import { Column, Row } from '../Layout';
-import { StatusPill } from '../StatusPill';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { Avatar } from '../ui/Avatar';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { StatusPill } from '../ui/StatusPill';
+import { Touchable } from '../ui/Touchable';
 import { RatingMark } from './RatingMark';
 
 export function ShopBadges({ shop }: { shop: Shop }) {
@@ -21,8 +21,8 @@ export function ShopBadges({ shop }: { shop: Shop }) {
   if (!shop.verified && !shop.sample) return null;
   return (
     <Row gap="xs" wrap>
-      {shop.verified && <StatusPill tone="info" icon={mdiCheckDecagram} label={t('browse.verified')} />}
-      {shop.sample && <StatusPill label={t('browse.shop.sample')} />}
+      {shop.verified && <StatusPill tone="info" icon={mdiCheckDecagram} label={t('listings.verified')} />}
+      {shop.sample && <StatusPill label={t('shops.page.sample')} />}
     </Row>
   );
 }
@@ -38,7 +38,7 @@ export function ShopLink({ shop }: { shop: Shop }) {
         <AppText variant="strong">{shop.name}</AppText>
         <RatingMark of={shop} />
         <AppText variant="small" colour="muted">
-          {`${placeText(shop.city)}\n${t('browse.shop.joined', { date: monthText(shop.createdAt) })}`}
+          {`${placeText(shop.city)}\n${t('shops.page.joined', { date: monthText(shop.createdAt) })}`}
         </AppText>
         <ShopBadges shop={shop} />
       </Column>

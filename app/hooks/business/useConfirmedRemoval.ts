@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import { useApiMutation } from '../../queries/useApiMutation';
 import { failureText } from '../../utils/failure';
-import { useWrite } from '../api/useWrite';
 
 /** Asks before a call that ends one row of a list. `sheet` goes to a `ConfirmSheet`. */
 export function useConfirmedRemoval<Row extends { id: string }>(
@@ -9,7 +9,7 @@ export function useConfirmedRemoval<Row extends { id: string }>(
 ) {
   const [row, setRow] = useState<Row>();
   const onClose = () => setRow(undefined);
-  const write = useWrite(call, { refreshes, showsOwnError: true, onSuccess: onClose });
+  const write = useApiMutation(call, { refreshes, showsOwnError: true, onSuccess: onClose });
   return {
     row,
     ask(about: Row) {

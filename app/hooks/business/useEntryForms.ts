@@ -6,12 +6,12 @@ import {
   type LedgerPayment,
   type StockItem,
 } from '@marketplace/contract/api/business';
-import type { LedgerMethod } from '@marketplace/contract/bookkeeping';
+import type { LedgerMethod } from '@marketplace/contract/business/bookkeeping';
 import { showToast } from '../../contexts/toasts';
-import { readCount } from '../../utils/businessWords';
+import { readCount } from '../../domain/business/businessWords';
+import { useApiMutation } from '../../queries/useApiMutation';
 import { dayOf, timeOnDay } from '../../utils/days';
 import { minorOf, NO_AMOUNT, typedAmount, type TypedAmount } from '../../utils/typedAmount';
-import { useWrite } from '../api/useWrite';
 import { useGo } from '../useGo';
 import { useNow } from '../useNow';
 import { useWords } from '../useWords';
@@ -24,7 +24,7 @@ const amountFields = (amount: TypedAmount) => ({ amountMinor: minorOf(amount), c
 
 export function usePaymentEntry(invoice: Invoice | undefined, onRecorded: (payment: LedgerPayment) => void) {
   const { language } = useWords();
-  const write = useWrite('POST /payments', {
+  const write = useApiMutation('POST /payments', {
     refreshes: ['/payments', '/invoices', '/orders', '/service-requests', '/me/business'],
     showsOwnError: true,
     onSuccess: payment => onRecorded(payment),
@@ -42,7 +42,7 @@ export function usePaymentEntry(invoice: Invoice | undefined, onRecorded: (payme
 export function useExpenseForm() {
   const go = useGo();
   const today = dayOf(useNow());
-  const write = useWrite('POST /expenses', { refreshes: ['/expenses', '/me/business'], showsOwnError: true });
+  const write = useApiMutation('POST /expenses', { refreshes: ['/expenses', '/me/business'], showsOwnError: true });
   useOnceSaved(write, go.back);
   const form = useCheckedForm({
     initial: { amount: NO_AMOUNT, note: '', category: '', day: today },
@@ -62,7 +62,7 @@ export function useExpenseForm() {
 /** `item` is the row as it was when the seller opened it, and must not follow later changes. */
 export function useStockEntry(item: StockItem, onRecorded: () => void) {
   const { t } = useWords();
-  const write = useWrite('POST /me/stock/:id/counts', {
+  const write = useApiMutation('POST /me/stock/:id/counts', {
     refreshes: ['/me/stock', '/me/listings', `/listings/${item.id}`],
     showsOwnError: true,
     onSuccess({ stock }) {

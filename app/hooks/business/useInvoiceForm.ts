@@ -1,14 +1,14 @@
 import { invoiceFields } from '@marketplace/contract/api/business';
 import type { Order } from '@marketplace/contract/api/orders';
 import type { ServiceRequest } from '@marketplace/contract/api/services';
-import { invoiceTotal } from '@marketplace/contract/bookkeeping';
+import { invoiceTotal } from '@marketplace/contract/business/bookkeeping';
 import type { Language } from '@marketplace/contract/language';
 import type { Currency } from '@marketplace/contract/money';
 import { t } from 'i18next';
-import { joined, readCount } from '../../utils/businessWords';
-import { lineName } from '../../utils/orderWords';
+import { joined, readCount } from '../../domain/business/businessWords';
+import { lineName } from '../../domain/orders/orderWords';
+import { useApiMutation } from '../../queries/useApiMutation';
 import { minorIn, NO_AMOUNT, typedAmount } from '../../utils/typedAmount';
-import { useWrite } from '../api/useWrite';
 import { useGo } from '../useGo';
 import { useWords } from '../useWords';
 import { keyed, rowEditor, useCheckedForm } from './useCheckedForm';
@@ -49,7 +49,7 @@ const readLines = (lines: (typeof BLANK_LINE)[], currency: Currency) =>
 export function useInvoiceForm(start: InvoiceStart) {
   const { language } = useWords();
   const go = useGo();
-  const write = useWrite('POST /invoices', {
+  const write = useApiMutation('POST /invoices', {
     refreshes: ['/invoices', '/orders', '/service-requests', '/me/business'],
     showsOwnError: true,
   });

@@ -1,10 +1,10 @@
 import { promotionFields } from '@marketplace/contract/api/business';
 import { LIMITS } from '@marketplace/contract/limits';
 import { showToast } from '../../contexts/toasts';
-import { readCount } from '../../utils/businessWords';
+import { readCount } from '../../domain/business/businessWords';
+import { useApiMutation } from '../../queries/useApiMutation';
 import { endOfDay, type Day } from '../../utils/days';
 import { problemText } from '../../utils/failure';
-import { useWrite } from '../api/useWrite';
 import { useGo } from '../useGo';
 import { useWords } from '../useWords';
 import { useCheckedForm } from './useCheckedForm';
@@ -24,7 +24,7 @@ export const CHANGED_BY_PROMOTIONS = [
 export function usePromotionForm() {
   const { t } = useWords();
   const go = useGo();
-  const write = useWrite('POST /promotions', { refreshes: CHANGED_BY_PROMOTIONS, showsOwnError: true });
+  const write = useApiMutation('POST /promotions', { refreshes: CHANGED_BY_PROMOTIONS, showsOwnError: true });
   const form = useCheckedForm({
     initial: { percent: '', lastDay: undefined as Day | undefined, chosen: [] as { id: string; title: string }[] },
     schema: promotionFields,

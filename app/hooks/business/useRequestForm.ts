@@ -1,10 +1,10 @@
 import { requestFields, type Service } from '@marketplace/contract/api/services';
-import type { RequestKind } from '@marketplace/contract/serviceRules';
+import type { RequestKind } from '@marketplace/contract/business/serviceRules';
 import { useServices } from '../../contexts/services';
 import { showToast } from '../../contexts/toasts';
+import { useApiMutation } from '../../queries/useApiMutation';
 import { timeOnDay, type Day } from '../../utils/days';
-import { useWrite } from '../api/useWrite';
-import { useWithAccount } from '../session/useWithAccount';
+import { useWithAccount } from '../accounts/useWithAccount';
 import { useGo } from '../useGo';
 import { useWords } from '../useWords';
 import { useCheckedForm } from './useCheckedForm';
@@ -23,7 +23,7 @@ export function useRequestForm({ id: serviceId, pricingMode, packages, priceMino
   const go = useGo();
   const withAccount = useWithAccount();
   const { refresh } = useServices();
-  const write = useWrite('POST /service-requests', {
+  const write = useApiMutation('POST /service-requests', {
     refreshes: ['/service-requests'],
     showsOwnError: true,
     // The seller may have changed a price or a package.

@@ -1,10 +1,10 @@
 import { serviceFields, type Service } from '@marketplace/contract/api/services';
+import type { PricingMode } from '@marketplace/contract/business/serviceRules';
 import type { Currency } from '@marketplace/contract/money';
-import type { PricingMode } from '@marketplace/contract/serviceRules';
 import { useState } from 'react';
 import { showToast } from '../../contexts/toasts';
+import { useApiMutation } from '../../queries/useApiMutation';
 import { minorIn, NO_AMOUNT, typedAmount } from '../../utils/typedAmount';
-import { useWrite } from '../api/useWrite';
 import { useGo } from '../useGo';
 import { useWords } from '../useWords';
 import { keyed, rowEditor, useCheckedForm } from './useCheckedForm';
@@ -23,9 +23,9 @@ export function useServiceForm(service?: Service) {
   const { t, language } = useWords();
   const go = useGo();
   const [isAskingToDelete, setAskingToDelete] = useState(false);
-  const create = useWrite('POST /services', OPTIONS);
-  const replace = useWrite('PUT /services/:id', OPTIONS);
-  const removal = useWrite('DELETE /services/:id', { ...OPTIONS, refreshes: ['/shops'] });
+  const create = useApiMutation('POST /services', OPTIONS);
+  const replace = useApiMutation('PUT /services/:id', OPTIONS);
+  const removal = useApiMutation('DELETE /services/:id', { ...OPTIONS, refreshes: ['/shops'] });
   const write = service ? replace : create;
 
   const start = { ...BLANK, ...service };

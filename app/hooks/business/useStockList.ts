@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { usePages } from '../api/usePages';
-import { useAfterTyping } from '../browse/useAfterTyping';
+import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
+import { useDebouncedCallback } from '../useDebouncedCallback';
 
 /** The seller's published listings, narrowed by what they type. */
 export function useStockList(state?: 'live') {
   const [typed, setTyped] = useState('');
   const [q, setQ] = useState('');
-  const searchSoon = useAfterTyping(setQ);
-  const pages = usePages('GET /me/stock', { query: { q: q.trim() || undefined, state }, keepPrevious: true, staleTime: 0 });
+  const searchSoon = useDebouncedCallback(setQ);
+  const pages = useApiInfiniteQuery('GET /me/stock', { query: { q: q.trim() || undefined, state }, keepPrevious: true, staleTime: 0 });
 
   function type(text: string) {
     setTyped(text);

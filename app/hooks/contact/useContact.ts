@@ -2,19 +2,19 @@ import type { ShopNumbers } from '@marketplace/contract/api/contact';
 import type { Listing, ListingCard } from '@marketplace/contract/api/listings';
 import type { Shop } from '@marketplace/contract/api/shops';
 import { findCity } from '@marketplace/contract/cities';
-import type { Channel } from '@marketplace/contract/contactLinks';
-import { itemMessage, shopMessage, type QuestionId } from '@marketplace/contract/contactMessage';
+import type { Channel } from '@marketplace/contract/contact/contactLinks';
+import { listingMessage, shopMessage, type QuestionId } from '@marketplace/contract/contact/contactMessage';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useServices } from '../../contexts/services';
 import { showFailure, showToast } from '../../contexts/toasts';
-import { itemTarget, shopTarget, type ContactTarget } from '../../services/contact/contactTarget';
+import { listingTarget, shopTarget, type ContactTarget } from '../../services/contact/contactTarget';
 import { fetchNumbers } from '../../services/contact/numbers';
 import { outsideApps } from '../../services/contact/outsideApps';
 import { recordTap } from '../../services/contact/taps';
 import { failedWith, failureText } from '../../utils/failure';
-import { useUser } from '../session/useUser';
-import { useWithAccount } from '../session/useWithAccount';
+import { useUser } from '../accounts/useUser';
+import { useWithAccount } from '../accounts/useWithAccount';
 import { useWords } from '../useWords';
 import { useShopNumbers } from './useShopNumbers';
 import { useSiteOrigin } from './useSiteOrigin';
@@ -38,7 +38,7 @@ export function useContact({ shopId, shopName = '', item, size, profile, closed 
 
   function message(question?: QuestionId): string {
     const details = { language, origin, question, size, city: findCity(user?.city ?? '')?.name };
-    return item ? itemMessage(item, details) : shopMessage({ id: shopId, name: shopName }, details);
+    return item ? listingMessage(item, details) : shopMessage({ id: shopId, name: shopName }, details);
   }
 
   /** Acts within the tap when the numbers are on the device, as they are unless the screen has only just opened. */
@@ -91,5 +91,5 @@ export function useContact({ shopId, shopName = '', item, size, profile, closed 
 
 export type Contact = ReturnType<typeof useContact>;
 
-export const useItemContact = (item: Listing | ListingCard, size?: string): Contact => useContact(itemTarget(item, size));
+export const useListingContact = (item: Listing | ListingCard, size?: string): Contact => useContact(listingTarget(item, size));
 export const useShopContact = (shop: Shop): Contact => useContact(shopTarget(shop));

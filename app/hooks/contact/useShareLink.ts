@@ -1,13 +1,13 @@
+import { priceNow, type Offer } from '@marketplace/contract/listings/pricing';
 import { priceText, type Currency } from '@marketplace/contract/money';
-import { priceNow, type Offer } from '@marketplace/contract/pricing';
-import { itemPath, shopPath } from '@marketplace/contract/references';
+import { listingPath, shopPath } from '@marketplace/contract/references';
 import { setStringAsync } from 'expo-clipboard';
 import { showFailure, showToast } from '../../contexts/toasts';
 import { outsideApps } from '../../services/contact/outsideApps';
 import { useWords } from '../useWords';
 import { useSiteOrigin } from './useSiteOrigin';
 
-interface SharedItem extends Omit<Offer, 'priceMinor'> {
+interface SharedListing extends Omit<Offer, 'priceMinor'> {
   id: string;
   title: string;
   priceMinor: number | null;
@@ -26,9 +26,9 @@ export function useShareLink() {
   }
 
   return {
-    shareItem({ priceMinor, ...item }: SharedItem): void {
+    shareListing({ priceMinor, ...item }: SharedListing): void {
       const price = priceMinor ? ` · ${priceText(priceNow({ ...item, priceMinor }).priceMinor, item.currency, language)}` : '';
-      share(item.title + price, itemPath(item.id)).catch(showFailure);
+      share(item.title + price, listingPath(item.id)).catch(showFailure);
     },
     shareShop: (shop: { id: string; name: string }): void => void share(shop.name, shopPath(shop.id)).catch(showFailure),
   };

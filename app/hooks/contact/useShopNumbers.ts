@@ -4,24 +4,24 @@ import { useStore } from 'zustand';
 import { useServices } from '../../contexts/services';
 import { contactBook } from '../../repositories/contactBook';
 import { replyKey } from '../../services/api/queries';
-import { fetchNumbers, keepNumbers } from '../../services/contact/numbers';
+import { fetchNumbers, cacheNumbers } from '../../services/contact/numbers';
 import { failedWith } from '../../utils/failure';
 
 /** Fetched as soon as a screen shows the buttons, so that a tap finds the number on the device. */
 export function useShopNumbers(shopId: string, enabled = true) {
   const { api } = useServices();
-  const kept = useStore(contactBook, book => book.shops.find(shop => shop.id === shopId)?.numbers);
+  const cached = useStore(contactBook, book => book.shops.find(shop => shop.id === shopId)?.numbers);
   const { data, error } = useQuery({
     queryKey: replyKey('GET /shops/:id/contact', { params: { id: shopId } }),
     queryFn: () => fetchNumbers(api, shopId),
     enabled,
   });
   const isGone = failedWith(error, 'not_found');
-  return { numbers: isGone ? undefined : (kept ?? data), isGone };
+  return { numbers: isGone ? undefined : (cached ?? data), isGone };
 }
 
 /** For saved listings: gives a function that puts their shops' numbers on the device. */
-export function useKeepNumbers(): (shopIds: readonly string[]) => void {
+export function useCacheNumbers(): (shopIds: readonly string[]) => void {
   const { api } = useServices();
-  return useCallback(shopIds => void keepNumbers(api, shopIds), [api]);
+  return useCallback(shopIds => void cacheNumbers(api, shopIds), [api]);
 }

@@ -1,5 +1,5 @@
 import type { NoticeEvent } from '@marketplace/contract/api/notices';
-import type { ReportReason } from '@marketplace/contract/reporting';
+import type { ReportReason } from '@marketplace/contract/moderation/reporting';
 import { mdiAlertOctagonOutline, mdiCalendarCheckOutline, mdiFlagCheckered, mdiShieldCheckOutline, mdiTagOutline } from '@mdi/js';
 import { t } from 'i18next';
 import type { Tone } from '../../utils/theme';

@@ -5,7 +5,7 @@ import { useServices } from '../../contexts/services';
 import { showToast } from '../../contexts/toasts';
 import { isCheapToRefetch } from '../../services/api/queries';
 import { log } from '../../utils/log';
-import { useUser } from '../session/useUser';
+import { useUser } from '../accounts/useUser';
 import { useGo } from '../useGo';
 import { useOnline } from '../useOnline';
 import { meaningOf } from './noticeTable';

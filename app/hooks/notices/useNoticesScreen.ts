@@ -1,6 +1,6 @@
 import { useContext, useEffect, useState } from 'react';
 import { ScreenPlaceContext } from '../../contexts/screenPlace';
-import { useWrite } from '../api/useWrite';
+import { useApiMutation } from '../../queries/useApiMutation';
 import { meaningOf } from './noticeTable';
 import { NOTICES_PATH, useNotices } from './useNotices';
 
@@ -8,7 +8,7 @@ import { NOTICES_PATH, useNotices } from './useNotices';
 export function useNoticesScreen() {
   const pages = useNotices();
   const { focused } = useContext(ScreenPlaceContext);
-  const { mutate: markRead } = useWrite('POST /me/notices/read', { refreshes: [NOTICES_PATH], showsOwnError: true });
+  const { mutate: markRead } = useApiMutation('POST /me/notices/read', { refreshes: [NOTICES_PATH], showsOwnError: true });
 
   const [newIds, setNewIds] = useState<string[]>([]);
   const arrivals = pages.items.filter(({ id, read }) => !read && !newIds.includes(id));

@@ -1,5 +1,5 @@
 import type { NoticeEvent } from '@marketplace/contract/api/notices';
-import { orderNumber } from '@marketplace/contract/orderStates';
+import { orderNumber } from '@marketplace/contract/orders/orderStates';
 import { mdiCashMultiple, mdiPackageVariantClosed } from '@mdi/js';
 import { t } from 'i18next';
 import type { Destination } from '../useGo';

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { showToast } from '../../contexts/toasts';
-import { useReply } from '../api/useReply';
-import { useWrite } from '../api/useWrite';
+import { useApiMutation } from '../../queries/useApiMutation';
+import { useApiQuery } from '../../queries/useApiQuery';
 import { useWords } from '../useWords';
 
 const REFUSED_BUYERS = '/me/refused-buyers';
 
 export function useAcceptBuyer(id: string) {
   const { t } = useWords();
-  const accepting = useWrite('DELETE /me/refused-buyers/:id', {
+  const accepting = useApiMutation('DELETE /me/refused-buyers/:id', {
     refreshes: [REFUSED_BUYERS],
     onSuccess: () => showToast({ text: t('orders.refusal.accepted') }),
   });
@@ -19,8 +19,8 @@ export function useAcceptBuyer(id: string) {
 export function useBuyerRefusal(id: string) {
   const { t } = useWords();
   const [isAsking, setAsking] = useState(false);
-  const { data } = useReply('GET /me/refused-buyers', { query: { id } });
-  const refusing = useWrite('PUT /me/refused-buyers/:id', {
+  const { data } = useApiQuery('GET /me/refused-buyers', { query: { id } });
+  const refusing = useApiMutation('PUT /me/refused-buyers/:id', {
     refreshes: [REFUSED_BUYERS, '/orders', '/listings'],
     onSuccess: () => showToast({ text: t('orders.refusal.refused') }),
     onSettled: () => setAsking(false),

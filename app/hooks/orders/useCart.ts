@@ -4,10 +4,10 @@ import { useIsMutating } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useServices } from '../../contexts/services';
 import { showToast } from '../../contexts/toasts';
+import { useApiMutation } from '../../queries/useApiMutation';
+import { useApiQuery } from '../../queries/useApiQuery';
 import { replyKey } from '../../services/api/queries';
-import { useReply } from '../api/useReply';
-import { useWrite } from '../api/useWrite';
-import { useUser } from '../session/useUser';
+import { useUser } from '../accounts/useUser';
 import { useOnline } from '../useOnline';
 import { useWords } from '../useWords';
 
@@ -15,7 +15,7 @@ const CART_WRITE = 'cart';
 
 export const cartLinesOf = (cart: Cart | undefined): CartLine[] => cart?.groups.flatMap(group => group.lines) ?? [];
 
-export const useCart = () => useReply('GET /cart', { enabled: useUser() !== null, persist: true });
+export const useCart = () => useApiQuery('GET /cart', { enabled: useUser() !== null, persist: true });
 
 /** Stock and prices move without the buyer being told, so a screen that shows them asks again. */
 export function useFreshCart() {
@@ -32,7 +32,7 @@ export const useCartCount = (): number => cartLinesOf(useCart().data).reduce((co
 /** Writes go one after the other, so that quick taps arrive in the order they were made. */
 function useCartWrite() {
   const { queryClient, refresh } = useServices();
-  return useWrite('PUT /cart/:listingId', {
+  return useApiMutation('PUT /cart/:listingId', {
     mutationKey: [CART_WRITE],
     scope: { id: CART_WRITE },
     onSuccess: cart => queryClient.setQueryData(replyKey('GET /cart'), cart),

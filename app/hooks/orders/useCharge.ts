@@ -1,14 +1,14 @@
 import type { Order } from '@marketplace/contract/api/orders';
-import { awaitsPayment } from '@marketplace/contract/orderStates';
-import { OPERATORS } from '@marketplace/contract/payMethods';
+import { awaitsPayment } from '@marketplace/contract/orders/orderStates';
+import { OPERATORS } from '@marketplace/contract/orders/payMethods';
 import { phoneText, readPhone } from '@marketplace/contract/phone';
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../contexts/services';
+import { useApiMutation } from '../../queries/useApiMutation';
+import { useApiQuery } from '../../queries/useApiQuery';
 import { replyKey } from '../../services/api/queries';
 import { failedWith, failureText, problemText } from '../../utils/failure';
-import { useReply } from '../api/useReply';
-import { useWrite } from '../api/useWrite';
 import { useGo, useScreenParams } from '../useGo';
 import { useServerInfo } from '../useServerInfo';
 import { useWords } from '../useWords';
@@ -32,14 +32,14 @@ export function usePaymentWalk() {
     // Back to the order's screen if the buyer came from it, else in place of this one.
     else navigation.dispatch(StackActions.popTo('Order', { id }));
   }
-  return { query: useReply('GET /orders/:id', { params: { id }, staleTime: 0 }), step, count: ids.length, moveOn };
+  return { query: useApiQuery('GET /orders/:id', { params: { id }, staleTime: 0 }), step, count: ids.length, moveOn };
 }
 
 /** Polls while a charge is under way, for two minutes at a time. */
 function useWaiting({ id, charging }: Order) {
   const [isOutOfPatience, setOutOfPatience] = useState(false);
   const isPolling = charging && !isOutOfPatience;
-  useReply('GET /orders/:id', { params: { id }, refetchInterval: isPolling && POLL_MS });
+  useApiQuery('GET /orders/:id', { params: { id }, refetchInterval: isPolling && POLL_MS });
   useEffect(() => {
     if (!isPolling) return;
     const timer = setTimeout(() => setOutOfPatience(true), PATIENCE_MS);
@@ -64,7 +64,7 @@ export function useCharge(order: Order, moveOn: () => void) {
   );
 
   const params = { id: order.id };
-  const paying = useWrite('POST /orders/:id/pay', {
+  const paying = useApiMutation('POST /orders/:id/pay', {
     refreshes: ['/orders'],
     showsOwnError: true,
     // An order has one charge under way at a time.

@@ -6,11 +6,11 @@ import { useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { useServices } from '../../contexts/services';
 import { showToast } from '../../contexts/toasts';
+import { useApiMutation } from '../../queries/useApiMutation';
 import { deliveryDetails, type DeliveryDetails } from '../../repositories/deliveryDetails';
 import { failedWith, failureText } from '../../utils/failure';
 import { log } from '../../utils/log';
-import { useWrite } from '../api/useWrite';
-import { useUser } from '../session/useUser';
+import { useUser } from '../accounts/useUser';
 import { useGo } from '../useGo';
 import { useOnline } from '../useOnline';
 import { useServerInfo } from '../useServerInfo';
@@ -33,7 +33,7 @@ export function useCheckoutForm() {
   const [problems, setProblems] = useState<FieldProblems>({});
   const methods = useMethodChoice(useServerInfo()?.payMethods ?? ['cod'], details.phone, 'cod');
 
-  const placing = useWrite('POST /orders', {
+  const placing = useApiMutation('POST /orders', {
     refreshes: ['/cart', '/orders', '/listings'],
     showsOwnError: true,
     // Returned, so that the button stays busy until a price that has changed is on the screen.

@@ -1,4 +1,4 @@
-import { operatorOf, type PayMethod } from '@marketplace/contract/payMethods';
+import { operatorOf, type PayMethod } from '@marketplace/contract/orders/payMethods';
 import { readPhone } from '@marketplace/contract/phone';
 import { useState } from 'react';
 

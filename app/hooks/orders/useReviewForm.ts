@@ -3,8 +3,8 @@ import type { FieldProblems } from '@marketplace/contract/errors';
 import { check } from '@marketplace/contract/validation';
 import { useState } from 'react';
 import { showToast } from '../../contexts/toasts';
+import { useApiMutation } from '../../queries/useApiMutation';
 import { failureText } from '../../utils/failure';
-import { useWrite } from '../api/useWrite';
 import { useWords } from '../useWords';
 
 /** Outlives its sheet, so that closing that by a slip loses nothing. */
@@ -14,7 +14,7 @@ export function useReviewForm(orderId: string, { listingId, size }: OrderLine) {
   const [stars, setStars] = useState<number>();
   const [text, setText] = useState('');
   const [problems, setProblems] = useState<FieldProblems>({});
-  const sending = useWrite('POST /reviews', {
+  const sending = useApiMutation('POST /reviews', {
     refreshes: ['/orders', `/listings/${listingId}`, '/shops'],
     showsOwnError: true,
     onSuccess() {

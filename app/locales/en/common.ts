@@ -1,4 +1,4 @@
-import { PAGE_WORDS } from '@marketplace/contract/pageWords';
+import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
 
 const shared = PAGE_WORDS.en;
 

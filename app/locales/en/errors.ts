@@ -1,4 +1,4 @@
-import type { FieldProblem, RefusalCode } from '@marketplace/contract/errors';
+import type { FieldProblem, ErrorCode } from '@marketplace/contract/errors';
 import type { DailyLimit } from '@marketplace/contract/limits';
 
 export const errors = {
@@ -59,7 +59,7 @@ export const errors = {
     own_shop: 'You cannot do that for your own shop.',
     already_decided: 'A moderator has already decided this.',
     already_answered: 'You have already answered this decision.',
-  } satisfies Record<RefusalCode | 'network' | 'timeout', string>,
+  } satisfies Record<ErrorCode | 'network' | 'timeout', string>,
 
   untilTomorrow: 'You have reached the daily limit on {{what}}. Try again tomorrow.',
   dailyLimit: {

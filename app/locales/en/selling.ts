@@ -85,7 +85,7 @@ export const selling = {
     otherSign: { CDF: 'Type this amount in francs: {{amount}}.', USD: 'Type this amount in dollars: {{amount}}.' },
   },
   copyHint: 'Buyers will see “{{prefix}}” unless you change the title.',
-  doubt: {
+  submitWarning: {
     priceMinor: 'Is this price right?',
     oldPriceMinor: 'Is this old price right?',
     deliveryFeeMinor: 'Is this delivery fee right?',

@@ -1,7 +1,7 @@
 import type { business as english } from '../en/business';
-import type { Wording } from '../wording';
+import type { Translation } from '../translation';
 
-export const business: Wording<typeof english> = {
+export const business: Translation<typeof english> = {
   title: 'Mon activité',
   noShop: 'Ouvrez d’abord votre boutique',
   noShopHint: 'Les services, les factures et les chiffres sont ceux d’une boutique.',

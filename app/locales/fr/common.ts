@@ -1,10 +1,10 @@
-import { PAGE_WORDS } from '@marketplace/contract/pageWords';
+import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
 import type { common as english } from '../en/common';
-import type { Wording } from '../wording';
+import type { Translation } from '../translation';
 
 const shared = PAGE_WORDS.fr;
 
-export const common: Wording<typeof english> = {
+export const common: Translation<typeof english> = {
   tabs: shared.tabs,
   mainMenu: 'Menu principal',
   back: shared.back,

@@ -1,7 +1,7 @@
 import type { contact as english } from '../en/contact';
-import type { Wording } from '../wording';
+import type { Translation } from '../translation';
 
-export const contact: Wording<typeof english> = {
+export const contact: Translation<typeof english> = {
   showNumber: 'Voir le numéro',
   sellerNumber: 'Numéro du vendeur',
   forBoth: 'Appels et WhatsApp',

@@ -1,7 +1,7 @@
 import type { errors as english } from '../en/errors';
-import type { Wording } from '../wording';
+import type { Translation } from '../translation';
 
-export const errors: Wording<typeof english> = {
+export const errors: Translation<typeof english> = {
   unexpected: 'Un problème est survenu. Réessayez.',
 
   refusal: {

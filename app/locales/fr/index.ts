@@ -1,29 +1,33 @@
-import { account } from './account';
-import { browse } from './browse';
+import { accounts } from './accounts';
 import { business } from './business';
 import { common } from './common';
 import { contact } from './contact';
 import { errors } from './errors';
+import { listings } from './listings';
+import { moderation } from './moderation';
 import { notices } from './notices';
-import { reports } from './reports';
 import { orders } from './orders';
+import { reports } from './reports';
+import { saved } from './saved';
+import { search } from './search';
 import { selling } from './selling';
-import { shopSetup } from './shopSetup';
+import { shops } from './shops';
 import { signIn } from './signIn';
-import { staff } from './staff';
 
 export const fr = {
-  account,
-  browse,
+  accounts,
   business,
   common,
   contact,
   errors,
+  listings,
+  moderation,
   notices,
-  reports,
   orders,
+  reports,
+  saved,
+  search,
   selling,
-  shopSetup,
+  shops,
   signIn,
-  staff,
 };

@@ -1,7 +1,7 @@
 import type { notices as english } from '../en/notices';
-import type { Wording } from '../wording';
+import type { Translation } from '../translation';
 
-export const notices: Wording<typeof english> = {
+export const notices: Translation<typeof english> = {
   title: 'Notifications',
   empty: 'Aucune notification',
   emptyHint: 'Les nouvelles de vos annonces, commandes et signalements apparaîtront ici.',

@@ -1,7 +1,7 @@
 import type { orders as english } from '../en/orders';
-import type { Wording } from '../wording';
+import type { Translation } from '../translation';
 
-export const orders: Wording<typeof english> = {
+export const orders: Translation<typeof english> = {
   cart: {
     add: 'Ajouter au panier',
     added: 'Ajouté au panier',

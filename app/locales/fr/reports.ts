@@ -1,10 +1,10 @@
-import { PAGE_WORDS } from '@marketplace/contract/pageWords';
+import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
 import type { reports as english } from '../en/reports';
-import type { Wording } from '../wording';
+import type { Translation } from '../translation';
 
 const shared = PAGE_WORDS.fr;
 
-export const reports: Wording<typeof english> = {
+export const reports: Translation<typeof english> = {
   button: shared.report,
   reported: 'Signalé',
   sheetTitle: { listing: 'Signaler cette annonce', shop: 'Signaler ce vendeur' },

@@ -1,7 +1,7 @@
 import type { selling as english } from '../en/selling';
-import type { Wording } from '../wording';
+import type { Translation } from '../translation';
 
-export const selling: Wording<typeof english> = {
+export const selling: Translation<typeof english> = {
   title: 'Vendre un article',
   editTitle: 'Modifier l’annonce',
   intro: {
@@ -89,7 +89,7 @@ export const selling: Wording<typeof english> = {
     otherSign: { CDF: 'Saisissez ce montant en francs : {{amount}}.', USD: 'Saisissez ce montant en dollars : {{amount}}.' },
   },
   copyHint: 'Les acheteurs verront « {{prefix}} » si vous ne changez pas le titre.',
-  doubt: {
+  submitWarning: {
     priceMinor: 'Ce prix est-il le bon ?',
     oldPriceMinor: 'Cet ancien prix est-il le bon ?',
     deliveryFeeMinor: 'Ces frais de livraison sont-ils les bons ?',

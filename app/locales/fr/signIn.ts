@@ -1,7 +1,7 @@
 import type { signIn as english } from '../en/signIn';
-import type { Wording } from '../wording';
+import type { Translation } from '../translation';
 
-export const signIn: Wording<typeof english> = {
+export const signIn: Translation<typeof english> = {
   title: 'Se connecter',
   headline: 'Achetez et vendez près de chez vous',
   intro: 'Connectez-vous ou créez votre compte avec votre numéro. Nous vous enverrons un code par SMS.',

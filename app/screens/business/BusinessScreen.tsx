@@ -10,16 +10,16 @@ import {
   mdiTruckOutline,
 } from '@mdi/js';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { CountBadge } from '../../components/CountBadge';
-import { Column, Row } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
-import { Panel } from '../../components/Panel';
-import { QueryView } from '../../components/QueryView';
-import { ScreenFrame } from '../../components/ScreenFrame';
-import { useReply } from '../../hooks/api/useReply';
+import { AppText } from '../../components/ui/AppText';
+import { CountBadge } from '../../components/ui/CountBadge';
+import { Column, Row } from '../../components/ui/Layout';
+import { ListRow } from '../../components/ui/ListRow';
+import { Panel } from '../../components/ui/Panel';
+import { QueryView } from '../../components/ui/QueryView';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { useGo, type Destination } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
+import { useApiQuery } from '../../queries/useApiQuery';
 import { CurrencyTotals } from './CurrencyTotals';
 import { forSellers } from './forSellers';
 
@@ -61,7 +61,7 @@ function Figures({ figures }: { figures: BusinessFigures }) {
 export const BusinessScreen = forSellers(function Business() {
   const { t } = useWords();
   const go = useGo();
-  const query = useReply('GET /me/business', { persist: true, staleTime: 0 });
+  const query = useApiQuery('GET /me/business', { persist: true, staleTime: 0 });
   return (
     <ScreenFrame title={t('business.title')}>
       <QueryView query={query}>{figures => <Figures figures={figures} />}</QueryView>

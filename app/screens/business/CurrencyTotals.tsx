@@ -1,9 +1,9 @@
-import type { Totals } from '@marketplace/contract/bookkeeping';
+import type { Totals } from '@marketplace/contract/business/bookkeeping';
 import { CURRENCY_IDS, priceText } from '@marketplace/contract/money';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Row } from '../../components/Layout';
-import { Panel } from '../../components/Panel';
+import { AppText } from '../../components/ui/AppText';
+import { Row } from '../../components/ui/Layout';
+import { Panel } from '../../components/ui/Panel';
 import { useWords } from '../../hooks/useWords';
 
 // Any larger, and a total in millions breaks in the middle on a small phone.

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Column, Row } from '../../components/Layout';
-import { Panel } from '../../components/Panel';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/ui/AppText';
+import { Column, Row } from '../../components/ui/Layout';
+import { Panel } from '../../components/ui/Panel';
+import { Touchable } from '../../components/ui/Touchable';
 
 interface Props {
   title: string;

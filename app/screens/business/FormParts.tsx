@@ -1,17 +1,17 @@
 import { CURRENCY_IDS, type Currency } from '@marketplace/contract/money';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Row } from '../../components/Layout';
-import { QueryView, type Loadable } from '../../components/QueryView';
-import { ScreenFrame } from '../../components/ScreenFrame';
-import { Sheet } from '../../components/Sheet';
+import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import { Row } from '../../components/ui/Layout';
+import { QueryView, type Loadable } from '../../components/ui/QueryView';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { Sheet } from '../../components/ui/Sheet';
 import type { FormState } from '../../hooks/business/useCheckedForm';
 import { useOnline } from '../../hooks/useOnline';
 import { useReloadGuard } from '../../hooks/useReloadGuard';
 import { useWords } from '../../hooks/useWords';
 import { failedWith } from '../../utils/failure';
-import { ChipField } from '../selling/editor/ChipField';
+import { ChipField } from '../listings/selling/editor/ChipField';
 
 export function SubmitButton({ form, label }: { form: FormState; label: string }) {
   const online = useOnline();
@@ -46,10 +46,10 @@ export function EntrySheet({
   useReloadGuard(form.isUnsaved);
   const footer = isAsking ? (
     <>
-      <Callout tone="warning" text={t('account.discardQuestion')} />
+      <Callout tone="warning" text={t('accounts.discardQuestion')} />
       <Row>
         <Button grow variant="tonal" label={t('common.cancel')} onPress={() => setAsking(false)} />
-        <Button grow variant="danger" label={t('account.discard')} onPress={onClose} />
+        <Button grow variant="danger" label={t('accounts.discard')} onPress={onClose} />
       </Row>
     </>
   ) : (

@@ -1,8 +1,8 @@
 import { mdiStorefrontOutline } from '@mdi/js';
 import type { ComponentType } from 'react';
-import { EmptyState } from '../../components/EmptyState';
-import { ScreenFrame } from '../../components/ScreenFrame';
-import { useUser } from '../../hooks/session/useUser';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { useUser } from '../../hooks/accounts/useUser';
 import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
 

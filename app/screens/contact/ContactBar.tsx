@@ -1,19 +1,19 @@
 import type { Listing, ListingCard } from '@marketplace/contract/api/listings';
 import type { ReactNode } from 'react';
-import { Column } from '../../components/Layout';
-import { useItemContact } from '../../hooks/contact/useContact';
+import { Column } from '../../components/ui/Layout';
+import { useListingContact } from '../../hooks/contact/useContact';
 import { ContactButtons } from './ContactButtons';
 import { SafetyLine } from './SafetyLine';
 
-export interface ItemContactProps {
+export interface ListingContactProps {
   item: Listing | ListingCard;
   /** The label of the size picked. */
   size?: string;
 }
 
 /** A listing's Call and WhatsApp, for the screen's footer. Children, such as Add to cart, share their row. */
-export function ContactBar({ item, size, children }: ItemContactProps & { children?: ReactNode }) {
-  const contact = useItemContact(item, size);
+export function ContactBar({ item, size, children }: ListingContactProps & { children?: ReactNode }) {
+  const contact = useListingContact(item, size);
   if (!contact.canReach && !children) return null;
   return (
     <Column gap="sm">

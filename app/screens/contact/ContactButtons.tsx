@@ -1,9 +1,9 @@
-import { CONTACT_LABELS } from '@marketplace/contract/contactMessage';
+import { CONTACT_LABELS } from '@marketplace/contract/contact/contactMessage';
 import { mdiPhone, mdiWhatsapp } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Row } from '../../components/Layout';
+import { Button } from '../../components/ui/Button';
+import { Row } from '../../components/ui/Layout';
 import type { Contact } from '../../hooks/contact/useContact';
 import { useWords } from '../../hooks/useWords';
 import { ContactSheets } from './ContactSheets';

@@ -1,12 +1,12 @@
 import { networkOf } from '@marketplace/contract/networks';
 import { mdiCheck, mdiContentCopy, mdiMessageTextOutline, mdiWhatsapp } from '@mdi/js';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Column, Row } from '../../components/Layout';
-import { Sheet } from '../../components/Sheet';
-import { StatusPill } from '../../components/StatusPill';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import { Column, Row } from '../../components/ui/Layout';
+import { Sheet } from '../../components/ui/Sheet';
+import { StatusPill } from '../../components/ui/StatusPill';
 import type { Contact } from '../../hooks/contact/useContact';
 import { useWords } from '../../hooks/useWords';
 import { SafetyLine } from './SafetyLine';

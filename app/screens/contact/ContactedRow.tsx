@@ -1,23 +1,23 @@
+import { priceNow } from '@marketplace/contract/listings/pricing';
 import { priceText } from '@marketplace/contract/money';
-import { priceNow } from '@marketplace/contract/pricing';
 import { withQuotesAttached } from '@marketplace/contract/text';
 import { mdiClose } from '@mdi/js';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { IconButton } from '../../components/IconButton';
-import { Column, Row } from '../../components/Layout';
-import { Panel } from '../../components/Panel';
-import { Picture } from '../../components/Picture';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/ui/AppText';
+import { IconButton } from '../../components/ui/IconButton';
+import { Column, Row } from '../../components/ui/Layout';
+import { Panel } from '../../components/ui/Panel';
+import { Picture } from '../../components/ui/Picture';
+import { Touchable } from '../../components/ui/Touchable';
 import { useContact } from '../../hooks/contact/useContact';
 import type { Contacted } from '../../hooks/contact/useRecentlyContacted';
-import { useWarning } from '../../hooks/reports/useWarning';
+import { useWarning } from '../../hooks/moderation/reports/useWarning';
 import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
 import { RADIUS, SPACE } from '../../utils/theme';
 import { ageText } from '../../utils/time';
-import { BuyerWarning } from '../reports/BuyerWarning';
-import { ReportButton } from '../reports/ReportButton';
+import { BuyerWarning } from '../moderation/reports/BuyerWarning';
+import { ReportButton } from '../moderation/reports/ReportButton';
 import { ContactButtons } from './ContactButtons';
 
 /** Drawn from what the device kept, so that it outlasts the listing. */
@@ -30,7 +30,7 @@ export function ContactedRow({ entry, onRemove }: { entry: Contacted; onRemove: 
   return (
     <Panel gap="sm">
       <Row align="flex-start" gap="none">
-        <Touchable role="link" onPress={() => go.to('Item', { ref: item.id })} style={styles.item}>
+        <Touchable role="link" onPress={() => go.to('Listing', { ref: item.id })} style={styles.item}>
           {item.photo && <Picture photo={item.photo} size="thumb" style={styles.photo} />}
           <Column gap="xxs" grow>
             <AppText numberOfLines={2}>{withQuotesAttached(item.title)}</AppText>

@@ -1,6 +1,6 @@
 import { mdiPhoneOutgoingOutline } from '@mdi/js';
-import { PagedList } from '../../components/PagedList';
-import { ScreenFrame } from '../../components/ScreenFrame';
+import { PagedList } from '../../components/ui/PagedList';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { useRecentlyContacted } from '../../hooks/contact/useRecentlyContacted';
 import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';

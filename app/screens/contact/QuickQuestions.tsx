@@ -1,16 +1,16 @@
-import { CONTACT_LABELS, QUESTION_IDS } from '@marketplace/contract/contactMessage';
+import { CONTACT_LABELS, QUESTION_IDS } from '@marketplace/contract/contact/contactMessage';
 import { mdiDialpad, mdiWhatsapp } from '@mdi/js';
-import { Chip, ChipRow } from '../../components/Chip';
-import { Panel } from '../../components/Panel';
-import { useItemContact } from '../../hooks/contact/useContact';
+import { Chip, ChipRow } from '../../components/ui/Chip';
+import { Panel } from '../../components/ui/Panel';
+import { useListingContact } from '../../hooks/contact/useContact';
 import { useWords } from '../../hooks/useWords';
-import type { ItemContactProps } from './ContactBar';
+import type { ListingContactProps } from './ContactBar';
 import { ContactSheets } from './ContactSheets';
 
 /** Ready questions for WhatsApp, and the way to the seller's number. */
-export function QuickQuestions({ item, size }: ItemContactProps) {
+export function QuickQuestions({ item, size }: ListingContactProps) {
   const { t, language } = useWords();
-  const contact = useItemContact(item, size);
+  const contact = useListingContact(item, size);
   if (!contact.canReach) return null;
   return (
     <Panel title={CONTACT_LABELS.askSeller[language]} gap="xs">

@@ -1,9 +1,9 @@
-import { CONTACT_LABELS } from '@marketplace/contract/contactMessage';
+import { CONTACT_LABELS } from '@marketplace/contract/contact/contactMessage';
 import { mdiShieldCheckOutline } from '@mdi/js';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Layout';
+import { AppText } from '../../components/ui/AppText';
+import { Icon } from '../../components/ui/Icon';
+import { Row } from '../../components/ui/Layout';
 import { useWords } from '../../hooks/useWords';
 
 export function SafetyLine() {

@@ -1,7 +1,7 @@
 import type { Shop } from '@marketplace/contract/api/shops';
 import { mdiDialpad } from '@mdi/js';
-import { IconButton } from '../../components/IconButton';
-import { Column } from '../../components/Layout';
+import { IconButton } from '../../components/ui/IconButton';
+import { Column } from '../../components/ui/Layout';
 import { useShopContact } from '../../hooks/contact/useContact';
 import { useWords } from '../../hooks/useWords';
 import { ContactButtons } from './ContactButtons';

@@ -2,9 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { setStringAsync } from 'expo-clipboard';
 import { AppState, Linking, Platform, Share } from 'react-native';
+import { contactBook } from '../../repositories/contactBook';
 import { openApp, setConnected } from '../../testing/openApp';
 import { serverForApp } from '../../testing/serverForApp';
-import { contactBook } from '../../repositories/contactBook';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 

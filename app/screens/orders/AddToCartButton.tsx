@@ -1,9 +1,9 @@
 import type { Listing } from '@marketplace/contract/api/listings';
 import { mdiCartCheck, mdiCartPlus } from '@mdi/js';
 import type { ComponentProps } from 'react';
-import { Button } from '../../components/Button';
-import { Chip, ChipRow } from '../../components/Chip';
-import { Sheet } from '../../components/Sheet';
+import { Button } from '../../components/ui/Button';
+import { Chip, ChipRow } from '../../components/ui/Chip';
+import { Sheet } from '../../components/ui/Sheet';
 import { useAddToCart } from '../../hooks/orders/useAddToCart';
 import { useWords } from '../../hooks/useWords';
 

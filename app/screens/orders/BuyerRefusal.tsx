@@ -1,6 +1,6 @@
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { useAcceptBuyer, useBuyerRefusal } from '../../hooks/orders/useBuyerRefusal';
 import { useOnline } from '../../hooks/useOnline';
 import { useWords } from '../../hooks/useWords';
@@ -19,7 +19,7 @@ export function AcceptBuyerButton({ id, name }: Buyer) {
       compact
       variant="tonal"
       label={t('orders.refusal.accept')}
-      aria-label={t('orders.refusal.acceptNamed', { name: name || t('account.formerUser') })}
+      aria-label={t('orders.refusal.acceptNamed', { name: name || t('accounts.formerUser') })}
       busy={isAccepting}
       onPress={accept}
     />

@@ -1,14 +1,14 @@
 import { mdiCartOutline } from '@mdi/js';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryView } from '../../components/QueryView';
-import { ScreenFrame } from '../../components/ScreenFrame';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { QueryView } from '../../components/ui/QueryView';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { totalsText } from '../../domain/orders/orderWords';
 import { useFreshCart } from '../../hooks/orders/useCart';
 import { useGo } from '../../hooks/useGo';
 import { useOnline } from '../../hooks/useOnline';
 import { useWords } from '../../hooks/useWords';
-import { totalsText } from '../../utils/orderWords';
 import { CartGroups } from './CartGroups';
 import { AmountRow } from './Totals';
 

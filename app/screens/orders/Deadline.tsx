@@ -1,5 +1,5 @@
 import type { Order } from '@marketplace/contract/api/orders';
-import { Callout } from '../../components/Callout';
+import { Callout } from '../../components/ui/Callout';
 import { useWords } from '../../hooks/useWords';
 import { dateTimeText } from '../../utils/time';
 

@@ -1,17 +1,17 @@
 import type { Order, OrderLine } from '@marketplace/contract/api/orders';
 import { mdiStar, mdiStarOutline } from '@mdi/js';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { FieldFrame } from '../../components/FieldFrame';
-import { IconButton } from '../../components/IconButton';
-import { Column, Row } from '../../components/Layout';
-import { Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
+import { FieldFrame } from '../../components/forms/FieldFrame';
+import { TextField } from '../../components/forms/TextField';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import { IconButton } from '../../components/ui/IconButton';
+import { Column, Row } from '../../components/ui/Layout';
+import { Sheet } from '../../components/ui/Sheet';
+import { lineName } from '../../domain/orders/orderWords';
 import { useReviewForm } from '../../hooks/orders/useReviewForm';
 import { useWords } from '../../hooks/useWords';
 import { problemText } from '../../utils/failure';
-import { lineName } from '../../utils/orderWords';
 import { STAR_COUNTS, StarRow } from './StarRow';
 
 /** An order line's review, or for its buyer the way to leave one. */

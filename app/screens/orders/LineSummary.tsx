@@ -2,13 +2,13 @@ import type { CartLine, OrderLine } from '@marketplace/contract/api/orders';
 import { priceText, type Currency } from '@marketplace/contract/money';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Column, Row } from '../../components/Layout';
-import { Picture } from '../../components/Picture';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/ui/AppText';
+import { Column, Row } from '../../components/ui/Layout';
+import { Picture } from '../../components/ui/Picture';
+import { Touchable } from '../../components/ui/Touchable';
+import { sizeText } from '../../domain/orders/orderWords';
 import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
-import { sizeText } from '../../utils/orderWords';
 import { RADIUS } from '../../utils/theme';
 
 export const LINE_PHOTO_WIDTH = 64;
@@ -26,7 +26,7 @@ export function LineSummary({ line, currency, trailing }: { line: CartLine | Ord
 
   return (
     <Row align="flex-start" gap="none">
-      <Touchable role="link" style={styles.link} onPress={() => go.to('Item', { ref: line.listingId })}>
+      <Touchable role="link" style={styles.link} onPress={() => go.to('Listing', { ref: line.listingId })}>
         <Row gap="md" align="flex-start">
           <LinePhoto photo={line.photo} />
           <Column gap="xxs" grow>

@@ -1,12 +1,12 @@
 import type { Listing } from '@marketplace/contract/api/listings';
-import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
-import { Column, Row } from '../../components/Layout';
-import { Panel } from '../../components/Panel';
-import { QueryView } from '../../components/QueryView';
-import { usePages } from '../../hooks/api/usePages';
+import { AppText } from '../../components/ui/AppText';
+import { Avatar } from '../../components/ui/Avatar';
+import { Button } from '../../components/ui/Button';
+import { Column, Row } from '../../components/ui/Layout';
+import { Panel } from '../../components/ui/Panel';
+import { QueryView } from '../../components/ui/QueryView';
 import { useWords } from '../../hooks/useWords';
+import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
 import { dateText } from '../../utils/time';
 import { StarRow } from './StarRow';
 
@@ -15,7 +15,11 @@ const REVIEWS_AT_A_TIME = 5;
 /** Draws nothing, and asks the server for nothing, for a listing without reviews. */
 export function ListingReviews({ listing: { id, ratingCount } }: { listing: Pick<Listing, 'id' | 'ratingCount'> }) {
   const { t } = useWords();
-  const reviews = usePages('GET /listings/:id/reviews', { params: { id }, query: { limit: REVIEWS_AT_A_TIME }, enabled: ratingCount > 0 });
+  const reviews = useApiInfiniteQuery('GET /listings/:id/reviews', {
+    params: { id },
+    query: { limit: REVIEWS_AT_A_TIME },
+    enabled: ratingCount > 0,
+  });
   if (ratingCount === 0) return null;
 
   return (

@@ -1,7 +1,7 @@
-import type { PayMethod } from '@marketplace/contract/payMethods';
+import type { PayMethod } from '@marketplace/contract/orders/payMethods';
 import { mdiCash, mdiCellphone } from '@mdi/js';
 import { View } from 'react-native';
-import { ChoiceRow } from '../../components/ChoiceRow';
+import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { useWords } from '../../hooks/useWords';
 
 interface Props<Method> {

@@ -1,8 +1,8 @@
 import type { CartGroup } from '@marketplace/contract/api/orders';
 import { LIMITS } from '@marketplace/contract/limits';
-import { AppText } from '../../components/AppText';
-import { Callout } from '../../components/Callout';
-import { Panel } from '../../components/Panel';
+import { AppText } from '../../components/ui/AppText';
+import { Callout } from '../../components/ui/Callout';
+import { Panel } from '../../components/ui/Panel';
 import { useContact } from '../../hooks/contact/useContact';
 import { useWords } from '../../hooks/useWords';
 import { ContactButtons } from '../contact/ContactButtons';

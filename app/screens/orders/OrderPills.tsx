@@ -1,8 +1,8 @@
 import type { Order } from '@marketplace/contract/api/orders';
 import { priceText } from '@marketplace/contract/money';
-import type { OrderStatus, PayStatus } from '@marketplace/contract/orderStates';
-import { Row } from '../../components/Layout';
-import { StatusPill } from '../../components/StatusPill';
+import type { OrderStatus, PayStatus } from '@marketplace/contract/orders/orderStates';
+import { Row } from '../../components/ui/Layout';
+import { StatusPill } from '../../components/ui/StatusPill';
 import { useWords } from '../../hooks/useWords';
 import type { Tone } from '../../utils/theme';
 

@@ -1,30 +1,30 @@
 import type { Order, OrderLine } from '@marketplace/contract/api/orders';
 import { findCity } from '@marketplace/contract/cities';
 import { priceText } from '@marketplace/contract/money';
-import { orderNumber } from '@marketplace/contract/orderStates';
+import { orderNumber } from '@marketplace/contract/orders/orderStates';
 import { phoneText } from '@marketplace/contract/phone';
 import { mdiAccountOutline, mdiFlag, mdiFlagOutline, mdiMapMarkerOutline, mdiPhoneOutline, mdiWalletOutline } from '@mdi/js';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { IconButton } from '../../components/IconButton';
-import { Column } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
-import { Panel } from '../../components/Panel';
-import { QueryView } from '../../components/QueryView';
-import { ScreenFrame } from '../../components/ScreenFrame';
-import { useReply } from '../../hooks/api/useReply';
+import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { IconButton } from '../../components/ui/IconButton';
+import { Column } from '../../components/ui/Layout';
+import { ListRow } from '../../components/ui/ListRow';
+import { Panel } from '../../components/ui/Panel';
+import { QueryView } from '../../components/ui/QueryView';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { lineKey, lineName } from '../../domain/orders/orderWords';
+import { useReportTarget } from '../../hooks/moderation/reports/useReportTarget';
 import { useCallOtherSide } from '../../hooks/orders/useCallOtherSide';
 import { useOrderMoves } from '../../hooks/orders/useOrderMoves';
 import { useGo, useScreenParams } from '../../hooks/useGo';
 import { useOnline } from '../../hooks/useOnline';
-import { useReportTarget } from '../../hooks/useReportTarget';
 import { useWords } from '../../hooks/useWords';
-import { lineKey, lineName } from '../../utils/orderWords';
+import { useApiQuery } from '../../queries/useApiQuery';
 import { OrderInvoiceButton } from '../business/books/OrderInvoiceButton';
-import { BuyerWarning } from '../reports/BuyerWarning';
-import { ReportButton } from '../reports/ReportButton';
-import { SuspensionNotice } from '../reports/SuspensionNotice';
+import { BuyerWarning } from '../moderation/reports/BuyerWarning';
+import { ReportButton } from '../moderation/reports/ReportButton';
+import { SuspensionNotice } from '../moderation/reports/SuspensionNotice';
 import { BuyerRefusal } from './BuyerRefusal';
 import { Deadline } from './Deadline';
 import { LineReview } from './LineReview';
@@ -58,7 +58,7 @@ function Particulars({ order }: { order: Order }) {
       {other && <ListRow icon={mdiPhoneOutline} title={t(`orders.call.${order.side}`)} subtitle={other.number} onPress={other.call} />}
       <ListRow
         icon={mdiAccountOutline}
-        title={order.buyerName || t('account.formerUser')}
+        title={order.buyerName || t('accounts.formerUser')}
         subtitle={order.side === 'buyer' ? phoneText(order.phone) : null}
       />
       <ListRow icon={mdiMapMarkerOutline} title={order.address} subtitle={findCity(order.city)?.name} />
@@ -89,7 +89,7 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
   const { advance, isUnpaid, ...moves } = useOrderMoves(order);
   const { side, currency } = order;
   const refund = {
-    name: side === 'buyer' ? order.shopName : order.buyerName || t('account.formerUser'),
+    name: side === 'buyer' ? order.shopName : order.buyerName || t('accounts.formerUser'),
     amount: priceText(order.refundDueMinor, currency, language),
   };
   const payLabel = t(`orders.payment.${order.charging ? 'follow' : order.payStatus === 'failed' ? 'retry' : 'pay'}`);
@@ -164,7 +164,7 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
 export function OrderScreen() {
   const { t } = useWords();
   const [{ id }] = useScreenParams('Order');
-  const query = useReply('GET /orders/:id', { params: { id }, persist: true, staleTime: 0 });
+  const query = useApiQuery('GET /orders/:id', { params: { id }, persist: true, staleTime: 0 });
   const title = t('orders.number', { number: orderNumber(id) });
   if (query.data) return <OrderDetails order={query.data} title={title} />;
   return (

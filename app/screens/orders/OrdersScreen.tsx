@@ -1,16 +1,16 @@
 import type { Order } from '@marketplace/contract/api/orders';
 import { priceText } from '@marketplace/contract/money';
-import { ORDER_SIDES, orderNumber } from '@marketplace/contract/orderStates';
-import { AppText } from '../../components/AppText';
-import { ChipTabs } from '../../components/ChipTabs';
-import { Column, Row } from '../../components/Layout';
-import { PagedList } from '../../components/PagedList';
-import { Panel } from '../../components/Panel';
-import { ScreenFrame } from '../../components/ScreenFrame';
-import { Touchable } from '../../components/Touchable';
-import { usePages } from '../../hooks/api/usePages';
+import { ORDER_SIDES, orderNumber } from '@marketplace/contract/orders/orderStates';
+import { AppText } from '../../components/ui/AppText';
+import { ChipTabs } from '../../components/ui/ChipTabs';
+import { Column, Row } from '../../components/ui/Layout';
+import { PagedList } from '../../components/ui/PagedList';
+import { Panel } from '../../components/ui/Panel';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { Touchable } from '../../components/ui/Touchable';
 import { useGo, useScreenParams } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
+import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
 import { dateText } from '../../utils/time';
 import { LinePhoto } from './LineSummary';
 import { OrderPills } from './OrderPills';
@@ -34,7 +34,10 @@ function OrderEntry({ order }: { order: Order }) {
           <Column gap="xxs" grow>
             <AppText numberOfLines={2}>{first?.title}</AppText>
             <AppText variant="small" colour="muted">
-              {t('orders.itemsWith', { count, name: order.side === 'buyer' ? order.shopName : order.buyerName || t('account.formerUser') })}
+              {t('orders.itemsWith', {
+                count,
+                name: order.side === 'buyer' ? order.shopName : order.buyerName || t('accounts.formerUser'),
+              })}
             </AppText>
             <AppText variant="strong">{priceText(order.totalMinor, order.currency, language)}</AppText>
           </Column>
@@ -49,7 +52,7 @@ export function OrdersScreen() {
   const { t } = useWords();
   const [params, setParams] = useScreenParams('Orders');
   const side = params.side === 'seller' ? 'seller' : 'buyer';
-  const orders = usePages('GET /orders', { query: { side }, persist: true, staleTime: 0 });
+  const orders = useApiInfiniteQuery('GET /orders', { query: { side }, persist: true, staleTime: 0 });
 
   return (
     <ScreenFrame title={t('orders.title')} scrolls={false}>

@@ -1,16 +1,16 @@
 import { mdiCartOff } from '@mdi/js';
-import { ListRow } from '../../components/ListRow';
-import { PagedList } from '../../components/PagedList';
-import { Panel } from '../../components/Panel';
-import { ScreenFrame } from '../../components/ScreenFrame';
-import { usePages } from '../../hooks/api/usePages';
+import { ListRow } from '../../components/ui/ListRow';
+import { PagedList } from '../../components/ui/PagedList';
+import { Panel } from '../../components/ui/Panel';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { useWords } from '../../hooks/useWords';
+import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
 import { dateText } from '../../utils/time';
 import { AcceptBuyerButton } from './BuyerRefusal';
 
 export function RefusedBuyersScreen() {
   const { t } = useWords();
-  const pages = usePages('GET /me/refused-buyers');
+  const pages = useApiInfiniteQuery('GET /me/refused-buyers');
   return (
     <ScreenFrame title={t('orders.refusal.title')} scrolls={false}>
       <PagedList
@@ -19,7 +19,7 @@ export function RefusedBuyersScreen() {
         renderItem={({ id, name, createdAt }) => (
           <Panel rows>
             <ListRow
-              title={name || t('account.formerUser')}
+              title={name || t('accounts.formerUser')}
               subtitle={t('orders.refusal.since', { date: dateText(createdAt) })}
               trailing={<AcceptBuyerButton key={id} id={id} name={name} />}
             />

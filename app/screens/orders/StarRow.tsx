@@ -1,6 +1,6 @@
 import { mdiStar, mdiStarOutline } from '@mdi/js';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Layout';
+import { Icon } from '../../components/ui/Icon';
+import { Row } from '../../components/ui/Layout';
 import { useWords } from '../../hooks/useWords';
 
 export const STAR_COUNTS = [1, 2, 3, 4, 5];

@@ -1,10 +1,10 @@
 import type { Order } from '@marketplace/contract/api/orders';
-import { ORDER_STEPS } from '@marketplace/contract/orderStates';
+import { ORDER_STEPS } from '@marketplace/contract/orders/orderStates';
 import { mdiCheckCircle, mdiCircleOutline, mdiCloseCircle } from '@mdi/js';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Column, Row } from '../../components/Layout';
+import { AppText } from '../../components/ui/AppText';
+import { Icon } from '../../components/ui/Icon';
+import { Column, Row } from '../../components/ui/Layout';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { SPACE } from '../../utils/theme';

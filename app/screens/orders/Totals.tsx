@@ -1,6 +1,6 @@
 import { priceText, type Currency } from '@marketplace/contract/money';
-import { AppText } from '../../components/AppText';
-import { Column, Divider, Row } from '../../components/Layout';
+import { AppText } from '../../components/ui/AppText';
+import { Column, Divider, Row } from '../../components/ui/Layout';
 import { useWords } from '../../hooks/useWords';
 
 export function AmountRow({ label, amount, strong }: { label: string; amount: string; strong?: boolean }) {

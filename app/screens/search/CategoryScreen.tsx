@@ -1,14 +1,14 @@
 import { CATALOGUE, CATEGORY_IDS, type CategoryId } from '@marketplace/contract/catalogue/table';
 import { mdiMagnify } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { ScreenFrame } from '../../components/ScreenFrame';
-import { useResults } from '../../hooks/browse/useResults';
-import { askForSearchFocus } from '../../hooks/browse/useSearchFocus';
+import { IconButton } from '../../components/ui/IconButton';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { oneOf } from '../../domain/search/searchFilters';
+import { useResults } from '../../hooks/search/useResults';
+import { askForSearchFocus } from '../../hooks/search/useSearchFocus';
 import { useGo, useScreenParams } from '../../hooks/useGo';
 import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../hooks/useWords';
-import { oneOf } from '../../utils/searchFilters';
 import { SPACE } from '../../utils/theme';
 import { NotFoundScreen } from '../NotFoundScreen';
 import { OptionChips } from './OptionChips';
@@ -48,7 +48,7 @@ function CategoryPage({ category }: { category: CategoryId }) {
       title={title}
       width="wide"
       scrolls={false}
-      actions={!isCramped && <IconButton icon={mdiMagnify} label={t('browse.search.within', { category: title })} onPress={searchWithin} />}
+      actions={!isCramped && <IconButton icon={mdiMagnify} label={t('search.within', { category: title })} onPress={searchWithin} />}
     >
       <ResultsView results={results} intro={!results.isCounting && shortcuts} isSettling={results.isCounting} introduced={SHORTCUTS} />
     </ScreenFrame>

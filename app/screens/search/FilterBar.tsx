@@ -1,11 +1,11 @@
 import { mdiTuneVariant } from '@mdi/js';
 import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Chip, ChipRow } from '../../components/Chip';
-import { Row } from '../../components/Layout';
-import { Sheet } from '../../components/Sheet';
-import type { Results } from '../../hooks/browse/useResults';
+import { Button } from '../../components/ui/Button';
+import { Chip, ChipRow } from '../../components/ui/Chip';
+import { Row } from '../../components/ui/Layout';
+import { Sheet } from '../../components/ui/Sheet';
+import type { Results } from '../../hooks/search/useResults';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { FilterForm } from './FilterForm';
@@ -22,13 +22,13 @@ export function FilterBar({ results, except }: { results: Results; except: reado
   const isPlace = ({ name }: { name: string }) => name === 'city' || name === 'commune';
   const quick = [
     ...offered.filter(group => !isPlace(group)),
-    { name: 'price', label: t('browse.filters.price') },
+    { name: 'price', label: t('search.filters.price') },
     ...offered.filter(isPlace),
   ];
   // Every filter is a hundred chips, so their sheet, whose height is fixed, opens before they are drawn.
   const isDrawn = useDeferredValue(open) === open || Boolean(open?.name);
   const close = () => setOpen(undefined);
-  const title = t('browse.filters.title');
+  const title = t('search.filters.title');
 
   return (
     <View style={styles.bar}>
@@ -53,10 +53,10 @@ export function FilterBar({ results, except }: { results: Results; except: reado
           footer={
             <Row wrap justify="center">
               {!open.name && active.length > 0 && (
-                <Button compact variant="plain" label={t('browse.filters.clear')} onPress={results.clear} />
+                <Button compact variant="plain" label={t('search.filters.clear')} onPress={results.clear} />
               )}
               <Button
-                label={total === undefined ? t('browse.filters.showAll') : t('browse.filters.show', { count: total })}
+                label={total === undefined ? t('search.filters.showAll') : t('search.filters.show', { count: total })}
                 onPress={close}
                 style={styles.show}
               />

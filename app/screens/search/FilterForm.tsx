@@ -2,15 +2,15 @@ import { placeText } from '@marketplace/contract/cities';
 import { LIMITS } from '@marketplace/contract/limits';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { ChoiceRow } from '../../components/ChoiceRow';
-import { Column } from '../../components/Layout';
-import { MyCitySheet } from '../../components/MyCitySheet';
-import { TextField } from '../../components/TextField';
-import type { Results } from '../../hooks/browse/useResults';
+import { ChoiceRow } from '../../components/forms/ChoiceRow';
+import { MyCitySheet } from '../../components/forms/MyCitySheet';
+import { TextField } from '../../components/forms/TextField';
+import { AppText } from '../../components/ui/AppText';
+import { Column } from '../../components/ui/Layout';
+import type { FilterGroup } from '../../domain/search/filterGroups';
+import type { Results } from '../../hooks/search/useResults';
 import { useInstantChoice } from '../../hooks/useInstantChoice';
 import { useWords } from '../../hooks/useWords';
-import type { FilterGroup } from '../../utils/filterGroups';
 import { OptionChips } from './OptionChips';
 import { PriceFilter } from './PriceFilter';
 
@@ -24,7 +24,7 @@ interface Props {
 export function FilterForm({ results, only }: Props) {
   const { t } = useWords();
   const price = (
-    <Section label={t('browse.filters.price')} bare={only === 'price'}>
+    <Section label={t('search.filters.price')} bare={only === 'price'}>
       <PriceFilter results={results} />
     </Section>
   );
@@ -66,7 +66,7 @@ function OtherBrand({ results }: { results: Results }) {
     setBrand('');
   }
 
-  const label = t('browse.filters.otherBrand');
+  const label = t('search.filters.otherBrand');
   return (
     <TextField
       label={label}
@@ -91,13 +91,13 @@ function Switches({ results: { filters, myCity, change } }: { results: Results }
   return (
     <View>
       <FilterSwitch
-        label={t('browse.filters.myCity')}
+        label={t('search.filters.myCity')}
         hint={myCity && placeText(myCity)}
         checked={myCity !== undefined && filters.city === myCity}
         onChange={isOn => (myCity ? change({ city: isOn ? myCity : undefined }) : setAskingCity(true))}
       />
       <FilterSwitch
-        label={t('browse.filters.discounted')}
+        label={t('search.filters.discounted')}
         checked={Boolean(filters.discounted)}
         onChange={isOn => change({ discounted: isOn ? 'true' : undefined })}
       />

@@ -3,16 +3,16 @@ import { CATEGORY_ICONS } from '@marketplace/contract/catalogue/icons';
 import { CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Chip, ChipRow } from '../../components/Chip';
 import { ColourSwatch } from '../../components/listing/ColourSwatch';
-import type { Results } from '../../hooks/browse/useResults';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Chip, ChipRow } from '../../components/ui/Chip';
+import type { FilterGroup } from '../../domain/search/filterGroups';
+import { oneOf, toggled } from '../../domain/search/searchFilters';
+import type { Results } from '../../hooks/search/useResults';
 import { useInstantChoice } from '../../hooks/useInstantChoice';
 import { useLatest } from '../../hooks/useLatest';
 import { useWords } from '../../hooks/useWords';
-import type { FilterGroup } from '../../utils/filterGroups';
-import { oneOf, toggled } from '../../utils/searchFilters';
 
 const SHOWN_AT_FIRST = 8;
 
@@ -64,7 +64,7 @@ export function OptionChips({ group: { name, label, options }, results, scrolls,
         <Button
           compact
           variant="plain"
-          label={t('browse.filters.more', { count: options.length - shown.length })}
+          label={t('search.filters.more', { count: options.length - shown.length })}
           onPress={() => setUnfolded(true)}
         />
       )}

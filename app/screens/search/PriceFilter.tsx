@@ -1,10 +1,10 @@
 import { CURRENCY_IDS } from '@marketplace/contract/money';
 import { StyleSheet } from 'react-native';
-import { AmountField } from '../../components/AmountField';
-import { Chip, ChipRow } from '../../components/Chip';
-import { Row } from '../../components/Layout';
-import { usePriceFilter } from '../../hooks/browse/usePriceFilter';
-import type { Results } from '../../hooks/browse/useResults';
+import { AmountField } from '../../components/forms/AmountField';
+import { Chip, ChipRow } from '../../components/ui/Chip';
+import { Row } from '../../components/ui/Layout';
+import { usePriceFilter } from '../../hooks/search/usePriceFilter';
+import type { Results } from '../../hooks/search/useResults';
 import { useWords } from '../../hooks/useWords';
 import type { TypedAmount } from '../../utils/typedAmount';
 
@@ -24,12 +24,12 @@ export function PriceFilter({ results }: { results: Results }) {
     <>
       <ChipRow>
         {CURRENCY_IDS.map(id => (
-          <Chip key={id} label={t(`browse.filters.${id}`)} selected={id === range.currency} onPress={() => edit({ currency: id })} />
+          <Chip key={id} label={t(`search.filters.${id}`)} selected={id === range.currency} onPress={() => edit({ currency: id })} />
         ))}
       </ChipRow>
       <Row align="flex-start" wrap>
-        <AmountField label={t('browse.filters.min')} {...bound('minPrice')} />
-        <AmountField label={t('browse.filters.max')} {...bound('maxPrice')} error={isCrossed ? t('browse.filters.crossed') : undefined} />
+        <AmountField label={t('search.filters.min')} {...bound('minPrice')} />
+        <AmountField label={t('search.filters.max')} {...bound('maxPrice')} error={isCrossed ? t('search.filters.crossed') : undefined} />
       </Row>
     </>
   );

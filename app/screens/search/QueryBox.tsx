@@ -2,12 +2,12 @@ import { LIMITS } from '@marketplace/contract/limits';
 import { mdiCloseCircle, mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { Chip, ChipRow } from '../../components/Chip';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Layout';
-import { useQueryBox } from '../../hooks/browse/useQueryBox';
-import { useSearchFocus } from '../../hooks/browse/useSearchFocus';
+import { Chip, ChipRow } from '../../components/ui/Chip';
+import { Icon } from '../../components/ui/Icon';
+import { IconButton } from '../../components/ui/IconButton';
+import { Row } from '../../components/ui/Layout';
+import { useQueryBox } from '../../hooks/search/useQueryBox';
+import { useSearchFocus } from '../../hooks/search/useSearchFocus';
 import { themedStyles, usePalette } from '../../hooks/useTheme';
 import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../hooks/useWords';
@@ -43,7 +43,7 @@ export function QueryBox({ searched, onSearch }: { searched: string; onSearch: (
             ref={input}
             role="searchbox"
             aria-label={t('common.search')}
-            placeholder={t('browse.search.placeholder')}
+            placeholder={t('search.placeholder')}
             placeholderTextColor={colours.muted}
             value={text}
             maxLength={LIMITS.queryMax}
@@ -58,19 +58,12 @@ export function QueryBox({ searched, onSearch }: { searched: string; onSearch: (
             style={styles.input}
           />
           {text !== '' && (
-            <IconButton
-              icon={mdiCloseCircle}
-              size={20}
-              colour="muted"
-              label={t('browse.search.clear')}
-              onPress={clear}
-              style={styles.clear}
-            />
+            <IconButton icon={mdiCloseCircle} size={20} colour="muted" label={t('search.clear')} onPress={clear} style={styles.clear} />
           )}
         </View>
       </Row>
       {suggestions.length > 0 && (
-        <View role="group" aria-label={t('browse.search.suggestions')} style={styles.suggestions}>
+        <View role="group" aria-label={t('search.suggestions')} style={styles.suggestions}>
           <ChipRow scrolls inset>
             {suggestions.map(words => (
               <Chip key={words} icon={mdiMagnify} label={words} onPress={() => submit(words)} />

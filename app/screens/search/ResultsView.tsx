@@ -1,17 +1,17 @@
-import { SIDEBAR_WIDTH } from '@marketplace/contract/pageLayout';
+import { SIDEBAR_WIDTH } from '@marketplace/contract/site/pageLayout';
 import { mdiMagnifyClose, mdiTuneVariant } from '@mdi/js';
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Chip, ChipRow } from '../../components/Chip';
+import { CardGrid, type CardGridRef } from '../../components/listing/CardGrid';
 import { SectionHeading } from '../../components/listing/SectionHeading';
-import { TileGrid, type TileGridRef } from '../../components/listing/TileGrid';
-import { Panel } from '../../components/Panel';
-import { Spinner } from '../../components/Spinner';
-import { WithSidebar } from '../../components/WithSidebar';
-import type { Results } from '../../hooks/browse/useResults';
+import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import { Chip, ChipRow } from '../../components/ui/Chip';
+import { Panel } from '../../components/ui/Panel';
+import { Spinner } from '../../components/ui/Spinner';
+import { WithSidebar } from '../../components/ui/WithSidebar';
+import type { Results } from '../../hooks/search/useResults';
 import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../hooks/useWords';
 import { SPACE } from '../../utils/theme';
@@ -35,15 +35,15 @@ export function ResultsView({ results, intro, introduced = [], isSettling, onOpe
   const { t } = useWords();
   const { isDesktop } = useWidth();
   const { filters, active, total, correctedTo, proposal } = results;
-  const grid = useRef<TileGridRef>(null);
+  const grid = useRef<CardGridRef>(null);
   useScrollToTop(grid);
   const searchKey = JSON.stringify(filters);
   useEffect(() => grid.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
 
-  const clear = { label: t(active.length > 0 ? 'browse.filters.clear' : 'browse.search.restart'), onPress: results.clear };
-  const accept = proposal && { label: t('browse.search.asFilters', { filters: proposal.labels.join(' · ') }), onPress: proposal.accept };
-  const hint = t(accept ? 'browse.search.asFiltersHint' : 'browse.search.noMatchHint');
-  const noMatch = { icon: mdiMagnifyClose, title: t('browse.search.noMatch'), hint, action: accept ?? clear };
+  const clear = { label: t(active.length > 0 ? 'search.filters.clear' : 'search.restart'), onPress: results.clear };
+  const accept = proposal && { label: t('search.asFilters', { filters: proposal.labels.join(' · ') }), onPress: proposal.accept };
+  const hint = t(accept ? 'search.asFiltersHint' : 'search.noMatchHint');
+  const noMatch = { icon: mdiMagnifyClose, title: t('search.noMatch'), hint, action: accept ?? clear };
   const isNarrowed = Boolean(filters.q) || active.length > 0;
 
   const header = (
@@ -57,10 +57,10 @@ export function ResultsView({ results, intro, introduced = [], isSettling, onOpe
         </ChipRow>
       )}
       {accept && results.pages.items.length > 0 && <Button variant="tonal" icon={mdiTuneVariant} {...accept} style={styles.proposal} />}
-      {correctedTo && <Callout text={t('browse.search.corrected', { typed: filters.q, used: correctedTo })} />}
+      {correctedTo && <Callout text={t('search.corrected', { typed: filters.q, used: correctedTo })} />}
       {!isSettling && (
         <View aria-live="polite">
-          <SectionHeading title={total === undefined ? t('browse.search.results') : t('browse.search.count', { count: total })}>
+          <SectionHeading title={total === undefined ? t('search.results') : t('search.count', { count: total })}>
             {results.isUpdating && <Spinner />}
             <SortButton results={results} />
           </SectionHeading>
@@ -70,7 +70,7 @@ export function ResultsView({ results, intro, introduced = [], isSettling, onOpe
   );
 
   const sidebar = (
-    <Panel title={t('browse.filters.title')} gap="sm">
+    <Panel title={t('search.filters.title')} gap="sm">
       <FilterForm results={results} />
       {active.length > 0 && results.pages.items.length > 0 && <Button variant="tonal" {...clear} />}
     </Panel>
@@ -80,7 +80,7 @@ export function ResultsView({ results, intro, introduced = [], isSettling, onOpe
     <>
       {!isDesktop && <FilterBar results={results} except={introduced} />}
       <WithSidebar width={SIDEBAR_WIDTH.filters} sidebar={sidebar}>
-        <TileGrid
+        <CardGrid
           ref={grid}
           pages={results.pages}
           isHeldBack={isSettling}

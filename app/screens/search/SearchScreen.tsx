@@ -1,12 +1,12 @@
 import { mdiHistory } from '@mdi/js';
 import { useCallback } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Chip, ChipRow } from '../../components/Chip';
 import { SectionHeading } from '../../components/listing/SectionHeading';
-import { ScreenFrame } from '../../components/ScreenFrame';
-import { useRecentSearches } from '../../hooks/browse/useRecentSearches';
-import { useSearchScreen } from '../../hooks/browse/useSearchScreen';
+import { Button } from '../../components/ui/Button';
+import { Chip, ChipRow } from '../../components/ui/Chip';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { useRecentSearches } from '../../hooks/search/useRecentSearches';
+import { useSearchScreen } from '../../hooks/search/useSearchScreen';
 import { useWords } from '../../hooks/useWords';
 import { QueryBox } from './QueryBox';
 import { ResultsView } from './ResultsView';
@@ -21,9 +21,9 @@ export function SearchScreen() {
   const keepSearch = useCallback(() => add(q), [add, q]);
 
   const intro = !q && results.active.length === 0 && recent.length > 0 && (
-    <View role="group" aria-label={t('browse.search.recent')}>
-      <SectionHeading title={t('browse.search.recent')}>
-        <Button compact variant="plain" label={t('browse.search.forget')} aria-label={t('browse.search.forgetAll')} onPress={forget} />
+    <View role="group" aria-label={t('search.recent')}>
+      <SectionHeading title={t('search.recent')}>
+        <Button compact variant="plain" label={t('search.forget')} aria-label={t('search.forgetAll')} onPress={forget} />
       </SectionHeading>
       <ChipRow>
         {recent.map(words => (

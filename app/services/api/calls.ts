@@ -1,5 +1,5 @@
-import type { Call, Reply, Sent } from '@marketplace/contract/api/index';
 import type { Page } from '@marketplace/contract/api/fields';
+import type { Call, Reply, Sent } from '@marketplace/contract/api/index';
 
 type Part<Name extends string, Value> = [Value] extends [undefined]
   ? { [Key in Name]?: undefined }

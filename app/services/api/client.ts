@@ -1,7 +1,7 @@
 import type { Call, Reply } from '@marketplace/contract/api/index';
 import type { Photo } from '@marketplace/contract/api/media';
 import { failedWith } from '../../utils/failure';
-import type { Session } from '../session/session';
+import type { Session } from '../accounts/session';
 import type { CallInput, LastArgument, LooseInput } from './calls';
 import { pictureForm } from './pictureForm';
 import type { CallOptions, Transport } from './transport';

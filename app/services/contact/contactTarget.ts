@@ -1,12 +1,12 @@
 import type { Listing, ListingCard } from '@marketplace/contract/api/listings';
 import type { Shop } from '@marketplace/contract/api/shops';
-import type { ItemSnapshot } from '../../repositories/contactBook';
+import type { ListingSnapshot } from '../../repositories/contactBook';
 
 /** Whom to reach, and about what. Without an item, the message is about the shop. */
 export interface ContactTarget {
   shopId: string;
   shopName?: string;
-  item?: ItemSnapshot;
+  item?: ListingSnapshot;
   /** As the buyer reads it. */
   size?: string;
   /** Which numbers the shop's profile says it has, so that the right buttons show before the numbers arrive. */
@@ -18,7 +18,7 @@ export interface ContactTarget {
 export const shopTarget = (shop: Shop): ContactTarget => ({ shopId: shop.id, shopName: shop.name, profile: shop });
 
 /** The listing screen opens from a card, and has the whole listing a moment later. */
-export function itemTarget(item: Listing | ListingCard, size?: string): ContactTarget & { item: ItemSnapshot } {
+export function listingTarget(item: Listing | ListingCard, size?: string): ContactTarget & { item: ListingSnapshot } {
   const { id, version, shopId, title, priceMinor, currency, oldPriceMinor, discountEndsAt } = item;
   const snapshot = { id, version, shopId, title, priceMinor: priceMinor ?? 0, currency, oldPriceMinor, discountEndsAt };
   return 'state' in item

@@ -3,12 +3,15 @@ import { changeContactBook, contactBook } from '../../repositories/contactBook';
 import { failedWith } from '../../utils/failure';
 import type { ApiClient } from '../api/client';
 
-const SHOPS_KEPT = 600;
+const MAX_CACHED_SHOPS = 600;
 const RECHECK_SAVED_MS = 3 * 24 * 60 * 60 * 1000;
 
 const remember = (id: string, numbers?: ShopNumbers) =>
   changeContactBook(({ shops }) => ({
-    shops: [...(numbers ? [{ id, numbers, fetchedAt: Date.now() }] : []), ...shops.filter(shop => shop.id !== id)].slice(0, SHOPS_KEPT),
+    shops: [...(numbers ? [{ id, numbers, fetchedAt: Date.now() }] : []), ...shops.filter(shop => shop.id !== id)].slice(
+      0,
+      MAX_CACHED_SHOPS
+    ),
   }));
 
 /** Also keeps them on the device, so that Call works without data. */
@@ -27,7 +30,7 @@ const isFresh = (shopId: string) =>
   contactBook.getState().shops.some(shop => shop.id === shopId && Date.now() - shop.fetchedAt < RECHECK_SAVED_MS);
 
 /** Fetches the numbers of saved listings' shops, one at a time so as to leave the network to what is on screen. */
-export async function keepNumbers(api: ApiClient, shopIds: readonly string[]): Promise<void> {
+export async function cacheNumbers(api: ApiClient, shopIds: readonly string[]): Promise<void> {
   for (const shopId of new Set(shopIds)) {
     try {
       if (!isFresh(shopId)) await fetchNumbers(api, shopId);

@@ -1,4 +1,4 @@
-import { dialLink, smsLink, WHATSAPP_STORE_PAGES, whatsappAppLink } from '@marketplace/contract/contactLinks';
+import { dialLink, smsLink, WHATSAPP_STORE_PAGES, whatsappAppLink } from '@marketplace/contract/contact/contactLinks';
 import { AppState, Linking, Platform, Share } from 'react-native';
 import type { OutsideApps } from './outsideAppsTypes';
 

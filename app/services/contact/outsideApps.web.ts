@@ -1,4 +1,4 @@
-import { dialLink, whatsappWebLink } from '@marketplace/contract/contactLinks';
+import { dialLink, whatsappWebLink } from '@marketplace/contract/contact/contactLinks';
 import { Linking } from 'react-native';
 import { BREAKPOINTS } from '../../utils/theme';
 import type { OutsideApps } from './outsideAppsTypes';

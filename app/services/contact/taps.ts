@@ -4,7 +4,7 @@ import { deviceId } from '../../repositories/deviceId';
 import { CallFailure } from '../../utils/failure';
 import type { ApiClient } from '../api/client';
 
-const ENTRIES_KEPT = 50;
+const MAX_ENTRIES = 50;
 
 const otherThan = (tap: Tap) => (other: Tap) => other.listingId !== tap.listingId || other.channel !== tap.channel;
 
@@ -25,7 +25,7 @@ export async function sendTaps(api: ApiClient): Promise<void> {
 
 export const rememberContacted = (entry: Contacted): Promise<void> =>
   changeContactBook(({ contacted }) => ({
-    contacted: [entry, ...contacted.filter(({ item }) => item.id !== entry.item.id)].sort((a, b) => b.at - a.at).slice(0, ENTRIES_KEPT),
+    contacted: [entry, ...contacted.filter(({ item }) => item.id !== entry.item.id)].sort((a, b) => b.at - a.at).slice(0, MAX_ENTRIES),
   }));
 
 export const forgetContacted = (listingId: string): Promise<void> =>
@@ -35,6 +35,6 @@ export const forgetContacted = (listingId: string): Promise<void> =>
 export async function recordTap(api: ApiClient, entry: Omit<Contacted, 'at'>): Promise<void> {
   const tap = { listingId: entry.item.id, channel: entry.channel };
   await rememberContacted({ ...entry, at: serverNow() });
-  await changeContactBook(({ unsentTaps }) => ({ unsentTaps: [tap, ...unsentTaps.filter(otherThan(tap))].slice(0, ENTRIES_KEPT) }));
+  await changeContactBook(({ unsentTaps }) => ({ unsentTaps: [tap, ...unsentTaps.filter(otherThan(tap))].slice(0, MAX_ENTRIES) }));
   await sendTaps(api);
 }

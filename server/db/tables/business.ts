@@ -1,7 +1,7 @@
 import type { Issuer } from '@marketplace/contract/api/business';
-import type { InvoiceLine, LedgerMethod } from '@marketplace/contract/bookkeeping';
+import type { InvoiceLine, LedgerMethod } from '@marketplace/contract/business/bookkeeping';
+import type { PricingMode, RequestKind, RequestStatus, ServicePackage } from '@marketplace/contract/business/serviceRules';
 import type { Currency } from '@marketplace/contract/money';
-import type { PricingMode, RequestKind, RequestStatus, ServicePackage } from '@marketplace/contract/serviceRules';
 import { sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { idColumn, instant, minorUnits, stamp } from '../columns';

@@ -4,7 +4,7 @@ import type { ColourId } from '@marketplace/contract/catalogue/colours';
 import type { ConditionId } from '@marketplace/contract/catalogue/conditions';
 import type { CategoryId } from '@marketplace/contract/catalogue/table';
 import type { Attributes } from '@marketplace/contract/catalogue/types';
-import type { ListingState } from '@marketplace/contract/listingStates';
+import type { ListingState } from '@marketplace/contract/listings/listingStates';
 import type { Currency } from '@marketplace/contract/money';
 import { sql } from 'drizzle-orm';
 import { boolean, customType, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
@@ -69,7 +69,7 @@ export const listings = pgTable(
     city: text(),
     commune: text(),
     cover: jsonb().$type<Photo>(),
-    /** Its words and filter values; see catalogue/search/tokens.ts. */
+    /** Its words and filter values; see search/indexing/tokens.ts. */
     tokens: tsvector(),
   },
   t => [

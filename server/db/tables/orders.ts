@@ -1,7 +1,7 @@
 import type { Photo } from '@marketplace/contract/api/media';
 import type { Currency } from '@marketplace/contract/money';
-import type { OrderStatus, PayStatus } from '@marketplace/contract/orderStates';
-import type { Operator, PayMethod } from '@marketplace/contract/payMethods';
+import type { OrderStatus, PayStatus } from '@marketplace/contract/orders/orderStates';
+import type { Operator, PayMethod } from '@marketplace/contract/orders/payMethods';
 import { REFERENCE_ALPHABET } from '@marketplace/contract/references';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';

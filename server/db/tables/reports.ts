@@ -1,6 +1,13 @@
 import type { Evidence } from '@marketplace/contract/api/moderation';
-import type { ListingState } from '@marketplace/contract/listingStates';
-import type { CaseOutcome, Dealing, DecisionAction, DecisionTargetType, ReportReason, TargetType } from '@marketplace/contract/reporting';
+import type { ListingState } from '@marketplace/contract/listings/listingStates';
+import type {
+  CaseOutcome,
+  Dealing,
+  DecisionAction,
+  DecisionTargetType,
+  ReportReason,
+  TargetType,
+} from '@marketplace/contract/moderation/reporting';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { idColumn, instant, stamp } from '../columns';

@@ -1,4 +1,4 @@
-import type { ReportReason } from '@marketplace/contract/reporting';
+import type { ReportReason } from '@marketplace/contract/moderation/reporting';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { idColumn, instant, stamp } from '../columns';

@@ -29,7 +29,7 @@ export const jobClaims = pgTable('job_claims', {
   dueAt: instant().notNull(),
 });
 
-/** How far each background pass over stored rows has got; see http/backfills.ts. */
+/** How far each background pass over stored rows has got; see core/backfills.ts. */
 export const backfills = pgTable('backfills', {
   name: text().primaryKey(),
   version: text().notNull(),

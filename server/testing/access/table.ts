@@ -1,6 +1,6 @@
 import { userWithPhone } from '../../accounts/users';
 import { shopkeeper, thingsOf } from '../ownedThings';
-import { CATALOGUE } from './catalogue';
+import { CATALOGUE } from './listings';
 import { MODERATION } from './moderation';
 import { PEOPLE } from './people';
 import { TRADE } from './trade';

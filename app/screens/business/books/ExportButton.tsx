@@ -1,13 +1,13 @@
 import type { Invoice, LedgerPayment } from '@marketplace/contract/api/business';
 import { mdiPrinterOutline, mdiShareVariantOutline } from '@mdi/js';
-import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
-import { usePaperExport } from '../../../hooks/business/usePaperExport';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
+import { useDocumentExport } from '../../../hooks/business/useDocumentExport';
 import { useWords } from '../../../hooks/useWords';
 
 export function ExportButton({ source, variant }: { source: Invoice | LedgerPayment; variant: 'primary' | 'secondary' }) {
   const { t } = useWords();
-  const { way, start, isBusy, hasFailed } = usePaperExport(source);
+  const { way, start, isBusy, hasFailed } = useDocumentExport(source);
   const icon = way === 'share' ? mdiShareVariantOutline : mdiPrinterOutline;
   return (
     <>

@@ -1,7 +1,7 @@
 import type { InvoiceSummary } from '@marketplace/contract/api/business';
-import { StatusPill } from '../../../components/StatusPill';
+import { StatusPill } from '../../../components/ui/StatusPill';
+import { standingOf } from '../../../domain/business/businessWords';
 import { useWords } from '../../../hooks/useWords';
-import { standingOf } from '../../../utils/businessWords';
 
 const LOOKS = { unpaid: 'warning', partPaid: 'info', paid: 'success', cancelled: 'neutral' } as const;
 

@@ -1,19 +1,19 @@
 import type { Invoice } from '@marketplace/contract/api/business';
 import { priceText } from '@marketplace/contract/money';
 import { useState } from 'react';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Column, Divider, Row } from '../../../components/Layout';
-import { ListRow } from '../../../components/ListRow';
-import { Panel } from '../../../components/Panel';
-import { ScreenFrame } from '../../../components/ScreenFrame';
-import { useReply } from '../../../hooks/api/useReply';
+import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
+import { Column, Divider, Row } from '../../../components/ui/Layout';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Panel } from '../../../components/ui/Panel';
+import { ScreenFrame } from '../../../components/ui/ScreenFrame';
+import { joined } from '../../../domain/business/businessWords';
 import { useScreenParams } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
-import { joined } from '../../../utils/businessWords';
+import { useApiQuery } from '../../../queries/useApiQuery';
 import { dateText } from '../../../utils/time';
+import { ShopWarning } from '../../moderation/reports/BuyerWarning';
 import { AmountRow } from '../../orders/Totals';
-import { ShopWarning } from '../../reports/BuyerWarning';
 import { Loaded } from '../FormParts';
 import { ExportButton } from './ExportButton';
 import { InvoicePill } from './InvoicePill';
@@ -77,7 +77,7 @@ function InvoiceDetails({ invoice }: { invoice: Invoice }) {
 export function InvoiceScreen() {
   const { t } = useWords();
   const [{ id }] = useScreenParams('Invoice');
-  const query = useReply('GET /invoices/:id', { params: { id }, persist: true, staleTime: 0 });
+  const query = useApiQuery('GET /invoices/:id', { params: { id }, persist: true, staleTime: 0 });
   return (
     <Loaded query={query} title={t('business.invoices.one')}>
       {invoice => <InvoiceDetails invoice={invoice} />}

@@ -1,12 +1,12 @@
 import { priceText } from '@marketplace/contract/money';
 import { mdiFileDocumentOutline, mdiPlus } from '@mdi/js';
-import { Button } from '../../../components/Button';
-import { PagedList } from '../../../components/PagedList';
-import { ScreenFrame } from '../../../components/ScreenFrame';
-import { usePages } from '../../../hooks/api/usePages';
+import { Button } from '../../../components/ui/Button';
+import { PagedList } from '../../../components/ui/PagedList';
+import { ScreenFrame } from '../../../components/ui/ScreenFrame';
+import { joined } from '../../../domain/business/businessWords';
 import { useGo } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
-import { joined } from '../../../utils/businessWords';
+import { useApiInfiniteQuery } from '../../../queries/useApiInfiniteQuery';
 import { dateText } from '../../../utils/time';
 import { EntryCard } from '../EntryCard';
 import { forSellers } from '../forSellers';
@@ -15,7 +15,7 @@ import { InvoicePill } from './InvoicePill';
 export const InvoicesScreen = forSellers(function Invoices() {
   const { t, language } = useWords();
   const go = useGo();
-  const pages = usePages('GET /invoices', { persist: true, staleTime: 0 });
+  const pages = useApiInfiniteQuery('GET /invoices', { persist: true, staleTime: 0 });
   const add = <Button icon={mdiPlus} label={t('business.invoices.create')} onPress={() => go.to('NewInvoice')} />;
   return (
     <ScreenFrame title={t('business.invoices.title')} scrolls={false} footer={add}>

@@ -1,15 +1,15 @@
-import { EXPENSE_CATEGORIES } from '@marketplace/contract/bookkeeping';
-import { AmountField } from '../../../components/AmountField';
-import { DayField } from '../../../components/DayField';
-import { DiscardGuard } from '../../../components/DiscardGuard';
-import { Panel } from '../../../components/Panel';
-import { ScreenFrame } from '../../../components/ScreenFrame';
-import { TextField } from '../../../components/TextField';
+import { EXPENSE_CATEGORIES } from '@marketplace/contract/business/bookkeeping';
+import { AmountField } from '../../../components/forms/AmountField';
+import { DayField } from '../../../components/forms/DayField';
+import { DiscardGuard } from '../../../components/forms/DiscardGuard';
+import { TextField } from '../../../components/forms/TextField';
+import { Panel } from '../../../components/ui/Panel';
+import { ScreenFrame } from '../../../components/ui/ScreenFrame';
+import { expenseCategoryText } from '../../../domain/business/businessWords';
 import { useExpenseForm } from '../../../hooks/business/useEntryForms';
 import { useWords } from '../../../hooks/useWords';
-import { expenseCategoryText } from '../../../utils/businessWords';
 import { relabelled } from '../../../utils/typedAmount';
-import { ChipField } from '../../selling/editor/ChipField';
+import { ChipField } from '../../listings/selling/editor/ChipField';
 import { CurrencyChoice, SubmitButton } from '../FormParts';
 import { forSellers } from '../forSellers';
 

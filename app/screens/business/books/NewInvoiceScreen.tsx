@@ -2,19 +2,19 @@ import { LIMITS } from '@marketplace/contract/limits';
 import { priceText } from '@marketplace/contract/money';
 import { mdiPlus, mdiTrashCanOutline } from '@mdi/js';
 import { StyleSheet } from 'react-native';
-import { AmountField } from '../../../components/AmountField';
-import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
-import { DiscardGuard } from '../../../components/DiscardGuard';
-import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Layout';
-import { Panel } from '../../../components/Panel';
-import { ScreenFrame } from '../../../components/ScreenFrame';
-import { TextField } from '../../../components/TextField';
-import { useReply } from '../../../hooks/api/useReply';
+import { AmountField } from '../../../components/forms/AmountField';
+import { DiscardGuard } from '../../../components/forms/DiscardGuard';
+import { TextField } from '../../../components/forms/TextField';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Row } from '../../../components/ui/Layout';
+import { Panel } from '../../../components/ui/Panel';
+import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { BLANK_INVOICE, startFromOrder, startFromRequest, useInvoiceForm, type InvoiceStart } from '../../../hooks/business/useInvoiceForm';
 import { useScreenParams } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
+import { useApiQuery } from '../../../queries/useApiQuery';
 import { AmountRow } from '../../orders/Totals';
 import { CurrencyChoice, Loaded, SubmitButton } from '../FormParts';
 import { forSellers } from '../forSellers';
@@ -103,7 +103,7 @@ function InvoiceForm({ start }: { start: InvoiceStart }) {
 function FromRequest({ id }: { id: string }) {
   const { t } = useWords();
   return (
-    <Loaded query={useReply('GET /service-requests/:id', { params: { id } })} title={t('business.invoices.create')}>
+    <Loaded query={useApiQuery('GET /service-requests/:id', { params: { id } })} title={t('business.invoices.create')}>
       {request => <InvoiceForm start={startFromRequest(request)} />}
     </Loaded>
   );
@@ -112,7 +112,7 @@ function FromRequest({ id }: { id: string }) {
 function FromOrder({ id }: { id: string }) {
   const { t, language } = useWords();
   return (
-    <Loaded query={useReply('GET /orders/:id', { params: { id } })} title={t('business.invoices.create')}>
+    <Loaded query={useApiQuery('GET /orders/:id', { params: { id } })} title={t('business.invoices.create')}>
       {order => <InvoiceForm start={startFromOrder(order, language)} />}
     </Loaded>
   );

@@ -1,6 +1,6 @@
 import type { Order } from '@marketplace/contract/api/orders';
 import { mdiFileDocumentOutline } from '@mdi/js';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/ui/Button';
 import { useGo } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
 

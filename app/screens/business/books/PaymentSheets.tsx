@@ -1,18 +1,18 @@
 import type { Invoice, LedgerPayment } from '@marketplace/contract/api/business';
-import { LEDGER_METHODS } from '@marketplace/contract/bookkeeping';
+import { LEDGER_METHODS } from '@marketplace/contract/business/bookkeeping';
 import { priceText } from '@marketplace/contract/money';
-import { AmountField } from '../../../components/AmountField';
-import { AppText } from '../../../components/AppText';
-import { Callout } from '../../../components/Callout';
-import { Column } from '../../../components/Layout';
-import { Sheet } from '../../../components/Sheet';
-import { TextField } from '../../../components/TextField';
+import { AmountField } from '../../../components/forms/AmountField';
+import { TextField } from '../../../components/forms/TextField';
+import { AppText } from '../../../components/ui/AppText';
+import { Callout } from '../../../components/ui/Callout';
+import { Column } from '../../../components/ui/Layout';
+import { Sheet } from '../../../components/ui/Sheet';
 import { usePaymentEntry } from '../../../hooks/business/useEntryForms';
 import { useWords } from '../../../hooks/useWords';
 import { dateTimeText } from '../../../utils/time';
 import { relabelled } from '../../../utils/typedAmount';
+import { ChipField } from '../../listings/selling/editor/ChipField';
 import { AmountRow } from '../../orders/Totals';
-import { ChipField } from '../../selling/editor/ChipField';
 import { CurrencyChoice, EntrySheet } from '../FormParts';
 import { ExportButton } from './ExportButton';
 

@@ -1,12 +1,12 @@
 import { priceText } from '@marketplace/contract/money';
 import { mdiCashMultiple, mdiPlus } from '@mdi/js';
 import { useState } from 'react';
-import { Button } from '../../../components/Button';
-import { PagedList } from '../../../components/PagedList';
-import { ScreenFrame } from '../../../components/ScreenFrame';
-import { usePages } from '../../../hooks/api/usePages';
+import { Button } from '../../../components/ui/Button';
+import { PagedList } from '../../../components/ui/PagedList';
+import { ScreenFrame } from '../../../components/ui/ScreenFrame';
+import { joined } from '../../../domain/business/businessWords';
 import { useWords } from '../../../hooks/useWords';
-import { joined } from '../../../utils/businessWords';
+import { useApiInfiniteQuery } from '../../../queries/useApiInfiniteQuery';
 import { dateText } from '../../../utils/time';
 import { EntryCard } from '../EntryCard';
 import { forSellers } from '../forSellers';
@@ -15,7 +15,7 @@ import { PaymentSheets, type PaymentShown } from './PaymentSheets';
 export const ReceiptsScreen = forSellers(function Receipts() {
   const { t, language } = useWords();
   const [shown, show] = useState<PaymentShown>();
-  const pages = usePages('GET /payments', { persist: true, staleTime: 0 });
+  const pages = useApiInfiniteQuery('GET /payments', { persist: true, staleTime: 0 });
   const add = <Button icon={mdiPlus} label={t('business.payments.record')} onPress={() => show('new')} />;
   return (
     <ScreenFrame title={t('business.payments.title')} scrolls={false} footer={add}>

@@ -1,16 +1,16 @@
 import { LIMITS } from '@marketplace/contract/limits';
 import { priceText } from '@marketplace/contract/money';
-import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
-import { ChoiceRow } from '../../../components/ChoiceRow';
-import { DayField } from '../../../components/DayField';
-import { DiscardGuard } from '../../../components/DiscardGuard';
-import { FieldFrame } from '../../../components/FieldFrame';
-import { Column } from '../../../components/Layout';
-import { PagedList } from '../../../components/PagedList';
-import { Panel } from '../../../components/Panel';
-import { ScreenFrame } from '../../../components/ScreenFrame';
-import { TextField } from '../../../components/TextField';
+import { ChoiceRow } from '../../../components/forms/ChoiceRow';
+import { DayField } from '../../../components/forms/DayField';
+import { DiscardGuard } from '../../../components/forms/DiscardGuard';
+import { FieldFrame } from '../../../components/forms/FieldFrame';
+import { TextField } from '../../../components/forms/TextField';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
+import { Column } from '../../../components/ui/Layout';
+import { PagedList } from '../../../components/ui/PagedList';
+import { Panel } from '../../../components/ui/Panel';
+import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { usePromotionForm } from '../../../hooks/business/usePromotionForm';
 import { useStockList } from '../../../hooks/business/useStockList';
 import { useNow } from '../../../hooks/useNow';
@@ -20,7 +20,7 @@ import { problemText } from '../../../utils/failure';
 import { LinePhoto } from '../../orders/LineSummary';
 import { SubmitButton } from '../FormParts';
 import { forSellers } from '../forSellers';
-import { FindItemField } from './FindItemField';
+import { FindListingField } from './FindListingField';
 
 export const NewPromotionScreen = forSellers(function NewPromotion() {
   const { t, language } = useWords();
@@ -51,7 +51,7 @@ export const NewPromotionScreen = forSellers(function NewPromotion() {
         />
       </Panel>
       <FieldFrame label={t('common.withCount', { label: t('business.promotions.choice'), count: chosen.length })} error={choiceError}>
-        <FindItemField {...search} />
+        <FindListingField {...search} />
       </FieldFrame>
     </Column>
   );

@@ -1,26 +1,26 @@
-import { discountBadge } from '@marketplace/contract/pricing';
+import { discountBadge } from '@marketplace/contract/listings/pricing';
 import { mdiPlus, mdiSaleOutline } from '@mdi/js';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { Row } from '../../../components/Layout';
-import { PagedList } from '../../../components/PagedList';
-import { Panel } from '../../../components/Panel';
-import { ScreenFrame } from '../../../components/ScreenFrame';
-import { StatusPill } from '../../../components/StatusPill';
-import { usePages } from '../../../hooks/api/usePages';
+import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
+import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
+import { Row } from '../../../components/ui/Layout';
+import { PagedList } from '../../../components/ui/PagedList';
+import { Panel } from '../../../components/ui/Panel';
+import { ScreenFrame } from '../../../components/ui/ScreenFrame';
+import { StatusPill } from '../../../components/ui/StatusPill';
+import { joined } from '../../../domain/business/businessWords';
 import { useConfirmedRemoval } from '../../../hooks/business/useConfirmedRemoval';
 import { CHANGED_BY_PROMOTIONS } from '../../../hooks/business/usePromotionForm';
 import { useGo } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
-import { joined } from '../../../utils/businessWords';
+import { useApiInfiniteQuery } from '../../../queries/useApiInfiniteQuery';
 import { dateTimeText } from '../../../utils/time';
 import { forSellers } from '../forSellers';
 
 export const PromotionsScreen = forSellers(function Promotions() {
   const { t } = useWords();
   const go = useGo();
-  const pages = usePages('GET /promotions', { staleTime: 0 });
+  const pages = useApiInfiniteQuery('GET /promotions', { staleTime: 0 });
   const stopping = useConfirmedRemoval('DELETE /promotions/:id', CHANGED_BY_PROMOTIONS);
   const stop = t('business.promotions.stop');
   const add = <Button icon={mdiPlus} label={t('business.promotions.add')} onPress={() => go.to('NewPromotion')} />;

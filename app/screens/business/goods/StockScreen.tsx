@@ -1,21 +1,21 @@
 import type { StockItem } from '@marketplace/contract/api/business';
 import { priceText } from '@marketplace/contract/money';
 import { useState } from 'react';
-import { AppText } from '../../../components/AppText';
-import { Column, Row } from '../../../components/Layout';
-import { PagedList } from '../../../components/PagedList';
-import { Panel } from '../../../components/Panel';
-import { ScreenFrame } from '../../../components/ScreenFrame';
-import { StatusPill } from '../../../components/StatusPill';
-import { TextField } from '../../../components/TextField';
-import { Touchable } from '../../../components/Touchable';
+import { TextField } from '../../../components/forms/TextField';
+import { AppText } from '../../../components/ui/AppText';
+import { Column, Row } from '../../../components/ui/Layout';
+import { PagedList } from '../../../components/ui/PagedList';
+import { Panel } from '../../../components/ui/Panel';
+import { ScreenFrame } from '../../../components/ui/ScreenFrame';
+import { StatusPill } from '../../../components/ui/StatusPill';
+import { Touchable } from '../../../components/ui/Touchable';
 import { useStockEntry } from '../../../hooks/business/useEntryForms';
 import { useStockList } from '../../../hooks/business/useStockList';
 import { useWords } from '../../../hooks/useWords';
 import { LinePhoto } from '../../orders/LineSummary';
 import { EntrySheet } from '../FormParts';
 import { forSellers } from '../forSellers';
-import { FindItemField } from './FindItemField';
+import { FindListingField } from './FindListingField';
 
 function CountEntry({ item, onClose }: { item: StockItem; onClose: () => void }) {
   const { t } = useWords();
@@ -51,7 +51,7 @@ export const StockScreen = forSellers(function Stock() {
     <ScreenFrame title={t('business.stock.title')} scrolls={false}>
       <PagedList
         pages={pages}
-        header={<FindItemField {...search} />}
+        header={<FindListingField {...search} />}
         empty={search.typed ? { title: t('common.noChoice') } : { title: t('common.noItems'), hint: t('business.stock.noneHint') }}
         renderItem={item => (
           <Touchable onPress={() => setCounted(item)}>

@@ -1,19 +1,19 @@
 import { mdiPlus, mdiTools } from '@mdi/js';
-import { Button } from '../../../components/Button';
-import { PagedList } from '../../../components/PagedList';
-import { ScreenFrame } from '../../../components/ScreenFrame';
-import { usePages } from '../../../hooks/api/usePages';
-import { useUser } from '../../../hooks/session/useUser';
+import { Button } from '../../../components/ui/Button';
+import { PagedList } from '../../../components/ui/PagedList';
+import { ScreenFrame } from '../../../components/ui/ScreenFrame';
+import { servicePriceText } from '../../../domain/business/businessWords';
+import { useUser } from '../../../hooks/accounts/useUser';
 import { useGo } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
-import { servicePriceText } from '../../../utils/businessWords';
+import { useApiInfiniteQuery } from '../../../queries/useApiInfiniteQuery';
 import { EntryCard } from '../EntryCard';
 import { forSellers } from '../forSellers';
 
 export const OwnServicesScreen = forSellers(function OwnServices() {
   const { t, language } = useWords();
   const go = useGo();
-  const pages = usePages('GET /shops/:id/services', { params: { id: useUser()?.shopId ?? '' } });
+  const pages = useApiInfiniteQuery('GET /shops/:id/services', { params: { id: useUser()?.shopId ?? '' } });
   const add = <Button icon={mdiPlus} label={t('business.services.add')} onPress={() => go.to('ServiceEditor')} />;
   return (
     <ScreenFrame title={t('business.services.title')} scrolls={false} footer={add}>

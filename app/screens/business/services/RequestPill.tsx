@@ -1,5 +1,5 @@
-import type { RequestStatus } from '@marketplace/contract/serviceRules';
-import { StatusPill } from '../../../components/StatusPill';
+import type { RequestStatus } from '@marketplace/contract/business/serviceRules';
+import { StatusPill } from '../../../components/ui/StatusPill';
 import { useWords } from '../../../hooks/useWords';
 import type { Tone } from '../../../utils/theme';
 

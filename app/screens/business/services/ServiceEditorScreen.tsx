@@ -1,23 +1,23 @@
 import type { Service } from '@marketplace/contract/api/services';
+import { PRICING_MODES } from '@marketplace/contract/business/serviceRules';
 import { LIMITS } from '@marketplace/contract/limits';
-import { PRICING_MODES } from '@marketplace/contract/serviceRules';
 import { mdiPlus, mdiTrashCanOutline } from '@mdi/js';
-import { AmountField } from '../../../components/AmountField';
-import { Button } from '../../../components/Button';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { DiscardGuard } from '../../../components/DiscardGuard';
-import { IconButton } from '../../../components/IconButton';
-import { Column, Divider } from '../../../components/Layout';
-import { Panel } from '../../../components/Panel';
-import { ScreenFrame } from '../../../components/ScreenFrame';
-import { TextField } from '../../../components/TextField';
-import { useReply } from '../../../hooks/api/useReply';
+import { AmountField } from '../../../components/forms/AmountField';
+import { DiscardGuard } from '../../../components/forms/DiscardGuard';
+import { TextField } from '../../../components/forms/TextField';
+import { Button } from '../../../components/ui/Button';
+import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Column, Divider } from '../../../components/ui/Layout';
+import { Panel } from '../../../components/ui/Panel';
+import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { useFirstFresh } from '../../../hooks/business/useFirstFresh';
 import { useServiceForm } from '../../../hooks/business/useServiceForm';
 import { useScreenParams } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
+import { useApiQuery } from '../../../queries/useApiQuery';
 import { failureText } from '../../../utils/failure';
-import { ChipField } from '../../selling/editor/ChipField';
+import { ChipField } from '../../listings/selling/editor/ChipField';
 import { CurrencyChoice, Loaded, SubmitButton } from '../FormParts';
 import { forSellers } from '../forSellers';
 
@@ -128,7 +128,7 @@ function ServiceForm({ service }: { service?: Service }) {
 
 function ExistingService({ id }: { id: string }) {
   const { t } = useWords();
-  const query = useReply('GET /services/:id', { params: { id } });
+  const query = useApiQuery('GET /services/:id', { params: { id } });
   return (
     <Loaded query={useFirstFresh(query)} title={t('business.services.edit')}>
       {service => <ServiceForm service={service} />}

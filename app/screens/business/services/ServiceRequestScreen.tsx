@@ -1,22 +1,22 @@
 import type { ServiceRequest } from '@marketplace/contract/api/services';
 import { priceText } from '@marketplace/contract/money';
 import { mdiAccountOutline, mdiCalendarBlankOutline, mdiStorefrontOutline, mdiTagOutline } from '@mdi/js';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { Row } from '../../../components/Layout';
-import { ListRow } from '../../../components/ListRow';
-import { Panel } from '../../../components/Panel';
-import { ScreenFrame } from '../../../components/ScreenFrame';
-import { useReply } from '../../../hooks/api/useReply';
+import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
+import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
+import { Row } from '../../../components/ui/Layout';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Panel } from '../../../components/ui/Panel';
+import { ScreenFrame } from '../../../components/ui/ScreenFrame';
+import { joined } from '../../../domain/business/businessWords';
 import { useConfirmedRemoval } from '../../../hooks/business/useConfirmedRemoval';
 import { useGo, useScreenParams } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
-import { joined } from '../../../utils/businessWords';
+import { useApiQuery } from '../../../queries/useApiQuery';
 import { ageText, dateTimeText, weekdayText } from '../../../utils/time';
+import { ShopWarning } from '../../moderation/reports/BuyerWarning';
 import { BuyerRefusal } from '../../orders/BuyerRefusal';
-import { ShopWarning } from '../../reports/BuyerWarning';
 import { Loaded } from '../FormParts';
 import { RequestPill } from './RequestPill';
 
@@ -54,7 +54,7 @@ function RequestDetails({ request }: { request: ServiceRequest }) {
         {request.slot && <ListRow icon={mdiCalendarBlankOutline} title={`${weekdayText(request.slot)} ${dateTimeText(request.slot)}`} />}
         {terms ? <ListRow icon={mdiTagOutline} title={terms} /> : null}
         {side === 'seller' ? (
-          <ListRow icon={mdiAccountOutline} title={request.buyerName || t('account.formerUser')} />
+          <ListRow icon={mdiAccountOutline} title={request.buyerName || t('accounts.formerUser')} />
         ) : (
           <ListRow icon={mdiStorefrontOutline} title={request.shopName} onPress={() => go.to('Shop', { id: request.shopId })} />
         )}
@@ -76,7 +76,7 @@ function RequestDetails({ request }: { request: ServiceRequest }) {
 export function ServiceRequestScreen() {
   const { t } = useWords();
   const [{ id }] = useScreenParams('ServiceRequest');
-  const query = useReply('GET /service-requests/:id', { params: { id }, persist: true, staleTime: 0 });
+  const query = useApiQuery('GET /service-requests/:id', { params: { id }, persist: true, staleTime: 0 });
   return (
     <Loaded query={query} title={t('business.requests.one')}>
       {request => <RequestDetails request={request} />}

@@ -1,11 +1,11 @@
 import { mdiCalendarCheckOutline } from '@mdi/js';
-import { ChipTabs } from '../../../components/ChipTabs';
-import { PagedList } from '../../../components/PagedList';
-import { ScreenFrame } from '../../../components/ScreenFrame';
-import { usePages } from '../../../hooks/api/usePages';
-import { useUser } from '../../../hooks/session/useUser';
+import { ChipTabs } from '../../../components/ui/ChipTabs';
+import { PagedList } from '../../../components/ui/PagedList';
+import { ScreenFrame } from '../../../components/ui/ScreenFrame';
+import { useUser } from '../../../hooks/accounts/useUser';
 import { useGo, useScreenParams } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
+import { useApiInfiniteQuery } from '../../../queries/useApiInfiniteQuery';
 import { dateTimeText } from '../../../utils/time';
 import { EntryCard } from '../EntryCard';
 import { RequestPill } from './RequestPill';
@@ -16,7 +16,7 @@ export function ServiceRequestsScreen() {
   const [params, setParams] = useScreenParams('ServiceRequests');
   const isSeller = Boolean(useUser()?.shopId);
   const side = isSeller && params.side !== 'buyer' ? 'seller' : 'buyer';
-  const pages = usePages('GET /service-requests', { query: { side }, persist: true, staleTime: 0 });
+  const pages = useApiInfiniteQuery('GET /service-requests', { query: { side }, persist: true, staleTime: 0 });
   const sides = (
     <ChipTabs
       label={t('business.requests.title')}

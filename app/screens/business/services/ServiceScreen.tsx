@@ -1,29 +1,29 @@
 import type { Service } from '@marketplace/contract/api/services';
+import { REQUEST_KINDS } from '@marketplace/contract/business/serviceRules';
 import { priceText } from '@marketplace/contract/money';
-import { REQUEST_KINDS } from '@marketplace/contract/serviceRules';
 import { mdiClockOutline } from '@mdi/js';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { ChoiceRow } from '../../../components/ChoiceRow';
-import { DayField } from '../../../components/DayField';
-import { DiscardGuard } from '../../../components/DiscardGuard';
-import { FieldFrame } from '../../../components/FieldFrame';
-import { Panel } from '../../../components/Panel';
-import { ScreenFrame } from '../../../components/ScreenFrame';
-import { SelectField } from '../../../components/SelectField';
-import { TextField } from '../../../components/TextField';
-import { useReply } from '../../../hooks/api/useReply';
+import { ChoiceRow } from '../../../components/forms/ChoiceRow';
+import { DayField } from '../../../components/forms/DayField';
+import { DiscardGuard } from '../../../components/forms/DiscardGuard';
+import { FieldFrame } from '../../../components/forms/FieldFrame';
+import { SelectField } from '../../../components/forms/SelectField';
+import { TextField } from '../../../components/forms/TextField';
+import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
+import { Panel } from '../../../components/ui/Panel';
+import { ScreenFrame } from '../../../components/ui/ScreenFrame';
+import { servicePriceText } from '../../../domain/business/businessWords';
+import { useUser } from '../../../hooks/accounts/useUser';
 import { useRequestForm } from '../../../hooks/business/useRequestForm';
-import { useUser } from '../../../hooks/session/useUser';
 import { useGo, useScreenParams } from '../../../hooks/useGo';
 import { useNow } from '../../../hooks/useNow';
 import { useWords } from '../../../hooks/useWords';
-import { servicePriceText } from '../../../utils/businessWords';
+import { useApiQuery } from '../../../queries/useApiQuery';
 import { dayOf, timeOnDay } from '../../../utils/days';
 import { problemText } from '../../../utils/failure';
 import { timeText } from '../../../utils/time';
-import { ChipField } from '../../selling/editor/ChipField';
+import { ChipField } from '../../listings/selling/editor/ChipField';
 import { Loaded, SubmitButton } from '../FormParts';
 
 /** Every half hour from 06:00 to 21:00, in minutes. */
@@ -127,7 +127,7 @@ export function ServiceScreen() {
   const { t } = useWords();
   const go = useGo();
   const [{ id }] = useScreenParams('Service');
-  const query = useReply('GET /services/:id', { params: { id } });
+  const query = useApiQuery('GET /services/:id', { params: { id } });
   const ownShopId = useUser()?.shopId;
   const title = t('business.services.one');
   return (

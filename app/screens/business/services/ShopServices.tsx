@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { Button } from '../../../components/Button';
-import { Column } from '../../../components/Layout';
 import { SectionHeading } from '../../../components/listing/SectionHeading';
-import { ListRow } from '../../../components/ListRow';
-import { Panel } from '../../../components/Panel';
-import { useShopServices } from '../../../hooks/browse/useShopScreen';
+import { Button } from '../../../components/ui/Button';
+import { Column } from '../../../components/ui/Layout';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Panel } from '../../../components/ui/Panel';
+import { servicePriceText } from '../../../domain/business/businessWords';
+import { useShopServices } from '../../../hooks/shops/useShopScreen';
 import { useGo } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
-import { servicePriceText } from '../../../utils/businessWords';
 
 const SHOWN_AT_FIRST = 3;
 

@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { useServices } from '../../contexts/services';
+import { useGo, useScreenParams } from '../useGo';
+import { hasProfile, useUser } from './useUser';
+import { takeWaitingAction } from './useWithAccount';
+
+/** Leaves the sign-in screen once the person has an account and a profile, and finishes what they came for. */
+export function useReturnAfterSignIn(): void {
+  const go = useGo();
+  const [{ item, shop }] = useScreenParams('SignIn');
+  const user = useUser();
+  const { session } = useServices();
+  const isComplete = hasProfile(user);
+
+  useEffect(() => {
+    const { user: signedIn } = session.store.getState();
+    if (!isComplete || !signedIn) return;
+    const action = takeWaitingAction();
+    if (item) go.replace('Listing', { ref: item });
+    else if (shop) go.replace('Shop', { id: shop });
+    else go.back();
+    action?.(signedIn);
+  }, [isComplete, session, go, item, shop]);
+
+  // Someone who turns back no longer wants it done.
+  useEffect(() => () => void takeWaitingAction(), []);
+}

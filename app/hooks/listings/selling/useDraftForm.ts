@@ -1,0 +1,63 @@
+import type { FieldProblems } from '@marketplace/contract/errors';
+import { LIMITS } from '@marketplace/contract/limits';
+import { useMemo, useState } from 'react';
+import type { AmountName, DraftForm } from '../../../domain/listings/draftTypes';
+import { useApiQuery } from '../../../queries/useApiQuery';
+import { withoutEndedDiscount } from '../../../services/listings/edits';
+import { amountOf, blankForm, readForm } from '../../../services/listings/form';
+import { problemText } from '../../../utils/failure';
+import { useUser } from '../../accounts/useUser';
+import { useNow } from '../../useNow';
+import { useWords } from '../../useWords';
+import { useDraftSync, useDraftStore } from './useDraftSync';
+
+export type DraftFormState = ReturnType<typeof useDraftForm>;
+type Edit = Partial<DraftForm> | ((form: DraftForm) => Partial<DraftForm>);
+
+/** A draft's fields and their errors. Until its first edit there is no draft, only the seller's defaults. */
+export function useDraftForm(id: string) {
+  const draftSync = useDraftSync();
+  const { t, language } = useWords();
+  const city = useUser()?.city;
+  const draft = useDraftStore(state => state.drafts[id]);
+  const defaults = useApiQuery('GET /me/listing-defaults', { persist: true, enabled: !draft }).data;
+  const blank = useMemo(() => blankForm(defaults ?? { city }, language), [defaults, city, language]);
+  const now = useNow();
+  const stored = draft?.form ?? blank;
+  const form = useMemo(() => withoutEndedDiscount(stored, now), [stored, now]);
+  const { staysSold, unitsSold } = draft?.listing ?? {};
+  const reading = useMemo(() => readForm(form, staysSold), [form, staysSold]);
+  const [typingIn, setTypingIn] = useState<string>();
+  const [showsMissing, setShowsMissing] = useState(false);
+
+  const blocking: FieldProblems = { ...reading.missing, ...reading.problems };
+
+  function errorAt(field: string): string | undefined {
+    const problem = (showsMissing ? blocking : reading.problems)[field];
+    // "25 0" is on its way to "25 000".
+    if (!problem || (field === typingIn && problem !== 'too_long' && !showsMissing)) return undefined;
+    if (field === 'photos') return t('selling.problem.photos');
+    if (field === 'title' && problem !== 'bad_characters')
+      return t('selling.problem.title', { min: LIMITS.titleMin, max: LIMITS.titleMax });
+    if (field === 'stock' && form.stock === '0' && unitsSold) return t('selling.problem.soldOut');
+    if (field === 'stock') return t('selling.problem.stock', { max: LIMITS.stockMax.toLocaleString(language) });
+    return problemText(problem);
+  }
+
+  return {
+    id,
+    draft,
+    form,
+    fields: reading.fields,
+    amount: (name: AmountName) => amountOf(form, name),
+    now,
+    /** The discount whose end has put the old price in the price's field. The next edit makes that so in the draft too. */
+    endedDiscount: form.price === stored.price ? undefined : readForm(stored).fields,
+    blocking,
+    errorAt,
+    showMissing: () => setShowsMissing(true),
+    edit: (edit: Edit) => draftSync.edit(id, blank, typeof edit === 'function' ? edit : () => edit),
+    /** For a text field: its error, which waits while the seller types there. */
+    typing: (field: string) => ({ error: errorAt(field), onFocus: () => setTypingIn(field), onBlur: () => setTypingIn(undefined) }),
+  };
+}

@@ -1,0 +1,30 @@
+import { useQuery } from '@tanstack/react-query';
+import { useContext, useState } from 'react';
+import { ScreenPlaceContext } from '../../../contexts/screenPlace';
+import { findDraft } from '../../../services/listings/draftSync';
+import { useDraftSync, useDraftStore } from './useDraftSync';
+
+/** Keeps a draft or listing up to date while its screen is in front. In the shape that `QueryView` takes. */
+export function useOpenedDraft(id: string | undefined) {
+  const draftSync = useDraftSync();
+  const { focused } = useContext(ScreenPlaceContext);
+  const loaded = useDraftStore(state => state.loaded);
+  const foundId = useDraftStore(state => (id ? findDraft(state.drafts, id)?.id : undefined));
+
+  // A draft that is set apart from its listing, after a conflict or a deletion elsewhere, stays on screen.
+  const [shownId, setShownId] = useState(foundId);
+  if (foundId && foundId !== shownId) setShownId(foundId);
+  const data = useDraftStore(state => (shownId && state.drafts[shownId] ? shownId : undefined));
+  const listingId = useDraftStore(state => (data && state.drafts[data]?.listing?.id) ?? id);
+
+  // The draft store keeps the reply. Under the listing's path, the query runs again when a sale, a promotion or a moderator changes it.
+  const { error, isPaused, isFetching, refetch } = useQuery({
+    queryKey: [`/listings/${listingId}/draft`, { hasEnded: shownId !== data }],
+    queryFn: () => draftSync.open(data ?? id ?? '').then(() => null),
+    enabled: focused && loaded && id !== undefined,
+    staleTime: 0,
+    gcTime: 0,
+    retry: false,
+  });
+  return { data, error: data ? undefined : error, isPaused, isFetching, refetch };
+}

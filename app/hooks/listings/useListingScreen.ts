@@ -1,0 +1,71 @@
+import { offeredSizes } from '@marketplace/contract/catalogue/wording';
+import { isPublicState } from '@marketplace/contract/listings/listingStates';
+import { useDeferredValue, useEffect, useState } from 'react';
+import { useServices } from '../../contexts/services';
+import { useApiQuery } from '../../queries/useApiQuery';
+import { deviceId } from '../../repositories/deviceId';
+import { failedWith } from '../../utils/failure';
+import { log } from '../../utils/log';
+import { useUser } from '../accounts/useUser';
+import { useScreenParams } from '../useGo';
+import { useOnline } from '../useOnline';
+import { useWords } from '../useWords';
+import { SHOWS_PREVIEW } from './useListingPreview';
+import { useOpenedCard } from './useOpenCard';
+
+const RELATED_SHOWN = 10;
+
+function useViewCount(id: string | undefined) {
+  const { api } = useServices();
+  const online = useOnline();
+  useEffect(() => {
+    if (!id || !online) return;
+    deviceId()
+      .then(device => api.call('POST /listings/:id/views', { params: { id }, body: { deviceId: device } }))
+      .catch(log.warn);
+  }, [api, id, online]);
+}
+
+export function useListingScreen() {
+  const [{ ref }] = useScreenParams('Listing');
+  const id = ref.toUpperCase();
+  const { language } = useWords();
+  const user = useUser();
+  const card = useOpenedCard(id);
+  // A tap is answered with the photo and the price, and the controls follow a frame later. A preview has been that answer.
+  const hasControls = useDeferredValue(true, SHOWS_PREVIEW);
+  const query = useApiQuery('GET /listings/:id', { params: { id }, persist: true, refetchOnMount: 'always' });
+  const isGone = failedWith(query.error, 'not_found', 'invalid');
+  // The card alone is drawn within the tap, even when the whole listing is in the cache.
+  const drawn = useDeferredValue(query.data ?? null, null);
+  const listing = !isGone && drawn?.id === id ? drawn : undefined;
+  const isOwn = Boolean(user?.shopId) && user?.shopId === (listing ?? card)?.shopId;
+  const isPublic = listing ? isPublicState(listing.state) && !listing.shop.suspended : false;
+  useViewCount(isPublic && !isOwn ? id : undefined);
+
+  const [picked, pickSize] = useState<string>();
+  const sizes = listing?.category ? offeredSizes(listing.category, listing.attributes) : [];
+  const size = sizes.length === 1 ? sizes[0]?.id : sizes.find(choice => choice.id === picked)?.id;
+
+  return {
+    id,
+    query: { ...query, data: listing, isPaused: query.isPaused && !query.data, error: query.data ? null : query.error },
+    card: isGone ? undefined : card,
+    listing,
+    hasControls,
+    isGone,
+    isOwn,
+    isPublic,
+    sizeLabel: sizes.find(choice => choice.id === size)?.label[language],
+    sizing: { sizes, size, pickSize },
+  };
+}
+
+export function useRelatedCards(id: string, shopId: string) {
+  const query = { limit: RELATED_SHOWN };
+  const shopCards = useApiQuery('GET /shops/:id/listings', { params: { id: shopId }, query });
+  const similarCards = useApiQuery('GET /listings/:id/similar', { params: { id }, query });
+  const fromShop = (shopCards.data?.items ?? []).filter(card => card.id !== id && !card.sold);
+  const similar = (similarCards.data?.items ?? []).filter(card => !fromShop.some(shown => shown.id === card.id));
+  return shopCards.isLoading || similarCards.isLoading ? { fromShop: [], similar: [] } : { fromShop, similar };
+}

@@ -1,0 +1,51 @@
+import { serverNow } from '@marketplace/contract/clock';
+import { discountBadge, priceNow, type Offer } from '@marketplace/contract/listings/pricing';
+import { inFrancs, priceText, type Currency } from '@marketplace/contract/money';
+import { useEffect } from 'react';
+import { spanText } from '../../utils/time';
+import { useExchangeRate } from '../search/useExchangeRate';
+import { useServerTime } from '../useNow';
+import { useWords } from '../useWords';
+
+const MINUTE = 60_000;
+const DAY = 24 * 60 * MINUTE;
+
+export interface ShownPrice {
+  minor: number;
+  text: string;
+  /** For a price in dollars. */
+  inFrancs?: string;
+  discount?: { oldText: string; badge: string; endsAt: number | null; timeLeft?: string };
+}
+
+/** An offer in words, kept true as time passes: a promotion ends on time, on a cached card and offline too. */
+export function useShownPrice(offer: Offer & { currency: Currency }): ShownPrice {
+  const { t, language } = useWords();
+  const { cdfPerUsd } = useExchangeRate();
+  const [now, renew] = useServerTime();
+  const { priceMinor, discount } = priceNow(offer, now);
+  const endsAt = discount?.endsAt;
+
+  useEffect(() => {
+    if (!endsAt) return;
+    // A recycled card brings an old `now`, which is then renewed at once.
+    const timer = setTimeout(renew, Math.min(now + MINUTE, endsAt) - serverNow());
+    return () => clearTimeout(timer);
+  }, [endsAt, now, renew]);
+
+  const { currency } = offer;
+  return {
+    minor: priceMinor,
+    text: priceText(priceMinor, currency, language),
+    inFrancs:
+      currency === 'USD' && cdfPerUsd ? `≈\u00A0${priceText(inFrancs(priceMinor, currency, cdfPerUsd), 'CDF', language)}` : undefined,
+    discount: discount
+      ? {
+          oldText: priceText(discount.oldPriceMinor, currency, language),
+          badge: discountBadge(discount.percent),
+          endsAt: discount.endsAt,
+          timeLeft: endsAt && endsAt - now < DAY ? t('listings.timeLeft', { span: spanText(endsAt - now) }) : undefined,
+        }
+      : undefined,
+  };
+}

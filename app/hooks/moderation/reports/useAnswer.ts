@@ -1,0 +1,17 @@
+import { t } from 'i18next';
+import { useState } from 'react';
+import { showToast } from '../../../contexts/toasts';
+import { useApiMutation } from '../../../queries/useApiMutation';
+
+export function useAnswer(id: string) {
+  const [isAsking, setAsking] = useState(false);
+  const write = useApiMutation('POST /me/decisions/:id/answer', {
+    refreshes: ['/me/decisions'],
+    showsOwnError: true,
+    onSuccess() {
+      setAsking(false);
+      showToast({ text: t('reports.answerSent'), tone: 'success' });
+    },
+  });
+  return { isAsking, setAsking, write, send: (answer: string) => write.mutate({ params: { id }, body: { answer } }) };
+}

@@ -1,0 +1,50 @@
+import { t } from 'i18next';
+import { useServices } from '../../../contexts/services';
+import { showToast } from '../../../contexts/toasts';
+import { useApiMutation } from '../../../queries/useApiMutation';
+import { PATHS_WITH_SHOPS } from '../../../services/moderation/cachedLists';
+import { useUser } from '../../accounts/useUser';
+import { useWithAccount } from '../../accounts/useWithAccount';
+
+interface Options {
+  onBlocked?: () => void;
+  showsOwnError?: boolean;
+}
+
+/** Cached lists follow the user's `blockedIds`: see `useHiddenListings`. */
+export function useBlocking(shopId: string, { onBlocked, showsOwnError }: Options = {}) {
+  const { session } = useServices();
+  const withAccount = useWithAccount();
+  const blocked = useUser()?.blockedIds.includes(shopId) ?? false;
+
+  function remember(id: string, isBlocked: boolean) {
+    const { user } = session.store.getState();
+    if (user) session.updateUser({ ...user, blockedIds: [...user.blockedIds.filter(other => other !== id), ...(isBlocked ? [id] : [])] });
+  }
+
+  const unblocking = useApiMutation('DELETE /me/blocks/:shopId', {
+    refreshes: ['/me/blocks', '/cart', ...PATHS_WITH_SHOPS],
+    onSuccess(_reply, { params }) {
+      remember(params.shopId, false);
+      showToast({ text: t('reports.unblocked') });
+    },
+  });
+  const blocking = useApiMutation('PUT /me/blocks/:shopId', {
+    refreshes: ['/me', '/cart', '/shops', '/listings'],
+    showsOwnError,
+    onSuccess(_reply, { params }) {
+      remember(params.shopId, true);
+      showToast({ text: t('reports.blocked'), actions: [{ label: t('common.undo'), onPress: () => unblocking.mutate({ params }) }] });
+      onBlocked?.();
+    },
+  });
+
+  return {
+    blocked,
+    busy: blocking.isPending || unblocking.isPending,
+    error: blocking.error,
+    forgetError: blocking.reset,
+    block: () => withAccount(() => blocking.mutate({ params: { shopId } })),
+    unblock: () => unblocking.mutate({ params: { shopId } }),
+  };
+}

@@ -1,0 +1,29 @@
+import type { Reply } from '@marketplace/contract/api/index';
+import { create } from 'zustand';
+import { useApiQuery } from '../../../queries/useApiQuery';
+import type { ReportTarget } from '../../../repositories/signInProgress';
+import { useUser } from '../../accounts/useUser';
+
+export type { ReportTarget };
+export type OpenReport = Reply<'GET /me/reports/open'>['items'][number];
+
+/** The target outlasts the sheet, so that a failed report or a half-written note is there when it opens again. */
+export const useReportSheetState = create<{ target: ReportTarget | null; visible: boolean }>(() => ({ target: null, visible: false }));
+
+/** The first gesture: opens the one report sheet, from any screen. */
+export const startReport = (target: ReportTarget): void => useReportSheetState.setState({ target, visible: true });
+
+export function useOpenReports(): OpenReport[] | undefined {
+  const isSignedIn = useUser() !== null;
+  return useApiQuery('GET /me/reports/open', { enabled: isSignedIn, persist: true, staleTime: 10 * 60_000 }).data?.items;
+}
+
+export function useReportTarget(target: ReportTarget) {
+  const ownShopId = useUser()?.shopId;
+  return {
+    /** This person's report on the target, while it awaits a decision. */
+    report: useOpenReports()?.find(({ targetId }) => targetId === target.id),
+    isOwn: Boolean(ownShopId) && ownShopId === target.shopId,
+    start: () => startReport(target),
+  };
+}

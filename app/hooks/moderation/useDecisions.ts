@@ -1,0 +1,120 @@
+import type { AccountRecord, CaseFile, LoggedDecision, Notes, PendingListing, ShopRecord } from '@marketplace/contract/api/moderation';
+import { outcomesFor, type CaseOutcome, type DecisionAction } from '@marketplace/contract/moderation/reporting';
+import { t } from 'i18next';
+import { useState } from 'react';
+import { useServices } from '../../contexts/services';
+import { showToast } from '../../contexts/toasts';
+import { useApiMutation } from '../../queries/useApiMutation';
+
+const MODERATION = ['/moderation'];
+
+export type Written = Pick<Notes, 'message' | 'privateNote'>;
+
+export interface Choice {
+  action: DecisionAction;
+  /** Where it differs from the action's usual one. A dismissal after the seller's answer settles that too, so they hear of it. */
+  effect?: 'dismissAnswered' | 'reverseAccount';
+  decide: (written: Written) => void;
+}
+
+export interface Deciding {
+  choices: Choice[];
+  /** The message goes to someone who may have no shop. */
+  isAboutAccount?: boolean;
+  write: { isPending: boolean; error: unknown; reset: () => void };
+  /** Set while the item is newer than the one that was opened. */
+  acknowledgeChange?: () => void;
+  /** Set instead while only a case's reports are newer. They stay open unless acknowledged, and hold up nothing. */
+  acknowledgeReports?: () => void;
+}
+
+/** A decision names the version that the moderator read, which a live update does not advance for them. */
+function useSeenVersion(version: number) {
+  const [seen, setSeen] = useState(version);
+  return { seen, acknowledgeChange: seen === version ? undefined : () => setSeen(version) };
+}
+
+/** A refusal usually means that someone else acted first, so it refetches too. */
+function useSettling(onDecided?: () => void) {
+  const { refresh } = useServices();
+  return {
+    options: { showsOwnError: true, onSettled: () => void refresh(MODERATION) },
+    announce(action: DecisionAction, title: string) {
+      showToast({ text: t('reports.decisionNotice', { action: t(`reports.action.${action}`), title }), tone: 'success' });
+      onDecided?.();
+    },
+  };
+}
+
+export function useListingDecision({ id, title, version }: PendingListing, onDecided: () => void): Deciding {
+  const { seen, acknowledgeChange } = useSeenVersion(version);
+  const { options, announce } = useSettling(onDecided);
+  const write = useApiMutation('POST /moderation/listings/:id/decision', {
+    ...options,
+    onSuccess: (_, { body }) => announce(body.decision, title),
+  });
+  const choices = (['needs_fix', 'approve'] as const).map(decision => ({
+    action: decision,
+    decide: (written: Written) => write.mutate({ params: { id }, body: { decision, version: seen, ...written } }),
+  }));
+  return { choices, write, acknowledgeChange };
+}
+
+/** A sanction already in force cannot be given twice: choosing its outcome upholds it. */
+function actionFor(outcome: CaseOutcome, file: CaseFile): DecisionAction | undefined {
+  const isRemoved = file.listingState === 'removed';
+  const isAnswerAlone = file.answered && file.reporterCount === 0;
+  const isInForce = { dismiss: isAnswerAlone, needs_fix: false, remove: isRemoved, suspend: file.shop.suspended }[outcome];
+  if (outcome === 'needs_fix' && (isRemoved || isAnswerAlone)) return undefined;
+  return isInForce ? 'uphold' : outcome;
+}
+
+export function useCaseDecision(file: CaseFile, onDecided: () => void): Deciding {
+  const { seen, acknowledgeChange } = useSeenVersion(file.version);
+  const { options, announce } = useSettling(onDecided);
+  const write = useApiMutation('POST /moderation/cases/:id/decision', {
+    ...options,
+    onSuccess: ({ decisions: [latest] }) => latest && announce(latest.action, latest.title),
+  });
+  const choices = new Map<DecisionAction, Choice>();
+  for (const outcome of outcomesFor(file.targetType)) {
+    const action = actionFor(outcome, file);
+    if (action)
+      choices.set(action, {
+        action,
+        effect: action === 'dismiss' && file.answered ? 'dismissAnswered' : undefined,
+        decide: written => write.mutate({ params: { id: file.id }, body: { outcome, version: seen, ...written, leaveNewer: true } }),
+      });
+  }
+  const news = seen < file.turnVersion ? { acknowledgeChange } : { acknowledgeReports: acknowledgeChange };
+  return { choices: [...choices.values()], write, ...news };
+}
+
+export function useReversal({ id, title, targetType }: LoggedDecision): Deciding {
+  const { options, announce } = useSettling();
+  const write = useApiMutation('POST /moderation/decisions/:id/reversal', { ...options, onSuccess: () => announce('reverse', title) });
+  const isAboutAccount = targetType === 'account';
+  const decide = (body: Written) => write.mutate({ params: { id }, body });
+  return { choices: [{ action: 'reverse', effect: isAboutAccount ? 'reverseAccount' : undefined, decide }], write, isAboutAccount };
+}
+
+export function useAccountDecision({ id, role, suspended, answered }: AccountRecord): Deciding {
+  const { options, announce } = useSettling();
+  const write = useApiMutation('POST /moderation/accounts/:id/suspension', {
+    ...options,
+    onSuccess: ({ decisions: [latest] }) => latest && announce(latest.action, latest.title),
+  });
+  const decide = (body: Written) => write.mutate({ params: { id }, body });
+  const mayDecide = suspended ? answered : role !== 'moderator';
+  return { choices: mayDecide ? [{ action: suspended ? 'uphold' : 'suspend_account', decide }] : [], write, isAboutAccount: true };
+}
+
+export function useBadgeDecision({ id, name, verified }: ShopRecord): Deciding {
+  const { options, announce } = useSettling();
+  const write = useApiMutation('PUT /moderation/shops/:id/badge', {
+    ...options,
+    onSuccess: shop => announce(shop.verified ? 'verify' : 'unverify', name),
+  });
+  const decide = (written: Written) => write.mutate({ params: { id }, body: { verified: !verified, name, ...written } });
+  return { choices: [{ action: verified ? 'unverify' : 'verify', decide }], write };
+}

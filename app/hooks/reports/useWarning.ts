@@ -1,7 +1,0 @@
-import type { Warning } from '@marketplace/contract/reporting';
-import { useReply } from '../api/useReply';
-
-/** What moderators have found against a shop, or one of its listings. It is kept on the device, as the shop's number is. */
-export function useWarning(shopId: string, listingId?: string): Warning | null | undefined {
-  return useReply('GET /shops/:id/warning', { params: { id: shopId }, query: { listingId }, persist: true, staleTime: 0 }).data?.warning;
-}

@@ -1,0 +1,54 @@
+import { placeText } from '@marketplace/contract/cities';
+import { priceNow } from '@marketplace/contract/listings/pricing';
+import { keepPreviousData, type InfiniteData } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useServices } from '../../contexts/services';
+import { withHeadingBefore } from '../../domain/search/gridEntries';
+import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
+import { useApiQuery } from '../../queries/useApiQuery';
+import { pagesKey } from '../../services/api/queries';
+import { isInitialLoad } from '../isInitialLoad';
+import { useNow } from '../useNow';
+import { useWords } from '../useWords';
+import { useExchangeRate } from './useExchangeRate';
+import { useMyCity } from './useMyCity';
+
+const DEALS_SHOWN = 10;
+
+export function useHomeScreen() {
+  const { t } = useWords();
+  const { queryClient } = useServices();
+  const now = useNow();
+  const { city, isKnown } = useMyCity();
+  const feed = useApiInfiniteQuery('GET /feed', { query: { city }, enabled: isKnown, persist: true });
+  const deals = useApiQuery('GET /deals', {
+    query: { city, limit: DEALS_SHOWN },
+    enabled: isKnown,
+    persist: true,
+    placeholderData: keepPreviousData,
+  });
+  const cards = feed.items;
+  const rate = useExchangeRate();
+
+  const entries = useMemo(() => {
+    const firstElsewhere = city ? cards.findIndex(card => card.city !== city) : -1;
+    const hint = city && firstElsewhere === 0 ? t('search.noneInCity', { city: placeText(city) }) : undefined;
+    return withHeadingBefore(cards, firstElsewhere, { id: 'elsewhere', heading: t('search.otherCities'), hint });
+  }, [cards, city, t]);
+
+  /** Starts again from the first page, however far the person had scrolled. */
+  function refetch() {
+    queryClient.setQueryData<InfiniteData<unknown>>(
+      pagesKey('GET /feed', { query: { city } }),
+      held => held && { pages: held.pages.slice(0, 1), pageParams: held.pageParams.slice(0, 1) }
+    );
+    return Promise.all([feed.refetch(), deals.refetch()]);
+  }
+
+  return {
+    feed: { ...feed, items: entries, refetch },
+    deals: deals.data?.items.filter(card => priceNow(card, now).discount) ?? [],
+    /** The strip sits above the feed, so the feed waits for it rather than be pushed down. */
+    isSettling: isInitialLoad(deals) || rate.isLoading,
+  };
+}

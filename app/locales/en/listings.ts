@@ -1,0 +1,36 @@
+import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
+
+const shared = PAGE_WORDS.en;
+
+export const listings = {
+  share: 'Share',
+  sold: shared.sold,
+  verified: shared.verified,
+  was: 'was {{price}}',
+  timeLeft: '{{span}} left',
+  endsOn: 'Until {{date}}',
+  favouriteNamed: 'Favourite: {{title}}',
+  photo: 'Photo {{number}} of {{total}}',
+  enlarge: 'Enlarge photo {{number}} of {{total}}',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  negotiable: shared.negotiable,
+  size: 'Size',
+  freeDelivery: shared.freeDelivery,
+  paidDelivery: shared.paidDelivery,
+  inStock_one: '{{count}} available',
+  inStock_other: '{{count}} available',
+  description: shared.description,
+  details: shared.details,
+  reference: shared.reference,
+  views: 'Views',
+  posted: 'Posted {{age}}',
+  moreFromShop: 'More from this shop',
+  similar: 'Similar items',
+  soldHint: 'This item has been sold.',
+  notPublic: 'Only you can see this listing: it is not published.',
+  gone: 'This item is no longer available',
+  goneHint: 'It may have been withdrawn, or the link may be wrong.',
+};

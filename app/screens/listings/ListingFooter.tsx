@@ -1,0 +1,22 @@
+import type { Listing, ListingCard } from '@marketplace/contract/api/listings';
+import { AppText } from '../../components/ui/AppText';
+import { Column, Row } from '../../components/ui/Layout';
+import { useShownPrice } from '../../hooks/listings/useShownPrice';
+import { useWidth } from '../../hooks/useWidth';
+import { ContactBar } from '../contact/ContactBar';
+import { useStageSize } from './PhotoStage';
+
+/** Call and WhatsApp. A desktop keeps them under the offer, with a reminder of the item under the photos. */
+export function ListingFooter({ item, size }: { item: Listing | ListingCard; size?: string }) {
+  const { isDesktop } = useWidth();
+  const stageWidth = { width: useStageSize().width };
+  const price = useShownPrice({ ...item, priceMinor: item.priceMinor ?? 0 });
+  const bar = <ContactBar item={item} size={size} />;
+  if (!isDesktop) return bar;
+  return (
+    <Row gap="lg">
+      <AppText aria-hidden variant="strong" style={stageWidth}>{`${item.title} · ${price.text}`}</AppText>
+      <Column grow>{bar}</Column>
+    </Row>
+  );
+}

@@ -1,0 +1,120 @@
+import { mdiEyeOffOutline, mdiTagOffOutline } from '@mdi/js';
+import { StyleSheet, View } from 'react-native';
+import { reportTargetOf } from '../../components/listing/ListingCardView';
+import { ShopLink } from '../../components/listing/ShopLink';
+import { Callout } from '../../components/ui/Callout';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Column, Row } from '../../components/ui/Layout';
+import { Panel } from '../../components/ui/Panel';
+import { QueryView } from '../../components/ui/QueryView';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { Skeleton, SkeletonRows } from '../../components/ui/Skeleton';
+import { useListingScreen } from '../../hooks/listings/useListingScreen';
+import { useGo } from '../../hooks/useGo';
+import { useWidth } from '../../hooks/useWidth';
+import { useWords } from '../../hooks/useWords';
+import { QuickQuestions } from '../contact/QuickQuestions';
+import { ReadDecisionButton } from '../moderation/reports/ReadDecisionButton';
+import { ReportButton } from '../moderation/reports/ReportButton';
+import { AddToCartButton } from '../orders/AddToCartButton';
+import { ListingReviews } from '../orders/ListingReviews';
+import { ListingDetails } from './ListingDetails';
+import { ListingFooter } from './ListingFooter';
+import { ListingLayout } from './ListingLayout';
+import { ListingSummary } from './ListingSummary';
+import { PhotoStage } from './PhotoStage';
+import { RelatedListings } from './RelatedListings';
+import { EditListingButton } from './selling/EditListingButton';
+import { ShareAndSave } from './ShareAndSave';
+import { SizeChoice } from './SizeChoice';
+
+export function ListingScreen() {
+  const { t } = useWords();
+  const go = useGo();
+  const { isCramped } = useWidth();
+  const { query, card, listing, hasControls, isGone, isOwn, isPublic, sizing, sizeLabel } = useListingScreen();
+  const item = listing ?? card;
+
+  if (isGone) {
+    const action = { label: t('search.explore'), onPress: () => go.to('Home') };
+    return (
+      <ScreenFrame title={t('common.notFound')}>
+        <EmptyState icon={mdiTagOffOutline} tone="neutral" title={t('listings.gone')} hint={t('listings.goneHint')} action={action} />
+      </ScreenFrame>
+    );
+  }
+
+  const details = (
+    <QueryView query={query} skeleton={<SkeletonRows count={2} />}>
+      {loaded => <ListingDetails listing={loaded} />}
+    </QueryView>
+  );
+  if (!item && (query.error || query.isPaused)) return <ScreenFrame title={t('common.loadFailed')}>{details}</ScreenFrame>;
+
+  const isShown = hasControls && item && (isPublic || !listing);
+  const shareAndSave = isShown && <ShareAndSave item={item} />;
+  const isRemoved = listing?.state === 'removed';
+  const ownAction = item && (isRemoved ? <ReadDecisionButton /> : <EditListingButton id={item.id} />);
+  const isLive = listing ? listing.state === 'live' : !card?.sold;
+  return (
+    <ScreenFrame
+      title={item?.title ?? t('common.loading')}
+      width="wide"
+      flush
+      bar={<View />}
+      actions={
+        isShown && (
+          <>
+            <ReportButton target={reportTargetOf(item)} style={styles.report} />
+            {!isCramped && shareAndSave}
+          </>
+        )
+      }
+      footer={hasControls && item && (isOwn ? ownAction : isLive && <ListingFooter item={item} size={sizeLabel} />)}
+    >
+      <ListingLayout
+        photos={<PhotoStage photos={listing?.photos} cover={card?.photo} />}
+        offer={
+          <>
+            {item ? <ListingSummary item={item} /> : <SummarySkeleton />}
+            {isCramped && <Row>{shareAndSave}</Row>}
+            {listing && !isPublic && (
+              <Callout tone="warning" icon={mdiEyeOffOutline} text={t(isRemoved ? 'selling.effect.removed' : 'listings.notPublic')} />
+            )}
+            {listing?.state === 'sold' && <Callout tone="neutral" text={t('listings.soldHint')} />}
+            {listing?.state === 'live' && <SizeChoice {...sizing} />}
+            {listing && <AddToCartButton listing={listing} size={sizing.size} />}
+          </>
+        }
+        seller={
+          listing && (
+            <>
+              <Panel>
+                <ShopLink shop={listing.shop} />
+              </Panel>
+              <QuickQuestions item={listing} size={sizeLabel} />
+            </>
+          )
+        }
+        details={
+          <>
+            {hasControls && details}
+            {listing && isPublic && <ListingReviews listing={listing} />}
+          </>
+        }
+        related={listing && isPublic && <RelatedListings listing={listing} />}
+      />
+    </ScreenFrame>
+  );
+}
+
+function SummarySkeleton() {
+  return (
+    <Column gap="sm">
+      <Skeleton width="45%" height={28} />
+      <Skeleton width="85%" height={20} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ report: { flexShrink: 1 } });

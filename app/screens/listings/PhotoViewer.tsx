@@ -1,0 +1,50 @@
+import type { Photo } from '@marketplace/contract/api/media';
+import { mdiClose } from '@mdi/js';
+import { Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '../../hooks/useTheme';
+import { useWords } from '../../hooks/useWords';
+import { SPACE } from '../../utils/theme';
+import { deferredPart } from '../deferred';
+import { OverPhotoButton, PhotoSteps } from './PhotoSteps';
+import { WholePhoto } from './WholePhoto';
+
+const ZoomablePhoto = deferredPart('ZoomablePhoto');
+
+interface Props {
+  photos: Photo[];
+  current: number;
+  onStep: (index: number) => void;
+  onClose: () => void;
+}
+
+/** One photo on the whole screen: pinch or double-tap to zoom, swipe for the next, and buttons for the same. It shows before the code that zooms has come. */
+export function PhotoViewer({ photos, current, onStep, onClose }: Props) {
+  const styles = useStyles();
+  const { t } = useWords();
+  const { top, bottom } = useSafeAreaInsets();
+  const photo = photos[current]!;
+  const label = t('listings.photo', { number: current + 1, total: photos.length });
+  const picture = <WholePhoto photo={photo} size="full" held="medium" label={label} />;
+  const clearOfBars = { marginTop: top, marginBottom: bottom };
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose} aria-label={label}>
+      <View style={styles.backdrop} onAccessibilityEscape={onClose}>
+        <ZoomablePhoto photo={photo} onSwipe={direction => photos[current + direction] && onStep(current + direction)} fallback={picture}>
+          {picture}
+        </ZoomablePhoto>
+        <View style={[styles.controls, clearOfBars]}>
+          <OverPhotoButton icon={mdiClose} label={t('common.close')} onPress={onClose} style={styles.close} />
+          <PhotoSteps current={current} total={photos.length} onStep={onStep} />
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(colours => ({
+  backdrop: { flex: 1, overflow: 'hidden', backgroundColor: colours.photoBackdrop },
+  controls: { flex: 1, pointerEvents: 'box-none' },
+  close: { margin: SPACE.xs },
+}));

@@ -1,0 +1,112 @@
+import { mdiTrashCanOutline } from '@mdi/js';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
+import { Icon } from '../../../components/ui/Icon';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Divider, Row } from '../../../components/ui/Layout';
+import { Touchable } from '../../../components/ui/Touchable';
+import { feelSwipe, type ListingAction, type ListingActions } from '../../../hooks/listings/selling/useListingActions';
+import type { OwnListingEntry } from '../../../hooks/listings/selling/useMyListingsScreen';
+import { themedStyles } from '../../../hooks/useTheme';
+import { useWidth } from '../../../hooks/useWidth';
+import { useWords } from '../../../hooks/useWords';
+import { RADIUS, SHADOW, SPACE } from '../../../utils/theme';
+import { ReadDecisionButton } from '../../moderation/reports/ReadDecisionButton';
+import { OwnListingSummary } from './OwnListingSummary';
+
+export function OwnListingRow({ item, actions }: { item: OwnListingEntry; actions: ListingActions }) {
+  const styles = useStyles();
+  const { t } = useWords();
+  const { isPhone } = useWidth();
+  const swipeable = useRef<SwipeableMethods>(null);
+  // A mouse that ends its drag on the row also clicks it.
+  const [swipedId, setSwipedId] = useState<string>();
+  const available = actions.actionsFor(item);
+  const named = (action: string) => t('selling.mine.named', { action, title: item.title || t('selling.mine.untitled') });
+  const note = item.listing?.modNote;
+  const isRemoved = item.listing?.state === 'removed';
+
+  function run(action: ListingAction) {
+    swipeable.current?.close();
+    action.run();
+  }
+
+  // Screen readers have the buttons below the row.
+  const tray = () => (
+    <Row aria-hidden gap="none" align="stretch">
+      {available.map(action => (
+        <Touchable
+          key={action.name}
+          tabIndex={-1}
+          testID={`swipe-${action.name}`}
+          onPress={() => run(action)}
+          style={[styles.swiped, action.name === 'markSold' && styles.sold]}
+        >
+          <Icon path={action.icon} colour={action.name === 'markSold' ? 'onSuccess' : 'onPrimary'} />
+          <AppText variant="tag" colour={action.name === 'markSold' ? 'onSuccess' : 'onPrimary'} centred maxFontSizeMultiplier={1.2}>
+            {t(`selling.mine.action.${action.name}`)}
+          </AppText>
+        </Touchable>
+      ))}
+    </Row>
+  );
+
+  return (
+    <View role="group" aria-label={item.title || t('selling.mine.untitled')} style={styles.card}>
+      <Swipeable
+        key={item.id}
+        ref={swipeable}
+        enabled={available.length > 0}
+        overshootRight={false}
+        renderRightActions={tray}
+        onSwipeableOpenStartDrag={() => setSwipedId(item.id)}
+        onSwipeableWillOpen={feelSwipe}
+        onSwipeableClose={() => setSwipedId(undefined)}
+      >
+        <View style={styles.face}>
+          <Touchable onPress={() => swipedId === item.id || actions.open(item)}>
+            <OwnListingSummary item={item} />
+          </Touchable>
+        </View>
+      </Swipeable>
+      {(note || isRemoved) && (
+        <View style={styles.note}>
+          <Callout tone="warning" title={note ? t('selling.moderatorNote') : undefined} text={note || t('selling.effect.removed')}>
+            {isRemoved && <ReadDecisionButton compact />}
+          </Callout>
+        </View>
+      )}
+      <Divider />
+      <Row wrap gap="none" style={styles.buttons}>
+        {available.map((action, index) => {
+          const label = t(`selling.mine.action.${action.name}`);
+          const button = { icon: action.icon, onPress: () => run(action) };
+          if (isPhone && index > 0) return <IconButton key={action.name} {...button} label={named(label)} size={22} colour="primary" />;
+          return <Button key={action.name} {...button} label={label} aria-label={named(label)} variant="plain" compact />;
+        })}
+        <IconButton
+          icon={mdiTrashCanOutline}
+          label={named(t('common.delete'))}
+          size={22}
+          colour="muted"
+          style={styles.last}
+          onPress={() => actions.askToDelete(item)}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colours => ({
+  card: { borderRadius: RADIUS.lg, overflow: 'hidden', backgroundColor: colours.surface, boxShadow: SHADOW.panel },
+  face: { backgroundColor: colours.surface },
+  swiped: { width: 70, alignItems: 'center', justifyContent: 'center', gap: SPACE.xs, backgroundColor: colours.primary },
+  sold: { backgroundColor: colours.success },
+  note: { paddingHorizontal: 12, paddingBottom: 12 },
+  buttons: { paddingHorizontal: SPACE.xs },
+  last: { marginLeft: 'auto' },
+}));

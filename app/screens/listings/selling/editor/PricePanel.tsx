@@ -1,0 +1,76 @@
+import { serverNow } from '@marketplace/contract/clock';
+import { discountBadge, priceNow } from '@marketplace/contract/listings/pricing';
+import { CURRENCY_IDS } from '@marketplace/contract/money';
+import { View } from 'react-native';
+import { ChoiceRow } from '../../../../components/forms/ChoiceRow';
+import { SelectField } from '../../../../components/forms/SelectField';
+import { TextField } from '../../../../components/forms/TextField';
+import { Column } from '../../../../components/ui/Layout';
+import { Panel } from '../../../../components/ui/Panel';
+import { buyersOffer } from '../../../../hooks/listings/selling/buyersOffer';
+import { useWords } from '../../../../hooks/useWords';
+import { dateTimeText } from '../../../../utils/time';
+import { ChipField } from './ChipField';
+import type { PanelProps } from './panelProps';
+import { PriceInput } from './PriceInput';
+import { PriceNotices } from './PriceNotices';
+
+const DISCOUNT_DAYS = [1, 3, 7, 30];
+const DAY_MS = 24 * 3600 * 1000;
+const inDays = (days: number) => new Date(serverNow() + days * DAY_MS).toISOString();
+
+export function PricePanel(props: PanelProps) {
+  const { t } = useWords();
+  const { form, fields, now, edit, typing } = props.editor;
+  const { priceMinor, oldPriceMinor, discountEndsAt } = fields;
+  const offer = buyersOffer(props.editor)?.offer;
+  const discount = offer && priceNow(offer, now).discount;
+  const isReduced = priceMinor !== null && (oldPriceMinor ?? 0) > priceMinor;
+  const oldPriceHint = discount ? t('selling.oldPriceShown', { badge: discountBadge(discount.percent) }) : t('selling.oldPriceLow');
+
+  return (
+    <Panel>
+      <Column gap="xs">
+        <PriceInput {...props} name="price" />
+        <ChipField
+          label={t('selling.field.currency')}
+          hideLabel
+          options={CURRENCY_IDS.map(value => ({ value, label: t(`selling.currency.${value}`) }))}
+          value={form.currency}
+          onChange={currency => edit({ currency })}
+        />
+        <ChoiceRow
+          kind="switch"
+          flush
+          label={t('selling.field.negotiable')}
+          checked={form.negotiable}
+          onChange={negotiable => edit({ negotiable })}
+        />
+      </Column>
+      <PriceNotices editor={props.editor} />
+      <PriceInput {...props} name="oldPrice" optional hint={oldPriceMinor && priceMinor ? oldPriceHint : undefined} />
+      {isReduced && (
+        <SelectField<string | number | null>
+          label={t('selling.field.discountEndsAt')}
+          options={[
+            ...(discountEndsAt ? [{ value: discountEndsAt, label: dateTimeText(discountEndsAt) }] : []),
+            { value: null, label: t('selling.discountEnd.never') },
+            ...DISCOUNT_DAYS.map(count => ({ value: count, label: t('selling.discountEnd.in', { count }) })),
+          ]}
+          value={discountEndsAt}
+          onChange={end => edit({ discountEndsAt: typeof end === 'number' ? inDays(end) : end })}
+        />
+      )}
+      <View ref={props.anchor('stock')}>
+        <TextField
+          label={t('selling.field.stock')}
+          inputMode="numeric"
+          selectTextOnFocus
+          value={form.stock}
+          onChangeText={stock => edit({ stock })}
+          {...typing('stock')}
+        />
+      </View>
+    </Panel>
+  );
+}

@@ -1,0 +1,101 @@
+import type { CaseFile, CaseSummary } from '@marketplace/contract/api/moderation';
+import { mdiCheckAll, mdiReplyOutline } from '@mdi/js';
+import { useState } from 'react';
+import { Button } from '../../components/ui/Button';
+import { Panel } from '../../components/ui/Panel';
+import { QueryView } from '../../components/ui/QueryView';
+import { StatusPill } from '../../components/ui/StatusPill';
+import { useCaseDecision } from '../../hooks/moderation/useDecisions';
+import { useGo } from '../../hooks/useGo';
+import { useNow } from '../../hooks/useNow';
+import { useWords } from '../../hooks/useWords';
+import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
+import { useApiQuery } from '../../queries/useApiQuery';
+import { spanText } from '../../utils/time';
+import { CaseReports } from './CaseReports';
+import { Comparison } from './Comparison';
+import { DecisionBar } from './DecisionBar';
+import { LogEntry } from './DecisionLog';
+import { evidenceFacts } from './facts';
+import { MasterDetail, DetailPane, type DetailProps } from './MasterDetail';
+import { REASON_LOOKS } from './reports/reasonLooks';
+import { TargetHeading } from './reports/TargetHeading';
+import { ShopRecordPanel } from './ShopDirectory';
+
+export function CaseQueue() {
+  const { t } = useWords();
+  return (
+    <MasterDetail
+      pages={useApiInfiniteQuery('GET /moderation/cases')}
+      empty={{ icon: mdiCheckAll, tone: 'success', title: t('moderation.noCases'), hint: t('moderation.liveHint') }}
+      renderRow={summary => <CaseHeading summary={summary} />}
+      renderDetail={props => <CaseDetail {...props} />}
+    />
+  );
+}
+
+function CaseHeading({ summary }: { summary: CaseSummary }) {
+  const { t } = useWords();
+  const now = useNow();
+  const { reason, reporterCount, dealtCount, answered, openedAt } = summary;
+  const caption = [
+    t(summary.targetType === 'shop' ? 'moderation.detail.shops' : 'moderation.listing'),
+    reporterCount > 0 && t('moderation.reporters', { count: reporterCount }),
+    dealtCount > 0 && t('moderation.dealt', { count: dealtCount }),
+  ];
+  return (
+    <TargetHeading target={summary} caption={caption.filter(Boolean).join(' · ')}>
+      <StatusPill label={t(`reports.reason.${reason}`)} {...REASON_LOOKS[reason]} />
+      {answered && <StatusPill label={t('moderation.answered')} tone="info" icon={mdiReplyOutline} />}
+      <StatusPill label={openedAt ? t('moderation.waited', { span: spanText(now - Date.parse(openedAt)) }) : t('moderation.settled')} />
+    </TargetHeading>
+  );
+}
+
+function CaseDetail({ id, onDone }: DetailProps) {
+  // Never from the cache: the version first shown is the one that the decision names.
+  const query = useApiQuery('GET /moderation/cases/:id', { params: { id }, gcTime: 0 });
+  return <QueryView query={query}>{file => <CaseFileView file={file} onDone={onDone} />}</QueryView>;
+}
+
+function CaseFileView({ file, onDone }: { file: CaseFile; onDone: () => void }) {
+  const { t, language } = useWords();
+  const go = useGo();
+  const deciding = useCaseDecision(file, onDone);
+  const [chosen, setChosen] = useState<CaseFile['now']>();
+  const evidence = chosen ?? file.reports[0]?.evidence;
+  const history = file.decisions.map(decision => <LogEntry key={decision.id} decision={decision} />);
+
+  return (
+    <DetailPane
+      footer={
+        file.status === 'open' ? <DecisionBar {...deciding} /> : <Button label={t('moderation.next')} variant="tonal" onPress={onDone} />
+      }
+    >
+      <Panel>
+        <CaseHeading summary={file} />
+        <CaseReports file={file} shown={evidence} onShow={setChosen} />
+      </Panel>
+      {file.answered && history}
+      <Panel
+        title={t('moderation.evidence')}
+        action={file.listingState && <StatusPill label={t(`moderation.state.${file.listingState}`)} tone="info" />}
+      >
+        <Comparison
+          before={evidence && evidenceFacts(evidence, language)}
+          after={evidenceFacts(file.now, language)}
+          captions={[t('moderation.asReported'), t('moderation.now')]}
+        />
+      </Panel>
+      <ShopRecordPanel record={file.shop}>
+        <Button
+          label={t('moderation.openShop')}
+          variant="plain"
+          compact
+          onPress={() => go.to('Moderation', { section: 'shops', id: file.shopId })}
+        />
+      </ShopRecordPanel>
+      {!file.answered && history}
+    </DetailPane>
+  );
+}

@@ -1,0 +1,72 @@
+import type { CaseFile, Evidence } from '@marketplace/contract/api/moderation';
+import { mdiEyeOutline } from '@mdi/js';
+import { Fragment, useState } from 'react';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { IconDisc } from '../../components/ui/IconDisc';
+import { Column, Divider, Row } from '../../components/ui/Layout';
+import { StatusPill } from '../../components/ui/StatusPill';
+import { useWords } from '../../hooks/useWords';
+import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
+import { ageText } from '../../utils/time';
+import { REASON_LOOKS } from './reports/reasonLooks';
+
+interface Props {
+  file: CaseFile;
+  /** The evidence in the comparison. A report that saw something else offers to show it. */
+  shown?: Evidence;
+  onShow: (evidence: Evidence) => void;
+}
+
+export function CaseReports({ file, shown, onShow }: Props) {
+  const { t } = useWords();
+  const [wantsAll, setWantsAll] = useState(false);
+  const all = useApiInfiniteQuery('GET /moderation/cases/:id/reports', {
+    params: { id: file.id },
+    query: { limit: 100 },
+    enabled: wantsAll,
+  });
+  const reports = [...new Map([...file.reports, ...all.items].map(report => [report.id, report])).values()];
+  const shownText = JSON.stringify(shown);
+
+  return (
+    <>
+      {reports.map(({ id, reason, reporter, dealing, status, note, evidence, createdAt }) => (
+        <Fragment key={id}>
+          <Divider />
+          <Row align="flex-start">
+            <IconDisc {...REASON_LOOKS[reason]} size={32} />
+            <Column gap="xs" grow align="flex-start">
+              <Row wrap gap="xs">
+                <AppText variant="label">{t(`reports.reason.${reason}`)}</AppText>
+                <AppText variant="small" colour="muted">
+                  {[reporter.name, ageText(createdAt)].filter(Boolean).join(' · ')}
+                </AppText>
+                {dealing !== 'none' && <StatusPill label={t(`moderation.dealing.${dealing}`)} tone="info" />}
+                {status === 'resolved' && <StatusPill label={t('moderation.settled')} />}
+              </Row>
+              {note && <AppText variant="small">{note}</AppText>}
+              {JSON.stringify(evidence) !== shownText && (
+                <Button
+                  label={t('moderation.showEvidence')}
+                  icon={mdiEyeOutline}
+                  variant="tonal"
+                  compact
+                  onPress={() => onShow(evidence)}
+                />
+              )}
+            </Column>
+          </Row>
+        </Fragment>
+      ))}
+      {reports.length < file.reportCount && (
+        <Button
+          label={t('moderation.allReports', { count: file.reportCount })}
+          variant="plain"
+          busy={all.isFetching}
+          onPress={() => (wantsAll ? all.fetchNextPage() : setWantsAll(true))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ComponentType } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipRow } from '../../components/ui/Chip';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { useWaiting } from '../../hooks/moderation/useWaiting';
+import { useScreenParams } from '../../hooks/useGo';
+import { useWidth } from '../../hooks/useWidth';
+import { useWords } from '../../hooks/useWords';
+import { CONTENT_WIDTH } from '../../utils/theme';
+import { NotFoundScreen } from '../NotFoundScreen';
+import { AccountDirectory } from './AccountDirectory';
+import { CaseQueue } from './CaseQueue';
+import { DecisionLog } from './DecisionLog';
+import { ListingQueue } from './ListingQueue';
+import { RateForm } from './RateForm';
+import { ShopDirectory } from './ShopDirectory';
+
+const SECTIONS = {
+  listings: ListingQueue,
+  cases: CaseQueue,
+  shops: ShopDirectory,
+  accounts: AccountDirectory,
+  log: DecisionLog,
+  rate: RateForm,
+} satisfies Record<string, ComponentType>;
+const SECTION_NAMES = Object.keys(SECTIONS) as (keyof typeof SECTIONS)[];
+
+export function ModerationScreen() {
+  const { t } = useWords();
+  const { isDesktop } = useWidth();
+  const [{ section: asked = 'listings', id }, setParams] = useScreenParams('Moderation');
+  const waiting: Partial<Record<string, number>> = useWaiting() ?? {};
+  const section = SECTION_NAMES.find(name => name === asked);
+  if (!section) return <NotFoundScreen />;
+
+  const Section = SECTIONS[section];
+  const showsOneItem = !isDesktop && id !== undefined && section !== 'log' && section !== 'rate';
+  return (
+    <ScreenFrame title={showsOneItem ? t(`moderation.detail.${section}`) : t('moderation.title')} width="wide" scrolls={false}>
+      <View style={styles.page}>
+        {!showsOneItem && (
+          <ChipRow inset>
+            {SECTION_NAMES.map(name => (
+              <Chip
+                key={name}
+                label={t(`moderation.section.${name}`)}
+                count={waiting[name]}
+                selected={name === section}
+                onPress={() => setParams({ section: name, id: undefined })}
+              />
+            ))}
+          </ChipRow>
+        )}
+        <Section />
+      </View>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1, width: '100%', maxWidth: CONTENT_WIDTH.wide, alignSelf: 'center' } });

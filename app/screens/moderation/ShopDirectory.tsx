@@ -1,0 +1,98 @@
+import type { ShopRecord } from '@marketplace/contract/api/moderation';
+import type { Shop } from '@marketplace/contract/api/shops';
+import { placeText } from '@marketplace/contract/cities';
+import { LIMITS } from '@marketplace/contract/limits';
+import { mdiCheckDecagram, mdiMagnify, mdiStoreSearchOutline } from '@mdi/js';
+import { useState, type ReactNode } from 'react';
+import { TextField } from '../../components/forms/TextField';
+import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import { Panel } from '../../components/ui/Panel';
+import { QueryView } from '../../components/ui/QueryView';
+import { StatusPill } from '../../components/ui/StatusPill';
+import { useUser } from '../../hooks/accounts/useUser';
+import { useBadgeDecision } from '../../hooks/moderation/useDecisions';
+import { useWords } from '../../hooks/useWords';
+import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
+import { useApiQuery } from '../../queries/useApiQuery';
+import { monthText } from '../../utils/time';
+import { DecisionBar } from './DecisionBar';
+import { LogEntry } from './DecisionLog';
+import { MasterDetail, DetailPane } from './MasterDetail';
+import { TargetHeading } from './reports/TargetHeading';
+import { Tallies } from './Tallies';
+
+const TALLIES = ['liveListings', 'openCases', 'dismissedCases', 'corrections', 'removedListings', 'suspensions'] as const;
+
+export function ShopDirectory() {
+  const { t } = useWords();
+  const [q, setQ] = useState('');
+  return (
+    <MasterDetail
+      pages={useApiInfiniteQuery('GET /moderation/shops', { query: { q }, keepPrevious: true })}
+      header={
+        <TextField
+          label={t('moderation.findShop')}
+          hideLabel
+          placeholder={t('moderation.findShop')}
+          icon={mdiMagnify}
+          value={q}
+          onChangeText={setQ}
+          maxLength={LIMITS.nameMax}
+        />
+      }
+      empty={{ icon: mdiStoreSearchOutline, title: t('moderation.noShops') }}
+      renderRow={shop => <ShopHeading shop={shop} />}
+      renderDetail={({ id }) => <ShopDetail id={id} />}
+    />
+  );
+}
+
+function ShopHeading({ shop }: { shop: Shop }) {
+  const { t } = useWords();
+  const caption = [placeText(shop.city), t('moderation.since', { month: monthText(shop.createdAt) })].filter(Boolean).join(' · ');
+  return (
+    <TargetHeading target={{ targetType: 'shop', title: shop.name, pictureUrl: shop.avatarUrl }} caption={caption}>
+      {shop.verified && <StatusPill label={t('moderation.verified')} tone="info" icon={mdiCheckDecagram} />}
+      {shop.suspended && <StatusPill label={t('moderation.suspended')} tone="danger" />}
+    </TargetHeading>
+  );
+}
+
+export function ShopRecordPanel({ record, children }: { record: ShopRecord; children?: ReactNode }) {
+  const { t } = useWords();
+  return (
+    <Panel title={t('moderation.record')}>
+      <ShopHeading shop={record} />
+      <Tallies names={TALLIES} record={record} />
+      {children}
+    </Panel>
+  );
+}
+
+function ShopDetail({ id }: { id: string }) {
+  const { t } = useWords();
+  const query = useApiQuery('GET /moderation/shops/:id', { params: { id } });
+  const log = useApiInfiniteQuery('GET /moderation/decisions', { query: { shopId: id } });
+  return (
+    <QueryView query={query}>
+      {record => (
+        <DetailPane footer={(record.verified || !record.suspended) && <BadgeBar key={String(record.verified)} record={record} />}>
+          <ShopRecordPanel record={record} />
+          <QueryView query={log}>
+            {() => log.items.map(decision => <LogEntry key={decision.id} decision={decision} linksToCase />)}
+          </QueryView>
+          {log.hasNextPage && (
+            <Button label={t('moderation.older')} variant="plain" busy={log.isFetchingNextPage} onPress={() => log.fetchNextPage()} />
+          )}
+        </DetailPane>
+      )}
+    </QueryView>
+  );
+}
+
+function BadgeBar({ record }: { record: ShopRecord }) {
+  const { t } = useWords();
+  const deciding = useBadgeDecision(record);
+  return useUser()?.shopId === record.id ? <Callout text={t('moderation.ownShop')} /> : <DecisionBar {...deciding} />;
+}

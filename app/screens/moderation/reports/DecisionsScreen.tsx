@@ -1,0 +1,51 @@
+import type { SellerDecision } from '@marketplace/contract/api/reports';
+import { mdiReplyOutline, mdiShieldCheckOutline } from '@mdi/js';
+import { Button } from '../../../components/ui/Button';
+import { PagedList } from '../../../components/ui/PagedList';
+import { Panel } from '../../../components/ui/Panel';
+import { ScreenFrame } from '../../../components/ui/ScreenFrame';
+import { useAnswer } from '../../../hooks/moderation/reports/useAnswer';
+import { useWords } from '../../../hooks/useWords';
+import { useApiInfiniteQuery } from '../../../queries/useApiInfiniteQuery';
+import { dateTimeText } from '../../../utils/time';
+import { DecisionSummary } from './DecisionSummary';
+import { NoteSheet } from './NoteSheet';
+
+export function DecisionsScreen() {
+  const { t } = useWords();
+  const pages = useApiInfiniteQuery('GET /me/decisions');
+  return (
+    <ScreenFrame title={t('reports.decisions')} scrolls={false}>
+      <PagedList
+        pages={pages}
+        empty={{ icon: mdiShieldCheckOutline, title: t('reports.noDecisions'), hint: t('reports.noDecisionsHint') }}
+        renderItem={decision => (
+          <Panel gap="sm">
+            <DecisionSummary decision={decision} caption={dateTimeText(decision.createdAt)} answerTitle={t('reports.yourAnswer')} />
+            {decision.canAnswer && <AnswerButton key={decision.id} decision={decision} />}
+          </Panel>
+        )}
+      />
+    </ScreenFrame>
+  );
+}
+
+function AnswerButton({ decision }: { decision: SellerDecision }) {
+  const { t } = useWords();
+  const { isAsking, setAsking, write, send } = useAnswer(decision.id);
+  return (
+    <>
+      <Button label={t('reports.answer')} icon={mdiReplyOutline} variant="tonal" onPress={() => setAsking(true)} />
+      <NoteSheet
+        visible={isAsking}
+        title={decision.title}
+        message={t('reports.answerHint')}
+        field={{ name: 'answer', label: t('reports.yourAnswer'), required: true }}
+        confirmLabel={t('reports.sendAnswer')}
+        write={write}
+        onConfirm={({ answer = '' }) => send(answer)}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Report } from '@marketplace/contract/api/reports';
+import { mdiFlagOutline } from '@mdi/js';
+import { AppText } from '../../../components/ui/AppText';
+import { PagedList } from '../../../components/ui/PagedList';
+import { Panel } from '../../../components/ui/Panel';
+import { ScreenFrame } from '../../../components/ui/ScreenFrame';
+import { StatusPill } from '../../../components/ui/StatusPill';
+import { Touchable } from '../../../components/ui/Touchable';
+import { startReport } from '../../../hooks/moderation/reports/useReportTarget';
+import { useWords } from '../../../hooks/useWords';
+import { useApiInfiniteQuery } from '../../../queries/useApiInfiniteQuery';
+import { ageText } from '../../../utils/time';
+import { TargetHeading } from './TargetHeading';
+
+export function OwnReportsScreen() {
+  const { t } = useWords();
+  const pages = useApiInfiniteQuery('GET /me/reports');
+  return (
+    <ScreenFrame title={t('reports.mine')} scrolls={false}>
+      <PagedList
+        pages={pages}
+        empty={{ icon: mdiFlagOutline, title: t('reports.none'), hint: t('reports.noneHint') }}
+        renderItem={report => <OwnReport report={report} />}
+      />
+    </ScreenFrame>
+  );
+}
+
+function OwnReport({ report }: { report: Report }) {
+  const { t } = useWords();
+  const { targetType: type, targetId: id, shopId, title, outcome } = report;
+  const panel = (
+    <Panel gap="sm">
+      <TargetHeading target={report} caption={`${t(`reports.reason.${report.reason}`)} · ${ageText(report.createdAt)}`}>
+        {outcome ? (
+          <StatusPill label={t(`reports.outcome.${outcome}`)} tone={outcome === 'dismiss' || report.reversed ? 'neutral' : 'success'} />
+        ) : (
+          <StatusPill label={t('reports.waiting')} tone="warning" />
+        )}
+        {report.reversed && <StatusPill label={t('reports.reversed')} tone="info" />}
+      </TargetHeading>
+      {report.note && <AppText variant="small">{report.note}</AppText>}
+    </Panel>
+  );
+  return outcome ? panel : <Touchable onPress={() => startReport({ type, id, shopId, title })}>{panel}</Touchable>;
+}

@@ -1,0 +1,60 @@
+import { REPORT_REASONS } from '@marketplace/contract/moderation/reporting';
+import { mdiRefresh } from '@mdi/js';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
+import { IconDisc } from '../../../components/ui/IconDisc';
+import { Column } from '../../../components/ui/Layout';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Spinner } from '../../../components/ui/Spinner';
+import type { ReportSheetModel } from '../../../hooks/moderation/reports/useReportSheet';
+import { useWords } from '../../../hooks/useWords';
+import { SPACE } from '../../../utils/theme';
+import { REASON_LOOKS } from './reasonLooks';
+
+/** The second gesture: each reason is its own submit button. */
+export function ReasonList({ sheet, subject }: { sheet: ReportSheetModel; subject?: string }) {
+  const { t } = useWords();
+  const { chosen, isSending, sendError, send } = sheet;
+  return (
+    <>
+      <Column gap="xs" style={styles.intro}>
+        {subject && (
+          <AppText variant="label" numberOfLines={1}>
+            {subject}
+          </AppText>
+        )}
+        {chosen && sendError ? (
+          <Column gap="sm">
+            <Callout tone="danger" title={t('reports.notSent')} text={sendError} />
+            <Button label={t('reports.retry', { reason: t(`reports.reason.${chosen}`) })} icon={mdiRefresh} onPress={() => send(chosen)} />
+          </Column>
+        ) : (
+          <AppText variant="small" colour="muted">
+            {t('reports.prompt')}
+          </AppText>
+        )}
+      </Column>
+      {REPORT_REASONS.map(reason => {
+        const isOnItsWay = isSending && reason === chosen;
+        return (
+          <ListRow
+            key={reason}
+            title={t(`reports.reason.${reason}`)}
+            subtitle={isOnItsWay ? t('reports.sending') : t(`reports.reasonHint.${reason}`)}
+            leading={<IconDisc {...REASON_LOOKS[reason]} />}
+            trailing={isOnItsWay && <Spinner />}
+            chevron={false}
+            aria-busy={isOnItsWay}
+            disabled={isSending && !isOnItsWay}
+            style={styles.reason}
+            onPress={() => send(reason)}
+          />
+        );
+      })}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ intro: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm }, reason: { minHeight: 68 } });

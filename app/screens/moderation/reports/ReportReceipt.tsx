@@ -1,0 +1,56 @@
+import { mdiAccountCancelOutline, mdiCashRefund, mdiCheck, mdiPencilOutline, mdiUndo } from '@mdi/js';
+import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
+import { IconDisc } from '../../../components/ui/IconDisc';
+import { Column, Row } from '../../../components/ui/Layout';
+import type { ReportSheetModel } from '../../../hooks/moderation/reports/useReportSheet';
+import type { OpenReport } from '../../../hooks/moderation/reports/useReportTarget';
+import { useWords } from '../../../hooks/useWords';
+
+export function ReportReceipt({ sheet, report }: { sheet: ReportSheetModel; report: OpenReport }) {
+  const { t } = useWords();
+  const { blocking } = sheet;
+  return (
+    <>
+      <Row gap="md" role="alert">
+        <IconDisc icon={mdiCheck} tone="success" size={48} />
+        <Column gap="xxs" grow>
+          <AppText variant="strong">{t(`reports.reason.${report.reason}`)}</AppText>
+          <AppText variant="small" colour="muted">
+            {t('reports.sentHint')}
+          </AppText>
+        </Column>
+      </Row>
+      {report.note && <Callout tone="neutral" icon={mdiPencilOutline} text={report.note} />}
+      {report.reason === 'scam' && (
+        <Callout tone="warning" icon={mdiCashRefund} title={t('reports.money.title')} text={t('reports.money.operator')}>
+          <AppText variant="small">{t('reports.money.proof')}</AppText>
+          <AppText variant="small">{t('reports.money.stop')}</AppText>
+        </Callout>
+      )}
+      {sheet.followUpError && <Callout tone="danger" text={sheet.followUpError} />}
+      <Column gap="sm">
+        <Button
+          label={t(report.note ? 'reports.editDetails' : 'reports.addDetails')}
+          icon={mdiPencilOutline}
+          variant="tonal"
+          onPress={() => sheet.setWriting(true)}
+        />
+        <Row wrap justify="space-around">
+          <Button label={t('reports.undo')} icon={mdiUndo} variant="plain" compact busy={sheet.isUndoing} onPress={sheet.undo} />
+          {!blocking.blocked && (
+            <Button
+              label={t('reports.block')}
+              icon={mdiAccountCancelOutline}
+              variant="dangerPlain"
+              compact
+              busy={blocking.busy}
+              onPress={blocking.block}
+            />
+          )}
+        </Row>
+      </Column>
+    </>
+  );
+}

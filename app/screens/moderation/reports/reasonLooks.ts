@@ -1,0 +1,23 @@
+import type { DecisionAction, ReportReason } from '@marketplace/contract/moderation/reporting';
+import { mdiAlertOctagonOutline, mdiCancel, mdiDotsHorizontal, mdiTextBoxRemoveOutline } from '@mdi/js';
+import type { Tone } from '../../../utils/theme';
+
+export const REASON_LOOKS: Record<ReportReason, { icon: string; tone: Tone }> = {
+  scam: { icon: mdiAlertOctagonOutline, tone: 'danger' },
+  prohibited: { icon: mdiCancel, tone: 'warning' },
+  wrong_info: { icon: mdiTextBoxRemoveOutline, tone: 'info' },
+  other: { icon: mdiDotsHorizontal, tone: 'neutral' },
+};
+
+export const ACTION_TONES: Record<DecisionAction, Tone> = {
+  approve: 'success',
+  dismiss: 'neutral',
+  needs_fix: 'warning',
+  remove: 'danger',
+  suspend: 'danger',
+  suspend_account: 'danger',
+  uphold: 'neutral',
+  reverse: 'success',
+  verify: 'success',
+  unverify: 'warning',
+};

@@ -1,0 +1,40 @@
+import { mdiBellOutline } from '@mdi/js';
+import { IconDisc } from '../../components/ui/IconDisc';
+import { ListRow } from '../../components/ui/ListRow';
+import { PagedList } from '../../components/ui/PagedList';
+import { Panel } from '../../components/ui/Panel';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { StatusPill } from '../../components/ui/StatusPill';
+import { useNoticesScreen } from '../../hooks/notices/useNoticesScreen';
+import { useGo } from '../../hooks/useGo';
+import { useNow } from '../../hooks/useNow';
+import { useWords } from '../../hooks/useWords';
+import { ageText } from '../../utils/time';
+
+export function NoticesScreen() {
+  const { t } = useWords();
+  const go = useGo();
+  const now = useNow();
+  const notices = useNoticesScreen();
+
+  return (
+    <ScreenFrame title={t('notices.title')} scrolls={false}>
+      <PagedList
+        pages={notices}
+        empty={{ icon: mdiBellOutline, title: t('notices.empty'), hint: t('notices.emptyHint') }}
+        renderItem={({ text, detail, icon, tone, opens, createdAt, isNew }) => (
+          <Panel rows>
+            <ListRow
+              leading={<IconDisc icon={icon} tone={tone} />}
+              title={text}
+              subtitle={[detail, ageText(createdAt, now)].filter(Boolean).join('\n')}
+              trailing={isNew && <StatusPill tone="info" label={t('notices.unread')} />}
+              chevron={false}
+              onPress={opens && (() => go.to(...opens))}
+            />
+          </Panel>
+        )}
+      />
+    </ScreenFrame>
+  );
+}

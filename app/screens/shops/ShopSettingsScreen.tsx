@@ -1,0 +1,44 @@
+import type { User } from '@marketplace/contract/api/accounts';
+import { useEffect } from 'react';
+import { DiscardGuard } from '../../components/forms/DiscardGuard';
+import { QueryView } from '../../components/ui/QueryView';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { useUser } from '../../hooks/accounts/useUser';
+import { useSavedShop } from '../../hooks/shops/useSavedShop';
+import { useShopForm, type SavedShop } from '../../hooks/shops/useShopForm';
+import { useGo } from '../../hooks/useGo';
+import { useWords } from '../../hooks/useWords';
+import { ShopFields } from './ShopFields';
+import { ShopForm } from './ShopForm';
+
+export function ShopSettingsScreen() {
+  const { t } = useWords();
+  const user = useUser();
+  return (
+    <ScreenFrame title={t(user?.shopId ? 'shops.edit' : 'shops.open')} width="narrow">
+      {user?.shopId ? <Loading user={user} shopId={user.shopId} /> : <ShopForm />}
+    </ScreenFrame>
+  );
+}
+
+function Loading({ user, shopId }: { user: User; shopId: string }) {
+  return <QueryView query={useSavedShop(shopId)}>{saved => <Editing user={user} saved={saved} />}</QueryView>;
+}
+
+function Editing({ user, saved }: { user: User; saved: SavedShop }) {
+  const { t } = useWords();
+  const go = useGo();
+  const form = useShopForm(user, saved);
+
+  // After the render in which the guard has stood down.
+  useEffect(() => {
+    if (form.isSaved) go.back();
+  }, [form.isSaved, go]);
+
+  return (
+    <>
+      <ShopFields form={form} saveLabel={t('common.save')} />
+      <DiscardGuard active={form.hasChanges} />
+    </>
+  );
+}

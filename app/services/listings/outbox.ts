@@ -1,0 +1,85 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import debounce from 'lodash.debounce';
+import { oneTabAtATime } from '../../repositories/otherTabs';
+import { CallFailure } from '../../utils/failure';
+import type { ApiClient } from '../api/client';
+import type { DraftStore } from './draftStore';
+import { saveToServer } from './saving';
+import { forgetClearedUploads, uploadPhotos } from './uploads';
+
+export const AUTOSAVE_MS = 2000;
+const LONGEST_RETRY_MS = 60_000;
+
+export interface Outbox {
+  /** Runs after the calls already under way, so that no two of them work on one version of a draft. */
+  inTurn<Result>(task: () => Promise<Result>): Promise<Result>;
+  /** Sends a draft's fields and photos. It rejects with what went wrong, and tries again later by itself. */
+  send(id: string): Promise<void>;
+  /** Sends every draft that waits, unless the device is offline. */
+  sendAll(): void;
+  sendAfterPause(): void;
+  close(): void;
+}
+
+function createQueue(): Outbox['inTurn'] {
+  let last: Promise<unknown> = Promise.resolve();
+  return task => (last = last.then(task, task)) as ReturnType<typeof task>;
+}
+
+/** Decides when drafts leave: after a pause in typing, on going to the background, on reconnecting, and after a failure. */
+export function createOutbox(api: ApiClient, draftStore: DraftStore): Outbox {
+  const inTurn = createQueue();
+  const afterOtherUploads = createQueue();
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  let retryMs = AUTOSAVE_MS;
+
+  const noteTrouble = (id: string, error: unknown) =>
+    draftStore.store.setState(({ sendErrors }) => ({ sendErrors: { ...sendErrors, [id]: error } }));
+
+  function retryLater() {
+    if (retry) return;
+    retry = setTimeout(sendAll, retryMs);
+    retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
+  }
+
+  async function send(id: string): Promise<void> {
+    const save = () => inTurn(() => saveToServer(api, draftStore, id));
+    try {
+      await Promise.all([save(), afterOtherUploads(() => oneTabAtATime(`photos of ${id}`, () => uploadPhotos(api, draftStore, id)))]);
+      await save();
+      if (draftStore.store.getState().sendErrors[id]) retryMs = AUTOSAVE_MS;
+      noteTrouble(id, undefined);
+    } catch (error) {
+      if (await forgetClearedUploads(draftStore, id, error)) return send(id);
+      noteTrouble(id, error);
+      if (draftStore.get(id) && error instanceof CallFailure && (error.isPassing || error.code === 'too_many')) retryLater();
+      throw error;
+    }
+  }
+
+  function stopWaiting() {
+    sendAfterPause.cancel();
+    clearTimeout(retry);
+    retry = undefined;
+  }
+
+  function sendAll() {
+    stopWaiting();
+    // The editor shows a failure from `sendErrors`.
+    if (onlineManager.isOnline()) void Promise.allSettled(Object.keys(draftStore.store.getState().drafts).map(send));
+  }
+
+  const sendAfterPause = debounce(sendAll, AUTOSAVE_MS);
+  const subscriptions = [onlineManager.subscribe(sendAll), focusManager.subscribe(sendAll)];
+
+  return {
+    inTurn,
+    send,
+    sendAll,
+    sendAfterPause,
+    close() {
+      stopWaiting();
+      subscriptions.forEach(unsubscribe => unsubscribe());
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { HEAD_BYTES, isHeic, isJpeg, JPEG_END_MARKER } from '@marketplace/contract/media/pictureFormats';
+import { cutOf, type Shaping, type Size } from '../../domain/media/photoGeometry';
+import { CallFailure } from '../../utils/failure';
+import { JPEG_QUALITY } from './photoSources';
+
+/** A decoder paints whatever a JPEG lacks in middle grey, and which corner comes last depends on the picture's orientation. */
+function isCutShort(picture: ImageBitmap): boolean {
+  const pen = document.createElement('canvas').getContext('2d', { willReadFrequently: true })!;
+  return [0, picture.width - 1].some(x =>
+    [0, picture.height - 1].some(y => {
+      pen.drawImage(picture, x, y, 1, 1, 0, 0, 1, 1);
+      return pen.getImageData(0, 0, 1, 1).data.join() === '128,128,128,255';
+    })
+  );
+}
+
+async function decodeWithEndMarker(file: Blob): Promise<ImageBitmap> {
+  const picture = await createImageBitmap(new Blob([file, JPEG_END_MARKER])).catch(() => undefined);
+  if (picture && !isCutShort(picture)) return picture;
+  picture?.close();
+  throw new CallFailure('photo_damaged', 415);
+}
+
+async function decode(uri: string): Promise<ImageBitmap> {
+  const file = await (await fetch(uri).catch(() => Promise.reject(new CallFailure('network')))).blob();
+  return createImageBitmap(file).catch(async () => {
+    const head = new Uint8Array(await file.slice(0, HEAD_BYTES).arrayBuffer());
+    if (isJpeg(head)) return decodeWithEndMarker(file);
+    throw new CallFailure(isHeic(head) ? 'photo_heic' : 'not_a_picture', 415);
+  });
+}
+
+/** Not expo-image-manipulator, which in a browser resamples in JavaScript on the main thread and leaves transparency black. */
+export async function preparePhoto(uri: string, shaping: Shaping = {}): Promise<Size & { uri: string }> {
+  const picture = await decode(uri);
+  const { part, size: cut } = cutOf(picture, shaping);
+  const { width, height } = cut;
+  const size = shaping.quarterTurn ? { width: height, height: width } : { width, height };
+  const canvas = Object.assign(document.createElement('canvas'), size);
+  const pen = Object.assign(canvas.getContext('2d')!, { fillStyle: 'white', imageSmoothingQuality: 'high' as const });
+  pen.fillRect(0, 0, size.width, size.height);
+  if (shaping.quarterTurn) pen.setTransform(0, 1, -1, 0, size.width, 0);
+  pen.drawImage(picture, part.originX, part.originY, part.width, part.height, 0, 0, width, height);
+  picture.close();
+
+  const jpeg = await new Promise<Blob | null>(resolve => canvas.toBlob(resolve, 'image/jpeg', JPEG_QUALITY));
+  if (!jpeg) throw new CallFailure('not_a_picture', 415);
+  return { uri: URL.createObjectURL(jpeg), ...size };
+}

@@ -1,4 +1,0 @@
-import { Image } from 'expo-image';
-
-/** Downloads them now, to be shown later without a network. */
-export const keepPictures = (uris: string[]): void => void Image.prefetch(uris, 'disk');

@@ -1,2 +1,0 @@
-/** The browser's cache keeps them. This spares the website's first download expo-image. */
-export const keepPictures = (uris: string[]): void => uris.forEach(uri => (new Image().src = uri));

@@ -1,0 +1,15 @@
+import { networkOf, type Network } from '../networks';
+
+export const OPERATORS = ['mpesa', 'orange', 'airtel'] as const;
+export type Operator = (typeof OPERATORS)[number];
+
+export const PAY_METHODS = [...OPERATORS, 'cod'] as const;
+export type PayMethod = (typeof PAY_METHODS)[number];
+
+const WALLETS: Partial<Record<Network, Operator>> = { Vodacom: 'mpesa', Orange: 'orange', Airtel: 'airtel' };
+
+/** The mobile money service of a number's own network. */
+export function operatorOf(e164: string): Operator | undefined {
+  const network = networkOf(e164);
+  return network ? WALLETS[network] : undefined;
+}

@@ -1,0 +1,32 @@
+// What the server-rendered page of a page and the app that replaces it must agree on.
+
+import type { Channel } from '../contact/contactLinks';
+
+export const SERVER_PAGE_ID = 'server-page';
+export const APP_SCRIPTS_ID = 'app-scripts';
+
+/** Where the app stores who is signed in. */
+export const SIGNED_IN_KEY = 'session.user';
+
+/** Set by the app, to tell the server what lists this browser's next visit should start with: a city's id, or one of `LISTS`. */
+export const LISTS_COOKIE = 'lists';
+export const LISTS = {
+  wholeCountry: 'all',
+  /** The app cannot say in a cookie what to leave out: it does not know yet, or there is too much. */
+  none: 'none',
+};
+
+/** Set with it: the ids of the shops that the person has blocked and of the listings that they have reported. */
+export const HIDDEN_COOKIE = 'hidden';
+export const HIDDEN_SEPARATOR = '.';
+/** The cookie goes with every request, photos included. */
+export const MOST_HIDDEN = 50;
+
+/** Where the server-rendered page leaves word of a tap on Call or WhatsApp. The prefix has it erased at sign-out. */
+export const EARLY_TAP_KEY = 'my.earlyTap';
+
+export interface EarlyTap {
+  ref: string;
+  channel: Channel;
+  at: number;
+}

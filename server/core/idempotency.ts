@@ -1,0 +1,32 @@
+import { and, eq } from 'drizzle-orm';
+import { idempotencyKeys } from '../db/tables/system';
+import { transaction, type Context } from './context';
+import { RequestError } from './errors';
+
+export interface Attempt {
+  userId: string;
+  key: string;
+  requestHashes: [string, string];
+}
+
+const rowOf = ({ userId, key }: Attempt) => and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key));
+
+export async function earlierReply(ctx: Context, attempt: Attempt): Promise<unknown> {
+  const [earlier] = await ctx.db.select().from(idempotencyKeys).where(rowOf(attempt));
+  if (earlier && !attempt.requestHashes.includes(earlier.requestHash)) throw new RequestError('key_reused');
+  return earlier?.reply;
+}
+
+/** The key commits with the work, so a refused attempt can be tried again, and a simultaneous one waits for the first. */
+export const onlyOnce = (ctx: Context, attempt: Attempt, work: (ctx: Context) => Promise<unknown>): Promise<unknown> =>
+  transaction(ctx, async tx => {
+    const claimed = await tx.db
+      .insert(idempotencyKeys)
+      .values({ ...attempt, requestHash: attempt.requestHashes[0] })
+      .onConflictDoNothing()
+      .returning({ key: idempotencyKeys.key });
+    if (claimed.length === 0) return earlierReply(tx, attempt);
+    const reply = await work(tx);
+    await tx.db.update(idempotencyKeys).set({ reply }).where(rowOf(attempt));
+    return reply;
+  });

@@ -1,0 +1,70 @@
+import { LIMITS } from '@marketplace/contract/limits';
+import { isPublicState, listingStateAfter, type ListingAction, type ListingState } from '@marketplace/contract/listings/listingStates';
+import { and, eq } from 'drizzle-orm';
+import { signal, type Context } from '../core/context';
+import { found, RequestError } from '../core/errors';
+import { theRow } from '../db/database';
+import { listings, revisions, type ListingRow, type RevisionRow } from '../db/tables/listings';
+import { shops, type ShopRow } from '../db/tables/shops';
+import { markStale, MODERATORS } from '../notices/notify';
+import { changeOf } from '../search/indexing/tokens';
+import { isListingShop } from './cards';
+
+export interface LockedListing {
+  listing: ListingRow;
+  shop: ShopRow;
+}
+
+/** Every change to a listing starts here, inside a transaction. */
+export async function lockListing(ctx: Context, id: string): Promise<LockedListing> {
+  const rows = await ctx.db
+    .select({ listing: listings, shop: shops })
+    .from(listings)
+    .innerJoin(shops, isListingShop)
+    .where(eq(listings.id, id))
+    .for('no key update', { of: listings });
+  return found(rows[0]);
+}
+
+export async function lockOwnListing(ctx: Context, userId: string, id: string): Promise<LockedListing> {
+  const locked = await lockListing(ctx, id);
+  return found(locked.shop.ownerId === userId && !locked.listing.withdrawnAt ? locked : undefined);
+}
+
+export function stateAfter({ state }: ListingRow, action: ListingAction): ListingState {
+  const next = listingStateAfter(state, action);
+  if (!next) throw new RequestError('wrong_state');
+  return next;
+}
+
+/** Writes the change and tells whoever shows this listing: public caches, the seller's devices, the moderators' queue. */
+export async function changeListing(ctx: Context, { listing, shop }: LockedListing, set: Partial<ListingRow>): Promise<LockedListing> {
+  const changed = theRow(
+    await ctx.db
+      .update(listings)
+      .set({ ...set, updatedAt: new Date() })
+      .where(eq(listings.id, listing.id))
+      .returning()
+  );
+  const states = [listing.state, changed.state];
+  if (states.some(isPublicState)) await signal(ctx, 'catalogue', changeOf(listing.tokens, changed.tokens));
+  if (states.includes('pending')) await markStale(ctx, MODERATORS, '/moderation');
+  await markStale(ctx, shop.ownerId, '/me/listings', `/listings/${listing.id}`);
+  return { listing: changed, shop };
+}
+
+export const isRevision = (listingId: string, version: number) => and(eq(revisions.listingId, listingId), eq(revisions.version, version));
+
+export async function revisionOf(ctx: Context, listingId: string, version: number): Promise<RevisionRow> {
+  return theRow(await ctx.db.select().from(revisions).where(isRevision(listingId, version)));
+}
+
+/** The count typed into an unsubmitted revision less what has sold since, or else the listing's own. */
+export function stockWith(listing: Pick<ListingRow, 'stock' | 'unitsSold'>, revision: RevisionRow): number {
+  if (revision.submittedAt || revision.stock === null) return listing.stock;
+  return Math.min(Math.max(0, revision.stock - (listing.unitsSold - revision.unitsSold)), LIMITS.stockMax);
+}
+
+/** Correcting a sold listing does not put it on sale. Submitting one unasked does, as does new `stock` for one that ran out. */
+export const staysSold = ({ state, markedSold, soldOut }: Pick<ListingRow, 'state' | 'markedSold' | 'soldOut'>, stock: number): boolean =>
+  (state === 'needs_fix' || state === 'pending') && (markedSold || (soldOut && stock === 0));

@@ -1,0 +1,41 @@
+import type { ListingContent } from '@marketplace/contract/api/listingFields';
+import type { Context } from '../core/context';
+import { theRow } from '../db/database';
+import { revisions, type ListingRow } from '../db/tables/listings';
+import { rememberWords } from '../search/indexing/knownWords';
+import { searchColumns } from '../search/indexing/searchIndex';
+import { changeListing, isRevision, stateAfter, type LockedListing } from './listingRows';
+import { offerOnApproval } from './promotedOffers';
+
+/** The fields that lists and search read from the listing's own row. */
+export function publishedColumns(content: ListingContent) {
+  const { title, category, kind, attributes, condition, colour, priceMinor, currency, oldPriceMinor, deliveryFeeMinor, city, commune } =
+    content;
+  return {
+    ...{ title, category, kind, attributes, condition, colour, priceMinor, currency, oldPriceMinor, deliveryFeeMinor, city, commune },
+    brand: content.brand,
+    discountEndsAt: content.discountEndsAt ? new Date(content.discountEndsAt) : null,
+    cover: content.photos[0],
+    ...searchColumns(content),
+  } satisfies Partial<ListingRow>;
+}
+
+/** Shows buyers the submitted revision `version`. */
+export async function publishRevision(ctx: Context, locked: LockedListing, version: number): Promise<LockedListing> {
+  const { listing } = locked;
+  const approvedState = stateAfter(listing, 'approve');
+  const now = new Date();
+  const { content } = theRow(await ctx.db.update(revisions).set({ approvedAt: now }).where(isRevision(listing.id, version)).returning());
+  await rememberWords(ctx.db, [content]);
+  // A payment begun before the edit may have taken the last unit meanwhile.
+  const soldOut = listing.stock < 1 && !listing.markedSold;
+  return changeListing(ctx, locked, {
+    ...publishedColumns(content),
+    ...(await offerOnApproval(ctx, listing.id, content)),
+    state: soldOut || listing.markedSold ? 'sold' : approvedState,
+    soldOut,
+    modNote: null,
+    publishedVersion: version,
+    publishedAt: listing.publishedAt ?? now,
+  });
+}

@@ -1,0 +1,53 @@
+import type { Page, PageQuery } from '@marketplace/contract/api/fields';
+import type { ListingCard } from '@marketplace/contract/api/listings';
+import { LIMITS } from '@marketplace/contract/limits';
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../core/context';
+import { found, RequestError } from '../core/errors';
+import { pageByTime } from '../core/paging';
+import { favourites, listings } from '../db/tables/listings';
+import { shops } from '../db/tables/shops';
+import { cardColumns, isListingShop, presentCard } from '../listings/cards';
+import { visibleTo } from '../listings/visibility';
+import { markStale } from '../notices/notify';
+
+const isSavedListing = eq(listings.id, favourites.listingId);
+const seenBy = (userId: string) => and(eq(favourites.userId, userId), visibleTo(userId, 'lookup'));
+const tellDevices = (ctx: Context, userId: string) => markStale(ctx, userId, '/me/saved', '/me/favourites');
+
+export async function favouriteIds(ctx: Context, userId: string): Promise<string[]> {
+  const rows = await ctx.db.select({ id: listings.id }).from(favourites).innerJoin(listings, isSavedListing).where(seenBy(userId));
+  return rows.map(({ id }) => id);
+}
+
+export async function favouriteCards(ctx: Context, userId: string, query: PageQuery): Promise<Page<ListingCard>> {
+  const pager = pageByTime('newest', favourites.createdAt, favourites.listingId, query);
+  const rows = await ctx.db
+    .select({ ...cardColumns, savedAt: favourites.createdAt })
+    .from(favourites)
+    .innerJoin(listings, isSavedListing)
+    .innerJoin(shops, isListingShop)
+    .where(and(seenBy(userId), pager.after))
+    .orderBy(...pager.order)
+    .limit(pager.take);
+  return pager.page(rows, row => [row.savedAt, row.id], presentCard);
+}
+
+export async function addFavourite(ctx: Context, userId: string, listingId: string): Promise<void> {
+  const [listing] = await ctx.db
+    .select({ id: listings.id })
+    .from(listings)
+    .where(and(eq(listings.id, listingId), visibleTo(userId, 'lookup')));
+  found(listing);
+  // Only those still visible count, since the others cannot be removed by hand.
+  const saved = await favouriteIds(ctx, userId);
+  if (saved.includes(listingId)) return;
+  if (saved.length >= LIMITS.favourites) throw new RequestError('favourites_full');
+  await ctx.db.insert(favourites).values({ userId, listingId }).onConflictDoNothing();
+  await tellDevices(ctx, userId);
+}
+
+export async function removeFavourite(ctx: Context, userId: string, listingId: string): Promise<void> {
+  await ctx.db.delete(favourites).where(and(eq(favourites.userId, userId), eq(favourites.listingId, listingId)));
+  await tellDevices(ctx, userId);
+}

@@ -1,0 +1,24 @@
+import type { Area } from '../http/area';
+import { visitorOf } from '../http/visitors';
+import { countVisit } from '../listings/visits';
+import { addFavourite, favouriteCards, favouriteIds, removeFavourite } from './favourites';
+import { follow, followedIds, followedShops, unfollow } from './follows';
+
+export const savedArea: Area = {
+  routes(route) {
+    route('GET /me/saved', async (ctx, { user }) => ({
+      listingIds: await favouriteIds(ctx, user.id),
+      shopIds: await followedIds(ctx, user.id),
+    }));
+
+    route('GET /me/favourites', (ctx, { user, query }) => favouriteCards(ctx, user.id, query));
+    route('PUT /me/favourites/:listingId', (ctx, { user, params }) => addFavourite(ctx, user.id, params.listingId));
+    route('DELETE /me/favourites/:listingId', (ctx, { user, params }) => removeFavourite(ctx, user.id, params.listingId));
+
+    route('GET /me/follows', (ctx, { user, query }) => followedShops(ctx, user.id, query));
+    route('PUT /me/follows/:shopId', (ctx, { user, params }) => follow(ctx, user.id, params.shopId));
+    route('DELETE /me/follows/:shopId', (ctx, { user, params }) => unfollow(ctx, user.id, params.shopId));
+
+    route('POST /listings/:id/views', (ctx, call) => countVisit(ctx, visitorOf(call), call.params.id, 'views', call.body.deviceId));
+  },
+};

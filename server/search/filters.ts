@@ -1,0 +1,83 @@
+import type { Parsed } from '@marketplace/contract/api/index';
+import { attributeOf, findChoice, readAttribute } from '@marketplace/contract/catalogue/attributes';
+import { CATALOGUE, CATEGORY_IDS, type CategoryId } from '@marketplace/contract/catalogue/table';
+import { CITIES, findCommune } from '@marketplace/contract/cities';
+import type { FieldProblem, FieldProblems } from '@marketplace/contract/errors';
+import { LIMITS } from '@marketplace/contract/limits';
+import { MAX_MINOR } from '@marketplace/contract/money';
+import { refuseProblems } from '../core/errors';
+import { tagOf, type Clause } from './indexing/tokens';
+import type { PriceRanges } from './planner/priceRanges';
+import type { Selection } from './planner/selection';
+
+export type FilterQuery = Parsed<'GET /search/facets', 'query'>;
+
+/** By filter name, the stored values of which a listing must have one. */
+export type Choices = Record<string, string[]>;
+
+const VALUES_MAX = 60;
+
+function attributeValues(categories: readonly CategoryId[], name: string, sent: unknown): string[] | FieldProblem {
+  const attributes = categories.flatMap(category => attributeOf(category, name) ?? []);
+  const typed = [sent].flat().flatMap(list => String(list).split(',').filter(Boolean));
+  if (attributes.length === 0) return 'not_in_category';
+  if (typed.length > VALUES_MAX) return 'too_many_items';
+  if (typed.some(one => one.length > LIMITS.queryMax)) return 'too_long';
+  const values: string[] = [];
+  for (const one of typed) {
+    const readings = attributes.map(attribute => readAttribute(attribute, one));
+    const reading = readings.find(result => 'value' in result) ?? readings[0];
+    if (reading && 'problem' in reading) return reading.problem;
+    values.push(String(reading?.value));
+  }
+  return values;
+}
+
+/** Refuses a kind, commune or attribute that no listing could have, which would otherwise look like an empty catalogue. */
+export function readChoices(query: FilterQuery): Choices {
+  const { category, kind, brand, colour, condition, city, commune } = query;
+  const categories = category ? [category] : CATEGORY_IDS;
+  const read: Record<string, string[] | FieldProblem> = {};
+  for (const [name, value] of Object.entries({ category, brand, colour, condition, city })) if (value) read[name] = [value];
+  if (kind) {
+    const choice = findChoice(
+      categories.flatMap(id => CATALOGUE[id].kinds),
+      kind
+    );
+    read.kind = choice ? [choice.id] : 'not_in_category';
+  }
+  if (commune) {
+    const [place] = (city ? [city] : CITIES.map(({ id }) => id)).flatMap(id => findCommune(id, commune) ?? []);
+    read.commune = place ? [place.id] : 'not_in_city';
+  }
+  for (const [name, sent] of Object.entries(query))
+    if (name.startsWith('attr.')) read[name] = attributeValues(categories, name.slice('attr.'.length), sent);
+
+  const choices: Choices = {};
+  const problems: FieldProblems = {};
+  for (const [name, result] of Object.entries(read)) {
+    if (typeof result === 'string') problems[name] = result;
+    else if (result.length > 0) choices[name] = result;
+  }
+  refuseProblems(problems);
+  return choices;
+}
+
+export const clausesOf = (choices: Choices): Clause[] =>
+  Object.entries(choices).map(([filter, values]) => ({ anyOf: values.map(value => [tagOf(filter, value)]) }));
+
+/** The bounds in each currency. Until a moderator has set a rate, only prices in the bounds' own currency can be compared. */
+export function priceRanges({ minPrice, maxPrice, currency = 'CDF' }: FilterQuery, cdfPerUsd: number | undefined): PriceRanges | undefined {
+  if (minPrice === undefined && maxPrice === undefined) return undefined;
+  const own: [number, number] = [minPrice ?? 0, maxPrice ?? MAX_MINOR.CDF];
+  // Rounded to a millionth first, so that a bound equal to a converted price keeps it.
+  const convert = (minor: number, rate: number) =>
+    Math.min(Number((currency === 'CDF' ? minor / rate : minor * rate).toFixed(6)), Number.MAX_SAFE_INTEGER);
+  const other: [number, number] = cdfPerUsd ? [Math.ceil(convert(own[0], cdfPerUsd)), Math.floor(convert(own[1], cdfPerUsd))] : [1, 0];
+  return currency === 'CDF' ? { CDF: own, USD: other } : { CDF: other, USD: own };
+}
+
+export const chosen = (choices: Choices, words: Clause[] = []): Selection => ({
+  match: [...words, ...clausesOf(choices)],
+  indexed: { city: choices.city?.[0], category: choices.category?.[0], brand: choices.brand?.[0], colour: choices.colour?.[0] },
+});

@@ -1,0 +1,123 @@
+import { listingWords, type Searchable } from '@marketplace/contract/catalogue/listingWords';
+import type { Term } from '@marketplace/contract/catalogue/query';
+import { oneTypoFrom } from '@marketplace/contract/catalogue/typos';
+import { piecesOf, stem } from '@marketplace/contract/catalogue/words';
+import { inArray, ne, sql } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { preparedByShape, opaqueParam } from '../../db/prepared';
+import { knownWords } from '../../db/tables/listings';
+import { SEARCH_INDEX_VERSION } from './searchIndex';
+
+/** Uses are counted no further: all that matters is whether every match can be fetched cheaply. */
+const RARE_BELOW = 500;
+
+export async function rememberWords(db: Db, published: Searchable[]): Promise<void> {
+  const words = new Map<string, { spelling: string; uses: number }>();
+  for (const listing of published) {
+    const spellings = new Map(piecesOf(`${listing.description} ${listing.brand} ${listing.title}`).map(({ text }) => [stem(text), text]));
+    for (const word of listingWords(listing).all)
+      words.set(word, { spelling: spellings.get(word) ?? word, uses: (words.get(word)?.uses ?? 0) + 1 });
+  }
+  const rows = JSON.stringify([...words].map(([word, row]) => ({ stem: word, ...row })));
+  // A word last counted under another version of the index starts afresh.
+  const isOutdated = sql`${knownWords.indexVersion} <> excluded.index_version`;
+  // In order, so that two approvals at once cannot deadlock.
+  await db.execute(sql`
+    insert into ${knownWords} (stem, spelling, uses, index_version)
+    select stem, spelling, uses, ${SEARCH_INDEX_VERSION} from json_populate_recordset(null::${knownWords}, ${rows}::text::json) order by stem
+    on conflict (stem) do update set
+      spelling = case when ${isOutdated} then excluded.spelling else ${knownWords.spelling} end,
+      uses = case when ${isOutdated} then 0 else ${knownWords.uses} end + excluded.uses,
+      index_version = excluded.index_version
+    where ${isOutdated} or ${knownWords.uses} < ${RARE_BELOW}`);
+}
+
+/** Ends a rebuild by dropping the words that no listing gave again. A locked word is one that an approval is giving now. */
+export async function forgetOutdatedWords(db: Db): Promise<void> {
+  const outdated = db
+    .select({ stem: knownWords.stem })
+    .from(knownWords)
+    .where(ne(knownWords.indexVersion, SEARCH_INDEX_VERSION))
+    .for('update', { skipLocked: true });
+  await db.delete(knownWords).where(inArray(knownWords.stem, outdated));
+}
+
+const COMPLETIONS_MAX = 32;
+
+const lookUp = preparedByShape(db => {
+  const prefix = opaqueParam('prefix', 'text');
+  const starting = db
+    .select()
+    .from(knownWords)
+    .where(sql`${knownWords.stem} ~>=~ ${prefix} and ${knownWords.stem} ~<~ (${prefix} || chr(1114111))`)
+    .limit(sql.placeholder('most'));
+  return db
+    .select()
+    .from(knownWords)
+    .where(sql`${knownWords.stem} = any(${opaqueParam('stems', 'text[]')}::text[])`)
+    .unionAll(starting);
+});
+
+async function knownAmong(db: Db, stems: string[], prefix?: string) {
+  const rows = await lookUp(db, null, { stems, prefix: prefix ?? null, most: COMPLETIONS_MAX + 1 });
+  return new Map(rows.map(row => [row.stem, row]));
+}
+
+export interface ResolvedTerms {
+  /** The same terms in words that listings hold. The index can skip through a word's entries, but must read all of a prefix's. */
+  terms: Term[];
+  /** The typed words that no listing has ever held. If there is one, nothing matches. */
+  unknown: string[];
+  /** Few listings can match. */
+  rare: boolean;
+}
+
+export async function resolveTerms(db: Db, typed: Term[]): Promise<ResolvedTerms> {
+  if (typed.length === 0) return { terms: [], unknown: [], rare: false };
+  const known = await knownAmong(
+    db,
+    typed.flatMap(term => term.anyOf.flat()),
+    typed.find(term => term.prefix)?.prefix
+  );
+  const terms = typed.map(({ prefix, ...term }): Term => {
+    const anyOf = term.anyOf.filter(words => words.every(word => known.has(word)));
+    if (!prefix) return { ...term, anyOf };
+    const whole = [...known.keys()].filter(word => word.startsWith(prefix));
+    const others = anyOf.filter(([word = '', ...more]) => more.length > 0 || !word.startsWith(prefix));
+    return whole.length > COMPLETIONS_MAX
+      ? { ...term, anyOf: others, prefix }
+      : { ...term, anyOf: [...others, ...whole.map(word => [word])] };
+  });
+  const usesOf = ({ anyOf, prefix }: Term) =>
+    prefix ? Infinity : anyOf.reduce((sum, words) => sum + Math.min(...words.map(word => known.get(word)?.uses ?? 0)), 0);
+  return {
+    terms,
+    unknown: terms.filter(term => usesOf(term) === 0).map(term => term.typed),
+    rare: terms.some(term => usesOf(term) < RARE_BELOW),
+  };
+}
+
+const ALIKE_MIN_LETTERS = 6;
+const ALIKE_MIN_SIMILARITY = 0.45;
+
+/** For a long word with more than one slip in it. */
+async function alikeWords(db: Db, word: string): Promise<string[]> {
+  if (word.length < ALIKE_MIN_LETTERS) return [];
+  const similarity = sql`similarity(${knownWords.stem}, ${word})`;
+  const isAlike = sql`${knownWords.stem} % ${word} and ${similarity} >= ${ALIKE_MIN_SIMILARITY}`;
+  const rows = await db
+    .select()
+    .from(knownWords)
+    .where(sql`${isAlike} and abs(length(${knownWords.stem}) - ${word.length}) <= 2`)
+    .orderBy(sql`${similarity} desc`, knownWords.stem)
+    .limit(3);
+  return rows.map(row => row.spelling);
+}
+
+/** The words that `typed` may be a slip for. Trigrams alone would miss two swapped letters in a short word. */
+export async function nearWords(db: Db, typed: string, isAlsoKnown: (word: string) => boolean): Promise<string[]> {
+  const typos = [...new Set(oneTypoFrom(typed).map(stem))].filter(word => word !== stem(typed));
+  const known = await knownAmong(db, typos);
+  const near = typos.flatMap(word => known.get(word)?.spelling ?? (isAlsoKnown(word) ? word : []));
+  return near.length > 0 ? near.sort() : alikeWords(db, typed);
+}

@@ -1,0 +1,68 @@
+import type { PageQuery } from '@marketplace/contract/api/fields';
+import { queryTerms } from '@marketplace/contract/catalogue/query';
+import { readTitle } from '@marketplace/contract/catalogue/titleReading';
+import { found } from '../core/errors';
+import type { Area } from '../http/area';
+import { ANY_LISTING, replyCache, type Answer } from './cache/replyCache';
+import { completeQuery } from './completions';
+import { exchangeRateOf, setExchangeRate } from './exchangeRate';
+import { countFacets } from './facets';
+import { clausesOf } from './filters';
+import { cityFirst, shopListings, similarListings } from './lists';
+import { searchIndexRebuild } from './rebuild';
+import { searchListings } from './results';
+import { searchLimiter } from './searchLimiter';
+
+export const searchArea: Area = {
+  routes(route, _app, ctx) {
+    const { db } = ctx;
+    const rate = exchangeRateOf(ctx);
+    const cached = replyCache(ctx);
+    const limited = searchLimiter();
+
+    async function cityPage(viewerId: string | null, query: PageQuery & { city?: string; discounted?: boolean }): Promise<Answer> {
+      const body = await cityFirst(db, viewerId, query);
+      const { city } = query;
+      const isAllInCity = city && body.nextCursor && body.items.every(card => card.city === city);
+      return { body, cards: body.items, dependencies: isAllInCity ? clausesOf({ city: [city] }) : ANY_LISTING };
+    }
+    route('GET /feed', cached('list', cityPage));
+    route(
+      'GET /deals',
+      cached('list', (viewerId, query) => cityPage(viewerId, { ...query, discounted: true }))
+    );
+
+    route(
+      'GET /search',
+      cached('list', async (viewerId, query) => {
+        const { body, dependencies } = await limited(query.q, async () => searchListings(db, viewerId, query, await rate()));
+        return { body, cards: body.items, dependencies };
+      })
+    );
+    route(
+      'GET /search/facets',
+      cached('summary', async (viewerId, query) => ({
+        body: await limited(query.q, async () => countFacets(db, viewerId, query, await rate())),
+        dependencies: ANY_LISTING,
+      }))
+    );
+    route(
+      'GET /suggestions/search',
+      cached('summary', async (viewerId, { q }) => ({
+        body: { items: await limited(q, () => completeQuery(db, viewerId, q)) },
+        dependencies: queryTerms(q, { unfinished: true }),
+      }))
+    );
+
+    route('GET /suggestions/listing', async (_ctx, { query }) => readTitle(query.title));
+    route('GET /listings/:id/similar', (_ctx, { viewerId, params, query }) => similarListings(ctx, viewerId, params.id, query));
+    route('GET /shops/:id/listings', (_ctx, { viewerId, params, query }) => shopListings(ctx, viewerId, params.id, query));
+
+    route('GET /exchange-rate', async () => ({ cdfPerUsd: found(await rate()) }));
+    route('PUT /moderation/exchange-rate', async (tx, { body }) => {
+      await setExchangeRate(tx, body.cdfPerUsd);
+      return body;
+    });
+  },
+  backfills: [searchIndexRebuild],
+};

@@ -1,0 +1,57 @@
+import { id, type Page } from '@marketplace/contract/api/fields';
+import type { ListingCard } from '@marketplace/contract/api/listings';
+import { z } from 'zod';
+import { pageFrom, readCursor } from '../core/paging';
+import type { Db } from '../db/database';
+import { presentCard, type CardRow } from '../listings/cards';
+import { scanCards } from './planner/scan';
+import type { Selection } from './planner/selection';
+import { positionOf, type Sorting, type Position } from './planner/sorting';
+
+const figure = z.number().min(0).max(1e30);
+const cursorShape = z.tuple([z.int().min(0).max(9), figure, z.int().min(0).max(Date.UTC(3000)), id], figure);
+
+export interface ListCursor {
+  stage: number;
+  position: Position;
+  /** What the list fixed on its first page and needs again. */
+  memo: number[];
+}
+
+export function readListCursor(cursor: string | undefined): ListCursor | undefined {
+  if (!cursor) return undefined;
+  const [stage, sortFigure, time, lastId, ...memo] = readCursor(cursorShape, cursor);
+  return { stage, position: [sortFigure, time, lastId], memo };
+}
+
+export interface StagedList {
+  viewerId: string | null;
+  /** Shown one after the other: my city then the rest, or title matches then the rest. No listing may be in two. */
+  stages: Selection[];
+  sorting: Sorting;
+  from: ListCursor | undefined;
+  limit: number;
+  memo?: number[];
+  /** A listing to leave out. */
+  except?: string;
+}
+
+/** Pages by position, so that listings published meanwhile never repeat or skip one. */
+export async function stagedPage(
+  db: Db,
+  { viewerId, stages, sorting, from, limit, memo = [], except }: StagedList
+): Promise<Page<ListingCard>> {
+  const found: { stage: number; row: CardRow }[] = [];
+  for (const [stage, selection] of stages.entries()) {
+    if (stage < (from?.stage ?? 0) || found.length > limit) continue;
+    const after = stage === from?.stage ? from.position : undefined;
+    const rows = await scanCards(db, { viewerId, selection, sorting, after, take: limit + 1 - found.length + (except ? 1 : 0) });
+    found.push(...rows.filter(row => row.id !== except).map(row => ({ stage: stage + Number(row.behind), row })));
+  }
+  return pageFrom(
+    found,
+    limit,
+    ({ stage, row }) => [stage, ...positionOf(sorting, row), ...memo],
+    ({ row }) => presentCard(row)
+  );
+}

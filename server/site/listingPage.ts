@@ -1,0 +1,122 @@
+import { byListingId } from '@marketplace/contract/api/fields';
+import type { Listing } from '@marketplace/contract/api/listings';
+import { COLOURS } from '@marketplace/contract/catalogue/colours';
+import { CONDITIONS } from '@marketplace/contract/catalogue/conditions';
+import { CATALOGUE } from '@marketplace/contract/catalogue/table';
+import { attributeRows, kindText, unitPriceText } from '@marketplace/contract/catalogue/wording';
+import { placeText } from '@marketplace/contract/cities';
+import { CONTACT_LABELS, QUESTION_IDS } from '@marketplace/contract/contact/contactMessage';
+import type { Language } from '@marketplace/contract/language';
+import { priceText } from '@marketplace/contract/money';
+import { listingPath, photoPath, shopPath } from '@marketplace/contract/references';
+import { markup, type Markup } from '@marketplace/contract/site/markup';
+import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
+import { mdiMapMarkerOutline, mdiTruckOutline, mdiWhatsapp } from '@mdi/js';
+import type { Context } from '../core/context';
+import { found } from '../core/errors';
+import { listingSeenBy } from '../listings/listingViews';
+import { frame } from './frame';
+import { productData } from './headTags';
+import type { Reader, SitePage } from './page';
+import { avatar, chip, contactLinks, fact, reportLink, safetyLine, shopBadges, wordedPrice, pageTextFor } from './parts';
+
+type Published = Listing & { [Field in 'category' | 'priceMinor' | 'city']: NonNullable<Listing[Field]> };
+
+/** A phone starts with the small size, which is there in a moment, and the start script then asks for the sharper one. */
+function photos({ photos: [first, ...others], title }: Listing): Markup {
+  const [small, sharper] = first ? [photoPath(first.key, 'thumb'), photoPath(first.key, 'medium')] : [];
+  return markup`
+    <div class="stage">
+      <picture>
+        <source media="(min-width:600px)" srcset="${sharper}">
+        <img src="${small}" data-sharper="${sharper}" alt="${title}" fetchpriority="high">
+      </picture>
+      <noscript>${others.map(({ key }) => markup`<img src="${photoPath(key, 'medium')}" alt="">`)}</noscript>
+    </div>`;
+}
+
+function offer(item: Published, price: ReturnType<typeof wordedPrice>, language: Language): Markup {
+  const words = PAGE_WORDS[language];
+  const hints = [price.inFrancs, unitPriceText(item, item.priceMinor, language)].filter(Boolean).join(' · ');
+  const pills = [
+    item.condition && markup`<b class="pill${item.condition !== 'used' && ' good'}">${CONDITIONS[item.condition][language]}</b>`,
+    item.negotiable && markup`<b class="pill info">${words.negotiable}</b>`,
+  ];
+  const paidDelivery = words.paidDelivery.replace('{{fee}}', () => priceText(item.deliveryFeeMinor, item.currency, language));
+  return markup`
+    <section class="offer">
+      <div>
+        <p class="price"><strong class="${price.ink}">${price.text}</strong>${price.old}${price.tag}</p>
+        <h1>${item.title}</h1>
+        ${hints && markup`<p class="muted">${hints}</p>`}
+      </div>
+      ${pills.some(Boolean) && markup`<p class="pills">${pills}</p>`}
+      ${fact(mdiMapMarkerOutline, placeText(item.city, item.commune))}
+      ${item.deliveryMode === 'free' ? fact(mdiTruckOutline, words.freeDelivery, 'free') : fact(mdiTruckOutline, paidDelivery)}
+    </section>`;
+}
+
+function seller({ ref, state, shop }: Listing, language: Language): Markup {
+  const questions = QUESTION_IDS.map(id => chip(`${listingPath(ref)}/whatsapp?ask=${id}`, CONTACT_LABELS[id][language], mdiWhatsapp));
+  return markup`
+    <a class="panel seller" href="${shopPath(shop.id)}">
+      ${avatar(shop)}
+      <div><strong>${shop.name}</strong><p class="muted">${placeText(shop.city)}</p>${shopBadges(shop, language)}</div>
+    </a>
+    ${state === 'live' && shop.hasWhatsappPhone && markup`<section class="panel"><h2>${CONTACT_LABELS.askSeller[language]}</h2><div class="chips">${questions}</div></section>`}`;
+}
+
+function details({ category, kind, brand, colour, attributes, description, ref }: Published, language: Language): Markup {
+  const words = PAGE_WORDS[language];
+  const rows = [
+    { label: words.category, text: CATALOGUE[category].label[language] },
+    { label: words.kind, text: kind && kindText(category, kind, language) },
+    { label: words.brand, text: brand },
+    { label: words.colour, text: colour && COLOURS[colour].label[language] },
+    ...attributeRows(category, attributes, language),
+    { label: words.reference, text: ref },
+  ];
+  return markup`
+    ${description && markup`<section class="panel"><h2>${words.description}</h2><p class="prose">${description}</p></section>`}
+    <section class="panel">
+      <h2>${words.details}</h2>
+      <table>${rows.map(({ label, text }) => text && markup`<tr><th scope="row">${label}</th><td>${text}</td></tr>`)}</table>
+    </section>`;
+}
+
+export async function listingPage(ctx: Context, reader: Reader, typedRef: string): Promise<SitePage> {
+  const { language } = reader;
+  const { id } = found(byListingId.safeParse({ id: typedRef }).data);
+  // A guest is given only what has been published, and publishing needs these fields.
+  const [item, pageText] = await Promise.all([listingSeenBy(ctx, null, id) as Promise<Published>, pageTextFor(ctx, reader)]);
+  if (reader.hidden.includes(item.shop.id)) return {};
+  const isSold = item.state === 'sold';
+  const price = wordedPrice(item, isSold, pageText);
+  const links = !isSold && contactLinks(listingPath(id), item.shop, language);
+
+  const content = markup`
+    <div class="item wide">
+      ${photos(item)}
+      <div class="side">${offer(item, price, language)}<div class="stack">${seller(item, language)}</div></div>
+      <div class="stack">${details(item, language)}</div>
+    </div>`;
+  return {
+    rendered: frame(language, {
+      bar: reportLink(`${listingPath(id)}/report?version=${item.version}`, PAGE_WORDS[language].report.listing),
+      content,
+      footer:
+        links &&
+        markup`<p class="reminder" aria-hidden="true">${item.title} · ${price.text}</p><div class="reach">${safetyLine(language)}${links}</div>`,
+    }),
+    preview: {
+      title: `${item.title} · ${isSold ? PAGE_WORDS[language].sold : price.text}`,
+      description: [item.condition && CONDITIONS[item.condition][language], placeText(item.city, item.commune), item.description]
+        .filter(Boolean)
+        .join(' · '),
+      path: listingPath(id),
+      photoKey: item.photos[0]?.key,
+      type: 'product',
+      structured: productData(item, reader),
+    },
+  };
+}
