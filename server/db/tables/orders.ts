@@ -1,6 +1,6 @@
 import type { Photo } from '@marketplace/contract/api/media';
 import type { Currency } from '@marketplace/contract/money';
-import type { OrderStatus, PayStatus } from '@marketplace/contract/orders/orderStates';
+import type { OrderSide, OrderStatus, PayStatus } from '@marketplace/contract/orders/orderStates';
 import type { Operator, PayMethod } from '@marketplace/contract/orders/payMethods';
 import { REFERENCE_ALPHABET } from '@marketplace/contract/references';
 import { sql } from 'drizzle-orm';
@@ -53,7 +53,7 @@ export const orders = pgTable(
     paymentRef: text(),
     /** When the mobile money or the cash came in. It stays set on a cancelled order, whose total is then due back. */
     paidAt: instant(),
-    /** What the seller owes the buyer: the total of a cancelled order that was paid, and any second payment. */
+    /** The cash or deposit that the seller held when the order was cancelled. Mobile money is in the ledger. */
     refundDueMinor: minorUnits().notNull().default(0),
     /** When it is cancelled, if by then it is neither confirmed nor paid. */
     lapsesAt: instant(),
@@ -104,11 +104,18 @@ export const charges = pgTable(
     orderId: orderColumn(),
     operator: text().$type<Operator>().notNull(),
     phone: text().notNull(),
-    /** An `expired` charge may still turn out `paid`. */
+    /** An `expired` or `failed` charge may still turn out `paid`. */
     state: text().$type<'pending' | 'paid' | 'failed' | 'expired'>().notNull().default('pending'),
     startedAt: stamp(),
     /** When to ask the gateway again; null once there is nothing left to ask. */
     askAt: instant(),
+    // Set once it is paid: what reached the merchant account, and the operator's id for it.
+    paidAt: instant(),
+    paidMinor: minorUnits(),
+    paidCurrency: text().$type<Currency>(),
+    receipt: text(),
+    /** Where to pay a seller who deleted their account while this money was theirs to come. */
+    sellerPhone: text(),
   },
   t => [
     uniqueIndex('charges_one_under_way')
@@ -117,9 +124,42 @@ export const charges = pgTable(
     index('charges_to_ask')
       .on(t.askAt)
       .where(sql`ask_at is not null`),
+    index().on(t.orderId),
+    index('charges_paid')
+      .on(t.paidAt, t.reference)
+      .where(sql`state = 'paid'`),
   ]
 );
 export type ChargeRow = typeof charges.$inferSelect;
+
+/** Money that someone says they sent outside the app: the site passing a paid charge on, or a seller giving a refund. */
+export const transfers = pgTable(
+  'transfers',
+  {
+    id: idColumn(),
+    orderId: orderColumn(),
+    /** Null when the seller is the sender. */
+    chargeReference: text().references(() => charges.reference),
+    payee: text().$type<OrderSide>().notNull(),
+    amountMinor: minorUnits().notNull(),
+    reference: text(),
+    /** `received` and `missing` are the payee's word. */
+    state: text().$type<'sent' | 'received' | 'missing'>().notNull(),
+    recordedBy: userColumn(),
+    sentAt: stamp(),
+    /** Undone, or replaced by another. */
+    voidedAt: instant(),
+  },
+  t => [
+    index().on(t.orderId),
+    uniqueIndex('transfers_one_for_a_charge')
+      .on(t.chargeReference)
+      .where(sql`voided_at is null`),
+    uniqueIndex('transfers_one_from_the_seller')
+      .on(t.orderId)
+      .where(sql`voided_at is null and charge_reference is null`),
+  ]
+);
 
 export const reviews = pgTable(
   'reviews',
