@@ -54,6 +54,8 @@ export const phoneCodes = pgTable(
     /** Each asker has a code of their own, which nobody else's request replaces. */
     asker: text().notNull().default(''),
     codeHash: text().notNull(),
+    /** Encrypted under SECRET, so that asking again sends the same code. */
+    sealedCode: text(),
     /** The keys of the rate counts that hold this code as unused. */
     unusedIn: text().array().notNull().default([]),
     expiresAt: instant().notNull(),
