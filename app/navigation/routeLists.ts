@@ -3,6 +3,6 @@ import { ROUTES, type Route } from './routes';
 
 export type NamedRoute<Name = string> = Route & { name: Name };
 
-export const TAB_ROUTES: NamedRoute<TabName>[] = TAB_NAMES.flatMap(name => (ROUTES[name] ? { ...ROUTES[name], name } : []));
+export const TAB_ROUTES: NamedRoute<TabName>[] = TAB_NAMES.map(name => ({ ...ROUTES[name], name }));
 
 export const STACK_ROUTES: NamedRoute[] = Object.entries(ROUTES).flatMap(([name, route]) => (isTabName(name) ? [] : { ...route, name }));

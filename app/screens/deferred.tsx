@@ -1,4 +1,4 @@
-import { useEffect, type ComponentProps, type ComponentType, type ReactNode } from 'react';
+import { createElement, useEffect, type ComponentProps, type ComponentType, type ReactNode } from 'react';
 import { create } from 'zustand';
 import { ErrorState } from '../components/ui/ErrorState';
 import { ScreenFrame } from '../components/ui/ScreenFrame';
@@ -11,34 +11,40 @@ import { log } from '../utils/log';
 type Deferred = typeof import('./deferredModule');
 
 // Not React.lazy, which remembers a failed download for good.
-const useDownload = create<{ parts?: Deferred; failed: boolean }>(() => ({ failed: false }));
+const useDownload = create<{ loaded?: Deferred; failed: boolean }>(() => ({ failed: false }));
 
 export async function loadDeferred(): Promise<void> {
-  if (useDownload.getState().parts) return;
+  if (useDownload.getState().loaded) return;
   useDownload.setState({ failed: false });
   try {
-    useDownload.setState({ parts: await import('./deferredModule') });
+    useDownload.setState({ loaded: await import('./deferredModule') });
   } catch (error) {
     log.warn(error);
     useDownload.setState({ failed: true });
   }
 }
 
+function useDeferred(): Deferred | undefined {
+  const online = useOnline();
+  useEffect(() => void loadDeferred(), [online]);
+  return useDownload(state => state.loaded);
+}
+
 /** A component of the deferred module, for use in any screen. It draws its `fallback` prop until the module is there. */
-export function deferredPart<Name extends keyof Deferred>(name: Name) {
+export function deferredPart<Name extends Exclude<keyof Deferred, 'screenNamed'>>(name: Name) {
   return function DeferredPart({ fallback, ...props }: ComponentProps<Deferred[Name]> & { fallback?: ReactNode }): ReactNode {
-    const Part = useDownload(state => state.parts?.[name]) as ComponentType<object> | undefined;
-    const online = useOnline();
-    useEffect(() => void loadDeferred(), [online]);
+    const Part = useDeferred()?.[name] as ComponentType<object> | undefined;
     return Part ? <Part {...props} /> : fallback;
   };
 }
 
-export function deferredScreen(name: keyof Deferred): ComponentType {
-  const Screen = deferredPart(name) as ComponentType<{ fallback: ReactNode }>;
-  return function DeferredScreen() {
-    return <Screen fallback={<Downloading />} />;
-  };
+/** A screen that is left out of the website's first download. `name` is both its export and its file, anywhere under screens/. */
+export function deferredScreen(name: `${string}Screen`): () => ReactNode {
+  function DeferredScreen() {
+    const screen = useDeferred()?.screenNamed(name);
+    return screen ? createElement(screen) : <Downloading />;
+  }
+  return Object.assign(DeferredScreen, { deferredName: name });
 }
 
 function Downloading() {
