@@ -1,12 +1,26 @@
-export const LANGUAGES = ['fr', 'en'] as const;
-export type Language = (typeof LANGUAGES)[number];
+import * as folders from './locales';
+import type { Locale } from './locales/types';
+
+export type Language = keyof typeof folders;
+export const LOCALES: Record<Language, Locale> = { ...folders };
+
+export const DEFAULT_LANGUAGE = 'fr' satisfies Language;
+
+const others = (Object.keys(LOCALES) as Language[]).filter(language => language !== DEFAULT_LANGUAGE).sort();
+export const LANGUAGES: readonly [Language, ...Language[]] = [DEFAULT_LANGUAGE, ...others];
+
+export const inEachLanguage = <Value>(valueIn: (language: Language) => Value) =>
+  Object.fromEntries(LANGUAGES.map(language => [language, valueIn(language)])) as Record<Language, Value>;
+
+/** The language of a device's or a browser's tag, such as "en-GB". French for any that has no folder. */
+export function languageOf(tag: string | null | undefined): Language {
+  const code = tag?.toLowerCase().split(/\W/)[0];
+  return LANGUAGES.find(language => language === code) ?? DEFAULT_LANGUAGE;
+}
 
 /** Wording that the app and the server's pages both show. */
 export type Label = Readonly<Record<Language, string>>;
 
 export const label = (fr: string, en: string = fr): Label => ({ fr, en });
-
-/** English for an English device or browser, French for every other. */
-export const languageOf = (tag: string | null | undefined): Language => (/^en\b/i.test(tag ?? '') ? 'en' : 'fr');
 
 export const PRODUCT_NAME = 'Marché Congo';

@@ -1,4 +1,5 @@
-import type { Language } from './language';
+import { numberText } from './formats';
+import { LOCALES, type Language } from './language';
 import { plainNumberText } from './text';
 
 export const CURRENCY_IDS = ['CDF', 'USD'] as const;
@@ -68,21 +69,16 @@ export function readSign(typed: string): { currency: Currency; figure: string } 
   }
 }
 
-const NO_BREAK_SPACE = '\u00A0';
-
 /** The figure alone, as an editor shows it. `readAmount` reads it back as the same amount. */
 export function writeAmount(minor: number, language: Language): string {
   const cents = Math.abs(minor) % 100;
-  const whole = String((Math.abs(minor) - cents) / 100).replace(/\B(?=(\d{3})+$)/g, language === 'fr' ? NO_BREAK_SPACE : ',');
-  const decimals = cents ? (language === 'fr' ? ',' : '.') + String(cents).padStart(2, '0') : '';
+  const whole = numberText((Math.abs(minor) - cents) / 100, language);
+  const decimals = cents ? LOCALES[language].formats.decimalMark + String(cents).padStart(2, '0') : '';
   return (minor < 0 ? '−' : '') + whole + decimals;
 }
 
-export function priceText(minor: number, currency: Currency, language: Language): string {
-  const figure = writeAmount(minor, language);
-  if (currency === 'USD' && language === 'en') return figure.replace(/^−?/, sign => `${sign}$`);
-  return figure + NO_BREAK_SPACE + CURRENCY_SIGNS[currency];
-}
+export const priceText = (minor: number, currency: Currency, language: Language): string =>
+  (minor < 0 ? '−' : '') + LOCALES[language].formats.price[currency](writeAmount(Math.abs(minor), language), CURRENCY_SIGNS[currency]);
 
 /** For comparing and for the "≈" hint only: nobody is ever charged a converted amount. */
 export const inFrancs = (minor: number, currency: Currency, cdfPerUsd: number): number =>

@@ -9,10 +9,10 @@ type Reading = { value: AttributeValue } | { problem: FieldProblem };
 export const attributeOf = (category: CategoryId, name: string): Attribute | undefined =>
   CATALOGUE[category].attributes.find(attribute => attribute.name === name);
 
-/** By id or by label in either language, however typed. */
+/** By id or by label in any language, however typed. */
 export function findChoice(choices: Choice[], typed: string): Choice | undefined {
   const key = nameKey(typed);
-  return choices.find(({ id, label }) => [id, label.fr, label.en].some(name => nameKey(name) === key));
+  return choices.find(({ id, label }) => [id, ...Object.values(label)].some(name => nameKey(name) === key));
 }
 
 const DIMENSIONS = /^(\d{1,4}(?:\.\d)?(?:x\d{1,4}(?:\.\d)?){0,2})(?:cm)?$/;

@@ -1,4 +1,7 @@
-import type { Label } from '../language';
+import type { Language } from '../language';
+
+/** A word of the catalogue in every language: search and the readers of typed text accept them all. */
+export type Label = Readonly<Record<Language, string>>;
 
 export interface Choice {
   id: string;

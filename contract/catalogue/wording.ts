@@ -1,4 +1,5 @@
-import type { Language } from '../language';
+import { decimalText } from '../formats';
+import { LOCALES, type Language } from '../language';
 import { SMALLEST_MINOR, priceText, type Currency } from '../money';
 import { attributeOf } from './attributes';
 import { CATALOGUE, type CategoryId } from './table';
@@ -11,7 +12,7 @@ export const kindText = (category: CategoryId, kind: string, language: Language)
   choiceText(CATALOGUE[category].kinds, kind, language);
 
 export function attributeText(attribute: Attribute, value: AttributeValue, language: Language): string {
-  const figures = language === 'fr' ? String(value).replace(/\./g, ',') : String(value);
+  const figures = decimalText(String(value), language);
   switch (attribute.type) {
     case 'choice':
     case 'choices':
@@ -20,12 +21,11 @@ export function attributeText(attribute: Attribute, value: AttributeValue, langu
         .map(id => choiceText(attribute.choices, String(id), language))
         .join(', ');
     case 'number': {
-      // French keeps the singular up to two.
-      const isSingular = language === 'fr' ? Number(value) < 2 : Number(value) === 1;
+      const isSingular = LOCALES[language].formats.isSingular(Number(value));
       return `${figures}\u00A0${((isSingular && attribute.unitOfOne) || attribute.unit)[language]}`;
     }
     case 'dimensions':
-      return `${figures.replace(/x/g, ' × ')}\u00A0cm`;
+      return `${figures.replace(/x/g, ' × ')}\u00A0${LOCALES[language].catalogue.units.centimetres}`;
     case 'text':
       return String(value);
   }

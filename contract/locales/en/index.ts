@@ -1,0 +1,5 @@
+import type { Locale } from '../types';
+import { catalogue } from './catalogue';
+import { formats } from './formats';
+
+export const en: Locale = { formats, catalogue };
