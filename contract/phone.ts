@@ -7,7 +7,7 @@ const CONGO_NATIONAL_DIGITS = 9;
 /** Reads a mobile number as typed or pasted and gives it in E.164, or null. It is Congolese unless it says otherwise. */
 export function readPhone(typed: string, callingCode: string = DEFAULT_CALLING_CODE): string | null {
   const text = plainNumberText(typed);
-  // The library would skip a letter O typed for a zero and accept the rest.
+  // Letters are refused here, because libphonenumber would skip a letter O typed for a zero and accept the rest.
   if (/[^\d\s+().\-‐-―]/.test(text)) return null;
   const digits = text.replace(/[^\d+]/g, '').replace(/^00/, '+');
   try {

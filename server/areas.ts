@@ -23,7 +23,7 @@ export const AREAS: Area[] = [
   listingsArea,
   searchArea,
   savedArea,
-  // The catalogue, then what builds on it.
+  // The areas below build on listings.
   contactArea,
   ordersArea,
   businessArea,

@@ -2,7 +2,7 @@ import { CODE_DIGITS, LONG_CODE_DIGITS, withoutSeparators } from '../accounts/ph
 import { readPhone } from '../phone';
 import { readAs } from './fields';
 
-/** Apart from the other fields because it brings libphonenumber's metadata with it. */
+/** In its own file because importing it bundles libphonenumber's metadata. */
 export const phone = readAs(readPhone, 'phone_invalid');
 
 const codeOf = (...lengths: number[]) =>

@@ -14,9 +14,8 @@ export interface PromotedOffer {
 }
 
 /**
- * Takes the percentage off what the item costs today. The struck price is what it will cost when the promotion ends, so that
- * `priceNow` brings it back at that moment with nothing having to run. An offer holds one end date, so an item whose own
- * discount ends later cannot take part.
+ * Takes the percentage off today's price. The old price is set to what the item will cost when the promotion ends, so `priceNow` restores
+ * it at that moment without any job running. An offer has one end date, so an item whose own discount ends later cannot take part.
  */
 export function promotedOffer(
   own: Offer & { currency: Currency },

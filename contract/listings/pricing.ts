@@ -11,7 +11,7 @@ export interface PriceNow {
   discount: { oldPriceMinor: number; percent: number; endsAt: number | null } | null;
 }
 
-/** Rounds half up in integers: floating point makes 14 of 10,000 to 8,550. */
+/** Rounds half up using integers. In floating point, 10,000 reduced to 8,550 (14.5%) would round to 14%. */
 export const discountPercent = (oldMinor: number, minor: number): number =>
   Math.floor(((oldMinor - minor) * 200 + oldMinor) / (oldMinor * 2));
 

@@ -1,2 +1,2 @@
-/** A browser's socket hides the protocol's own pings, so a client that doubts its line sends `ask` and expects `answer`. */
+/** Browsers do not expose WebSocket pings, so a client checks a quiet connection by sending `ask` and waiting for `answer`. */
 export const HEARTBEAT = { ask: '{"type":"ping"}', answer: '{"type":"pong"}' } as const;

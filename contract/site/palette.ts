@@ -1,4 +1,4 @@
-// Here rather than in the app, because the server-rendered page of a page is painted with it too.
+// The colours are in the contract because the app and the server-rendered pages both use them.
 
 const light = {
   /** The page, behind panels. */

@@ -1,4 +1,4 @@
-// What the server-rendered page of a page and the app that replaces it must agree on.
+// Names and cookies shared by a server-rendered page and the app that replaces it.
 
 import type { Channel } from '../contact/contactLinks';
 
@@ -19,10 +19,10 @@ export const LISTS = {
 /** Set with it: the ids of the shops that the person has blocked and of the listings that they have reported. */
 export const HIDDEN_COOKIE = 'hidden';
 export const HIDDEN_SEPARATOR = '.';
-/** The cookie goes with every request, photos included. */
+/** The most ids that the cookie holds. It is kept short because it is sent with every request, photos included. */
 export const MOST_HIDDEN = 50;
 
-/** Where the server-rendered page leaves word of a tap on Call or WhatsApp. The prefix has it erased at sign-out. */
+/** The storage key where a server-rendered page records a tap on Call or WhatsApp. Keys that start with `my.` are erased at sign-out. */
 export const EARLY_TAP_KEY = 'my.earlyTap';
 
 export interface EarlyTap {

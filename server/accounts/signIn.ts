@@ -38,7 +38,7 @@ export async function sendSignInCode(ctx: Context, address: string, request: Par
   const { phone, language, deviceKey, long } = request;
   const charge = (tx: Context) => chargeSignInCode(tx, { phone, address, long });
   if (long) {
-    // Nobody's in particular, and never replaced: whoever asked for it, the number's owner has it and can use it.
+    // A long code belongs to the number, not to whoever asked, and is never replaced: a stranger's request cannot cancel the owner's.
     await sendCode(ctx, { phone, purpose: LONG_PURPOSE, asker: newId() }, { kind: LONG_CODE, word: LONG_TEXT[language], charge });
     return LONG_CODE.lifeSeconds;
   }

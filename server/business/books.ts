@@ -16,8 +16,8 @@ import { findOwnShop } from '../shops/queries';
 type Counter = 'invoices' | 'receipts';
 
 /**
- * Makes one shop's writes take turns until the transaction ends, and gives its counters, of which `advance` has moved on by one.
- * Every change to invoices, payments and requests starts here, so what it then reads stays true.
+ * Locks the shop's row of counters until the transaction ends, adds one to the counter named by `advance`, and returns them all. Every
+ * change to invoices, payments and service requests takes this lock first, so what it reads afterwards cannot change under it.
  */
 export async function lockBooks(ctx: Context, shopId: string, advance?: Counter): Promise<Record<Counter, number>> {
   const set = advance ? { [advance]: sql`${bookCounters[advance]} + 1` } : { shopId };
@@ -30,7 +30,7 @@ export async function lockBooks(ctx: Context, shopId: string, advance?: Counter)
   );
 }
 
-/** For a call that names one of the shop's things: to someone without a shop, it does not exist. */
+/** The caller's shop, for a call about one of its invoices or other records. A caller with no shop gets a 404. */
 export const shopHolding = async (ctx: Context, userId: string): Promise<ShopRow> => found(await findOwnShop(ctx, userId));
 
 export const issuerOf = (shop: ShopRow, owner: UserRow): Issuer => ({
@@ -41,7 +41,7 @@ export const issuerOf = (shop: ShopRow, owner: UserRow): Issuer => ({
 
 const serialCursor = z.tuple([z.int32()]);
 
-/** For a list in falling order of its numbers. */
+/** The paging condition for a list sorted by serial number, highest first. */
 export const beforeSerial = (serial: Column, { cursor }: PageQuery): SQL | undefined =>
   cursor ? lt(serial, readCursor(serialCursor, cursor)[0]) : undefined;
 

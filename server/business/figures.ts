@@ -15,7 +15,7 @@ const counted = (condition: SQL) => sql`count(*) filter (where ${condition})`.ma
 
 const isStanding = sql`${orders.status} <> 'cancelled'`;
 
-/** Withdrawn listings keep their share: the views happened. */
+/** Views and taps over all of a shop's listings, including withdrawn ones. */
 const attentionTo = (ctx: Context, shopId: string) =>
   ctx.db
     .select({ views: added(listings.views), contactTaps: added(sql`${listings.callTaps} + ${listings.whatsappTaps}`) })

@@ -28,7 +28,7 @@ const selectInvoices = (ctx: Context) =>
 
 type InvoiceView = Awaited<ReturnType<typeof selectInvoices>>[number];
 
-/** The standing is worked out on reading, so that it follows the order with nothing to keep in step. */
+/** Whether an invoice is paid is computed when it is read, not stored, so it can never disagree with its order. */
 export function summaryOf({ invoice, order, requestStatus }: InvoiceView): InvoiceSummary {
   const { totalMinor, receiptedMinor } = invoice;
   const cancelled = order?.status === 'cancelled' || requestStatus === 'closed';

@@ -14,12 +14,12 @@ export interface Dumper {
   isEmpty(): Promise<boolean>;
   /** The database as it was at one moment, while the server goes on working. */
   save(file: string): Promise<void>;
-  /** All of it or nothing. */
+  /** Restores the whole dump, or changes nothing. */
   load(file: string): Promise<void>;
 }
 
 async function runPostgresTool(tool: string, databaseUrl: string, args: string[]): Promise<void> {
-  // Other users of the machine can read a command line.
+  // The password is taken out of the URL, because other users of the machine can read a command line.
   const [, start, password, end] = /^([^/]+\/\/[^:@/]*):([^/]*)(@.*)$/.exec(databaseUrl) ?? [];
   const env = { ...process.env, ...(password && { PGPASSWORD: decodeURIComponent(password) }) };
   const dbname = password ? `${start}${end}` : databaseUrl;

@@ -11,7 +11,7 @@ function cannotListen(error: unknown, host: string, port: number): SetupError {
   return new SetupError(`Cannot listen on HOST ${host} and PORT ${port} (${message})`);
 }
 
-/** For a command with slow work to do before it listens. */
+/** Fails at once if the port is taken, so that a command does not find out after its slow set-up. */
 export async function requireFreePort(host: string, port: number): Promise<void> {
   const probe = createServer(visitor => visitor.destroy()).listen(port, host);
   await once(probe, 'listening').catch(error => Promise.reject(cannotListen(error, host, port)));

@@ -1,4 +1,4 @@
-/** Counts on one line of a terminal, and in tenths elsewhere. */
+/** Shows progress on one updating line in a terminal, and as a line for every 10% when the output is a file or a pipe. */
 export function showProgress(label: string, done: number, total: number): void {
   const line = `${label}: ${done} of ${total}`;
   if (process.stdout.isTTY) process.stdout.write(`\r${line}${done === total ? '\n' : ''}`);

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { z } from 'zod';
 import { SetupError } from '../db/setupError';
 
-// The same from server/cli and from the bundle in dist/server.
+// This relative path is right both from server/cli and from the bundle in dist/server.
 export const WEB_FOLDER = path.resolve(__dirname, '../../dist/web');
 
 export const count = z.coerce.number().int().min(1);

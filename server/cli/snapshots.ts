@@ -7,7 +7,10 @@ import { FolderInUse, openEmbedded, type EmbeddedDatabase } from '../db/embedded
 
 const addressFile = (folder: string) => `${folder}.snapshot-url`;
 
-/** Only the process that holds the embedded database can copy it. It does so for whoever can read a secret loopback address beside the folder. */
+/**
+ * Lets `backup` copy the embedded database while the demo runs. Only this process can open it, so it serves snapshots at a secret loopback
+ * URL, which it writes to a file beside the database's folder.
+ */
 export async function offerSnapshots(database: EmbeddedDatabase, folder: string): Promise<void> {
   const secretPath = `/${randomBytes(24).toString('hex')}`;
   const server = createServer((request, response) => {

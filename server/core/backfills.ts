@@ -40,7 +40,7 @@ async function register(db: Db, { name, version }: Backfill): Promise<void> {
     });
 }
 
-/** For whoever has written every row in its current form already. */
+/** Marks a backfill as done without running it, for code that has just written every row in its current form. */
 export async function skipBackfill(db: Db, backfill: Backfill): Promise<void> {
   await register(db, backfill);
   await db.update(backfills).set({ finishedAt: new Date() }).where(isUnfinished(backfill));
@@ -89,7 +89,7 @@ async function runBackfill(ctx: Context, backfill: Backfill, signal: AbortSignal
       if (!from) return;
       const progress = await advance(ctx, backfill, from);
       if (progress) {
-        // Rests as long as it worked, which leaves requests at least half of this process.
+        // Pauses for as long as the batch took, which leaves at least half of this process's time for requests.
         pauseMs = performance.now() - startedAt;
         await log(progress);
       }

@@ -18,7 +18,7 @@ export function refuseProblems(fields: FieldProblems): void {
   if (Object.keys(fields).length) throw new RequestError('invalid', { fields });
 }
 
-/** What is absent and what is somebody else's get the same answer. */
+/** Returns the value, or throws a 404. Someone else's object gets the same 404, so that nobody learns that it exists. */
 export function found<T>(value: T | null | undefined): T {
   if (value === undefined || value === null) throw new RequestError('not_found');
   return value;

@@ -17,7 +17,10 @@ export async function earlierReply(ctx: Context, attempt: Attempt): Promise<unkn
   return earlier?.reply;
 }
 
-/** The key commits with the work, so a refused attempt can be tried again, and a simultaneous one waits for the first. */
+/**
+ * Runs `work` once for an Idempotency-Key. The key is stored in the same transaction, so a failed attempt can be retried, and a
+ * simultaneous one waits for the first.
+ */
 export const onlyOnce = (ctx: Context, attempt: Attempt, work: (ctx: Context) => Promise<unknown>): Promise<unknown> =>
   transaction(ctx, async tx => {
     const claimed = await tx.db

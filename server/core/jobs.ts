@@ -10,7 +10,7 @@ export interface Job {
 
 const LONGEST_WAIT_SECONDS = 60;
 
-/** Of all the processes that ask when a job is due, one gets it. */
+/** True if the job is due and this process may run it. When several processes ask at once, only one gets true. */
 async function claim(ctx: Context, { name, everySeconds }: Job): Promise<boolean> {
   const dueAt = sql`now() + make_interval(secs => ${everySeconds})`;
   const claimed = await ctx.db

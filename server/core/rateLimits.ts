@@ -10,7 +10,7 @@ export const DAY = 24 * HOUR;
 
 interface Spending {
   uses?: number;
-  /** Named in the refusal. */
+  /** The limit's name, which the 429 reply gives to the app. */
   limit?: DailyLimit;
 }
 

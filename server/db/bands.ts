@@ -1,9 +1,11 @@
-// The token index knows no order, so prices and times go into it as numbered bands. Each rule stands here twice, for the index in SQL
-// and for queries in JavaScript. Changing one needs a migration.
+// A GIN index cannot answer ranges, so prices and times are indexed as numbered buckets, called bands, and a range is asked for as a list
+// of them. Each rule is written twice: in SQL for the index, and in JavaScript for queries. Changing one needs a migration.
 import type { Currency } from '@marketplace/contract/money';
 import { sql } from 'drizzle-orm';
 
-/** Each value asked of the index slows it, so aligned runs of this many bands have a value too. */
+/**
+ * Each value looked up slows a query, so aligned runs of 16, 8, 4 or 2 bands are indexed too. A long range then needs only a few values.
+ */
 const RUN_WIDTHS = [16, 8, 4, 2, 1];
 const runsOf = (band: string): string[] => RUN_WIDTHS.map(width => `${band} / ${width} * 100 + ${width}`);
 const arrayOf = (values: string[]) => sql.raw(`(array[${values.join(', ')}])`);
@@ -36,17 +38,20 @@ export const PRICE_BANDS = arrayOf(BANDS_OF_ROW.flatMap(runsOf));
 
 // JavaScript and PostgreSQL may round a logarithm differently.
 const SLACK = 1e-9;
-/** `lean` says which way to err. */
+/** The band of a price. At a band's edge `lean` picks the lower or the higher one, so that rounding never narrows a range. */
 export const priceBandOf = (minor: number, currency: Currency, lean: -1 | 1): number =>
   Math.max(0, Math.floor(Math.log(minor / BAND_UNIT[currency] + 1) * BANDS_PER_E + lean * SLACK));
 
-/** A tier of prices is this many bands, and ends at about twice the price at which it starts. */
+/** A tier is a coarser price bucket of this many bands. Its highest price is about twice its lowest. */
 const TIER_WIDTH = 4;
 const behindTier = (band: string) => `replace(' ' || tokens::text, ' ''', ' ''' || (${band} / ${TIER_WIDTH})::text || '$')::tsvector`;
-/** Each token again behind its tier, as "5$phone". The cheapest of 200,000 phones are then found without reading past the others. */
+/**
+ * Every token is indexed again with its price tier as a prefix, as in "5$phone". The cheapest of 200,000 phones can then be found without
+ * reading the index entries of the others.
+ */
 export const TIERED_TOKENS = sql.raw(`(${BANDS_OF_ROW.map(behindTier).join(' || ')})`);
 
-/** The starts of `TIERED_TOKENS` that cover these bands. */
+/** The tier prefixes, such as "5$", that cover these price bands. */
 export function tiersCovering(first: number, last: number): string[] {
   const marks: string[] = [];
   for (let tier = Math.floor(first / TIER_WIDTH); tier * TIER_WIDTH <= last; tier++) marks.push(`${tier}$`);

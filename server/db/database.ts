@@ -29,7 +29,7 @@ export const MIGRATIONS = { migrationsFolder: path.join(__dirname, 'migrations')
  */
 export const PLANNER_SETTINGS = { jit: 'off', max_parallel_workers_per_gather: '0', work_mem: '32MB' };
 
-/** The row of a statement that always gives one. */
+/** The only row of a statement that always returns one, such as an insert with `returning`. */
 export function theRow<Row>(rows: Row[]): Row {
   if (!rows[0]) throw new Error('The statement gave no row');
   return rows[0];

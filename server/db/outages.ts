@@ -8,10 +8,10 @@ const PASSING_CODES = new Set([
   // A full disk, too many connections, a deadlock, and a statement or a transaction that ran out of time.
   ...['53100', '53300', '40P01', '57014', '25P03'],
 ]);
-// The driver gives these no code.
+// The driver's own connection errors have no code, so they are recognised by their messages.
 const PASSING_MESSAGE = /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
 
-/** Whether the failure is one that passes. */
+/** Whether the failure is temporary, so that the same request can succeed later. */
 export function isOutage(error: unknown): boolean {
   if (error instanceof Outage) return true;
   if (!(error instanceof Object)) return false;

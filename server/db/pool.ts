@@ -43,14 +43,14 @@ export class BoundedPool extends Pool {
   private newSocket(): Socket {
     const socket = new Socket().once('close', () => this.sockets.delete(socket));
     this.sockets.add(socket);
-    // pg connects it before this tick is over.
+    // Put off to the next tick, because pg starts connecting this client later in the current one.
     if (this.isSuspended) process.nextTick(() => socket.destroy(new Outage('The database does not answer')));
     return socket;
   }
 
   private watch(client: PoolClient & { readyForQuery?: boolean }, longestSilenceMs: number): void {
     const socket = client.connection.stream as Socket;
-    // Not pg's query_timeout, which would hand the connection to the next borrower with its transaction still open.
+    // A timeout on the socket is used because pg's query_timeout would return the connection to the pool with its transaction still open.
     socket.setTimeout(longestSilenceMs).on('timeout', () => client.readyForQuery || socket.destroy());
     client.on('error', error => {
       if (!this.borrowed.has(client)) return;

@@ -29,7 +29,7 @@ export function preparedByShape<Shape, Result>(build: (db: Db, shape: Shape) => 
   };
 }
 
-/** A parameter that the planner cannot see, so that one plan serves every value and PostgreSQL keeps it. */
+/** A parameter wrapped so that PostgreSQL's planner cannot see its value. One plan then serves every value, and is cached. */
 export const opaqueParam = (name: string, type: string): SQL => sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
 
 const dialect = new PgDialect({ casing: 'snake_case' });

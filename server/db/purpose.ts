@@ -7,7 +7,10 @@ const BELONGS_TO_THE_OTHER = {
   demo: 'This database holds real accounts, for "marketplace serve". Unset DATABASE_URL, or give the demo a database of its own.',
 };
 
-/** The first command to open a database keeps it, so that an account made with the stand-in code never becomes a real one. */
+/**
+ * Records whether `demo` or `serve` first opened this database, and refuses the other, so that an account made with the demo's fixed code
+ * never becomes a real one.
+ */
 export async function claimDatabase(db: Db, command: 'demo' | 'serve'): Promise<void> {
   if ((await initialSetting(db, 'madeBy', command)) !== command) throw new SetupError(BELONGS_TO_THE_OTHER[command]);
 }

@@ -5,7 +5,7 @@ import { storedSettings } from './tables/system';
 interface Stored {
   cdfPerUsd: number;
   demoSecret: string;
-  /** See http/lastingKeys.ts. `formerSecret` is null while it is still the SECRET in use. */
+  /** See core/lastingKeys.ts. `formerSecret` is null while it is still the SECRET in use. */
   lastingKey: string;
   formerSecret: string | null;
   hasUnlinkedShops: boolean;

@@ -4,7 +4,7 @@ import type { Context } from '../core/context';
 import { notices } from '../db/tables/notices';
 import { daysAgo } from '../db/times';
 
-/** What a notice told stays where it happened: on the order, the listing or the decision. */
+/** Deletes old notices. Nothing is lost: the order, listing or decision that each one announced still shows the event. */
 export async function clearOldNotices({ db }: Context): Promise<void> {
   const wasReadLongAgo = and(eq(notices.read, true), lt(notices.createdAt, daysAgo(LIMITS.readNoticeDays)));
   await db.delete(notices).where(or(wasReadLongAgo, lt(notices.createdAt, daysAgo(LIMITS.unreadNoticeDays))));

@@ -32,7 +32,7 @@ export async function clearSupersededRevisions({ db }: Context): Promise<void> {
     .from(cases)
     .where(and(sql`${cases.targetId} in (${listings.id}, ${listings.shopId})`, isNotNull(cases.openedAt)));
   const isPointedAt = sql`${revisions.version} in (${listings.workingVersion}, ${listings.submittedVersion}, ${listings.publishedVersion})`;
-  // A photo is closed to the public by the revision that ties it to a listing that was taken down.
+  // A revision may be the only link between a photo and a listing that was taken down. Deleting it would make the photo public again.
   const closesPhoto = and(
     or(eq(listings.state, 'removed'), isNotNull(listings.withdrawnAt)),
     not(followedBy(sql`${later.content} -> 'photos' @> (${revisions.content} -> 'photos')`))

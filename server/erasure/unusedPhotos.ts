@@ -40,7 +40,7 @@ export async function clearUnusedPhotos(ctx: Context): Promise<void> {
   await deletePhotos(ctx, lt(media.unusedSince, sql`now() - make_interval(days => ${LIMITS.unusedPhotoDays})`));
 }
 
-/** For a deleted account. Whatever a crash leaves here, the clearing finds. */
+/** Deletes a deleted account's photos. If a crash interrupts it, `clearUnusedPhotos` removes the rest later. */
 export const deletePhotosOf = (ctx: Context, ownerId: string): Promise<void> =>
   deletePhotos(
     ctx,

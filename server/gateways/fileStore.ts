@@ -2,7 +2,7 @@ import type { Readable } from 'node:stream';
 
 /** The health check writes this file and removes it again. */
 export const WRITE_TEST_FILE = 'write-test';
-/** See http/lastingKeys.ts. A backup leaves it out. */
+/** See core/lastingKeys.ts. A backup leaves it out. */
 export const FORMER_SECRET_FILE = 'former-secret';
 
 export interface StoredFile {

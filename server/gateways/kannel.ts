@@ -16,7 +16,10 @@ function callSendsms({ url, username, password }: KannelAccount, fields: Record<
   return fetch(address, { signal: AbortSignal.timeout(TIMEOUT_MS), redirect: 'manual' });
 }
 
-/** What Kannel finds wrong with a request that has no receiver, and so sends nothing. One that is down finds nothing. */
+/**
+ * Checks the account with a request that has no receiver, and so sends no text. Returns Kannel's complaint, or nothing if it has none or
+ * cannot be reached.
+ */
 export async function kannelObjection(account: KannelAccount): Promise<'account' | 'path' | undefined> {
   const response = await callSendsms(account).catch(() => undefined);
   await response?.body?.cancel();

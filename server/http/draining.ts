@@ -5,7 +5,7 @@ const LONGEST_DRAIN_MS = 25_000;
 /** Closing lets the requests under way finish, and waits for no connection that is merely kept alive. */
 export function drainOnClose(app: FastifyInstance): void {
   app.addHook('preClose', async () => {
-    // A phone that has lost its network would never answer a polite close. The app reconnects by itself.
+    // Sockets are cut without the closing handshake, which a phone that has lost its network would never answer. The app reconnects.
     app.websocketServer.clients.forEach(socket => socket.terminate());
     if (!app.server.listening) return;
     const sweep = setInterval(() => app.server.closeIdleConnections(), 50);

@@ -14,13 +14,13 @@ import { offerNow } from './offers';
 import { promotionOf } from './promotedOffers';
 import { visibleTo } from './visibility';
 
-/** The revision that a listing's state is about. */
+/** The version of the revision to show for a listing in its current state. */
 const versionInForce = sql`case
   when ${listings.state} in ('live', 'sold') then ${listings.publishedVersion}
   when ${listings.state} in ('pending', 'removed') then ${listings.submittedVersion}
   else ${listings.workingVersion} end`;
 
-// The revision says the same, and these are most of a row.
+// These columns are not selected: they are most of a row's size, and the joined revision holds the same facts.
 const { tokens: _tokens, cover: _cover, attributes: _attributes, title: _title, ...ownColumns } = getTableColumns(listings);
 
 export interface ListingView extends ShopProfileRow {
@@ -42,7 +42,7 @@ export const ownedBy = (userId: string | SQLWrapper) => and(eq(shops.ownerId, us
 /** What the revision says, with the listing's stock and counts. */
 export function presentRevision(view: ListingView): Listing {
   const { listing, revision } = view;
-  // Not a spread, after which each added field is slow in Node 20.
+  // Object.assign is used because in Node 20 each field added after a spread is slow.
   return Object.assign({}, revision.content, {
     photos: revision.content.photos.map((photo, order) => ({ ...photo, order })),
     id: listing.id,

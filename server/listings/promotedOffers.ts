@@ -10,7 +10,7 @@ export type OfferColumns = Pick<ListingRow, 'priceMinor' | 'oldPriceMinor' | 'di
 export const isRunning = (): SQL => gt(promotions.endsAt, new Date());
 export const isPromotionOfListing = eq(promotions.id, promotedListings.promotionId);
 
-/** What the revision itself asks. */
+/** The price that the seller set in the revision, without any promotion. */
 export const ownOffer = ({ priceMinor, oldPriceMinor, discountEndsAt }: ListingContent): OfferColumns => ({
   priceMinor,
   oldPriceMinor,

@@ -7,11 +7,11 @@ import { theRow } from '../db/database';
 import { listings, type ListingRow } from '../db/tables/listings';
 
 /**
- * The time by which a submission is sorted in the moderators' queue. It is now for a shop's first few, and an hour later for each
- * further few that the shop has waiting, so other shops pass a large batch. Nothing is held back: moderators reach it once it is first.
+ * The time by which a submission is sorted in the moderators' queue. A shop's first few get the current time, and each further few an hour
+ * more, so that one shop's large batch does not delay other shops. The time only sets the order: no submission waits for it.
  */
 export async function placeInQueue({ db }: Context, listing: ListingRow): Promise<Date> {
-  // A shop's submissions count each other in turn. Nothing else takes this lock, and unlike the shop's row it delays no buyer.
+  // The lock keeps two submissions of one shop from counting the queue at once. Locking the shop's row instead would delay its buyers.
   await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`review queue ${listing.shopId}`}, 0))`);
   const { waiting, edits } = theRow(
     await db

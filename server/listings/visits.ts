@@ -11,7 +11,7 @@ import { visibleTo } from './visibility';
 
 type Counter = 'views' | 'callTaps' | 'whatsappTaps';
 
-/** A guest makes up their own device id, so only the address bounds what one person can add. */
+/** Limits a guest's views and taps by IP address, since a guest can invent any number of device ids. */
 function spendGuestVisit(ctx: Context, { address }: Visitor, listingId: string, counter: Counter): Promise<void> {
   const max = counter === 'views' ? LIMITS.guestViewsPerAddressPerDay : LIMITS.guestTapsPerAddressPerDay;
   return consumeRateLimit(ctx, `visits:${keyedHash(ctx, counter, address, listingId)}`, max, DAY);

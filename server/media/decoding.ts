@@ -49,7 +49,7 @@ export async function inspect(file: string): Promise<Upload> {
 const decodeHere = (file: string, decoding: Decoding): Promise<Pixels> =>
   uprightPixels(file, decoding).catch((error: Error) => Promise.reject(new RequestError(requestErrorFor(error.message))));
 
-/** What any other picture needs cannot be told from its size, so it is decoded where it can be stopped. */
+/** The memory that other pictures need cannot be told from their size, so each is decoded in a child process that can be killed. */
 async function decodeApart(file: string, decoding: Decoding): Promise<Pixels> {
   const task = { file, decoding, mostBytes: LIMITS.decoderBytes, mostSeconds: LIMITS.decoderSeconds };
   const decoder = fork(DECODER, [JSON.stringify(task)], { execArgv: [], serialization: 'advanced', stdio: 'ignore' });
@@ -69,11 +69,11 @@ export async function decode(upload: Upload): Promise<Pixels> {
   const attempt = (failOn: Decoding['failOn']) =>
     (isLight ? decodeHere : decodeApart)(file, { longEdge: LIMITS.photoLongEdge, limitInputPixels: mostPixels, failOn });
   try {
-    // Some phones' whole photos draw warnings.
+    // Warnings are tolerated here, because some phones' complete photos cause them.
     return await attempt('error');
   } catch (error) {
     if (!upload.isJpeg || !(error instanceof RequestError) || error.reply.code !== 'photo_damaged') throw error;
-    // With the marker, a picture that lacks anything more draws a warning.
+    // Adds the JPEG end marker and tries again. A picture that lacks more than the marker then causes a warning, and is refused.
     await appendFile(file, JPEG_END_MARKER);
     return attempt('warning');
   }

@@ -14,12 +14,15 @@ const COSINES = Array.from({ length: WAVES }, (_, wave) =>
 );
 const transform = (line: number[]) => COSINES.map(cosines => sum(line.map((value, at) => value * (cosines[at] ?? 0))));
 
-/** A perceptual hash, in hex: the signs of the picture's 64 broadest waves, then its average colour. Resizing and recompressing keep both. */
+/**
+ * A perceptual hash, in hex: the signs of the picture's 64 lowest-frequency DCT coefficients, then its average colour. Resizing and
+ * recompressing change neither.
+ */
 export async function fingerprintOf(picture: Sharp, averageColour: Buffer): Promise<string> {
   const grey = [...(await picture.resize(EDGE, EDGE, { fit: 'fill' }).greyscale().raw().toBuffer())];
   const rows = Array.from({ length: EDGE }, (_, y) => transform(grey.slice(y * EDGE, (y + 1) * EDGE)));
   const waves = COSINES.map((_, wave) => transform(rows.map(row => row[wave] ?? 0)));
-  // A symmetrical picture has many waves near zero, whose sign would be noise.
+  // A symmetrical picture has many coefficients near zero, whose signs would be noise.
   const noise = Math.max(1, sum(waves.flat().map(Math.abs)) / (WAVES * WAVES) / 10);
   const shape = waves.map(column => sum(column.map((wave, bit) => (wave > noise ? 1 << bit : 0))));
   return Buffer.concat([Buffer.from(shape), averageColour.subarray(0, 3)]).toString('hex');

@@ -9,7 +9,7 @@ const formatOf = (size: PhotoSize) =>
 /** Its name in the store. */
 export const photoFile = (key: string, size: PhotoSize): string => `${key.slice(0, 2)}/${key}-${size}.${formatOf(size).extension}`;
 
-/** Nothing for a name that the server would not have given. */
+/** The photo key in a file's name, or nothing if the file is not one of the server's photos. */
 export function photoKeyOf(name: string): string | undefined {
   const key = /^[0-9a-z]{2}\/([0-9a-z]+)-/.exec(name)?.[1];
   return key && PHOTO_SIZES.some(size => photoFile(key, size) === name) ? key : undefined;
@@ -22,7 +22,7 @@ export async function removePhotoFiles({ photoStore }: Context, key: string): Pr
 /** The caller decides who may see it, and sets `cache-control`. */
 export async function sendPhotoFile(ctx: Context, reply: FastifyReply, key: string, size: PhotoSize): Promise<FastifyReply> {
   const { body, length } = found(await ctx.photoStore.read(photoFile(key, size)));
-  // A 304 never reads it.
+  // The file's stream must be closed here, because a 304 reply never reads it.
   if (reply.raw.destroyed) body.destroy();
   else reply.raw.once('close', () => body.destroy());
   return reply

@@ -35,7 +35,7 @@ export async function recordPhoto(ctx: Context, ownerId: string, { fingerprint, 
 export async function ownPhotos(ctx: Context, ownerId: string, keys: string[], field: string): Promise<Photo[]> {
   const { key, width, height, placeholder } = media;
   const isWanted = and(eq(media.ownerId, ownerId), inArray(key, keys));
-  // Taking the mark off first keeps the clearing of unused photos from deleting one that is about to be used.
+  // Clearing `unusedSince` first stops `clearUnusedPhotos` from deleting a photo that is about to be used.
   await ctx.db
     .update(media)
     .set({ unusedSince: null })

@@ -44,7 +44,7 @@ const withDecoderSlot = concurrencyLimiter(1);
 export async function renderUpload(file: string): Promise<Renditions> {
   const upload = await inspect(file);
   if (upload.isLight) return limited(async () => render(await decode(upload)));
-  // The turn lasts until the pixels are used, so that they never pile up.
+  // The slot is held until the decoded pixels have been used, so that they never pile up in memory.
   return withDecoderSlot(async () => {
     const pixels = await decode(upload);
     return limited(() => render(pixels));

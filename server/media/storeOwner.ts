@@ -7,7 +7,7 @@ import { media } from '../db/tables/media';
 import type { FileStore } from '../gateways/fileStore';
 import { photoFile, photoKeyOf } from './photoFiles';
 
-/** Names the database that the photos beside it belong to. An empty one is the operator's word that they belong to the next to start. */
+/** This file names the database that the photos belong to. An operator empties it to hand them to the next database that starts. */
 export const OWNER_FILE = 'database-id';
 const PHOTOS_SAMPLED = 20;
 
@@ -26,7 +26,10 @@ const MISMATCHES = {
 const mismatch = (kind: keyof typeof MISMATCHES) =>
   new SetupError(`The photo folder (MEDIA_DIR, or media in DATA_DIR) ${MISMATCHES[kind]}`);
 
-/** PostgreSQL's own numbers, not a stored one: a copy of the database must count as another. A standby has the same. */
+/**
+ * Identifies a database by PostgreSQL's own identifiers. An id stored in a table would be copied with it, and a copy must count as another
+ * database. A standby has the same identity as its primary.
+ */
 async function identityOf(db: Db): Promise<string> {
   const { rows } = await db.execute<{ id: string }>(
     sql`select system_identifier || '/' || oid as id from pg_control_system(), pg_database where datname = current_database()`

@@ -17,7 +17,10 @@ const RETRY_SECONDS = 2;
 
 const underWay = new Map<string, { count: number; limited: Limiter }>();
 
-/** Refuses an upload that would have too many before it. An account's pictures take turns, so that its heavy ones delay others little. */
+/**
+ * Refuses an upload when too many are already waiting. One account's pictures are processed one at a time, so that its heavy ones delay
+ * other people little.
+ */
 async function withPlace<T>(userId: string, work: (limited: Limiter) => Promise<T>): Promise<T> {
   const own = underWay.get(userId) ?? { count: 0, limited: concurrencyLimiter(1) };
   if (own.count >= LIMITS.uploadsAtOncePerUser) throw new RequestError('too_many', { retryAfter: RETRY_SECONDS });

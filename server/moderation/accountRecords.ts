@@ -20,7 +20,7 @@ import { isAboutAccount, readLog } from './log';
 
 const DECISIONS_SHOWN = 50;
 
-/** Enough to check against a complaint, without giving the number out. */
+/** The end of a phone number: enough to match it with a complaint, without showing a moderator all of it. */
 const endingOf = (phone: string): string => phone.slice(-4);
 
 export const namedAccount = ({ id, name, phone, avatarKey }: UserRow): DecisionTarget => ({

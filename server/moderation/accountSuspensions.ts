@@ -28,7 +28,7 @@ async function logAndTell(ctx: Context, user: UserRow, entry: Omit<LogEntry, key
 async function endPurchases(ctx: Context, buyerId: string): Promise<void> {
   const isUnpaid = or(isNull(invoices.id), eq(invoices.receiptedMinor, 0));
   await closeRequests(ctx, buyerId, and(eq(serviceRequests.buyerId, buyerId), isUnpaid));
-  // Second, since a seller who records a payment locks the books before the order.
+  // Orders are cancelled after the bookings to avoid a deadlock: a seller who records a payment locks the shop's books, then the order.
   await cancelOrders(ctx, and(eq(orders.buyerId, buyerId), inArray(orders.status, ['placed', 'confirmed'])), ORDER_SIDES);
 }
 

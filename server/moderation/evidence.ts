@@ -23,7 +23,7 @@ export interface Subject extends ShopProfileRow {
   listing?: ListingRow;
 }
 
-/** The rows behind a target, in whatever state they are now. A listing that was never published is nobody's to know of. */
+/** The listing or shop that a report is about, in whatever state it is now. A listing that was never published is treated as missing. */
 export async function subjectOf({ db }: Context, { targetType, targetId }: Target): Promise<Subject> {
   const rows =
     targetType === 'shop'
@@ -77,7 +77,7 @@ async function formerDetailsOf({ db }: Context, shopId: string): Promise<Evidenc
     .select()
     .from(formerShopDetails)
     .where(and(eq(formerShopDetails.shopId, shopId), gt(formerShopDetails.until, FORMER_DETAILS_SINCE)))
-    // The oldest, or a burst of renamings would push out what the buyer saw.
+    // The oldest are kept, or a seller could push out the name that the buyer saw by renaming the shop many times.
     .orderBy(formerShopDetails.until)
     .limit(FORMER_DETAILS_KEPT);
   return rows.map(({ name, callPhone, whatsappPhone, until }) => ({ name, callPhone, whatsappPhone, until: until.toISOString() }));
@@ -99,7 +99,7 @@ export async function evidenceOf(ctx: Context, { shop, owner, listing }: Subject
 }
 
 export async function keepPhotos({ db }: Context, keys: (string | null)[]): Promise<void> {
-  // In one order, so that two reports never wait on each other.
+  // Always inserted in the same order, so that two reports cannot deadlock.
   const rows = keys.flatMap(key => key ?? []).sort();
   if (rows.length)
     await db

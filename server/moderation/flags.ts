@@ -15,7 +15,7 @@ type Flagger = (view: ListingView) => Flag[];
 
 const photoKeysOf = ({ revision }: ListingView) => revision.content.photos.map(({ key }) => key);
 
-/** Nearness has no index, so all the removed fingerprints come as one string and are scanned here. */
+/** No index can find similar fingerprints, so those of all removed photos are fetched as one string and compared here. */
 async function removedPhotoFlagger({ db }: Context, views: ListingView[]): Promise<Flagger> {
   const { all } = theRow(await db.select({ all: sql<string | null>`string_agg(${removedPhotos.fingerprint}, '')` }).from(removedPhotos));
   const known = Buffer.from(all ?? '', 'hex');

@@ -18,8 +18,8 @@ const ONE = { one: sql`1` };
 
 const IS_ON_SHOW = and(eq(revisions.version, listings.publishedVersion), visibleTo(null, 'lookup'));
 
-// An aggregate, since with `exists` the planner expects an early match and reads every revision instead of the `revisions_photos` index.
-// `offset 0` likewise keeps it from joining every listing.
+// Written as an aggregate because with `exists` the planner expects an early match, and reads every revision instead of using the
+// `revisions_photos` index. `offset 0` keeps it from joining every listing for the same reason.
 const IS_TAKEN_DOWN = sql`(
   select (bool_or(${listings.state} = 'removed') and not bool_or(${IS_ON_SHOW})) or bool_and(${listings.withdrawnAt} is not null)
   from ${revisions}, lateral (select * from ${listings} where ${listings.id} = ${revisions.listingId} offset 0) as ${listings}

@@ -18,8 +18,8 @@ const limitsFor = (isNew: boolean) =>
 const listingsIn = (lines: Units[]): number => new Set(lines.map(line => line.listingId)).size;
 
 /**
- * Bounds the goods that one person can keep from others for nothing. Call it with the cart locked. An unpaid mobile money order
- * counts from the start, since it can hold its stock at any moment.
+ * Limits how much stock one buyer can reserve without paying. Call it with the cart locked. An unpaid mobile money order counts from the
+ * start, since it can reserve its stock at any moment.
  */
 export async function countOrdered(ctx: Context, buyer: UserRow, wanted: Units[]): Promise<void> {
   const isTheirs = eq(orders.buyerId, buyer.id);

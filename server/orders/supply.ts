@@ -10,7 +10,7 @@ export interface Units {
   qty: number;
 }
 
-/** Units of the selected listing that charges under way keep from other buyers. Derived, so that it cannot drift. */
+/** Units of the listing that are reserved by payments in progress. It is computed, not stored, so that it cannot drift. */
 export const heldUnitsSql = (ctx: Context) =>
   sql`(${ctx.db
     .select({ held: sql`coalesce(sum(${orderLines.qty}), 0)` })
@@ -23,7 +23,7 @@ export interface Demand extends LockedListing {
   qty: number;
 }
 
-/** Always in the order of their ids, so that two buyers of the same items never wait for each other. */
+/** Locks the listings in the order of their ids, so that two buyers of the same items cannot deadlock. */
 export async function lockDemands(ctx: Context, lines: Units[]): Promise<Demand[]> {
   const demands: Demand[] = [];
   for (const id of [...new Set(lines.map(line => line.listingId))].sort()) {

@@ -5,7 +5,7 @@ import { found } from '../core/errors';
 import { decisions } from '../db/tables/reports';
 import { shops, type ShopRow } from '../db/tables/shops';
 
-/** Those of the listings that stand removed as scams. */
+/** Which of these listings a moderator has removed as scams, and not restored. */
 export async function removedAsScams({ db }: Context, listingIds: string[]): Promise<Set<string>> {
   const isRemoval = and(eq(decisions.action, 'remove'), eq(decisions.reason, 'scam'), eq(decisions.reversed, false));
   const rows = await db

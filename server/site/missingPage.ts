@@ -5,7 +5,7 @@ import { frame } from './frame';
 import type { Reader, SitePage } from './page';
 import { icon } from './parts';
 
-/** The same for what is hidden and for what never was. The app still starts, since an owner may see their own. */
+/** The 404 page, identical for hidden and nonexistent things. The app still starts, since a signed-in owner may see their own. */
 export function missingPage({ language }: Reader): SitePage {
   const words = PAGE_WORDS[language];
   const content = markup`

@@ -17,7 +17,7 @@ import { WORDS } from './words';
 export interface Reader {
   language: Language;
   origin: string;
-  /** What the app asked for on an earlier visit. */
+  /** The `lists` cookie, which the app set on an earlier visit: see `LISTS_COOKIE`. */
   lists?: string;
   /** The ids of the shops and listings that the app asked to have left out of them. A shop named here is blocked, so none of its pages is drawn. */
   hidden: string[];
@@ -46,7 +46,7 @@ export interface SitePage {
 
 const SCRIPT_TAGS = /<script src=[^>]*><\/script>/g;
 
-// Replacements are functions throughout: in a string, a title's "$&" would be read as a pattern.
+// Each `replace` is given a function, because in a replacement string a title's "$&" would be read as a pattern.
 function withRenderedPage(shell: string, ctx: Context, { language }: Reader, { rendered, forGuests }: SitePage): string {
   const scripts = new Markup(shell.match(SCRIPT_TAGS)?.join('') ?? '');
   const view = markup`

@@ -9,7 +9,7 @@ import { mdiAccount, mdiCheckDecagram, mdiFlagOutline, mdiPhone, mdiShieldCheckO
 import type { Context } from '../core/context';
 import { readSetting } from '../db/storedSettings';
 
-/** What a price is worded with. */
+/** What a page needs to write a price or a label for its reader. */
 export interface PageText {
   language: Language;
   cdfPerUsd?: number;

@@ -16,7 +16,7 @@ import { isNotFound, readerOf, wantsPage } from './page';
 const linkTo = (channel: Channel, phone: string, message: string) =>
   channel === 'call' ? dialLink(phone) : whatsappWebLink(phone, message);
 
-// A page that was opened before the sale, or before a number was removed, leads back to itself as it now stands.
+// If the listing was sold or its number removed after the page was opened, the link leads back to the listing's current page.
 async function listingLink(
   ctx: Context,
   caller: ViewerRequest,

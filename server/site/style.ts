@@ -6,7 +6,7 @@ const VIEW = `#${SERVER_PAGE_ID}`;
 const DESKTOP = 900;
 const WIDEST = 1200;
 
-// Each rule is one line, and gets the view's id in front, so that none touches the app beneath.
+// Keep each rule on one line: it is prefixed with the page's id, so that no rule styles the app beneath.
 const COMMON = `
   * { box-sizing: border-box; margin: 0; min-width: 0 }
   a { color: inherit; text-decoration: none }

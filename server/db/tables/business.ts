@@ -56,7 +56,7 @@ export const serviceRequests = pgTable(
 );
 export type ServiceRequestRow = typeof serviceRequests.$inferSelect;
 
-/** The last numbers that a shop has given. Unlike a sequence, a row rolls back with its transaction, which leaves no gap. */
+/** The last serial numbers that a shop has used. A sequence would leave a gap after a rollback; a row does not. */
 export const bookCounters = pgTable('book_counters', {
   shopId: shopColumn().primaryKey(),
   invoices: integer().notNull().default(0),

@@ -31,7 +31,7 @@ export const listings = pgTable(
     submittedVersion: integer(),
     publishedVersion: integer(),
     submittedAt: instant(),
-    /** While pending, its place in the moderators' queue: see catalogue/reviewQueue.ts. */
+    /** While pending, its place in the moderators' queue: see listings/reviewQueue.ts. */
     queuedAt: stamp(),
     /** First publication: edits never bump a listing. */
     publishedAt: instant(),
@@ -86,7 +86,7 @@ export const listings = pgTable(
     index('listings_by_price_in_category').on(t.category, t.currency, t.priceMinor, t.id).where(LIVE),
     index('listings_by_old_price').on(t.currency, t.oldPriceMinor, t.id).where(LIVE_WITH_DISCOUNT_END),
     index('listings_by_old_price_in_category').on(t.category, t.currency, t.oldPriceMinor, t.id).where(LIVE_WITH_DISCOUNT_END),
-    // Without a pending list, which every search would have to read through.
+    // fastupdate is off: it would keep new entries in a pending list, which every search would have to read through.
     index('listings_tokens').using('gin', t.tokens, TIERED_TOKENS, PRICE_BANDS, TIME_BANDS).with({ fastupdate: 'off' }).where(LIVE),
     index('listings_shown_in_shop')
       .on(t.shopId, t.publishedAt, t.id)

@@ -30,7 +30,9 @@ export const cases = pgTable(
     id: idColumn(),
     ...targetColumns(),
     version: integer().notNull().default(0),
-    /** The version made by the latest decision, reversal or answer. Only reports have changed since. */
+    /**
+     * The case's version just after the latest decision, reversal or seller's answer. Later versions differ from it only in their reports.
+     */
     turnVersion: integer().notNull().default(0),
     /** Null while nothing awaits a decision. */
     openedAt: instant(),
