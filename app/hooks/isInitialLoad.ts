@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-/** For a reply that a list waits for: only until its first answer or failure, or a later retry would blank the list. */
+/** True until a query's first reply or failure. A list that waits for the query must not go blank again during a later retry. */
 export const isInitialLoad = (query: UseQueryResult): boolean =>
   query.isPending && !query.isPaused && !query.isFetched && query.failureCount === 0;

@@ -46,7 +46,7 @@ export function AppFrame({ currentScreen, children }: { currentScreen: string | 
   const styles = useStyles();
   const { isDesktop } = useWidth();
 
-  // Data is dear, and a guest who only looks and calls never needs the deferred module.
+  // Mobile data is expensive, so the deferred module is not prefetched for a guest who only browses and calls.
   const willNeedMore = useUser() !== null || currentScreen === 'Account';
   useEffect(() => {
     if (!willNeedMore) return;

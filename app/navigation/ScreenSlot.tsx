@@ -15,7 +15,8 @@ import type { NamedRoute } from './routeLists';
 /** Hidden from the keyboard and screen readers, but still laid out: with no size, a FlashList mounts every row and loses its place. */
 export const OUT_OF_REACH = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
-// The same for a whole screen, without restyling every element in it, which took a fifth of a tap. Older browsers lack it.
+// Hides a whole screen in the same way. `content-visibility` avoids restyling each element, which took a fifth of the time to respond to a
+// tap. Older browsers lack it.
 export const COVERED =
   Platform.OS === 'web' && CSS.supports('content-visibility', 'hidden') ? ({ contentVisibility: 'hidden' } as ViewStyle) : OUT_OF_REACH;
 

@@ -4,7 +4,7 @@ import { SHOWS_PREVIEW, useListingPreview } from '../hooks/listings/useListingPr
 import { ListingPreview } from '../screens/listings/ListingPreview';
 import { COVERED } from './ScreenSlot';
 
-/** Lays the preview at a tapped card over the screens. Its frame stays mounted, so that the first tap finds it ready. */
+/** Shows a tapped card's preview over the screens. The preview's frame stays mounted, so that even the first tap draws it quickly. */
 export function WithListingPreview({ children }: { children: ReactNode }) {
   const { card } = useListingPreview();
   if (!SHOWS_PREVIEW) return children;

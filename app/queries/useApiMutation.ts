@@ -12,7 +12,7 @@ interface Options<C extends WriteCall> extends Omit<UseMutationOptions<Reply<C>,
   refreshes?: readonly string[] | ((reply: Reply<C>, input: CallInput<C>) => readonly string[]);
   /** A failure shows as a toast, unless the screen shows `error` itself. */
   showsOwnError?: boolean;
-  /** For a call that the server never doubles: a changed body is then a new request, with a key of its own. */
+  /** Set for a call that cannot create a duplicate. A changed body is then sent as a new request, with its own Idempotency-Key. */
   takesCorrections?: boolean;
 }
 

@@ -17,7 +17,7 @@ function trimmed(query: StoredQuery): StoredQuery {
   const { pages, pageParams } = (query.state.data ?? {}) as Partial<InfiniteData<unknown>>;
   const kept = query.queryKey[0] === '/me/favourites' ? MAX_FAVOURITE_PAGES : MAX_PAGES;
   const data = pages && pageParams ? { pages: pages.slice(0, kept), pageParams: pageParams.slice(0, kept) } : query.state.data;
-  // A refetch that failed says nothing after a restart.
+  // The error of a failed refetch is not stored: it would be out of date after a restart.
   return { ...query, state: { ...query.state, data, status: 'success', error: null, fetchFailureCount: 0, fetchFailureReason: null } };
 }
 

@@ -35,7 +35,7 @@ export interface ContactBook {
 
 const EMPTY: ContactBook = { shops: [], contacted: [], unsentTaps: [] };
 
-// Apart from the query cache, whose size limit would push out the numbers of a listing saved long ago.
+// Stored outside the query cache, whose size limit would evict the numbers of a listing saved long ago.
 const stored = personalValue<ContactBook>('contactBook');
 
 export const contactBook = createStore<ContactBook>(() => EMPTY);

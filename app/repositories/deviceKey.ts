@@ -12,7 +12,7 @@ async function makeIfAbsent(): Promise<void> {
 
 /** A secret that lasts until sign-out. The server ties this device's sign-in code to it, and on the website the refresh cookie too. */
 export const deviceKey = {
-  /** Nothing where it cannot be stored: a key that was then lost would lock this device out. */
+  /** Undefined if the key cannot be stored, since using a key and then losing it would lock this device out. */
   async get(): Promise<string | undefined> {
     await oneTabAtATime(KEY, makeIfAbsent).catch(log.warn);
     return (await stored.read()) ?? undefined;

@@ -6,7 +6,7 @@ import { deviceValue, personalValue } from './storedValue';
 
 export const DRAFT_FORMAT = 1;
 
-// One value a draft: any number of them stay under Android's limit for one value, and two browser tabs share no index.
+// Each draft has its own storage key. That keeps values under Android's size limit, and leaves no index for two browser tabs to overwrite.
 const PREFIX = 'draft.';
 
 interface Stored {

@@ -5,6 +5,6 @@ export function watchOtherTabs(onWrite: (key: string) => void): () => void {
   return () => window.removeEventListener('storage', listener);
 }
 
-/** Only to save work: a page served without HTTPS, as the demo is to a phone, has no locks. */
+/** Avoids duplicate work between tabs, but is no guarantee: a page served without HTTPS, as the demo is to a phone, has no Web Locks. */
 export const oneTabAtATime = async (name: string, task: () => Promise<void>): Promise<void> =>
   await (navigator.locks ? navigator.locks.request(name, task) : task());

@@ -8,7 +8,7 @@ export const OFFLINE_LIFE_MS = 7 * 24 * 60 * 60 * 1000;
 
 export type QueryStorage = Omit<PersistQueryClientOptions, 'queryClient'>;
 
-// Never at once: most changes come from a tap, whose frame must not wait for the whole cache to be written out.
+// Writes are delayed, because most changes follow a tap, whose frame must not wait for the whole cache to be serialised.
 const WRITE_AFTER_MS = 500;
 const WRITE_WITHIN_MS = 1000;
 

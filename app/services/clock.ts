@@ -15,7 +15,7 @@ clockOffset.subscribe(setClockOffset);
 /** For a launch with no network. */
 export const restoreClock = async (): Promise<void> => clockOffset.setState((await storedOffset.read()) ?? 0);
 
-/** A reply was dated at some moment between its request and now. If our idea of the server's time says otherwise, it is wrong. */
+/** Corrects the clock offset if a reply's Date header does not fall between the request's start and now, as our clock has them. */
 export function checkClock(dateHeader: string, sentAt: number): void {
   const [dated, now, offset] = [Date.parse(dateHeader), Date.now(), clockOffset.getState()];
   const isWrong = dated < sentAt + offset - SLACK_MS || dated > now + offset + SLACK_MS;

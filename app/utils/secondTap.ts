@@ -46,7 +46,7 @@ function cover(covered: Spot, forMs: number): void {
   coverSpot(covered.point, SPOT_RADIUS, forMs, at => tapAgain(covered, at));
 }
 
-/** A finger that keeps drumming never gets through: only a pause does. */
+/** Each ignored tap restarts the wait, so rapid taps act again only after a pause. */
 function tapAgain(tapped: Spot, at: number): void {
   tapped.tappedAt = at;
   cover(tapped, DOUBLE_TAP_MS);

@@ -1,2 +1,2 @@
-/** Only the website covers a spot that is waiting. */
+/** Does nothing on a phone: see spotCover.web.ts. */
 export function coverSpot(_point: { x: number; y: number }, _radius: number, _forMs: number, _onTap: (at: number) => void): void {}

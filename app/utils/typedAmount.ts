@@ -20,8 +20,8 @@ export function minorOf({ text, currency }: TypedAmount): number | null {
 }
 
 /**
- * What the field holds while its form is in `currency`. An amount of the other currency is set aside, and is back when the form
- * returns to it. Text that was no amount there, such as "12.50" in francs, stays.
+ * The field's text while its form is in `currency`. An amount typed in the other currency is hidden, and shows again when the form returns
+ * to that currency. Text that was no valid amount there, such as "12.50" in francs, stays.
  */
 export const textIn = (amount: TypedAmount, currency: Currency): string =>
   amount.currency !== currency && minorOf(amount) ? '' : amount.text;

@@ -20,7 +20,7 @@ interface Props extends Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeTex
 export function AmountField({ value, currency, keepsCurrency, onChange, hint, error, onBlur, ...props }: Props) {
   const { language } = useWords();
   const { converted, askToRetype } = useAmountNotes();
-  // "25 0" is on its way to "25 000".
+  // No error is shown while typing, since "25 0" may be the start of "25 000".
   const [isTyping, setTyping] = useState(false);
   const text = textIn(value, currency);
   const minor = minorIn(value, currency);

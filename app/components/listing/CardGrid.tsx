@@ -21,7 +21,7 @@ interface Props extends CardEvents {
   empty?: EmptyStateProps;
   /** The width that something beside the grid takes. */
   besideWidth?: number;
-  /** Shows the skeleton although cards have come, until what goes above them has too. */
+  /** Keeps the skeleton up while the content above the cards is still loading, so that it cannot push them down. */
   isHeldBack?: boolean;
   ref?: Ref<CardGridRef>;
 }

@@ -98,7 +98,7 @@ function ListEnd({ pages }: { pages: PagedSource<unknown> }) {
           <Button label={t('common.retry')} variant="tonal" onPress={() => pages.fetchNextPage()} />
         </>
       ) : (
-        // One that turns all the time, even far below the screen, keeps a browser drawing frames.
+        // The spinner is mounted only while loading: one that animates off screen still keeps a browser drawing frames.
         <View style={styles.spinnerRoom}>{pages.isFetching && <Spinner />}</View>
       )}
     </Column>

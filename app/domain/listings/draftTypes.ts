@@ -14,9 +14,9 @@ export interface DraftPhoto {
   /** False for a photo that another device uploaded. */
   onDevice: boolean;
   uploaded?: Photo;
-  /** Takes the id's place as Idempotency-Key, once the server has cleared away the first upload. */
+  /** The Idempotency-Key for uploading it again, after the server has deleted the first upload as unused. */
   secondUploadKey?: string;
-  /** Why the server will never take it. */
+  /** Set when the server has rejected the photo for good, so that it is not sent again. */
   refusal?: FailureCode;
 }
 

@@ -87,7 +87,7 @@ function plansFor({ category, city }: Filters, language: Language): GroupPlan[] 
 
 function optionsOf({ name, listed, word, order }: GroupPlan, filters: Filters, facets: Facets | undefined): FilterOption[] {
   const counts = facets?.options[name];
-  // A filter in use has no counts when it would give too many matches without itself. Any other has none when nothing has a value.
+  // Missing counts mean two things. For a filter in use, there were too many matches to count; for any other, no match has a value.
   const isCounted = Boolean(counts) || (typeof facets?.total === 'number' && !filters[name]);
   const chosen = valuesOf(filters, name);
   // A comma would be read as two values.

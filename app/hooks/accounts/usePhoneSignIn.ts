@@ -48,7 +48,7 @@ export function usePhoneSignIn() {
       api.call('POST /auth/otp/request', { body: { ...asked, language, deviceKey: await deviceKey.get() } }),
     onMutate: () => setError(undefined),
     onError(failure: CallFailure, asked) {
-      // Whoever used up the long codes had them sent to this number.
+      // No new long code can be sent, but one that the number received earlier can still be typed.
       if (asked.long && failedWith(failure, 'too_many', 'sms_unavailable')) goToCode(asked, false);
       else refuse(failure);
     },

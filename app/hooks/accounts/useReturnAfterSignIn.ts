@@ -22,6 +22,6 @@ export function useReturnAfterSignIn(): void {
     action?.(signedIn);
   }, [isComplete, session, go, item, shop]);
 
-  // Someone who turns back no longer wants it done.
+  // Leaving without signing in drops the action that was waiting.
   useEffect(() => () => void takeWaitingAction(), []);
 }

@@ -47,7 +47,7 @@ export function useExpenseForm() {
   const form = useCheckedForm({
     initial: { amount: NO_AMOUNT, note: '', category: '', day: today },
     schema: expenseFields,
-    // Noon is the same day in both of the country's zones.
+    // The day is sent as its noon, which falls on the same date in both of the country's time zones.
     bodyOf: ({ amount, day, ...values }) => ({
       ...values,
       ...amountFields(amount),

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-/** For a form's starting values: waits out the refetch of a stale copy, then keeps that reply whatever follows. */
+/** For a form's initial values: waits until a stale reply has been refetched, then returns that reply and ignores later ones. */
 export function useFirstFresh<Data>(query: UseQueryResult<Data>) {
   const [first, setFirst] = useState<Data>();
   if (first === undefined && query.isSuccess && !query.isFetching) setFirst(query.data);

@@ -1,6 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 
-/** Leaves a form only after the render that lowered its `DiscardGuard`, which would otherwise ask about a saved form. */
+/**
+ * Calls `leave` after a successful save, but only once `DiscardGuard` has rendered as inactive. Any sooner, it would ask to discard a saved
+ * form.
+ */
 export function useOnceSaved<Reply>(write: { isSuccess: boolean; data: Reply | undefined }, leave: (reply: Reply) => void): void {
   const onSaved = useEffectEvent(() => leave(write.data as Reply));
   useEffect(() => {

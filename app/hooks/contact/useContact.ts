@@ -41,7 +41,7 @@ export function useContact({ shopId, shopName = '', item, size, profile, closed 
     return item ? listingMessage(item, details) : shopMessage({ id: shopId, name: shopName }, details);
   }
 
-  /** Acts within the tap when the numbers are on the device, as they are unless the screen has only just opened. */
+  /** Acts synchronously when the numbers are cached, which they are unless the screen has only just opened. */
   function withNumbers(purpose: Channel | 'numbers', act: (known: ShopNumbers) => unknown): void {
     if (numbers) return void act(numbers);
     setWaitingFor(purpose);

@@ -3,12 +3,12 @@ import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { afterNextFrame } from '../../utils/afterNextFrame';
 
-/** The phone app answers a tap by sliding the screen in. */
+/** Only the website needs the preview: the phone app responds to a tap at once by sliding the screen in. */
 export const SHOWS_PREVIEW = Platform.OS === 'web';
 
 export const useListingPreview = create<{ card?: ListingCard }>(() => ({}));
 
-/** Changing screens takes a slow phone's browser several frames, so a tap is first answered with what its card holds. */
+/** A slow phone's browser needs several frames to change screens, so the card's photo and price are shown first, as a preview. */
 export function previewThenOpen(card: ListingCard, open: () => void): void {
   if (!SHOWS_PREVIEW) return open();
   useListingPreview.setState({ card });

@@ -32,11 +32,12 @@ export function useListingScreen() {
   const { language } = useWords();
   const user = useUser();
   const card = useOpenedCard(id);
-  // A tap is answered with the photo and the price, and the controls follow a frame later. A preview has been that answer.
+  // The photo and price are drawn first and the controls a frame later, so that a tap feels immediate. Where a preview has already shown
+  // them, everything is drawn at once.
   const hasControls = useDeferredValue(true, SHOWS_PREVIEW);
   const query = useApiQuery('GET /listings/:id', { params: { id }, persist: true, refetchOnMount: 'always' });
   const isGone = failedWith(query.error, 'not_found', 'invalid');
-  // The card alone is drawn within the tap, even when the whole listing is in the cache.
+  // The first frame draws only the card's data, which is quicker, even when the whole listing is cached.
   const drawn = useDeferredValue(query.data ?? null, null);
   const listing = !isGone && drawn?.id === id ? drawn : undefined;
   const isOwn = Boolean(user?.shopId) && user?.shopId === (listing ?? card)?.shopId;

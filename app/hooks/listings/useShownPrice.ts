@@ -18,7 +18,7 @@ export interface ShownPrice {
   discount?: { oldText: string; badge: string; endsAt: number | null; timeLeft?: string };
 }
 
-/** An offer in words, kept true as time passes: a promotion ends on time, on a cached card and offline too. */
+/** The price as text. It updates when a discount ends, even on a cached card or offline. */
 export function useShownPrice(offer: Offer & { currency: Currency }): ShownPrice {
   const { t, language } = useWords();
   const { cdfPerUsd } = useExchangeRate();
@@ -28,7 +28,7 @@ export function useShownPrice(offer: Offer & { currency: Currency }): ShownPrice
 
   useEffect(() => {
     if (!endsAt) return;
-    // A recycled card brings an old `now`, which is then renewed at once.
+    // When FlashList reuses this component for another card, `now` may be old. The timer then fires at once.
     const timer = setTimeout(renew, Math.min(now + MINUTE, endsAt) - serverNow());
     return () => clearTimeout(timer);
   }, [endsAt, now, renew]);

@@ -22,13 +22,13 @@ export interface Deciding {
   /** The message goes to someone who may have no shop. */
   isAboutAccount?: boolean;
   write: { isPending: boolean; error: unknown; reset: () => void };
-  /** Set while the item is newer than the one that was opened. */
+  /** Present when the item has changed since the moderator opened it. Call it once they have read the change. */
   acknowledgeChange?: () => void;
-  /** Set instead while only a case's reports are newer. They stay open unless acknowledged, and hold up nothing. */
+  /** Present when only a case's reports are new. They do not block a decision, and stay open unless this is called. */
   acknowledgeReports?: () => void;
 }
 
-/** A decision names the version that the moderator read, which a live update does not advance for them. */
+/** The version that the moderator has read, which their decision names. A live update does not advance it. */
 function useSeenVersion(version: number) {
   const [seen, setSeen] = useState(version);
   return { seen, acknowledgeChange: seen === version ? undefined : () => setSeen(version) };

@@ -9,7 +9,7 @@ export function useShortcuts(actions: Record<string, (() => void) | undefined>):
     if (Platform.OS !== 'web' || !focused) return;
     function act(event: KeyboardEvent) {
       const action = actions[event.key.toUpperCase()];
-      // A key held down must not approve a whole queue.
+      // Key repeats are ignored, or a key held down could approve a whole queue.
       if (!action || event.repeat || event.ctrlKey || event.metaKey || event.altKey) return;
       if (document.activeElement?.matches('input, textarea') || document.querySelector('[aria-modal]')) return;
       event.preventDefault();

@@ -17,7 +17,7 @@ import { useMethodChoice } from './useMethodChoice';
 const POLL_MS = 3000;
 const PATIENCE_MS = 2 * 60 * 1000;
 
-/** Walks through the orders of one checkout, and ends on the order, or on the list of them. */
+/** Moves through a checkout's orders to pay each in turn, then opens the order, or the list of orders if there were several. */
 export function usePaymentWalk() {
   const go = useGo();
   const navigation = useNavigation();

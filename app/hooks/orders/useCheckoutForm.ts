@@ -36,7 +36,7 @@ export function useCheckoutForm() {
   const placing = useApiMutation('POST /orders', {
     refreshes: ['/cart', '/orders', '/listings'],
     showsOwnError: true,
-    // Returned, so that the button stays busy until a price that has changed is on the screen.
+    // The promise is returned so that the button stays busy until a changed price is on screen.
     onError: error => error.status && refresh(['/cart', '/info']),
   });
 

@@ -7,7 +7,7 @@ import { useApiMutation } from '../../queries/useApiMutation';
 import { failureText } from '../../utils/failure';
 import { useWords } from '../useWords';
 
-/** Outlives its sheet, so that closing that by a slip loses nothing. */
+/** The form's state lives outside its sheet, so that closing the sheet by mistake loses nothing. */
 export function useReviewForm(orderId: string, { listingId, size }: OrderLine) {
   const { t } = useWords();
   const [isOpen, setOpen] = useState(false);

@@ -39,7 +39,7 @@ function tap(services: AppServices, kind: Kind, id: string, isOn: boolean) {
     .finally(() => useTaps.getState()[id] === mine && useTaps.setState({ [id]: undefined }));
 }
 
-// Every card asks, so one that comes on screen must not start a request.
+// Every card uses this hook, so by default mounting it starts no request.
 export const useSavedIds = ({ refetchOnMount = false } = {}) =>
   useApiQuery('GET /me/saved', { enabled: useUser() !== null, persist: true, refetchOnMount }).data;
 

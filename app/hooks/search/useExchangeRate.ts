@@ -11,7 +11,7 @@ export function useExchangeRate() {
   return { cdfPerUsd: rate.data?.cdfPerUsd, isLoading: isInitialLoad(rate) };
 }
 
-/** Keeps the "≈" figures of a list in the order of its sort. If the two rates differ, either may be the old one, so both are read again. */
+/** Refetches a list and the exchange rate when the list was sorted at another rate, or its "≈" prices would look out of order. */
 export function useSameRate(rateOfList: number | undefined): void {
   const { refresh } = useServices();
   const { cdfPerUsd } = useExchangeRate();

@@ -3,7 +3,7 @@ import { usePersonalValue } from '../usePersonalValue';
 
 interface CityChoice {
   city: string;
-  /** The profile's city at the time, empty for a guest. The choice lapses when that changes. */
+  /** The profile's city when this choice was made, or empty for a guest. The choice is ignored once the profile's city changes. */
   insteadOf: string;
 }
 

@@ -11,7 +11,7 @@ const SUGGESTED_FROM = 2;
 export function useQueryBox(searched: string, onSearch: (words: string) => void) {
   const { add } = useRecentSearches();
   const [box, setBox] = useState({ text: searched, searched, isTyping: false });
-  // Typed words that the address has yet to show. Any other change to it, such as Back or a recent search, replaces the text.
+  // Typed text that has not reached the URL yet. Any other change to the URL, such as Back or a recent search, replaces the text.
   const [awaited, setAwaited] = useState<string[]>([]);
   if (box.searched !== searched) {
     const turn = awaited.indexOf(searched);

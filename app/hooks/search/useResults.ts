@@ -36,7 +36,7 @@ export function useResults(fixed?: CategoryId) {
   });
   const counted = useApiQuery('GET /search/facets', { query, placeholderData: keepPreviousData });
 
-  // Offline, the last search's cards and counts would pass for this one's.
+  // Offline, the previous search's cards and counts are hidden, or they would be taken for this one's.
   const facets = counted.isPlaceholderData && counted.isPaused ? undefined : counted.data;
   const isUnanswered = pages.isPlaceholderData && pages.isPaused;
   const groups = useMemo(

@@ -5,7 +5,7 @@ import { ScreenPlaceContext } from '../../contexts/screenPlace';
 
 const useFocusAsked = create(() => false);
 
-/** For whatever opens Search in order to type. Its tab alone leaves the keyboard closed. */
+/** Call this before opening Search to focus its box. Opening the tab by itself leaves the keyboard closed. */
 export const askForSearchFocus = (): void => useFocusAsked.setState(true, true);
 
 export function useSearchFocus() {

@@ -5,7 +5,7 @@ import { useUser } from '../accounts/useUser';
 import { useOpenReports, type OpenReport } from '../moderation/reports/useReportTarget';
 import { useMyCity } from '../search/useMyCity';
 
-// Reporting a shop hides nothing.
+// Only reports on listings matter here: a reported shop's listings stay visible.
 const isOnListing = ({ targetId, shopId }: OpenReport) => targetId !== shopId;
 
 /** On the website, lets the server draw this person's lists on their next visit, well before the app could. */

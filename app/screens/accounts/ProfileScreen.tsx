@@ -21,7 +21,7 @@ function ProfileEditor({ user }: { user: User }) {
   const go = useGo();
   const form = useProfileForm(user);
 
-  // After the render in which the guard has stood down.
+  // Leaves in an effect, once `DiscardGuard` has rendered as inactive and will not ask to discard the saved form.
   useEffect(() => {
     if (!form.isSaved) return;
     showToast({ text: t('common.saved'), tone: 'success' });

@@ -6,7 +6,7 @@ import { useUser } from '../../hooks/accounts/useUser';
 import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
 
-/** A screen that someone without a shop can only reach by its address. */
+/** Wraps a sellers' screen, for when someone without a shop opens it by its URL. */
 export function forSellers(Screen: ComponentType): ComponentType {
   return function SellersScreen() {
     const { t } = useWords();

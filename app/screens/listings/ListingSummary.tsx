@@ -25,7 +25,7 @@ function Fact({ icon, text, colour = 'muted' }: { icon: string; text: string; co
   );
 }
 
-/** Price, title and place. A card has all of these, and what only the listing has comes after, so that they never move. */
+/** Price, title and place, which a card already holds. Details that load later are placed after them, so that nothing moves. */
 export function ListingSummary({ item }: { item: Listing | ListingCard }) {
   const { t, language } = useWords();
   const listing = 'state' in item ? item : undefined;

@@ -29,7 +29,7 @@ export function AccountDirectory() {
 
   function search(typed: string) {
     setQ(typed);
-    // Or the last account found would stay beside the new results, with its Suspend button.
+    // Closes the open account, or it would stay beside the new results with its Suspend button.
     setParams({ id: undefined });
   }
 

@@ -37,7 +37,7 @@ export function CheckoutScreen() {
     </>
   );
 
-  // An order whose reply was lost has emptied the cart, so the way on is the list of orders.
+  // If an order's reply was lost, the cart is already empty, so the buyer is sent to the list of orders.
   const nothingToOrder = form.isPlacing ? (
     <SkeletonRows />
   ) : (

@@ -25,7 +25,7 @@ export function FilterBar({ results, except }: { results: Results; except: reado
     { name: 'price', label: t('search.filters.price') },
     ...offered.filter(isPlace),
   ];
-  // Every filter is a hundred chips, so their sheet, whose height is fixed, opens before they are drawn.
+  // Drawing every filter means about a hundred chips, so the sheet opens first and they follow. Its height is fixed, so nothing jumps.
   const isDrawn = useDeferredValue(open) === open || Boolean(open?.name);
   const close = () => setOpen(undefined);
   const title = t('search.filters.title');

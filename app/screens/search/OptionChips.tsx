@@ -27,7 +27,7 @@ interface Props {
 
 type ChipProps = FilterGroup['options'][number] & { name: string; onToggle: (value: string) => void };
 
-// A tap then draws one chip again, not forty.
+// Memoised, so that a tap re-renders one chip and not all of them.
 const OptionChip = memo(function OptionChip({ name, value, selected, onToggle, ...option }: ChipProps) {
   const [isOn, choose] = useInstantChoice(selected, () => onToggle(value));
   const colour = name === 'colour' ? oneOf(COLOUR_IDS, value) : undefined;

@@ -17,7 +17,7 @@ export function SearchScreen() {
   const { recent, add, forget } = useRecentSearches();
   const { q } = results.filters;
   const search = (words: string) => results.change({ q: words });
-  // Words that led to a listing were a search, even if Enter was never pressed.
+  // Opening a result adds the typed words to recent searches, even if Enter was never pressed.
   const keepSearch = useCallback(() => add(q), [add, q]);
 
   const intro = !q && results.active.length === 0 && recent.length > 0 && (

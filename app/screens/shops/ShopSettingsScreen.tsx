@@ -30,7 +30,7 @@ function Editing({ user, saved }: { user: User; saved: SavedShop }) {
   const go = useGo();
   const form = useShopForm(user, saved);
 
-  // After the render in which the guard has stood down.
+  // Leaves in an effect, once `DiscardGuard` has rendered as inactive and will not ask to discard the saved form.
   useEffect(() => {
     if (form.isSaved) go.back();
   }, [form.isSaved, go]);

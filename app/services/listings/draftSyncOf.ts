@@ -6,7 +6,7 @@ import { createDraftSync, type DraftSync } from './draftSync';
 
 const draftSyncs = new WeakMap<Session, DraftSync>();
 
-/** The signed-in person's desk. It is no part of `AppServices` because it needs zod, which the first download leaves out. */
+/** The signed-in person's draft sync. It is not in `AppServices` because it needs zod, which the website's first download leaves out. */
 export function draftSyncOf({ api, session }: AppServices): DraftSync {
   const open = draftSyncs.get(session);
   if (open) return open;

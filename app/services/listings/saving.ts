@@ -7,7 +7,7 @@ import type { ApiClient } from '../api/client';
 import type { DraftStore } from './draftStore';
 import { differingFields, fieldsOf, isBlank, readForm } from './form';
 
-/** What is true of a listing whichever version the device holds. */
+/** The parts of a listing that do not depend on its revision, such as its state and the moderator's note. */
 export const standingOf = ({ state, modNote = null, hasUnsubmittedChanges = false, staysSold, promotion }: Listing) => ({
   state,
   modNote,
@@ -24,11 +24,11 @@ export const knownListing = (copy: Listing, saved: DraftFields = fieldsOf(copy))
   saved,
 });
 
-/** A count made when the device knew `known`, less what `copy` shows to have sold since. */
+/** Adjusts a stock count for later sales: subtracts the units sold between the listing as `known` and its newer `copy`. */
 const lessSales = (count: number, known: KnownListing | undefined, { unitsSold = 0 }: Listing): number =>
   Math.max(0, count - (unitsSold - (known?.unitsSold ?? unitsSold)));
 
-/** Takes note that the server's `copy` holds the `agreed` fields, apart from its stock, which sales move. The form's count moves with it. */
+/** Records that the server's `copy` holds the `agreed` fields. Sales may have changed its stock, so the form's stock is adjusted too. */
 export function caughtUp({ form, listing }: Draft, copy: Listing, agreed: DraftFields): Partial<Draft> {
   const typed = readCount(form.stock) ?? NaN;
   const count = typed === agreed.stock ? copy.stock : lessSales(typed, listing, copy);
@@ -36,7 +36,7 @@ export function caughtUp({ form, listing }: Draft, copy: Listing, agreed: DraftF
   return { form: hasMoved ? { ...form, stock: String(count) } : form, listing: knownListing(copy, { ...agreed, stock: copy.stock }) };
 }
 
-/** Makes it a draft that the server has yet to hear of. */
+/** Unlinks a draft from its listing, so that its next save creates a new one. */
 export const detached = (): Partial<Draft> => ({ listing: undefined, sending: undefined, conflict: undefined, creationKey: randomKey() });
 
 /** The server's copy, and which of our fields it holds: those sent, or those saved before. With neither, the two are in conflict. */
@@ -61,7 +61,7 @@ async function send(api: ApiClient, { listing, creationKey }: Draft, fields: Dra
   const copy = await api.call('GET /listings/:id/draft', { params });
   const countOf = (ours: DraftFields) => (stock === undefined ? copy.stock : lessSales(ours.stock, listing, copy));
   const matches = (ours: DraftFields) => differingFields(fieldsOf(copy), { ...ours, stock: countOf(ours) }).length === 0;
-  // The newer version is this very save if its reply was lost, or else may say what the older one said.
+  // The server has a newer version. That is no conflict if it holds what we just sent (our reply was lost) or what we last saved.
   return { copy, agreed: [fields, listing.saved].find(matches) };
 }
 

@@ -3,7 +3,10 @@ import { copyPrefixOf } from '@marketplace/contract/listings/listingRules';
 import type { Currency } from '@marketplace/contract/money';
 import type { DraftFields } from '../../domain/listings/draftTypes';
 
-/** A figure below its line is usually dollars, and one from there up is usually francs. It needs no exchange rate. */
+/**
+ * For each category, the figure below which a price is usually in dollars, and from which it is usually in francs. No exchange rate is
+ * needed.
+ */
 const PRICE_LINES: Record<CategoryId, number> = {
   fashion: 500,
   wax: 500,
@@ -14,12 +17,12 @@ const PRICE_LINES: Record<CategoryId, number> = {
   home: 1000,
 };
 const FEE_LINE = 200;
-/** This many times the line is too much even in francs. */
+/** A price this many times the category's threshold is too high even in francs, and probably has extra zeros. */
 const EXTRA_ZEROS = 10_000;
 
 type AmountField = 'priceMinor' | 'oldPriceMinor' | 'deliveryFeeMinor';
 
-/** Something that may be submitted, but is more often a slip. */
+/** A value that is allowed, but is more often a typing mistake. */
 export type SubmitWarning =
   { field: 'title'; prefix: string } | { field: AmountField; minor: number; currency: Currency; fitsOther: boolean };
 

@@ -12,8 +12,8 @@ async function localUri(uri: string): Promise<string> {
 }
 
 /**
- * The manipulator cannot paint a ground, and Android's JPEG turns transparency black. So whatever may have some goes as WebP, which the
- * server lays on white. A PNG of a screenshot would cost several times the data.
+ * expo-image-manipulator cannot fill a background, and Android's JPEG encoder turns transparency black. So a picture that may be
+ * transparent is sent as WebP, which the server flattens on white. A PNG would cost several times the data.
  */
 function formatFor(uri: string): SaveFormat {
   const handle = new File(uri).open(FileMode.ReadOnly);

@@ -3,7 +3,7 @@ import { cutOf, type Shaping, type Size } from '../../domain/media/photoGeometry
 import { CallFailure } from '../../utils/failure';
 import { JPEG_QUALITY } from './photoSources';
 
-/** A decoder paints whatever a JPEG lacks in middle grey, and which corner comes last depends on the picture's orientation. */
+/** Detects a truncated JPEG: decoders fill the missing end with mid grey. Which corner that is depends on the picture's orientation. */
 function isCutShort(picture: ImageBitmap): boolean {
   const pen = document.createElement('canvas').getContext('2d', { willReadFrequently: true })!;
   return [0, picture.width - 1].some(x =>

@@ -27,13 +27,13 @@ export function createEventSocket(accessToken: (checked: boolean) => Promise<str
     let failures = 0;
     let stopped = false;
 
-    /** One thing at a time is waited for: the next attempt, an answer, or the end of a silence. */
+    /** There is one timer, for whichever is awaited: the next connection attempt, a heartbeat's answer, or the next heartbeat. */
     function after(delay: number, action: () => void) {
       clearTimeout(timer);
       timer = setTimeout(action, delay);
     }
 
-    // A dead line may take minutes to report that it closed, so nothing waits for that.
+    // Drops the socket without waiting for its close event, which a dead connection may take minutes to send.
     function hangUp() {
       clearTimeout(timer);
       if (!socket) return;

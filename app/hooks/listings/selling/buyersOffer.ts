@@ -4,7 +4,7 @@ import type { DraftFormState } from './useDraftForm';
 
 export interface BuyersOffer {
   offer: Offer;
-  /** The listing's running promotion. One that does not apply to the typed offer loses this listing on approval. */
+  /** The listing's running promotion. If it cannot apply to the typed price, the listing leaves it on approval. */
   promotion?: { percent: number; endsAt: Date; applies: boolean };
 }
 

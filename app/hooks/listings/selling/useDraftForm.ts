@@ -34,7 +34,7 @@ export function useDraftForm(id: string) {
 
   function errorAt(field: string): string | undefined {
     const problem = (showsMissing ? blocking : reading.problems)[field];
-    // "25 0" is on its way to "25 000".
+    // No error is shown while typing, since "25 0" may be the start of "25 000".
     if (!problem || (field === typingIn && problem !== 'too_long' && !showsMissing)) return undefined;
     if (field === 'photos') return t('selling.problem.photos');
     if (field === 'title' && problem !== 'bad_characters')
@@ -51,7 +51,7 @@ export function useDraftForm(id: string) {
     fields: reading.fields,
     amount: (name: AmountName) => amountOf(form, name),
     now,
-    /** The discount whose end has put the old price in the price's field. The next edit makes that so in the draft too. */
+    /** Set when a discount has ended, so that the price field shows the old price. The stored draft is updated at the next edit. */
     endedDiscount: form.price === stored.price ? undefined : readForm(stored).fields,
     blocking,
     errorAt,

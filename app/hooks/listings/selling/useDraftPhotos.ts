@@ -32,7 +32,7 @@ export function useDraftPhotos({ id, form, edit }: DraftFormState) {
     say(error instanceof CallFailure ? failureText(error) : t('selling.photos.failed'));
   }
 
-  /** Takes from the head of `waiting`. A picture that is refused leaves its place to the next. */
+  /** Removes pictures from the front of `waiting` until one can be read. */
   async function firstReadable(waiting: string[]): Promise<DraftPhoto | undefined> {
     const uri = waiting.shift();
     return uri === undefined ? undefined : ((await importPhoto(uri).catch(report)) ?? firstReadable(waiting));

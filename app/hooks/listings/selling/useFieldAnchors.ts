@@ -3,7 +3,7 @@ import type { ScrollView, View } from 'react-native';
 
 export type Anchor = (field: string) => (view: View | null) => void;
 
-/** Scrolls a long form to the highest of some fields. What has no anchor is at the top. */
+/** Scrolls a long form to the topmost of some fields. A field without an anchor counts as the top of the form. */
 export function useFieldAnchors() {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);

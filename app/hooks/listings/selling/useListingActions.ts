@@ -64,7 +64,7 @@ export function useListingActions() {
     if (state === 'removed') return [];
     const params = { id };
     const edit: ListingAction = { name: 'edit', icon: mdiPencilOutline, run: () => go.to('EditListing', params) };
-    // Nobody else could open a link to it, or buy it.
+    // A draft, or a listing of a suspended shop, can only be edited, since buyers cannot see it.
     if (!listing || isSuspended) return [edit];
     const copy: ListingAction = {
       name: 'duplicate',

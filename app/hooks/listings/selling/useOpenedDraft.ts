@@ -11,13 +11,14 @@ export function useOpenedDraft(id: string | undefined) {
   const loaded = useDraftStore(state => state.loaded);
   const foundId = useDraftStore(state => (id ? findDraft(state.drafts, id)?.id : undefined));
 
-  // A draft that is set apart from its listing, after a conflict or a deletion elsewhere, stays on screen.
+  // A draft that loses its link to a listing, after a conflict or a deletion on another device, stays on screen.
   const [shownId, setShownId] = useState(foundId);
   if (foundId && foundId !== shownId) setShownId(foundId);
   const data = useDraftStore(state => (shownId && state.drafts[shownId] ? shownId : undefined));
   const listingId = useDraftStore(state => (data && state.drafts[data]?.listing?.id) ?? id);
 
-  // The draft store keeps the reply. Under the listing's path, the query runs again when a sale, a promotion or a moderator changes it.
+  // The reply goes to the draft store, not the query cache. The key starts with the listing's path, so that the query runs again when a
+  // sale, a promotion or a moderator changes the listing.
   const { error, isPaused, isFetching, refetch } = useQuery({
     queryKey: [`/listings/${listingId}/draft`, { hasEnded: shownId !== data }],
     queryFn: () => draftSync.open(data ?? id ?? '').then(() => null),

@@ -9,7 +9,7 @@ export function useStillInEditor(id: string): () => boolean {
   const isHere = useRef(focused);
   useEffect(() => {
     isHere.current = focused;
-    // The end of its draft closes the editor too, and is not the seller leaving.
+    // The editor also unmounts when its draft is submitted or deleted, which does not count as the seller leaving.
     return () => void (isHere.current &&= !(id in store.getState().drafts));
   }, [focused, id, store]);
   return () => isHere.current;

@@ -21,7 +21,7 @@ interface Options {
   onDeleted?: () => void;
 }
 
-/** Where a draft stands with the server, and the ways of ending it. */
+/** A draft's sync status, and the actions that submit, discard or delete it. */
 export function useSubmission(editor: DraftFormState, { onBlocked, onSubmitted, onDeleted }: Options) {
   const { id, draft, form, fields, blocking, showMissing } = editor;
   const isStillHere = useStillInEditor(id);

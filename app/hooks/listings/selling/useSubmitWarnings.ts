@@ -8,7 +8,9 @@ import type { DraftFormState } from './useDraftForm';
 
 export type Question = NonNullable<ReturnType<typeof useSubmitWarnings>['question']>;
 
-/** Asks about each likely slip in turn, and calls `submit` once the seller has stood by them all. Correcting one returns to its field. */
+/**
+ * Asks about each likely mistake in turn, and calls `submit` once the seller has confirmed them all. Correcting one returns to its field.
+ */
 export function useSubmitWarnings({ fields, edit }: DraftFormState, submit: () => void, reveal: (fields: string[]) => void) {
   const { t, language } = useWords();
   const { inBoth } = useAmountNotes();

@@ -8,7 +8,7 @@ import type { DraftFormState } from './useDraftForm';
 
 const PAUSE_MS = 400;
 
-/** What the title says that the form does not yet. Offline there is simply none. */
+/** Values that the server suggests from the title, for fields that are still empty. Offline there are none. */
 export function useTitleProposal({ form, fields, edit }: DraftFormState) {
   const { language } = useWords();
   const [title, setTitle] = useState(fields.title);

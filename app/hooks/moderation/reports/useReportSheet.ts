@@ -34,7 +34,7 @@ export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
   const { report, isOwn } = useReportTarget(target);
   const visible = useReportSheetState(state => state.visible);
   const [note, setNote] = useState<string>();
-  // Held apart from the open report, which goes if a moderator decides it while its details are being typed.
+  // Separate state, because the open report disappears if a moderator decides it while its details are being typed.
   const [writingAbout, setWritingAbout] = useState<ReportReason>();
 
   async function remember(confirmed?: OpenReport) {

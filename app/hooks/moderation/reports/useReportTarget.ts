@@ -10,7 +10,7 @@ export type OpenReport = Reply<'GET /me/reports/open'>['items'][number];
 /** The target outlasts the sheet, so that a failed report or a half-written note is there when it opens again. */
 export const useReportSheetState = create<{ target: ReportTarget | null; visible: boolean }>(() => ({ target: null, visible: false }));
 
-/** The first gesture: opens the one report sheet, from any screen. */
+/** Opens the app's single report sheet, from any screen. Choosing a reason there sends the report. */
 export const startReport = (target: ReportTarget): void => useReportSheetState.setState({ target, visible: true });
 
 export function useOpenReports(): OpenReport[] | undefined {

@@ -13,7 +13,7 @@ import { useWords } from '../../../hooks/useWords';
 import { SPACE } from '../../../utils/theme';
 import { REASON_LOOKS } from './reasonLooks';
 
-/** The second gesture: each reason is its own submit button. */
+/** Tapping a reason sends the report: there is no separate submit button. */
 export function ReasonList({ sheet, subject }: { sheet: ReportSheetModel; subject?: string }) {
   const { t } = useWords();
   const { chosen, isSending, sendError, send } = sheet;
