@@ -22,7 +22,13 @@ interface CodeRequest {
 type Standing = 'new' | 'user' | 'moderator';
 type Limit = [key: string, max: number, seconds: number];
 
+interface AddressCharge {
+  caps: string[];
+  slowing: string[];
+}
+
 const ALL_CODES = 'texts';
+const NO_CHARGE: AddressCharge = { caps: [], slowing: [] };
 
 async function spendEach(ctx: Context, limits: Limit[]): Promise<string[]> {
   for (const limit of limits) await consumeRateLimit(ctx, ...limit);
@@ -57,18 +63,22 @@ async function spendBudget(ctx: Context, standing: Standing): Promise<number> {
   throw new RequestError('sms_unavailable');
 }
 
-/** Kept apart by standing, so that a flood of made-up numbers never stops the account holders behind the same address. */
-async function chargeAddress(ctx: Context, address: string, standing: Standing, left: number): Promise<string[]> {
-  if (isThisMachine(address)) return [];
+/**
+ * Kept apart by standing, so that a flood of made-up numbers never stops the account holders behind the same address. The counts that
+ * slow an address are given apart: a failed text must leave them, or an hour's outage would slow a whole mobile network for a day.
+ */
+async function chargeAddress(ctx: Context, address: string, standing: Standing, left: number): Promise<AddressCharge> {
+  if (isThisMachine(address)) return NO_CHARGE;
   const from = keyedHash(ctx, address, standing);
-  const limits: Limit[] = [[`codes-from:${from}`, LIMITS.codesPerAddressPerHour, HOUR]];
-  if (left < 0) return spendEach(ctx, [...limits, [`reserved-from:${from}`, LIMITS.reservedTextsPerAddressPerDay, DAY]]);
+  const ofReserve: Limit[] = left < 0 ? [[`reserved-from:${from}`, LIMITS.reservedTextsPerAddressPerDay, DAY]] : [];
+  const caps = await spendEach(ctx, [[`codes-from:${from}`, LIMITS.codesPerAddressPerHour, HOUR], ...ofReserve]);
+  if (left < 0) return { caps, slowing: [] };
 
   const unusedKey = `unused-from:${from}`;
   const unused = await countUses(ctx, unusedKey, DAY);
   const isSlowed = unused.count > (left * LIMITS.unusedTextsPerAddressPercent) / 100;
-  if (isSlowed) limits.push([`slowed-from:${from}`, LIMITS.slowedCodesPerAddressPerHour, HOUR]);
-  return [unusedKey, ...(await spendEach(ctx, limits))];
+  const slowed = isSlowed ? await spendEach(ctx, [[`slowed-from:${from}`, LIMITS.slowedCodesPerAddressPerHour, HOUR]]) : [];
+  return { caps, slowing: [unusedKey, ...slowed] };
 }
 
 export async function chargeSignInCode(ctx: Context, request: CodeRequest): Promise<CodeCharge> {
@@ -82,8 +92,8 @@ export async function chargeSignInCode(ctx: Context, request: CodeRequest): Prom
   const reserved = left < 0 && !long ? await spendEach(ctx, [reserveLimit]) : [];
   // A stranger on the same mobile network can use up the address's limits, so an account has one way past them each day.
   const isExcused = user && long && left >= 0 && (await isFirstToday(ctx, 'long code', phone));
-  const fromAddress = isExcused ? [] : await chargeAddress(ctx, address, standing, left);
-  return { receiver: [...toNumber, ...reserved], budget: [ALL_CODES, ...fromAddress], unusedIn: [...reserved, ...fromAddress] };
+  const { caps, slowing } = isExcused ? NO_CHARGE : await chargeAddress(ctx, address, standing, left);
+  return { receiver: [...toNumber, ...reserved, ...slowing], budget: [ALL_CODES, ...caps], unusedIn: [...reserved, ...caps, ...slowing] };
 }
 
 /** Call it after the sign-in has committed: it takes the counts in another order than a charge does. */

@@ -4,6 +4,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { keyedHash, transaction, type Context } from '../core/context';
 import { RequestError } from '../core/errors';
 import { resetRateLimit, consumeRateLimit } from '../core/rateLimits';
+import { seal, unseal } from '../core/sealing';
 import { phoneCodes } from '../db/tables/accounts';
 import type { CodeCharge } from './codeLimits';
 import { sendText } from './texts';
@@ -40,12 +41,21 @@ export const unexpiredCodes = ({ phone, purpose, asker }: CodeUse) =>
     gt(phoneCodes.expiresAt, sql`now()`)
   );
 
+const sealingKey = (ctx: Context) => keyedHash(ctx, 'sealed codes');
+
+/** Texts come late and out of order, so asking again sends the same code: whichever arrives first works. */
+async function awaitedCode(ctx: Context, use: CodeUse): Promise<string | undefined> {
+  const [awaited] = await ctx.db.select().from(phoneCodes).where(unexpiredCodes(use));
+  return awaited?.sealedCode ? unseal(sealingKey(ctx), awaited.sealedCode) : undefined;
+}
+
 export async function sendCode(ctx: Context, use: CodeUse, { kind, word, charge }: Sending): Promise<void> {
   const { digits, lifeSeconds } = kind;
-  const code = ctx.sms.newCode(digits);
+  const code = (await awaitedCode(ctx, use)) ?? ctx.sms.newCode(digits);
   const { unusedIn } = await sendText(ctx, { phone: use.phone, words: word(code), lifeSeconds }, charge);
   // Stored only once it is sent: a failed text is not counted, so its code would be a free one to guess at.
-  const set = { codeHash: hashOf(ctx, use, code), unusedIn, expiresAt: sql`now() + make_interval(secs => ${lifeSeconds})` };
+  const sealedCode = await seal(sealingKey(ctx), code);
+  const set = { codeHash: hashOf(ctx, use, code), sealedCode, unusedIn, expiresAt: sql`now() + make_interval(secs => ${lifeSeconds})` };
   await ctx.db
     .insert(phoneCodes)
     .values({ ...use, ...set })

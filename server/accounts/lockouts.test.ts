@@ -147,6 +147,17 @@ test('a code still works when the address changes between the two calls', async 
   expect(await guess(CARRIER, phone, lastCode(phone))).toBe('ok');
 });
 
+test('a late text works after asking again, and the next sign-in has a new code', async () => {
+  const [phone, fields] = [newPhone(), { deviceKey: newKey() }];
+  const drawing = jest.spyOn(gateway, 'newCode');
+  await repeat(3, () => ask(OWNER, phone, fields));
+  expect(await guess(OWNER, phone, codeIn(textsTo(phone)[0]), fields)).toBe('ok');
+  await ask(OWNER, phone, fields);
+  await passMinutes(11);
+  await ask(OWNER, phone, fields);
+  expect(drawing).toHaveBeenCalledTimes(3);
+});
+
 test.each([
   ['hangs', new Error('The operation was aborted due to timeout')],
   ['is down', new TextNotTaken('Kannel refused the connection')],
@@ -164,6 +175,14 @@ describe('a mobile network’s address', () => {
     const phone = newPhone();
     expect(await repeat(205, () => ask(CARRIER, phone))).toEqual({ ok: 5, too_many: 200 });
     expect(await signIn(CARRIER, newPhone())).toBe('ok');
+  });
+
+  test('is not slowed by the tries made while the gateway hung', async () => {
+    gateway.budget.textsPerDay = 200;
+    const sending = jest.spyOn(gateway, 'send').mockRejectedValue(new Error('The operation was aborted due to timeout'));
+    expect(await repeat(30, () => ask(CARRIER, newPhone()))).toEqual({ sms_unavailable: 30 });
+    sending.mockRestore();
+    expect(await repeat(8, () => ask(CARRIER, newPhone()))).toEqual({ ok: 8 });
   });
 
   test('is never slowed while half of its codes are used', async () => {

@@ -12,7 +12,7 @@ export interface Text {
 
 /** The keys of the rate counts that a text was charged to. */
 export interface Charge {
-  /** The receiver's limits, given back after any failure, so that a gateway in trouble locks nobody out. */
+  /** The limits of the receiver and their network, given back after any failure, so that a gateway in trouble locks nobody out. */
   receiver: string[];
   /** The operator's budget, given back only if the gateway certainly did not take the text. */
   budget: string[];

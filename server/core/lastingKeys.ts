@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { text } from 'node:stream/consumers';
 import { eq } from 'drizzle-orm';
-import { compactDecrypt, CompactEncrypt } from 'jose';
 import type { Db } from '../db/database';
 import { initialSetting, readSetting, writeSetting } from '../db/storedSettings';
 import { storedSettings } from '../db/tables/system';
 import { FORMER_SECRET_FILE, type FileStore } from '../gateways/fileStore';
+import { seal, unseal } from './sealing';
 
 /** The keys of hashes that must outlast a change of SECRET. They can sign nobody in. */
 export interface LastingKeys {
@@ -15,35 +15,25 @@ export interface LastingKeys {
   former: string;
 }
 
-async function readSealed(store: FileStore, key: Buffer): Promise<string | undefined> {
-  const file = await store.read(FORMER_SECRET_FILE);
-  // One that cannot be opened was cut short by a crash.
-  const opened = file && (await compactDecrypt(await text(file.body), key).catch(() => undefined));
-  return opened && Buffer.from(opened.plaintext).toString();
-}
-
-async function writeSealed(store: FileStore, key: Buffer, secret: string): Promise<void> {
-  const sealed = await new CompactEncrypt(Buffer.from(secret)).setProtectedHeader({ alg: 'dir', enc: 'A256GCM' }).encrypt(key);
-  await store.write(FORMER_SECRET_FILE, Buffer.from(sealed));
-}
-
 /**
  * While that SECRET still signs people in, the database and its backups must not hold it. So it waits beside the photos, sealed with
  * the database's key, and moves into the database once it has been replaced.
  */
-const formerSecret = (outside: Db, store: FileStore, key: Buffer, secret: string): Promise<string> =>
+const formerSecret = (outside: Db, store: FileStore, key: string, secret: string): Promise<string> =>
   outside.transaction(async db => {
     // Several processes start at once.
     await db.select().from(storedSettings).where(eq(storedSettings.name, 'formerSecret')).for('update');
     const stored = await readSetting(db, 'formerSecret');
     if (stored !== null) return stored ?? secret;
-    const sealed = await readSealed(store, key);
-    if (sealed === undefined) await writeSealed(store, key, secret);
+    const file = await store.read(FORMER_SECRET_FILE);
+    // One that cannot be opened was cut short by a crash, or left empty by an operator who has lost that SECRET.
+    const sealed = file && (await unseal(key, await text(file.body)));
+    if (sealed === undefined) await store.write(FORMER_SECRET_FILE, Buffer.from(await seal(key, secret)));
     else if (sealed !== secret) await writeSetting(db, 'formerSecret', sealed);
     return sealed ?? secret;
   });
 
 export async function openLastingKeys(db: Db, store: FileStore, secret: string): Promise<LastingKeys> {
   const current = await initialSetting(db, 'lastingKey', randomBytes(32).toString('base64url'));
-  return { current, former: await formerSecret(db, store, Buffer.from(current, 'base64url'), secret) };
+  return { current, former: await formerSecret(db, store, current, secret) };
 }
