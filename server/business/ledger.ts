@@ -9,6 +9,7 @@ import { pageFrom } from '../core/paging';
 import { theRow } from '../db/database';
 import type { UserRow } from '../db/tables/accounts';
 import { invoices, payments } from '../db/tables/business';
+import { orders } from '../db/tables/orders';
 import type { ShopRow } from '../db/tables/shops';
 import { markStale } from '../notices/notify';
 import { lockOrder, markOrderStale } from '../orders/orderRows';
@@ -36,7 +37,11 @@ async function creditInvoice(ctx: Context, shop: ShopRow, invoiceId: string, { a
   if (invoice.requestId && dueMinor === 0)
     await moveRequest(ctx, await requestSeenBy(ctx, shop.ownerId, invoice.requestId), 'paid', 'seller');
   if (invoice.buyerId) await markStale(ctx, invoice.buyerId, '/invoices', '/service-requests');
-  if (locked) await markOrderStale(ctx, locked);
+  if (locked) {
+    // A seller who takes a deposit has accepted the order.
+    await ctx.db.update(orders).set({ lapsesAt: null }).where(eq(orders.id, locked.order.id));
+    await markOrderStale(ctx, locked);
+  }
   return { invoice, dueMinor };
 }
 

@@ -4,7 +4,7 @@ import { orders } from '../db/tables/orders';
 import { scriptMobileMoney } from '../testing/scriptedMobileMoney';
 import { advanceOrder, placeOrder } from '../testing/shopping';
 import { onPostgres, serverForTests } from '../testing/testServer';
-import { daysAhead } from '../testing/trading';
+import { daysAhead, invoiceBody, paymentBody } from '../testing/trading';
 import { lapseOrders } from './lapsing';
 
 const market = serverForTests();
@@ -88,4 +88,11 @@ onPostgres('a confirmation at the last moment either holds or is refused, and th
     ]);
     expect([(await current()).status, (await listing()).stock]).toEqual(status === 200 ? ['confirmed', 0] : ['cancelled', 1]);
   }
+});
+
+test('a cash order on which the seller has recorded a deposit does not lapse', async () => {
+  const { seller, order, after } = await scene('cod');
+  const invoice = await seller.post('/invoices', invoiceBody(order.totalMinor, { orderId: order.id, currency: order.currency }));
+  await seller.post('/payments', paymentBody(invoice, 500_000));
+  expect(await after(LIMITS.cashOrderHours + 1)).toMatchObject({ status: 'placed', depositMinor: 500_000, lapsesAt: null });
 });
