@@ -3,11 +3,10 @@ import { LIMITS } from '@marketplace/contract/limits';
 import { phoneText } from '@marketplace/contract/phone';
 import { and, eq, or } from 'drizzle-orm';
 import { keyedHash, transaction, type Context } from '../core/context';
-import { keyByNumber } from '../core/dailyLimits';
+import { consumeByNumber } from '../core/dailyLimits';
 import { found, RequestError } from '../core/errors';
 import { DAY, HOUR, consumeRateLimit } from '../core/rateLimits';
 import { isFirstToday, type Visitor } from '../core/visitors';
-import { users } from '../db/tables/accounts';
 import { listings } from '../db/tables/listings';
 import { shops, type ShopRow } from '../db/tables/shops';
 import { isListingShop } from '../listings/cards';
@@ -20,10 +19,8 @@ const present = ({ callPhone, whatsappPhone }: Pick<ShopRow, 'callPhone' | 'what
   written: { callPhone: callPhone && phoneText(callPhone), whatsappPhone: whatsappPhone && phoneText(whatsappPhone) },
 });
 
-async function spendForAccount(ctx: Context, userId: string): Promise<void> {
-  const [user] = await ctx.db.select().from(users).where(eq(users.id, userId));
-  await consumeRateLimit(ctx, keyByNumber(ctx, 'numbers', found(user)), LIMITS.shopsContactedPerAccountPerDay, DAY);
-}
+const spendForAccount = (ctx: Context, userId: string): Promise<void> =>
+  consumeByNumber(ctx, 'numbers', userId, LIMITS.shopsContactedPerAccountPerDay, DAY);
 
 async function spendForGuests(ctx: Context, address: string): Promise<void> {
   await consumeRateLimit(ctx, `numbers:${keyedHash(ctx, address)}`, LIMITS.shopsContactedPerAddressPerDay, DAY);

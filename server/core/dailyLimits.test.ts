@@ -1,5 +1,6 @@
 import { LIMITS } from '@marketplace/contract/limits';
 import { EXPENSE, inAWeek, INVOICE, SERVICE } from '../testing/ownedThings';
+import { newPhone } from '../testing/people';
 import { serverForTests } from '../testing/testServer';
 
 const market = serverForTests();
@@ -28,6 +29,19 @@ test.each(Object.keys(WRITES))('%s stops one account, names itself, and leaves t
 
   expect(await WRITES[limit](flooder, 3)).toMatchObject({ status: 429, body: { code: 'too_many', limit, retryAfter: expect.any(Number) } });
   expect((await WRITES[limit](neighbour, 1)).status).toBeLessThan(300);
+});
+
+const COUNTED_BY_RULES = {
+  reportsPerUserPerDay: WRITES.repeatsPerDay,
+  shopCodesPerUserPerDay: person => person.send('POST', '/shops/number-code', { phone: newPhone() }),
+};
+
+test.each(Object.keys(COUNTED_BY_RULES))('%s does not start afresh with a new account', async limit => {
+  jest.replaceProperty(LIMITS, limit, 1);
+  const first = await market.buyer();
+  expect((await COUNTED_BY_RULES[limit](first)).status).toBeLessThan(300);
+  await first.delete('/me');
+  expect((await COUNTED_BY_RULES[limit](await market.buyer({ phone: first.phone }))).status).toBe(429);
 });
 
 test('simultaneous writes stop at the limit, and a repeat of one that succeeded still gets its reply', async () => {

@@ -1,6 +1,8 @@
 import type { Api, Call } from '@marketplace/contract/api/index';
 import { LIMITS, type DailyLimit } from '@marketplace/contract/limits';
-import type { UserRow } from '../db/tables/accounts';
+import { eq } from 'drizzle-orm';
+import { theRow } from '../db/database';
+import { users, type UserRow } from '../db/tables/accounts';
 import { lastingHashes, type Context } from './context';
 import { DAY, consumeRateLimit } from './rateLimits';
 
@@ -65,6 +67,12 @@ const LIMIT_OF: Record<AccountWrite, DailyLimit | null> = {
 /** Counts by the sign-in number, so that deleting the account and signing in again does not start afresh. */
 export const keyByNumber = (ctx: Context, name: string, { phone }: Pick<UserRow, 'phone'>): string =>
   `${name}:${lastingHashes(ctx, 'count', phone)[0]}`;
+
+/** For a rule that knows only the account's id. */
+export async function consumeByNumber(ctx: Context, name: string, userId: string, max: number, seconds: number): Promise<void> {
+  const user = theRow(await ctx.db.select({ phone: users.phone }).from(users).where(eq(users.id, userId)));
+  await consumeRateLimit(ctx, keyByNumber(ctx, name, user), max, seconds);
+}
 
 export const spendDailyLimit = (ctx: Context, user: UserRow, limit: DailyLimit): Promise<void> =>
   consumeRateLimit(ctx, keyByNumber(ctx, limit, user), LIMITS[limit], DAY, { limit });

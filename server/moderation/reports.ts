@@ -4,6 +4,7 @@ import type { Report } from '@marketplace/contract/api/reports';
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 import { signal, transaction, type Context } from '../core/context';
+import { consumeByNumber } from '../core/dailyLimits';
 import { found, RequestError } from '../core/errors';
 import { pageByTime } from '../core/paging';
 import { DAY, consumeRateLimit } from '../core/rateLimits';
@@ -79,7 +80,7 @@ export const fileReport = (ctx: Context, reporterId: string, sent: Parsed<'POST 
       await consumeRateLimit(tx, `report-changes:${report.id}`, LIMITS.changesPerReportPerDay, DAY);
       await tx.db.update(reports).set(said).where(eq(reports.id, report.id));
     } else {
-      await consumeRateLimit(tx, `reports:${reporterId}`, LIMITS.reportsPerUserPerDay, DAY);
+      await consumeByNumber(tx, 'reports', reporterId, LIMITS.reportsPerUserPerDay, DAY);
       const evidence = await evidenceOf(tx, subject, revision);
       const photos = evidence.listing?.photos ?? evidence.goods.map(item => item.photo);
       const keys = [subject.owner.avatarKey ?? [], ...photos.map(({ key }) => key)].flat();

@@ -3,9 +3,10 @@ import { LIMITS } from '@marketplace/contract/limits';
 import { awaitsPayment } from '@marketplace/contract/orders/orderStates';
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import { transaction, type Context } from '../core/context';
+import { consumeByNumber } from '../core/dailyLimits';
 import { RequestError, refuseProblems, refuseStale } from '../core/errors';
 import { onlyOnce, type Attempt } from '../core/idempotency';
-import { HOUR, consumeRateLimit } from '../core/rateLimits';
+import { HOUR } from '../core/rateLimits';
 import { theRow } from '../db/database';
 import { listings } from '../db/tables/listings';
 import { charges, orders, type ChargeRow, type OrderRow } from '../db/tables/orders';
@@ -51,7 +52,7 @@ const openCharge = (ctx: Context, userId: string, id: string, { operator, phone,
     if (!awaitsPayment(order)) throw new RequestError('wrong_state');
     if (locked.shopSuspended) throw new RequestError('shop_suspended');
     if (!payMethodsOf(tx.mobileMoney).includes(operator)) refuseProblems({ operator: 'not_offered' });
-    await consumeRateLimit(tx, `charges:${userId}`, LIMITS.chargesPerBuyerPerHour, HOUR);
+    await consumeByNumber(tx, 'charges', userId, LIMITS.chargesPerBuyerPerHour, HOUR);
     await refuseUnlessInStock(tx, order);
 
     const now = new Date();

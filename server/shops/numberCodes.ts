@@ -5,6 +5,7 @@ import { numbersToConfirm, type NumberField } from '@marketplace/contract/shops/
 import { chargeShopCode } from '../accounts/codeLimits';
 import { countGuess, redeemCode, sendCode, SHORT_CODE, type CodeUse } from '../accounts/codes';
 import type { Context } from '../core/context';
+import { keyByNumber } from '../core/dailyLimits';
 import { RequestError } from '../core/errors';
 import { DAY, resetRateLimit, consumeRateLimit } from '../core/rateLimits';
 import type { UserRow } from '../db/tables/accounts';
@@ -25,7 +26,7 @@ export async function sendNumberCode(ctx: Context, user: UserRow, phone: string,
   const shop = await findOwnShop(ctx, user.id);
   if (user.suspensionId) throw new RequestError('account_suspended');
   if (shop) refuseSuspended(shop);
-  await consumeRateLimit(ctx, `shop-codes:${user.id}`, LIMITS.shopCodesPerUserPerDay, DAY);
+  await consumeRateLimit(ctx, keyByNumber(ctx, 'shop-codes', user), LIMITS.shopCodesPerUserPerDay, DAY);
   await sendCode(ctx, codeUseFor(user, phone), { kind: SHORT_CODE, word: TEXT[language], charge: tx => chargeShopCode(tx, phone) });
 }
 
