@@ -6,7 +6,9 @@ export const LIMITS = {
   requestSeconds: 300,
   socketMessageBytes: 1024,
   readsPerAddressPerMinute: 30_000,
-  writesPerAddressPerMinute: 3000,
+  writesPerCallerPerMinute: 3000,
+  runningPerCaller: 3,
+  queuedPerCaller: 200,
 
   databaseSilenceSeconds: 5,
   statementSeconds: 10,
@@ -106,6 +108,7 @@ export const LIMITS = {
   reportsPerUserPerDay: 30,
   changesPerReportPerDay: 20,
   evidenceDays: 90,
+  listingsWithdrawnAtOnce: 500,
 } as const;
 
 /** The limits that a 429 names in `limit`, so that the app can say which was reached. */

@@ -5,6 +5,7 @@ import type { Context } from './core/context';
 import { startJobs } from './core/jobs';
 import type { Database } from './db/database';
 import { openSignals } from './db/signals';
+import { limitByAddress } from './http/addressLimits';
 import { createFramework } from './http/framework';
 import { routeMaker } from './http/routes';
 
@@ -25,6 +26,7 @@ export async function buildServer({ database, logLevel, trustedProxies, ...parts
   const app = await createFramework(logLevel, trustedProxies);
   const ctx: Context = { ...parts, db: database.forRequests ?? database.db, signals: await openSignals(database), log: app.log };
 
+  await limitByAddress(app, ctx);
   const route = routeMaker(app, ctx);
   for (const area of AREAS) await area.routes(route, app, ctx);
 

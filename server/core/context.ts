@@ -33,6 +33,8 @@ export interface Context {
   log: FastifyBaseLogger;
   /** Present during a signed-in write. Each of its transactions first makes sure that this account exists, and keeps it so. */
   writerId?: string;
+  /** Present during a request. Its transactions wait here, so that one caller's, stuck behind one lock, cannot take every connection. */
+  callerQueue?: <T>(work: () => Promise<T>) => Promise<T>;
   /** Present inside a transaction. */
   afterCommit?: (() => void)[];
 }
@@ -41,10 +43,12 @@ export interface Context {
 export async function transaction<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
   if (ctx.afterCommit) return work(ctx);
   const afterCommit: (() => void)[] = [];
-  const result = await ctx.db.transaction(async db => {
-    if (ctx.writerId) await holdAccount(db, ctx.writerId, 'key share');
-    return work({ ...ctx, db, afterCommit });
-  });
+  const run = () =>
+    ctx.db.transaction(async db => {
+      if (ctx.writerId) await holdAccount(db, ctx.writerId, 'key share');
+      return work({ ...ctx, db, afterCommit });
+    });
+  const result = await (ctx.callerQueue ? ctx.callerQueue(run) : run());
   for (const step of afterCommit) step();
   return result;
 }
@@ -63,7 +67,7 @@ const hmac = (key: string, parts: string[]): string => createHmac('sha256', key)
 export const keyedHash = ({ settings }: Context, ...parts: string[]): string => hmac(settings.secret, parts);
 
 /** For whatever is kept longer. Store the first, and look for both. */
-export const lastingHashes = ({ lastingKeys: { current, former } }: Context, ...parts: string[]): [string, string] => [
+export const lastingHashes = ({ lastingKeys: { current, former } }: Pick<Context, 'lastingKeys'>, ...parts: string[]): [string, string] => [
   hmac(current, parts),
   hmac(former, parts),
 ];

@@ -13,7 +13,7 @@ import { idempotencyKeys } from '../db/tables/system';
 import { moveOrder } from '../orders/progress';
 import { findOwnShop } from '../shops/queries';
 import { transactionWithLockRetry } from './lockRetry';
-import { closeShop, emptyShop } from './shopClosing';
+import { closeShop, emptyShop, withdrawInBatches } from './shopClosing';
 import { deletePhotosOf } from './unusedPhotos';
 
 /** Ends the person's bookings and the orders that they could have cancelled, so that nobody waits for them. An order already on its way is left to arrive. */
@@ -54,6 +54,8 @@ async function forgetPerson(ctx: Context, { id, phone }: UserRow): Promise<void>
 export async function deleteAccount(writing: Context, user: UserRow): Promise<void> {
   // This write takes the account for itself, in place of the hold that other writes share.
   const outside = { ...writing, writerId: undefined };
+  const ownShop = await findOwnShop(outside, user.id);
+  if (ownShop) await withdrawInBatches(outside, ownShop.id);
   await transactionWithLockRetry(outside, async ctx => {
     await holdAccount(ctx.db, user.id, 'update');
     const shop = await findOwnShop(ctx, user.id);

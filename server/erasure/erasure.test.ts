@@ -1,3 +1,4 @@
+import { LIMITS } from '@marketplace/contract/limits';
 import { sql } from 'drizzle-orm';
 import { media } from '../db/tables/media';
 import { formerShopDetails } from '../db/tables/reports';
@@ -211,3 +212,16 @@ test.each(['seller', 'buyer'])(
     expect(await staying.get(`/invoices/${partPaid.id}`)).toMatchObject({ cancelled: true, dueMinor: 0, paidMinor: 2000 });
   }
 );
+
+test('a large shop’s listings are withdrawn in batches, and none is left out', async () => {
+  const batch = jest.replaceProperty(LIMITS, 'listingsWithdrawnAtOnce', 2);
+  const [seller, neighbour] = [await market.seller(), await market.seller()];
+  for (const owner of [...Array(7).fill(seller), neighbour]) await market.publish(owner);
+  await seller.delete('/me');
+  batch.restore();
+
+  const tally = ({ shop }) => sql`select count(withdrawn_at)::int as withdrawn, count(distinct xmin::text)::int as transactions
+    from listings where shop_id = ${shop.id}`;
+  expect((await market.ctx.db.execute(tally(seller))).rows).toEqual([{ withdrawn: 7, transactions: 4 }]);
+  expect((await market.ctx.db.execute(tally(neighbour))).rows).toMatchObject([{ withdrawn: 0 }]);
+});

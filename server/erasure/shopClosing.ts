@@ -1,4 +1,5 @@
-import { and, eq, inArray, isNotNull, isNull, notExists, sql } from 'drizzle-orm';
+import { LIMITS } from '@marketplace/contract/limits';
+import { and, eq, inArray, isNotNull, isNull, ne, notExists, or, sql } from 'drizzle-orm';
 import { numberHash } from '../accounts/numberHashes';
 import { signal, type Context } from '../core/context';
 import { expenses, invoices, payments, promotions, services } from '../db/tables/business';
@@ -8,9 +9,25 @@ import { cases } from '../db/tables/reports';
 import { blocks, follows, shops, type ShopRow } from '../db/tables/shops';
 import { markStale, MODERATORS } from '../notices/notify';
 import { rememberDetails } from '../shops/formerDetails';
+import { transactionWithLockRetry } from './lockRetry';
 import { CLOSED_LONG_AGO, deletePhotosOf } from './unusedPhotos';
 
 const NO_NUMBERS = { callPhone: null, whatsappPhone: null };
+
+/**
+ * Withdrawing a live listing rewrites all its index entries, so thousands at once would outlast a statement's time and hold up the shop's
+ * buyers. This goes a batch at a time, and leaves the last batch, which is all of an ordinary shop, to `closeShop`.
+ */
+export async function withdrawInBatches(outside: Context, shopId: string): Promise<void> {
+  const isLeft = and(eq(listings.shopId, shopId), isNull(listings.withdrawnAt));
+  const left = (await outside.db.select({ id: listings.id }).from(listings).where(isLeft)).map(({ id }) => id);
+  while (left.length > LIMITS.listingsWithdrawnAtOnce) {
+    const batch = inArray(listings.id, left.splice(0, LIMITS.listingsWithdrawnAtOnce));
+    await transactionWithLockRetry(outside, async ({ db }) => {
+      await db.update(listings).set({ withdrawnAt: new Date() }).where(and(batch, isLeft));
+    });
+  }
+}
 
 /** Takes the shop and its offers from view. Its row and name stay, for other people's orders and invoices. */
 export async function closeShop(ctx: Context, shop: ShopRow, ownerPhone: string): Promise<void> {
@@ -39,7 +56,8 @@ export async function emptyShop({ db }: Context, { id }: ShopRow): Promise<void>
   const isOfShop = eq(listings.shopId, id);
   await db.delete(listings).where(and(isOfShop, isNull(listings.publishedVersion)));
   const published = sql`${listings.publishedVersion}`;
-  await db.update(listings).set({ workingVersion: published, submittedVersion: published }).where(isOfShop);
+  const isEdited = or(ne(listings.workingVersion, published), ne(listings.submittedVersion, published));
+  await db.update(listings).set({ workingVersion: published, submittedVersion: published }).where(and(isOfShop, isEdited));
   const kept = db.select({ id: listings.id }).from(listings).where(isOfShop);
   await db.delete(revisions).where(and(inArray(revisions.listingId, kept), isNull(revisions.approvedAt)));
 

@@ -12,7 +12,6 @@ import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-z
 import type { z } from 'zod';
 import { version } from '../../package.json';
 import { RequestError } from '../core/errors';
-import { limitByAddress } from './addressLimits';
 import { drainOnClose } from './draining';
 import { replyWithError } from './errorReplies';
 import { loggerOptions } from './logging';
@@ -60,7 +59,6 @@ export async function createFramework(logLevel: string, trustedProxies: string[]
   await app.register(cookie);
   await app.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 8 } });
   await app.register(websocket, { options: { maxPayload: LIMITS.socketMessageBytes } });
-  await limitByAddress(app);
   drainOnClose(app);
   await app.register(swagger, {
     openapi: {

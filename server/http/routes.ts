@@ -3,11 +3,13 @@ import { API, type Api, type Call, type Parsed, type Reply } from '@marketplace/
 import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods } from 'fastify';
 import { z } from 'zod';
 import { readAccessToken, signedInUser } from '../core/accessTokens';
+import { limiterByCaller } from '../core/concurrency';
 import { lastingHashes, transaction, type Context } from '../core/context';
 import { countWrite } from '../core/dailyLimits';
 import { RequestError } from '../core/errors';
 import { earlierReply, onlyOnce, type Attempt } from '../core/idempotency';
 import type { UserRow } from '../db/tables/accounts';
+import { addressOf, bearerTokenOf } from './visitors';
 
 export interface Incoming<C extends Call> {
   params: Parsed<C, 'params'>;
@@ -70,10 +72,9 @@ interface Caller {
 }
 
 async function identify(ctx: Context, request: FastifyRequest, access: Endpoint['access']): Promise<Caller> {
-  const { authorization } = request.headers;
+  const token = bearerTokenOf(request);
   // Signing in and refreshing must work with the expired token still attached.
-  const bearer =
-    authorization && !request.url.startsWith('/auth/') ? await readAccessToken(ctx, authorization.replace(/^Bearer /i, '')) : null;
+  const bearer = token !== undefined && !request.url.startsWith('/auth/') ? await readAccessToken(ctx, token) : null;
   if (access === 'public') return { viewerId: bearer?.userId ?? null };
   const user = await signedInUser(ctx, bearer);
   if (access === 'moderator' && user.role !== 'moderator') throw new RequestError('forbidden');
@@ -82,6 +83,7 @@ async function identify(ctx: Context, request: FastifyRequest, access: Endpoint[
 
 export function routeMaker(app: FastifyInstance, ctx: Context): Route {
   app.decorateRequest('caller');
+  const queueOf = limiterByCaller();
   return (call, handle, prepare) => {
     const endpoint: Endpoint = API[call];
     const [method, url] = call.split(' ') as [HTTPMethods, string];
@@ -116,13 +118,13 @@ export function routeMaker(app: FastifyInstance, ctx: Context): Route {
         if (endpoint.creates && user?.suspensionId) throw new RequestError('account_suspended');
         await countWrite(ctx, call, user);
 
-        const writing = viewerId && method !== 'GET' ? { ...ctx, writerId: viewerId } : undefined;
-        const outside = writing ?? ctx;
+        const writerId = viewerId && method !== 'GET' ? viewerId : undefined;
+        const outside = { ...ctx, writerId, callerQueue: queueOf({ viewerId, address: addressOf(request) }) };
         const prepared = (await prepare?.(outside, incoming)) as Parameters<typeof handle>[2];
         const work = (within: Context) => handle(within, incoming, prepared);
         if (endpoint.commitsItself) return work(outside);
         if (attempt) return onlyOnce(outside, attempt, work);
-        return writing || endpoint.creates ? transaction(outside, work) : work(outside);
+        return writerId || endpoint.creates ? transaction(outside, work) : work(outside);
       },
     });
   };

@@ -15,3 +15,6 @@ export const visitorOf = ({ viewerId, request }: ViewerRequest): Visitor => ({
   address: addressOf(request),
   userAgent: request.headers['user-agent'],
 });
+
+export const bearerTokenOf = ({ headers }: FastifyRequest): string | undefined =>
+  headers.authorization?.replace(/^Bearer /i, '') || undefined;

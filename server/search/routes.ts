@@ -34,22 +34,22 @@ export const searchArea: Area = {
 
     route(
       'GET /search',
-      cached('list', async (viewerId, query) => {
-        const { body, dependencies } = await limited(query.q, async () => searchListings(db, viewerId, query, await rate()));
+      cached('list', async (viewerId, query, asker) => {
+        const { body, dependencies } = await limited(asker, query.q, async () => searchListings(db, viewerId, query, await rate()));
         return { body, cards: body.items, dependencies };
       })
     );
     route(
       'GET /search/facets',
-      cached('summary', async (viewerId, query) => ({
-        body: await limited(query.q, async () => countFacets(db, viewerId, query, await rate())),
+      cached('summary', async (viewerId, query, asker) => ({
+        body: await limited(asker, query.q, async () => countFacets(db, viewerId, query, await rate())),
         dependencies: ANY_LISTING,
       }))
     );
     route(
       'GET /suggestions/search',
-      cached('summary', async (viewerId, { q }) => ({
-        body: { items: await limited(q, () => completeQuery(db, viewerId, q)) },
+      cached('summary', async (viewerId, { q }, asker) => ({
+        body: { items: await limited(asker, q, () => completeQuery(db, viewerId, q)) },
         dependencies: queryTerms(q, { unfinished: true }),
       }))
     );

@@ -12,7 +12,9 @@ const settle = () => new Promise(resolve => setImmediate(resolve));
 /** Searches that last until the test ends them. */
 function slowSearches() {
   const [limited, started, endings] = [searchLimiter(), [], []];
-  const start = q => limited(q, () => new Promise(end => (started.push(q), endings.push(end))));
+  let visitors = 0;
+  const start = (q, address = `203.0.113.${++visitors}`) =>
+    limited({ viewerId: null, address, userAgent: undefined }, q, () => new Promise(end => (started.push(q), endings.push(end))));
   return { start, started, endOne: () => endings.shift()() };
 }
 
@@ -26,9 +28,18 @@ test('long searches run one at a time, short ones pass them, and all together le
   expect(started).toHaveLength(LIMITS.searchesAtOnce + 1);
 });
 
+test.each([LONG, 'robe'])('a search waits behind a few of one caller’s flood, not all of it: %s', async q => {
+  const { start, started, endOne } = slowSearches();
+  for (let sent = 0; sent < 100; sent++) void start(q, '198.51.100.1');
+  void start(`${q} wax`);
+  for (let ended = 0; ended < LIMITS.runningPerCaller; ended++) await settle().then(endOne);
+  await settle();
+  expect(started).toContain(`${q} wax`);
+});
+
 test('those whose turn comes too late get a 503 and cost nothing', async () => {
   const { start, started, endOne } = slowSearches();
-  const results = Promise.allSettled([LONG, LONG, LONG].map(start));
+  const results = Promise.allSettled([LONG, LONG, LONG].map(q => start(q)));
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + LIMITS.searchWaitSeconds * 1000 + 1);
   endOne();
   expect((await results).map(({ reason }) => reason?.status)).toEqual([undefined, 503, 503]);

@@ -1,7 +1,8 @@
 import { queryTerms } from '@marketplace/contract/catalogue/query';
 import { LIMITS } from '@marketplace/contract/limits';
-import { concurrencyLimiter } from '../core/concurrency';
+import { concurrencyLimiter, limiterByCaller } from '../core/concurrency';
 import { RequestError } from '../core/errors';
+import type { Visitor } from '../core/visitors';
 
 /**
  * Keeps searches from taking all of a process's connections, so that the feed and orders are served meanwhile. Those of many words
@@ -10,10 +11,11 @@ import { RequestError } from '../core/errors';
 export function searchLimiter() {
   const limited = concurrencyLimiter(LIMITS.searchesAtOnce);
   const limitedLong = concurrencyLimiter(1);
-  return <T>(q: string | undefined, search: () => Promise<T>): Promise<T> => {
+  const queueOf = limiterByCaller();
+  return <T>(asker: Visitor, q: string | undefined, search: () => Promise<T>): Promise<T> => {
     const deadline = Date.now() + LIMITS.searchWaitSeconds * 1000;
     const run = () =>
       limited(() => (Date.now() > deadline ? Promise.reject(new RequestError('unavailable', { retryAfter: 1 })) : search()));
-    return queryTerms(q ?? '').length > LIMITS.shortSearchWords ? limitedLong(run) : run();
+    return queueOf(asker)(() => (queryTerms(q ?? '').length > LIMITS.shortSearchWords ? limitedLong(run) : run()));
   };
 }

@@ -4,8 +4,10 @@ import { satisfies } from '@marketplace/contract/catalogue/query';
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../core/context';
+import type { Visitor } from '../../core/visitors';
 import { packReply, unpackFor, type PackedReply } from '../../http/packedReplies';
 import type { Handler, Incoming } from '../../http/routes';
+import { visitorOf } from '../../http/visitors';
 import type { Clause } from '../indexing/tokens';
 import { hiddenIds, type Hidden } from './hiddenIds';
 
@@ -77,14 +79,19 @@ export function replyCache(ctx: Context) {
   const replyAt = (key: string, reply: FastifyReply, answer: () => Promise<Answer>) =>
     cache.get(key) ?? inFlight.get(key) ?? readOnce(key, reply, answer);
 
-  return <C extends Call>(kind: Kind, answerFor: (viewerId: string | null, query: Incoming<C>['query']) => Promise<Answer>): Handler<C> => {
+  return <C extends Call>(
+    kind: Kind,
+    answerFor: (viewerId: string | null, query: Incoming<C>['query'], asker: Visitor) => Promise<Answer>
+  ): Handler<C> => {
     const mayShare = (hidden: Hidden) => kind === 'list' || hidden.ids.length === 0;
 
-    async function handle(_ctx: Context, { viewerId, query, reply }: Incoming<C>): Promise<Buffer> {
-      const { url } = reply.request;
+    async function handle(_ctx: Context, { viewerId, query, request, reply }: Incoming<C>): Promise<Buffer> {
+      const { url } = request;
+      const asker = visitorOf({ viewerId, request });
       const hidden = await hiddenFrom.of(viewerId);
-      let entry = mayShare(hidden) ? await replyAt(url, reply, () => answerFor(null, query)) : undefined;
-      if (!entry || showsAny(entry, hidden)) entry = await replyAt(personalKey(url, hidden), reply, () => answerFor(viewerId, query));
+      let entry = mayShare(hidden) ? await replyAt(url, reply, () => answerFor(null, query, asker)) : undefined;
+      if (!entry || showsAny(entry, hidden))
+        entry = await replyAt(personalKey(url, hidden), reply, () => answerFor(viewerId, query, asker));
       return unpackFor(reply, entry.packed);
     }
 
