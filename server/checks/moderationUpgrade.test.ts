@@ -1,13 +1,16 @@
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { numberHashes } from '../accounts/numberHashes';
 import { openLastingKeys } from '../core/lastingKeys';
 import { openEmbedded } from '../db/embedded';
+import { suspendedNumbers } from '../db/tables/reports';
 import { standInSms } from '../demo/standInSms';
 import { FORMER_SECRET_FILE } from '../gateways/fileStore';
 import { folderStore } from '../gateways/folderStore';
 import { photoFile } from '../media/photoFiles';
 import { buildServer } from '../server';
+import { checkFormerSecret } from '../shops/formerSecret';
 import { peopleAt } from '../testing/people';
 import release from '../testing/releases/moderation/0.1.0.json';
 import { remake } from '../testing/releases/remake';
@@ -68,6 +71,18 @@ test('a shop reopened under 0.1.0 is blocked and suspended with the one before i
   expect(blockedIds).toContain(shopId);
   await decide(market, { id: blockedIds.find(id => id !== shopId) }, 'suspend');
   expect((await seller.get(`/shops/${shopId}`)).suspended).toBe(true);
+});
+
+test('a SECRET that was changed before the first start is refused, unless the operator says that the old one is lost', async () => {
+  // The release's own suspended shop showed no number, so this adds one that does, hashed as 0.1.0 would have.
+  const { shop, phone } = await market.seller();
+  await server.ctx.db.insert(suspendedNumbers).values({ shopId: shop.id, hash: numberHashes(server.ctx, phone)[1], isSignIn: true });
+  const withoutFile = folderStore(`${folder}/restored`);
+  const startWith = secret => checkFormerSecret(server.ctx.db, withoutFile, secret);
+  await expect(startWith('a secret changed too soon')).rejects.toThrow('Start once with the old SECRET');
+  await expect(startWith(release.secret)).resolves.toBeUndefined();
+  await withoutFile.write(FORMER_SECRET_FILE, Buffer.alloc(0));
+  await expect(startWith('a secret changed too soon')).resolves.toBeUndefined();
 });
 
 test('changing SECRET signs people out and forgets nothing, and the database never holds the one in use', async () => {

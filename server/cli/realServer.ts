@@ -6,6 +6,7 @@ import { folderStore } from '../gateways/folderStore';
 import { kannelSms } from '../gateways/kannel';
 import { claimPhotoStore } from '../media/storeOwner';
 import { buildServer, type Marketplace } from '../server';
+import { checkFormerSecret } from '../shops/formerSecret';
 import type { ServeSettings } from './serveSettings';
 import { WEB_FOLDER } from './settings';
 
@@ -15,6 +16,7 @@ export async function buildRealServer(settings: ServeSettings): Promise<Marketpl
   await claimDatabase(database.db, 'serve');
   const photoStore = folderStore(settings.MEDIA_DIR);
   await claimPhotoStore(database.db, photoStore);
+  await checkFormerSecret(database.db, photoStore, settings.SECRET);
   await initialSetting(database.db, 'cdfPerUsd', settings.CDF_PER_USD);
   return buildServer({
     database,
