@@ -51,15 +51,15 @@ export interface MessageDetails {
 const quoted = (text: string): string => shorten(text.replace(/\p{Cs}/gu, '\uFFFD'), LIMITS.titleMax);
 
 /** What the seller receives. The link comes last and alone, so that WhatsApp previews it. */
-export function listingMessage(item: MessageListing, { language, origin, question, size, city }: MessageDetails): string {
+export function listingMessage(listing: MessageListing, { language, origin, question, size, city }: MessageDetails): string {
   const opening = question === 'delivery' && city ? deliveryTo(city) : WORDS[question ?? 'interest'];
   return [
     opening[language],
-    quoted(item.title),
-    priceText(priceNow(item).priceMinor, item.currency, language),
+    quoted(listing.title),
+    priceText(priceNow(listing).priceMinor, listing.currency, language),
     ...(size ? [`${WORDS.size[language]} ${size}`] : []),
-    `${WORDS.reference[language]} ${item.id}`,
-    origin + listingPath(item.id),
+    `${WORDS.reference[language]} ${listing.id}`,
+    origin + listingPath(listing.id),
   ].join('\n');
 }
 

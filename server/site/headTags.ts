@@ -51,25 +51,25 @@ export function headTags({ title, path, photoKey, type, structured, ...preview }
 const ratingData = ({ ratingAvg, ratingCount }: Listing | Shop) =>
   ratingCount > 0 ? { '@type': 'AggregateRating', ratingValue: ratingAvg, ratingCount } : undefined;
 
-export const productData = (item: Listing, { language, origin }: Site) => ({
+export const productData = (listing: Listing, { language, origin }: Site) => ({
   '@type': 'Product',
-  name: item.title,
-  sku: item.ref,
-  description: item.description || undefined,
-  image: item.photos.map(({ key }) => origin + photoPath(key, 'full')),
-  category: item.category ? CATALOGUE[item.category].label[language] : undefined,
-  color: item.colour ? COLOURS[item.colour].label[language] : undefined,
-  brand: item.brand ? { '@type': 'Brand', name: item.brand } : undefined,
-  aggregateRating: ratingData(item),
+  name: listing.title,
+  sku: listing.ref,
+  description: listing.description || undefined,
+  image: listing.photos.map(({ key }) => origin + photoPath(key, 'full')),
+  category: listing.category ? CATALOGUE[listing.category].label[language] : undefined,
+  color: listing.colour ? COLOURS[listing.colour].label[language] : undefined,
+  brand: listing.brand ? { '@type': 'Brand', name: listing.brand } : undefined,
+  aggregateRating: ratingData(listing),
   offers: {
     '@type': 'Offer',
-    url: origin + listingPath(item.ref),
-    price: (item.priceMinor ?? 0) / 100,
-    priceCurrency: item.currency,
-    priceValidUntil: item.discountEndsAt?.slice(0, 10),
-    availability: `https://schema.org/${item.state === 'live' ? 'InStock' : 'SoldOut'}`,
-    itemCondition: item.condition ? `https://schema.org/${item.condition === 'new' ? 'New' : 'Used'}Condition` : undefined,
-    seller: { '@type': 'Organization', name: item.shop.name },
+    url: origin + listingPath(listing.ref),
+    price: (listing.priceMinor ?? 0) / 100,
+    priceCurrency: listing.currency,
+    priceValidUntil: listing.discountEndsAt?.slice(0, 10),
+    availability: `https://schema.org/${listing.state === 'live' ? 'InStock' : 'SoldOut'}`,
+    itemCondition: listing.condition ? `https://schema.org/${listing.condition === 'new' ? 'New' : 'Used'}Condition` : undefined,
+    seller: { '@type': 'Organization', name: listing.shop.name },
   },
 });
 

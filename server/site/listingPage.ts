@@ -35,24 +35,24 @@ function photos({ photos: [first, ...others], title }: Listing): Markup {
     </div>`;
 }
 
-function offer(item: Published, price: ReturnType<typeof wordedPrice>, language: Language): Markup {
+function offer(listing: Published, price: ReturnType<typeof wordedPrice>, language: Language): Markup {
   const words = PAGE_WORDS[language];
-  const hints = [price.inFrancs, unitPriceText(item, item.priceMinor, language)].filter(Boolean).join(' · ');
+  const hints = [price.inFrancs, unitPriceText(listing, listing.priceMinor, language)].filter(Boolean).join(' · ');
   const pills = [
-    item.condition && markup`<b class="pill${item.condition !== 'used' && ' good'}">${CONDITIONS[item.condition][language]}</b>`,
-    item.negotiable && markup`<b class="pill info">${words.negotiable}</b>`,
+    listing.condition && markup`<b class="pill${listing.condition !== 'used' && ' good'}">${CONDITIONS[listing.condition][language]}</b>`,
+    listing.negotiable && markup`<b class="pill info">${words.negotiable}</b>`,
   ];
-  const paidDelivery = words.paidDelivery.replace('{{fee}}', () => priceText(item.deliveryFeeMinor, item.currency, language));
+  const paidDelivery = words.paidDelivery.replace('{{fee}}', () => priceText(listing.deliveryFeeMinor, listing.currency, language));
   return markup`
     <section class="offer">
       <div>
         <p class="price"><strong class="${price.ink}">${price.text}</strong>${price.old}${price.tag}</p>
-        <h1>${item.title}</h1>
+        <h1>${listing.title}</h1>
         ${hints && markup`<p class="muted">${hints}</p>`}
       </div>
       ${pills.some(Boolean) && markup`<p class="pills">${pills}</p>`}
-      ${fact(mdiMapMarkerOutline, placeText(item.city, item.commune))}
-      ${item.deliveryMode === 'free' ? fact(mdiTruckOutline, words.freeDelivery, 'free') : fact(mdiTruckOutline, paidDelivery)}
+      ${fact(mdiMapMarkerOutline, placeText(listing.city, listing.commune))}
+      ${listing.deliveryMode === 'free' ? fact(mdiTruckOutline, words.freeDelivery, 'free') : fact(mdiTruckOutline, paidDelivery)}
     </section>`;
 }
 
@@ -88,35 +88,39 @@ export async function listingPage(ctx: Context, reader: Reader, typedRef: string
   const { language } = reader;
   const { id } = found(byListingId.safeParse({ id: typedRef }).data);
   // A guest is given only what has been published, and publishing needs these fields.
-  const [item, pageText] = await Promise.all([listingSeenBy(ctx, null, id) as Promise<Published>, pageTextFor(ctx, reader)]);
-  if (reader.hidden.includes(item.shop.id)) return {};
-  const isSold = item.state === 'sold';
-  const price = wordedPrice(item, isSold, pageText);
-  const links = !isSold && contactLinks(listingPath(id), item.shop, language);
+  const [listing, pageText] = await Promise.all([listingSeenBy(ctx, null, id) as Promise<Published>, pageTextFor(ctx, reader)]);
+  if (reader.hidden.includes(listing.shop.id)) return {};
+  const isSold = listing.state === 'sold';
+  const price = wordedPrice(listing, isSold, pageText);
+  const links = !isSold && contactLinks(listingPath(id), listing.shop, language);
 
   const content = markup`
     <div class="item wide">
-      ${photos(item)}
-      <div class="side">${offer(item, price, language)}<div class="stack">${seller(item, language)}</div></div>
-      <div class="stack">${details(item, language)}</div>
+      ${photos(listing)}
+      <div class="side">${offer(listing, price, language)}<div class="stack">${seller(listing, language)}</div></div>
+      <div class="stack">${details(listing, language)}</div>
     </div>`;
   return {
     rendered: frame(language, {
-      bar: reportLink(`${listingPath(id)}/report?version=${item.version}`, PAGE_WORDS[language].report.listing),
+      bar: reportLink(`${listingPath(id)}/report?version=${listing.version}`, PAGE_WORDS[language].report.listing),
       content,
       footer:
         links &&
-        markup`<p class="reminder" aria-hidden="true">${item.title} · ${price.text}</p><div class="reach">${safetyLine(language)}${links}</div>`,
+        markup`<p class="reminder" aria-hidden="true">${listing.title} · ${price.text}</p><div class="reach">${safetyLine(language)}${links}</div>`,
     }),
     preview: {
-      title: `${item.title} · ${isSold ? PAGE_WORDS[language].sold : price.text}`,
-      description: [item.condition && CONDITIONS[item.condition][language], placeText(item.city, item.commune), item.description]
+      title: `${listing.title} · ${isSold ? PAGE_WORDS[language].sold : price.text}`,
+      description: [
+        listing.condition && CONDITIONS[listing.condition][language],
+        placeText(listing.city, listing.commune),
+        listing.description,
+      ]
         .filter(Boolean)
         .join(' · '),
       path: listingPath(id),
-      photoKey: item.photos[0]?.key,
+      photoKey: listing.photos[0]?.key,
       type: 'product',
-      structured: productData(item, reader),
+      structured: productData(listing, reader),
     },
   };
 }

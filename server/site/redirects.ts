@@ -24,14 +24,14 @@ async function listingLink(
   channel: Channel,
   asked: { ask?: QuestionId; size?: string } = {}
 ) {
-  const item = await listingSeenBy(ctx, caller.viewerId, ref);
+  const listing = await listingSeenBy(ctx, caller.viewerId, ref);
   const phone = (await numbersOfListing(ctx, visitorOf(caller), ref))[`${channel}Phone`];
-  if (!phone || item.state !== 'live' || !item.category || !item.priceMinor) return listingPath(ref);
+  if (!phone || listing.state !== 'live' || !listing.category || !listing.priceMinor) return listingPath(ref);
 
   if (caller.request.method === 'GET') await countTap(ctx, visitorOf(caller), ref, { channel });
   const reader = readerOf(ctx, caller.request);
-  const size = offeredSizes(item.category, item.attributes).find(({ id }) => id === asked.size)?.label[reader.language];
-  return linkTo(channel, phone, listingMessage({ ...item, priceMinor: item.priceMinor }, { ...reader, question: asked.ask, size }));
+  const size = offeredSizes(listing.category, listing.attributes).find(({ id }) => id === asked.size)?.label[reader.language];
+  return linkTo(channel, phone, listingMessage({ ...listing, priceMinor: listing.priceMinor }, { ...reader, question: asked.ask, size }));
 }
 
 async function shopLink(ctx: Context, caller: ViewerRequest, shopId: string, channel: Channel) {

@@ -26,9 +26,9 @@ export function useShareLink() {
   }
 
   return {
-    shareListing({ priceMinor, ...item }: SharedListing): void {
-      const price = priceMinor ? ` · ${priceText(priceNow({ ...item, priceMinor }).priceMinor, item.currency, language)}` : '';
-      share(item.title + price, listingPath(item.id)).catch(showFailure);
+    shareListing({ priceMinor, ...listing }: SharedListing): void {
+      const price = priceMinor ? ` · ${priceText(priceNow({ ...listing, priceMinor }).priceMinor, listing.currency, language)}` : '';
+      share(listing.title + price, listingPath(listing.id)).catch(showFailure);
     },
     shareShop: (shop: { id: string; name: string }): void => void share(shop.name, shopPath(shop.id)).catch(showFailure),
   };

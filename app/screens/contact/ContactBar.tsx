@@ -6,14 +6,14 @@ import { ContactButtons } from './ContactButtons';
 import { SafetyLine } from './SafetyLine';
 
 export interface ListingContactProps {
-  item: Listing | ListingCard;
+  listing: Listing | ListingCard;
   /** The label of the size picked. */
   size?: string;
 }
 
 /** A listing's Call and WhatsApp, for the screen's footer. Children, such as Add to cart, share their row. */
-export function ContactBar({ item, size, children }: ListingContactProps & { children?: ReactNode }) {
-  const contact = useListingContact(item, size);
+export function ContactBar({ listing, size, children }: ListingContactProps & { children?: ReactNode }) {
+  const contact = useListingContact(listing, size);
   if (!contact.canReach && !children) return null;
   return (
     <Column gap="sm">

@@ -8,9 +8,9 @@ import type { ListingContactProps } from './ContactBar';
 import { ContactSheets } from './ContactSheets';
 
 /** Ready questions for WhatsApp, and the way to the seller's number. */
-export function QuickQuestions({ item, size }: ListingContactProps) {
+export function QuickQuestions({ listing, size }: ListingContactProps) {
   const { t, language } = useWords();
-  const contact = useListingContact(item, size);
+  const contact = useListingContact(listing, size);
   if (!contact.canReach) return null;
   return (
     <Panel title={CONTACT_LABELS.askSeller[language]} gap="xs">

@@ -7,15 +7,15 @@ import { ContactBar } from '../contact/ContactBar';
 import { useStageSize } from './PhotoStage';
 
 /** Call and WhatsApp. A desktop keeps them under the offer, with a reminder of the item under the photos. */
-export function ListingFooter({ item, size }: { item: Listing | ListingCard; size?: string }) {
+export function ListingFooter({ listing, size }: { listing: Listing | ListingCard; size?: string }) {
   const { isDesktop } = useWidth();
   const stageWidth = { width: useStageSize().width };
-  const price = useShownPrice({ ...item, priceMinor: item.priceMinor ?? 0 });
-  const bar = <ContactBar item={item} size={size} />;
+  const price = useShownPrice({ ...listing, priceMinor: listing.priceMinor ?? 0 });
+  const bar = <ContactBar listing={listing} size={size} />;
   if (!isDesktop) return bar;
   return (
     <Row gap="lg">
-      <AppText aria-hidden variant="strong" style={stageWidth}>{`${item.title} · ${price.text}`}</AppText>
+      <AppText aria-hidden variant="strong" style={stageWidth}>{`${listing.title} · ${price.text}`}</AppText>
       <Column grow>{bar}</Column>
     </Row>
   );

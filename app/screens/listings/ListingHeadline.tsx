@@ -8,20 +8,20 @@ import type { ShownPrice } from '../../hooks/listings/useShownPrice';
 import { useWords } from '../../hooks/useWords';
 
 interface Props {
-  item: Listing | ListingCard;
+  listing: Listing | ListingCard;
   price: ShownPrice;
   isSold?: boolean;
 }
 
-export function ListingHeadline({ item, price, isSold }: Props) {
+export function ListingHeadline({ listing, price, isSold }: Props) {
   const { t, language } = useWords();
   const discount = isSold ? undefined : price.discount;
-  const perUnit = item.category && unitPriceText({ ...item, category: item.category }, price.minor, language);
+  const perUnit = listing.category && unitPriceText({ ...listing, category: listing.category }, price.minor, language);
   const hints = [price.inFrancs, perUnit].filter(Boolean).join(' · ');
 
   return (
     <Column gap="xs">
-      {item.priceMinor !== null && (
+      {listing.priceMinor !== null && (
         <Row wrap style={styles.prices}>
           <AppText variant="display" colour={isSold ? 'muted' : discount ? 'deal' : 'text'}>
             {price.text}
@@ -38,7 +38,7 @@ export function ListingHeadline({ item, price, isSold }: Props) {
         </Row>
       )}
       <AppText variant="heading" level={1} selectable>
-        {item.title}
+        {listing.title}
       </AppText>
       {hints !== '' && (
         <AppText variant="small" colour="muted">

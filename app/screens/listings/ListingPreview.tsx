@@ -27,5 +27,5 @@ function PreviewOffer() {
 }
 
 function CardHeadline({ card }: { card: ListingCard }) {
-  return <ListingHeadline item={card} price={useShownPrice(card)} isSold={card.sold} />;
+  return <ListingHeadline listing={card} price={useShownPrice(card)} isSold={card.sold} />;
 }

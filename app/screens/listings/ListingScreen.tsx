@@ -33,7 +33,7 @@ export function ListingScreen() {
   const go = useGo();
   const { isCramped } = useWidth();
   const { query, card, listing, hasControls, isGone, isOwn, isPublic, sizing, sizeLabel } = useListingScreen();
-  const item = listing ?? card;
+  const cardOrListing = listing ?? card;
 
   if (isGone) {
     const action = { label: t('search.explore'), onPress: () => go.to('Home') };
@@ -49,34 +49,34 @@ export function ListingScreen() {
       {loaded => <ListingDetails listing={loaded} />}
     </QueryView>
   );
-  if (!item && (query.error || query.isPaused)) return <ScreenFrame title={t('common.loadFailed')}>{details}</ScreenFrame>;
+  if (!cardOrListing && (query.error || query.isPaused)) return <ScreenFrame title={t('common.loadFailed')}>{details}</ScreenFrame>;
 
-  const isShown = hasControls && item && (isPublic || !listing);
-  const shareAndSave = isShown && <ShareAndSave item={item} />;
+  const isShown = hasControls && cardOrListing && (isPublic || !listing);
+  const shareAndSave = isShown && <ShareAndSave listing={cardOrListing} />;
   const isRemoved = listing?.state === 'removed';
-  const ownAction = item && (isRemoved ? <ReadDecisionButton /> : <EditListingButton id={item.id} />);
+  const ownAction = cardOrListing && (isRemoved ? <ReadDecisionButton /> : <EditListingButton id={cardOrListing.id} />);
   const isLive = listing ? listing.state === 'live' : !card?.sold;
   return (
     <ScreenFrame
-      title={item?.title ?? t('common.loading')}
+      title={cardOrListing?.title ?? t('common.loading')}
       width="wide"
       flush
       bar={<View />}
       actions={
         isShown && (
           <>
-            <ReportButton target={reportTargetOf(item)} style={styles.report} />
+            <ReportButton target={reportTargetOf(cardOrListing)} style={styles.report} />
             {!isCramped && shareAndSave}
           </>
         )
       }
-      footer={hasControls && item && (isOwn ? ownAction : isLive && <ListingFooter item={item} size={sizeLabel} />)}
+      footer={hasControls && cardOrListing && (isOwn ? ownAction : isLive && <ListingFooter listing={cardOrListing} size={sizeLabel} />)}
     >
       <ListingLayout
         photos={<PhotoStage photos={listing?.photos} cover={card?.photo} />}
         offer={
           <>
-            {item ? <ListingSummary item={item} /> : <SummarySkeleton />}
+            {cardOrListing ? <ListingSummary listing={cardOrListing} /> : <SummarySkeleton />}
             {isCramped && <Row>{shareAndSave}</Row>}
             {listing && !isPublic && (
               <Callout tone="warning" icon={mdiEyeOffOutline} text={t(isRemoved ? 'selling.effect.removed' : 'listings.notPublic')} />
@@ -92,7 +92,7 @@ export function ListingScreen() {
               <Panel>
                 <ShopLink shop={listing.shop} />
               </Panel>
-              <QuickQuestions item={listing} size={sizeLabel} />
+              <QuickQuestions listing={listing} size={sizeLabel} />
             </>
           )
         }

@@ -26,20 +26,20 @@ function Fact({ icon, text, colour = 'muted' }: { icon: string; text: string; co
 }
 
 /** Price, title and place, which a card already holds. Details that load later are placed after them, so that nothing moves. */
-export function ListingSummary({ item }: { item: Listing | ListingCard }) {
+export function ListingSummary({ listing }: { listing: Listing | ListingCard }) {
   const { t, language } = useWords();
-  const listing = 'state' in item ? item : undefined;
-  const isSold = 'state' in item ? item.state === 'sold' : item.sold;
-  const price = useShownPrice({ ...item, priceMinor: item.priceMinor ?? 0 });
+  const loaded = 'state' in listing ? listing : undefined;
+  const isSold = 'state' in listing ? listing.state === 'sold' : listing.sold;
+  const price = useShownPrice({ ...listing, priceMinor: listing.priceMinor ?? 0 });
   const discount = isSold ? undefined : price.discount;
 
   return (
     <Column gap="sm">
-      <ListingHeadline item={item} price={price} isSold={isSold} />
-      {(item.condition || discount?.endsAt || listing?.negotiable || Boolean(listing?.ratingCount)) && (
+      <ListingHeadline listing={listing} price={price} isSold={isSold} />
+      {(listing.condition || discount?.endsAt || loaded?.negotiable || Boolean(loaded?.ratingCount)) && (
         <Row gap="xs" wrap>
-          {item.condition && (
-            <StatusPill tone={item.condition === 'used' ? 'neutral' : 'success'} label={CONDITIONS[item.condition][language]} />
+          {listing.condition && (
+            <StatusPill tone={listing.condition === 'used' ? 'neutral' : 'success'} label={CONDITIONS[listing.condition][language]} />
           )}
           {discount?.endsAt && (
             <StatusPill
@@ -48,12 +48,12 @@ export function ListingSummary({ item }: { item: Listing | ListingCard }) {
               label={discount.timeLeft ?? t('listings.endsOn', { date: dateText(discount.endsAt) })}
             />
           )}
-          {listing?.negotiable && <StatusPill tone="info" label={t('listings.negotiable')} />}
-          {listing && <RatingMark of={listing} />}
+          {loaded?.negotiable && <StatusPill tone="info" label={t('listings.negotiable')} />}
+          {loaded && <RatingMark of={loaded} />}
         </Row>
       )}
-      {item.city && <Fact icon={mdiMapMarkerOutline} text={placeText(item.city, item.commune)} />}
-      {listing && <Terms listing={listing} />}
+      {listing.city && <Fact icon={mdiMapMarkerOutline} text={placeText(listing.city, listing.commune)} />}
+      {loaded && <Terms listing={loaded} />}
     </Column>
   );
 }

@@ -5,13 +5,13 @@ import { IconButton } from '../../components/ui/IconButton';
 import { useShareLink } from '../../hooks/contact/useShareLink';
 import { useWords } from '../../hooks/useWords';
 
-export function ShareAndSave({ item }: { item: Listing | ListingCard }) {
+export function ShareAndSave({ listing }: { listing: Listing | ListingCard }) {
   const { t } = useWords();
   const { shareListing } = useShareLink();
   return (
     <>
-      <IconButton icon={mdiShareVariantOutline} label={t('listings.share')} onPress={() => shareListing(item)} />
-      <HeartButton listing={item} />
+      <IconButton icon={mdiShareVariantOutline} label={t('listings.share')} onPress={() => shareListing(listing)} />
+      <HeartButton listing={listing} />
     </>
   );
 }

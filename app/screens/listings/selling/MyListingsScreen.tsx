@@ -55,7 +55,7 @@ export function MyListingsScreen() {
   return (
     <ScreenFrame title={t('selling.mine.title')} scrolls={false}>
       <GestureHandlerRootView style={styles.fill}>
-        <PagedList pages={pages} header={header} empty={empty} renderItem={item => <OwnListingRow item={item} actions={actions} />} />
+        <PagedList pages={pages} header={header} empty={empty} renderItem={entry => <OwnListingRow entry={entry} actions={actions} />} />
       </GestureHandlerRootView>
       {toDelete && (
         <DeleteSheet

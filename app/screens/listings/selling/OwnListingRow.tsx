@@ -18,17 +18,17 @@ import { RADIUS, SHADOW, SPACE } from '../../../utils/theme';
 import { ReadDecisionButton } from '../../moderation/reports/ReadDecisionButton';
 import { OwnListingSummary } from './OwnListingSummary';
 
-export function OwnListingRow({ item, actions }: { item: OwnListingEntry; actions: ListingActions }) {
+export function OwnListingRow({ entry, actions }: { entry: OwnListingEntry; actions: ListingActions }) {
   const styles = useStyles();
   const { t } = useWords();
   const { isPhone } = useWidth();
   const swipeable = useRef<SwipeableMethods>(null);
   // A mouse that ends its drag on the row also clicks it.
   const [swipedId, setSwipedId] = useState<string>();
-  const available = actions.actionsFor(item);
-  const named = (action: string) => t('selling.mine.named', { action, title: item.title || t('selling.mine.untitled') });
-  const note = item.listing?.modNote;
-  const isRemoved = item.listing?.state === 'removed';
+  const available = actions.actionsFor(entry);
+  const named = (action: string) => t('selling.mine.named', { action, title: entry.title || t('selling.mine.untitled') });
+  const note = entry.listing?.modNote;
+  const isRemoved = entry.listing?.state === 'removed';
 
   function run(action: ListingAction) {
     swipeable.current?.close();
@@ -56,20 +56,20 @@ export function OwnListingRow({ item, actions }: { item: OwnListingEntry; action
   );
 
   return (
-    <View role="group" aria-label={item.title || t('selling.mine.untitled')} style={styles.card}>
+    <View role="group" aria-label={entry.title || t('selling.mine.untitled')} style={styles.card}>
       <Swipeable
-        key={item.id}
+        key={entry.id}
         ref={swipeable}
         enabled={available.length > 0}
         overshootRight={false}
         renderRightActions={tray}
-        onSwipeableOpenStartDrag={() => setSwipedId(item.id)}
+        onSwipeableOpenStartDrag={() => setSwipedId(entry.id)}
         onSwipeableWillOpen={feelSwipe}
         onSwipeableClose={() => setSwipedId(undefined)}
       >
         <View style={styles.face}>
-          <Touchable onPress={() => swipedId === item.id || actions.open(item)}>
-            <OwnListingSummary item={item} />
+          <Touchable onPress={() => swipedId === entry.id || actions.open(entry)}>
+            <OwnListingSummary entry={entry} />
           </Touchable>
         </View>
       </Swipeable>
@@ -94,7 +94,7 @@ export function OwnListingRow({ item, actions }: { item: OwnListingEntry; action
           size={22}
           colour="muted"
           style={styles.last}
-          onPress={() => actions.askToDelete(item)}
+          onPress={() => actions.askToDelete(entry)}
         />
       </Row>
     </View>

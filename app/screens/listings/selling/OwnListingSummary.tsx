@@ -26,9 +26,9 @@ const STATE_TONES: Record<ListingState, Tone> = {
 };
 
 export function OwnListingSummary({
-  item: { title, state, cover, priceMinor, currency, changedAt, mark, listing },
+  entry: { title, state, cover, priceMinor, currency, changedAt, mark, listing },
 }: {
-  item: OwnListingEntry;
+  entry: OwnListingEntry;
 }) {
   const styles = useStyles();
   const { t, language } = useWords();
