@@ -9,6 +9,7 @@ import { mediaArea } from './media/routes';
 import { moderationArea } from './moderation/routes';
 import { noticesArea } from './notices/routes';
 import { ordersArea } from './orders/routes';
+import { pricesArea } from './prices/routes';
 import { savedArea } from './saved/routes';
 import { searchArea } from './search/routes';
 import { shopsArea } from './shops/routes';
@@ -22,6 +23,7 @@ export const AREAS: Area[] = [
   shopsArea,
   listingsArea,
   searchArea,
+  pricesArea,
   savedArea,
   // The areas below build on listings.
   contactArea,

@@ -7,6 +7,7 @@ import { mediaEndpoints } from './media';
 import { moderationEndpoints } from './moderation';
 import { noticeEndpoints } from './notices';
 import { orderEndpoints } from './orders';
+import { priceEndpoints } from './prices';
 import { refusedBuyerEndpoints } from './refusedBuyers';
 import { reportEndpoints } from './reports';
 import { savedEndpoints } from './saved';
@@ -24,6 +25,7 @@ export const API = {
   ...shopEndpoints,
   ...listingEndpoints,
   ...searchEndpoints,
+  ...priceEndpoints,
   ...savedEndpoints,
   ...contactEndpoints,
   ...orderEndpoints,

@@ -38,6 +38,7 @@ export const CATALOGUE = {
   'GET /suggestions/search': [ANYONE, searching('q')],
   'GET /suggestions/listing': [ANYONE, searching('title')],
   'GET /listings/:id/similar': [ANYONE, amidSecrets(about('live'))],
+  'GET /listings/:id/price-guide': [{ ...OWNER, guest: 404 }, about('draft')],
   'GET /shops/:id/listings': [ANYONE, amidSecrets(aboutShop())],
   'GET /exchange-rate': [ANYONE, plain],
   'POST /listings/:id/views': [ANYONE, about('live')],

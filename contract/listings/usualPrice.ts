@@ -1,0 +1,12 @@
+import type { PriceGuide, UsualPrice } from '../api/prices';
+
+/** The usual price, if the guide has one. */
+export function usualPriceIn({ count, lowMinor, typicalMinor, highMinor, currency }: PriceGuide): UsualPrice | undefined {
+  return lowMinor && typicalMinor && highMinor && currency ? { count, lowMinor, typicalMinor, highMinor, currency } : undefined;
+}
+
+/** Measured from both the median and the range's end, so that goods whose prices vary widely have more room. */
+export function farFromUsual(priceMinor: number, { lowMinor, typicalMinor, highMinor }: UsualPrice): 'below' | 'above' | undefined {
+  if (priceMinor <= typicalMinor * 0.5 && priceMinor <= lowMinor * 0.6) return 'below';
+  return priceMinor >= typicalMinor * 4 && priceMinor >= highMinor * 3 ? 'above' : undefined;
+}
