@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { decide, report, reportAndDecide } from '../server/testing/reportScenes';
 import { advanceOrder, placeOrder } from '../server/testing/shopping';
+import { askQuote, invoiceBody, offerService } from '../server/testing/trading';
 import { expect, expectAccessible, shown, test } from './support/fixtures';
 import { watchOutsideLinks } from './support/outsideLinks';
 
@@ -9,7 +10,7 @@ const sheet = (page: Page) => page.getByRole('dialog');
 const photosShown = (page: Page) =>
   page.locator('img:visible').evaluateAll(images => images.filter((image: HTMLImageElement) => image.naturalWidth > 0).length);
 
-test('a scam’s suspension reaches the buyer’s order and call list, and the seller’s listings', async ({ market, openAs }) => {
+test('a scam’s suspension reaches the buyer’s order, booking and call list, and the seller’s screens', async ({ market, openAs }) => {
   const [seller, buyer] = await Promise.all([market.seller({ name: 'Bons Prix' }), market.buyer()]);
   const listing = await market.publish(seller, { title: 'Téléviseur neuf', stock: 3 });
   const order = await advanceOrder(seller, await placeOrder(buyer, [listing]), 'confirmed', 'shipped');
@@ -25,7 +26,17 @@ test('a scam’s suspension reaches the buyer’s order and call list, and the s
   await expect(button(page, 'Call')).toHaveCount(0);
 
   await market.publish(seller, { title: 'Radio solaire', photos: [await seller.upload()] });
+  const service = await offerService(seller);
+  const [invoiced, unanswered] = [await askQuote(buyer, service), await askQuote(buyer, service)];
+  await seller.post('/invoices', invoiceBody(500_000, { requestId: invoiced.id }));
+  await Promise.all([page.waitForResponse('**/devices'), page.goto(`/my/requests/${invoiced.id}`)]);
+  await expect(button(page, 'View invoice')).toBeVisible();
   await reportAndDecide(market, seller.shop, 'suspend');
+  await expect(shown(page, 'This shop was suspended for a scam')).toBeVisible();
+  await button(page, 'View invoice').click();
+  await expect(shown(page, 'Amount due')).toBeVisible();
+  await expect(shown(page, 'This shop was suspended for a scam')).toBeVisible();
+
   // Another device, which has not kept the photo.
   const second = await openAs(buyer, `/my/orders/${order.id}`);
   await expect(shown(second, 'This shop was suspended for a scam')).toBeVisible();
@@ -39,6 +50,31 @@ test('a scam’s suspension reaches the buyer’s order and call list, and the s
   await expect(shown(own, 'Hidden: shop suspended')).toBeVisible();
   await expect(own.getByRole('button', { name: /^(Share|Live)/ })).toHaveCount(0);
   await expect.poll(() => photosShown(own)).toBe(2);
+  await button(own, 'Edit: Radio solaire').click();
+  await expect(own.getByRole('textbox', { name: 'Title' })).toHaveValue('Radio solaire');
+  await expect(shown(own, /^Buyers still see/)).toHaveCount(0);
+  await own.goto(`/my/requests/${unanswered.id}`);
+  await expect(shown(own, /^Your shop is suspended/)).toBeVisible();
+  await expect(button(own, 'Create invoice')).toHaveCount(0);
+});
+
+test('an order on its way is no dead end when either side deletes their account', async ({ market, openAs }) => {
+  const [seller, buyer, leaver] = await Promise.all([market.seller(), market.buyer(), market.buyer()]);
+  const listing = await market.publish(seller, { stock: 3 });
+  const ship = async person => advanceOrder(seller, await placeOrder(person, [listing]), 'confirmed', 'shipped');
+  const [awaited, abandoned] = [await ship(buyer), await ship(leaver)];
+  await leaver.delete('/me');
+  const shop = await openAs(seller, `/my/orders/${abandoned.id}`);
+  await expect(button(shop, 'Mark as delivered')).toBeVisible();
+  await expect(button(shop, 'Refuse this buyer')).toHaveCount(0);
+
+  await seller.delete('/me');
+  const page = await openAs(buyer, `/my/orders/${awaited.id}`);
+  await expect(shown(page, 'The seller has deleted their account')).toBeVisible();
+  await expect(button(page, 'Cancel order')).toBeVisible();
+  await button(page, 'Confirm receipt').click();
+  await expect(button(page, /^Leave a review/)).toBeVisible();
+  await expect(shown(page, 'The seller has deleted their account')).toHaveCount(0);
 });
 
 test('a private note stays private, and details being typed outlast the decision', async ({ market, openAs }) => {

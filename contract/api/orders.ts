@@ -63,12 +63,15 @@ export const order = z.object({
   side: orderSide,
   buyerId: z.string(),
   buyerName: z.string(),
+  buyerDeleted: z.boolean(),
   shopId: z.string(),
   shopName: z.string(),
   /** Null if the shop publishes no number. */
   shopPhone: z.string().nullable(),
-  /** The seller can then only cancel, and the buyer can cancel at any step. */
+  /** The seller can then only cancel. */
   shopSuspended: z.boolean(),
+  /** Its owner has deleted their account. With this or a `warning`, the buyer can cancel at any step, or confirm receipt once it is shipped. */
+  shopClosed: z.boolean(),
   warning: z.enum(WARNINGS).nullable(),
   lines: z.array(orderLine),
   deliveryFeeMinor: z.int(),

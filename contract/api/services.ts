@@ -75,6 +75,7 @@ const serviceRequest = z.object({
   shopName: z.string(),
   buyerId: z.string(),
   buyerName: z.string(),
+  buyerDeleted: z.boolean(),
   kind: z.enum(REQUEST_KINDS),
   slot: z.string().nullable(),
   packageName: z.string().nullable(),

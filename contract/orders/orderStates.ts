@@ -1,3 +1,4 @@
+import type { Warning } from '../moderation/reporting';
 import type { PayMethod } from './payMethods';
 
 export const ORDER_STEPS = ['placed', 'confirmed', 'shipped', 'delivered', 'received'] as const;
@@ -18,8 +19,8 @@ const MOVES: Moves = {
   buyer: { received: ['delivered'], cancelled: ['placed'] },
 };
 
-/** A suspended shop takes no step forward, and the steps that it took are only its word: the buyer says how the order ends. */
-const MOVES_WHILE_SUSPENDED: Moves = {
+/** The steps of a seller who is in doubt or has gone are only their word: the buyer says how the order ends. */
+const MOVES_IN_DOUBT: Moves = {
   seller: { cancelled: MOVES.seller.cancelled },
   buyer: { received: ['shipped', 'delivered'], cancelled: ['placed', 'confirmed', 'shipped', 'delivered'] },
 };
@@ -30,14 +31,24 @@ interface Progress {
   payStatus: PayStatus;
 }
 
+interface SellerStanding {
+  shopSuspended?: boolean;
+  shopClosed?: boolean;
+  warning?: Warning | null;
+}
+
+/** Any doubt frees the buyer, but only a suspension stops the seller. */
+const isInDoubt = ({ shopSuspended, shopClosed, warning }: SellerStanding, side: OrderSide) =>
+  shopSuspended || (side === 'buyer' && (shopClosed || warning));
+
 export const awaitsPayment = ({ status, payMethod, payStatus }: Progress): boolean =>
   status === 'placed' && payMethod !== 'cod' && payStatus !== 'paid';
 
 export const mayEverSet = (side: OrderSide, status: OrderStatus): boolean => status in MOVES[side];
 
 /** An unpaid mobile money order can only be cancelled. */
-export const nextStatuses = (order: Progress & { shopSuspended?: boolean }, side: OrderSide): OrderStatus[] => {
-  const moves = (order.shopSuspended ? MOVES_WHILE_SUSPENDED : MOVES)[side];
+export const nextStatuses = (order: Progress & SellerStanding, side: OrderSide): OrderStatus[] => {
+  const moves = (isInDoubt(order, side) ? MOVES_IN_DOUBT : MOVES)[side];
   return ORDER_STATUSES.filter(next => moves[next]?.includes(order.status) && (next === 'cancelled' || !awaitsPayment(order)));
 };
 

@@ -5,6 +5,7 @@ import { mayClose, type RequestStatus, type ServicePackage } from '@marketplace/
 import { LIMITS } from '@marketplace/contract/limits';
 import type { OrderSide } from '@marketplace/contract/orders/orderStates';
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
+import { ACCOUNT_DELETED } from '../core/accountHold';
 import { transaction, type Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
 import { pageByTime } from '../core/paging';
@@ -28,6 +29,7 @@ const selectRequests = (ctx: Context) =>
       shopName: shops.name,
       sellerId: shops.ownerId,
       buyerName: users.name,
+      buyerDeleted: ACCOUNT_DELETED,
       invoiceId: invoices.id,
       paidMinor: invoices.receiptedMinor,
     })
@@ -41,10 +43,10 @@ export type RequestView = Awaited<ReturnType<typeof selectRequests>>[number];
 const sideIn = ({ sellerId }: RequestView, userId: string): OrderSide => (sellerId === userId ? 'seller' : 'buyer');
 
 export function presentRequest(view: RequestView, userId: string): ServiceRequest {
-  const { request, shopName, buyerName, invoiceId, paidMinor } = view;
+  const { request, shopName, buyerName, buyerDeleted, invoiceId, paidMinor } = view;
   return {
     ...request,
-    ...{ shopName, buyerName, invoiceId },
+    ...{ shopName, buyerName, buyerDeleted, invoiceId },
     side: sideIn(view, userId),
     canClose: mayClose(request.status, paidMinor ?? 0),
     slot: request.slot?.toISOString() ?? null,

@@ -1,4 +1,4 @@
-import { and, eq, notLike } from 'drizzle-orm';
+import { and, eq, not, notLike } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { users } from '../db/tables/accounts';
 import { RequestError } from './errors';
@@ -6,6 +6,7 @@ import { RequestError } from './errors';
 /** A deleted account keeps its row, for other people's orders and reports, with this in place of its number. */
 export const deletedPhone = (userId: string): string => `deleted:${userId}`;
 export const ACCOUNT_EXISTS = notLike(users.phone, deletedPhone('%'));
+export const ACCOUNT_DELETED = not(ACCOUNT_EXISTS).mapWith(Boolean);
 
 /**
  * Locks the account until the transaction ends, and refuses one that is deleted. `key share` locks keep out only `update`, which a

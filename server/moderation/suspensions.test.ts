@@ -1,7 +1,7 @@
 import { decide, openCase, report, reportAndDecide } from '../testing/reportScenes';
 import { advanceOrder, checkoutBody, fillCart, placeOrder } from '../testing/shopping';
 import { onPostgres, serverForTests } from '../testing/testServer';
-import { askQuote, invoiceBody, offerService } from '../testing/trading';
+import { askQuote, invoiceBody, offerService, paymentBody } from '../testing/trading';
 
 const market = serverForTests();
 
@@ -67,6 +67,28 @@ test('a listing removed as a scam warns those who ordered it or ask about it, an
   expect(await eventsOf(buyer, 'shop.warning')).toMatchObject([{ orderId: order.id, warning: 'listing_scam' }]);
   expect((await buyer.get('/orders')).items).toMatchObject([{ warning: 'listing_scam', shopSuspended: false }]);
   expect([await eventsOf(bystander, 'shop.warning'), (await bystander.get('/orders')).items[0].warning]).toEqual([[], null]);
+});
+
+test('a buyer warned of a scam can cancel, however far the seller has taken the order, until the removal is reversed', async () => {
+  const { seller, buyer, listing } = await trade();
+  const [first, second] = [await placeOrder(buyer, [listing]), await placeOrder(buyer, [listing])];
+  const { decisions } = await reportAndDecide(market, listing, 'remove');
+  for (const order of [first, second]) await advanceOrder(seller, order, 'confirmed', 'shipped');
+  expect(await moving(buyer, first, 'cancelled')).toMatchObject({ status: 'cancelled', dueMinor: 0 });
+  await reverse(decisions[0]);
+  expect(await moving(buyer, second, 'cancelled')).toMatchObject({ code: 'wrong_state' });
+});
+
+test('the buyer says how an order ends once its seller has deleted the account', async () => {
+  const { seller, buyer, listing } = await trade();
+  const ship = async () => advanceOrder(seller, await placeOrder(buyer, [listing]), 'confirmed', 'shipped');
+  const [arrived, lost] = [await ship(), await ship()];
+  await seller.post('/payments', paymentBody(await seller.post('/invoices', invoiceBody(lost.totalMinor, { orderId: lost.id })), 500_000));
+  await seller.delete('/me');
+
+  expect(await moving(buyer, arrived, 'received')).toMatchObject({ status: 'received', shopClosed: true, dueMinor: 0 });
+  expect(await moving(buyer, lost, 'cancelled')).toMatchObject({ status: 'cancelled', dueMinor: 0, refundDueMinor: 500_000 });
+  expect((await market.guest.send('GET', `/listings/${listing.id}`)).status).toBe(404);
 });
 
 describe('a seller who deletes the account and opens another shop', () => {

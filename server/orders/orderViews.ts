@@ -2,6 +2,7 @@ import type { Page } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { Order } from '@marketplace/contract/api/orders';
 import { and, eq, inArray, or } from 'drizzle-orm';
+import { ACCOUNT_DELETED } from '../core/accountHold';
 import type { Context } from '../core/context';
 import { found } from '../core/errors';
 import { pageByTime } from '../core/paging';
@@ -15,7 +16,14 @@ import { isOrderShop } from './orderRows';
 
 const selectOrders = (ctx: Context) =>
   ctx.db
-    .select({ order: orders, shop: shops, buyerName: users.name, invoiceId: invoices.id, receiptedMinor: invoices.receiptedMinor })
+    .select({
+      order: orders,
+      shop: shops,
+      buyerName: users.name,
+      buyerDeleted: ACCOUNT_DELETED,
+      invoiceId: invoices.id,
+      receiptedMinor: invoices.receiptedMinor,
+    })
     .from(orders)
     .innerJoin(shops, isOrderShop)
     .innerJoin(users, eq(users.id, orders.buyerId))
@@ -46,15 +54,17 @@ async function presenter(ctx: Context, userId: string, views: OrderView[]): Prom
     lines.map(({ line }) => line.listingId)
   );
 
-  return ({ order, shop, buyerName, invoiceId, receiptedMinor }) => ({
+  return ({ order, shop, buyerName, buyerDeleted, invoiceId, receiptedMinor }) => ({
     ...order,
     ...balanceOf(order, receiptedMinor ?? 0),
     invoiceId,
     side: order.buyerId === userId ? 'buyer' : 'seller',
     buyerName,
+    buyerDeleted,
     shopName: shop.name,
     shopPhone: shop.callPhone ?? shop.whatsappPhone,
     shopSuspended: shop.suspendedAt !== null,
+    shopClosed: shop.closedAt !== null,
     warning: warningOf(
       shop,
       lines.some(({ line }) => line.orderId === order.id && scams.has(line.listingId))

@@ -6,6 +6,7 @@ import { RequestError, refuseStale } from '../core/errors';
 import { invoices } from '../db/tables/business';
 import { orderLines, orders, type OrderRow } from '../db/tables/orders';
 import { announce, changeOrder, lockOrder, lockOrderDemands, sideIn, withStatus } from './orderRows';
+import { orderSeenBy } from './orderViews';
 import { lockDemands, returnStock } from './supply';
 
 async function paidSoFar(ctx: Context, order: OrderRow): Promise<number> {
@@ -52,7 +53,7 @@ export const moveOrder = (ctx: Context, userId: string, id: string, move: Parsed
     // A repeat of a change whose reply was lost.
     if (order.status === status) return;
     refuseStale(version, order.version);
-    if (!nextStatuses({ ...order, shopSuspended }, side).includes(status)) {
+    if (!nextStatuses(await orderSeenBy(tx, userId, id), side).includes(status)) {
       throw new RequestError(shopSuspended && side === 'seller' ? 'shop_suspended' : awaitsPayment(order) ? 'unpaid_order' : 'wrong_state');
     }
 

@@ -85,6 +85,8 @@ export const orders = {
     buyer: '{{name}} owes you {{amount}}. Contact the shop to get it back, and report it if it does not pay.',
     seller: 'You owe {{name}} {{amount}}. Call them to send it back.',
   },
+  shopClosed: 'The seller has deleted their account',
+  shopClosedHint: 'Confirm receipt if the items have reached you. If they do not come, cancel the order and report the seller.',
   unpaidHint: 'You can confirm this order once it is paid. Do not send anything before.',
   deadline: {
     confirmation: {
@@ -151,6 +153,7 @@ export const orders = {
     unpaid: 'Order {{number}} was cancelled: it was not paid in time.',
     paid: 'Order {{number}} is paid.',
     failed: 'The payment for order {{number}} failed.',
+    shopClosed: 'The seller of order {{number}} has deleted their account. Confirm receipt, or cancel it.',
     refund: 'A refund is due on order {{number}}.',
   },
 };

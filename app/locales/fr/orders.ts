@@ -94,6 +94,9 @@ export const orders: Translation<typeof english> = {
     buyer: '{{name}} vous doit {{amount}}. Contactez la boutique pour être remboursé, et signalez-la si elle ne paie pas.',
     seller: 'Vous devez {{amount}} à {{name}}. Appelez pour rendre cette somme.',
   },
+  shopClosed: 'Le vendeur a supprimé son compte',
+  shopClosedHint:
+    'Confirmez la réception si vous avez reçu les articles. S’ils n’arrivent pas, annulez la commande et signalez le vendeur.',
   unpaidHint: 'Vous pourrez confirmer cette commande une fois payée. N’envoyez rien avant.',
   deadline: {
     confirmation: {
@@ -165,6 +168,7 @@ export const orders: Translation<typeof english> = {
     unpaid: 'La commande {{number}} a été annulée, faute de paiement à temps.',
     paid: 'La commande {{number}} est payée.',
     failed: 'Le paiement de la commande {{number}} a échoué.',
+    shopClosed: 'Le vendeur de la commande {{number}} a supprimé son compte. Confirmez la réception, ou annulez-la.',
     refund: 'Un remboursement est dû pour la commande {{number}}.',
   },
 };

@@ -123,6 +123,7 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
   return (
     <ScreenFrame title={title} footer={leadsToCancel ? cancel : forward}>
       {warning && <BuyerWarning warning={warning} />}
+      {order.shopClosed && moves.canCancel && <Callout tone="warning" title={t('orders.shopClosed')} text={t('orders.shopClosedHint')} />}
       {side === 'seller' && order.shopSuspended && <SuspensionNotice />}
       {order.refundDue && <Callout tone="warning" title={t('orders.refundDue')} text={t(`orders.refundHint.${side}`, refund)} />}
       {isUnpaid && side === 'seller' && <Callout tone="warning" text={t('orders.unpaidHint')} />}
@@ -144,7 +145,7 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
       <Particulars order={order} />
       <OrderInvoiceButton order={order} />
       {leadsToCancel ? forward : cancel}
-      {side === 'seller' && <BuyerRefusal id={order.buyerId} name={order.buyerName} />}
+      {side === 'seller' && !order.buyerDeleted && <BuyerRefusal id={order.buyerId} name={order.buyerName} />}
       <ReportButton variant="plain" target={{ type: 'shop', id: order.shopId, shopId: order.shopId, title: order.shopName }} />
       <ConfirmSheet
         visible={moves.isAskingToCancel && moves.canCancel}

@@ -11,11 +11,13 @@ import { Panel } from '../../../components/ui/Panel';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { joined } from '../../../domain/business/businessWords';
 import { useConfirmedRemoval } from '../../../hooks/business/useConfirmedRemoval';
+import { useIsSuspended } from '../../../hooks/moderation/reports/useIsSuspended';
 import { useGo, useScreenParams } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
 import { useApiQuery } from '../../../queries/useApiQuery';
 import { ageText, dateTimeText, weekdayText } from '../../../utils/time';
 import { ShopWarning } from '../../moderation/reports/BuyerWarning';
+import { SuspensionNotice } from '../../moderation/reports/SuspensionNotice';
 import { BuyerRefusal } from '../../orders/BuyerRefusal';
 import { Loaded } from '../FormParts';
 import { RequestPill } from './RequestPill';
@@ -25,6 +27,7 @@ function RequestDetails({ request }: { request: ServiceRequest }) {
   const go = useGo();
   const closing = useConfirmedRemoval('POST /service-requests/:id/close', ['/service-requests', '/invoices', '/me/business']);
   const { side, status, invoiceId, priceMinor } = request;
+  const isSuspended = useIsSuspended() && side === 'seller';
   const closeLabel = t(`business.requests.close.${side}`);
   const terms = joined(request.packageName, priceMinor !== null && priceText(priceMinor, request.currency, language));
 
@@ -32,12 +35,14 @@ function RequestDetails({ request }: { request: ServiceRequest }) {
     <Button label={t('business.invoices.view')} onPress={() => go.to('Invoice', { id: invoiceId })} />
   ) : (
     side === 'seller' &&
+    !isSuspended &&
     status === 'open' && <Button label={t('business.invoices.create')} onPress={() => go.to('NewInvoice', { requestId: request.id })} />
   );
 
   return (
     <ScreenFrame title={t(`business.requests.kinds.${request.kind}`)} footer={footer}>
       {side === 'buyer' && <ShopWarning shopId={request.shopId} />}
+      {isSuspended && <SuspensionNotice />}
       <Panel gap="sm">
         <Row justify="space-between" wrap>
           <RequestPill status={status} />
@@ -61,7 +66,7 @@ function RequestDetails({ request }: { request: ServiceRequest }) {
       </Panel>
       {side === 'buyer' && status === 'open' && <Callout text={t('business.requests.waiting')} />}
       {request.canClose && <Button variant="dangerPlain" label={closeLabel} onPress={() => closing.ask(request)} />}
-      {side === 'seller' && <BuyerRefusal id={request.buyerId} name={request.buyerName} />}
+      {side === 'seller' && !request.buyerDeleted && <BuyerRefusal id={request.buyerId} name={request.buyerName} />}
       <ConfirmSheet
         {...closing.sheet}
         title={request.title}

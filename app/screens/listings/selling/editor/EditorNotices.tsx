@@ -44,7 +44,7 @@ export function EditorNotices({ editor, submission }: { editor: DraftFormState; 
         </Callout>
       )}
       {modNote && <Callout tone="warning" title={t('selling.moderatorNote')} text={modNote} />}
-      {state !== 'draft' && <Callout title={t(`selling.state.${state}`)} text={t(`selling.effect.${state}`)} />}
+      {state !== 'draft' && !isSuspended && <Callout title={t(`selling.state.${state}`)} text={t(`selling.effect.${state}`)} />}
       {editor.draft?.listing?.staysSold && <Callout text={t('selling.staysSold')} />}
     </>
   );
