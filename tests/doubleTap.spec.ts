@@ -1,16 +1,21 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import type { Locator, Page } from '@playwright/test';
 import { newPhone } from '../server/testing/people';
 import { openCase, report } from '../server/testing/reportScenes';
 import { advanceOrder, DELIVERY, fillCart, placeOrder } from '../server/testing/shopping';
 import { daysAhead, offerService } from '../server/testing/trading';
 import { card, heart, TOUCH } from './support/catalogue';
-import { button, field, fillEssentials } from './support/editor';
+import { button, field, fillEssentials, photoTiles, pictureFiles } from './support/editor';
 import { DESKTOP, expect, shown, test } from './support/fixtures';
 import { holdBack } from './support/network';
+import { holdCalls, watchOutsideLinks } from './support/outsideLinks';
 
 test.use({ site: 'taps' });
 
 const GAP_MS = 300;
+/** What someone leaves between two taps that they mean, on one spot. */
+const PAUSE_MS = 500;
+const DECLINED_PHONE = '+243810000099';
 // What the app sends in its own time.
 const BACKGROUND = /^\/(auth\/(refresh|sign-out)|devices|media|listings|listings\/\w+\/(views|draft)|me\/notices\/read)$/;
 
@@ -26,6 +31,7 @@ async function doubleTapper(page: Page, pointer: 'finger' | 'mouse' = 'finger') 
   const device = await page.context().newCDPSession(page);
   const underWay = new Set();
   const sent: string[] = [];
+  let last;
   page.on('request', request => {
     const { pathname } = new URL(request.url());
     if (request.resourceType() !== 'image') underWay.add(request);
@@ -61,6 +67,8 @@ async function doubleTapper(page: Page, pointer: 'finger' | 'mouse' = 'finger') 
     await control.click({ trial: true });
     const { x, y, width, height } = await control.boundingBox();
     const point = { x: x + width / 2, y: y + height / 2 };
+    // A touch takes away the disc that Playwright would have waited for.
+    if (last && Math.hypot(point.x - last.x, point.y - last.y) < 48) await delay(Math.max(0, last.at + PAUSE_MS - Date.now()));
     sent.length = 0;
 
     const start = Date.now();
@@ -68,6 +76,7 @@ async function doubleTapper(page: Page, pointer: 'finger' | 'mouse' = 'finger') 
     await expect.poll(() => Date.now() > start + GAP_MS && sent.length, { intervals: [20] }).toBe(writes);
     const afterOne = await settled();
     await press(point, start + GAP_MS);
+    last = { ...point, at: Date.now() };
     expect(await settled(), `a second tap on ${control}`).toMatchObject(movesOnLater ? { sent: afterOne.sent } : afterOne);
   };
 }
@@ -92,8 +101,18 @@ for (const height of [640, 740]) {
       await tapTwice(page.getByRole('tab', { name: 'Sell' }), 0);
       await field(page, 'Shop name').fill(`Chez Mado ${height}`);
       await tapTwice(button(page, 'Open my shop'));
-      await fillEssentials(page, 'Robe en double');
-      await tapTwice(button(page, 'Submit'));
+      await fillEssentials(page, 'Robe en double', { files: await pictureFiles(3) });
+      await tapTwice(button(page, 'Photo 3'), 0);
+      await tapTwice(button(page, 'Make cover'), 0);
+      await tapTwice(button(page, 'Crop'), 0);
+      await tapTwice(button(page, 'Square'), 0);
+      await tapTwice(button(page, 'Done'), 0);
+      await tapTwice(button(page, 'Remove'), 0);
+      await expect(photoTiles(page)).toHaveCount(2);
+      await tapTwice(button(page, 'Fill in for me'), 0);
+      await field(page, 'Price').fill('25');
+      await tapTwice(button(page, 'Submit'), 0);
+      await tapTwice(button(page, /^Yes, submit/));
       await expect(button(page, 'Under review (1)')).toBeVisible();
 
       await page.goto('/my/settings');
@@ -112,10 +131,16 @@ for (const height of [640, 740]) {
       const [seller, buyer] = await Promise.all([market.seller(), market.buyer()]);
       await market.publish(seller, { title: 'Montre', stock: 3 });
       const { page, tapTwice } = await onPhone(openAs, buyer, `/shop/${seller.shop.id}`);
+      const opened = await watchOutsideLinks(page);
       await tapTwice(button(page, 'Follow'));
       await tapTwice(heart(page, 'Montre'));
       await tapTwice(card(page, 'Montre'), 0);
       await tapTwice(button(page, 'Add to cart'));
+      await tapTwice(button(page, 'WhatsApp'));
+      const dialled = await holdCalls(page);
+      await tapTwice(button(page, 'Call'));
+      await expect.poll(() => opened).toHaveLength(1);
+      expect(await dialled.jsonValue()).toEqual([`tel:${seller.phone}`]);
 
       for (const reason of [/^Scam/, /^Prohibited/, /^Wrong information/]) {
         await tapTwice(button(page, 'Report'), 0);
@@ -161,16 +186,24 @@ for (const height of [640, 740]) {
       await tapTwice(page.getByRole('radio', { name: '4 stars' }), 0);
       await tapTwice(button(page, 'Publish review'));
 
-      const unpaid = await placeOrder(buyer, [items[0]], { payMethod: 'mpesa' });
+      const unpaid = await placeOrder(buyer, [items[0]], { payMethod: 'mpesa', phone: DECLINED_PHONE });
       await page.goto(`/my/orders/${unpaid.id}`);
       await tapTwice(button(page, 'Pay now'));
+      await tapTwice(button(page, 'View order'), 0);
+      await tapTwice(button(page, 'Retry payment'), 0);
+      await field(page, 'Mobile money number').fill(buyer.phone);
+      await tapTwice(button(page, 'Retry'));
       const unwanted = await placeOrder(buyer, [items[0]]);
       await page.goto(`/my/orders/${unwanted.id}`);
       await tapTwice(button(page, 'Cancel order'), 0);
       await tapTwice(button(sheet(page), 'Cancel order'));
+
+      await shop.tapTwice(button(shop.page, 'Refuse this buyer'), 0);
+      await shop.tapTwice(button(shop.page, 'Refuse'));
+      await shop.tapTwice(button(shop.page, /^Accept again/));
     });
 
-    test('a seller’s listings, stock and promotions', async ({ market, openAs }) => {
+    test('a seller’s listings, shop, stock and promotions', async ({ market, openAs }) => {
       const seller = await market.seller();
       for (const title of ['Robe', 'Sac', 'Pagne', 'Veste']) await market.publish(seller, { title });
       const { page, tapTwice } = await onPhone(openAs, seller, '/my/listings?state=live');
@@ -180,6 +213,17 @@ for (const height of [640, 740]) {
       await tapTwice(button(page, 'Delete: Veste'), 0);
       await tapTwice(button(sheet(page), 'Delete'));
       await tapTwice(button(page, 'Duplicate: Pagne'));
+      await tapTwice(button(page, 'Delete draft'), 0);
+      await tapTwice(button(sheet(page), /^Delete/));
+      await tapTwice(button(page, 'Edit: Sac'), 0);
+      await field(page, 'Title').fill('Sac à main');
+      await tapTwice(button(page, 'Discard changes'), 0);
+      await tapTwice(button(sheet(page), 'Discard changes'), 0, { movesOnLater: true });
+      await expect(field(page, 'Title')).toHaveValue('Sac');
+
+      await page.goto('/my/shop');
+      await field(page, 'Shop name').fill('Nouvelle enseigne');
+      await tapTwice(button(page, 'Save'));
 
       await page.goto('/my/stock');
       await tapTwice(button(page, /^Sac.*1 in stock/), 0);
@@ -225,8 +269,21 @@ for (const height of [640, 740]) {
       await page.goto('/my/services');
       await tapTwice(button(page, 'Add a service'), 0);
       await field(page, 'Title').fill('Tresses');
+      await tapTwice(button(page, 'Packages'), 0);
+      const prices = page.getByRole('textbox', { name: /^Price of package/ });
+      for (const [name, count] of [
+        ['Add a package', 2],
+        ['Add a package', 3],
+        ['Remove Package 1', 2],
+      ]) {
+        await tapTwice(button(page, name), 0);
+        await expect(prices).toHaveCount(count);
+      }
       await tapTwice(button(page, 'On quote'), 0);
       await tapTwice(button(page, 'Publish service'));
+      await tapTwice(button(page, /^Tresses/), 0);
+      await field(page, 'Title').fill('Tresses fines');
+      await tapTwice(button(page, 'Save'));
       await tapTwice(button(page, /^Tresses/), 0);
       await tapTwice(button(page, /^Delete/), 0);
       await tapTwice(button(sheet(page), /^Delete/));
@@ -257,14 +314,22 @@ for (const height of [640, 740]) {
       }
 
       const shop = await onPhone(openAs, seller, '/my/decisions');
-      await shop.tapTwice(button(shop.page, 'Answer').first(), 0);
-      await sheet(shop.page).getByRole('textbox').fill('J’ai livré');
-      await shop.tapTwice(button(shop.page, 'Send answer'));
-      await page.goto(`/staff/cases/${(await openCase(market, seller.shop)).id}`);
-      await decide('Reverse');
+      for (const [target, action] of [
+        [seller.shop, 'Reverse'],
+        [first, 'Uphold decision'],
+      ]) {
+        await shop.tapTwice(button(shop.page, 'Answer').first(), 0);
+        await sheet(shop.page).getByRole('textbox').fill('J’ai livré');
+        await shop.tapTwice(button(shop.page, 'Send answer'));
+        await page.goto(`/staff/cases/${(await openCase(market, target)).id}`);
+        await decide(action);
+      }
 
       await page.goto(`/staff/shops/${seller.shop.id}`);
       await decide('Grant verified badge');
+      await decide('Withdraw badge');
+      await page.goto(`/staff/accounts/${(await market.buyer()).id}`);
+      await decide('Suspend account');
       await page.goto('/staff/rate');
       await field(page, /^Francs for one dollar/).fill(String(2200 + height));
       await tapTwice(button(page, 'Save'));

@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import { request, type Page, type Route } from '@playwright/test';
 
 /** Keeps the matching requests from the server until `release` is called. */
 export async function holdBack(page: Page, url) {
@@ -6,6 +6,23 @@ export async function holdBack(page: Page, url) {
   const released = new Promise(resolve => (release = resolve));
   await page.route(url, route => released.then(() => route.continue()));
   return { release: () => release() };
+}
+
+/** The server answers the next matching request at once, but the reply and its cookies reach the browser only after `release`. */
+export async function holdReply(page: Page, url) {
+  let release, markAnswered;
+  const released = new Promise(resolve => (release = resolve));
+  const answered = new Promise(resolve => (markAnswered = resolve));
+  await onNextWrite(page, url, async route => {
+    // The page's own request context would store the cookies straight away.
+    const outside = await request.newContext();
+    const response = await outside.fetch(route.request(), { headers: await route.request().allHeaders() });
+    markAnswered();
+    await released;
+    await route.fulfill({ headers: response.headers(), status: response.status(), body: await response.body() });
+    await outside.dispose();
+  });
+  return { answered, release: () => release() };
 }
 
 /** A read of the same address, which the app may make at any moment, passes. */
