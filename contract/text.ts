@@ -32,6 +32,11 @@ export const tidyLine = (text: string): string => visible(text).replace(/\s+/g, 
 
 export const tidyParagraphs = (text: string): string => visible(text).replace(/\r\n?/g, '\n').trim();
 
+const BLANK = /^[\s\p{Cf}\p{M}\u115F\u1160\u2800\u3164\uFFA0]*$/u;
+
+/** Some characters draw nothing, yet count as letters or symbols. A text of only those is empty. */
+export const emptyIfBlank = (text: string): string => (BLANK.test(text) ? '' : text);
+
 export const characterCount = (text: string): number => [...text].length;
 
 // Hermes has no Intl.Segmenter. This keeps flags, joined emoji, skin tones and combining marks whole.

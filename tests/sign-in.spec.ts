@@ -1,6 +1,6 @@
 import { newPhone, testPicture } from '../server/testing/people';
 import { enterPhoneAndCode, expect, expectAccessible, setUpProfile, shown, test } from './support/fixtures';
-import { loseReply } from './support/network';
+import { holdReply, loseReply } from './support/network';
 
 // Nothing is published on this site, so that Home is empty.
 test.use({ site: 'sign-in' });
@@ -16,7 +16,10 @@ test('a new person signs in, sets up a profile and reaches an empty Home', async
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(shown(page, 'This is required.')).toHaveCount(2);
   await expectAccessible(page);
-  await setUpProfile(page, 'Client test', 'Goma');
+  await setUpProfile(page, 'Marché Congo Support', 'Goma');
+  await expect(page.getByRole('alert')).toContainText('This could be taken for the marketplace');
+  await page.getByRole('textbox', { name: 'Display name' }).fill('Client test');
+  await page.getByRole('button', { name: 'Continue' }).click();
 
   await expect(page).toHaveURL('/');
   await expect(shown(page, 'No items yet')).toBeVisible();
@@ -158,6 +161,20 @@ test('signing out offline signs out the other tabs, and leaves a cookie that ope
 
   const [{ value }] = await page.context().cookies();
   expect((await market.guest.send('POST', '/auth/refresh', {}, { cookie: `refresh=${value}` })).status).toBe(401);
+});
+
+test('a refresh whose reply comes after other tabs have refreshed signs no tab out', async ({ market, openAs }) => {
+  const page = await openAs(await market.buyer(), '/my/orders');
+  const [late, other] = [await page.context().newPage(), await page.context().newPage()];
+  const { answered, release } = await holdReply(late, '**/auth/refresh');
+  await late.goto('/my/orders');
+  await answered;
+  const refreshes = async tab => (await Promise.all([tab.waitForResponse('**/auth/refresh'), tab.goto('/my/orders')]))[0].status();
+  expect([await refreshes(page), await refreshes(other)]).toEqual([200, 200]);
+
+  await Promise.all([late.waitForResponse('**/auth/refresh'), release()]);
+  expect(await refreshes(page)).toBe(200);
+  for (const tab of [page, late, other]) await expect(shown(tab, 'No orders yet')).toBeVisible();
 });
 
 test('a failed refresh signs nobody out, and a refused one returns to sign-in', async ({ market, openAs }) => {

@@ -4,7 +4,7 @@ import { serverNow } from '../clock';
 import type { FieldProblem } from '../errors';
 import { LIMITS } from '../limits';
 import { amountProblem, CURRENCY_IDS, MAX_MINOR, type Currency } from '../money';
-import { characterCount, tidyLine, tidyParagraphs } from '../text';
+import { characterCount, emptyIfBlank, tidyLine, tidyParagraphs } from '../text';
 
 /** Marks a zod check with the problem that it reports. */
 export const problem = (code: FieldProblem) => ({ error: code });
@@ -20,8 +20,8 @@ const boundedText = (tidy: (text: string) => string, max: number, min: number) =
     .refine(text => characterCount(text) <= max, problem('too_long'))
     .meta({ minLength: min, maxLength: max });
 
-export const line = (max: number, min = 0) => boundedText(tidyLine, max, min);
-export const paragraphs = (max: number, min = 0) => boundedText(tidyParagraphs, max, min);
+export const line = (max: number, min = 0) => boundedText(text => emptyIfBlank(tidyLine(text)), max, min);
+export const paragraphs = (max: number, min = 0) => boundedText(text => emptyIfBlank(tidyParagraphs(text)), max, min);
 
 /** A string that `read` brings to its stored form, or refuses. */
 export const readAs = <T>(read: (typed: string) => T | null | undefined, otherwise: FieldProblem) =>
@@ -47,7 +47,8 @@ export const futureInstant = instant.refine(text => Date.parse(text) > serverNow
 export const currency = z.enum(CURRENCY_IDS);
 export const minor = z.int().min(0).max(MAX_MINOR.CDF, problem('amount_too_large'));
 export const city = readAs(typed => findCity(typed)?.id, 'unknown_value');
-export const displayName = line(LIMITS.nameMax, LIMITS.nameMin);
+/** The server refuses a blank name only when it is new, since people and shops keep the one that they have. */
+export const displayName = boundedText(tidyLine, LIMITS.nameMax, LIMITS.nameMin);
 export const note = paragraphs(LIMITS.noteMax);
 
 /** For a refinement: an amount is valid or not only beside its currency. */

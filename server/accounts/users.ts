@@ -2,11 +2,13 @@ import type { User } from '@marketplace/contract/api/accounts';
 import type { Parsed } from '@marketplace/contract/api/index';
 import { eq } from 'drizzle-orm';
 import { signal, type Context } from '../core/context';
+import { refuseProblems } from '../core/errors';
 import { theRow } from '../db/database';
 import { users, type UserRow } from '../db/tables/accounts';
 import { blocks, shops } from '../db/tables/shops';
 import { avatarUrlOf, ownPhotos } from '../media/photos';
 import { markStale } from '../notices/notify';
+import { nameProblem } from './nameRules';
 import { inheritSuspension } from './suspension';
 
 /** Creates the user if the number is new. */
@@ -36,8 +38,15 @@ export async function presentUser({ db }: Context, userId: string): Promise<User
   };
 }
 
+/** Sellers read a buyer's name on an order, and everyone on a review. Only one that is being taken is checked. */
+function refuseMisleadingName(user: UserRow, name: string | undefined): void {
+  const problem = name && name !== user.name && user.role !== 'moderator' && nameProblem(name);
+  if (problem) refuseProblems({ name: problem });
+}
+
 export async function changeProfile(ctx: Context, userId: string, change: Parsed<'PATCH /me', 'body'>): Promise<void> {
   if (Object.keys(change).length === 0) return;
+  refuseMisleadingName(theRow(await ctx.db.select().from(users).where(eq(users.id, userId))), change.name);
   if (change.avatarKey) await ownPhotos(ctx, userId, [change.avatarKey], 'avatarKey');
   await ctx.db.update(users).set(change).where(eq(users.id, userId));
   await markStale(ctx, userId, '/me');

@@ -1,9 +1,10 @@
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
+import { lookalikeKey, phonesIn } from '../accounts/lookalikes';
+import { imitationKeys, nameProblem } from '../accounts/nameRules';
+import { users } from '../db/tables/accounts';
 import { shops } from '../db/tables/shops';
 import { serverForTests } from '../testing/testServer';
-import { lookalikeKey, phonesIn } from './lookalikes';
-import { imitationKeys, nameProblem } from './nameRules';
 
 const market = serverForTests();
 
@@ -84,4 +85,25 @@ test('a verified shop’s name is refused to others, on opening and on renaming,
   await market.ctx.db.update(shops).set({ name: '0812345678' }).where(eq(shops.id, other.shop.id));
   const kept = [await rename(other, '0812345678'), await rename(namesake, 'Chez Mado'), await rename(original, 'CHEZ MADO')];
   expect(kept).toEqual([undefined, undefined, undefined]);
+});
+
+test('a person’s name follows the same rules, except one that they already have, or a moderator’s', async () => {
+  const person = await market.buyer();
+  const rename = async (who, name) => (await who.send('PATCH', '/me', { name })).body.fields?.name;
+  expect(await rename(person, 'Marché Congo Support')).toBe('name_reserved');
+  expect(await rename(person, '081 234 56 78')).toBe('name_holds_number');
+  expect(await rename(person, '\u3164\u3164')).toBe('name_unreadable');
+
+  await market.ctx.db.update(users).set({ name: '\u3164\u3164' }).where(eq(users.id, person.id));
+  expect([await rename(person, '\u3164\u3164'), await rename(await market.moderator(), 'Modération Goma')]).toEqual([undefined, undefined]);
+});
+
+test.each(['\u3164\u3164\u3164', '\u2800 \u2800', '\u200D\u2060\uFE0F'])('a title of invisible characters is no title: %j', async title => {
+  const seller = await market.seller();
+  const draft = await market.draft(seller, { title, description: title });
+  expect(draft).toMatchObject({ title: '', description: '' });
+  expect((await seller.send('POST', `/listings/${draft.id}/submit`)).body.fields).toHaveProperty('title');
+  expect((await seller.send('POST', '/services', { title, pricingMode: 'quote', currency: 'CDF' })).body.fields).toEqual({
+    title: 'required',
+  });
 });

@@ -1,9 +1,9 @@
 import { and, eq, ne } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import { imitationKeys, nameProblem } from '../accounts/nameRules';
 import type { Context } from '../core/context';
 import { refuseProblems } from '../core/errors';
 import { shops } from '../db/tables/shops';
-import { imitationKeys, nameProblem } from './nameRules';
 
 // Worked out here rather than stored, so that a better table of look-alikes needs no migration.
 const keysByName = new LRUCache<string, string[]>({ max: 50_000, memoMethod: imitationKeys });

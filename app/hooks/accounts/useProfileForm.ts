@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useServices } from '../../contexts/services';
 import { showToast } from '../../contexts/toasts';
 import { pickAvatar } from '../../services/media/pickAvatar';
-import { failureText, problemText } from '../../utils/failure';
+import { failedWith, failureText, problemText } from '../../utils/failure';
 import { useWords } from '../useWords';
 
 /** Name, city and avatar, for setting a profile up and for editing it. Nothing is sent until `save`. */
@@ -26,6 +26,7 @@ export function useProfileForm(user: User) {
       session.updateUser(await api.call('PATCH /me', { body: { name, city, avatarKey } }));
       void refresh(['/shops']);
     },
+    onError: error => failedWith(error, 'invalid') && setProblems(error.fields),
   });
 
   const editing = (field: string, set: (value: string) => void) => (value: string) => {
@@ -55,7 +56,7 @@ export function useProfileForm(user: User) {
     avatarUrl: avatarUri === undefined ? user.avatarUrl : avatarUri,
     nameError: isWrongLength ? t('accounts.nameLength', { min: LIMITS.nameMin, max: LIMITS.nameMax }) : problemText(problems.name),
     cityError: problemText(problems.city),
-    saveError: saving.error ? failureText(saving.error) : undefined,
+    saveError: saving.error && !saving.error.fields?.name ? failureText(saving.error) : undefined,
     isSaving: saving.isPending,
     isSaved: saving.isSuccess,
     hasChanges: !saving.isSuccess && (name !== user.name || city !== user.city || avatarUri !== undefined),

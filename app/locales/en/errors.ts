@@ -88,7 +88,7 @@ export const errors = {
     bad_characters: 'This has characters that cannot be saved.',
 
     name_unreadable: 'Write the name in letters or digits.',
-    name_holds_number: 'Leave the phone number out of the name: buyers get it from the Call button.',
+    name_holds_number: 'Leave the phone number out of the name.',
     name_reserved: 'This could be taken for the marketplace, its staff or the verified badge. Choose another name, with no tick.',
     name_taken: 'A verified shop has this name, or one that looks like it. Choose another.',
     phone_invalid: 'Enter a valid mobile number, such as 081 234 5678.',

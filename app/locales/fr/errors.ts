@@ -90,7 +90,7 @@ export const errors: Translation<typeof english> = {
     bad_characters: 'Certains caractères ne peuvent pas être enregistrés.',
 
     name_unreadable: 'Écrivez le nom en lettres ou en chiffres.',
-    name_holds_number: 'Retirez le numéro du nom : les acheteurs l’obtiennent avec le bouton Appeler.',
+    name_holds_number: 'Retirez le numéro de téléphone du nom.',
     name_reserved: 'Ce nom peut passer pour le marché, son équipe ou le badge vérifié. Choisissez-en un autre, sans coche.',
     name_taken: 'Une boutique vérifiée porte ce nom, ou un nom qui lui ressemble. Choisissez-en un autre.',
     phone_invalid: 'Saisissez un numéro mobile valide, par exemple 081 234 5678.',
