@@ -11,6 +11,8 @@ import { holdBack } from './support/network';
 import { holdCalls, watchOutsideLinks } from './support/outsideLinks';
 
 test.use({ site: 'taps' });
+// These journeys spend much of their time between taps, so they share out among the workers.
+test.describe.configure({ mode: 'parallel' });
 
 const GAP_MS = 300;
 /** What someone leaves between two taps that they mean, on one spot. */
@@ -210,9 +212,20 @@ for (const height of [640, 740]) {
       await tapTwice(button(page, /^Mark (as )?sold: Veste/));
       await expect(button(page, 'Sold (1)')).toBeVisible();
       await tapTwice(button(page.getByRole('status'), 'Undo'));
+      await tapTwice(button(page, /^Mark (as )?sold: Robe/));
+      await tapTwice(button(page, /^All/), 0);
+      await tapTwice(button(page, 'Put back on sale: Robe'));
       await tapTwice(button(page, 'Delete: Veste'), 0);
       await tapTwice(button(sheet(page), 'Delete'));
       await tapTwice(button(page, 'Duplicate: Pagne'));
+      await expect(field(page, 'Title')).toHaveValue('Copy of Pagne');
+      const drafts = async () => (await seller.get('/me/listings?state=draft')).items;
+      const { release } = await holdBack(page, '**/draft');
+      await field(page, 'Title').fill('Pagne d’ici');
+      await seller.put(`/listings/${(await drafts())[0].id}/draft`, { title: 'Pagne d’ailleurs' });
+      release();
+      await tapTwice(button(page, 'Keep both'), 0, { movesOnLater: true });
+      await expect.poll(drafts).toHaveLength(2);
       await tapTwice(button(page, 'Delete draft'), 0);
       await tapTwice(button(sheet(page), /^Delete/));
       await tapTwice(button(page, 'Edit: Sac'), 0);
