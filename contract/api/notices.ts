@@ -64,7 +64,7 @@ export type NoticeEvent = z.output<typeof noticeEvent>;
 /** Tells a person's other devices, or the moderators, that what they hold under these API paths is out of date. */
 export interface StaleEvent {
   type: 'stale';
-  paths: string[];
+  paths: readonly string[];
 }
 
 export type SocketEvent = (NoticeEvent & { noticeId: string }) | StaleEvent;

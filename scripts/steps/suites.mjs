@@ -55,8 +55,8 @@ const iosTests = () =>
     .map(file => path.join('app', file))
     .filter(file => path.basename(file) === 'App.test.tsx' || /\bPlatform\b/.test(readFileSync(inRoot(file), 'utf8')));
 
-/** These open the embedded database whatever the settings. */
-const EMBEDDED_ONLY = '--testPathIgnorePatterns=/(embedded|releases)\\.test\\.ts$';
+/** These open the embedded database whatever the settings, or would learn nothing more from PostgreSQL. */
+const EMBEDDED_ONLY = '--testPathIgnorePatterns=/(embedded|releases|checks/changes)\\.test\\.ts$';
 
 /** Every test, longest first so that the lanes end together. With TEST_DATABASE_URL, the server's tests run on PostgreSQL as well. */
 export async function testTasks() {

@@ -1,13 +1,14 @@
 import type { User } from '@marketplace/contract/api/accounts';
 import type { Parsed } from '@marketplace/contract/api/index';
+import { CHANGES } from '@marketplace/contract/changes';
 import { eq } from 'drizzle-orm';
-import { signal, type Context } from '../core/context';
+import { announce } from '../core/changes';
+import type { Context } from '../core/context';
 import { refuseProblems } from '../core/errors';
 import { theRow } from '../db/database';
 import { users, type UserRow } from '../db/tables/accounts';
 import { blocks, shops } from '../db/tables/shops';
 import { avatarUrlOf, ownPhotos } from '../media/photos';
-import { markStale } from '../notices/notify';
 import { nameProblem } from './nameRules';
 import { inheritSuspension } from './suspension';
 
@@ -49,7 +50,5 @@ export async function changeProfile(ctx: Context, userId: string, change: Parsed
   refuseMisleadingName(theRow(await ctx.db.select().from(users).where(eq(users.id, userId))), change.name);
   if (change.avatarKey) await ownPhotos(ctx, userId, [change.avatarKey], 'avatarKey');
   await ctx.db.update(users).set(change).where(eq(users.id, userId));
-  await markStale(ctx, userId, '/me');
-  // A shop shows its owner's city and avatar.
-  if (await ctx.db.$count(shops, eq(shops.ownerId, userId))) await signal(ctx, 'catalogue', null);
+  await announce(ctx, CHANGES.profile({ userId }));
 }

@@ -2,19 +2,18 @@ import type { Expense } from '@marketplace/contract/api/business';
 import type { PageQuery } from '@marketplace/contract/api/fields';
 import type { Parsed, Reply } from '@marketplace/contract/api/index';
 import type { Totals } from '@marketplace/contract/business/bookkeeping';
+import { CHANGES } from '@marketplace/contract/changes';
 import { and, eq, sum } from 'drizzle-orm';
+import { announce } from '../core/changes';
 import type { Context } from '../core/context';
 import { found } from '../core/errors';
 import { pageByTime } from '../core/paging';
 import { theRow } from '../db/database';
 import { expenses, type ExpenseRow } from '../db/tables/business';
-import { markStale } from '../notices/notify';
 import { ownShop } from '../shops/queries';
 import { shopHolding, totalsOf } from './books';
 
 const presentExpense = (row: ExpenseRow): Expense => ({ ...row, at: row.at.toISOString() });
-
-const markExpensesStale = (ctx: Context, userId: string) => markStale(ctx, userId, '/expenses', '/me/business');
 
 export async function expenseTotals(ctx: Context, shopId: string): Promise<Totals> {
   return totalsOf(
@@ -36,7 +35,7 @@ export async function recordExpense(
     .insert(expenses)
     .values({ ...fields, shopId: shop.id, note: note || null, at: at ? new Date(at) : new Date() })
     .returning();
-  await markExpensesStale(ctx, userId);
+  await announce(ctx, CHANGES.expense({ userId }));
   return presentExpense(theRow(rows));
 }
 
@@ -59,5 +58,5 @@ export async function deleteExpense(ctx: Context, userId: string, id: string): P
     .where(and(eq(expenses.id, id), eq(expenses.shopId, shop.id)))
     .returning();
   found(rows[0]);
-  await markExpensesStale(ctx, userId);
+  await announce(ctx, CHANGES.expense({ userId }));
 }

@@ -1,7 +1,9 @@
 import type { Invoice } from '@marketplace/contract/api/business';
 import type { Parsed } from '@marketplace/contract/api/index';
 import { invoiceTotal } from '@marketplace/contract/business/bookkeeping';
+import { CHANGES } from '@marketplace/contract/changes';
 import { and, eq } from 'drizzle-orm';
+import { announce } from '../core/changes';
 import type { Context } from '../core/context';
 import { found, RequestError, refuseProblems } from '../core/errors';
 import { theRow } from '../db/database';
@@ -9,7 +11,6 @@ import type { UserRow } from '../db/tables/accounts';
 import { invoices } from '../db/tables/business';
 import { orders } from '../db/tables/orders';
 import type { ShopRow } from '../db/tables/shops';
-import { markStale } from '../notices/notify';
 import { ownShop, refuseSuspended } from '../shops/queries';
 import { issuerOf, lockBooks } from './books';
 import { invoiceSeenBy } from './invoiceViews';
@@ -54,7 +55,6 @@ export async function issueInvoice(ctx: Context, owner: UserRow, fields: Invoice
       .values({ ...fields, shopId: shop.id, serial, buyerId, issuer: issuerOf(shop, owner), totalMinor: invoiceTotal(lines) })
       .returning({ id: invoices.id })
   );
-  await markStale(ctx, owner.id, '/invoices');
-  if (orderId && buyerId) for (const side of [owner.id, buyerId]) await markStale(ctx, side, '/orders');
+  await announce(ctx, CHANGES.books({ sellerId: owner.id, buyerId }));
   return invoiceSeenBy(ctx, owner.id, id);
 }

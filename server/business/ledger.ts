@@ -1,8 +1,10 @@
 import type { LedgerPayment } from '@marketplace/contract/api/business';
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
+import { CHANGES } from '@marketplace/contract/changes';
 import { awaitsPayment } from '@marketplace/contract/orders/orderStates';
 import { and, desc, eq } from 'drizzle-orm';
+import { announce } from '../core/changes';
 import type { Context } from '../core/context';
 import { RequestError, refuseProblems } from '../core/errors';
 import { pageFrom } from '../core/paging';
@@ -11,8 +13,7 @@ import type { UserRow } from '../db/tables/accounts';
 import { invoices, payments } from '../db/tables/business';
 import { orders } from '../db/tables/orders';
 import type { ShopRow } from '../db/tables/shops';
-import { markStale } from '../notices/notify';
-import { lockOrder, markOrderStale } from '../orders/orderRows';
+import { lockOrder } from '../orders/orderRows';
 import { ownShop } from '../shops/queries';
 import { beforeSerial, issuerOf, lockBooks } from './books';
 import { presentPayment, shopInvoice, summaryOf } from './invoiceViews';
@@ -36,12 +37,8 @@ async function creditInvoice(ctx: Context, shop: ShopRow, invoiceId: string, { a
   const { dueMinor } = summaryOf({ ...view, invoice });
   if (invoice.requestId && dueMinor === 0)
     await moveRequest(ctx, await requestSeenBy(ctx, shop.ownerId, invoice.requestId), 'paid', 'seller');
-  if (invoice.buyerId) await markStale(ctx, invoice.buyerId, '/invoices', '/service-requests');
-  if (locked) {
-    // A seller who takes a deposit has accepted the order.
-    await ctx.db.update(orders).set({ lapsesAt: null }).where(eq(orders.id, locked.order.id));
-    await markOrderStale(ctx, locked);
-  }
+  // A seller who takes a deposit has accepted the order.
+  if (locked) await ctx.db.update(orders).set({ lapsesAt: null }).where(eq(orders.id, locked.order.id));
   return { invoice, dueMinor };
 }
 
@@ -57,7 +54,7 @@ export async function recordPayment(ctx: Context, owner: UserRow, fields: Paymen
       .values({ ...fields, ...origin, note: fields.note || null, balanceMinor: credited?.dueMinor })
       .returning()
   );
-  await markStale(ctx, owner.id, '/payments', '/invoices', '/service-requests', '/me/business');
+  await announce(ctx, CHANGES.books({ sellerId: owner.id, buyerId: credited?.invoice.buyerId ?? null }));
   return presentPayment(payment, credited?.invoice);
 }
 

@@ -1,9 +1,11 @@
 import type { Promotion } from '@marketplace/contract/api/business';
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
+import { CHANGES } from '@marketplace/contract/changes';
 import type { FieldProblems } from '@marketplace/contract/errors';
 import { and, eq, inArray, isNull, not, sql, type SQLWrapper } from 'drizzle-orm';
-import { signal, transaction, type Context } from '../core/context';
+import { announce } from '../core/changes';
+import { transaction, type Context } from '../core/context';
 import { found, RequestError, refuseProblems } from '../core/errors';
 import { pageByTime } from '../core/paging';
 import { theRow } from '../db/database';
@@ -11,7 +13,6 @@ import { promotedListings, promotions, type PromotionRow } from '../db/tables/bu
 import { listings, revisions } from '../db/tables/listings';
 import { shops, type ShopRow } from '../db/tables/shops';
 import { isPromotionOfListing, isRunning, ownOffer, underPromotion, type OfferColumns } from '../listings/promotedOffers';
-import { markStale } from '../notices/notify';
 import { ownShop, refuseSuspended } from '../shops/queries';
 import { lockBooks, shopHolding } from './books';
 
@@ -51,8 +52,7 @@ async function writeOffers(ctx: Context, shop: ShopRow, offers: (OfferColumns & 
         as offer(id text, "priceMinor" bigint, "oldPriceMinor" bigint, "discountEndsAt" timestamptz)`
     )
     .where(and(eq(listings.shopId, shop.id), sql`${listings.id} = offer.id`));
-  await signal(ctx, 'catalogue', null);
-  await markStale(ctx, shop.ownerId, '/promotions', '/me/business', '/me/stock', '/me/listings', '/listings', '/search', '/shops');
+  await announce(ctx, CHANGES.promotion(shop));
 }
 
 const presentPromotion = (promotion: PromotionRow, titles: string[]): Promotion => ({

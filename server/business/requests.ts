@@ -2,10 +2,12 @@ import type { Page } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { ServiceRequest } from '@marketplace/contract/api/services';
 import { mayClose, type RequestStatus, type ServicePackage } from '@marketplace/contract/business/serviceRules';
+import { CHANGES } from '@marketplace/contract/changes';
 import { LIMITS } from '@marketplace/contract/limits';
 import type { OrderSide } from '@marketplace/contract/orders/orderStates';
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import { ACCOUNT_DELETED } from '../core/accountHold';
+import { announce } from '../core/changes';
 import { transaction, type Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
 import { pageByTime } from '../core/paging';
@@ -14,7 +16,7 @@ import { theRow } from '../db/database';
 import { users } from '../db/tables/accounts';
 import { invoices, serviceRequests, services, type ServiceRow } from '../db/tables/business';
 import { shops } from '../db/tables/shops';
-import { markStale, notify } from '../notices/notify';
+import { notify } from '../notices/notify';
 import { findOwnShop } from '../shops/queries';
 import { checkBuyerAccepted } from '../shops/refusedBuyers';
 import { lockBooks } from './books';
@@ -88,7 +90,7 @@ async function announceStep(
 ): Promise<void> {
   const { id: requestId, title, kind, buyerId } = request;
   await notify(ctx, by === 'buyer' ? sellerId : buyerId, { type: 'request.status', requestId, title, kind, status, accountGone });
-  for (const userId of [sellerId, buyerId]) await markStale(ctx, userId, '/service-requests', '/invoices', '/me/business');
+  await announce(ctx, CHANGES.serviceRequest({ sellerId, buyerId }));
 }
 
 /** Call it with the shop's books locked. */

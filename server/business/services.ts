@@ -1,8 +1,10 @@
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { Service } from '@marketplace/contract/api/services';
+import { CHANGES } from '@marketplace/contract/changes';
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { announce } from '../core/changes';
 import type { Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
 import { pageByTime } from '../core/paging';
@@ -10,7 +12,6 @@ import { theRow } from '../db/database';
 import { services, type ServiceRow } from '../db/tables/business';
 import { shops, type ShopRow } from '../db/tables/shops';
 import { shopOpenTo } from '../listings/visibility';
-import { markStale } from '../notices/notify';
 import { ownShop, refuseSuspended } from '../shops/queries';
 import { lockBooks, shopHolding } from './books';
 
@@ -27,8 +28,6 @@ const shownTo = (viewerId: string | null) =>
       viewerId ? sql`${services.shopId} = (select ${shops.id} from ${shops} where ${shops.ownerId} = ${viewerId})` : undefined
     )
   );
-
-const markServicesStale = (ctx: Context, shop: ShopRow) => markStale(ctx, shop.ownerId, '/services', `/shops/${shop.id}/services`);
 
 export async function serviceSeenBy(ctx: Context, viewerId: string | null, id: string): Promise<ServiceRow> {
   const rows = await ctx.db
@@ -58,7 +57,7 @@ export async function publishService(ctx: Context, userId: string, fields: Servi
   refuseSuspended(shop);
   await lockBooks(ctx, shop.id);
   if ((await ctx.db.$count(services, offeredBy(shop.id))) >= LIMITS.servicesPerShop) throw new RequestError('too_many_services');
-  await markServicesStale(ctx, shop);
+  await announce(ctx, CHANGES.service(shop));
   return theRow(
     await ctx.db
       .insert(services)
@@ -74,7 +73,7 @@ async function changeService(ctx: Context, shop: ShopRow, id: string, set: Parti
     .where(and(eq(services.id, id), offeredBy(shop.id)))
     .returning();
   const changed = found(rows[0]);
-  await markServicesStale(ctx, shop);
+  await announce(ctx, CHANGES.service(shop));
   return changed;
 }
 

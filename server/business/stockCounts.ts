@@ -14,7 +14,6 @@ import { asPublished } from '../listings/cards';
 import { lockOwnListing } from '../listings/listingRows';
 import { isPromotionOfListing, isRunning } from '../listings/promotedOffers';
 import { recountStock } from '../listings/stock';
-import { markStale } from '../notices/notify';
 import { ownShop } from '../shops/queries';
 
 /** Search's own index holds live listings only, and sold ones are counted here too, so the shop's titles are read and folded. */
@@ -65,6 +64,5 @@ export async function countStock(
   if (!locked.listing.publishedAt || locked.listing.state === 'removed') throw new RequestError('wrong_state');
   const corrected = Math.min(Math.max(0, locked.listing.stock + stock - seenStock), LIMITS.stockMax);
   const { listing } = await recountStock(ctx, locked, corrected);
-  await markStale(ctx, userId, '/me/stock');
   return listing;
 }

@@ -1,4 +1,5 @@
 import { createHmac } from 'node:crypto';
+import type { Staleness } from '@marketplace/contract/changes';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Db } from '../db/database';
 import type { Signals, SignalTable, Topic } from '../db/signals';
@@ -35,6 +36,8 @@ export interface Context {
   writerId?: string;
   /** Present during a request. Its transactions wait here, so that one caller's, stuck behind one lock, cannot take every connection. */
   callerQueue?: <T>(work: () => Promise<T>) => Promise<T>;
+  /** Present during a signed-in write, whose reply says what it made stale. Called after each commit that announced a change. */
+  onChange?: (stale: Staleness) => void;
   /** Present inside a transaction. */
   afterCommit?: (() => void)[];
 }
@@ -53,12 +56,15 @@ export async function transaction<T>(ctx: Context, work: (ctx: Context) => Promi
   return result;
 }
 
+export function onceCommitted(ctx: Context, step: () => void): void {
+  if (ctx.afterCommit) ctx.afterCommit.push(step);
+  else step();
+}
+
 /** Tells every process once the transaction has committed, and this one before its reply goes out. */
 export async function signal<T extends Topic>(ctx: Context, topic: T, detail: SignalTable[T]): Promise<void> {
   await ctx.signals.tellOthers(ctx.db, topic, detail);
-  const tell = () => ctx.signals.tellThisProcess(topic, detail);
-  if (ctx.afterCommit) ctx.afterCommit.push(tell);
-  else tell();
+  onceCommitted(ctx, () => ctx.signals.tellThisProcess(topic, detail));
 }
 
 const hmac = (key: string, parts: string[]): string => createHmac('sha256', key).update(parts.join('\0')).digest('base64url');

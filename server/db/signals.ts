@@ -1,16 +1,14 @@
 import { EventEmitter } from 'node:events';
 import type { SocketEvent } from '@marketplace/contract/api/notices';
+import type { Staleness } from '@marketplace/contract/changes';
 import { sql } from 'drizzle-orm';
 import { newId } from './columns';
 import type { Database, Db } from './database';
 
 export interface SignalTable {
-  /** `to` is a user's id, or `moderators`. */
-  socket: { to: string; event: SocketEvent };
-  /** Something that public replies show has changed: one listing, which had or has these search tokens, or (null) anything. */
-  catalogue: { tokens: string[] } | null;
-  /** What this person may see has changed: a block or a report. */
-  viewer: { userId: string };
+  notice: { userId: string; event: SocketEvent };
+  /** Sent by `announce`. */
+  change: { stale: Staleness; tokens?: string[] };
   signedOut: { sessionId: string };
   /** Signals from other processes may have been missed. */
   gap: null;

@@ -1,7 +1,9 @@
+import { CHANGES } from '@marketplace/contract/changes';
 import { nextStatuses } from '@marketplace/contract/orders/orderStates';
 import { and, eq, inArray, notInArray, or, sql } from 'drizzle-orm';
 import { closeRequests } from '../business/requests';
 import { deletedPhone, holdAccount } from '../core/accountHold';
+import { announce } from '../core/changes';
 import { signal, type Context } from '../core/context';
 import { phoneCodes, sessions, users, type UserRow } from '../db/tables/accounts';
 import { serviceRequests } from '../db/tables/business';
@@ -52,8 +54,8 @@ async function forgetPerson(ctx: Context, { id, phone }: UserRow): Promise<void>
 }
 
 export async function deleteAccount(writing: Context, user: UserRow): Promise<void> {
-  // This write takes the account for itself, in place of the hold that other writes share.
-  const outside = { ...writing, writerId: undefined };
+  // This write takes the account for itself, in place of the hold that other writes share, and leaves its app nothing to refetch.
+  const outside = { ...writing, writerId: undefined, onChange: undefined };
   const ownShop = await findOwnShop(outside, user.id);
   if (ownShop) await withdrawInBatches(outside, ownShop.id);
   await transactionWithLockRetry(outside, async ctx => {
@@ -63,6 +65,7 @@ export async function deleteAccount(writing: Context, user: UserRow): Promise<vo
     await endDealings(ctx, user.id, shop?.id);
     if (shop) await emptyShop(ctx, shop);
     await forgetPerson(ctx, user);
+    await announce(ctx, CHANGES.accountDeleted());
   });
   await deletePhotosOf(outside, user.id);
 }

@@ -1,13 +1,14 @@
+import { CHANGES } from '@marketplace/contract/changes';
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, eq, inArray, isNotNull, isNull, ne, notExists, or, sql } from 'drizzle-orm';
 import { numberHash } from '../accounts/numberHashes';
-import { signal, type Context } from '../core/context';
+import { announce } from '../core/changes';
+import type { Context } from '../core/context';
 import { expenses, invoices, payments, promotions, services } from '../db/tables/business';
 import { listings, revisions } from '../db/tables/listings';
 import { orderLines, refusedBuyers } from '../db/tables/orders';
 import { cases } from '../db/tables/reports';
 import { blocks, follows, shops, type ShopRow } from '../db/tables/shops';
-import { markStale, MODERATORS } from '../notices/notify';
 import { rememberDetails } from '../shops/formerDetails';
 import { transactionWithLockRetry } from './lockRetry';
 import { CLOSED_LONG_AGO, deletePhotosOf } from './unusedPhotos';
@@ -47,8 +48,7 @@ export async function closeShop(ctx: Context, shop: ShopRow, ownerPhone: string)
     .update(shops)
     .set({ closedAt: now, ownerNumberHash: numberHash(ctx, ownerPhone), ...NO_NUMBERS, verified: false, followerCount: 0 })
     .where(eq(shops.id, id));
-  await signal(ctx, 'catalogue', null);
-  await markStale(ctx, MODERATORS, '/moderation');
+  await announce(ctx, CHANGES.shopStanding());
 }
 
 /** Deletes all of a closed shop that nobody else has a part in or has seen: a cheated buyer may yet report what was published. */

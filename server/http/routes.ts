@@ -1,8 +1,10 @@
 import type { Endpoint } from '@marketplace/contract/api/endpoint';
 import { API, type Api, type Call, type Parsed, type Reply } from '@marketplace/contract/api/index';
+import { STALE_HEADER } from '@marketplace/contract/stalePaths';
 import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods } from 'fastify';
 import { z } from 'zod';
 import { readAccessToken, signedInUser } from '../core/accessTokens';
+import { staleForWriter } from '../core/changes';
 import { limiterByCaller } from '../core/concurrency';
 import { lastingHashes, transaction, type Context } from '../core/context';
 import { countWrite } from '../core/dailyLimits';
@@ -81,6 +83,12 @@ async function identify(ctx: Context, request: FastifyRequest, access: Endpoint[
   return { viewerId: user.id, user };
 }
 
+/** Tells the writer's app what to refetch, so that it needs no socket to show its own change. */
+function staleHeader(reply: FastifyReply, writer: UserRow): Context['onChange'] {
+  const add = staleForWriter(writer);
+  return stale => void reply.header(STALE_HEADER, add(stale).join());
+}
+
 export function routeMaker(app: FastifyInstance, ctx: Context): Route {
   app.decorateRequest('caller');
   const queueOf = limiterByCaller();
@@ -119,7 +127,12 @@ export function routeMaker(app: FastifyInstance, ctx: Context): Route {
         await countWrite(ctx, call, user);
 
         const writerId = viewerId && method !== 'GET' ? viewerId : undefined;
-        const outside = { ...ctx, writerId, callerQueue: queueOf({ viewerId, address: addressOf(request) }) };
+        const outside = {
+          ...ctx,
+          writerId,
+          onChange: user && staleHeader(reply, user),
+          callerQueue: queueOf({ viewerId, address: addressOf(request) }),
+        };
         const prepared = (await prepare?.(outside, incoming)) as Parameters<typeof handle>[2];
         const work = (within: Context) => handle(within, incoming, prepared);
         if (endpoint.commitsItself) return work(outside);

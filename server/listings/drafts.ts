@@ -1,14 +1,15 @@
 import type { ListingContent, ListingFields } from '@marketplace/contract/api/listingFields';
+import { CHANGES } from '@marketplace/contract/changes';
 import type { Language } from '@marketplace/contract/language';
 import { AMOUNT_FIELDS, BLANK_LISTING, copyTitle, settleListing } from '@marketplace/contract/listings/listingRules';
 import { REFERENCE_ALPHABET, REFERENCE_LENGTH } from '@marketplace/contract/references';
 import { eq, max } from 'drizzle-orm';
+import { announce } from '../core/changes';
 import { transaction, type Context } from '../core/context';
 import { RequestError, refuseProblems, refuseStale } from '../core/errors';
 import { randomText } from '../db/columns';
 import { listings, revisions } from '../db/tables/listings';
 import { ownPhotos } from '../media/photos';
-import { markStale } from '../notices/notify';
 import { ownShop } from '../shops/queries';
 import { isRevision, lockOwnListing, revisionOf, stateAfter, stockWith, type LockedListing } from './listingRows';
 
@@ -48,7 +49,7 @@ export const createListing = (ctx: Context, userId: string, fields: ListingField
     const content = await withChange(tx, userId, BLANK_LISTING, fields);
     const listingId = await insertWithNewReference(tx, shop.id);
     await tx.db.insert(revisions).values({ listingId, version: 1, content, stock: fields.stock });
-    await markStale(tx, userId, '/me/listings');
+    await announce(tx, CHANGES.workingCopy({ id: listingId, shop }));
     return listingId;
   });
 
@@ -79,17 +80,17 @@ export const saveDraft = (ctx: Context, userId: string, id: string, change: List
     // Buyers see `updatedAt`, so a private change to a published listing leaves it alone.
     const set = { workingVersion: next.version, ...(!listing.publishedAt && { updatedAt: new Date() }) };
     await tx.db.update(listings).set(set).where(eq(listings.id, id));
-    await markStale(tx, userId, '/me/listings');
+    await announce(tx, CHANGES.workingCopy({ id, shop }));
     return { listing: { ...listing, ...set }, shop };
   });
 
 /** Makes the last submitted revision the working copy again. */
 export const discardChanges = (ctx: Context, userId: string, id: string): Promise<void> =>
   transaction(ctx, async tx => {
-    const { listing } = await lockOwnListing(tx, userId, id);
+    const { listing, shop } = await lockOwnListing(tx, userId, id);
     if (!listing.submittedVersion) throw new RequestError('wrong_state');
     await tx.db.update(listings).set({ workingVersion: listing.submittedVersion }).where(eq(listings.id, id));
-    await markStale(tx, userId, '/me/listings');
+    await announce(tx, CHANGES.workingCopy({ id, shop }));
   });
 
 export const duplicateListing = (ctx: Context, userId: string, id: string, language: Language): Promise<string> =>

@@ -1,9 +1,10 @@
+import { CHANGES } from '@marketplace/contract/changes';
 import { submitProblems } from '@marketplace/contract/listings/listingRules';
 import { eq } from 'drizzle-orm';
+import { announce } from '../core/changes';
 import { transaction, type Context } from '../core/context';
 import { refuseProblems, refuseStale } from '../core/errors';
 import { listings, revisions } from '../db/tables/listings';
-import { markStale } from '../notices/notify';
 import { refuseSuspended } from '../shops/queries';
 import { saveDraft, type ListingChange } from './drafts';
 import { changeListing, isRevision, lockOwnListing, revisionOf, stateAfter, staysSold, stockWith, type LockedListing } from './listingRows';
@@ -62,5 +63,5 @@ export const withdrawListing = (ctx: Context, userId: string, id: string): Promi
     const locked = await lockOwnListing(tx, userId, id);
     if (locked.listing.submittedVersion) return void (await changeListing(tx, locked, { withdrawnAt: new Date() }));
     await tx.db.delete(listings).where(eq(listings.id, id));
-    await markStale(tx, userId, '/me/listings');
+    await announce(tx, CHANGES.ownListing({ id, shop: locked.shop }));
   });

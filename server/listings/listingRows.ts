@@ -1,13 +1,14 @@
+import { CHANGES } from '@marketplace/contract/changes';
 import { LIMITS } from '@marketplace/contract/limits';
 import { isPublicState, listingStateAfter, type ListingAction, type ListingState } from '@marketplace/contract/listings/listingStates';
 import { and, eq } from 'drizzle-orm';
-import { signal, type Context } from '../core/context';
+import { announce } from '../core/changes';
+import type { Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
 import { theRow } from '../db/database';
 import { listings, revisions, type ListingRow, type RevisionRow } from '../db/tables/listings';
 import { shops, type ShopRow } from '../db/tables/shops';
-import { markStale, MODERATORS } from '../notices/notify';
-import { changeOf } from '../search/indexing/tokens';
+import { tokensOfChange } from '../search/indexing/tokens';
 import { isListingShop } from './cards';
 
 export interface LockedListing {
@@ -47,9 +48,14 @@ export async function changeListing(ctx: Context, { listing, shop }: LockedListi
       .returning()
   );
   const states = [listing.state, changed.state];
-  if (states.some(isPublicState)) await signal(ctx, 'catalogue', changeOf(listing.tokens, changed.tokens));
-  if (states.includes('pending')) await markStale(ctx, MODERATORS, '/moderation');
-  await markStale(ctx, shop.ownerId, '/me/listings', `/listings/${listing.id}`);
+  const subject = { id: listing.id, shop };
+  await announce(ctx, CHANGES.ownListing(subject));
+  if (states.includes('pending')) await announce(ctx, CHANGES.moderation());
+  if (states.some(isPublicState)) {
+    const isOnlyStock = Object.keys(set).every(column => column === 'stock' || column === 'unitsSold');
+    if (isOnlyStock) await announce(ctx, CHANGES.stock(subject));
+    else await announce(ctx, CHANGES.publishedListing(subject), tokensOfChange(listing.tokens, changed.tokens));
+  }
   return { listing: changed, shop };
 }
 

@@ -1,3 +1,4 @@
+import type { Scope } from '@marketplace/contract/listings/hiding';
 import { and, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { listings } from '../db/tables/listings';
 import { reports } from '../db/tables/reports';
@@ -19,11 +20,10 @@ export const shopOpenTo = (viewerId: Viewer, shopId: SQLWrapper): SQL =>
   ) as SQL;
 
 /**
- * Who may see a listing, other than as its owner or a moderator. Every list and lookup goes through this.
- * `browse` is feed, search and the like: live listings on which the viewer has no open report. `lookup` is a link,
- * a shop page, favourites or the cart, where sold and reported ones stay.
+ * Who may see a listing, other than as its owner or a moderator. Every list and lookup goes through this. `browse` leaves
+ * out sold listings too. For lists that are already in memory, `isHidden` is the twin of the part about blocks and reports.
  */
-export const visibleTo = (viewerId: Viewer, scope: 'browse' | 'lookup'): SQL =>
+export const visibleTo = (viewerId: Viewer, scope: Scope): SQL =>
   and(
     // Literals, so that the planner can match the partial indexes.
     scope === 'browse' ? sql`${listings.state} = 'live'` : sql`${listings.state} in ('live', 'sold')`,

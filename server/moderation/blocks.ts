@@ -1,21 +1,16 @@
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { BlockedShop } from '@marketplace/contract/api/reports';
+import { CHANGES } from '@marketplace/contract/changes';
 import { and, eq, sql } from 'drizzle-orm';
-import { signal, transaction, type Context } from '../core/context';
+import { announce } from '../core/changes';
+import { transaction, type Context } from '../core/context';
 import { pageByTime } from '../core/paging';
 import { users } from '../db/tables/accounts';
 import { blocks, follows, shops } from '../db/tables/shops';
 import { avatarUrlOf } from '../media/photos';
-import { markStale } from '../notices/notify';
 import { isShopOwner } from '../shops/queries';
 import { refuseOwnShop } from './caseRows';
 import { subjectOf, type Subject } from './evidence';
-import { LISTING_PATHS } from './reports';
-
-async function tellOwnDevices(ctx: Context, userId: string, ...paths: string[]): Promise<void> {
-  await signal(ctx, 'viewer', { userId });
-  await markStale(ctx, userId, '/me', '/cart', ...paths);
-}
 
 async function blockOne(ctx: Context, userId: string, shopId: string): Promise<void> {
   await ctx.db.insert(blocks).values({ userId, shopId }).onConflictDoNothing();
@@ -28,7 +23,7 @@ async function blockOne(ctx: Context, userId: string, shopId: string): Promise<v
     .update(shops)
     .set({ followerCount: sql`${shops.followerCount} - 1` })
     .where(eq(shops.id, shopId));
-  await signal(ctx, 'catalogue', null);
+  await announce(ctx, CHANGES.follow({ userId, shopId }));
 }
 
 /** Blocking a closed shop also blocks the one that its owner has opened since. */
@@ -40,13 +35,12 @@ export const blockShop = (ctx: Context, userId: string, shopId: string): Promise
       await blockOne(tx, userId, id);
       id = shop.successorId;
     }
-    // The apps drop the shop from their long lists themselves, once `/me` names it.
-    await tellOwnDevices(tx, userId, '/listings', '/shops');
+    await announce(tx, CHANGES.block({ userId }));
   });
 
 export async function unblockShop(ctx: Context, userId: string, shopId: string): Promise<void> {
   await ctx.db.delete(blocks).where(and(eq(blocks.userId, userId), eq(blocks.shopId, shopId)));
-  await tellOwnDevices(ctx, userId, '/services', ...LISTING_PATHS);
+  await announce(ctx, CHANGES.block({ userId }));
 }
 
 export async function blockedShops({ db }: Context, userId: string, query: PageQuery): Promise<Page<BlockedShop>> {

@@ -1,11 +1,13 @@
+import { CHANGES } from '@marketplace/contract/changes';
 import type { Warning } from '@marketplace/contract/moderation/reporting';
 import { and, eq, inArray, notInArray } from 'drizzle-orm';
+import { announce } from '../core/changes';
 import type { Context } from '../core/context';
 import { serviceRequests } from '../db/tables/business';
 import { orderLines, orders } from '../db/tables/orders';
 import type { DecisionRow } from '../db/tables/reports';
 import type { ShopRow } from '../db/tables/shops';
-import { markStale, notify } from '../notices/notify';
+import { notify } from '../notices/notify';
 
 function warningFrom({ action, reason }: DecisionRow): Warning | undefined {
   if (action === 'suspend') return reason === 'scam' ? 'shop_scam' : 'shop_suspended';
@@ -37,6 +39,7 @@ export async function warnBuyers(ctx: Context, shop: ShopRow, decision: Decision
         .where(and(eq(serviceRequests.shopId, shop.id), inArray(serviceRequests.status, ['open', 'invoiced'])));
   for (const { buyerId, ...dealing } of [...ordered, ...booked]) {
     await notify(ctx, buyerId, { type: 'shop.warning', shopName: shop.name, warning, lifted: decision.reversed, ...dealing });
+    await announce(ctx, CHANGES.warning({ userId: buyerId }));
   }
-  await markStale(ctx, shop.ownerId, '/orders');
+  await announce(ctx, CHANGES.warning({ userId: shop.ownerId }));
 }

@@ -1,12 +1,13 @@
 import type { NamedTarget } from '@marketplace/contract/api/reports';
+import { CHANGES } from '@marketplace/contract/changes';
 import type { ReportReason } from '@marketplace/contract/moderation/reporting';
 import { and, count, eq, isNull, lte, ne, sql, type Column, type SQL } from 'drizzle-orm';
+import { announce } from '../core/changes';
 import type { Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
 import { theRow } from '../db/database';
 import { cases, reports, type CaseRow } from '../db/tables/reports';
 import { shops, type ShopRow } from '../db/tables/shops';
-import { markStale, MODERATORS } from '../notices/notify';
 import { tally } from './ranking';
 
 export const isOpenReportOf = (caseId: string) => and(eq(reports.caseId, caseId), isNull(reports.outcome));
@@ -58,7 +59,7 @@ export async function recount(ctx: Context, row: CaseRow): Promise<void> {
     .update(cases)
     .set({ ...open, answered, title, pictureUrl, openedAt, turnVersion, version: nextVersionOf(row) })
     .where(eq(cases.id, row.id));
-  await markStale(ctx, MODERATORS, '/moderation');
+  await announce(ctx, CHANGES.moderation());
 }
 
 /** Recounts after a decision, a reversal or an answer, so that no decision rests on a view from before it. */

@@ -1,13 +1,14 @@
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { LoggedDecision, Notes } from '@marketplace/contract/api/moderation';
+import { CHANGES } from '@marketplace/contract/changes';
 import type { DecisionAction } from '@marketplace/contract/moderation/reporting';
 import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
+import { announce } from '../core/changes';
 import type { Context } from '../core/context';
 import { pageByTime } from '../core/paging';
 import { theRow } from '../db/database';
 import { users, type UserRow } from '../db/tables/accounts';
 import { decisions, type DecisionRow } from '../db/tables/reports';
-import { markStale, MODERATORS } from '../notices/notify';
 import { isOthersShop } from './caseRows';
 import { namedTargetOf } from './evidence';
 
@@ -21,7 +22,7 @@ export function notesOf({ message, privateNote, note }: Notes, choice: DecisionA
 export type LogEntry = typeof decisions.$inferInsert;
 
 export async function logDecision(ctx: Context, entry: LogEntry): Promise<DecisionRow> {
-  await markStale(ctx, MODERATORS, '/moderation');
+  await announce(ctx, CHANGES.moderation());
   return theRow(
     await ctx.db
       .insert(decisions)

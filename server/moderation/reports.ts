@@ -1,9 +1,11 @@
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { Parsed, Reply } from '@marketplace/contract/api/index';
 import type { Report } from '@marketplace/contract/api/reports';
+import { CHANGES } from '@marketplace/contract/changes';
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
-import { signal, transaction, type Context } from '../core/context';
+import { announce } from '../core/changes';
+import { transaction, type Context } from '../core/context';
 import { consumeByNumber } from '../core/dailyLimits';
 import { found, RequestError } from '../core/errors';
 import { pageByTime } from '../core/paging';
@@ -13,14 +15,10 @@ import { revisions, type ListingRow, type RevisionRow } from '../db/tables/listi
 import { decisions, reports, type ReportRow } from '../db/tables/reports';
 import { isRevision } from '../listings/listingRows';
 import { isOpenReportBy } from '../listings/visibility';
-import { markStale } from '../notices/notify';
 import { isOpenReportOf, lockCase, lockCaseOf, nextVersionOf, recount, refuseOwnShop } from './caseRows';
 import { dealingOf } from './dealings';
 import { evidenceOf, keepPhotos, namedListing, namedShop, namedTargetOf, subjectOf } from './evidence';
 import { unrestrictedPhotos } from './photoAccess';
-
-/** Where a listing can show. */
-export const LISTING_PATHS = ['/feed', '/deals', '/search', '/listings', '/shops'];
 
 const { evidence: _evidence, ...reportColumns } = getTableColumns(reports);
 
@@ -47,11 +45,6 @@ async function revisionSeen(ctx: Context, listing: ListingRow, version?: number)
   if (!revision && version && version < published) return revisionSeen(ctx, listing);
   if (!revision?.approvedAt) throw new RequestError('invalid', { fields: { version: 'unknown_value' } });
   return revision;
-}
-
-export async function tellReporterDevices(ctx: Context, userId: string, ...paths: string[]): Promise<void> {
-  await signal(ctx, 'viewer', { userId });
-  await markStale(ctx, userId, '/me/reports', ...paths);
 }
 
 export const fileReport = (ctx: Context, reporterId: string, sent: Parsed<'POST /reports', 'body'>): Promise<Report> =>
@@ -92,7 +85,7 @@ export const fileReport = (ctx: Context, reporterId: string, sent: Parsed<'POST 
       report = theRow(await tx.db.insert(reports).values(values).returning(reportColumns));
     }
     await recount(tx, locked.openedAt ? locked : { ...locked, ...target });
-    await tellReporterDevices(tx, reporterId);
+    await announce(tx, CHANGES.report({ userId: reporterId }));
     return presentReport(report);
   });
 
@@ -107,7 +100,7 @@ export const takeBackReport = (ctx: Context, reporterId: string, id: string): Pr
       .returning({ id: reports.id });
     if (deleted.length === 0) throw new RequestError('already_decided');
     await recount(tx, locked);
-    await tellReporterDevices(tx, reporterId, ...LISTING_PATHS);
+    await announce(tx, CHANGES.report({ userId: reporterId }));
   });
 
 export async function ownReports({ db }: Context, reporterId: string, query: PageQuery): Promise<Page<Report>> {

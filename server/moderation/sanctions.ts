@@ -1,8 +1,10 @@
+import { CHANGES } from '@marketplace/contract/changes';
 import type { ListingState } from '@marketplace/contract/listings/listingStates';
 import type { ReportReason } from '@marketplace/contract/moderation/reporting';
 import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
 import { numberHash } from '../accounts/numberHashes';
-import { signal, type Context } from '../core/context';
+import { announce } from '../core/changes';
+import type { Context } from '../core/context';
 import { theRow } from '../db/database';
 import { users } from '../db/tables/accounts';
 import { revisions } from '../db/tables/listings';
@@ -56,7 +58,7 @@ export async function suspendShop(ctx: Context, shopId: string, reason: ReportRe
   const hashes = new Set([signIn, ...shown.map(phone => numberHash(ctx, phone))]);
   const rows = [...hashes].map(hash => ({ shopId, hash, isSignIn: hash === signIn }));
   await ctx.db.insert(suspendedNumbers).values(rows);
-  await signal(ctx, 'catalogue', null);
+  await announce(ctx, CHANGES.shopStanding());
   return true;
 }
 
@@ -83,5 +85,5 @@ export async function suspendAlongWith(ctx: Context, cause: DecisionRow, shopId:
 export async function reinstateShop(ctx: Context, shopId: string): Promise<void> {
   await ctx.db.update(shops).set({ suspendedAt: null, suspendedFor: null }).where(eq(shops.id, shopId));
   await ctx.db.delete(suspendedNumbers).where(eq(suspendedNumbers.shopId, shopId));
-  await signal(ctx, 'catalogue', null);
+  await announce(ctx, CHANGES.shopStanding());
 }

@@ -1,15 +1,17 @@
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { SellerDecision } from '@marketplace/contract/api/reports';
+import { CHANGES } from '@marketplace/contract/changes';
 import type { ListingState } from '@marketplace/contract/listings/listingStates';
 import { isSanction } from '@marketplace/contract/moderation/reporting';
 import { and, eq, or } from 'drizzle-orm';
+import { announce } from '../core/changes';
 import { transaction, type Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
 import { pageByTime } from '../core/paging';
 import type { UserRow } from '../db/tables/accounts';
 import { decisions, type DecisionRow } from '../db/tables/reports';
 import type { ShopRow } from '../db/tables/shops';
-import { markStale, MODERATORS, notify } from '../notices/notify';
+import { notify } from '../notices/notify';
 import { findOwnShop } from '../shops/queries';
 import { endTurn, lockCase } from './caseRows';
 import { decisionFacts, isAboutAccount } from './log';
@@ -40,7 +42,7 @@ export async function tellSeller(
       ? { type: 'listing.state', id: targetId, title, state, modNote: note, decisionId, reason }
       : { type: 'shop.decision', decisionId, title, action, reason, note }
   );
-  await markStale(ctx, ownerId, '/me', '/shops');
+  await announce(ctx, CHANGES.decision({ userId: ownerId }));
 }
 
 export async function sellerDecisions(ctx: Context, user: UserRow, query: PageQuery): Promise<Page<SellerDecision>> {
@@ -67,7 +69,7 @@ export const answerDecision = (ctx: Context, user: UserRow, id: string, answer: 
     if (!canAnswer(decision)) throw new RequestError(decision.answer === null ? 'wrong_state' : 'already_answered');
     await tx.db.update(decisions).set({ answer }).where(eq(decisions.id, id));
     if (locked) await endTurn(tx, { ...locked, answered: true });
-    else await markStale(tx, MODERATORS, '/moderation');
-    await markStale(tx, user.id, '/me/decisions');
+    else await announce(tx, CHANGES.moderation());
+    await announce(tx, CHANGES.decision({ userId: user.id }));
     return presentToSeller({ ...decision, answer });
   });

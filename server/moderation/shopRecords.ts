@@ -2,10 +2,12 @@ import type { Page } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { ShopRecord } from '@marketplace/contract/api/moderation';
 import type { Shop } from '@marketplace/contract/api/shops';
+import { CHANGES } from '@marketplace/contract/changes';
 import type { DecisionAction } from '@marketplace/contract/moderation/reporting';
 import { fold } from '@marketplace/contract/text';
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
-import { signal, transaction, type Context } from '../core/context';
+import { announce } from '../core/changes';
+import { transaction, type Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
 import { pageByTime } from '../core/paging';
 import { users } from '../db/tables/accounts';
@@ -80,7 +82,7 @@ export const setBadge = (
       const action = verified ? 'verify' : 'unverify';
       const decision = await logDecision(tx, { ...namedShop(profile), ...notesOf(notes, action), moderatorId, action, sellerTold: true });
       await tellSeller(tx, profile.shop, decision);
-      await signal(tx, 'catalogue', null);
+      await announce(tx, CHANGES.shopStanding());
     }
     return shopRecordOf(tx, shopId);
   });

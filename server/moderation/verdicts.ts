@@ -1,8 +1,10 @@
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { CaseFile } from '@marketplace/contract/api/moderation';
+import { CHANGES } from '@marketplace/contract/changes';
 import type { ListingState } from '@marketplace/contract/listings/listingStates';
 import { isSanction, outcomesFor, type CaseOutcome, type DecisionAction } from '@marketplace/contract/moderation/reporting';
 import type { SQL } from 'drizzle-orm';
+import { announce } from '../core/changes';
 import { transaction, type Context } from '../core/context';
 import { RequestError, refuseProblems, refuseStale } from '../core/errors';
 import { reports, type CaseRow, type DecisionRow } from '../db/tables/reports';
@@ -13,7 +15,6 @@ import { endTurn, isSeenReportOf, lockCase, refuseOwnShop, tallyOf } from './cas
 import { caseFileOf } from './cases';
 import { namedShop, namedTargetOf, subjectOf } from './evidence';
 import { logDecision, notesOf } from './log';
-import { LISTING_PATHS, tellReporterDevices } from './reports';
 import { removeListing, suspendAlongWith, suspendShop } from './sanctions';
 import { tellSeller } from './sellerDecisions';
 
@@ -57,8 +58,7 @@ async function settleReports(ctx: Context, which: SQL | undefined, outcome: Case
     .returning({ reportId: reports.id, reporterId: reports.reporterId, title: reports.title });
   for (const { reporterId, ...report } of settled) {
     await notify(ctx, reporterId, { type: 'report.decided', ...report, outcome });
-    // A listing was kept out of their lists while the report was open.
-    await tellReporterDevices(ctx, reporterId, ...(outcome === 'dismiss' ? LISTING_PATHS : []));
+    await announce(ctx, CHANGES.report({ userId: reporterId }));
   }
 }
 

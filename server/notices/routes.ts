@@ -1,10 +1,11 @@
+import { CHANGES } from '@marketplace/contract/changes';
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, desc, eq, inArray, lte, not } from 'drizzle-orm';
+import { announce } from '../core/changes';
 import { found } from '../core/errors';
 import { pageByTime } from '../core/paging';
 import { devices, notices } from '../db/tables/notices';
 import type { Area } from '../http/area';
-import { markStale } from './notify';
 import { serveSocket } from './socket';
 
 const unreadOf = (userId: string) => and(eq(notices.userId, userId), not(notices.read));
@@ -38,7 +39,7 @@ export const noticesArea: Area = {
         .update(notices)
         .set({ read: true })
         .where(and(unreadOf(user.id), lte(notices.createdAt, found(newest).createdAt)));
-      await markStale(ctx, user.id, '/me/notices');
+      await announce(ctx, CHANGES.notice({ userId: user.id }));
     });
 
     route('POST /devices', async ({ db }, { user, body }) => {

@@ -1,10 +1,11 @@
+import type { SocketEvent } from '@marketplace/contract/api/notices';
 import { LIMITS } from '@marketplace/contract/limits';
 import { HEARTBEAT } from '@marketplace/contract/notices/heartbeat';
 import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
 import { readAccessToken, signedInUser } from '../core/accessTokens';
+import { audiencesOf } from '../core/changes';
 import type { Context } from '../core/context';
-import { MODERATORS } from './notify';
 
 const PING_MS = 30_000;
 
@@ -31,7 +32,9 @@ export function serveSocket(app: FastifyInstance, ctx: Context): void {
     return members;
   }
 
-  ctx.signals.on('socket', ({ to, event }) => audiences.get(to)?.forEach(socket => socket.send(JSON.stringify(event))));
+  const send = (to: string, event: SocketEvent) => audiences.get(to)?.forEach(socket => socket.send(JSON.stringify(event)));
+  ctx.signals.on('notice', ({ userId, event }) => send(userId, event));
+  ctx.signals.on('change', ({ stale }) => Object.entries(stale).forEach(([to, paths]) => send(to, { type: 'stale', paths })));
   // Clients refetch when they reconnect, which makes up for whatever was missed.
   ctx.signals.on('gap', () => app.websocketServer.clients.forEach(socket => socket.close()));
   ctx.signals.on('signedOut', ({ sessionId }) => audiences.get(sessionId)?.forEach(socket => socket.close()));
@@ -44,8 +47,8 @@ export function serveSocket(app: FastifyInstance, ctx: Context): void {
       schema: { hide: true },
       async preValidation(request) {
         const bearer = await readAccessToken(ctx, String(request.query.token));
-        const { role } = await signedInUser(ctx, bearer);
-        request.setDecorator('listener', [bearer.userId, bearer.sessionId, ...(role === 'moderator' ? [MODERATORS] : [])]);
+        const user = await signedInUser(ctx, bearer);
+        request.setDecorator('listener', [...audiencesOf(user), bearer.sessionId]);
       },
     },
     (socket, request) => {

@@ -1,8 +1,10 @@
 import type { Cart } from '@marketplace/contract/api/orders';
 import { findChoice } from '@marketplace/contract/catalogue/attributes';
 import { offeredSizes } from '@marketplace/contract/catalogue/wording';
+import { CHANGES } from '@marketplace/contract/changes';
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, eq } from 'drizzle-orm';
+import { announce } from '../core/changes';
 import { transaction, type Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
 import { users } from '../db/tables/accounts';
@@ -11,7 +13,6 @@ import { cartLines, type CartLineRow } from '../db/tables/orders';
 import { shops } from '../db/tables/shops';
 import { asPublished, isListingShop } from '../listings/cards';
 import { visibleTo } from '../listings/visibility';
-import { markStale } from '../notices/notify';
 import { checkBuyerAccepted } from '../shops/refusedBuyers';
 import { cartOf, linesOf, termsOf } from './cartView';
 
@@ -73,7 +74,7 @@ async function writeLine(ctx: Context, userId: string, wanted: LineKey, qty: num
 export const setCartLine = (ctx: Context, userId: string, line: LineKey, qty: number): Promise<Cart> =>
   transaction(ctx, async tx => {
     const before = await lockCart(tx, userId);
-    await markStale(tx, userId, '/cart');
+    await announce(tx, CHANGES.cart({ userId }));
     if (qty > 0) return writeLine(tx, userId, line, qty, before);
     await removeLine(tx, userId, line);
     return cartOf(tx, userId);

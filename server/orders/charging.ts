@@ -13,7 +13,7 @@ import { charges, orders, type ChargeRow, type OrderRow } from '../db/tables/ord
 import { payMethodsOf, type Charge, type ChargeOutcome, type MobileMoneyGateway } from '../gateways/mobileMoney';
 import { visibleTo } from '../listings/visibility';
 import { linePath } from './cart';
-import { changeOrder, lockOrder, lockOrderDemands, markOrderStale, sideIn } from './orderRows';
+import { changeOrder, lockOrder, lockOrderDemands, announceOrder, sideIn } from './orderRows';
 import { settleCharge } from './settling';
 import { freeUnits } from './supply';
 
@@ -59,7 +59,7 @@ const openCharge = (ctx: Context, userId: string, id: string, { operator, phone,
     const attempt = { orderId: id, operator, phone: phone ?? order.phone, startedAt: now, askAt: now };
     const charge = theRow(await tx.db.insert(charges).values(attempt).returning());
     await changeOrder(tx, locked, { stockClaim: 'held', payMethod: operator, payStatus: 'pending', paymentRef: charge.reference });
-    await markOrderStale(tx, locked);
+    await announceOrder(tx, locked);
     return forGateway(charge, order);
   });
 

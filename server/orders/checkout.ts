@@ -1,20 +1,21 @@
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { Cart, CartGroup } from '@marketplace/contract/api/orders';
+import { CHANGES } from '@marketplace/contract/changes';
 import type { FieldProblem } from '@marketplace/contract/errors';
 import { CURRENCY_IDS } from '@marketplace/contract/money';
 import { and, eq, isNotNull } from 'drizzle-orm';
+import { announce } from '../core/changes';
 import type { Context } from '../core/context';
 import { RequestError, refuseProblems } from '../core/errors';
 import { theRow } from '../db/database';
 import { users, type UserRow } from '../db/tables/accounts';
 import { cartLines, orderLines, orders, type CartLineRow } from '../db/tables/orders';
 import { payMethodsOf } from '../gateways/mobileMoney';
-import { markStale } from '../notices/notify';
 import { countOrdered } from './buyerLimits';
 import { linePath, lockCart } from './cart';
 import { cartOf, linesOf } from './cartView';
 import { deadlineOf } from './lapsing';
-import { announce, lockOrder } from './orderRows';
+import { notifySides, lockOrder } from './orderRows';
 import { lockDemands, takeStock } from './supply';
 
 type Checkout = Parsed<'POST /orders', 'body'>;
@@ -58,7 +59,7 @@ async function placeOrder(ctx: Context, buyerId: string, group: CartGroup, { add
       .returning({ id: orders.id })
   );
   await ctx.db.insert(orderLines).values(lines.map(line => ({ ...line, orderId: id, size: line.size ?? '' })));
-  await announce(ctx, await lockOrder(ctx, id), 'order.status', ['seller']);
+  await notifySides(ctx, await lockOrder(ctx, id), 'order.status', ['seller']);
   return id;
 }
 
@@ -79,6 +80,6 @@ export async function checkOut(ctx: Context, buyer: UserRow, checkout: Checkout)
   const ids: string[] = [];
   for (const group of cart.groups) ids.push(await placeOrder(ctx, buyerId, group, checkout));
   await ctx.db.delete(cartLines).where(eq(cartLines.userId, buyerId));
-  await markStale(ctx, buyerId, '/cart');
+  await announce(ctx, CHANGES.cart({ userId: buyerId }));
   return ids;
 }

@@ -1,11 +1,13 @@
+import { CHANGES } from '@marketplace/contract/changes';
 import { ORDER_SIDES, type OrderSide, type OrderStatus } from '@marketplace/contract/orders/orderStates';
 import { eq, sql } from 'drizzle-orm';
+import { announce } from '../core/changes';
 import type { Context } from '../core/context';
 import { found } from '../core/errors';
 import { theRow } from '../db/database';
 import { orderLines, orders, type OrderRow } from '../db/tables/orders';
 import { shops } from '../db/tables/shops';
-import { markStale, notify } from '../notices/notify';
+import { notify } from '../notices/notify';
 import { lockDemands, type Demand } from './supply';
 
 export interface LockedOrder {
@@ -52,14 +54,11 @@ export const withStatus = ({ history }: OrderRow, status: OrderStatus) => ({
   history: [...history, { status, at: new Date().toISOString() }],
 });
 
-/** Has the open apps of both sides refetch what shows this order, its invoice included. */
-export async function markOrderStale(ctx: Context, { people }: LockedOrder): Promise<void> {
-  await markStale(ctx, people.buyer, '/orders', '/invoices');
-  await markStale(ctx, people.seller, '/orders', '/invoices', '/me/business', '/me/stock');
-}
+export const announceOrder = (ctx: Context, { people }: LockedOrder): Promise<void> =>
+  announce(ctx, CHANGES.order({ buyerId: people.buyer, sellerId: people.seller }));
 
 /** Sends a notice of the order as it now stands to the sides that did not make the change. */
-export async function announce(
+export async function notifySides(
   ctx: Context,
   locked: LockedOrder,
   type: 'order.status' | 'order.payment',
@@ -69,5 +68,5 @@ export async function announce(
   const at = (type === 'order.status' && history.at(-1)?.at) || new Date().toISOString();
   const news = { type, orderId, status, at, payStatus, refundDue: refundDueMinor > 0, ...(lapsed && { lapsed }) };
   for (const side of to) await notify(ctx, locked.people[side], news);
-  await markOrderStale(ctx, locked);
+  await announceOrder(ctx, locked);
 }

@@ -8,10 +8,11 @@ import { found } from '../core/errors';
 import { pageByTime } from '../core/paging';
 import { users } from '../db/tables/accounts';
 import { invoices } from '../db/tables/business';
-import { orderLines, orders, reviews, type OrderRow } from '../db/tables/orders';
+import { orderLines, orders, reviews } from '../db/tables/orders';
 import { shops } from '../db/tables/shops';
 import { findOwnShop } from '../shops/queries';
 import { removedAsScams, warningOf } from '../shops/warnings';
+import { balanceOf } from './balance';
 import { isOrderShop } from './orderRows';
 
 const selectOrders = (ctx: Context) =>
@@ -30,12 +31,6 @@ const selectOrders = (ctx: Context) =>
     .leftJoin(invoices, eq(invoices.orderId, orders.id));
 
 type OrderView = Awaited<ReturnType<typeof selectOrders>>[number];
-
-/** Once the order is paid, a receipt on its invoice is for that same money. */
-function balanceOf(order: OrderRow, receiptedMinor: number): Pick<Order, 'depositMinor' | 'dueMinor'> {
-  const depositMinor = order.paidAt ? 0 : receiptedMinor;
-  return { depositMinor, dueMinor: order.paidAt || order.status === 'cancelled' ? 0 : order.totalMinor - depositMinor };
-}
 
 /** Fetches the lines of all these orders at once, and gives the function that presents each. */
 async function presenter(ctx: Context, userId: string, views: OrderView[]): Promise<(view: OrderView) => Order> {

@@ -5,15 +5,10 @@ import { transaction, type Context } from '../core/context';
 import { RequestError, refuseStale } from '../core/errors';
 import { invoices } from '../db/tables/business';
 import { orderLines, orders, type OrderRow } from '../db/tables/orders';
-import { announce, changeOrder, lockOrder, lockOrderDemands, sideIn, withStatus } from './orderRows';
+import { balanceOf } from './balance';
+import { notifySides, changeOrder, lockOrder, lockOrderDemands, sideIn, withStatus } from './orderRows';
 import { orderSeenBy } from './orderViews';
 import { lockDemands, returnStock } from './supply';
-
-async function paidSoFar(ctx: Context, order: OrderRow): Promise<number> {
-  if (order.paidAt) return order.totalMinor;
-  const [invoice] = await ctx.db.select({ depositMinor: invoices.receiptedMinor }).from(invoices).where(eq(invoices.orderId, order.id));
-  return invoice?.depositMinor ?? 0;
-}
 
 /** What a new status means for the order's stock and money. */
 async function consequences(ctx: Context, order: OrderRow, status: OrderStatus): Promise<Partial<OrderRow>> {
@@ -21,7 +16,8 @@ async function consequences(ctx: Context, order: OrderRow, status: OrderStatus):
   if (hasArrived && order.payStatus === 'cod_due') return { payStatus: 'cod_collected', paidAt: new Date() };
   if (status !== 'cancelled') return {};
   if (order.stockClaim === 'taken') await returnStock(ctx, await lockOrderDemands(ctx, order.id));
-  return { stockClaim: 'none', refundDueMinor: order.refundDueMinor + (await paidSoFar(ctx, order)) };
+  const [invoice] = await ctx.db.select({ receiptedMinor: invoices.receiptedMinor }).from(invoices).where(eq(invoices.orderId, order.id));
+  return { stockClaim: 'none', refundDueMinor: order.refundDueMinor + balanceOf(order, invoice?.receiptedMinor ?? 0).paidMinor };
 }
 
 /** Cancels, inside a transaction, the orders that meet `which` once they are locked. It is for the caller to choose ones that may be. */
@@ -39,7 +35,7 @@ export async function cancelOrders(
   for (const id of ids) {
     const locked = await lockOrder(ctx, id);
     const change = { ...withStatus(locked.order, 'cancelled'), ...(await consequences(ctx, locked.order, 'cancelled')), ...set };
-    await announce(ctx, await changeOrder(ctx, locked, change), 'order.status', tell);
+    await notifySides(ctx, await changeOrder(ctx, locked, change), 'order.status', tell);
   }
 }
 
@@ -58,5 +54,5 @@ export const moveOrder = (ctx: Context, userId: string, id: string, move: Parsed
     }
 
     const moved = await changeOrder(tx, locked, { ...withStatus(order, status), ...(await consequences(tx, order, status)) });
-    await announce(tx, moved, 'order.status', [side === 'buyer' ? 'seller' : 'buyer']);
+    await notifySides(tx, moved, 'order.status', [side === 'buyer' ? 'seller' : 'buyer']);
   });

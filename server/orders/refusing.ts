@@ -1,25 +1,21 @@
 import type { Page } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { RefusedBuyer } from '@marketplace/contract/api/refusedBuyers';
+import { CHANGES } from '@marketplace/contract/changes';
 import { and, eq } from 'drizzle-orm';
 import { numberHash } from '../accounts/numberHashes';
 import { ACCOUNT_EXISTS } from '../core/accountHold';
+import { announce } from '../core/changes';
 import { transaction, type Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
 import { pageByTime } from '../core/paging';
 import { users } from '../db/tables/accounts';
 import { serviceRequests } from '../db/tables/business';
 import { orders, refusedBuyers } from '../db/tables/orders';
-import { markStale } from '../notices/notify';
 import { ownShop } from '../shops/queries';
 import { lockCart } from './cart';
 import { IS_UNCOMMITTED } from './orderRows';
 import { cancelOrders } from './progress';
-
-async function tellBothSides(ctx: Context, sellerId: string, buyerId: string): Promise<void> {
-  await markStale(ctx, sellerId, '/me/refused-buyers');
-  await markStale(ctx, buyerId, '/cart');
-}
 
 /** Only someone who has ordered or booked here can be refused, so the list reveals no stranger's name. */
 export const refuseBuyer = (outside: Context, sellerId: string, buyerId: string): Promise<void> =>
@@ -42,7 +38,7 @@ export const refuseBuyer = (outside: Context, sellerId: string, buyerId: string)
       .values({ shopId, buyerId, numberHash: numberHash(ctx, found(buyer).phone) })
       .onConflictDoNothing();
     await cancelOrders(ctx, and(isTheirOrder, IS_UNCOMMITTED), ['buyer']);
-    await tellBothSides(ctx, sellerId, buyerId);
+    await announce(ctx, CHANGES.refusedBuyer({ sellerId, buyerId }));
   });
 
 export async function acceptBuyer(ctx: Context, sellerId: string, buyerId: string): Promise<void> {
@@ -51,7 +47,7 @@ export async function acceptBuyer(ctx: Context, sellerId: string, buyerId: strin
     .delete(refusedBuyers)
     .where(and(eq(refusedBuyers.shopId, shop.id), eq(refusedBuyers.buyerId, buyerId)))
     .returning();
-  if (ended.length) await tellBothSides(ctx, sellerId, buyerId);
+  if (ended.length) await announce(ctx, CHANGES.refusedBuyer({ sellerId, buyerId }));
 }
 
 export async function refusedBuyersOf(

@@ -1,8 +1,10 @@
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { Review } from '@marketplace/contract/api/orders';
+import { CHANGES } from '@marketplace/contract/changes';
 import { and, eq, sql } from 'drizzle-orm';
-import { signal, type Context } from '../core/context';
+import { announce } from '../core/changes';
+import type { Context } from '../core/context';
 import { found, RequestError, refuseProblems } from '../core/errors';
 import { pageByTime } from '../core/paging';
 import { users, type UserRow } from '../db/tables/accounts';
@@ -10,7 +12,7 @@ import { listings } from '../db/tables/listings';
 import { orderLines, reviews, type ReviewRow } from '../db/tables/orders';
 import { shops } from '../db/tables/shops';
 import { listingSeenBy } from '../listings/listingViews';
-import { lockOrder, markOrderStale, sideIn } from './orderRows';
+import { lockOrder, announceOrder, sideIn } from './orderRows';
 
 /** Reviews are public, so they carry only the first word of the buyer's name. */
 const presentReview = (review: ReviewRow, name: string): Review => ({
@@ -45,8 +47,8 @@ export async function addReview(ctx: Context, buyer: UserRow, fields: Parsed<'PO
   if (!review) throw new RequestError('already_reviewed');
   await ctx.db.update(listings).set(withRating(listings, stars)).where(eq(listings.id, listingId));
   await ctx.db.update(shops).set(withRating(shops, stars)).where(eq(shops.id, locked.order.shopId));
-  await signal(ctx, 'catalogue', null);
-  await markOrderStale(ctx, locked);
+  await announce(ctx, CHANGES.review({ shopId: locked.order.shopId }));
+  await announceOrder(ctx, locked);
   return presentReview(review, buyer.name);
 }
 

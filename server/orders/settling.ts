@@ -4,7 +4,7 @@ import { transaction, type Context } from '../core/context';
 import { listings } from '../db/tables/listings';
 import { charges, type ChargeRow } from '../db/tables/orders';
 import { shopOpenTo } from '../listings/visibility';
-import { announce, changeOrder, lockOrder, lockOrderDemands, markOrderStale, withStatus, type LockedOrder } from './orderRows';
+import { notifySides, changeOrder, lockOrder, lockOrderDemands, announceOrder, withStatus, type LockedOrder } from './orderRows';
 import { freeUnits, takeStock } from './supply';
 
 /** An edit under review doesn't undo a sale that was being paid for; a withdrawal, a sale by hand, a removal or a suspension does. */
@@ -33,12 +33,12 @@ async function receiveMoney(ctx: Context, locked: LockedOrder, charge: ChargeRow
   };
   const dueBack = { refundDueMinor: order.refundDueMinor + order.totalMinor };
 
-  if (!awaitsPayment(order)) return announce(ctx, await changeOrder(ctx, locked, { ...paid, ...dueBack }), 'order.payment', ORDER_SIDES);
+  if (!awaitsPayment(order)) return notifySides(ctx, await changeOrder(ctx, locked, { ...paid, ...dueBack }), 'order.payment', ORDER_SIDES);
   if (await tryTakingStock(ctx, locked)) {
-    return announce(ctx, await changeOrder(ctx, locked, { ...paid, stockClaim: 'taken' }), 'order.payment', ORDER_SIDES);
+    return notifySides(ctx, await changeOrder(ctx, locked, { ...paid, stockClaim: 'taken' }), 'order.payment', ORDER_SIDES);
   }
   const cancelled = await changeOrder(ctx, locked, { ...paid, ...dueBack, ...withStatus(order, 'cancelled'), stockClaim: 'none' });
-  await announce(ctx, cancelled, 'order.status', ORDER_SIDES);
+  await notifySides(ctx, cancelled, 'order.status', ORDER_SIDES);
 }
 
 /** Applies a charge's end once, however many processes report it. */
@@ -55,6 +55,6 @@ export const settleCharge = (ctx: Context, { orderId, reference }: ChargeRow, st
 
     if (state === 'paid') return receiveMoney(tx, locked, charge);
     // The hold of an expired charge is long gone, and the order may have a newer one.
-    if (charge.state === 'expired' || !awaitsPayment(locked.order)) return markOrderStale(tx, locked);
-    await announce(tx, await changeOrder(tx, locked, { payStatus: 'failed', stockClaim: 'none' }), 'order.payment', ['buyer']);
+    if (charge.state === 'expired' || !awaitsPayment(locked.order)) return announceOrder(tx, locked);
+    await notifySides(tx, await changeOrder(tx, locked, { payStatus: 'failed', stockClaim: 'none' }), 'order.payment', ['buyer']);
   });

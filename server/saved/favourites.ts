@@ -1,7 +1,9 @@
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { ListingCard } from '@marketplace/contract/api/listings';
+import { CHANGES } from '@marketplace/contract/changes';
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, eq } from 'drizzle-orm';
+import { announce } from '../core/changes';
 import type { Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
 import { pageByTime } from '../core/paging';
@@ -9,11 +11,9 @@ import { favourites, listings } from '../db/tables/listings';
 import { shops } from '../db/tables/shops';
 import { cardColumns, isListingShop, presentCard } from '../listings/cards';
 import { visibleTo } from '../listings/visibility';
-import { markStale } from '../notices/notify';
 
 const isSavedListing = eq(listings.id, favourites.listingId);
 const seenBy = (userId: string) => and(eq(favourites.userId, userId), visibleTo(userId, 'lookup'));
-const tellDevices = (ctx: Context, userId: string) => markStale(ctx, userId, '/me/saved', '/me/favourites');
 
 export async function favouriteIds(ctx: Context, userId: string): Promise<string[]> {
   const rows = await ctx.db.select({ id: listings.id }).from(favourites).innerJoin(listings, isSavedListing).where(seenBy(userId));
@@ -44,10 +44,10 @@ export async function addFavourite(ctx: Context, userId: string, listingId: stri
   if (saved.includes(listingId)) return;
   if (saved.length >= LIMITS.favourites) throw new RequestError('favourites_full');
   await ctx.db.insert(favourites).values({ userId, listingId }).onConflictDoNothing();
-  await tellDevices(ctx, userId);
+  await announce(ctx, CHANGES.favourite({ userId }));
 }
 
 export async function removeFavourite(ctx: Context, userId: string, listingId: string): Promise<void> {
   await ctx.db.delete(favourites).where(and(eq(favourites.userId, userId), eq(favourites.listingId, listingId)));
-  await tellDevices(ctx, userId);
+  await announce(ctx, CHANGES.favourite({ userId }));
 }

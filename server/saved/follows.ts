@@ -1,14 +1,15 @@
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { Shop } from '@marketplace/contract/api/shops';
+import { CHANGES } from '@marketplace/contract/changes';
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, eq, sql } from 'drizzle-orm';
+import { announce } from '../core/changes';
 import { transaction, type Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
 import { pageByTime } from '../core/paging';
 import { users } from '../db/tables/accounts';
 import { follows, shops } from '../db/tables/shops';
 import { shopOpenTo } from '../listings/visibility';
-import { markStale } from '../notices/notify';
 import { isShopOwner, presentShop, shopProfileColumns } from '../shops/queries';
 
 const seenBy = (userId: string) => and(eq(follows.userId, userId), shopOpenTo(userId, follows.shopId));
@@ -35,7 +36,7 @@ async function countFollower(tx: Context, userId: string, shopId: string, change
     .update(shops)
     .set({ followerCount: sql`${shops.followerCount} + ${change}` })
     .where(eq(shops.id, shopId));
-  await markStale(tx, userId, '/me/saved', '/me/follows', `/shops/${shopId}`);
+  await announce(tx, CHANGES.follow({ userId, shopId }));
 }
 
 export async function follow(ctx: Context, userId: string, shopId: string): Promise<void> {

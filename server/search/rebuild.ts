@@ -1,7 +1,8 @@
+import { CHANGES } from '@marketplace/contract/changes';
 import { and, eq, gt, inArray, isNotNull, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Backfill } from '../core/backfills';
-import { signal } from '../core/context';
+import { announce } from '../core/changes';
 import type { Db } from '../db/database';
 import { listings, revisions } from '../db/tables/listings';
 import { forgetOutdatedWords, rememberWords } from './indexing/knownWords';
@@ -62,6 +63,6 @@ export const searchIndexRebuild: Backfill = {
 
   async finish(ctx) {
     await forgetOutdatedWords(ctx.db);
-    await signal(ctx, 'catalogue', null);
+    await announce(ctx, CHANGES.searchIndex());
   },
 };

@@ -1,10 +1,11 @@
 import type { Parsed } from '@marketplace/contract/api/index';
+import { CHANGES } from '@marketplace/contract/changes';
 import { and, eq } from 'drizzle-orm';
-import { signal, transaction, type Context } from '../core/context';
+import { announce } from '../core/changes';
+import { transaction, type Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
 import type { UserRow } from '../db/tables/accounts';
 import { shops, type ShopRow } from '../db/tables/shops';
-import { markStale } from '../notices/notify';
 import { rememberDetails } from './formerDetails';
 import { refuseMisleadingName } from './names';
 import { redeemNumberCodes, type Proof, type ShopChange } from './numberCodes';
@@ -20,7 +21,7 @@ export async function openShop(ctx: Context, user: UserRow, fields: Parsed<'POST
   await refuseSuspendedSignIn(ctx, user.phone);
   await refuseMisleadingName(ctx, user.id, name);
   await redeemNumberCodes(ctx, proofs);
-  await markStale(ctx, user.id, '/me');
+  await announce(ctx, CHANGES.shopOpened(shop));
   return shop;
 }
 
@@ -41,10 +42,8 @@ export const changeShop = (ctx: Context, user: UserRow, shopId: string, change: 
     await redeemNumberCodes(tx, proofs);
     await rememberDetails(tx, shop, change);
     // The badge vouched for the old name.
-    await tx.db
-      .update(shops)
-      .set({ name, callPhone, whatsappPhone, verified: shop.verified && name === shop.name })
-      .where(eq(shops.id, shopId));
-    await signal(tx, 'catalogue', null);
-    await markStale(tx, user.id, '/shops');
+    const verified = shop.verified && name === shop.name;
+    await tx.db.update(shops).set({ name, callPhone, whatsappPhone, verified }).where(eq(shops.id, shopId));
+    await announce(tx, CHANGES.shopDetails(shop));
+    if (verified !== shop.verified) await announce(tx, CHANGES.shopStanding());
   });

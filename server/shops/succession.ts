@@ -1,10 +1,11 @@
+import { CHANGES } from '@marketplace/contract/changes';
 import { and, eq, gt, inArray, isNotNull, isNull, min, ne, or } from 'drizzle-orm';
 import { numberHashes } from '../accounts/numberHashes';
-import { signal, transaction, type Context } from '../core/context';
+import { announce } from '../core/changes';
+import { transaction, type Context } from '../core/context';
 import { readSetting, writeSetting } from '../db/storedSettings';
 import { users } from '../db/tables/accounts';
 import { blocks, shops, type ShopRow } from '../db/tables/shops';
-import { markStale } from '../notices/notify';
 
 /**
  * Makes a new shop the successor of those that closed under its owner's number, so that their blocks, flags and suspensions reach it.
@@ -30,8 +31,7 @@ export async function succeedClosedShops(
     .where(and(inArray(blocks.shopId, closedIds), ne(blocks.userId, ownerId)));
   for (const { userId } of blockers) {
     await db.insert(blocks).values({ userId, shopId: id }).onConflictDoNothing();
-    await signal(ctx, 'viewer', { userId });
-    await markStale(ctx, userId, '/me');
+    await announce(ctx, CHANGES.block({ userId }));
   }
 }
 

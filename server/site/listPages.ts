@@ -4,6 +4,7 @@ import { CATEGORY_ICONS } from '@marketplace/contract/catalogue/icons';
 import { CATALOGUE, CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
 import { findCity } from '@marketplace/contract/cities';
 import { PRODUCT_NAME } from '@marketplace/contract/language';
+import { isHidden } from '@marketplace/contract/listings/hiding';
 import { categoryPath } from '@marketplace/contract/references';
 import { markup } from '@marketplace/contract/site/markup';
 import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
@@ -22,8 +23,7 @@ import { WORDS } from './words';
 const DEALS_SHOWN = 10;
 const SCREENFUL = 5;
 
-const wantedBy = ({ hidden }: Reader, cards: ListingCard[]): ListingCard[] =>
-  cards.filter(({ id, shopId }) => !hidden.includes(id) && !hidden.includes(shopId));
+const wantedBy = ({ hidden }: Reader, cards: ListingCard[]): ListingCard[] => cards.filter(card => !isHidden(hidden, card));
 
 export async function homePage(ctx: Context, reader: Reader): Promise<SitePage> {
   const { language, lists } = reader;

@@ -5,11 +5,6 @@ import { placeOrder } from './shopping';
 /** Written into everything that is nobody else's to read. */
 export const PRIVATE = 'confidentiel';
 
-const once = make => {
-  let made;
-  return () => (made ??= make());
-};
-
 export const SERVICE = { title: 'Retouches', pricingMode: 'fixed', currency: 'USD', priceMinor: 500 };
 export const INVOICE = { customerName: PRIVATE, currency: 'USD', lines: [{ label: 'Robe', qty: 1, unitMinor: 5000 }] };
 export const PAYMENT = { method: 'cash', amountMinor: 100, currency: 'USD', note: PRIVATE };
@@ -23,8 +18,16 @@ export async function shopkeeper(market) {
   return { ...person, shop, photo: await person.upload(await testPicture({ width: 64, height: 64 })) };
 }
 
-/** One of everything that `owner` can have, each made when first asked for. `partner` is the other side of their dealings. */
-export function thingsOf(market, owner) {
+/**
+ * One of everything that `owner` can have, each made when first asked for. `partner` is the other side of their dealings.
+ * Given a copy of another's `made`, it starts with those things.
+ */
+export function thingsOf(market, owner, made = new Map()) {
+  let count = 0;
+  function once(make) {
+    const key = count++;
+    return () => made.get(key) ?? made.set(key, make()).get(key);
+  }
   const partner = once(() => shopkeeper(market));
   const partnersListing = once(async () => market.publish(await partner(), { stock: 9 }));
   const live = once(() => market.publish(owner, { stock: 9 }));

@@ -1,3 +1,5 @@
+import { hiddenIdsOf } from '@marketplace/contract/listings/hiding';
+import { covers, type StalePath } from '@marketplace/contract/stalePaths';
 import { eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../core/context';
@@ -12,19 +14,25 @@ export interface Hidden {
 }
 
 const NOTHING: Hidden = { ids: [], serial: 0 };
+const SOURCES: StalePath[] = ['/me/blocks', '/me/reports/open'];
 const MAX_CACHED_VIEWERS = 20_000;
 
 /** What each person has blocked, or has an open report on. It only tells whether the guests' reply will do; `visibleTo` decides the rest. */
 export function hiddenIds({ db, signals }: Context) {
   const byViewer = new LRUCache<string, { reading: Promise<Hidden>; known?: Hidden }>({ max: MAX_CACHED_VIEWERS });
   let readings = 0;
-  signals.on('viewer', ({ userId }) => byViewer.delete(userId));
+  signals.on('change', ({ stale }) => {
+    for (const [userId, paths] of Object.entries(stale)) if (SOURCES.some(path => covers(paths, path))) byViewer.delete(userId);
+  });
   signals.on('gap', () => byViewer.clear());
 
   async function read(viewerId: string): Promise<Hidden> {
-    const blocked = db.select({ id: blocks.shopId }).from(blocks).where(eq(blocks.userId, viewerId));
-    const rows = await blocked.unionAll(db.select({ id: reports.targetId }).from(reports).where(isOpenReportBy(viewerId)));
-    return { ids: rows.map(row => row.id), serial: ++readings };
+    const [blocked, reported] = await Promise.all([
+      db.select({ id: blocks.shopId }).from(blocks).where(eq(blocks.userId, viewerId)),
+      db.select({ targetId: reports.targetId, shopId: reports.shopId }).from(reports).where(isOpenReportBy(viewerId)),
+    ]);
+    const blockedIds = blocked.map(({ id }) => id);
+    return { ids: hiddenIdsOf(blockedIds, reported, 'browse'), serial: ++readings };
   }
 
   return {

@@ -5,6 +5,7 @@ import { listings } from '../../db/tables/listings';
 import { buildDemoServer } from '../../demo/demoServer';
 import { caller } from '../../testing/people';
 import { decide, report } from '../../testing/reportScenes';
+import { placeOrder, receiveOrder } from '../../testing/shopping';
 import { onPostgres, serverForTests } from '../../testing/testServer';
 
 const market = serverForTests();
@@ -50,7 +51,15 @@ test('a reply is kept through changes that do not concern it', async () => {
   const { id } = await market.publish(seller, fields('gorille'));
   await market.guest.get('/search?q=gorille');
   await market.ctx.db.update(listings).set({ title: 'changed without a signal' }).where(eq(listings.id, id));
-  await market.publish(seller, fields('pangolin'));
+  const other = await market.publish(seller, fields('pangolin'));
+  const buyer = await market.buyer();
+  const order = await receiveOrder(seller, buyer, await placeOrder(buyer, [other]));
+  await buyer.post('/reviews', { orderId: order.id, listingId: other.id, stars: 5 });
+  await buyer.put(`/me/follows/${seller.shop.id}`);
+  await buyer.put(`/me/blocks/${seller.shop.id}`);
+  await seller.patch('/me', { name: 'Mado Ilunga', city: 'matadi' });
+  await seller.patch(`/shops/${seller.shop.id}`, { name: 'Chez Mado' });
+  await seller.post(`/me/stock/${id}/counts`, { stock: 4, seenStock: 1 });
   expect((await market.guest.get('/search?q=gorille')).items).toMatchObject([{ title: 'gorille' }]);
 });
 

@@ -1,6 +1,9 @@
 import type { Call } from '@marketplace/contract/api/index';
 import type { ListingCard } from '@marketplace/contract/api/listings';
 import { satisfies } from '@marketplace/contract/catalogue/query';
+import { ANYONE } from '@marketplace/contract/changes';
+import { isHidden } from '@marketplace/contract/listings/hiding';
+import { covers } from '@marketplace/contract/stalePaths';
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../core/context';
@@ -21,25 +24,28 @@ export interface Answer {
 }
 
 interface CachedReply {
+  path: string;
   packed: PackedReply;
   dependencies: Clause[];
-  /** The ids of the listings and shops shown, as one text to save memory. */
-  shown: string;
+  shown: Pick<ListingCard, 'id' | 'shopId'>[];
 }
 
 // Changes drop replies at once. This only bounds what time alone changes, such as a price filter when a discount ends.
 const TTL_MS = 30_000;
 const MAX_BYTES = 64 * 1024 * 1024;
-const BYTES_BESIDE_BODY = 2500;
+const BYTES_BESIDE_BODY = 4500;
 
 /** A `list` of cards depends on a hidden listing only if it shows it. A `summary`, such as counts, may depend on any. */
 type Kind = 'list' | 'summary';
 
-const personalKey = (url: string, { serial }: Hidden): string => `${serial} ${url}`;
-const showsAny = ({ shown }: CachedReply, { ids }: Hidden): boolean => ids.some(id => shown.includes(id));
+/** The guests' key if their reply will do for this person, or else one that is this person's alone. */
+function keyFor(url: string, kind: Kind, { ids, serial }: Hidden, guests: CachedReply | undefined): string {
+  const willDo = ids.length === 0 || (kind === 'list' && guests?.shown.every(card => !isHidden(ids, card)));
+  return willDo ? url : `${serial} ${url}`;
+}
 
 /**
- * Keeps guests' replies by URL until a listing that concerns them changes. A signed-in person gets the same reply unless it shows
+ * Keeps guests' replies by URL until a change names their path as stale for anyone. A signed-in person gets the same reply unless it shows
  * something that they have hidden, and then one kept for them alone.
  */
 export function replyCache(ctx: Context) {
@@ -50,23 +56,31 @@ export function replyCache(ctx: Context) {
   });
   // A reply that was being read when something changed is neither kept nor shared with later requests.
   const inFlight = new Map<string, Promise<CachedReply>>();
+  // The first segments of the paths held, so that most changes need no walk through the cache.
+  const roots = new Set<string | undefined>();
   const hiddenFrom = hiddenIds(ctx);
 
-  function forget(change: { tokens: string[] } | null): void {
+  ctx.signals.on('change', ({ stale: { [ANYONE]: paths = [] }, tokens }) => {
+    if (!paths.some(path => roots.has(path.split('/')[1]))) return;
     inFlight.clear();
-    if (!change) return cache.clear();
-    const tokens = new Set(change.tokens);
+    const changed = tokens && new Set(tokens);
     const outdated: string[] = [];
-    cache.forEach(({ dependencies }, key) => dependencies.every(clause => satisfies(tokens, clause)) && outdated.push(key));
+    cache.forEach(({ path, dependencies }, key) => {
+      if ((!changed || dependencies.every(clause => satisfies(changed, clause))) && covers(paths, path)) outdated.push(key);
+    });
     for (const key of outdated) cache.delete(key);
-  }
-  ctx.signals.on('catalogue', forget);
-  ctx.signals.on('gap', forget);
+  });
+  ctx.signals.on('gap', () => {
+    inFlight.clear();
+    cache.clear();
+  });
 
   function readOnce(key: string, reply: FastifyReply, answer: () => Promise<Answer>): Promise<CachedReply> {
+    const [path = ''] = reply.request.url.split('?', 1);
+    roots.add(path.split('/')[1]);
     const reading: Promise<CachedReply> = answer()
       .then(({ body, dependencies, cards = [] }) => {
-        const entry = { packed: packReply(reply, body), dependencies, shown: cards.map(card => card.id + card.shopId).join() };
+        const entry = { path, packed: packReply(reply, body), dependencies, shown: cards.map(({ id, shopId }) => ({ id, shopId })) };
         const endings = cards.flatMap(card => (card.discountEndsAt ? Date.parse(card.discountEndsAt) - Date.now() : []));
         if (inFlight.get(key) === reading) cache.set(key, entry, { ttl: Math.max(1, Math.min(TTL_MS, ...endings)) });
         return entry;
@@ -83,24 +97,21 @@ export function replyCache(ctx: Context) {
     kind: Kind,
     answerFor: (viewerId: string | null, query: Incoming<C>['query'], asker: Visitor) => Promise<Answer>
   ): Handler<C> => {
-    const mayShare = (hidden: Hidden) => kind === 'list' || hidden.ids.length === 0;
-
     async function handle(_ctx: Context, { viewerId, query, request, reply }: Incoming<C>): Promise<Buffer> {
       const { url } = request;
       const asker = visitorOf({ viewerId, request });
       const hidden = await hiddenFrom.of(viewerId);
-      let entry = mayShare(hidden) ? await replyAt(url, reply, () => answerFor(null, query, asker)) : undefined;
-      if (!entry || showsAny(entry, hidden))
-        entry = await replyAt(personalKey(url, hidden), reply, () => answerFor(viewerId, query, asker));
+      const read = (key: string) => replyAt(key, reply, () => answerFor(key === url ? null : viewerId, query, asker));
+      const guests = kind === 'list' ? await read(url) : undefined;
+      const key = keyFor(url, kind, hidden, guests);
+      const entry = key === url && guests ? guests : await read(key);
       return unpackFor(reply, entry.packed);
     }
 
     function cachedReply(viewerId: string | null, reply: FastifyReply): Buffer | undefined {
       const { url } = reply.request;
       const hidden = hiddenFrom.ifKnown(viewerId);
-      if (!hidden) return undefined;
-      let entry = mayShare(hidden) ? cache.get(url) : undefined;
-      if (!entry || showsAny(entry, hidden)) entry = cache.get(personalKey(url, hidden));
+      const entry = hidden && cache.get(keyFor(url, kind, hidden, cache.get(url)));
       return entry && unpackFor(reply, entry.packed);
     }
     return Object.assign(handle, { cachedReply });

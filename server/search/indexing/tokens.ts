@@ -34,13 +34,13 @@ export function tokenVector(listing: Searchable): string {
 
 export const tokensIn = (vector: string | null): string[] => (vector ? vector.slice(1, -1).split("' '") : []);
 
-// PostgreSQL refuses a notification of 8,000 bytes.
-const SIGNAL_MAX_BYTES = 7000;
+// PostgreSQL refuses a notification of 8,000 bytes, and the stale paths travel in it too.
+const SIGNAL_MAX_BYTES = 6500;
 
-/** What caches are told about a listing that had one vector and now has the other. */
-export function changeOf(before: string | null, after: string | null): { tokens: string[] } | null {
+/** What caches are told about a listing that had one vector and now has the other. Nothing, if it is too long to send. */
+export function tokensOfChange(before: string | null, after: string | null): string[] | undefined {
   const tokens = [...new Set([...tokensIn(before), ...tokensIn(after)])].filter(token => !token.startsWith(TITLE_MARK));
-  return Buffer.byteLength(JSON.stringify(tokens)) > SIGNAL_MAX_BYTES ? null : { tokens };
+  return Buffer.byteLength(JSON.stringify(tokens)) > SIGNAL_MAX_BYTES ? undefined : tokens;
 }
 
 /** One condition on a listing's tokens: all those of any one group, or one that starts with the prefix. */
