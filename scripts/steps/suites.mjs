@@ -46,7 +46,7 @@ const journeyTask = (name, shard, env, website) =>
     ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected + stats.flaky })
   );
 
-const shards = count => Array.from({ length: count }, (_, index) => `${index + 1}/${count}`);
+const SHARDS = Array.from({ length: LANES }, (_, index) => `${index + 1}/${LANES}`);
 
 /** Android runs all of the app's tests. iOS runs the app's start, and every file that asks which platform it is on. */
 const iosTests = () =>
@@ -69,13 +69,13 @@ export async function testTasks() {
   let building;
   const website = () => (building ??= build.run());
   const serverTasks = (name, args, url) =>
-    shards(Math.ceil(LANES / 2)).map(shard => jestTask(`${name} ${shard}`, [`--shard=${shard}`, '--selectProjects=server', ...args], url));
+    SHARDS.map(shard => jestTask(`${name} ${shard}`, [`--shard=${shard}`, '--selectProjects=server', ...args], url));
 
   return [
     { ...build, run: website },
     jestTask('android', ['--selectProjects=android']),
     ...serverTasks('server', []),
-    ...shards(LANES).map(shard => journeyTask(`journeys ${shard}`, shard, journeyEnv, website)),
+    ...SHARDS.map(shard => journeyTask(`journeys ${shard}`, shard, journeyEnv, website)),
     ...(TEST_DATABASE_URL ? serverTasks('postgres', [EMBEDDED_ONLY], TEST_DATABASE_URL) : []),
     // Late, so as to find Android's work in Babel's cache.
     jestTask('ios', ['--selectProjects=ios', '--runTestsByPath', ...iosTests()]),
