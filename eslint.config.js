@@ -59,6 +59,14 @@ const zones = [
 const RAW_CONTROLS = ['Button', 'Pressable', 'Switch', 'TouchableHighlight', 'TouchableOpacity', 'TouchableWithoutFeedback'];
 const USE_TOUCHABLE = 'Build controls on Touchable, which takes a double tap as one.';
 
+const PER_LANGUAGE_CODE = [
+  { selector: 'MemberExpression[property.name=/^toLocale(Date|Time)?String$/]', message: 'Use contract/formats.ts.' },
+  {
+    selector: 'BinaryExpression:matches([left.name="language"], [left.property.name="language"]) > Literal.right[value=/./]',
+    message: 'What differs by language belongs in contract/locales/.',
+  },
+];
+
 const TYPED = ['**/*.{ts,tsx}'];
 
 module.exports = defineConfig([
@@ -88,6 +96,11 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
       'import/no-cycle': ['error', { ignoreExternal: true, allowUnsafeDynamicCyclicDependency: true }],
     },
+  },
+  {
+    files: ['{app,contract,server}/**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'contract/formats.ts'],
+    rules: { 'no-restricted-syntax': ['error', ...PER_LANGUAGE_CODE] },
   },
   {
     files: TESTS,
@@ -132,6 +145,7 @@ module.exports = defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
+        ...PER_LANGUAGE_CODE,
         { selector: 'JSXOpeningElement[name.name=/^(App)?Text$/] > JSXAttribute[name.name="onPress"]', message: USE_TOUCHABLE },
       ],
     },

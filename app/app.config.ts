@@ -1,20 +1,18 @@
 import type { ExpoConfig } from 'expo/config';
+import { require as requireTypeScript } from 'tsx/cjs/api';
+import type * as Languages from '../contract/language';
 import phoneApp from '../contract/phoneApp.json';
 
 const BLUE = '#1565C0';
 
-const PURPOSES = {
-  fr: {
-    NSCameraUsageDescription: 'L’appareil photo sert à photographier les articles que vous vendez.',
-    NSPhotoLibraryUsageDescription: 'Vos photos servent à illustrer vos annonces et votre profil.',
-    NSLocationWhenInUseUsageDescription: 'Votre position sert à trouver votre ville. Elle ne quitte pas ce téléphone.',
-  },
-  en: {
-    NSCameraUsageDescription: 'The camera is used to photograph the items you sell.',
-    NSPhotoLibraryUsageDescription: 'Your photos are used for your listings and your profile.',
-    NSLocationWhenInUseUsageDescription: 'Your location is used to find your city. It never leaves this phone.',
-  },
-};
+declare const __filename: string;
+
+// Expo compiles this file, but not the TypeScript that it imports.
+const { DEFAULT_LANGUAGE, LANGUAGES, LOCALES, inEachLanguage } = requireTypeScript(
+  '../contract/language.ts',
+  __filename
+) as typeof Languages;
+const PURPOSES = LOCALES[DEFAULT_LANGUAGE].permissions;
 
 // Phones hand a site's links to an app only over https.
 const linkHost = /^https:\/\/([^/:]+)/.exec(process.env.EXPO_PUBLIC_SERVER_URL ?? '')?.[1];
@@ -26,13 +24,13 @@ const config: ExpoConfig = {
   scheme: 'marchecongo',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  locales: { fr: { ios: PURPOSES.fr }, en: { ios: PURPOSES.en } },
+  locales: inEachLanguage(language => ({ ios: LOCALES[language].permissions })),
   ios: {
     bundleIdentifier: phoneApp.id,
     supportsTablet: true,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     // Asking about `tel` tells a cancelled call from a device with no dialer.
-    infoPlist: { CFBundleDevelopmentRegion: 'fr', CFBundleAllowMixedLocalizations: true, LSApplicationQueriesSchemes: ['tel'] },
+    infoPlist: { CFBundleDevelopmentRegion: DEFAULT_LANGUAGE, CFBundleAllowMixedLocalizations: true, LSApplicationQueriesSchemes: ['tel'] },
   },
   android: {
     package: phoneApp.id,
@@ -53,20 +51,20 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BLUE }],
-    ['expo-localization', { supportedLocales: ['fr', 'en'] }],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',
       {
-        cameraPermission: PURPOSES.fr.NSCameraUsageDescription,
-        photosPermission: PURPOSES.fr.NSPhotoLibraryUsageDescription,
+        cameraPermission: PURPOSES.NSCameraUsageDescription,
+        photosPermission: PURPOSES.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: PURPOSES.fr.NSLocationWhenInUseUsageDescription,
+        locationWhenInUsePermission: PURPOSES.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,

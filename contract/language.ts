@@ -18,9 +18,4 @@ export function languageOf(tag: string | null | undefined): Language {
   return LANGUAGES.find(language => language === code) ?? DEFAULT_LANGUAGE;
 }
 
-/** Wording that the app and the server's pages both show. */
-export type Label = Readonly<Record<Language, string>>;
-
-export const label = (fr: string, en: string = fr): Label => ({ fr, en });
-
 export const PRODUCT_NAME = 'Marché Congo';

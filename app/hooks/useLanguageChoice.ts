@@ -1,9 +1,9 @@
 import type { Language } from '@marketplace/contract/language';
-import { changeLanguage } from 'i18next';
 import { useEffect, useState } from 'react';
 import { showFailure } from '../contexts/toasts';
-import { deviceLanguage } from '../locales';
+import { switchLanguage } from '../locales';
 import { chosenLanguage } from '../repositories/preferences';
+import { CallFailure } from '../utils/failure';
 
 /** The language chosen in settings: null follows the device. */
 export function useLanguageChoice(): [choice: Language | null | undefined, choose: (choice: Language | null) => void] {
@@ -12,8 +12,15 @@ export function useLanguageChoice(): [choice: Language | null | undefined, choos
 
   function choose(language: Language | null) {
     setChoice(language);
-    void changeLanguage(language ?? deviceLanguage());
-    (language ? chosenLanguage.write(language) : chosenLanguage.clear()).catch(showFailure);
+    switchLanguage(language).then(
+      isInUse => {
+        if (isInUse) (language ? chosenLanguage.write(language) : chosenLanguage.clear()).catch(showFailure);
+      },
+      () => {
+        showFailure(new CallFailure('network'));
+        void chosenLanguage.read().then(setChoice);
+      }
+    );
   }
   return [choice, choose];
 }

@@ -1,7 +1,6 @@
-import { changeLanguage } from 'i18next';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { deviceLanguage } from '../locales';
+import { switchLanguage } from '../locales';
 import { loadContactBook } from '../repositories/contactBook';
 import { chosenLanguage, hasLaunched } from '../repositories/preferences';
 import { loadSignInProgress, signInProgress } from '../repositories/signInProgress';
@@ -24,7 +23,7 @@ async function launch({ session }: AppServices): Promise<Launch> {
     loadSignInProgress(),
     restoreClock(),
   ]);
-  await changeLanguage(language ?? deviceLanguage());
+  await switchLanguage(language);
   hasLaunched.write(true).catch(log.warn);
   // The website opens on its content; a phone app opens on sign-in when it is fresh, or was ended while a code was on its way.
   const wantsSignIn = !launchedBefore || Boolean(signInProgress.getState().code);

@@ -5,6 +5,7 @@ import { ScreenFrame } from '../components/ui/ScreenFrame';
 import { SkeletonRows } from '../components/ui/Skeleton';
 import { useOnline } from '../hooks/useOnline';
 import { useWords } from '../hooks/useWords';
+import { loadDeferredWords } from '../locales';
 import { CallFailure } from '../utils/failure';
 import { log } from '../utils/log';
 
@@ -17,7 +18,8 @@ export async function loadDeferred(): Promise<void> {
   if (useDownload.getState().loaded) return;
   useDownload.setState({ failed: false });
   try {
-    useDownload.setState({ loaded: await import('./deferredModule') });
+    const [loaded] = await Promise.all([import('./deferredModule'), loadDeferredWords()]);
+    useDownload.setState({ loaded });
   } catch (error) {
     log.warn(error);
     useDownload.setState({ failed: true });

@@ -1,6 +1,5 @@
 import type { ErrorReply, FieldProblem, FieldProblems, ErrorCode } from '@marketplace/contract/errors';
-import { t } from 'i18next';
-import { en } from '../locales/en';
+import { exists, t } from 'i18next';
 
 export type FailureCode = ErrorCode | 'network' | 'timeout';
 
@@ -30,11 +29,11 @@ export const failedWith = (error: unknown, ...codes: FailureCode[]): error is Ca
 
 /** One sentence for any error. A newer server may send a code that this build has no words for. */
 export function failureText(error: unknown): string {
-  if (!(error instanceof CallFailure && error.code in en.errors.refusal)) return t('errors.unexpected');
+  if (!(error instanceof CallFailure && exists(`errors.refusal.${error.code}`))) return t('errors.unexpected');
   const limit = error.reply?.limit;
-  if (limit && limit in en.errors.dailyLimit) return t('errors.untilTomorrow', { what: t(`errors.dailyLimit.${limit}`) });
+  if (limit && exists(`errors.dailyLimit.${limit}`)) return t('errors.untilTomorrow', { what: t(`errors.dailyLimit.${limit}`) });
   return t(`errors.refusal.${error.code}`);
 }
 
 export const problemText = (problem: FieldProblem | null | undefined): string | undefined =>
-  problem ? t(`errors.field.${problem in en.errors.field ? problem : 'invalid'}`) : undefined;
+  problem ? t(`errors.field.${exists(`errors.field.${problem}`) ? problem : 'invalid'}`) : undefined;

@@ -1,24 +1,19 @@
 import { serverNow } from '@marketplace/contract/clock';
-import i18next, { t } from 'i18next';
-
-type Instant = string | number | Date;
+import { instantText, type Instant, type TimeStyle } from '@marketplace/contract/formats';
+import { t } from 'i18next';
+import { currentLanguage } from '../locales';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 
-/** In the device's zone: the country has two. */
-const written = (options: Intl.DateTimeFormatOptions) => (instant: Instant) =>
-  new Date(instant).toLocaleString(i18next.language === 'en' ? 'en-GB' : 'fr-FR', options);
+const written = (style: TimeStyle) => (instant: Instant) => instantText(instant, style, currentLanguage());
 
-const DATE = { day: 'numeric', month: 'short', year: 'numeric' } as const;
-const TIME = { hour: '2-digit', minute: '2-digit' } as const;
-
-export const dateText = written(DATE);
-export const timeText = written(TIME);
-export const dateTimeText = written({ ...DATE, ...TIME });
-export const weekdayText = written({ weekday: 'short' });
-export const monthText = written({ month: 'long', year: 'numeric' });
+export const dateText = written('date');
+export const timeText = written('time');
+export const dateTimeText = written('dateTime');
+export const weekdayText = written('weekday');
+export const monthText = written('month');
 
 /** "5 min", "3 h", "2 days": rounded down, and never under a minute. */
 export function spanText(milliseconds: number): string {

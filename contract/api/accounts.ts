@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LANGUAGES } from '../language';
 import type { Endpoints } from './endpoint';
 import { city, displayName, id } from './fields';
 import { phone, signInCode } from './phoneField';
@@ -39,7 +40,7 @@ export const accountEndpoints = {
     access: 'public',
     body: z.object({
       phone,
-      language: z.enum(['fr', 'en']).default('fr'),
+      language: z.enum(LANGUAGES).default('fr'),
       deviceKey,
       long: z.boolean().optional().describe('Send a 16-digit code that lasts a day, for when short codes are refused.'),
     }),

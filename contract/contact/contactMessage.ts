@@ -1,34 +1,13 @@
-import { label, PRODUCT_NAME, type Label, type Language } from '../language';
+import { PRODUCT_NAME, type Language } from '../language';
 import { LIMITS } from '../limits';
 import { priceNow, type Offer } from '../listings/pricing';
 import { priceText, type Currency } from '../money';
 import { listingPath, shopPath } from '../references';
 import { shorten } from '../text';
+import { translatorFor } from '../translator';
 
 export const QUESTION_IDS = ['available', 'last_price', 'delivery'] as const;
 export type QuestionId = (typeof QUESTION_IDS)[number];
-
-/** Shown by the app and by the server-rendered page alike. */
-export const CONTACT_LABELS = {
-  call: label('Appeler', 'Call'),
-  whatsapp: label('WhatsApp'),
-  safety: label('Voyez l’article avant d’envoyer de l’argent.', 'See the item before you send any money.'),
-  askSeller: label('Une question au vendeur', 'Ask the seller'),
-  available: label('Disponible\u00A0?', 'Still available?'),
-  last_price: label('Dernier prix\u00A0?', 'Last price?'),
-  delivery: label('Livraison chez moi\u00A0?', 'Delivery to my city?'),
-} satisfies Record<string, Label>;
-
-const WORDS = {
-  interest: label('Bonjour, cet article m’intéresse.', 'Hello, I am interested in this item.'),
-  available: label('Bonjour, cet article est-il toujours disponible ?', 'Hello, is this item still available?'),
-  last_price: label('Bonjour, quel est votre dernier prix ?', 'Hello, what is your last price?'),
-  delivery: label('Bonjour, livrez-vous dans ma ville ?', 'Hello, do you deliver to my city?'),
-  size: label('Taille :', 'Size:'),
-  reference: label('Réf.', 'Ref.'),
-};
-
-const deliveryTo = (city: string) => label(`Bonjour, livrez-vous à ${city} ?`, `Hello, do you deliver to ${city}?`);
 
 export interface MessageListing extends Offer {
   id: string;
@@ -52,22 +31,18 @@ const quoted = (text: string): string => shorten(text.replace(/\p{Cs}/gu, '\uFFF
 
 /** What the seller receives. The link comes last and alone, so that WhatsApp previews it. */
 export function listingMessage(listing: MessageListing, { language, origin, question, size, city }: MessageDetails): string {
-  const opening = question === 'delivery' && city ? deliveryTo(city) : WORDS[question ?? 'interest'];
+  const t = translatorFor(language);
   return [
-    opening[language],
+    question === 'delivery' && city ? t('contact.message.deliveryTo', { city }) : t(`contact.message.opening.${question ?? 'interest'}`),
     quoted(listing.title),
     priceText(priceNow(listing).priceMinor, listing.currency, language),
-    ...(size ? [`${WORDS.size[language]} ${size}`] : []),
-    `${WORDS.reference[language]} ${listing.id}`,
+    ...(size ? [t('contact.message.size', { size })] : []),
+    t('contact.message.reference', { reference: listing.id }),
     origin + listingPath(listing.id),
   ].join('\n');
 }
 
 export function shopMessage(shop: { id: string; name: string }, { language, origin }: MessageDetails): string {
-  const name = quoted(shop.name);
-  const opening = label(
-    `Bonjour, j’ai vu votre boutique ${name} sur ${PRODUCT_NAME}.`,
-    `Hello, I saw your shop ${name} on ${PRODUCT_NAME}.`
-  );
-  return `${opening[language]}\n${origin}${shopPath(shop.id)}`;
+  const opening = translatorFor(language)('contact.message.shop', { name: quoted(shop.name), product: PRODUCT_NAME });
+  return `${opening}\n${origin}${shopPath(shop.id)}`;
 }

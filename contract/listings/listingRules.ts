@@ -4,10 +4,11 @@ import { brandName } from '../catalogue/brands';
 import { CATALOGUE } from '../catalogue/table';
 import { findCommune } from '../cities';
 import type { FieldProblems } from '../errors';
-import { label, type Language } from '../language';
+import { inEachLanguage, type Language } from '../language';
 import { LIMITS } from '../limits';
 import { amountProblem } from '../money';
 import { characterCount, shorten } from '../text';
+import { translatorFor } from '../translator';
 
 export const BLANK_LISTING: ListingContent = {
   title: '',
@@ -76,7 +77,7 @@ export function submitProblems(draft: Wording & { photos: unknown[]; stock: numb
   return problems;
 }
 
-const COPY_PREFIX = label('Copie de', 'Copy of');
+const COPY_PREFIX = inEachLanguage(language => translatorFor(language)('selling.copyOf'));
 const COPY_PREFIXES = new RegExp(`^(?:(?:${Object.values(COPY_PREFIX).join('|')})(?: |$))+`);
 
 export const copyTitle = (title: string, language: Language): string =>

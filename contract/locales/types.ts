@@ -1,4 +1,8 @@
 import type { catalogue } from './en/catalogue';
+import type * as deferred from './en/deferred';
+import type * as landing from './en/landing';
+import type { permissions } from './en/permissions';
+import type * as server from './en/server';
 
 /** The same keys as the English, so that a missing translation is a type error. */
 export type Translation<English> = { [Key in keyof English]: English[Key] extends string ? string : Translation<English[Key]> };
@@ -20,4 +24,12 @@ export interface Formats {
 export interface Locale {
   formats: Formats;
   catalogue: Translation<typeof catalogue>;
+  /** What the website's first download can show. The server's pages use these too. */
+  landing: Translation<typeof landing>;
+  /** What only the deferred screens say. An area may have keys both here and in `landing`. */
+  deferred: () => Promise<Translation<typeof deferred>>;
+  /** Left out of the app by its metro.config.js, as `permissions` is. */
+  server: Translation<typeof server>;
+  /** Why the phone app asks for each permission. */
+  permissions: Translation<typeof permissions>;
 }

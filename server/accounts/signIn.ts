@@ -1,7 +1,8 @@
 import { LONG_CODE_DIGITS, longCodeText } from '@marketplace/contract/accounts/phoneCodes';
 import type { Parsed } from '@marketplace/contract/api/index';
-import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
+import { PRODUCT_NAME } from '@marketplace/contract/language';
 import { LIMITS } from '@marketplace/contract/limits';
+import { translatorFor } from '@marketplace/contract/translator';
 import { desc } from 'drizzle-orm';
 import { keyedHash, transaction, type Context } from '../core/context';
 import { RequestError } from '../core/errors';
@@ -19,16 +20,6 @@ const PURPOSE = 'sign-in';
 const LONG_PURPOSE = 'long sign-in';
 const LONG_HOURS = LIMITS.longCodeLifeSeconds / HOUR;
 
-// These keep to the GSM alphabet: one other character makes a text cost double.
-const TEXT: Record<Language, (code: string) => string> = {
-  fr: code => `${code} est votre code ${PRODUCT_NAME}. Ne le donnez à personne.`,
-  en: code => `${code} is your ${PRODUCT_NAME} code. Do not give it to anyone.`,
-};
-const LONG_TEXT: Record<Language, (code: string) => string> = {
-  fr: code => `${longCodeText(code)} est votre code long ${PRODUCT_NAME}, valable ${LONG_HOURS} h. Ne le donnez à personne.`,
-  en: code => `${longCodeText(code)} is your ${PRODUCT_NAME} long code, valid for ${LONG_HOURS} h. Do not give it to anyone.`,
-};
-
 const DEVICE = 'device:';
 const deviceAsker = (ctx: Context, deviceKey: string) => DEVICE + keyedHash(ctx, deviceKey);
 const addressAsker = (ctx: Context, address: string) => `address:${keyedHash(ctx, address)}`;
@@ -36,14 +27,17 @@ const addressAsker = (ctx: Context, address: string) => `address:${keyedHash(ctx
 /** Gives the code's life in seconds. */
 export async function sendSignInCode(ctx: Context, address: string, request: Parsed<'POST /auth/otp/request', 'body'>): Promise<number> {
   const { phone, language, deviceKey, long } = request;
+  const t = translatorFor(language);
   const charge = (tx: Context) => chargeSignInCode(tx, { phone, address, long });
   if (long) {
+    const word = (code: string) => t('sms.longCode', { code: longCodeText(code), product: PRODUCT_NAME, hours: LONG_HOURS });
     // A long code belongs to the number, not to whoever asked, and is never replaced: a stranger's request cannot cancel the owner's.
-    await sendCode(ctx, { phone, purpose: LONG_PURPOSE, asker: newId() }, { kind: LONG_CODE, word: LONG_TEXT[language], charge });
+    await sendCode(ctx, { phone, purpose: LONG_PURPOSE, asker: newId() }, { kind: LONG_CODE, word, charge });
     return LONG_CODE.lifeSeconds;
   }
   const asker = deviceKey ? deviceAsker(ctx, deviceKey) : addressAsker(ctx, address);
-  await sendCode(ctx, { phone, purpose: PURPOSE, asker }, { kind: SHORT_CODE, word: TEXT[language], charge });
+  const word = (code: string) => t('sms.signInCode', { code, product: PRODUCT_NAME });
+  await sendCode(ctx, { phone, purpose: PURPOSE, asker }, { kind: SHORT_CODE, word, charge });
   return SHORT_CODE.lifeSeconds;
 }
 

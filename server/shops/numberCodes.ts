@@ -2,6 +2,7 @@ import type { Parsed } from '@marketplace/contract/api/index';
 import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
 import { LIMITS } from '@marketplace/contract/limits';
 import { numbersToConfirm, type NumberField } from '@marketplace/contract/shops/shopNumbers';
+import { translatorFor } from '@marketplace/contract/translator';
 import { chargeShopCode } from '../accounts/codeLimits';
 import { countGuess, redeemCode, sendCode, SHORT_CODE, type CodeUse } from '../accounts/codes';
 import type { Context } from '../core/context';
@@ -14,12 +15,6 @@ import { findOwnShop, refuseSuspended } from './queries';
 
 export type ShopChange = Parsed<'PATCH /shops/:id', 'body'>;
 
-// In the GSM alphabet. It says what the code is for, because whoever asked for it may not own the number.
-const TEXT: Record<Language, (code: string) => string> = {
-  fr: code => `${code} est le code pour afficher ce numéro dans votre boutique ${PRODUCT_NAME}. Ne le donnez à personne.`,
-  en: code => `${code} is the code to show this number in your ${PRODUCT_NAME} shop. Do not give it to anyone.`,
-};
-
 const codeUseFor = (user: UserRow, phone: string): CodeUse => ({ phone, purpose: `shop of ${user.id}` });
 
 export async function sendNumberCode(ctx: Context, user: UserRow, phone: string, language: Language): Promise<void> {
@@ -27,7 +22,8 @@ export async function sendNumberCode(ctx: Context, user: UserRow, phone: string,
   if (user.suspensionId) throw new RequestError('account_suspended');
   if (shop) refuseSuspended(shop);
   await consumeRateLimit(ctx, keyByNumber(ctx, 'shop-codes', user), LIMITS.shopCodesPerUserPerDay, DAY);
-  await sendCode(ctx, codeUseFor(user, phone), { kind: SHORT_CODE, word: TEXT[language], charge: tx => chargeShopCode(tx, phone) });
+  const word = (code: string) => translatorFor(language)('sms.shopNumberCode', { code, product: PRODUCT_NAME });
+  await sendCode(ctx, codeUseFor(user, phone), { kind: SHORT_CODE, word, charge: tx => chargeShopCode(tx, phone) });
 }
 
 export interface Proof {

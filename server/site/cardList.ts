@@ -5,8 +5,8 @@ import { placeText } from '@marketplace/contract/cities';
 import { LIMITS } from '@marketplace/contract/limits';
 import { listingPath, photoPath } from '@marketplace/contract/references';
 import { markup, type Markup } from '@marketplace/contract/site/markup';
-import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
 import { withQuotesAttached } from '@marketplace/contract/text';
+import { translatorFor } from '@marketplace/contract/translator';
 import { mdiCheckDecagram } from '@mdi/js';
 import { icon, wordedPrice, type PageText } from './parts';
 
@@ -41,6 +41,6 @@ function cardMarkup(card: ListingCard, pageText: PageText, isBrief: boolean, isF
 
 /** Cards in a grid, or in a strip that scrolls sideways. */
 export function cardList(layout: keyof typeof FIRST_PHOTOS, cards: ListingCard[], pageText: PageText): Markup {
-  if (cards.length === 0) return markup`<div class="empty"><h2>${PAGE_WORDS[pageText.language].noItems}</h2></div>`;
+  if (cards.length === 0) return markup`<div class="empty"><h2>${translatorFor(pageText.language)('common.noItems')}</h2></div>`;
   return markup`<div class="${layout}">${cards.map((card, i) => cardMarkup(card, pageText, layout === 'strip', i < FIRST_PHOTOS[layout]))}</div>`;
 }

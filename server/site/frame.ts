@@ -1,6 +1,6 @@
 import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
 import { markup, type Markup } from '@marketplace/contract/site/markup';
-import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
+import { translatorFor } from '@marketplace/contract/translator';
 import {
   mdiAccountOutline,
   mdiArrowLeft,
@@ -24,9 +24,10 @@ const TABS = [
 export const brandMark = markup`<span class="mark">${icon(mdiStorefront)}</span>`;
 
 function tabs(language: Language, isHome: boolean | undefined): Markup {
+  const t = translatorFor(language);
   const links = TABS.map(([name, href, path]) => {
     const isCurrent = isHome && name === 'Home';
-    return markup`<a href="${href}"${isCurrent && markup` aria-current="page"`}><i>${icon(isCurrent ? mdiHome : path)}</i>${PAGE_WORDS[language].tabs[name]}</a>`;
+    return markup`<a href="${href}"${isCurrent && markup` aria-current="page"`}><i>${icon(isCurrent ? mdiHome : path)}</i>${t(`common.tabs.${name}`)}</a>`;
   });
   return markup`<nav class="tabs${isHome && ' home'}"><div><a class="brand" href="/">${brandMark}${PRODUCT_NAME}</a>${links}</div></nav>`;
 }
@@ -42,6 +43,6 @@ interface Frame {
 /** The bars around a screen, where the app will draw its own. */
 export const frame = (language: Language, { isHome, bar, underBar, content, footer }: Frame): Markup => markup`
   ${tabs(language, isHome)}
-  <header><div class="wide">${!isHome && iconLink('/', PAGE_WORDS[language].back, mdiArrowLeft)}${bar}</div>${underBar}</header>
+  <header><div class="wide">${!isHome && iconLink('/', translatorFor(language)('common.back'), mdiArrowLeft)}${bar}</div>${underBar}</header>
   <main>${content}</main>
   ${footer && markup`<footer><div class="wide">${footer}</div></footer>`}`;

@@ -3,7 +3,7 @@ import type { Shop } from '@marketplace/contract/api/shops';
 import { COLOURS } from '@marketplace/contract/catalogue/colours';
 import { CATALOGUE } from '@marketplace/contract/catalogue/table';
 import { findCity } from '@marketplace/contract/cities';
-import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
+import { LOCALES, PRODUCT_NAME, type Language } from '@marketplace/contract/language';
 import { listingPath, photoPath, shopPath } from '@marketplace/contract/references';
 import { Markup, markup } from '@marketplace/contract/site/markup';
 import { shorten, tidyLine } from '@marketplace/contract/text';
@@ -38,7 +38,7 @@ export function headTags({ title, path, photoKey, type, structured, ...preview }
     'image:width': SHARE_EDGE,
     'image:height': SHARE_EDGE,
   };
-  const locale = language === 'fr' ? 'fr_FR' : 'en_GB';
+  const locale = LOCALES[language].formats.tag.replace('-', '_');
   const openGraph = { title, description, url: origin + path, type: type ?? 'website', site_name: PRODUCT_NAME, locale, ...image };
   return markup`
     <title>${title === PRODUCT_NAME ? title : `${title} · ${PRODUCT_NAME}`}</title>

@@ -7,8 +7,8 @@ import { PRODUCT_NAME } from '@marketplace/contract/language';
 import { isHidden } from '@marketplace/contract/listings/hiding';
 import { categoryPath } from '@marketplace/contract/references';
 import { markup } from '@marketplace/contract/site/markup';
-import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
 import { LISTS } from '@marketplace/contract/site/serverPage';
+import { translatorFor } from '@marketplace/contract/translator';
 import { mdiFire, mdiHeartOutline, mdiMagnify, mdiTuneVariant } from '@mdi/js';
 import type { Context } from '../core/context';
 import { found } from '../core/errors';
@@ -18,7 +18,6 @@ import { cardList, FIRST_PAGE, heading } from './cardList';
 import { brandMark, frame } from './frame';
 import type { Reader, SitePage } from './page';
 import { chip, icon, iconLink, pageTextFor } from './parts';
-import { WORDS } from './words';
 
 const DEALS_SHOWN = 10;
 const SCREENFUL = 5;
@@ -29,7 +28,7 @@ export async function homePage(ctx: Context, reader: Reader): Promise<SitePage> 
   const { language, lists } = reader;
   if (lists === LISTS.none) return {};
   const city = findCity(lists ?? '')?.id;
-  const words = PAGE_WORDS[language];
+  const t = translatorFor(language);
   const [feed, discounted, pageText] = await Promise.all([
     cityFirst(ctx.db, null, { city, ...FIRST_PAGE }),
     cityFirst(ctx.db, null, { city, discounted: true, limit: DEALS_SHOWN }),
@@ -42,23 +41,23 @@ export async function homePage(ctx: Context, reader: Reader): Promise<SitePage> 
 
   const bar = markup`
     <h1 aria-label="${PRODUCT_NAME}">${brandMark}</h1>
-    <a class="search" href="/browse">${icon(mdiMagnify)}${words.searchHint}</a>
-    ${iconLink('/my/favourites', words.favourites, mdiHeartOutline)}`;
+    <a class="search" href="/browse">${icon(mdiMagnify)}${t('search.placeholder')}</a>
+    ${iconLink('/my/favourites', t('saved.title'), mdiHeartOutline)}`;
   const dealsHeading = heading(
-    markup`${icon(mdiFire, 'deal')}${words.deals}`,
-    markup`<a href="/browse?discounted=true">${words.seeAll}</a>`
+    markup`${icon(mdiFire, 'deal')}${t('search.deals')}`,
+    markup`<a href="/browse?discounted=true">${t('common.seeAll')}</a>`
   );
   const content = markup`
     <div class="list wide">
       <nav class="chips line">${CATEGORY_IDS.map(id => chip(categoryPath(id), CATALOGUE[id].label[language], CATEGORY_ICONS[id]))}</nav>
       ${deals.length > 0 && markup`<section class="deals">${dealsHeading}${cardList('strip', deals, pageText)}</section>`}
-      ${heading(words.forYou)}
+      ${heading(t('search.forYou'))}
       ${cardList('grid', cards, pageText)}
     </div>`;
   return {
     forGuests: !lists,
     rendered: frame(language, { isHome: true, bar, content }),
-    preview: { title: PRODUCT_NAME, description: WORDS.about[language], path: '/', photoKey: cards[0]?.photo.key },
+    preview: { title: PRODUCT_NAME, description: t('site.about'), path: '/', photoKey: cards[0]?.photo.key },
   };
 }
 
@@ -70,7 +69,7 @@ export async function categoryPage(ctx: Context, reader: Reader, id: string, que
   if (Object.keys(query).some(isFilter) || reader.lists === LISTS.none) return {};
 
   const { language } = reader;
-  const words = PAGE_WORDS[language];
+  const t = translatorFor(language);
   const { label, kinds, brands } = CATALOGUE[category];
   const path = categoryPath(category);
   const [{ body }, pageText] = await Promise.all([searchListings(ctx.db, null, { category, ...FIRST_PAGE }), pageTextFor(ctx, reader)]);
@@ -80,22 +79,22 @@ export async function categoryPage(ctx: Context, reader: Reader, id: string, que
   const content = markup`
     <div class="list split by-filters wide">
       <aside class="shortcuts">
-        <h2>${words.filters}</h2>
-        <nav class="chips line"><small>${words.kind}</small>${kinds.map(kind => chip(`${path}?kind=${kind.id}`, kind.label[language]))}</nav>
-        <nav class="chips line"><small>${words.brand}</small>${brands.map(brand => chip(`${path}?brand=${encodeURIComponent(brand)}`, brand))}</nav>
+        <h2>${t('search.filters.title')}</h2>
+        <nav class="chips line"><small>${t('search.filters.kind')}</small>${kinds.map(kind => chip(`${path}?kind=${kind.id}`, kind.label[language]))}</nav>
+        <nav class="chips line"><small>${t('search.filters.brand')}</small>${brands.map(brand => chip(`${path}?brand=${encodeURIComponent(brand)}`, brand))}</nav>
       </aside>
-      <div>${heading(WORDS.latest[language])}${cardList('grid', cards, pageText)}</div>
+      <div>${heading(t('site.latest'))}${cardList('grid', cards, pageText)}</div>
     </div>`;
   return {
     forGuests: !reader.lists,
     rendered: frame(language, {
-      bar: markup`<h1 class="title">${label[language]}</h1>${iconLink(search, words.tabs.Search, mdiMagnify)}`,
-      underBar: markup`<div class="chips filters">${chip(search, words.filters, mdiTuneVariant)}</div>`,
+      bar: markup`<h1 class="title">${label[language]}</h1>${iconLink(search, t('common.tabs.Search'), mdiMagnify)}`,
+      underBar: markup`<div class="chips filters">${chip(search, t('search.filters.title'), mdiTuneVariant)}</div>`,
       content,
     }),
     preview: {
       title: label[language],
-      description: `${label[language]}, ${WORDS.aboutCategory[language]}`,
+      description: t('site.aboutCategory', { category: label[language] }),
       path,
       photoKey: cards[0]?.photo.key,
     },

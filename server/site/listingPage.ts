@@ -1,16 +1,15 @@
 import { byListingId } from '@marketplace/contract/api/fields';
 import type { Listing } from '@marketplace/contract/api/listings';
-import { COLOURS } from '@marketplace/contract/catalogue/colours';
 import { CONDITIONS } from '@marketplace/contract/catalogue/conditions';
-import { CATALOGUE } from '@marketplace/contract/catalogue/table';
-import { attributeRows, kindText, unitPriceText } from '@marketplace/contract/catalogue/wording';
+import { unitPriceText } from '@marketplace/contract/catalogue/wording';
 import { placeText } from '@marketplace/contract/cities';
-import { CONTACT_LABELS, QUESTION_IDS } from '@marketplace/contract/contact/contactMessage';
+import { QUESTION_IDS } from '@marketplace/contract/contact/contactMessage';
 import type { Language } from '@marketplace/contract/language';
+import { detailRows } from '@marketplace/contract/listings/detailRows';
 import { priceText } from '@marketplace/contract/money';
 import { listingPath, photoPath, shopPath } from '@marketplace/contract/references';
 import { markup, type Markup } from '@marketplace/contract/site/markup';
-import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
+import { translatorFor } from '@marketplace/contract/translator';
 import { mdiMapMarkerOutline, mdiTruckOutline, mdiWhatsapp } from '@mdi/js';
 import type { Context } from '../core/context';
 import { found } from '../core/errors';
@@ -36,13 +35,13 @@ function photos({ photos: [first, ...others], title }: Listing): Markup {
 }
 
 function offer(listing: Published, price: ReturnType<typeof wordedPrice>, language: Language): Markup {
-  const words = PAGE_WORDS[language];
+  const t = translatorFor(language);
   const hints = [price.inFrancs, unitPriceText(listing, listing.priceMinor, language)].filter(Boolean).join(' · ');
   const pills = [
     listing.condition && markup`<b class="pill${listing.condition !== 'used' && ' good'}">${CONDITIONS[listing.condition][language]}</b>`,
-    listing.negotiable && markup`<b class="pill info">${words.negotiable}</b>`,
+    listing.negotiable && markup`<b class="pill info">${t('listings.negotiable')}</b>`,
   ];
-  const paidDelivery = words.paidDelivery.replace('{{fee}}', () => priceText(listing.deliveryFeeMinor, listing.currency, language));
+  const paidDelivery = t('listings.paidDelivery', { fee: priceText(listing.deliveryFeeMinor, listing.currency, language) });
   return markup`
     <section class="offer">
       <div>
@@ -52,40 +51,36 @@ function offer(listing: Published, price: ReturnType<typeof wordedPrice>, langua
       </div>
       ${pills.some(Boolean) && markup`<p class="pills">${pills}</p>`}
       ${fact(mdiMapMarkerOutline, placeText(listing.city, listing.commune))}
-      ${listing.deliveryMode === 'free' ? fact(mdiTruckOutline, words.freeDelivery, 'free') : fact(mdiTruckOutline, paidDelivery)}
+      ${listing.deliveryMode === 'free' ? fact(mdiTruckOutline, t('listings.freeDelivery'), 'free') : fact(mdiTruckOutline, paidDelivery)}
     </section>`;
 }
 
 function seller({ ref, state, shop }: Listing, language: Language): Markup {
-  const questions = QUESTION_IDS.map(id => chip(`${listingPath(ref)}/whatsapp?ask=${id}`, CONTACT_LABELS[id][language], mdiWhatsapp));
+  const t = translatorFor(language);
+  const questions = QUESTION_IDS.map(id => chip(`${listingPath(ref)}/whatsapp?ask=${id}`, t(`contact.question.${id}`), mdiWhatsapp));
   return markup`
     <a class="panel seller" href="${shopPath(shop.id)}">
       ${avatar(shop)}
       <div><strong>${shop.name}</strong><p class="muted">${placeText(shop.city)}</p>${shopBadges(shop, language)}</div>
     </a>
-    ${state === 'live' && shop.hasWhatsappPhone && markup`<section class="panel"><h2>${CONTACT_LABELS.askSeller[language]}</h2><div class="chips">${questions}</div></section>`}`;
+    ${state === 'live' && shop.hasWhatsappPhone && markup`<section class="panel"><h2>${t('contact.askSeller')}</h2><div class="chips">${questions}</div></section>`}`;
 }
 
-function details({ category, kind, brand, colour, attributes, description, ref }: Published, language: Language): Markup {
-  const words = PAGE_WORDS[language];
-  const rows = [
-    { label: words.category, text: CATALOGUE[category].label[language] },
-    { label: words.kind, text: kind && kindText(category, kind, language) },
-    { label: words.brand, text: brand },
-    { label: words.colour, text: colour && COLOURS[colour].label[language] },
-    ...attributeRows(category, attributes, language),
-    { label: words.reference, text: ref },
-  ];
+function details(listing: Published, language: Language): Markup {
+  const t = translatorFor(language);
+  const { description } = listing;
+  const rows = detailRows(listing, language);
   return markup`
-    ${description && markup`<section class="panel"><h2>${words.description}</h2><p class="prose">${description}</p></section>`}
+    ${description && markup`<section class="panel"><h2>${t('listings.description')}</h2><p class="prose">${description}</p></section>`}
     <section class="panel">
-      <h2>${words.details}</h2>
-      <table>${rows.map(({ label, text }) => text && markup`<tr><th scope="row">${label}</th><td>${text}</td></tr>`)}</table>
+      <h2>${t('listings.details')}</h2>
+      <table>${rows.map(({ label, text }) => markup`<tr><th scope="row">${label}</th><td>${text}</td></tr>`)}</table>
     </section>`;
 }
 
 export async function listingPage(ctx: Context, reader: Reader, typedRef: string): Promise<SitePage> {
   const { language } = reader;
+  const t = translatorFor(language);
   const { id } = found(byListingId.safeParse({ id: typedRef }).data);
   // A guest is given only what has been published, and publishing needs these fields.
   const [listing, pageText] = await Promise.all([listingSeenBy(ctx, null, id) as Promise<Published>, pageTextFor(ctx, reader)]);
@@ -102,14 +97,14 @@ export async function listingPage(ctx: Context, reader: Reader, typedRef: string
     </div>`;
   return {
     rendered: frame(language, {
-      bar: reportLink(`${listingPath(id)}/report?version=${listing.version}`, PAGE_WORDS[language].report.listing),
+      bar: reportLink(`${listingPath(id)}/report?version=${listing.version}`, t('reports.button.listing')),
       content,
       footer:
         links &&
         markup`<p class="reminder" aria-hidden="true">${listing.title} · ${price.text}</p><div class="reach">${safetyLine(language)}${links}</div>`,
     }),
     preview: {
-      title: `${listing.title} · ${isSold ? PAGE_WORDS[language].sold : price.text}`,
+      title: `${listing.title} · ${isSold ? t('listings.sold') : price.text}`,
       description: [
         listing.condition && CONDITIONS[listing.condition][language],
         placeText(listing.city, listing.commune),

@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { languageOf, PRODUCT_NAME, type Language } from '@marketplace/contract/language';
 import { Markup, markup } from '@marketplace/contract/site/markup';
-import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
 import { APP_SCRIPTS_ID, SERVER_PAGE_ID, HIDDEN_COOKIE, HIDDEN_SEPARATOR, LISTS_COOKIE } from '@marketplace/contract/site/serverPage';
+import { translatorFor } from '@marketplace/contract/translator';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../core/context';
 import { RequestError } from '../core/errors';
@@ -11,7 +11,6 @@ import { originOf } from '../http/routes';
 import { headTags, type Preview } from './headTags';
 import { START_APP } from './startApp';
 import { SERVER_PAGE_STYLE } from './style';
-import { WORDS } from './words';
 
 /** Whom a page is drawn for. It is always a guest: the session is known only to the app. */
 export interface Reader {
@@ -51,7 +50,7 @@ function withRenderedPage(shell: string, ctx: Context, { language }: Reader, { r
   const scripts = new Markup(shell.match(SCRIPT_TAGS)?.join('') ?? '');
   const view = markup`
     <div id="${SERVER_PAGE_ID}"${forGuests && markup` data-for-guests`}>
-      ${rendered}${ctx.settings.demo && markup`<b class="demo">${PAGE_WORDS[language].demo}</b>`}
+      ${rendered}${ctx.settings.demo && markup`<b class="demo">${translatorFor(language)('common.demo')}</b>`}
     </div>`;
   const start = markup`<template id="${APP_SCRIPTS_ID}">${scripts}</template><script>${new Markup(START_APP)}</script>`;
   return shell
@@ -65,8 +64,8 @@ const needsScript = ({ language }: Reader) => markup`
   <noscript>
     <div style="max-width:420px;margin:auto;padding:24px;font:16px/24px sans-serif">
       <h1 style="font-size:20px">${PRODUCT_NAME}</h1>
-      <p>${WORDS.needsScript[language]}</p>
-      <a href="/" style="display:block;padding:12px 0">${PAGE_WORDS[language].goHome}</a>
+      <p>${translatorFor(language)('site.needsScript')}</p>
+      <a href="/" style="display:block;padding:12px 0">${translatorFor(language)('common.goHome')}</a>
     </div>
   </noscript>`;
 

@@ -1,10 +1,9 @@
 import type { Shop } from '@marketplace/contract/api/shops';
-import { CONTACT_LABELS } from '@marketplace/contract/contact/contactMessage';
 import type { Language } from '@marketplace/contract/language';
 import { discountBadge, priceNow, type Offer } from '@marketplace/contract/listings/pricing';
 import { inFrancs, priceText, type Currency } from '@marketplace/contract/money';
 import { markup, type Markup } from '@marketplace/contract/site/markup';
-import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
+import { translatorFor } from '@marketplace/contract/translator';
 import { mdiAccount, mdiCheckDecagram, mdiFlagOutline, mdiPhone, mdiShieldCheckOutline, mdiWhatsapp } from '@mdi/js';
 import type { Context } from '../core/context';
 import { readSetting } from '../db/storedSettings';
@@ -39,7 +38,7 @@ export function wordedPrice(offer: Offer & { currency: Currency }, isSold: boole
     ink: isSold ? 'muted' : deal ? 'deal' : '',
     old: deal && markup`<s>${priceText(deal.oldPriceMinor, offer.currency, language)}</s>`,
     tag: isSold
-      ? markup`<b class="tag">${PAGE_WORDS[language].sold}</b>`
+      ? markup`<b class="tag">${translatorFor(language)('listings.sold')}</b>`
       : deal && markup`<b class="tag hot">${discountBadge(deal.percent)}</b>`,
     inFrancs: offer.currency === 'USD' && cdfPerUsd ? `≈\u00A0${priceText(inFrancs(priceMinor, 'USD', cdfPerUsd), 'CDF', language)}` : '',
   };
@@ -51,19 +50,19 @@ export const avatar = ({ avatarUrl }: Shop): Markup =>
 export const shopBadges = ({ verified, sample }: Shop, language: Language): Markup | false =>
   (verified || sample) &&
   markup`<p class="pills">
-    ${verified && markup`<b class="pill info">${icon(mdiCheckDecagram)}${PAGE_WORDS[language].verified}</b>`}
-    ${sample && markup`<b class="pill">${PAGE_WORDS[language].sample}</b>`}
+    ${verified && markup`<b class="pill info">${icon(mdiCheckDecagram)}${translatorFor(language)('listings.verified')}</b>`}
+    ${sample && markup`<b class="pill">${translatorFor(language)('shops.page.sample')}</b>`}
   </p>`;
 
 export const safetyLine = (language: Language): Markup =>
-  markup`<p class="safety">${icon(mdiShieldCheckOutline)}${CONTACT_LABELS.safety[language]}</p>`;
+  markup`<p class="safety">${icon(mdiShieldCheckOutline)}${translatorFor(language)('contact.safety')}</p>`;
 
 /** `page` is the item's or the shop's path. The links are redirects, so that no number is in the page. */
 export const contactLinks = (page: string, { hasCallPhone, hasWhatsappPhone }: Shop, language: Language): Markup | false =>
   (hasCallPhone || hasWhatsappPhone) &&
   markup`<div class="buttons">
-    ${hasCallPhone && markup`<a class="button" rel="nofollow" href="${page}/call">${icon(mdiPhone)}${CONTACT_LABELS.call[language]}</a>`}
-    ${hasWhatsappPhone && markup`<a class="button green" rel="nofollow" href="${page}/whatsapp">${icon(mdiWhatsapp)}${CONTACT_LABELS.whatsapp[language]}</a>`}
+    ${hasCallPhone && markup`<a class="button" rel="nofollow" href="${page}/call">${icon(mdiPhone)}${translatorFor(language)('contact.call')}</a>`}
+    ${hasWhatsappPhone && markup`<a class="button green" rel="nofollow" href="${page}/whatsapp">${icon(mdiWhatsapp)}${translatorFor(language)('contact.whatsapp')}</a>`}
   </div>`;
 
 export const reportLink = (href: string, text: string): Markup =>

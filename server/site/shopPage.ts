@@ -1,10 +1,11 @@
 import { byId } from '@marketplace/contract/api/fields';
 import type { Shop } from '@marketplace/contract/api/shops';
 import { placeText } from '@marketplace/contract/cities';
+import { instantText } from '@marketplace/contract/formats';
 import type { Language } from '@marketplace/contract/language';
 import { shopPath } from '@marketplace/contract/references';
 import { markup, type Markup } from '@marketplace/contract/site/markup';
-import { PAGE_WORDS } from '@marketplace/contract/site/pageWords';
+import { translatorFor } from '@marketplace/contract/translator';
 import { mdiAccountMultipleOutline } from '@mdi/js';
 import type { Context } from '../core/context';
 import { found } from '../core/errors';
@@ -18,9 +19,7 @@ import { avatar, contactLinks, fact, reportLink, safetyLine, shopBadges, pageTex
 
 /** The last block holds the place of Follow and Block, which need the app. */
 function profile(shop: Shop, language: Language): Markup {
-  const { joined, followers } = PAGE_WORDS[language];
-  const month = new Date(shop.createdAt).toLocaleString(language, { month: 'long', year: 'numeric' });
-  const plural = new Intl.PluralRules(language).select(shop.followerCount) === 'one' ? followers.one : followers.other;
+  const t = translatorFor(language);
   const links = contactLinks(shopPath(shop.id), shop, language);
   return markup`
     <aside class="panel profile">
@@ -28,11 +27,11 @@ function profile(shop: Shop, language: Language): Markup {
         ${avatar(shop)}
         <div>
           <h1>${shop.name}</h1>
-          <p class="muted">${placeText(shop.city)}<br>${joined.replace('{{date}}', month)}</p>
+          <p class="muted">${placeText(shop.city)}<br>${t('shops.page.joined', { date: instantText(shop.createdAt, 'month', language) })}</p>
           ${shopBadges(shop, language)}
         </div>
       </div>
-      ${fact(mdiAccountMultipleOutline, plural.replace('{{count}}', String(shop.followerCount)))}
+      ${fact(mdiAccountMultipleOutline, t('shops.page.followers', { count: shop.followerCount }))}
       ${links && markup`<div class="reach">${links}${safetyLine(language)}</div>`}
       <div class="awaited"></div>
     </aside>`;
@@ -40,7 +39,7 @@ function profile(shop: Shop, language: Language): Markup {
 
 export async function shopPage(ctx: Context, reader: Reader, typedId: string): Promise<SitePage> {
   const { language } = reader;
-  const words = PAGE_WORDS[language];
+  const t = translatorFor(language);
   const { id } = found(byId.safeParse({ id: typedId }).data);
   const shop = await shopSeenBy(ctx, null, id);
   if (reader.hidden.includes(id)) return {};
@@ -49,13 +48,13 @@ export async function shopPage(ctx: Context, reader: Reader, typedId: string): P
   const content = markup`
     <div class="list split by-shop wide">
       ${profile(shop, language)}
-      <div>${heading(words.listings)}${cardList('grid', items, pageText)}</div>
+      <div>${heading(t('shops.page.listings'))}${cardList('grid', items, pageText)}</div>
     </div>`;
   return {
-    rendered: frame(language, { bar: reportLink(`${path}/report`, words.report.shop), content }),
+    rendered: frame(language, { bar: reportLink(`${path}/report`, t('reports.button.shop')), content }),
     preview: {
       title: shop.name,
-      description: [shop.verified && words.verified, placeText(shop.city), ...items.slice(0, 5).map(({ title }) => title)]
+      description: [shop.verified && t('listings.verified'), placeText(shop.city), ...items.slice(0, 5).map(({ title }) => title)]
         .filter(Boolean)
         .join(' · '),
       path,

@@ -1,3 +1,4 @@
+import { decimalText } from '@marketplace/contract/formats';
 import { mdiStar } from '@mdi/js';
 import { useWords } from '../../hooks/useWords';
 import { AppText } from '../ui/AppText';
@@ -8,7 +9,7 @@ import { Row } from '../ui/Layout';
 export function RatingMark({ of: { ratingAvg, ratingCount } }: { of: { ratingAvg: number; ratingCount: number } }) {
   const { t, language } = useWords();
   if (ratingCount === 0) return null;
-  const average = ratingAvg.toFixed(1).replace('.', language === 'fr' ? ',' : '.');
+  const average = decimalText(ratingAvg.toFixed(1), language);
   const reviews = t('shops.page.reviews', { count: ratingCount });
   return (
     <Row gap="xs" wrap accessible role="img" aria-label={t('shops.page.rating', { average, reviews })}>

@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from '@marketplace/contract/language';
+import { LANGUAGES, LOCALES } from '@marketplace/contract/language';
 import { phoneText } from '@marketplace/contract/phone';
 import { mdiAccountCancelOutline, mdiAccountEditOutline, mdiCartOff, mdiCellphone, mdiLogout } from '@mdi/js';
 import { useState } from 'react';
@@ -14,9 +14,6 @@ import { useGo } from '../../hooks/useGo';
 import { useLanguageChoice } from '../../hooks/useLanguageChoice';
 import { useWords } from '../../hooks/useWords';
 import { AccountDeletionRow } from './AccountDeletionRow';
-
-// Each in its own language, so that it can be found from the other.
-const LANGUAGE_NAMES: Record<Language, string> = { fr: 'Français', en: 'English' };
 
 export function PreferencesScreen() {
   const { t } = useWords();
@@ -40,7 +37,7 @@ export function PreferencesScreen() {
             <ChoiceRow
               key={option}
               kind="radio"
-              label={option ? LANGUAGE_NAMES[option] : t('accounts.deviceLanguage')}
+              label={option ? LOCALES[option].formats.name : t('accounts.deviceLanguage')}
               checked={option === language}
               onChange={() => chooseLanguage(option)}
             />

@@ -1,4 +1,5 @@
 import type { BusinessFigures } from '@marketplace/contract/api/business';
+import { numberText } from '@marketplace/contract/formats';
 import {
   mdiCalendarCheckOutline,
   mdiCashMinus,
@@ -42,7 +43,7 @@ function Figures({ figures }: { figures: BusinessFigures }) {
       <Panel>
         <Row gap="md" wrap align="flex-start">
           {COUNTS.map(name => {
-            const [label, count] = [t(`business.figures.${name}`), figures[name].toLocaleString(language)];
+            const [label, count] = [t(`business.figures.${name}`), numberText(figures[name], language)];
             return (
               <Column key={name} gap="none" accessible role="group" aria-label={`${label}: ${count}`} style={styles.figure}>
                 <AppText variant="title">{count}</AppText>

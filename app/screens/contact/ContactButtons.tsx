@@ -1,4 +1,3 @@
-import { CONTACT_LABELS } from '@marketplace/contract/contact/contactMessage';
 import { mdiPhone, mdiWhatsapp } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,7 +16,7 @@ interface Props {
 }
 
 export function ContactButtons({ contact, quiet, children }: Props) {
-  const { language } = useWords();
+  const { t } = useWords();
   return (
     <Row wrap align="stretch">
       {contact.canCall && (
@@ -25,7 +24,7 @@ export function ContactButtons({ contact, quiet, children }: Props) {
           compact
           variant={quiet ? 'tonal' : 'primary'}
           icon={mdiPhone}
-          label={CONTACT_LABELS.call[language]}
+          label={t('contact.call')}
           busy={contact.waitingFor === 'call'}
           onPress={contact.call}
           style={styles.button}
@@ -36,7 +35,7 @@ export function ContactButtons({ contact, quiet, children }: Props) {
           compact
           variant={quiet ? 'tonal' : 'success'}
           icon={mdiWhatsapp}
-          label={CONTACT_LABELS.whatsapp[language]}
+          label={t('contact.whatsapp')}
           busy={contact.waitingFor === 'whatsapp'}
           onPress={() => contact.whatsapp()}
           style={styles.button}

@@ -1,4 +1,4 @@
-import { CONTACT_LABELS, QUESTION_IDS } from '@marketplace/contract/contact/contactMessage';
+import { QUESTION_IDS } from '@marketplace/contract/contact/contactMessage';
 import { mdiDialpad, mdiWhatsapp } from '@mdi/js';
 import { Chip, ChipRow } from '../../components/ui/Chip';
 import { Panel } from '../../components/ui/Panel';
@@ -9,15 +9,15 @@ import { ContactSheets } from './ContactSheets';
 
 /** Ready questions for WhatsApp, and the way to the seller's number. */
 export function QuickQuestions({ listing, size }: ListingContactProps) {
-  const { t, language } = useWords();
+  const { t } = useWords();
   const contact = useListingContact(listing, size);
   if (!contact.canReach) return null;
   return (
-    <Panel title={CONTACT_LABELS.askSeller[language]} gap="xs">
+    <Panel title={t('contact.askSeller')} gap="xs">
       <ChipRow>
         {contact.canWhatsapp &&
           QUESTION_IDS.map(id => (
-            <Chip key={id} icon={mdiWhatsapp} label={CONTACT_LABELS[id][language]} onPress={() => contact.whatsapp(id)} />
+            <Chip key={id} icon={mdiWhatsapp} label={t(`contact.question.${id}`)} onPress={() => contact.whatsapp(id)} />
           ))}
         <Chip
           icon={mdiDialpad}

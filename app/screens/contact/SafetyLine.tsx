@@ -1,4 +1,3 @@
-import { CONTACT_LABELS } from '@marketplace/contract/contact/contactMessage';
 import { mdiShieldCheckOutline } from '@mdi/js';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
@@ -7,12 +6,12 @@ import { Row } from '../../components/ui/Layout';
 import { useWords } from '../../hooks/useWords';
 
 export function SafetyLine() {
-  const { language } = useWords();
+  const { t } = useWords();
   return (
     <Row gap="xs" justify="center">
       <Icon path={mdiShieldCheckOutline} size={16} colour="muted" />
       <AppText variant="caption" colour="muted" style={styles.text}>
-        {CONTACT_LABELS.safety[language]}
+        {t('contact.safety')}
       </AppText>
     </Row>
   );

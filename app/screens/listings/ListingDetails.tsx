@@ -1,7 +1,5 @@
 import type { Listing } from '@marketplace/contract/api/listings';
-import { COLOURS } from '@marketplace/contract/catalogue/colours';
-import { CATALOGUE } from '@marketplace/contract/catalogue/table';
-import { attributeRows, kindText } from '@marketplace/contract/catalogue/wording';
+import { detailRows } from '@marketplace/contract/listings/detailRows';
 import { View } from 'react-native';
 import { ColourSwatch } from '../../components/listing/ColourSwatch';
 import { AppText } from '../../components/ui/AppText';
@@ -14,16 +12,8 @@ import { SPACE } from '../../utils/theme';
 export function ListingDetails({ listing }: { listing: Listing }) {
   const styles = useStyles();
   const { t, language } = useWords();
-  const { category, kind, brand, colour, attributes, description } = listing;
-  const rows = [
-    { label: t('search.filters.category'), text: category && CATALOGUE[category].label[language] },
-    { label: t('search.filters.kind'), text: category && kind && kindText(category, kind, language) },
-    { label: t('search.filters.brand'), text: brand },
-    { label: t('search.filters.colour'), text: colour && COLOURS[colour].label[language], colour },
-    ...(category ? attributeRows(category, attributes, language) : []),
-    { label: t('listings.views'), text: listing.views > 0 && String(listing.views) },
-    { label: t('listings.reference'), text: listing.ref },
-  ].filter(row => row.text);
+  const { description } = listing;
+  const rows = detailRows(listing, language, { views: listing.views });
 
   return (
     <>
@@ -40,7 +30,7 @@ export function ListingDetails({ listing }: { listing: Listing }) {
                 {row.label}
               </AppText>
               <Row role="cell" style={styles.value}>
-                {'colour' in row && row.colour && <ColourSwatch colour={row.colour} />}
+                {row.colour && <ColourSwatch colour={row.colour} />}
                 <AppText variant="label" selectable grow>
                   {row.text}
                 </AppText>

@@ -1,11 +1,11 @@
+import type { moderation } from '@marketplace/contract/locales/en/deferred/moderation';
 import { AppText } from '../../components/ui/AppText';
 import { Column, Row } from '../../components/ui/Layout';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
-import type { en } from '../../locales/en';
 import { RADIUS } from '../../utils/theme';
 
-type TallyName = keyof typeof en.moderation.tally;
+type TallyName = keyof typeof moderation.tally;
 
 /** The figures of a shop's or an account's record. */
 export function Tallies<Name extends TallyName>({ names, record }: { names: readonly Name[]; record: Record<Name, number> }) {

@@ -7,10 +7,10 @@ import { CATALOGUE } from '@marketplace/contract/catalogue/table';
 import { attributeRows, kindText } from '@marketplace/contract/catalogue/wording';
 import { placeText } from '@marketplace/contract/cities';
 import type { Language } from '@marketplace/contract/language';
+import type { moderation } from '@marketplace/contract/locales/en/deferred/moderation';
 import { priceText } from '@marketplace/contract/money';
 import { phoneText } from '@marketplace/contract/phone';
 import { t } from 'i18next';
-import type { moderation } from '../../locales/en/moderation';
 import { dateText } from '../../utils/time';
 
 /** One line of a comparison. Two facts with the same `id` are the same thing at two moments. */

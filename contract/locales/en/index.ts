@@ -1,5 +1,8 @@
 import type { Locale } from '../types';
 import { catalogue } from './catalogue';
 import { formats } from './formats';
+import * as landing from './landing';
+import { permissions } from './permissions';
+import * as server from './server';
 
-export const en: Locale = { formats, catalogue };
+export const en: Locale = { formats, catalogue, landing, deferred: () => import('./deferred'), server, permissions };

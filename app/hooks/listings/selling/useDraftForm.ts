@@ -1,4 +1,5 @@
 import type { FieldProblems } from '@marketplace/contract/errors';
+import { numberText } from '@marketplace/contract/formats';
 import { LIMITS } from '@marketplace/contract/limits';
 import { useMemo, useState } from 'react';
 import type { AmountName, DraftForm } from '../../../domain/listings/draftTypes';
@@ -40,7 +41,7 @@ export function useDraftForm(id: string) {
     if (field === 'title' && problem !== 'bad_characters')
       return t('selling.problem.title', { min: LIMITS.titleMin, max: LIMITS.titleMax });
     if (field === 'stock' && form.stock === '0' && unitsSold) return t('selling.problem.soldOut');
-    if (field === 'stock') return t('selling.problem.stock', { max: LIMITS.stockMax.toLocaleString(language) });
+    if (field === 'stock') return t('selling.problem.stock', { max: numberText(LIMITS.stockMax, language) });
     return problemText(problem);
   }
 

@@ -1,5 +1,6 @@
 import type { Attribute, AttributeValue, Choice } from '@marketplace/contract/catalogue/types';
 import { attributeText } from '@marketplace/contract/catalogue/wording';
+import { numberText } from '@marketplace/contract/formats';
 import { mdiChevronDown } from '@mdi/js';
 import { useState } from 'react';
 import { FieldFrame, useFieldBox } from '../../../../components/forms/FieldFrame';
@@ -52,8 +53,8 @@ export function AttributeField({ attribute, editor }: { attribute: Attribute; ed
   const { min, max, unit, usual } = attribute;
   const error =
     typing.error &&
-    `${typing.error} ${t('selling.between', { min: min.toLocaleString(language), max: attributeText(attribute, max, language) })}`;
-  const options = usual.map(amount => ({ value: amount, label: amount.toLocaleString(language) }));
+    `${typing.error} ${t('selling.between', { min: numberText(min, language), max: attributeText(attribute, max, language) })}`;
+  const options = usual.map(amount => ({ value: amount, label: numberText(amount, language) }));
   return (
     <Column gap="none">
       <TextField {...text} error={error} inputMode="decimal" suffix={unit[language]} />

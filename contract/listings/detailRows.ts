@@ -1,0 +1,28 @@
+import type { Listing } from '../api/listings';
+import { COLOURS, type ColourId } from '../catalogue/colours';
+import { CATALOGUE } from '../catalogue/table';
+import { attributeRows, kindText } from '../catalogue/wording';
+import type { Language } from '../language';
+import { translatorFor } from '../translator';
+
+export interface DetailRow {
+  label: string;
+  text: string;
+  /** For a swatch beside the text. */
+  colour?: ColourId | null;
+}
+
+/** The table of a listing's details, for the app and the server's page. What the listing leaves empty has no row. */
+export function detailRows(listing: Listing, language: Language, { views = 0 } = {}): DetailRow[] {
+  const t = translatorFor(language);
+  const { category, kind, brand, colour, attributes, ref } = listing;
+  return [
+    { label: t('search.filters.category'), text: category && CATALOGUE[category].label[language] },
+    { label: t('search.filters.kind'), text: category && kind && kindText(category, kind, language) },
+    { label: t('search.filters.brand'), text: brand },
+    { label: t('search.filters.colour'), text: colour && COLOURS[colour].label[language], colour },
+    ...(category ? attributeRows(category, attributes, language) : []),
+    { label: t('listings.views'), text: views > 0 && String(views) },
+    { label: t('listings.reference'), text: ref },
+  ].flatMap(({ text, ...row }) => (text ? { ...row, text } : []));
+}

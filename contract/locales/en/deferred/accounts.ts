@@ -1,0 +1,21 @@
+export const accounts = {
+  name: 'Display name',
+  addPhoto: 'Add a photo',
+  changePhoto: 'Change photo',
+  removePhoto: 'Remove photo',
+  photoUnreadable: 'This picture could not be read. Choose another.',
+  nameLength: 'Use between {{min}} and {{max}} characters.',
+  language: 'Language',
+  deviceLanguage: 'Same as the device',
+  signOut: 'Sign out',
+  signOutQuestion: 'Sign out?',
+  signOutHint: 'Your data will be removed from this device, including drafts that have not been synced yet.',
+  delete: 'Delete my account',
+  deleteQuestion: 'Delete your account?',
+  deleteHint:
+    'Your profile, shop, listings, photos and business records will be deleted. This cannot be undone. Listings and numbers that buyers could see are hidden now and kept for {{days}} days, in case of a report.\n\nOrders that you can still cancel will be cancelled. Other people keep their orders and invoices, with the contact details written on them. Your reviews stay, without your name, and so does the evidence in reports.',
+  deleteForGood: 'Delete for good',
+  formerUser: 'Deleted account',
+  discardQuestion: 'Discard your changes?',
+  discard: 'Discard',
+};

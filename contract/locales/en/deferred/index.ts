@@ -1,0 +1,12 @@
+export { accounts } from './accounts';
+export { business } from './business';
+export { common } from './common';
+export { contact } from './contact';
+export { listings } from './listings';
+export { moderation } from './moderation';
+export { notices } from './notices';
+export { orders } from './orders';
+export { reports } from './reports';
+export { selling } from './selling';
+export { shops } from './shops';
+export { signIn } from './signIn';

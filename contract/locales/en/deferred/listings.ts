@@ -1,0 +1,4 @@
+export const listings = {
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+};

@@ -1,0 +1,26 @@
+export const reports = {
+  none: 'No reports yet',
+  noneHint: 'If a listing looks suspicious, tap Report, or press and hold its card.',
+  waiting: 'Waiting for a moderator',
+  reversed: 'Decision reversed',
+  blockedSellers: 'Blocked sellers',
+  blockedOn: 'Blocked on {{date}}',
+  noBlocks: 'No blocked sellers',
+  noBlocksHint: 'Block a seller from their shop page to hide all their listings. They are not told.',
+
+  warning: {
+    shop_scam: 'This shop was suspended for a scam',
+    shop_suspended: 'This shop is suspended',
+    listing_scam: 'This item was removed as a scam',
+  },
+  scamAdvice: 'Send no money, and never give your PIN. If you have paid, call your mobile money operator now.',
+  hidden: 'Hidden',
+  hiddenBySuspension: 'Hidden: shop suspended',
+  noDecisions: 'No decisions',
+  noDecisionsHint: 'If a moderator acts on your shop or a listing, you can read why and answer here.',
+  answer: 'Answer',
+  yourAnswer: 'Your answer',
+  answerHint: 'You can answer once. A moderator will look at the case again.',
+  sendAnswer: 'Send answer',
+  answerSent: 'Answer sent',
+};

@@ -1,0 +1,16 @@
+export const shops = {
+  open: 'Open my shop',
+  headline: 'Open your shop',
+  intro: 'It is free, and takes a minute. Then list your first item.',
+  name: 'Shop name',
+  renameLosesBadge: 'A new name removes the verified badge until a moderator checks it.',
+  numbers: 'How buyers reach you',
+  numbersIntro: 'A number that you turn on is public: anyone who opens your shop or your listings can see it.',
+  show: { callPhone: 'Buyers can call me', whatsappPhone: 'Buyers can write on WhatsApp' },
+  number: { callPhone: 'Number for calls', whatsappPhone: 'WhatsApp number' },
+  willSee: 'Buyers will see this number.',
+  willConfirm: 'Buyers will see this number. We will confirm it by SMS.',
+  noNumbers: 'With no number, buyers can only order through the cart.',
+  confirm: 'Confirm the number',
+  opened: 'Your shop is open',
+};

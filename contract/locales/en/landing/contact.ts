@@ -1,0 +1,37 @@
+export const contact = {
+  showNumber: 'See the number',
+  sellerNumber: 'Seller’s number',
+  forBoth: 'Calls and WhatsApp',
+  forCalls: 'Calls',
+  forWhatsapp: 'WhatsApp',
+  sameNetwork: 'The call costs less from your {{network}} SIM, if you have one.',
+  noDialer: 'Dial this number on your phone.',
+  copy: 'Copy',
+  copied: 'Copied',
+  numberRemoved: 'The seller has removed this number.',
+  noWhatsapp: 'WhatsApp did not open',
+  noWhatsappHint: 'You can send the seller the same message by SMS.',
+  sendSms: 'Send an SMS',
+  retryWhatsapp: 'Try WhatsApp again',
+  linkCopied: 'Link copied',
+
+  recent: 'Recently contacted',
+
+  call: 'Call',
+  whatsapp: 'WhatsApp',
+  safety: 'See the item before you send any money.',
+  askSeller: 'Ask the seller',
+  question: { available: 'Still available?', last_price: 'Last price?', delivery: 'Delivery to my city?' },
+  message: {
+    opening: {
+      interest: 'Hello, I am interested in this item.',
+      available: 'Hello, is this item still available?',
+      last_price: 'Hello, what is your last price?',
+      delivery: 'Hello, do you deliver to my city?',
+    },
+    deliveryTo: 'Hello, do you deliver to {{city}}?',
+    size: 'Size: {{size}}',
+    reference: 'Ref. {{reference}}',
+    shop: 'Hello, I saw your shop {{name}} on {{product}}.',
+  },
+};

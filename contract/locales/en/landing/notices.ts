@@ -1,0 +1,11 @@
+export const notices = {
+  title: 'Notifications',
+  listing: {
+    draft: '“{{title}}” is a draft again.',
+    pending: '“{{title}}” is under review.',
+    needs_fix: '“{{title}}” needs correction.',
+    live: '“{{title}}” is live.',
+    sold: '“{{title}}” is sold.',
+    removed: '“{{title}}” was removed.',
+  },
+};

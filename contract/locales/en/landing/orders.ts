@@ -1,0 +1,32 @@
+export const orders = {
+  cart: {
+    add: 'Add to cart',
+    added: 'Added to cart',
+    view: 'View cart',
+    pickSize: 'Choose a size',
+  },
+  title: 'Orders',
+  sides: { seller: 'Sales' },
+  refundDue: 'Refund due',
+  reviews: {
+    title: 'Reviews',
+    more: 'More reviews',
+    stars_one: '{{count}} star',
+    stars_other: '{{count}} stars',
+    formerBuyer: 'A buyer',
+  },
+  notice: {
+    placed: 'New order {{number}}.',
+    confirmed: 'Order {{number}} is confirmed.',
+    shipped: 'Order {{number}} has been shipped.',
+    delivered: 'Order {{number}} has been delivered. Confirm that you received it.',
+    received: 'The buyer received order {{number}}.',
+    cancelled: 'Order {{number}} was cancelled.',
+    unconfirmed: 'Order {{number}} was cancelled: it was not confirmed in time.',
+    unpaid: 'Order {{number}} was cancelled: it was not paid in time.',
+    paid: 'Order {{number}} is paid.',
+    failed: 'The payment for order {{number}} failed.',
+    shopClosed: 'The seller of order {{number}} has deleted their account. Confirm receipt, or cancel it.',
+    refund: 'A refund is due on order {{number}}.',
+  },
+};

@@ -1,0 +1,5 @@
+export const permissions = {
+  NSCameraUsageDescription: 'The camera is used to photograph the items you sell.',
+  NSPhotoLibraryUsageDescription: 'Your photos are used for your listings and your profile.',
+  NSLocationWhenInUseUsageDescription: 'Your location is used to find your city. It never leaves this phone.',
+};

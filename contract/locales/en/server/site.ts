@@ -1,0 +1,6 @@
+export const site = {
+  needsScript: 'To sign in, report a listing or search, turn JavaScript on, or open this link in another browser.',
+  about: 'Buy and sell near you in the Congo: fashion, wax fabric, shoes, phones, computers, perfume and home items.',
+  latest: 'New arrivals',
+  aboutCategory: '{{category}}, latest listings in the Congo',
+};

@@ -1,0 +1,33 @@
+import type { listings as english } from '../../en/landing/listings';
+import type { Translation } from '../../types';
+
+export const listings: Translation<typeof english> = {
+  share: 'Partager',
+  sold: 'Vendu',
+  verified: 'Boutique vérifiée',
+  was: 'au lieu de {{price}}',
+  timeLeft: 'Encore {{span}}',
+  endsOn: 'Jusqu’au {{date}}',
+  favouriteNamed: 'Favori : {{title}}',
+  photo: 'Photo {{number}} sur {{total}}',
+  enlarge: 'Agrandir la photo {{number}} sur {{total}}',
+  previous: 'Photo précédente',
+  next: 'Photo suivante',
+  negotiable: 'À discuter',
+  size: 'Taille',
+  freeDelivery: 'Livraison gratuite',
+  paidDelivery: 'Livraison\u00A0: {{fee}}',
+  inStock_one: '{{count}} disponible',
+  inStock_other: '{{count}} disponibles',
+  description: 'Description',
+  details: 'Détails',
+  reference: 'Référence',
+  views: 'Vues',
+  posted: 'Publié {{age}}',
+  moreFromShop: 'Dans la même boutique',
+  similar: 'Articles similaires',
+  soldHint: 'Cet article a été vendu.',
+  notPublic: 'Cette annonce n’est pas publiée : personne d’autre ne la voit.',
+  gone: 'Cet article n’est plus disponible',
+  goneHint: 'Il a peut-être été retiré, ou le lien est incorrect.',
+};

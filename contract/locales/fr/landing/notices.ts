@@ -1,0 +1,14 @@
+import type { notices as english } from '../../en/landing/notices';
+import type { Translation } from '../../types';
+
+export const notices: Translation<typeof english> = {
+  title: 'Notifications',
+  listing: {
+    draft: '« {{title}} » est de nouveau un brouillon.',
+    pending: '« {{title}} » est en cours de vérification.',
+    needs_fix: '« {{title}} » est à corriger.',
+    live: '« {{title}} » est en ligne.',
+    sold: '« {{title}} » est vendu.',
+    removed: '« {{title}} » a été retiré.',
+  },
+};

@@ -1,0 +1,18 @@
+import type { selling as english } from '../../en/landing/selling';
+import type { Translation } from '../../types';
+
+export const selling: Translation<typeof english> = {
+  editTitle: 'Modifier l’annonce',
+  effect: {
+    removed: 'Un modérateur a retiré cette annonce. Elle ne peut plus être soumise.',
+  },
+  amount: {
+    setAside: { CDF: 'C’était {{amount}}. Saisissez-le en francs.', USD: 'C’était {{amount}}. Saisissez-le en dollars.' },
+    otherSign: { CDF: 'Saisissez ce montant en francs : {{amount}}.', USD: 'Saisissez ce montant en dollars : {{amount}}.' },
+  },
+  mine: {
+    title: 'Mes annonces',
+  },
+
+  copyOf: 'Copie de',
+};

@@ -1,0 +1,2 @@
+export { site } from './site';
+export { sms } from './sms';

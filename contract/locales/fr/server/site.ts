@@ -1,0 +1,9 @@
+import type { site as english } from '../../en/server/site';
+import type { Translation } from '../../types';
+
+export const site: Translation<typeof english> = {
+  needsScript: 'Pour vous connecter, signaler une annonce ou chercher, activez JavaScript, ou ouvrez ce lien dans un autre navigateur.',
+  about: 'Achetez et vendez près de chez vous au Congo\u00A0: mode, wax, chaussures, téléphones, ordinateurs, parfums et maison.',
+  latest: 'Nouveautés',
+  aboutCategory: '{{category}}, annonces récentes au Congo',
+};
