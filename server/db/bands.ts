@@ -41,19 +41,3 @@ const SLACK = 1e-9;
 /** The band of a price. At a band's edge `lean` picks the lower or the higher one, so that rounding never narrows a range. */
 export const priceBandOf = (minor: number, currency: Currency, lean: -1 | 1): number =>
   Math.max(0, Math.floor(Math.log(minor / BAND_UNIT[currency] + 1) * BANDS_PER_E + lean * SLACK));
-
-/** A tier is a coarser price bucket of this many bands. Its highest price is about twice its lowest. */
-const TIER_WIDTH = 4;
-const behindTier = (band: string) => `replace(' ' || tokens::text, ' ''', ' ''' || (${band} / ${TIER_WIDTH})::text || '$')::tsvector`;
-/**
- * Every token is indexed again with its price tier as a prefix, as in "5$phone". The cheapest of 200,000 phones can then be found without
- * reading the index entries of the others.
- */
-export const TIERED_TOKENS = sql.raw(`(${BANDS_OF_ROW.map(behindTier).join(' || ')})`);
-
-/** The tier prefixes, such as "5$", that cover these price bands. */
-export function tiersCovering(first: number, last: number): string[] {
-  const marks: string[] = [];
-  for (let tier = Math.floor(first / TIER_WIDTH); tier * TIER_WIDTH <= last; tier++) marks.push(`${tier}$`);
-  return marks;
-}

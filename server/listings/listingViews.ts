@@ -21,7 +21,14 @@ const versionInForce = sql`case
   else ${listings.workingVersion} end`;
 
 // These columns are not selected: they are most of a row's size, and the joined revision holds the same facts.
-const { tokens: _tokens, cover: _cover, attributes: _attributes, title: _title, ...ownColumns } = getTableColumns(listings);
+const {
+  tokens: _tokens,
+  filterValues: _filterValues,
+  cover: _cover,
+  attributes: _attributes,
+  title: _title,
+  ...ownColumns
+} = getTableColumns(listings);
 
 export interface ListingView extends ShopProfileRow {
   listing: Pick<ListingRow, keyof typeof ownColumns>;

@@ -76,7 +76,7 @@ export async function countFacets(db: Db, viewerId: string | null, query: Filter
   /** Null when there are too many to count. */
   async function matching(some: Choices, words: Clause[], only?: ColumnName): Promise<Group[] | null> {
     const { match } = chosen(some, words);
-    const { shape, values } = parametersOf(statistics, viewerId, { match, discounted, prices }, { within: prices });
+    const { shape, values } = parametersOf(statistics, viewerId, { match, discounted, prices }, 'tokens');
     async function upTo(most: number, range?: object) {
       const groups = await readGroups(db, { ...shape, only: range ? 'category' : only, isRange: !!range }, { ...values, ...range, most });
       return totalOf(groups) > most ? null : groups;

@@ -8,7 +8,7 @@ import type { ListingState } from '@marketplace/contract/listings/listingStates'
 import type { Currency } from '@marketplace/contract/money';
 import { sql } from 'drizzle-orm';
 import { boolean, customType, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import { PRICE_BANDS, TIERED_TOKENS, TIME_BANDS } from '../bands';
+import { PRICE_BANDS, TIME_BANDS } from '../bands';
 import { instant, minorUnits, stamp } from '../columns';
 import { userColumn } from './accounts';
 import { shopColumn } from './shops';
@@ -71,11 +71,16 @@ export const listings = pgTable(
     cover: jsonb().$type<Photo>(),
     /** Its words and filter values; see search/indexing/tokens.ts. */
     tokens: tsvector(),
+    /** The same filter values as the seller spelt them, such as "brand=Nike", for counting. */
+    filterValues: text().array(),
   },
   t => [
     // A filter that follows the id is checked within the index, without reading the rows that fail it.
     index('listings_newest').on(t.publishedAt, t.id, t.colour).where(LIVE),
     index('listings_newest_in_city').on(t.city, t.publishedAt, t.id, t.colour).where(LIVE),
+    index('listings_newest_in_commune')
+      .on(t.city, sql`coalesce(commune, '')`, t.publishedAt, t.id)
+      .where(LIVE),
     index('listings_newest_in_category').on(t.category, t.publishedAt, t.id, t.colour).where(LIVE),
     index('listings_newest_in_city_category').on(t.city, t.category, t.publishedAt, t.id, t.colour).where(LIVE),
     index('listings_newest_of_brand').on(t.brandKey, t.publishedAt, t.id, t.category, t.colour).where(LIVE),
@@ -87,7 +92,7 @@ export const listings = pgTable(
     index('listings_by_old_price').on(t.currency, t.oldPriceMinor, t.id).where(LIVE_WITH_DISCOUNT_END),
     index('listings_by_old_price_in_category').on(t.category, t.currency, t.oldPriceMinor, t.id).where(LIVE_WITH_DISCOUNT_END),
     // fastupdate is off: it would keep new entries in a pending list, which every search would have to read through.
-    index('listings_tokens').using('gin', t.tokens, TIERED_TOKENS, PRICE_BANDS, TIME_BANDS).with({ fastupdate: 'off' }).where(LIVE),
+    index('listings_tokens').using('gin', t.tokens, PRICE_BANDS, TIME_BANDS).with({ fastupdate: 'off' }).where(LIVE),
     index('listings_shown_in_shop')
       .on(t.shopId, t.publishedAt, t.id)
       .where(sql`state in ('live', 'sold')`),
@@ -143,12 +148,15 @@ export const knownWords = pgTable(
   {
     stem: text().primaryKey(),
     spelling: text().notNull(),
+    /** Equal for words that sound alike in French. */
+    sound: text(),
     uses: integer().notNull(),
     /** The version of the search index under which `uses` was counted. Release 0.1.0 had none, and counts as 0. */
     indexVersion: text().notNull().default('0'),
   },
   t => [
     index('known_words_prefixes').on(t.stem.op('text_pattern_ops')),
+    index('known_words_sounds').on(t.sound),
     index('known_words_trigrams').using('gin', t.stem.op('gin_trgm_ops')).with({ fastupdate: 'off' }),
   ]
 );

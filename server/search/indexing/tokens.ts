@@ -58,9 +58,5 @@ const alternatives = ({ anyOf, prefix }: Clause): string[] => [
   ...(prefix ? [`${quoted(prefix)}:*`] : []),
 ];
 
-/** The tsquery that holds when the clause is met behind any one of these marks. */
-export const tsqueryBehind = (marks: string[], clause: Clause): string =>
-  marks.flatMap(mark => alternatives(marked(mark, clause))).join('|');
-
 /** The tsquery that holds when every clause is met. */
 export const tsqueryOf = (clauses: Clause[] = []): string => clauses.map(clause => `(${alternatives(clause).join('|')})`).join('&');

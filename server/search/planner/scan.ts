@@ -1,6 +1,5 @@
 import type { Db } from '../../db/database';
 import { clausesOf } from '../filters';
-import type { PriceRanges } from './priceRanges';
 import { readRows, type Method, type ScannedRow } from './scanStatements';
 import { parametersOf, type Selection } from './selection';
 import { SORTING_SQL, sortingValues, recentRange, rangeUpTo, type Sorting, type Position } from './sorting';
@@ -50,8 +49,8 @@ export const isFew = (statistics: Statistics, selection: Selection): boolean =>
  */
 export async function scanCards(db: Db, { viewerId, selection, sorting, after, take }: Scan): Promise<ScannedRow[]> {
   const statistics = await statisticsOf(db);
-  function read(method: Method, more?: Record<string, unknown> & { prices?: PriceRanges }) {
-    const access = method === 'walk' || method === 'sample' ? 'ordered' : { within: more?.prices ?? selection.prices };
+  function read(method: Method, more?: Record<string, unknown>) {
+    const access = method === 'walk' || method === 'sample' ? 'ordered' : 'tokens';
     const { shape, values } = parametersOf(statistics, viewerId, selection, access);
     return readRows(
       db,

@@ -1,14 +1,14 @@
 import { CURRENCY_IDS, type Currency } from '@marketplace/contract/money';
 import { nameKey } from '@marketplace/contract/text';
 import { and, isNotNull, or, sql, type SQL } from 'drizzle-orm';
-import { PRICE_BANDS, runsCovering, TIERED_TOKENS, tiersCovering } from '../../db/bands';
+import { PRICE_BANDS, runsCovering } from '../../db/bands';
 import { opaqueParam } from '../../db/prepared';
 import { listings } from '../../db/tables/listings';
 import { isDiscountedSql, priceNowSql } from '../../listings/offers';
 import { visibleTo } from '../../listings/visibility';
-import { tsqueryBehind, tsqueryOf, type Clause } from '../indexing/tokens';
+import { tsqueryOf, type Clause } from '../indexing/tokens';
 import { bandsTouched, type PriceRanges } from './priceRanges';
-import { isNeutral, shareOfOne, type Statistics } from './statistics';
+import { shareOfOne, type Statistics } from './statistics';
 
 export type IndexedFilter = 'city' | 'category' | 'brand' | 'colour';
 
@@ -28,48 +28,36 @@ export interface Selection {
   ahead?: Clause[];
 }
 
-export type SelectionShape = Record<'viewer' | 'also' | 'tiered' | IndexedFilter | Exclude<keyof Selection, 'rare' | 'indexed'>, boolean>;
+export type SelectionShape = Record<'viewer' | 'also' | IndexedFilter | Exclude<keyof Selection, 'rare' | 'indexed'>, boolean>;
 
-// The index would decode much of a far commoner token's entries only to rule out a few rows, so such a one is checked on the rows.
+// The index reads much of a common token's entries just to rule out a few rows. So a clause this many times commoner than the rarest one
+// is checked on the rows instead.
 const COMMON_TIMES_RAREST = 200;
 // Each clause costs a pass through its entries, and after the rarest few there are hardly any rows left to rule out.
 const INDEXED_CLAUSES_MAX = 6;
-// It cannot skip through a prefix's entries at all.
+// The index can skip through a word's entries but must read all of a prefix's, so a prefix counts as this much commoner than it is.
 const PREFIX_WEIGHT = 50;
-// Tiers pay where a clause has many matches, unless they multiply it into many tokens.
-const TIERED_FROM_MATCHES = 2000;
-const TIERED_TOKENS_MAX = 100;
 
-/** Parts the clauses into those asked of the index with `within`'s tiers, those asked of it plainly, and those checked on each row. */
-function queriesFor(statistics: Statistics, clauses: Clause[], within: PriceRanges | undefined) {
+/** Parts the clauses into those asked of the token index (`match`) and those checked on each row that it gives (`also`). */
+function splitForIndex(statistics: Statistics, clauses: Clause[]) {
   const weighed = clauses
     .map(clause => ({ clause, weight: shareOfOne(statistics, clause) * (clause.prefix ? PREFIX_WEIGHT : 1) }))
     .sort((a, b) => a.weight - b.weight);
-  const lightest = weighed[0]?.weight ?? 0;
-  const heaviestIndexed = lightest * COMMON_TIMES_RAREST;
-  const priced = within && lightest * statistics.listings > TIERED_FROM_MATCHES && weighed.find(({ clause }) => !isNeutral(clause));
-  const tiers = priced ? tiersCovering(...bandsTouched(within)) : [];
-  const tiered = priced && tiers.length * priced.clause.anyOf.length <= TIERED_TOKENS_MAX ? tsqueryBehind(tiers, priced.clause) : '';
-  const others = weighed.filter(one => !tiered || one !== priced);
-  const indexed = others.filter(({ weight }) => weight <= heaviestIndexed).slice(0, INDEXED_CLAUSES_MAX);
-  return {
-    tiered,
-    match: tsqueryOf(indexed.map(({ clause }) => clause)),
-    also: tsqueryOf(others.slice(indexed.length).map(({ clause }) => clause)),
-  };
+  const heaviestIndexed = (weighed[0]?.weight ?? 0) * COMMON_TIMES_RAREST;
+  const count = Math.min(weighed.filter(({ weight }) => weight <= heaviestIndexed).length, INDEXED_CLAUSES_MAX);
+  const ordered = weighed.map(({ clause }) => clause);
+  return { match: tsqueryOf(ordered.slice(0, count)), also: tsqueryOf(ordered.slice(count)) };
 }
 
-/** How a statement finds its rows: in an ordered index, or in the token index, looking no further than some prices. */
-export type Access = 'ordered' | { within: PriceRanges | undefined };
+/** Where a statement finds its rows: in an index that holds the list's order, or in the token index. */
+export type Access = 'ordered' | 'tokens';
 
 /** What decides the text of a selection's SQL, and that SQL's parameters. */
 export function parametersOf(statistics: Statistics, viewerId: string | null, selection: Selection, access: Access) {
   const { discounted, prices } = selection;
   const { city, category, brand, colour } = (access === 'ordered' && selection.indexed) || {};
-  const { tiered, match, also } =
-    access === 'ordered'
-      ? { tiered: '', match: tsqueryOf(selection.match), also: '' }
-      : queriesFor(statistics, selection.match, access.within);
+  const { match, also } =
+    access === 'ordered' ? { match: tsqueryOf(selection.match), also: '' } : splitForIndex(statistics, selection.match);
   const [unless, ahead] = [tsqueryOf(selection.unless), tsqueryOf(selection.ahead)];
   const [minCDF, maxCDF] = prices?.CDF ?? [];
   const [minUSD, maxUSD] = prices?.USD ?? [];
@@ -77,7 +65,6 @@ export function parametersOf(statistics: Statistics, viewerId: string | null, se
     viewer: !!viewerId,
     match: !!match,
     also: !!also,
-    tiered: !!tiered,
     unless: !!unless,
     ahead: !!ahead,
     city: !!city,
@@ -88,7 +75,7 @@ export function parametersOf(statistics: Statistics, viewerId: string | null, se
     prices: !!prices,
   };
   const [brandKey, bands] = [brand && nameKey(brand), prices && runsCovering(...bandsTouched(prices))];
-  const values = { viewerId, match, also, tiered, unless, ahead, city, category, brandKey, colour, minCDF, maxCDF, minUSD, maxUSD, bands };
+  const values = { viewerId, match, also, unless, ahead, city, category, brandKey, colour, minCDF, maxCDF, minUSD, maxUSD, bands };
   return { shape, values };
 }
 
@@ -119,7 +106,6 @@ export const matchedSql = (shape: SelectionShape): SQL =>
   and(
     isLive,
     shape.match ? sql`${listings.tokens} @@ ${opaqueParam('match', 'tsquery')}` : undefined,
-    shape.tiered ? sql`${TIERED_TOKENS} @@ ${opaqueParam('tiered', 'tsquery')}` : undefined,
     // "is true" keeps it away from the index.
     shape.also ? sql`(${listings.tokens} @@ ${opaqueParam('also', 'tsquery')}) is true` : undefined,
     shape.unless ? sql`not ${listings.tokens} @@ ${opaqueParam('unless', 'tsquery')}` : undefined,

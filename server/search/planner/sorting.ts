@@ -131,7 +131,7 @@ export function rangeUpTo(sorting: PriceSorting, position: Position | undefined,
   const [start, [rangeEnd]] = [position?.[0] ?? startOf(sorting), positionOf(sorting, last)];
   const [low, high] = [Math.min(start, rangeEnd), Math.max(start, rangeEnd)];
   const prices: PriceRanges = { CDF: [low, high], USD: [low / sorting.cdfPerUsd, high / sorting.cdfPerUsd] };
-  return { prices, rangeEnd, rangeBands: runsCovering(...bandsTouched(prices)) };
+  return { rangeEnd, rangeBands: runsCovering(...bandsTouched(prices)) };
 }
 
 export function positionOf(sorting: Sorting, cardRow: CardRow): Position {

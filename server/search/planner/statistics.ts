@@ -60,7 +60,7 @@ export function shareOfOne(statistics: Statistics, { anyOf, prefix }: Clause): n
 
 const NEUTRAL_TAGS = [tagOf('city', ''), tagOf('colour', '')];
 /** A city or a colour says next to nothing about a listing's words, kind or price. */
-export const isNeutral = ({ anyOf }: Clause): boolean => NEUTRAL_TAGS.some(start => anyOf[0]?.[0]?.startsWith(start));
+const isNeutral = ({ anyOf }: Clause): boolean => NEUTRAL_TAGS.some(start => anyOf[0]?.[0]?.startsWith(start));
 
 /** The share of listings likely to meet every clause. */
 export function shareOf(statistics: Statistics, clauses: Clause[]): number {
