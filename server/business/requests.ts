@@ -9,9 +9,10 @@ import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import { ACCOUNT_DELETED } from '../core/accountHold';
 import { announce } from '../core/changes';
 import { transaction, type Context } from '../core/context';
+import { consumeByNumber } from '../core/dailyLimits';
 import { found, RequestError } from '../core/errors';
 import { pageByTime } from '../core/paging';
-import { DAY, consumeRateLimit } from '../core/rateLimits';
+import { DAY } from '../core/rateLimits';
 import { theRow } from '../db/database';
 import { users } from '../db/tables/accounts';
 import { invoices, serviceRequests, services, type ServiceRow } from '../db/tables/business';
@@ -125,7 +126,7 @@ export async function requestService(ctx: Context, buyerId: string, fields: Requ
   const chosen = chosenPackage(service, fields);
   const priceMinor = kind === 'booking' ? (chosen?.priceMinor ?? service.priceMinor) : null;
   if (kind === 'booking' && expectedPriceMinor !== undefined && expectedPriceMinor !== priceMinor) throw new RequestError('total_changed');
-  await consumeRateLimit(ctx, `service-requests:${buyerId}`, LIMITS.serviceRequestsPerUserPerDay, DAY);
+  await consumeByNumber(ctx, 'service-requests', buyerId, LIMITS.serviceRequestsPerUserPerDay, DAY);
 
   const terms = { title, currency, priceMinor, packageName: chosen?.name, slot: slot ? new Date(slot) : null };
   const { id } = theRow(

@@ -33,6 +33,10 @@ test.each(Object.keys(WRITES))('%s stops one account, names itself, and leaves t
 
 const COUNTED_BY_RULES = {
   reportsPerUserPerDay: WRITES.repeatsPerDay,
+  serviceRequestsPerUserPerDay: async person => {
+    const service = await (await market.seller()).post('/services', SERVICE);
+    return person.send('POST', '/service-requests', { serviceId: service.id, kind: 'quote', message: 'Une robe pour samedi' });
+  },
   shopCodesPerUserPerDay: person => person.send('POST', '/shops/number-code', { phone: newPhone() }),
 };
 
