@@ -195,6 +195,8 @@ for (const height of [640, 740]) {
       await tapTwice(button(page, 'Retry payment'), 0);
       await field(page, 'Mobile money number').fill(buyer.phone);
       await tapTwice(button(page, 'Retry'));
+      // Once paid, the app goes back by itself, which would cancel the next `goto`.
+      await expect(page).toHaveURL(`/my/orders/${unpaid.id}`);
       const unwanted = await placeOrder(buyer, [items[0]]);
       await page.goto(`/my/orders/${unwanted.id}`);
       await tapTwice(button(page, 'Cancel order'), 0);
