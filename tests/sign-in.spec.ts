@@ -170,7 +170,8 @@ test('a refresh whose reply comes after other tabs have refreshed signs no tab o
   await late.goto('/my/orders');
   await answered;
   const refreshes = async tab => (await Promise.all([tab.waitForResponse('**/auth/refresh'), tab.goto('/my/orders')]))[0].status();
-  expect([await refreshes(page), await refreshes(other)]).toEqual([200, 200]);
+  // If each refresh changed the cookie, the third would leave the late reply's token behind.
+  for (const tab of [page, other, page]) expect(await refreshes(tab)).toBe(200);
 
   await Promise.all([late.waitForResponse('**/auth/refresh'), release()]);
   expect(await refreshes(page)).toBe(200);
