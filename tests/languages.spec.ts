@@ -30,6 +30,8 @@ test('words come with their screens, in the reader’s language, and another lan
   await expectToast(page, 'No connection', () => french.click());
   await expect(page.getByRole('radio', { name: SAMPLES.deferredEnglish })).toBeChecked();
 
+  // Pressing the same control again counts only after a pause.
+  await page.clock.runFor(1000);
   await french.press('Enter');
   await expect(page.getByRole('radiogroup', { name: 'Langue' })).toBeVisible();
   expect(await downloaded()).toEqual(['deferredEnglish', 'deferredFrench']);

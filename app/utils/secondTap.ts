@@ -35,7 +35,8 @@ interface Spot {
 let spot: Spot | undefined;
 
 function readPress({ nativeEvent, timeStamp }: GestureResponderEvent) {
-  const { pageX, pageY, timestamp, detail } = nativeEvent as typeof nativeEvent & { detail?: number };
+  // Enter on anything but a button comes as the browser's own key event, which has no `nativeEvent`.
+  const { pageX, pageY, timestamp, detail } = (nativeEvent ?? {}) as typeof nativeEvent & { detail?: number };
   // A browser turns Enter into a click whose `detail` is 0.
   const point = pageX === undefined || detail === 0 ? undefined : { x: pageX, y: pageY };
   return { point, at: timestamp ?? timeStamp };
