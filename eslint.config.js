@@ -57,6 +57,7 @@ const zones = [
 ];
 
 const RAW_CONTROLS = ['Button', 'Pressable', 'Switch', 'TouchableHighlight', 'TouchableOpacity', 'TouchableWithoutFeedback'];
+const USE_QUERIES = "Calls and their keys belong in the resource's file in app/queries/.";
 const USE_TOUCHABLE = 'Build controls on Touchable, which takes a double tap as one.';
 
 const PER_LANGUAGE_CODE = [
@@ -123,6 +124,22 @@ module.exports = defineConfig([
     files: ['contract/**', 'app/domain/**', 'app/services/**', 'app/repositories/**'],
     ignores: TESTS,
     rules: { 'no-restricted-imports': ['error', { paths: ['react'], patterns: ['node:*'] }] },
+  },
+  {
+    files: ['components', 'hooks', 'screens', 'navigation'].map(layer => `app/${layer}/**/*.{ts,tsx}`),
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { group: ['**/queries/useApi*'], allowTypeImports: true, message: USE_QUERIES },
+            { group: ['**/services/api/queries'], importNames: ['replyKey', 'pagesKey'], message: USE_QUERIES },
+          ],
+        },
+      ],
+      'no-restricted-properties': ['error', { object: 'api', message: USE_QUERIES }, { property: 'refresh', message: USE_QUERIES }],
+    },
   },
   {
     files: ['app/**/*.tsx'],

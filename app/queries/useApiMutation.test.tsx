@@ -12,7 +12,7 @@ import { useApiMutation } from './useApiMutation';
 
 const market = serverForApp();
 
-test('a write repeated after a lost reply creates one thing, and the lists it names are refreshed', async () => {
+test('a write repeated after a lost reply creates one thing, and its lists are refreshed without a socket', async () => {
   const seller = await market.seller();
   let losesReply = true;
   const services = createAppServices(async (call, input, token) => {
@@ -29,10 +29,9 @@ test('a write repeated after a lost reply creates one thing, and the lists it na
       <QueryClientProvider client={services.queryClient}>{children}</QueryClientProvider>
     </ServicesContext>
   );
-  const { result } = renderHook(
-    () => ({ list: useApiInfiniteQuery('GET /me/listings'), write: useApiMutation('POST /listings', { refreshes: ['/me/listings'] }) }),
-    { wrapper }
-  );
+  const { result } = renderHook(() => ({ list: useApiInfiniteQuery('GET /me/listings'), write: useApiMutation('POST /listings') }), {
+    wrapper,
+  });
   const create = () => act(() => result.current.write.mutateAsync({ body: { title: 'Robe rouge' } }).catch(() => {}));
   await waitFor(() => expect(result.current.list.isSuccess).toBe(true));
 

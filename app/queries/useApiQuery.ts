@@ -12,12 +12,15 @@ export interface Persistence {
 
 export const persistence = (persist: boolean | undefined) => (persist ? { meta: { persist }, gcTime: OFFLINE_LIFE_MS } : {});
 
-type Options<C extends ReadCall> = Persistence & Omit<UseQueryOptions<Reply<C>>, 'queryKey' | 'queryFn'>;
+export type QueryOptions<C extends ReadCall> = Persistence & Omit<UseQueryOptions<Reply<C>>, 'queryKey' | 'queryFn'>;
 
 /** One GET, with React Query's options beside the call's input: `useApiQuery('GET /shops/:id', { params: { id }, enabled })`. */
-export function useApiQuery<C extends ReadCall>(call: C, ...[given]: LastArgument<CallInput<C> & Options<C>>): UseQueryResult<Reply<C>> {
+export function useApiQuery<C extends ReadCall>(
+  call: C,
+  ...[given]: LastArgument<CallInput<C> & QueryOptions<C>>
+): UseQueryResult<Reply<C>> {
   const { api } = useServices();
-  const { params, query, body, persist, ...options } = (given ?? {}) as LooseInput & Options<C>;
+  const { params, query, body, persist, ...options } = (given ?? {}) as LooseInput & QueryOptions<C>;
   return useQuery<Reply<C>>({
     queryKey: replyKey(call, { params, query }),
     queryFn: ({ signal }) => api.send(call, { params, query, signal }),

@@ -1,9 +1,11 @@
+import type { StalePath } from '@marketplace/contract/stalePaths';
 import type { QueryClient } from '@tanstack/react-query';
 import { createQueryStorage, type QueryStorage } from '../repositories/queryCache';
 import { log } from '../utils/log';
 import { createSession, type Session } from './accounts/session';
 import { createApiClient, type ApiClient } from './api/client';
 import { createQueryClient, underPaths } from './api/queries';
+import { followStaleness } from './api/staleness';
 import { httpTransport, type Transport } from './api/transport';
 import { createLocalPush, type PushService } from './notices/pushService';
 import { createEventSocket, type EventSocket } from './notices/socket';
@@ -15,23 +17,25 @@ export interface AppServices {
   queryStorage: QueryStorage;
   socket: EventSocket;
   push: PushService;
-  /** Refetches what is held under these API paths. '/me' also reloads the signed-in user. */
-  refresh(paths: readonly string[]): Promise<void>;
+  /** Refetches what a refusal or a reply has shown to be out of date. A write's own changes need no call. '/me' also reloads the signed-in user. */
+  refresh(paths: readonly StalePath[]): Promise<void>;
 }
 
 export function createAppServices(transport: Transport = httpTransport): AppServices {
   const session = createSession(transport);
-  const api = createApiClient(transport, session);
   const queryClient = createQueryClient();
+  const staleness = followStaleness(queryClient, () => reloadUser().catch(log.warn));
+  const api = createApiClient(staleness.watching(transport), session);
 
-  const reloadUser = async () => session.updateUser(await api.call('GET /me'));
+  const reloadUser = async (): Promise<void> => session.updateUser(await api.call('GET /me'));
 
   const socket = createEventSocket(async checked => {
     if (checked) await reloadUser();
     return session.accessToken();
   });
+  socket.onEvent(event => event.type === 'stale' && staleness.onStale(event.paths));
 
-  async function refresh(paths: readonly string[]) {
+  async function refresh(paths: readonly StalePath[]) {
     await Promise.all([paths.includes('/me') && reloadUser().catch(log.warn), queryClient.invalidateQueries(underPaths(paths))]);
   }
 

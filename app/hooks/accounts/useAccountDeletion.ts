@@ -1,17 +1,15 @@
 import { useState } from 'react';
 import { useServices } from '../../contexts/services';
 import { showFailure } from '../../contexts/toasts';
-import { useApiMutation } from '../../queries/useApiMutation';
+import { useDeleteAccountMutation } from '../../queries/account';
 import { failureText } from '../../utils/failure';
 
 export function useAccountDeletion() {
-  const { session, refresh } = useServices();
+  const { session } = useServices();
   const [isAsking, setAsking] = useState(false);
-  const deletion = useApiMutation('DELETE /me', {
+  const deletion = useDeleteAccountMutation({
     showsOwnError: true,
     onSuccess: () => session.signOut('deleted').catch(showFailure),
-    // If only the reply was lost, the next call finds the account gone and the session erases the device's data.
-    onError: () => void refresh(['/me']),
   });
 
   return {

@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../contexts/services';
 import { showToast } from '../../contexts/toasts';
-import { deviceKey } from '../../repositories/deviceKey';
+import { useRequestCodeMutation } from '../../queries/signIn';
 import { awaitCode, signInProgress } from '../../repositories/signInProgress';
 import { failedWith, failureText, problemText, type CallFailure } from '../../utils/failure';
 import { clockText } from '../../utils/time';
@@ -16,7 +16,7 @@ export const RESEND_AFTER_SECONDS = 30;
 
 /** The number, then its code. */
 export function usePhoneSignIn() {
-  const { api, session } = useServices();
+  const { session } = useServices();
   const { t, language } = useWords();
   const [callingCode, setCallingCode] = useState(`+${DEFAULT_CALLING_CODE}`);
   const [number, setNumber] = useState('');
@@ -43,9 +43,7 @@ export function usePhoneSignIn() {
     awaitCode({ ...asked, isSent, askedAt: Date.now() });
   }
 
-  const request = useMutation({
-    mutationFn: async (asked: { phone: string; long: boolean }) =>
-      api.call('POST /auth/otp/request', { body: { ...asked, language, deviceKey: await deviceKey.get() } }),
+  const request = useRequestCodeMutation(language, {
     onMutate: () => setError(undefined),
     onError(failure: CallFailure, asked) {
       // No new long code can be sent, but one that the number received earlier can still be typed.

@@ -2,17 +2,15 @@ import { profileChange, type User } from '@marketplace/contract/api/accounts';
 import type { FieldProblems } from '@marketplace/contract/errors';
 import { LIMITS } from '@marketplace/contract/limits';
 import { check } from '@marketplace/contract/validation';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useServices } from '../../contexts/services';
 import { showToast } from '../../contexts/toasts';
+import { useSaveProfileMutation } from '../../queries/account';
 import { pickAvatar } from '../../services/media/pickAvatar';
-import { failedWith, failureText, problemText } from '../../utils/failure';
+import { failureText, problemText } from '../../utils/failure';
 import { useWords } from '../useWords';
 
 /** Name, city and avatar, for setting a profile up and for editing it. Nothing is sent until `save`. */
 export function useProfileForm(user: User) {
-  const { api, session, refresh } = useServices();
   const { t } = useWords();
   const [name, setName] = useState(user.name);
   const [city, setCity] = useState(user.city);
@@ -20,14 +18,7 @@ export function useProfileForm(user: User) {
   const [avatarUri, setAvatarUri] = useState<string | null>();
   const [problems, setProblems] = useState<FieldProblems>({});
 
-  const saving = useMutation({
-    async mutationFn() {
-      const avatarKey = avatarUri ? (await api.upload(avatarUri)).key : avatarUri;
-      session.updateUser(await api.call('PATCH /me', { body: { name, city, avatarKey } }));
-      void refresh(['/shops']);
-    },
-    onError: error => failedWith(error, 'invalid') && setProblems(error.fields),
-  });
+  const saving = useSaveProfileMutation();
 
   const editing = (field: string, set: (value: string) => void) => (value: string) => {
     set(value);
@@ -46,7 +37,7 @@ export function useProfileForm(user: User) {
   function save() {
     const found = check(profileChange, { name, city }).problems;
     setProblems(found ?? {});
-    if (!found && !saving.isPending) saving.mutate();
+    if (!found && !saving.isPending) saving.mutate({ name, city, avatarUri });
   }
 
   const isWrongLength = problems.name === 'too_short' || problems.name === 'too_long';

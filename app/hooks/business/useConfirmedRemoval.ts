@@ -1,15 +1,20 @@
 import { useState } from 'react';
-import { useApiMutation } from '../../queries/useApiMutation';
 import { failureText } from '../../utils/failure';
+
+interface Removal {
+  mutate: (input: { params: { id: string } }) => void;
+  reset: () => void;
+  isPending: boolean;
+  error: Error | null;
+}
 
 /** Asks before a call that ends one row of a list. `sheet` goes to a `ConfirmSheet`. */
 export function useConfirmedRemoval<Row extends { id: string }>(
-  call: 'DELETE /expenses/:id' | 'DELETE /promotions/:id' | 'POST /service-requests/:id/close',
-  refreshes: string[]
+  useRemoval: (options: { showsOwnError: true; onSuccess: () => void }) => Removal
 ) {
   const [row, setRow] = useState<Row>();
   const onClose = () => setRow(undefined);
-  const write = useApiMutation(call, { refreshes, showsOwnError: true, onSuccess: onClose });
+  const write = useRemoval({ showsOwnError: true, onSuccess: onClose });
   return {
     row,
     ask(about: Row) {

@@ -9,7 +9,9 @@ import {
 import type { LedgerMethod } from '@marketplace/contract/business/bookkeeping';
 import { showToast } from '../../contexts/toasts';
 import { readCount } from '../../domain/business/businessWords';
-import { useApiMutation } from '../../queries/useApiMutation';
+import { useRecordExpenseMutation } from '../../queries/expenses';
+import { useRecordPaymentMutation } from '../../queries/payments';
+import { useCountStockMutation } from '../../queries/stock';
 import { dayOf, timeOnDay } from '../../utils/days';
 import { minorOf, NO_AMOUNT, typedAmount, type TypedAmount } from '../../utils/typedAmount';
 import { useGo } from '../useGo';
@@ -24,8 +26,7 @@ const amountFields = (amount: TypedAmount) => ({ amountMinor: minorOf(amount), c
 
 export function usePaymentEntry(invoice: Invoice | undefined, onRecorded: (payment: LedgerPayment) => void) {
   const { language } = useWords();
-  const write = useApiMutation('POST /payments', {
-    refreshes: ['/payments', '/invoices', '/orders', '/service-requests', '/me/business'],
+  const write = useRecordPaymentMutation({
     showsOwnError: true,
     onSuccess: payment => onRecorded(payment),
   });
@@ -42,7 +43,7 @@ export function usePaymentEntry(invoice: Invoice | undefined, onRecorded: (payme
 export function useExpenseForm() {
   const go = useGo();
   const today = dayOf(useNow());
-  const write = useApiMutation('POST /expenses', { refreshes: ['/expenses', '/me/business'], showsOwnError: true });
+  const write = useRecordExpenseMutation({ showsOwnError: true });
   useOnceSaved(write, go.back);
   const form = useCheckedForm({
     initial: { amount: NO_AMOUNT, note: '', category: '', day: today },
@@ -62,8 +63,7 @@ export function useExpenseForm() {
 /** `item` is the row as it was when the seller opened it, and must not follow later changes. */
 export function useStockEntry(item: StockItem, onRecorded: () => void) {
   const { t } = useWords();
-  const write = useApiMutation('POST /me/stock/:id/counts', {
-    refreshes: ['/me/stock', '/me/listings', `/listings/${item.id}`],
+  const write = useCountStockMutation({
     showsOwnError: true,
     onSuccess({ stock }) {
       showToast({ text: t('business.stock.saved', { count: stock }), tone: 'success' });

@@ -7,7 +7,7 @@ import type { Currency } from '@marketplace/contract/money';
 import { t } from 'i18next';
 import { joined, readCount } from '../../domain/business/businessWords';
 import { lineName } from '../../domain/orders/orderWords';
-import { useApiMutation } from '../../queries/useApiMutation';
+import { useIssueInvoiceMutation } from '../../queries/invoices';
 import { minorIn, NO_AMOUNT, typedAmount } from '../../utils/typedAmount';
 import { useGo } from '../useGo';
 import { useWords } from '../useWords';
@@ -49,10 +49,7 @@ const readLines = (lines: (typeof BLANK_LINE)[], currency: Currency) =>
 export function useInvoiceForm(start: InvoiceStart) {
   const { language } = useWords();
   const go = useGo();
-  const write = useApiMutation('POST /invoices', {
-    refreshes: ['/invoices', '/orders', '/service-requests', '/me/business'],
-    showsOwnError: true,
-  });
+  const write = useIssueInvoiceMutation({ showsOwnError: true });
   const form = useCheckedForm({
     initial: {
       ...start,

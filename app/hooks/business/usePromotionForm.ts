@@ -2,7 +2,7 @@ import { promotionFields } from '@marketplace/contract/api/business';
 import { LIMITS } from '@marketplace/contract/limits';
 import { showToast } from '../../contexts/toasts';
 import { readCount } from '../../domain/business/businessWords';
-import { useApiMutation } from '../../queries/useApiMutation';
+import { useStartPromotionMutation } from '../../queries/promotions';
 import { endOfDay, type Day } from '../../utils/days';
 import { problemText } from '../../utils/failure';
 import { useGo } from '../useGo';
@@ -10,21 +10,10 @@ import { useWords } from '../useWords';
 import { useCheckedForm } from './useCheckedForm';
 import { useOnceSaved } from './useOnceSaved';
 
-export const CHANGED_BY_PROMOTIONS = [
-  '/promotions',
-  '/me/business',
-  '/me/stock',
-  '/me/listings',
-  '/listings',
-  '/feed',
-  '/search',
-  '/shops',
-];
-
 export function usePromotionForm() {
   const { t } = useWords();
   const go = useGo();
-  const write = useApiMutation('POST /promotions', { refreshes: CHANGED_BY_PROMOTIONS, showsOwnError: true });
+  const write = useStartPromotionMutation({ showsOwnError: true });
   const form = useCheckedForm({
     initial: { percent: '', lastDay: undefined as Day | undefined, chosen: [] as { id: string; title: string }[] },
     schema: promotionFields,

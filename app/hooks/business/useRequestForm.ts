@@ -1,8 +1,7 @@
 import { requestFields, type Service } from '@marketplace/contract/api/services';
 import type { RequestKind } from '@marketplace/contract/business/serviceRules';
-import { useServices } from '../../contexts/services';
 import { showToast } from '../../contexts/toasts';
-import { useApiMutation } from '../../queries/useApiMutation';
+import { useRequestServiceMutation } from '../../queries/serviceRequests';
 import { timeOnDay, type Day } from '../../utils/days';
 import { useWithAccount } from '../accounts/useWithAccount';
 import { useGo } from '../useGo';
@@ -22,13 +21,7 @@ export function useRequestForm({ id: serviceId, pricingMode, packages, priceMino
   const { t } = useWords();
   const go = useGo();
   const withAccount = useWithAccount();
-  const { refresh } = useServices();
-  const write = useApiMutation('POST /service-requests', {
-    refreshes: ['/service-requests'],
-    showsOwnError: true,
-    // The seller may have changed a price or a package.
-    onError: () => void refresh([`/services/${serviceId}`]),
-  });
+  const write = useRequestServiceMutation({ showsOwnError: true });
   const initial: Values = { kind: pricingMode === 'quote' ? 'quote' : 'booking', packageName: packages[0]?.name, message: '' };
 
   function bodyOf({ kind, packageName, day, minutes, message }: Values) {

@@ -3,7 +3,7 @@ import type { PricingMode } from '@marketplace/contract/business/serviceRules';
 import type { Currency } from '@marketplace/contract/money';
 import { useState } from 'react';
 import { showToast } from '../../contexts/toasts';
-import { useApiMutation } from '../../queries/useApiMutation';
+import { useCreateServiceMutation, useDeleteServiceMutation, useReplaceServiceMutation } from '../../queries/services';
 import { minorIn, NO_AMOUNT, typedAmount } from '../../utils/typedAmount';
 import { useGo } from '../useGo';
 import { useWords } from '../useWords';
@@ -17,15 +17,15 @@ const BLANK = {
   pricingMode: 'fixed' as PricingMode,
   currency: 'CDF' as Currency,
 };
-const OPTIONS = { refreshes: ['/services', '/shops'], showsOwnError: true };
+const OPTIONS = { showsOwnError: true };
 
 export function useServiceForm(service?: Service) {
   const { t, language } = useWords();
   const go = useGo();
   const [isAskingToDelete, setAskingToDelete] = useState(false);
-  const create = useApiMutation('POST /services', OPTIONS);
-  const replace = useApiMutation('PUT /services/:id', OPTIONS);
-  const removal = useApiMutation('DELETE /services/:id', { ...OPTIONS, refreshes: ['/shops'] });
+  const create = useCreateServiceMutation(OPTIONS);
+  const replace = useReplaceServiceMutation(OPTIONS);
+  const removal = useDeleteServiceMutation(OPTIONS);
   const write = service ? replace : create;
 
   const start = { ...BLANK, ...service };

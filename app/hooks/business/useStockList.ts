@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
+import { useStockQuery } from '../../queries/stock';
 import { useDebouncedCallback } from '../useDebouncedCallback';
 
 /** The seller's published listings, narrowed by what they type. */
@@ -7,7 +7,7 @@ export function useStockList(state?: 'live') {
   const [typed, setTyped] = useState('');
   const [q, setQ] = useState('');
   const searchSoon = useDebouncedCallback(setQ);
-  const pages = useApiInfiniteQuery('GET /me/stock', { query: { q: q.trim() || undefined, state }, keepPrevious: true, staleTime: 0 });
+  const pages = useStockQuery({ q: q.trim() || undefined, state });
 
   function type(text: string) {
     setTyped(text);

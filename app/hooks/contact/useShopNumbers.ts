@@ -1,21 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../contexts/services';
+import { useShopNumbersQuery } from '../../queries/shops';
 import { contactBook } from '../../repositories/contactBook';
-import { replyKey } from '../../services/api/queries';
-import { fetchNumbers, cacheNumbers } from '../../services/contact/numbers';
+import { cacheNumbers } from '../../services/contact/numbers';
 import { failedWith } from '../../utils/failure';
 
 /** Fetched as soon as a screen shows the buttons, so that a tap finds the number on the device. */
 export function useShopNumbers(shopId: string, enabled = true) {
-  const { api } = useServices();
   const cached = useStore(contactBook, book => book.shops.find(shop => shop.id === shopId)?.numbers);
-  const { data, error } = useQuery({
-    queryKey: replyKey('GET /shops/:id/contact', { params: { id: shopId } }),
-    queryFn: () => fetchNumbers(api, shopId),
-    enabled,
-  });
+  const { data, error } = useShopNumbersQuery(shopId, enabled);
   const isGone = failedWith(error, 'not_found');
   return { numbers: isGone ? undefined : (cached ?? data), isGone };
 }

@@ -2,8 +2,8 @@ import { offeredSizes } from '@marketplace/contract/catalogue/wording';
 import { isPublicState } from '@marketplace/contract/listings/listingStates';
 import { useDeferredValue, useEffect, useState } from 'react';
 import { useServices } from '../../contexts/services';
-import { useApiQuery } from '../../queries/useApiQuery';
-import { deviceId } from '../../repositories/deviceId';
+import { countView, useListingQuery, useSimilarListingsQuery } from '../../queries/listings';
+import { useShopSampleQuery } from '../../queries/shops';
 import { failedWith } from '../../utils/failure';
 import { log } from '../../utils/log';
 import { useUser } from '../accounts/useUser';
@@ -16,14 +16,11 @@ import { useOpenedCard } from './useOpenCard';
 const RELATED_SHOWN = 10;
 
 function useViewCount(id: string | undefined) {
-  const { api } = useServices();
+  const services = useServices();
   const online = useOnline();
   useEffect(() => {
-    if (!id || !online) return;
-    deviceId()
-      .then(device => api.call('POST /listings/:id/views', { params: { id }, body: { deviceId: device } }))
-      .catch(log.warn);
-  }, [api, id, online]);
+    if (id && online) countView(services, id).catch(log.warn);
+  }, [services, id, online]);
 }
 
 export function useListingScreen() {
@@ -35,7 +32,7 @@ export function useListingScreen() {
   // The photo and price are drawn first and the controls a frame later, so that a tap feels immediate. Where a preview has already shown
   // them, everything is drawn at once.
   const hasControls = useDeferredValue(true, SHOWS_PREVIEW);
-  const query = useApiQuery('GET /listings/:id', { params: { id }, persist: true, refetchOnMount: 'always' });
+  const query = useListingQuery(id);
   const isGone = failedWith(query.error, 'not_found', 'invalid');
   // The first frame draws only the card's data, which is quicker, even when the whole listing is cached.
   const drawn = useDeferredValue(query.data ?? null, null);
@@ -63,9 +60,8 @@ export function useListingScreen() {
 }
 
 export function useRelatedCards(id: string, shopId: string) {
-  const query = { limit: RELATED_SHOWN };
-  const shopCards = useApiQuery('GET /shops/:id/listings', { params: { id: shopId }, query });
-  const similarCards = useApiQuery('GET /listings/:id/similar', { params: { id }, query });
+  const shopCards = useShopSampleQuery(shopId, RELATED_SHOWN);
+  const similarCards = useSimilarListingsQuery(id, RELATED_SHOWN);
   const fromShop = (shopCards.data?.items ?? []).filter(card => card.id !== id && !card.sold);
   const similar = (similarCards.data?.items ?? []).filter(card => !fromShop.some(shown => shown.id === card.id));
   return shopCards.isLoading || similarCards.isLoading ? { fromShop: [], similar: [] } : { fromShop, similar };

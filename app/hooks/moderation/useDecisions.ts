@@ -2,11 +2,14 @@ import type { AccountRecord, CaseFile, LoggedDecision, Notes, PendingListing, Sh
 import { outcomesFor, type CaseOutcome, type DecisionAction } from '@marketplace/contract/moderation/reporting';
 import { t } from 'i18next';
 import { useState } from 'react';
-import { useServices } from '../../contexts/services';
 import { showToast } from '../../contexts/toasts';
-import { useApiMutation } from '../../queries/useApiMutation';
-
-const MODERATION = ['/moderation'];
+import {
+  useBadgeMutation,
+  useDecideCaseMutation,
+  useDecideListingMutation,
+  useReverseDecisionMutation,
+  useSuspendAccountMutation,
+} from '../../queries/moderation';
 
 export type Written = Pick<Notes, 'message' | 'privateNote'>;
 
@@ -34,25 +37,14 @@ function useSeenVersion(version: number) {
   return { seen, acknowledgeChange: seen === version ? undefined : () => setSeen(version) };
 }
 
-/** A refusal usually means that someone else acted first, so it refetches too. */
-function useSettling(onDecided?: () => void) {
-  const { refresh } = useServices();
-  return {
-    options: { showsOwnError: true, onSettled: () => void refresh(MODERATION) },
-    announce(action: DecisionAction, title: string) {
-      showToast({ text: t('reports.decisionNotice', { action: t(`reports.action.${action}`), title }), tone: 'success' });
-      onDecided?.();
-    },
-  };
+function confirm(action: DecisionAction, title: string, onDecided?: () => void) {
+  showToast({ text: t('reports.decisionNotice', { action: t(`reports.action.${action}`), title }), tone: 'success' });
+  onDecided?.();
 }
 
 export function useListingDecision({ id, title, version }: PendingListing, onDecided: () => void): Deciding {
   const { seen, acknowledgeChange } = useSeenVersion(version);
-  const { options, announce } = useSettling(onDecided);
-  const write = useApiMutation('POST /moderation/listings/:id/decision', {
-    ...options,
-    onSuccess: (_, { body }) => announce(body.decision, title),
-  });
+  const write = useDecideListingMutation({ onSuccess: (_, { body }) => confirm(body.decision, title, onDecided) });
   const choices = (['needs_fix', 'approve'] as const).map(decision => ({
     action: decision,
     decide: (written: Written) => write.mutate({ params: { id }, body: { decision, version: seen, ...written } }),
@@ -71,10 +63,8 @@ function actionFor(outcome: CaseOutcome, file: CaseFile): DecisionAction | undef
 
 export function useCaseDecision(file: CaseFile, onDecided: () => void): Deciding {
   const { seen, acknowledgeChange } = useSeenVersion(file.version);
-  const { options, announce } = useSettling(onDecided);
-  const write = useApiMutation('POST /moderation/cases/:id/decision', {
-    ...options,
-    onSuccess: ({ decisions: [latest] }) => latest && announce(latest.action, latest.title),
+  const write = useDecideCaseMutation({
+    onSuccess: ({ decisions: [latest] }) => latest && confirm(latest.action, latest.title, onDecided),
   });
   const choices = new Map<DecisionAction, Choice>();
   for (const outcome of outcomesFor(file.targetType)) {
@@ -91,30 +81,21 @@ export function useCaseDecision(file: CaseFile, onDecided: () => void): Deciding
 }
 
 export function useReversal({ id, title, targetType }: LoggedDecision): Deciding {
-  const { options, announce } = useSettling();
-  const write = useApiMutation('POST /moderation/decisions/:id/reversal', { ...options, onSuccess: () => announce('reverse', title) });
+  const write = useReverseDecisionMutation({ onSuccess: () => confirm('reverse', title) });
   const isAboutAccount = targetType === 'account';
   const decide = (body: Written) => write.mutate({ params: { id }, body });
   return { choices: [{ action: 'reverse', effect: isAboutAccount ? 'reverseAccount' : undefined, decide }], write, isAboutAccount };
 }
 
 export function useAccountDecision({ id, role, suspended, answered }: AccountRecord): Deciding {
-  const { options, announce } = useSettling();
-  const write = useApiMutation('POST /moderation/accounts/:id/suspension', {
-    ...options,
-    onSuccess: ({ decisions: [latest] }) => latest && announce(latest.action, latest.title),
-  });
+  const write = useSuspendAccountMutation({ onSuccess: ({ decisions: [latest] }) => latest && confirm(latest.action, latest.title) });
   const decide = (body: Written) => write.mutate({ params: { id }, body });
   const mayDecide = suspended ? answered : role !== 'moderator';
   return { choices: mayDecide ? [{ action: suspended ? 'uphold' : 'suspend_account', decide }] : [], write, isAboutAccount: true };
 }
 
 export function useBadgeDecision({ id, name, verified }: ShopRecord): Deciding {
-  const { options, announce } = useSettling();
-  const write = useApiMutation('PUT /moderation/shops/:id/badge', {
-    ...options,
-    onSuccess: shop => announce(shop.verified ? 'verify' : 'unverify', name),
-  });
+  const write = useBadgeMutation({ onSuccess: shop => confirm(shop.verified ? 'verify' : 'unverify', name) });
   const decide = (written: Written) => write.mutate({ params: { id }, body: { verified: !verified, name, ...written } });
   return { choices: [{ action: verified ? 'unverify' : 'verify', decide }], write };
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { showToast } from '../../contexts/toasts';
-import { useApiMutation } from '../../queries/useApiMutation';
+import { useSetRateMutation } from '../../queries/moderation';
 import { problemText } from '../../utils/failure';
 import { minorOf, typedAmount, type TypedAmount } from '../../utils/typedAmount';
 import { useWords } from '../useWords';
@@ -11,10 +11,7 @@ export function useRateForm(cdfPerUsd: number | undefined) {
   const [rate, setRate] = useState(typedAmount(cdfPerUsd && Math.round(cdfPerUsd * 100), 'CDF', language));
   const minor = minorOf(rate);
   const [wasTried, setTried] = useState(false);
-  const write = useApiMutation('PUT /moderation/exchange-rate', {
-    refreshes: ['/exchange-rate', '/search'],
-    onSuccess: () => showToast({ text: t('common.saved'), tone: 'success' }),
-  });
+  const write = useSetRateMutation({ onSuccess: () => showToast({ text: t('common.saved'), tone: 'success' }) });
   const problem = minor === null ? 'required' : write.error?.fields.cdfPerUsd;
   return {
     rate,

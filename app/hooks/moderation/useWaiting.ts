@@ -1,9 +1,9 @@
-import { useApiQuery } from '../../queries/useApiQuery';
+import { useWaitingQuery } from '../../queries/waiting';
 import { useUser } from '../accounts/useUser';
 
 export function useWaiting() {
   const isModerator = useUser()?.role === 'moderator';
-  return useApiQuery('GET /moderation/waiting', { enabled: isModerator }).data;
+  return useWaitingQuery(isModerator).data;
 }
 
 export function useWaitingTotal(): number {

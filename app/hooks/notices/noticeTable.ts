@@ -14,8 +14,6 @@ export interface NoticeMeaning {
   tone?: Tone;
   /** The screen that the notice opens. */
   opens?: Destination;
-  /** The API paths that the event makes out of date. */
-  refreshes: string[];
 }
 
 type Table = { [Type in NoticeEvent['type']]: (event: Extract<NoticeEvent, { type: Type }>) => NoticeMeaning };
@@ -29,7 +27,6 @@ const NOTICES: Table = {
     detail: reasonAndNote(reason, modNote),
     icon: mdiTagOutline,
     tone: state === 'live' ? 'success' : state === 'needs_fix' || state === 'removed' ? 'warning' : 'info',
-    refreshes: ['/me/listings', `/listings/${id}`],
     opens: decisionId ? ['Decisions'] : state === 'needs_fix' ? ['EditListing', { id }] : ['MyListings', { state }],
   }),
   'shop.decision': ({ title, action, reason, note }) => ({
@@ -38,7 +35,6 @@ const NOTICES: Table = {
     icon: mdiShieldCheckOutline,
     tone: action === 'verify' || action === 'reverse' ? 'success' : 'warning',
     opens: ['Decisions'],
-    refreshes: ['/me/decisions'],
   }),
   'shop.warning': ({ shopName, warning, lifted, orderId, requestId = '' }) => ({
     text: t(`reports.warningNotice.${lifted ? 'lifted' : warning}`, { name: shopName }),
@@ -46,7 +42,6 @@ const NOTICES: Table = {
     icon: lifted ? mdiShieldCheckOutline : mdiAlertOctagonOutline,
     tone: lifted ? 'success' : 'danger',
     opens: orderId ? ['Order', { id: orderId }] : ['ServiceRequest', { id: requestId }],
-    refreshes: ['/orders', '/shops'],
   }),
   'request.status': ({ requestId, title, kind, status, accountGone }) => ({
     text: t(`business.requests.notices.${status === 'open' ? kind : status}`, { title }),
@@ -54,13 +49,11 @@ const NOTICES: Table = {
     icon: mdiCalendarCheckOutline,
     tone: status === 'paid' ? 'success' : status === 'closed' ? 'warning' : 'info',
     opens: ['ServiceRequest', { id: requestId }],
-    refreshes: ['/service-requests', '/invoices', '/me/business'],
   }),
   'report.decided': ({ title, outcome }) => ({
     text: t('reports.decided', { title, outcome: t(`reports.outcome.${outcome}`).toLowerCase() }),
     icon: mdiFlagCheckered,
     opens: ['OwnReports'],
-    refreshes: ['/me/reports', '/listings', '/shops'],
   }),
   'order.status': orderNotice,
   'order.payment': orderNotice,

@@ -1,14 +1,14 @@
 import { useContext, useEffect, useState } from 'react';
 import { ScreenPlaceContext } from '../../contexts/screenPlace';
-import { useApiMutation } from '../../queries/useApiMutation';
+import { useMarkReadMutation } from '../../queries/notices';
 import { meaningOf } from './noticeTable';
-import { NOTICES_PATH, useNotices } from './useNotices';
+import { useNotices } from './useNotices';
 
 /** Seeing the list marks it read; what was unread stays marked as new until the screen is left. */
 export function useNoticesScreen() {
   const pages = useNotices();
   const { focused } = useContext(ScreenPlaceContext);
-  const { mutate: markRead } = useApiMutation('POST /me/notices/read', { refreshes: [NOTICES_PATH], showsOwnError: true });
+  const { mutate: markRead } = useMarkReadMutation({ showsOwnError: true });
 
   const [newIds, setNewIds] = useState<string[]>([]);
   const arrivals = pages.items.filter(({ id, read }) => !read && !newIds.includes(id));

@@ -16,6 +16,5 @@ export function orderNotice({ type, orderId, status, payStatus, refundDue, lapse
     icon: type === 'order.payment' ? mdiCashMultiple : mdiPackageVariantClosed,
     tone: ['cancelled', 'failed', 'refund'].includes(news) ? ('warning' as const) : ('info' as const),
     opens: ['Order', { id: orderId }] satisfies Destination,
-    refreshes: ['/orders'],
   };
 }

@@ -1,18 +1,15 @@
 import type { Listing } from '@marketplace/contract/api/listings';
 import { offeredSizes } from '@marketplace/contract/catalogue/wording';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useServices } from '../../contexts/services';
-import { showFailure, showToast } from '../../contexts/toasts';
-import { replyKey } from '../../services/api/queries';
+import { showToast } from '../../contexts/toasts';
+import { cartLinesOf, useAddToCartMutation } from '../../queries/cart';
 import { useUser } from '../accounts/useUser';
 import { useWithAccount } from '../accounts/useWithAccount';
 import { useGo } from '../useGo';
 import { useWords } from '../useWords';
-import { cartLinesOf, useCart } from './useCart';
+import { useCart } from './useCart';
 
 export function useAddToCart(listing: Listing, pickedSize: string | null | undefined) {
-  const { api, queryClient } = useServices();
   const { t } = useWords();
   const go = useGo();
   const user = useUser();
@@ -22,22 +19,11 @@ export function useAddToCart(listing: Listing, pickedSize: string | null | undef
 
   const sizes = listing.category ? offeredSizes(listing.category, listing.attributes) : [];
   const chosenSize = pickedSize ?? (sizes.length > 1 ? undefined : (sizes[0]?.id ?? null));
-  const isLine = (size: string | null | undefined) => (line: (typeof lines)[number]) => line.listingId === listing.id && line.size === size;
   const viewCart = () => go.to('Cart');
 
-  // A line that is already there keeps its quantity, so neither a repeat nor a guest who signs in changes it.
-  const adding = useMutation({
-    async mutationFn(size: string | null) {
-      const cart = await api.call('GET /cart');
-      if (cartLinesOf(cart).some(isLine(size))) return cart;
-      return api.call('PUT /cart/:listingId', { params: { listingId: listing.id }, body: { qty: 1, size } });
-    },
-    onSuccess(cart) {
-      queryClient.setQueryData(replyKey('GET /cart'), cart);
-      showToast({ text: t('orders.cart.added'), actions: [{ label: t('orders.cart.view'), onPress: viewCart }] });
-    },
-    onError: error => showFailure(error),
-  });
+  const adding = useAddToCartMutation(listing.id, () =>
+    showToast({ text: t('orders.cart.added'), actions: [{ label: t('orders.cart.view'), onPress: viewCart }] })
+  );
 
   function addInSize(size: string | null) {
     setAskingSize(false);
@@ -46,7 +32,7 @@ export function useAddToCart(listing: Listing, pickedSize: string | null | undef
 
   return {
     isOffered: listing.state === 'live' && listing.shop.ownerId !== user?.id,
-    isInCart: lines.some(isLine(chosenSize)),
+    isInCart: lines.some(line => line.listingId === listing.id && line.size === chosenSize),
     isAdding: adding.isPending,
     sizes,
     isAskingSize,

@@ -1,17 +1,11 @@
 import { useState } from 'react';
 import { showToast } from '../../contexts/toasts';
-import { useApiMutation } from '../../queries/useApiMutation';
-import { useApiQuery } from '../../queries/useApiQuery';
+import { useAcceptBuyerMutation, useRefuseBuyerMutation, useRefusedBuyerQuery } from '../../queries/refusedBuyers';
 import { useWords } from '../useWords';
-
-const REFUSED_BUYERS = '/me/refused-buyers';
 
 export function useAcceptBuyer(id: string) {
   const { t } = useWords();
-  const accepting = useApiMutation('DELETE /me/refused-buyers/:id', {
-    refreshes: [REFUSED_BUYERS],
-    onSuccess: () => showToast({ text: t('orders.refusal.accepted') }),
-  });
+  const accepting = useAcceptBuyerMutation({ onSuccess: () => showToast({ text: t('orders.refusal.accepted') }) });
   return { accept: () => accepting.mutate({ params: { id } }), isAccepting: accepting.isPending };
 }
 
@@ -19,9 +13,8 @@ export function useAcceptBuyer(id: string) {
 export function useBuyerRefusal(id: string) {
   const { t } = useWords();
   const [isAsking, setAsking] = useState(false);
-  const { data } = useApiQuery('GET /me/refused-buyers', { query: { id } });
-  const refusing = useApiMutation('PUT /me/refused-buyers/:id', {
-    refreshes: [REFUSED_BUYERS, '/orders', '/listings'],
+  const { data } = useRefusedBuyerQuery(id);
+  const refusing = useRefuseBuyerMutation({
     onSuccess: () => showToast({ text: t('orders.refusal.refused') }),
     onSettled: () => setAsking(false),
   });

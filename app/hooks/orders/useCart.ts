@@ -1,21 +1,13 @@
-import type { Cart, CartLine } from '@marketplace/contract/api/orders';
+import type { CartLine } from '@marketplace/contract/api/orders';
 import { useFocusEffect } from '@react-navigation/native';
-import { useIsMutating } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { useServices } from '../../contexts/services';
 import { showToast } from '../../contexts/toasts';
-import { useApiMutation } from '../../queries/useApiMutation';
-import { useApiQuery } from '../../queries/useApiQuery';
-import { replyKey } from '../../services/api/queries';
+import { cartLinesOf, useCartLineMutation, useCartQuery, useIsCartChanging } from '../../queries/cart';
 import { useUser } from '../accounts/useUser';
 import { useOnline } from '../useOnline';
 import { useWords } from '../useWords';
 
-const CART_WRITE = 'cart';
-
-export const cartLinesOf = (cart: Cart | undefined): CartLine[] => cart?.groups.flatMap(group => group.lines) ?? [];
-
-export const useCart = () => useApiQuery('GET /cart', { enabled: useUser() !== null, persist: true });
+export const useCart = () => useCartQuery(useUser() !== null);
 
 /** Stock and prices move without the buyer being told, so a screen that shows them asks again. */
 export function useFreshCart() {
@@ -23,27 +15,16 @@ export function useFreshCart() {
   const { refetch } = query;
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   const lines = cartLinesOf(query.data);
-  const isChanging = useIsMutating({ mutationKey: [CART_WRITE] }) > 0;
+  const isChanging = useIsCartChanging();
   return { query, isChanging, isEmpty: lines.length === 0, isBlocked: lines.some(line => line.problem) };
 }
 
 export const useCartCount = (): number => cartLinesOf(useCart().data).reduce((count, line) => count + line.qty, 0);
 
-/** Writes go one after the other, so that quick taps arrive in the order they were made. */
-function useCartWrite() {
-  const { queryClient, refresh } = useServices();
-  return useApiMutation('PUT /cart/:listingId', {
-    mutationKey: [CART_WRITE],
-    scope: { id: CART_WRITE },
-    onSuccess: cart => queryClient.setQueryData(replyKey('GET /cart'), cart),
-    onError: () => void refresh(['/cart']),
-  });
-}
-
 export function useCartLine({ listingId, size, qty: storedQty, maxQty, problem }: CartLine) {
   const { t } = useWords();
   const online = useOnline();
-  const write = useCartWrite();
+  const write = useCartLineMutation();
   const qty = write.isPending ? write.variables.body.qty : storedQty;
   const change = (to: number) => ({ params: { listingId }, body: { qty: to, size } });
 

@@ -4,10 +4,7 @@ import { OPERATORS } from '@marketplace/contract/orders/payMethods';
 import { phoneText, readPhone } from '@marketplace/contract/phone';
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useServices } from '../../contexts/services';
-import { useApiMutation } from '../../queries/useApiMutation';
-import { useApiQuery } from '../../queries/useApiQuery';
-import { replyKey } from '../../services/api/queries';
+import { useOrderQuery, usePayMutation } from '../../queries/orders';
 import { failedWith, failureText, problemText } from '../../utils/failure';
 import { useGo, useScreenParams } from '../useGo';
 import { useServerInfo } from '../useServerInfo';
@@ -32,14 +29,14 @@ export function usePaymentWalk() {
     // Back to the order's screen if the buyer came from it, else in place of this one.
     else navigation.dispatch(StackActions.popTo('Order', { id }));
   }
-  return { query: useApiQuery('GET /orders/:id', { params: { id }, staleTime: 0 }), step, count: ids.length, moveOn };
+  return { query: useOrderQuery(id, { staleTime: 0 }), step, count: ids.length, moveOn };
 }
 
 /** Polls while a charge is under way, for two minutes at a time. */
 function useWaiting({ id, charging }: Order) {
   const [isOutOfPatience, setOutOfPatience] = useState(false);
   const isPolling = charging && !isOutOfPatience;
-  useApiQuery('GET /orders/:id', { params: { id }, refetchInterval: isPolling && POLL_MS });
+  useOrderQuery(id, { refetchInterval: isPolling && POLL_MS });
   useEffect(() => {
     if (!isPolling) return;
     const timer = setTimeout(() => setOutOfPatience(true), PATIENCE_MS);
@@ -50,7 +47,6 @@ function useWaiting({ id, charging }: Order) {
 
 /** One order's payment. The first charge starts by itself; any other takes a press. */
 export function useCharge(order: Order, moveOn: () => void) {
-  const { queryClient, refresh } = useServices();
   const { t } = useWords();
   const isFocused = useIsFocused();
   const { isPolling, waitAgain } = useWaiting(order);
@@ -64,18 +60,7 @@ export function useCharge(order: Order, moveOn: () => void) {
   );
 
   const params = { id: order.id };
-  const paying = useApiMutation('POST /orders/:id/pay', {
-    refreshes: ['/orders'],
-    showsOwnError: true,
-    // An order has one charge under way at a time.
-    takesCorrections: true,
-    onSuccess(charged) {
-      queryClient.setQueryData(replyKey('GET /orders/:id', { params }), charged);
-      waitAgain();
-    },
-    // The charge may have started although its reply was lost.
-    onError: () => void refresh(['/orders']),
-  });
+  const paying = usePayMutation({ showsOwnError: true, onSuccess: waitAgain });
 
   const charge = () => paying.mutate({ params, body: { operator: operators.method, phone, version: order.version } });
 

@@ -4,9 +4,8 @@ import { phoneText } from '@marketplace/contract/phone';
 import { check } from '@marketplace/contract/validation';
 import { useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
-import { useServices } from '../../contexts/services';
 import { showToast } from '../../contexts/toasts';
-import { useApiMutation } from '../../queries/useApiMutation';
+import { useCheckoutMutation } from '../../queries/orders';
 import { deliveryDetails, type DeliveryDetails } from '../../repositories/deliveryDetails';
 import { failedWith, failureText } from '../../utils/failure';
 import { log } from '../../utils/log';
@@ -19,7 +18,6 @@ import { useFreshCart } from './useCart';
 import { useMethodChoice } from './useMethodChoice';
 
 export function useCheckoutForm() {
-  const { refresh } = useServices();
   const { t } = useWords();
   const go = useGo();
   const user = useUser();
@@ -33,12 +31,7 @@ export function useCheckoutForm() {
   const [problems, setProblems] = useState<FieldProblems>({});
   const methods = useMethodChoice(useServerInfo()?.payMethods ?? ['cod'], details.phone, 'cod');
 
-  const placing = useApiMutation('POST /orders', {
-    refreshes: ['/cart', '/orders', '/listings'],
-    showsOwnError: true,
-    // The promise is returned so that the button stays busy until a changed price is on screen.
-    onError: error => error.status && refresh(['/cart', '/info']),
-  });
+  const placing = useCheckoutMutation();
 
   const isOverLimit = failedWith(placing.error, 'order_limit');
   useEffect(() => void (isOverLimit && scrollRef.current?.scrollTo({ y: 0 })), [isOverLimit]);

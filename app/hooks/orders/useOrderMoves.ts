@@ -1,20 +1,12 @@
 import type { Order } from '@marketplace/contract/api/orders';
 import { awaitsPayment, nextStatuses, type OrderStatus } from '@marketplace/contract/orders/orderStates';
 import { useState } from 'react';
-import { useServices } from '../../contexts/services';
-import { useApiMutation } from '../../queries/useApiMutation';
-import { replyKey } from '../../services/api/queries';
+import { useMoveOrderMutation } from '../../queries/orders';
 
 export function useOrderMoves(order: Order) {
-  const { queryClient, refresh } = useServices();
   const [isAskingToCancel, setAskingToCancel] = useState(false);
   const params = { id: order.id };
-  const moving = useApiMutation('PATCH /orders/:id/status', {
-    refreshes: ['/orders', '/listings'],
-    onSuccess: moved => queryClient.setQueryData(replyKey('GET /orders/:id', { params }), moved),
-    onError: () => void refresh(['/orders']),
-    onSettled: () => setAskingToCancel(false),
-  });
+  const moving = useMoveOrderMutation({ onSettled: () => setAskingToCancel(false) });
   const next = nextStatuses(order, order.side);
 
   return {

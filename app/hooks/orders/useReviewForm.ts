@@ -3,7 +3,7 @@ import type { FieldProblems } from '@marketplace/contract/errors';
 import { check } from '@marketplace/contract/validation';
 import { useState } from 'react';
 import { showToast } from '../../contexts/toasts';
-import { useApiMutation } from '../../queries/useApiMutation';
+import { useReviewMutation } from '../../queries/orders';
 import { failureText } from '../../utils/failure';
 import { useWords } from '../useWords';
 
@@ -14,8 +14,7 @@ export function useReviewForm(orderId: string, { listingId, size }: OrderLine) {
   const [stars, setStars] = useState<number>();
   const [text, setText] = useState('');
   const [problems, setProblems] = useState<FieldProblems>({});
-  const sending = useApiMutation('POST /reviews', {
-    refreshes: ['/orders', `/listings/${listingId}`, '/shops'],
+  const sending = useReviewMutation({
     showsOwnError: true,
     onSuccess() {
       setOpen(false);

@@ -1,21 +1,18 @@
 import { photoPath } from '@marketplace/contract/references';
 import { useEffect } from 'react';
-import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
+import { useFavouritesQuery, useFollowsQuery } from '../../queries/saved';
 import { cachePictures } from '../../services/media/cachePictures';
 import { serverUrl } from '../../utils/serverUrl';
 import { useUser } from '../accounts/useUser';
 import { useCacheNumbers } from '../contact/useShopNumbers';
 import { useSavedIds } from './useSaved';
 
-export const useFavouriteCards = (enabled = true) => useApiInfiniteQuery('GET /me/favourites', { persist: true, enabled });
-export const useFollowedShops = (enabled = true) => useApiInfiniteQuery('GET /me/follows', { persist: true, enabled });
-
 /** Keeps favourites, their photos and their sellers' numbers on the device, so that they show offline even if their screen was never opened. */
 export function useOfflineFavourites(): void {
   const isSignedIn = useUser() !== null;
   useSavedIds({ refetchOnMount: true });
-  useFollowedShops(isSignedIn);
-  const { items } = useFavouriteCards(isSignedIn);
+  useFollowsQuery(isSignedIn);
+  const { items } = useFavouritesQuery(isSignedIn);
   const cacheNumbers = useCacheNumbers();
   useEffect(() => {
     if (items.length === 0) return;

@@ -1,12 +1,9 @@
 import { placeText } from '@marketplace/contract/cities';
 import { priceNow } from '@marketplace/contract/listings/pricing';
-import { keepPreviousData, type InfiniteData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useServices } from '../../contexts/services';
 import { withHeadingBefore } from '../../domain/search/gridEntries';
-import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
-import { useApiQuery } from '../../queries/useApiQuery';
-import { pagesKey } from '../../services/api/queries';
+import { rewindFeed, useDealsQuery, useFeedQuery } from '../../queries/search';
 import { isInitialLoad } from '../isInitialLoad';
 import { useNow } from '../useNow';
 import { useWords } from '../useWords';
@@ -20,13 +17,8 @@ export function useHomeScreen() {
   const { queryClient } = useServices();
   const now = useNow();
   const { city, isKnown } = useMyCity();
-  const feed = useApiInfiniteQuery('GET /feed', { query: { city }, enabled: isKnown, persist: true });
-  const deals = useApiQuery('GET /deals', {
-    query: { city, limit: DEALS_SHOWN },
-    enabled: isKnown,
-    persist: true,
-    placeholderData: keepPreviousData,
-  });
+  const feed = useFeedQuery(city, isKnown);
+  const deals = useDealsQuery({ city, limit: DEALS_SHOWN }, isKnown);
   const cards = feed.items;
   const rate = useExchangeRate();
 
@@ -38,10 +30,7 @@ export function useHomeScreen() {
 
   /** Starts again from the first page, however far the person had scrolled. */
   function refetch() {
-    queryClient.setQueryData<InfiniteData<unknown>>(
-      pagesKey('GET /feed', { query: { city } }),
-      held => held && { pages: held.pages.slice(0, 1), pageParams: held.pageParams.slice(0, 1) }
-    );
+    rewindFeed(queryClient, city);
     return Promise.all([feed.refetch(), deals.refetch()]);
   }
 

@@ -1,7 +1,7 @@
 import { tidyLine } from '@marketplace/contract/text';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useApiQuery } from '../../queries/useApiQuery';
+import { useCompletionsQuery } from '../../queries/search';
 import { useDebouncedCallback } from '../useDebouncedCallback';
 import { useRecentSearches } from './useRecentSearches';
 
@@ -39,7 +39,7 @@ export function useQueryBox(searched: string, onSearch: (words: string) => void)
   }
 
   const isSuggesting = box.isTyping && searched.length >= SUGGESTED_FROM;
-  const completions = useApiQuery('GET /suggestions/search', { query: { q: searched }, enabled: isSuggesting });
+  const completions = useCompletionsQuery(searched, isSuggesting);
   const suggestions = isSuggesting ? (completions.data?.items ?? []).filter(words => words !== searched.toLowerCase()) : [];
 
   return { text: box.text, type, submit, suggestions };

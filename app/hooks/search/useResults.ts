@@ -1,12 +1,10 @@
 import type { Sent } from '@marketplace/contract/api/index';
 import type { CategoryId } from '@marketplace/contract/catalogue/table';
-import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { activeFilters, filterGroups } from '../../domain/search/filterGroups';
 import { changeFilters, readFilters, type FilterChanges } from '../../domain/search/searchFilters';
 import { spelledFilters } from '../../domain/search/spelledFilters';
-import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
-import { useApiQuery } from '../../queries/useApiQuery';
+import { useFacetsQuery, useSearchQuery } from '../../queries/search';
 import { isInitialLoad } from '../isInitialLoad';
 import { useScreenParams } from '../useGo';
 import { useWords } from '../useWords';
@@ -29,12 +27,11 @@ export function useResults(fixed?: CategoryId) {
   const isPossible = asked === 'nearest' ? Boolean(near) : asked !== 'relevance' || Boolean(filters.q);
   const sort = (isPossible ? asked : undefined) ?? (filters.q ? 'relevance' : 'newest');
   const query = narrowing as Sent<'GET /search/facets', 'query'>;
-  const pages = useApiInfiniteQuery('GET /search', {
-    query: { ...query, sort, near: sort === 'nearest' ? near : undefined },
-    keepPrevious: true,
-    persist: Boolean(fixed) && Object.keys(filters).length === 1,
-  });
-  const counted = useApiQuery('GET /search/facets', { query, placeholderData: keepPreviousData });
+  const pages = useSearchQuery(
+    { ...query, sort, near: sort === 'nearest' ? near : undefined },
+    { persist: Boolean(fixed) && Object.keys(filters).length === 1 }
+  );
+  const counted = useFacetsQuery(query);
 
   // Offline, the previous search's cards and counts are hidden, or they would be taken for this one's.
   const facets = counted.isPlaceholderData && counted.isPaused ? undefined : counted.data;

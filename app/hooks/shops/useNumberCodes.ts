@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useApiMutation } from '../../queries/useApiMutation';
+import { useNumberCodeMutation } from '../../queries/ownShop';
 import { RESEND_AFTER_SECONDS } from '../accounts/usePhoneSignIn';
 import { useCountdown } from '../useCountdown';
 import { useWords } from '../useWords';
@@ -11,7 +11,7 @@ export function useNumberCodes() {
   const [sentTo, setSentTo] = useState<string[]>([]);
   const [resendIn, delayResend] = useCountdown();
 
-  const request = useApiMutation('POST /shops/number-code', {
+  const request = useNumberCodeMutation({
     showsOwnError: true,
     onSuccess({ phone }) {
       setSentTo(phones => [...phones, phone]);

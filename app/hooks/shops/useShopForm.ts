@@ -6,10 +6,9 @@ import { phoneText, readPhone } from '@marketplace/contract/phone';
 import { NUMBER_FIELDS, numbersToConfirm, type NumberField } from '@marketplace/contract/shops/shopNumbers';
 import { check } from '@marketplace/contract/validation';
 import { useState } from 'react';
-import { useServices } from '../../contexts/services';
 import { showToast } from '../../contexts/toasts';
-import { useApiMutation } from '../../queries/useApiMutation';
-import { failedWith, failureText, problemText, type CallFailure } from '../../utils/failure';
+import { useChangeShopMutation, useOpenShopMutation } from '../../queries/ownShop';
+import { failureText, problemText, type CallFailure } from '../../utils/failure';
 import { useWords } from '../useWords';
 import { useNumberCodes } from './useNumberCodes';
 
@@ -24,7 +23,6 @@ type Codes = Record<string, string>;
 /** Opens a shop, or edits the `saved` one. Both numbers start switched off: publishing one is the seller's own act. */
 export function useShopForm(user: User, saved?: SavedShop) {
   const { t } = useWords();
-  const { refresh } = useServices();
   const sms = useNumberCodes();
   const startOf = (field: NumberField) => ({
     shown: Boolean(saved?.numbers[field]),
@@ -42,7 +40,6 @@ export function useShopForm(user: User, saved?: SavedShop) {
 
   const outcome = {
     showsOwnError: true,
-    refreshes: ['/me', '/shops', '/listings'],
     onSuccess() {
       sms.stopAsking();
       showToast({ text: t(saved ? 'common.saved' : 'shops.opened'), tone: 'success' });
@@ -53,7 +50,6 @@ export function useShopForm(user: User, saved?: SavedShop) {
         return setProblems(error.fields);
       }
       setFailure(error);
-      if (failedWith(error, 'shop_exists')) void refresh(['/me']);
       const field = NUMBER_FIELDS.find(name => error.fields[`${name}Code`]);
       const refused = field && checked.value?.[field];
       if (!refused) return;
@@ -61,8 +57,8 @@ export function useShopForm(user: User, saved?: SavedShop) {
       sms.ask(refused);
     },
   };
-  const opening = useApiMutation('POST /shops', outcome);
-  const change = useApiMutation('PATCH /shops/:id', outcome);
+  const opening = useOpenShopMutation(outcome);
+  const change = useChangeShopMutation(outcome);
   const write = saved ? change : opening;
 
   /** Asks for the next code that is missing, and saves once there is none. */

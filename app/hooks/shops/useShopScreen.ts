@@ -1,20 +1,15 @@
-import { LIMITS } from '@marketplace/contract/limits';
-import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
-import { useApiQuery } from '../../queries/useApiQuery';
+import { useShopListingsQuery, useShopQuery, useShopServicesQuery } from '../../queries/shops';
 import { useUser } from '../accounts/useUser';
 import { isInitialLoad } from '../isInitialLoad';
 import { useExchangeRate } from '../search/useExchangeRate';
 import { useScreenParams } from '../useGo';
 
-export const useShopServices = (id: string) =>
-  useApiQuery('GET /shops/:id/services', { params: { id }, query: { limit: LIMITS.servicesPerShop }, persist: true });
-
 export function useShopScreen() {
   const [{ id }] = useScreenParams('Shop');
-  const shop = useApiQuery('GET /shops/:id', { params: { id }, persist: true });
-  const listings = useApiInfiniteQuery('GET /shops/:id/listings', { params: { id }, persist: true });
+  const shop = useShopQuery(id, { persist: true });
+  const listings = useShopListingsQuery(id);
   // Services go above the listings, which wait rather than be pushed down.
-  const isSettling = isInitialLoad(useShopServices(id));
+  const isSettling = isInitialLoad(useShopServicesQuery(id));
   // The cards wait for the rate, so it is asked for with the rest and not a round trip later.
   useExchangeRate();
   const user = useUser();

@@ -20,7 +20,7 @@ import { QueryView } from '../../components/ui/QueryView';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { useGo, type Destination } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
-import { useApiQuery } from '../../queries/useApiQuery';
+import { useBusinessQuery } from '../../queries/ownShop';
 import { CurrencyTotals } from './CurrencyTotals';
 import { forSellers } from './forSellers';
 
@@ -62,7 +62,7 @@ function Figures({ figures }: { figures: BusinessFigures }) {
 export const BusinessScreen = forSellers(function Business() {
   const { t } = useWords();
   const go = useGo();
-  const query = useApiQuery('GET /me/business', { persist: true, staleTime: 0 });
+  const query = useBusinessQuery();
   return (
     <ScreenFrame title={t('business.title')}>
       <QueryView query={query}>{figures => <Figures figures={figures} />}</QueryView>

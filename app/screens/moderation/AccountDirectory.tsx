@@ -11,8 +11,7 @@ import { StatusPill } from '../../components/ui/StatusPill';
 import { useAccountDecision } from '../../hooks/moderation/useDecisions';
 import { useGo, useScreenParams } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
-import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
-import { useApiQuery } from '../../queries/useApiQuery';
+import { useAccountDirectoryQuery, useAccountRecordQuery } from '../../queries/moderation';
 import { monthText } from '../../utils/time';
 import { DecisionBar } from './DecisionBar';
 import { LogEntry } from './DecisionLog';
@@ -35,7 +34,7 @@ export function AccountDirectory() {
 
   return (
     <MasterDetail
-      pages={useApiInfiniteQuery('GET /moderation/accounts', { query: { q }, keepPrevious: true })}
+      pages={useAccountDirectoryQuery(q)}
       header={
         <TextField
           label={t('moderation.findAccount')}
@@ -78,7 +77,7 @@ function AccountHeading({ account }: { account: Account }) {
 }
 
 function AccountDetail({ id }: { id: string }) {
-  const query = useApiQuery('GET /moderation/accounts/:id', { params: { id }, staleTime: 0 });
+  const query = useAccountRecordQuery(id);
   return <QueryView query={query}>{record => <AccountRecordView record={record} />}</QueryView>;
 }
 

@@ -9,8 +9,7 @@ import { useCaseDecision } from '../../hooks/moderation/useDecisions';
 import { useGo } from '../../hooks/useGo';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
-import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
-import { useApiQuery } from '../../queries/useApiQuery';
+import { useCaseQuery, useCasesQuery } from '../../queries/moderation';
 import { spanText } from '../../utils/time';
 import { CaseReports } from './CaseReports';
 import { Comparison } from './Comparison';
@@ -26,7 +25,7 @@ export function CaseQueue() {
   const { t } = useWords();
   return (
     <MasterDetail
-      pages={useApiInfiniteQuery('GET /moderation/cases')}
+      pages={useCasesQuery()}
       empty={{ icon: mdiCheckAll, tone: 'success', title: t('moderation.noCases'), hint: t('moderation.liveHint') }}
       renderRow={summary => <CaseHeading summary={summary} />}
       renderDetail={props => <CaseDetail {...props} />}
@@ -54,7 +53,7 @@ function CaseHeading({ summary }: { summary: CaseSummary }) {
 
 function CaseDetail({ id, onDone }: DetailProps) {
   // Never from the cache: the version first shown is the one that the decision names.
-  const query = useApiQuery('GET /moderation/cases/:id', { params: { id }, gcTime: 0 });
+  const query = useCaseQuery(id);
   return <QueryView query={query}>{file => <CaseFileView file={file} onDone={onDone} />}</QueryView>;
 }
 

@@ -7,7 +7,7 @@ import { IconDisc } from '../../components/ui/IconDisc';
 import { Column, Divider, Row } from '../../components/ui/Layout';
 import { StatusPill } from '../../components/ui/StatusPill';
 import { useWords } from '../../hooks/useWords';
-import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
+import { useCaseReportsQuery } from '../../queries/moderation';
 import { ageText } from '../../utils/time';
 import { REASON_LOOKS } from './reports/reasonLooks';
 
@@ -21,11 +21,7 @@ interface Props {
 export function CaseReports({ file, shown, onShow }: Props) {
   const { t } = useWords();
   const [wantsAll, setWantsAll] = useState(false);
-  const all = useApiInfiniteQuery('GET /moderation/cases/:id/reports', {
-    params: { id: file.id },
-    query: { limit: 100 },
-    enabled: wantsAll,
-  });
+  const all = useCaseReportsQuery(file.id, wantsAll);
   const reports = [...new Map([...file.reports, ...all.items].map(report => [report.id, report])).values()];
   const shownText = JSON.stringify(shown);
 

@@ -9,14 +9,14 @@ import { FrameWidthContext } from '../../contexts/screenPlace';
 import { useReversal } from '../../hooks/moderation/useDecisions';
 import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
-import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
+import { useDecisionLogQuery } from '../../queries/moderation';
 import { dateTimeText } from '../../utils/time';
 import { DecisionBar } from './DecisionBar';
 import { DecisionSummary } from './reports/DecisionSummary';
 
 export function DecisionLog() {
   const { t } = useWords();
-  const pages = useApiInfiniteQuery('GET /moderation/decisions');
+  const pages = useDecisionLogQuery();
   return (
     <FrameWidthContext value="medium">
       <PagedList

@@ -14,8 +14,7 @@ import { useListingDecision } from '../../hooks/moderation/useDecisions';
 import { useGo } from '../../hooks/useGo';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
-import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
-import { useApiQuery } from '../../queries/useApiQuery';
+import { usePendingListingQuery, usePendingListingsQuery } from '../../queries/moderation';
 import { failedWith } from '../../utils/failure';
 import { spanText } from '../../utils/time';
 import { Comparison } from './Comparison';
@@ -27,7 +26,7 @@ import { TargetHeading } from './reports/TargetHeading';
 
 export function ListingQueue() {
   const { t } = useWords();
-  const pages = useApiInfiniteQuery('GET /moderation/listings');
+  const pages = usePendingListingsQuery();
   return (
     <MasterDetail
       pages={pages}
@@ -56,7 +55,7 @@ function PendingHeading({ listing }: { listing: PendingListing }) {
 
 function PendingDetail({ id, onDone, listed }: DetailProps & { listed?: PendingListing }) {
   const { t } = useWords();
-  const query = useApiQuery('GET /moderation/listings/:id', { params: { id }, placeholderData: listed, gcTime: 0 });
+  const query = usePendingListingQuery(id, listed);
   if (failedWith(query.error, 'not_found')) {
     return (
       <EmptyState

@@ -6,12 +6,12 @@ import { Panel } from '../../components/ui/Panel';
 import { QueryView } from '../../components/ui/QueryView';
 import { useRateForm } from '../../hooks/moderation/useRateForm';
 import { useWords } from '../../hooks/useWords';
-import { useApiQuery } from '../../queries/useApiQuery';
+import { useCurrentRateQuery } from '../../queries/moderation';
 import { failedWith } from '../../utils/failure';
 import { CONTENT_WIDTH, SPACE } from '../../utils/theme';
 
 export function RateForm() {
-  const query = useApiQuery('GET /exchange-rate');
+  const query = useCurrentRateQuery();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
       {failedWith(query.error, 'not_found') ? <RatePanel /> : <QueryView query={query}>{rate => <RatePanel {...rate} />}</QueryView>}

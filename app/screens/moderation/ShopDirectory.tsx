@@ -13,8 +13,7 @@ import { StatusPill } from '../../components/ui/StatusPill';
 import { useUser } from '../../hooks/accounts/useUser';
 import { useBadgeDecision } from '../../hooks/moderation/useDecisions';
 import { useWords } from '../../hooks/useWords';
-import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
-import { useApiQuery } from '../../queries/useApiQuery';
+import { useDecisionLogQuery, useShopDirectoryQuery, useShopRecordQuery } from '../../queries/moderation';
 import { monthText } from '../../utils/time';
 import { DecisionBar } from './DecisionBar';
 import { LogEntry } from './DecisionLog';
@@ -29,7 +28,7 @@ export function ShopDirectory() {
   const [q, setQ] = useState('');
   return (
     <MasterDetail
-      pages={useApiInfiniteQuery('GET /moderation/shops', { query: { q }, keepPrevious: true })}
+      pages={useShopDirectoryQuery(q)}
       header={
         <TextField
           label={t('moderation.findShop')}
@@ -72,8 +71,8 @@ export function ShopRecordPanel({ record, children }: { record: ShopRecord; chil
 
 function ShopDetail({ id }: { id: string }) {
   const { t } = useWords();
-  const query = useApiQuery('GET /moderation/shops/:id', { params: { id } });
-  const log = useApiInfiniteQuery('GET /moderation/decisions', { query: { shopId: id } });
+  const query = useShopRecordQuery(id);
+  const log = useDecisionLogQuery({ shopId: id });
   return (
     <QueryView query={query}>
       {record => (

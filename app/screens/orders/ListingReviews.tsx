@@ -6,7 +6,7 @@ import { Column, Row } from '../../components/ui/Layout';
 import { Panel } from '../../components/ui/Panel';
 import { QueryView } from '../../components/ui/QueryView';
 import { useWords } from '../../hooks/useWords';
-import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
+import { useReviewsQuery } from '../../queries/listings';
 import { dateText } from '../../utils/time';
 import { StarRow } from './StarRow';
 
@@ -15,11 +15,7 @@ const REVIEWS_AT_A_TIME = 5;
 /** Draws nothing, and asks the server for nothing, for a listing without reviews. */
 export function ListingReviews({ listing: { id, ratingCount } }: { listing: Pick<Listing, 'id' | 'ratingCount'> }) {
   const { t } = useWords();
-  const reviews = useApiInfiniteQuery('GET /listings/:id/reviews', {
-    params: { id },
-    query: { limit: REVIEWS_AT_A_TIME },
-    enabled: ratingCount > 0,
-  });
+  const reviews = useReviewsQuery(id, REVIEWS_AT_A_TIME, ratingCount > 0);
   if (ratingCount === 0) return null;
 
   return (

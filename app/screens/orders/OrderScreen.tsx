@@ -20,7 +20,7 @@ import { useOrderMoves } from '../../hooks/orders/useOrderMoves';
 import { useGo, useScreenParams } from '../../hooks/useGo';
 import { useOnline } from '../../hooks/useOnline';
 import { useWords } from '../../hooks/useWords';
-import { useApiQuery } from '../../queries/useApiQuery';
+import { useOrderQuery } from '../../queries/orders';
 import { OrderInvoiceButton } from '../business/books/OrderInvoiceButton';
 import { BuyerWarning } from '../moderation/reports/BuyerWarning';
 import { ReportButton } from '../moderation/reports/ReportButton';
@@ -165,7 +165,7 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
 export function OrderScreen() {
   const { t } = useWords();
   const [{ id }] = useScreenParams('Order');
-  const query = useApiQuery('GET /orders/:id', { params: { id }, persist: true, staleTime: 0 });
+  const query = useOrderQuery(id, { persist: true, staleTime: 0 });
   const title = t('orders.number', { number: orderNumber(id) });
   if (query.data) return <OrderDetails order={query.data} title={title} />;
   return (

@@ -10,7 +10,7 @@ import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { Touchable } from '../../components/ui/Touchable';
 import { useGo, useScreenParams } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
-import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
+import { useOrdersQuery } from '../../queries/orders';
 import { dateText } from '../../utils/time';
 import { LinePhoto } from './LineSummary';
 import { OrderPills } from './OrderPills';
@@ -52,7 +52,7 @@ export function OrdersScreen() {
   const { t } = useWords();
   const [params, setParams] = useScreenParams('Orders');
   const side = params.side === 'seller' ? 'seller' : 'buyer';
-  const orders = useApiInfiniteQuery('GET /orders', { query: { side }, persist: true, staleTime: 0 });
+  const orders = useOrdersQuery({ side });
 
   return (
     <ScreenFrame title={t('orders.title')} scrolls={false}>

@@ -4,13 +4,13 @@ import { PagedList } from '../../components/ui/PagedList';
 import { Panel } from '../../components/ui/Panel';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { useWords } from '../../hooks/useWords';
-import { useApiInfiniteQuery } from '../../queries/useApiInfiniteQuery';
+import { useRefusedBuyersQuery } from '../../queries/refusedBuyers';
 import { dateText } from '../../utils/time';
 import { AcceptBuyerButton } from './BuyerRefusal';
 
 export function RefusedBuyersScreen() {
   const { t } = useWords();
-  const pages = useApiInfiniteQuery('GET /me/refused-buyers');
+  const pages = useRefusedBuyersQuery();
   return (
     <ScreenFrame title={t('orders.refusal.title')} scrolls={false}>
       <PagedList

@@ -7,10 +7,10 @@ import { PagedList } from '../../components/ui/PagedList';
 import { Panel } from '../../components/ui/Panel';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { showToast } from '../../contexts/toasts';
-import { useFavouriteCards, useFollowedShops } from '../../hooks/saved/useFavouriteLists';
 import { useSavedIds } from '../../hooks/saved/useSaved';
 import { useGo, useScreenParams } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
+import { useFavouritesQuery, useFollowsQuery } from '../../queries/saved';
 
 const offerUndo = (undo: () => void) => showToast({ text: t('saved.removed'), actions: [{ label: t('common.undo'), onPress: undo }] });
 
@@ -19,8 +19,8 @@ export function FavouritesScreen() {
   const go = useGo();
   const [{ show }, setParams] = useScreenParams('Favourites');
   const saved = useSavedIds();
-  const cards = useFavouriteCards();
-  const shops = useFollowedShops();
+  const cards = useFavouritesQuery();
+  const shops = useFollowsQuery();
   const showsShops = show === 'shops';
   const action = { label: t('search.explore'), onPress: () => go.to('Home') };
 

@@ -4,10 +4,10 @@ import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { QueryView } from '../../components/ui/QueryView';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { useUser } from '../../hooks/accounts/useUser';
-import { useSavedShop } from '../../hooks/shops/useSavedShop';
 import { useShopForm, type SavedShop } from '../../hooks/shops/useShopForm';
 import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
+import { useOwnShopQuery } from '../../queries/ownShop';
 import { ShopFields } from './ShopFields';
 import { ShopForm } from './ShopForm';
 
@@ -22,7 +22,7 @@ export function ShopSettingsScreen() {
 }
 
 function Loading({ user, shopId }: { user: User; shopId: string }) {
-  return <QueryView query={useSavedShop(shopId)}>{saved => <Editing user={user} saved={saved} />}</QueryView>;
+  return <QueryView query={useOwnShopQuery(shopId)}>{saved => <Editing user={user} saved={saved} />}</QueryView>;
 }
 
 function Editing({ user, saved }: { user: User; saved: SavedShop }) {

@@ -33,7 +33,7 @@ export function createApiClient(transport: Transport, session: Session): ApiClie
 
   async function upload(uri: string, options?: CallOptions, retries = UPLOAD_RETRIES): Promise<Photo> {
     try {
-      return await send('POST /media', { timeoutMs: UPLOAD_TIMEOUT_MS, ...options, body: await pictureForm(uri) });
+      return await send('POST /media', { timeoutMs: UPLOAD_TIMEOUT_MS, refetchesNothing: true, ...options, body: await pictureForm(uri) });
     } catch (error) {
       const seconds = failedWith(error, 'too_many', 'unavailable') && error.reply?.retryAfter;
       if (!seconds || seconds > LONGEST_WAIT_SECONDS || retries === 0) throw error;

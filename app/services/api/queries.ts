@@ -1,3 +1,4 @@
+import { covers } from '@marketplace/contract/stalePaths';
 import { QueryClient, type InfiniteData, type Query, type QueryFilters } from '@tanstack/react-query';
 import { CallFailure } from '../../utils/failure';
 import { pathOf, type LooseInput, type ReadCall } from './calls';
@@ -12,13 +13,12 @@ const FRESH_MS = 30_000;
 const RETRIES = 2;
 const PAGES_WORTH_REFETCHING = 3;
 
-/** Keys start with the concrete path, so that a write or the socket can name what is out of date by path. */
+/** Keys start with the concrete path, so that the server can name what is stale. */
 export const replyKey = (call: ReadCall, input: LooseInput = {}) => [pathOf(call, input.params), input.query ?? {}, 'reply'] as const;
 export const pagesKey = (call: ReadCall, input: LooseInput = {}) => [pathOf(call, input.params), input.query ?? {}, 'pages'] as const;
 
-/** '/listings' matches '/listings' and '/listings/K7QD2MXB', but not '/listings-old'. */
 export const underPaths = (paths: readonly string[]): QueryFilters => ({
-  predicate: ({ queryKey: [path] }) => paths.some(prefix => `${path}/`.startsWith(`${prefix}/`)),
+  predicate: ({ queryKey: [path] }) => covers(paths, String(path)),
 });
 
 /** A list refetches every page it holds, which for a long scroll costs too much to do unasked. */

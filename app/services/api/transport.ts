@@ -1,4 +1,5 @@
 import type { Call, Reply } from '@marketplace/contract/api/index';
+import { STALE_HEADER } from '@marketplace/contract/stalePaths';
 import axios, { isAxiosError, isCancel } from 'axios';
 import { CallFailure } from '../../utils/failure';
 import { serverUrl } from '../../utils/serverUrl';
@@ -11,6 +12,10 @@ export interface CallOptions {
   idempotencyKey?: string;
   signal?: AbortSignal;
   timeoutMs?: number;
+  /** For a write whose changes this device does not show, or holds already. */
+  refetchesNothing?: boolean;
+  /** Given the paths that a write made stale. */
+  onStale?: (paths: string[]) => void;
   /** From 0 to 1, as the body is sent. */
   onProgress?: (share: number) => void;
 }
@@ -43,6 +48,7 @@ export const httpTransport: Transport = async (call, input, accessToken) => {
     // An operator's "buy more data" page answers 200 to anything.
     if (typeof data === 'string' && data !== '') throw new CallFailure('network');
     checkClock(headers.date, sentAt);
+    if (headers[STALE_HEADER]) input.onStale?.(headers[STALE_HEADER].split(','));
     return data || undefined;
   } catch (error) {
     throw asFailure(error);

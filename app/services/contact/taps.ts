@@ -13,6 +13,7 @@ export async function sendTaps(api: ApiClient): Promise<void> {
   for (const tap of contactBook.getState().unsentTaps) {
     try {
       await api.call('POST /listings/:id/taps', {
+        refetchesNothing: true,
         params: { id: tap.listingId },
         body: { channel: tap.channel, deviceId: await deviceId() },
       });

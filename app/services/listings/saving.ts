@@ -53,7 +53,7 @@ async function send(api: ApiClient, { listing, creationKey }: Draft, fields: Dra
   const stock = fields.stock === listing.saved.stock ? undefined : fields.stock;
   try {
     const body = { ...fields, stock, unitsSold: listing.unitsSold, version: listing.version };
-    return { copy: await api.call('PUT /listings/:id/draft', { params, body }), agreed: fields };
+    return { copy: await api.call('PUT /listings/:id/draft', { params, body, refetchesNothing: true }), agreed: fields };
   } catch (error) {
     if (!failedWith(error, 'stale_version')) throw error;
   }

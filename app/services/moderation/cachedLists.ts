@@ -1,10 +1,7 @@
+import { isHidden, PATHS_IN_SCOPE, type Scope } from '@marketplace/contract/listings/hiding';
 import type { QueryClient } from '@tanstack/react-query';
 import { isCheapToRefetch, underPaths } from '../api/queries';
-
-/** Where a listing stops showing once it has been reported. */
-export const BROWSING_PATHS = ['/feed', '/deals', '/search', '/listings'];
-/** Where a shop stops showing once it is blocked. Orders and reports keep it. */
-export const PATHS_WITH_SHOPS = [...BROWSING_PATHS, '/shops', '/services', '/me/favourites', '/me/follows'];
+import { isLongSearch } from '../api/staleness';
 
 interface Entry {
   id?: string;
@@ -22,24 +19,26 @@ function without(cached: Cached, isUnwanted: (entry: Entry) => boolean): Cached 
   return pages?.some((page, index) => page !== cached.pages?.[index]) ? { ...cached, pages } : cached;
 }
 
-function dropFromLists(queryClient: QueryClient, paths: string[], isUnwanted: (entry: Entry) => boolean): void {
+function dropFromLists(queryClient: QueryClient, paths: readonly string[], isUnwanted: (entry: Entry) => boolean): void {
   for (const query of queryClient.getQueryCache().findAll(underPaths(paths))) {
     const { queryKey, state } = query;
     const kept = state.data && without(state.data, isUnwanted);
     if (kept === state.data) continue;
     queryClient.setQueryData(queryKey, kept, { updatedAt: state.dataUpdatedAt });
-    // A fetch under way would put the dropped entries back, and a short list has gaps to fill.
-    if (state.fetchStatus === 'fetching' || isCheapToRefetch(query)) void queryClient.invalidateQueries({ queryKey, exact: true });
+    // A short list has gaps to fill, unless the server's news has already started that. A long one's next page would undo the drop.
+    if (state.fetchStatus === 'fetching' ? isLongSearch(query) : isCheapToRefetch(query))
+      void queryClient.invalidateQueries({ queryKey, exact: true });
   }
 }
 
-export function dropReported(queryClient: QueryClient, listingIds: string[]): void {
-  dropFromLists(queryClient, BROWSING_PATHS, ({ id = '' }) => listingIds.includes(id));
+export function dropHidden(queryClient: QueryClient, hiddenIds: Record<Scope, string[]>): void {
+  for (const scope of ['browse', 'lookup'] as const)
+    dropFromLists(queryClient, PATHS_IN_SCOPE[scope], entry => isHidden(hiddenIds[scope], entry));
+  const cache = queryClient.getQueryCache();
+  for (const query of cache.findAll({ ...underPaths(['/listings']), type: 'inactive' })) {
+    if (isHidden(hiddenIds.lookup, query.state.data ?? {})) cache.remove(query);
+  }
 }
 
-export function dropBlocked(queryClient: QueryClient, shopIds: string[]): void {
-  const isBlocked = ({ id = '', shopId = id }: Entry) => shopIds.includes(shopId);
-  dropFromLists(queryClient, PATHS_WITH_SHOPS, isBlocked);
-  const listingQueries = queryClient.getQueryCache().findAll({ ...underPaths(['/listings']), type: 'inactive' });
-  for (const query of listingQueries) if (isBlocked(query.state.data ?? {})) queryClient.getQueryCache().remove(query);
-}
+/** Brings back what is no longer hidden. Shorter lists are refetched when the server names them as stale. */
+export const refillLongSearches = (queryClient: QueryClient): void => void queryClient.invalidateQueries({ predicate: isLongSearch });

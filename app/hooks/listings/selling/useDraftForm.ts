@@ -3,7 +3,7 @@ import { numberText } from '@marketplace/contract/formats';
 import { LIMITS } from '@marketplace/contract/limits';
 import { useMemo, useState } from 'react';
 import type { AmountName, DraftForm } from '../../../domain/listings/draftTypes';
-import { useApiQuery } from '../../../queries/useApiQuery';
+import { useListingDefaultsQuery } from '../../../queries/ownListings';
 import { withoutEndedDiscount } from '../../../services/listings/edits';
 import { amountOf, blankForm, readForm } from '../../../services/listings/form';
 import { problemText } from '../../../utils/failure';
@@ -21,7 +21,7 @@ export function useDraftForm(id: string) {
   const { t, language } = useWords();
   const city = useUser()?.city;
   const draft = useDraftStore(state => state.drafts[id]);
-  const defaults = useApiQuery('GET /me/listing-defaults', { persist: true, enabled: !draft }).data;
+  const defaults = useListingDefaultsQuery(!draft).data;
   const blank = useMemo(() => blankForm(defaults ?? { city }, language), [defaults, city, language]);
   const now = useNow();
   const stored = draft?.form ?? blank;

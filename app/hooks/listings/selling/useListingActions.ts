@@ -3,9 +3,8 @@ import { mdiCheckCircleOutline, mdiContentCopy, mdiPencilOutline, mdiRestore, md
 import { useMutation } from '@tanstack/react-query';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState } from 'react';
-import { useServices } from '../../../contexts/services';
 import { showToast } from '../../../contexts/toasts';
-import { useApiMutation } from '../../../queries/useApiMutation';
+import { useDuplicateMutation, useMarkSoldMutation, useRelistMutation } from '../../../queries/ownListings';
 import { log } from '../../../utils/log';
 import { useShareLink } from '../../contact/useShareLink';
 import { useIsSuspended } from '../../moderation/reports/useIsSuspended';
@@ -24,41 +23,25 @@ export type ListingActions = ReturnType<typeof useListingActions>;
 
 export const feelSwipe = (): void => void impactAsync(ImpactFeedbackStyle.Light).catch(log.warn);
 
-const pathsOf = ({ id }: { id: string }) => ['/me/listings', `/listings/${id}`];
-
 /** What a seller can do to a line of My listings. The swipe and the buttons both show this list. */
 export function useListingActions() {
   const draftSync = useDraftSync();
   const go = useGo();
-  const { refresh } = useServices();
   const { t, language } = useWords();
   const { shareListing } = useShareLink();
   const isSuspended = useIsSuspended();
   const [toDelete, setToDelete] = useState<OwnListingEntry>();
 
-  const relist = useApiMutation('DELETE /listings/:id/sold', {
-    refreshes: pathsOf,
-    onSuccess: () => showToast({ text: t('selling.mine.relisted') }),
-  });
-  const markSold = useApiMutation('POST /listings/:id/sold', {
-    refreshes: pathsOf,
+  const relist = useRelistMutation({ onSuccess: () => showToast({ text: t('selling.mine.relisted') }) });
+  const markSold = useMarkSoldMutation({
     onSuccess: ({ id }) =>
       showToast({
         text: t('selling.mine.markedSold'),
         actions: [{ label: t('common.undo'), onPress: () => relist.mutate({ params: { id } }) }],
       }),
   });
-  const duplicate = useApiMutation('POST /listings/:id/duplicate', {
-    refreshes: ['/me/listings'],
-    onSuccess: ({ id }) => go.to('EditListing', { id }),
-  });
-  const deletion = useMutation({
-    mutationFn: draftSync.remove,
-    onSuccess(_reply, id) {
-      setToDelete(undefined);
-      void refresh(pathsOf({ id }));
-    },
-  });
+  const duplicate = useDuplicateMutation({ onSuccess: ({ id }) => go.to('EditListing', { id }) });
+  const deletion = useMutation({ mutationFn: draftSync.remove, onSuccess: () => setToDelete(undefined) });
 
   function actionsFor({ id, state, listing }: OwnListingEntry): ListingAction[] {
     if (state === 'removed') return [];

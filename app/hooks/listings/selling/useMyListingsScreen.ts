@@ -3,7 +3,7 @@ import { LISTING_STATES, type ListingState } from '@marketplace/contract/listing
 import type { Currency } from '@marketplace/contract/money';
 import { useMemo } from 'react';
 import type { Draft, DraftPhoto } from '../../../domain/listings/draftTypes';
-import { useApiInfiniteQuery } from '../../../queries/useApiInfiniteQuery';
+import { useOwnListingsQuery } from '../../../queries/ownListings';
 import { findDraft } from '../../../services/listings/draftSync';
 import { isBlank, isSynced, readForm } from '../../../services/listings/form';
 import { useScreenParams } from '../../useGo';
@@ -50,7 +50,7 @@ function entryOfListing(listing: Listing, draft: Draft | undefined): OwnListingE
 export function useMyListingsScreen() {
   const [params, setParams] = useScreenParams('MyListings');
   const state = LISTING_STATES.find(known => known === params.state);
-  const pages = useApiInfiniteQuery('GET /me/listings', { query: { state }, persist: true, keepPrevious: true, staleTime: 0 });
+  const pages = useOwnListingsQuery({ state });
   const drafts = useDraftStore(draftStore => draftStore.drafts);
 
   const { items, unknownToServer } = useMemo(() => {

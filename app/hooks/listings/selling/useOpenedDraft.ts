@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useContext, useState } from 'react';
 import { ScreenPlaceContext } from '../../../contexts/screenPlace';
+import { workingCopyKey } from '../../../queries/ownListings';
 import { findDraft } from '../../../services/listings/draftSync';
 import { useDraftSync, useDraftStore } from './useDraftSync';
 
@@ -17,10 +18,9 @@ export function useOpenedDraft(id: string | undefined) {
   const data = useDraftStore(state => (shownId && state.drafts[shownId] ? shownId : undefined));
   const listingId = useDraftStore(state => (data && state.drafts[data]?.listing?.id) ?? id);
 
-  // The reply goes to the draft store, not the query cache. The key starts with the listing's path, so that the query runs again when a
-  // sale, a promotion or a moderator changes the listing.
+  // The reply goes to the draft store, not the query cache.
   const { error, isPaused, isFetching, refetch } = useQuery({
-    queryKey: [`/listings/${listingId}/draft`, { hasEnded: shownId !== data }],
+    queryKey: [...workingCopyKey(listingId), { hasEnded: shownId !== data }],
     queryFn: () => draftSync.open(data ?? id ?? '').then(() => null),
     enabled: focused && loaded && id !== undefined,
     staleTime: 0,

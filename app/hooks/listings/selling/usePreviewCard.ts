@@ -1,5 +1,5 @@
 import type { ListingCard } from '@marketplace/contract/api/listings';
-import { useApiQuery } from '../../../queries/useApiQuery';
+import { useShopQuery } from '../../../queries/shops';
 import { useUser } from '../../accounts/useUser';
 import { buyersOffer } from './buyersOffer';
 import type { DraftFormState } from './useDraftForm';
@@ -8,7 +8,7 @@ import type { DraftFormState } from './useDraftForm';
 export function usePreviewCard(editor: DraftFormState): ListingCard | null {
   const { id, form, fields } = editor;
   const shopId = useUser()?.shopId ?? '';
-  const shop = useApiQuery('GET /shops/:id', { params: { id: shopId }, enabled: shopId !== '' }).data;
+  const shop = useShopQuery(shopId).data;
   const { title, category, attributes, currency, city } = fields;
   const { priceMinor, oldPriceMinor, discountEndsAt } = buyersOffer(editor)?.offer ?? {};
   const [cover] = form.photos;

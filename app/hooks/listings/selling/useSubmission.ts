@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { Keyboard } from 'react-native';
-import { useServices } from '../../../contexts/services';
 import { showFailure, showToast } from '../../../contexts/toasts';
 import type { ConflictChoice } from '../../../services/listings/draftSync';
 import { differingFields, fieldsOf, isBlank, isSynced } from '../../../services/listings/form';
@@ -26,7 +25,6 @@ export function useSubmission(editor: DraftFormState, { onBlocked, onSubmitted, 
   const { id, draft, form, fields, blocking, showMissing } = editor;
   const isStillHere = useStillInEditor(id);
   const draftSync = useDraftSync();
-  const { refresh } = useServices();
   const { t } = useWords();
   const online = useOnline();
   const trouble = useDraftStore(state => state.sendErrors[id]);
@@ -41,8 +39,7 @@ export function useSubmission(editor: DraftFormState, { onBlocked, onSubmitted, 
       showFailure(error);
       if (error instanceof CallFailure) onBlocked(Object.keys(error.fields));
     },
-    onSuccess(listing) {
-      void refresh(['/me/listings', '/me/listing-defaults', `/listings/${listing.id}`]);
+    onSuccess() {
       if (isStillHere()) onSubmitted();
       showToast({ text: t('selling.submitted'), tone: 'success' });
     },

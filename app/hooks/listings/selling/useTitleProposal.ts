@@ -1,7 +1,6 @@
 import { LIMITS } from '@marketplace/contract/limits';
-import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useApiQuery } from '../../../queries/useApiQuery';
+import { useTitleReadingQuery } from '../../../queries/ownListings';
 import { proposalFor } from '../../../services/listings/proposals';
 import { useWords } from '../../useWords';
 import type { DraftFormState } from './useDraftForm';
@@ -18,12 +17,7 @@ export function useTitleProposal({ form, fields, edit }: DraftFormState) {
   }, [fields.title]);
 
   const enabled = title.length >= LIMITS.titleMin;
-  const { data } = useApiQuery('GET /suggestions/listing', {
-    query: { title },
-    enabled,
-    staleTime: Infinity,
-    placeholderData: keepPreviousData,
-  });
+  const { data } = useTitleReadingQuery(title, enabled);
   const proposal = enabled && data && proposalFor(form, data, language);
   return proposal ? { labels: proposal.labels, accept: () => edit(proposal.edit) } : null;
 }

@@ -1,12 +1,11 @@
 import { t } from 'i18next';
 import { useState } from 'react';
 import { showToast } from '../../../contexts/toasts';
-import { useApiMutation } from '../../../queries/useApiMutation';
+import { useAnswerMutation } from '../../../queries/decisions';
 
 export function useAnswer(id: string) {
   const [isAsking, setAsking] = useState(false);
-  const write = useApiMutation('POST /me/decisions/:id/answer', {
-    refreshes: ['/me/decisions'],
+  const write = useAnswerMutation({
     showsOwnError: true,
     onSuccess() {
       setAsking(false);

@@ -1,8 +1,7 @@
 import { t } from 'i18next';
 import { useServices } from '../../../contexts/services';
 import { showToast } from '../../../contexts/toasts';
-import { useApiMutation } from '../../../queries/useApiMutation';
-import { PATHS_WITH_SHOPS } from '../../../services/moderation/cachedLists';
+import { useBlockMutation, useUnblockMutation } from '../../../queries/blocks';
 import { useUser } from '../../accounts/useUser';
 import { useWithAccount } from '../../accounts/useWithAccount';
 
@@ -22,15 +21,13 @@ export function useBlocking(shopId: string, { onBlocked, showsOwnError }: Option
     if (user) session.updateUser({ ...user, blockedIds: [...user.blockedIds.filter(other => other !== id), ...(isBlocked ? [id] : [])] });
   }
 
-  const unblocking = useApiMutation('DELETE /me/blocks/:shopId', {
-    refreshes: ['/me/blocks', '/cart', ...PATHS_WITH_SHOPS],
+  const unblocking = useUnblockMutation({
     onSuccess(_reply, { params }) {
       remember(params.shopId, false);
       showToast({ text: t('reports.unblocked') });
     },
   });
-  const blocking = useApiMutation('PUT /me/blocks/:shopId', {
-    refreshes: ['/me', '/cart', '/shops', '/listings'],
+  const blocking = useBlockMutation({
     showsOwnError,
     onSuccess(_reply, { params }) {
       remember(params.shopId, true);

@@ -1,7 +1,8 @@
+import { hiddenIdsOf } from '@marketplace/contract/listings/hiding';
 import { useIsRestoring } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useServices } from '../../../contexts/services';
-import { dropBlocked, dropReported } from '../../../services/moderation/cachedLists';
+import { dropHidden, refillLongSearches } from '../../../services/moderation/cachedLists';
 import { useUser } from '../../accounts/useUser';
 import { useOpenReports } from './useReportTarget';
 
@@ -9,17 +10,17 @@ import { useOpenReports } from './useReportTarget';
 export function useHiddenListings(): void {
   const { queryClient } = useServices();
   const isRestoring = useIsRestoring();
-  // As text, so that an effect runs only when the ids change.
-  const blocked = useUser()?.blockedIds.join();
-  const reported = useOpenReports()
-    ?.map(({ targetId }) => targetId)
-    .join();
+  const blockedIds = useUser()?.blockedIds ?? [];
+  const reports = useOpenReports() ?? [];
+  // As text, so that the effect runs only when the ids change.
+  const [browse = '', lookup = ''] = (['browse', 'lookup'] as const).map(scope => hiddenIdsOf(blockedIds, reports, scope).join());
+  const hiddenBefore = useRef<string[]>([]);
 
   useEffect(() => {
-    if (blocked && !isRestoring) dropBlocked(queryClient, blocked.split(','));
-  }, [blocked, isRestoring, queryClient]);
-
-  useEffect(() => {
-    if (reported && !isRestoring) dropReported(queryClient, reported.split(','));
-  }, [reported, isRestoring, queryClient]);
+    if (isRestoring) return;
+    const hidden = { browse: browse.split(',').filter(Boolean), lookup: lookup.split(',').filter(Boolean) };
+    dropHidden(queryClient, hidden);
+    if (hiddenBefore.current.some(id => !hidden.browse.includes(id))) refillLongSearches(queryClient);
+    hiddenBefore.current = hidden.browse;
+  }, [browse, lookup, isRestoring, queryClient]);
 }

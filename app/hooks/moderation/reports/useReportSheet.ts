@@ -4,19 +4,15 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../../contexts/services';
 import { showToast } from '../../../contexts/toasts';
-import { useApiMutation } from '../../../queries/useApiMutation';
+import { keepOpenReport, useReportMutation, useTakeBackReportMutation } from '../../../queries/reports';
 import { contactBook } from '../../../repositories/contactBook';
 import { dropReport, keepReport } from '../../../repositories/signInProgress';
-import { replyKey } from '../../../services/api/queries';
-import { BROWSING_PATHS } from '../../../services/moderation/cachedLists';
 import { failedWith, failureText, problemText } from '../../../utils/failure';
 import { hasProfile, useUser } from '../../accounts/useUser';
 import { useGo } from '../../useGo';
 import { useBlocking } from './useBlocking';
-import { useReportTarget, useReportSheetState, type OpenReport, type ReportTarget } from './useReportTarget';
+import { useReportTarget, useReportSheetState, type ReportTarget } from './useReportTarget';
 import { useReportToSend } from './useWaitingReports';
-
-const OPEN_REPORTS = replyKey('GET /me/reports/open');
 
 const setVisible = (visible: boolean) => useReportSheetState.setState({ visible });
 
@@ -27,7 +23,7 @@ export type ReportSheetModel = ReturnType<typeof useReportSheet>;
 
 /** "Sent" shows only for a report that the server has confirmed. */
 export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
-  const { queryClient, refresh } = useServices();
+  const { queryClient } = useServices();
   const go = useGo();
   const user = useUser();
   const waiting = useReportToSend();
@@ -37,21 +33,10 @@ export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
   // Separate state, because the open report disappears if a moderator decides it while its details are being typed.
   const [writingAbout, setWritingAbout] = useState<ReportReason>();
 
-  async function remember(confirmed?: OpenReport) {
-    // A fetch begun before the write would answer with the older list.
-    await queryClient.cancelQueries({ queryKey: OPEN_REPORTS });
-    queryClient.setQueryData<{ items: OpenReport[] }>(OPEN_REPORTS, held => ({
-      items: [...(held?.items ?? []).filter(({ targetId }) => targetId !== target.id), ...(confirmed ? [confirmed] : [])],
-    }));
-    void refresh(['/me/reports', ...(confirmed ? [] : BROWSING_PATHS)]);
-  }
-
-  const sending = useApiMutation('POST /reports', {
+  const sending = useReportMutation({
     showsOwnError: true,
-    // A second report of the same thing amends the first.
-    takesCorrections: true,
     async onSuccess(confirmed) {
-      await remember(confirmed);
+      await keepOpenReport(queryClient, target.id, confirmed);
       dropReport(target.id);
       setWritingAbout(undefined);
       setNote(undefined);
@@ -66,12 +51,12 @@ export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
   });
 
   async function finishUndo() {
-    await remember();
+    await keepOpenReport(queryClient, target.id);
     setVisible(false);
     setNote(undefined);
     showToast({ text: t('reports.undone') });
   }
-  const undoing = useApiMutation('DELETE /reports/:id', {
+  const undoing = useTakeBackReportMutation({
     showsOwnError: true,
     onSuccess: finishUndo,
     // An earlier attempt worked, and its reply was lost.

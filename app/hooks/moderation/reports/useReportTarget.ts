@@ -1,11 +1,9 @@
-import type { Reply } from '@marketplace/contract/api/index';
 import { create } from 'zustand';
-import { useApiQuery } from '../../../queries/useApiQuery';
+import { useOpenReportsQuery, type OpenReport } from '../../../queries/reports';
 import type { ReportTarget } from '../../../repositories/signInProgress';
 import { useUser } from '../../accounts/useUser';
 
 export type { ReportTarget };
-export type OpenReport = Reply<'GET /me/reports/open'>['items'][number];
 
 /** The target outlasts the sheet, so that a failed report or a half-written note is there when it opens again. */
 export const useReportSheetState = create<{ target: ReportTarget | null; visible: boolean }>(() => ({ target: null, visible: false }));
@@ -15,7 +13,7 @@ export const startReport = (target: ReportTarget): void => useReportSheetState.s
 
 export function useOpenReports(): OpenReport[] | undefined {
   const isSignedIn = useUser() !== null;
-  return useApiQuery('GET /me/reports/open', { enabled: isSignedIn, persist: true, staleTime: 10 * 60_000 }).data?.items;
+  return useOpenReportsQuery(isSignedIn).data?.items;
 }
 
 export function useReportTarget(target: ReportTarget) {

@@ -10,7 +10,7 @@ import { expenseCategoryText, joined } from '../../../domain/business/businessWo
 import { useConfirmedRemoval } from '../../../hooks/business/useConfirmedRemoval';
 import { useGo } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
-import { useApiInfiniteQuery } from '../../../queries/useApiInfiniteQuery';
+import { useDeleteExpenseMutation, useExpensesQuery } from '../../../queries/expenses';
 import { dateText } from '../../../utils/time';
 import { CurrencyTotals } from '../CurrencyTotals';
 import { EntryCard } from '../EntryCard';
@@ -19,8 +19,8 @@ import { forSellers } from '../forSellers';
 export const ExpensesScreen = forSellers(function Expenses() {
   const { t, language } = useWords();
   const go = useGo();
-  const pages = useApiInfiniteQuery('GET /expenses', { persist: true, staleTime: 0 });
-  const removal = useConfirmedRemoval<Expense>('DELETE /expenses/:id', ['/expenses', '/me/business']);
+  const pages = useExpensesQuery();
+  const removal = useConfirmedRemoval<Expense>(useDeleteExpenseMutation);
   const amountOf = ({ amountMinor, currency }: Expense) => priceText(amountMinor, currency, language);
   const nameOf = (expense: Expense) => joined(expenseCategoryText(expense.category), amountOf(expense));
   const add = <Button icon={mdiPlus} label={t('business.expenses.add')} onPress={() => go.to('NewExpense')} />;

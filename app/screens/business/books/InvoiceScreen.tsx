@@ -10,7 +10,7 @@ import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { joined } from '../../../domain/business/businessWords';
 import { useScreenParams } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
-import { useApiQuery } from '../../../queries/useApiQuery';
+import { useInvoiceQuery } from '../../../queries/invoices';
 import { dateText } from '../../../utils/time';
 import { ShopWarning } from '../../moderation/reports/BuyerWarning';
 import { AmountRow } from '../../orders/Totals';
@@ -77,7 +77,7 @@ function InvoiceDetails({ invoice }: { invoice: Invoice }) {
 export function InvoiceScreen() {
   const { t } = useWords();
   const [{ id }] = useScreenParams('Invoice');
-  const query = useApiQuery('GET /invoices/:id', { params: { id }, persist: true, staleTime: 0 });
+  const query = useInvoiceQuery(id);
   return (
     <Loaded query={query} title={t('business.invoices.one')}>
       {invoice => <InvoiceDetails invoice={invoice} />}

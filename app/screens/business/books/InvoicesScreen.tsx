@@ -6,7 +6,7 @@ import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { joined } from '../../../domain/business/businessWords';
 import { useGo } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
-import { useApiInfiniteQuery } from '../../../queries/useApiInfiniteQuery';
+import { useInvoicesQuery } from '../../../queries/invoices';
 import { dateText } from '../../../utils/time';
 import { EntryCard } from '../EntryCard';
 import { forSellers } from '../forSellers';
@@ -15,7 +15,7 @@ import { InvoicePill } from './InvoicePill';
 export const InvoicesScreen = forSellers(function Invoices() {
   const { t, language } = useWords();
   const go = useGo();
-  const pages = useApiInfiniteQuery('GET /invoices', { persist: true, staleTime: 0 });
+  const pages = useInvoicesQuery();
   const add = <Button icon={mdiPlus} label={t('business.invoices.create')} onPress={() => go.to('NewInvoice')} />;
   return (
     <ScreenFrame title={t('business.invoices.title')} scrolls={false} footer={add}>

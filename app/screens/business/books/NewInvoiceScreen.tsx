@@ -14,7 +14,8 @@ import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { BLANK_INVOICE, startFromOrder, startFromRequest, useInvoiceForm, type InvoiceStart } from '../../../hooks/business/useInvoiceForm';
 import { useScreenParams } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
-import { useApiQuery } from '../../../queries/useApiQuery';
+import { useOrderQuery } from '../../../queries/orders';
+import { useServiceRequestQuery } from '../../../queries/serviceRequests';
 import { AmountRow } from '../../orders/Totals';
 import { CurrencyChoice, Loaded, SubmitButton } from '../FormParts';
 import { forSellers } from '../forSellers';
@@ -103,7 +104,7 @@ function InvoiceForm({ start }: { start: InvoiceStart }) {
 function FromRequest({ id }: { id: string }) {
   const { t } = useWords();
   return (
-    <Loaded query={useApiQuery('GET /service-requests/:id', { params: { id } })} title={t('business.invoices.create')}>
+    <Loaded query={useServiceRequestQuery(id)} title={t('business.invoices.create')}>
       {request => <InvoiceForm start={startFromRequest(request)} />}
     </Loaded>
   );
@@ -112,7 +113,7 @@ function FromRequest({ id }: { id: string }) {
 function FromOrder({ id }: { id: string }) {
   const { t, language } = useWords();
   return (
-    <Loaded query={useApiQuery('GET /orders/:id', { params: { id } })} title={t('business.invoices.create')}>
+    <Loaded query={useOrderQuery(id)} title={t('business.invoices.create')}>
       {order => <InvoiceForm start={startFromOrder(order, language)} />}
     </Loaded>
   );

@@ -6,7 +6,7 @@ import { PagedList } from '../../../components/ui/PagedList';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { joined } from '../../../domain/business/businessWords';
 import { useWords } from '../../../hooks/useWords';
-import { useApiInfiniteQuery } from '../../../queries/useApiInfiniteQuery';
+import { usePaymentsQuery } from '../../../queries/payments';
 import { dateText } from '../../../utils/time';
 import { EntryCard } from '../EntryCard';
 import { forSellers } from '../forSellers';
@@ -15,7 +15,7 @@ import { PaymentSheets, type PaymentShown } from './PaymentSheets';
 export const ReceiptsScreen = forSellers(function Receipts() {
   const { t, language } = useWords();
   const [shown, show] = useState<PaymentShown>();
-  const pages = useApiInfiniteQuery('GET /payments', { persist: true, staleTime: 0 });
+  const pages = usePaymentsQuery();
   const add = <Button icon={mdiPlus} label={t('business.payments.record')} onPress={() => show('new')} />;
   return (
     <ScreenFrame title={t('business.payments.title')} scrolls={false} footer={add}>

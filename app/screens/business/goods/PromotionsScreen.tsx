@@ -10,18 +10,17 @@ import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { StatusPill } from '../../../components/ui/StatusPill';
 import { joined } from '../../../domain/business/businessWords';
 import { useConfirmedRemoval } from '../../../hooks/business/useConfirmedRemoval';
-import { CHANGED_BY_PROMOTIONS } from '../../../hooks/business/usePromotionForm';
 import { useGo } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
-import { useApiInfiniteQuery } from '../../../queries/useApiInfiniteQuery';
+import { usePromotionsQuery, useStopPromotionMutation } from '../../../queries/promotions';
 import { dateTimeText } from '../../../utils/time';
 import { forSellers } from '../forSellers';
 
 export const PromotionsScreen = forSellers(function Promotions() {
   const { t } = useWords();
   const go = useGo();
-  const pages = useApiInfiniteQuery('GET /promotions', { staleTime: 0 });
-  const stopping = useConfirmedRemoval('DELETE /promotions/:id', CHANGED_BY_PROMOTIONS);
+  const pages = usePromotionsQuery();
+  const stopping = useConfirmedRemoval(useStopPromotionMutation);
   const stop = t('business.promotions.stop');
   const add = <Button icon={mdiPlus} label={t('business.promotions.add')} onPress={() => go.to('NewPromotion')} />;
 

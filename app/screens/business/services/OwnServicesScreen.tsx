@@ -6,14 +6,14 @@ import { servicePriceText } from '../../../domain/business/businessWords';
 import { useUser } from '../../../hooks/accounts/useUser';
 import { useGo } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
-import { useApiInfiniteQuery } from '../../../queries/useApiInfiniteQuery';
+import { useOwnServicesQuery } from '../../../queries/services';
 import { EntryCard } from '../EntryCard';
 import { forSellers } from '../forSellers';
 
 export const OwnServicesScreen = forSellers(function OwnServices() {
   const { t, language } = useWords();
   const go = useGo();
-  const pages = useApiInfiniteQuery('GET /shops/:id/services', { params: { id: useUser()?.shopId ?? '' } });
+  const pages = useOwnServicesQuery(useUser()?.shopId ?? '');
   const add = <Button icon={mdiPlus} label={t('business.services.add')} onPress={() => go.to('ServiceEditor')} />;
   return (
     <ScreenFrame title={t('business.services.title')} scrolls={false} footer={add}>

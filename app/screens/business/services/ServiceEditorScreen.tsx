@@ -15,7 +15,7 @@ import { useFirstFresh } from '../../../hooks/business/useFirstFresh';
 import { useServiceForm } from '../../../hooks/business/useServiceForm';
 import { useScreenParams } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
-import { useApiQuery } from '../../../queries/useApiQuery';
+import { useServiceQuery } from '../../../queries/services';
 import { failureText } from '../../../utils/failure';
 import { ChipField } from '../../listings/selling/editor/ChipField';
 import { CurrencyChoice, Loaded, SubmitButton } from '../FormParts';
@@ -128,7 +128,7 @@ function ServiceForm({ service }: { service?: Service }) {
 
 function ExistingService({ id }: { id: string }) {
   const { t } = useWords();
-  const query = useApiQuery('GET /services/:id', { params: { id } });
+  const query = useServiceQuery(id);
   return (
     <Loaded query={useFirstFresh(query)} title={t('business.services.edit')}>
       {service => <ServiceForm service={service} />}

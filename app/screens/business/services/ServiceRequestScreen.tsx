@@ -14,7 +14,7 @@ import { useConfirmedRemoval } from '../../../hooks/business/useConfirmedRemoval
 import { useIsSuspended } from '../../../hooks/moderation/reports/useIsSuspended';
 import { useGo, useScreenParams } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
-import { useApiQuery } from '../../../queries/useApiQuery';
+import { useCloseRequestMutation, useServiceRequestQuery } from '../../../queries/serviceRequests';
 import { ageText, dateTimeText, weekdayText } from '../../../utils/time';
 import { ShopWarning } from '../../moderation/reports/BuyerWarning';
 import { SuspensionNotice } from '../../moderation/reports/SuspensionNotice';
@@ -25,7 +25,7 @@ import { RequestPill } from './RequestPill';
 function RequestDetails({ request }: { request: ServiceRequest }) {
   const { t, language } = useWords();
   const go = useGo();
-  const closing = useConfirmedRemoval('POST /service-requests/:id/close', ['/service-requests', '/invoices', '/me/business']);
+  const closing = useConfirmedRemoval(useCloseRequestMutation);
   const { side, status, invoiceId, priceMinor } = request;
   const isSuspended = useIsSuspended() && side === 'seller';
   const closeLabel = t(`business.requests.close.${side}`);
@@ -81,7 +81,7 @@ function RequestDetails({ request }: { request: ServiceRequest }) {
 export function ServiceRequestScreen() {
   const { t } = useWords();
   const [{ id }] = useScreenParams('ServiceRequest');
-  const query = useApiQuery('GET /service-requests/:id', { params: { id }, persist: true, staleTime: 0 });
+  const query = useServiceRequestQuery(id, { persist: true, staleTime: 0 });
   return (
     <Loaded query={query} title={t('business.requests.one')}>
       {request => <RequestDetails request={request} />}

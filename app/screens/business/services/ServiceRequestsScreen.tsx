@@ -5,7 +5,7 @@ import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { useUser } from '../../../hooks/accounts/useUser';
 import { useGo, useScreenParams } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
-import { useApiInfiniteQuery } from '../../../queries/useApiInfiniteQuery';
+import { useServiceRequestsQuery } from '../../../queries/serviceRequests';
 import { dateTimeText } from '../../../utils/time';
 import { EntryCard } from '../EntryCard';
 import { RequestPill } from './RequestPill';
@@ -16,7 +16,7 @@ export function ServiceRequestsScreen() {
   const [params, setParams] = useScreenParams('ServiceRequests');
   const isSeller = Boolean(useUser()?.shopId);
   const side = isSeller && params.side !== 'buyer' ? 'seller' : 'buyer';
-  const pages = useApiInfiniteQuery('GET /service-requests', { query: { side }, persist: true, staleTime: 0 });
+  const pages = useServiceRequestsQuery({ side });
   const sides = (
     <ChipTabs
       label={t('business.requests.title')}

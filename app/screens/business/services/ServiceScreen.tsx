@@ -19,7 +19,7 @@ import { useRequestForm } from '../../../hooks/business/useRequestForm';
 import { useGo, useScreenParams } from '../../../hooks/useGo';
 import { useNow } from '../../../hooks/useNow';
 import { useWords } from '../../../hooks/useWords';
-import { useApiQuery } from '../../../queries/useApiQuery';
+import { useServiceQuery } from '../../../queries/services';
 import { dayOf, timeOnDay } from '../../../utils/days';
 import { problemText } from '../../../utils/failure';
 import { timeText } from '../../../utils/time';
@@ -127,7 +127,7 @@ export function ServiceScreen() {
   const { t } = useWords();
   const go = useGo();
   const [{ id }] = useScreenParams('Service');
-  const query = useApiQuery('GET /services/:id', { params: { id } });
+  const query = useServiceQuery(id);
   const ownShopId = useUser()?.shopId;
   const title = t('business.services.one');
   return (

@@ -5,9 +5,9 @@ import { Column } from '../../../components/ui/Layout';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Panel } from '../../../components/ui/Panel';
 import { servicePriceText } from '../../../domain/business/businessWords';
-import { useShopServices } from '../../../hooks/shops/useShopScreen';
 import { useGo } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
+import { useShopServicesQuery } from '../../../queries/shops';
 
 const SHOWN_AT_FIRST = 3;
 
@@ -16,7 +16,7 @@ export function ShopServices({ shopId }: { shopId: string }) {
   const { t, language } = useWords();
   const go = useGo();
   const [showsAll, setShowsAll] = useState(false);
-  const query = useShopServices(shopId);
+  const query = useShopServicesQuery(shopId);
   const services = query.data?.items ?? [];
   if (query.isError && !query.data) return <Button variant="tonal" label={t('business.services.retry')} onPress={() => query.refetch()} />;
   if (!services.length) return null;

@@ -5,13 +5,13 @@ import { PagedList } from '../../../components/ui/PagedList';
 import { Panel } from '../../../components/ui/Panel';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { useWords } from '../../../hooks/useWords';
-import { useApiInfiniteQuery } from '../../../queries/useApiInfiniteQuery';
+import { useBlockedShopsQuery } from '../../../queries/blocks';
 import { dateText } from '../../../utils/time';
 import { BlockButton } from './BlockButton';
 
 export function BlockedShopsScreen() {
   const { t } = useWords();
-  const pages = useApiInfiniteQuery('GET /me/blocks');
+  const pages = useBlockedShopsQuery();
   return (
     <ScreenFrame title={t('reports.blockedSellers')} scrolls={false}>
       <PagedList

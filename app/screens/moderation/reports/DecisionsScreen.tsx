@@ -6,14 +6,14 @@ import { Panel } from '../../../components/ui/Panel';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { useAnswer } from '../../../hooks/moderation/reports/useAnswer';
 import { useWords } from '../../../hooks/useWords';
-import { useApiInfiniteQuery } from '../../../queries/useApiInfiniteQuery';
+import { useOwnDecisionsQuery } from '../../../queries/decisions';
 import { dateTimeText } from '../../../utils/time';
 import { DecisionSummary } from './DecisionSummary';
 import { NoteSheet } from './NoteSheet';
 
 export function DecisionsScreen() {
   const { t } = useWords();
-  const pages = useApiInfiniteQuery('GET /me/decisions');
+  const pages = useOwnDecisionsQuery();
   return (
     <ScreenFrame title={t('reports.decisions')} scrolls={false}>
       <PagedList

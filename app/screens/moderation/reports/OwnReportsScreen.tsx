@@ -8,13 +8,13 @@ import { StatusPill } from '../../../components/ui/StatusPill';
 import { Touchable } from '../../../components/ui/Touchable';
 import { startReport } from '../../../hooks/moderation/reports/useReportTarget';
 import { useWords } from '../../../hooks/useWords';
-import { useApiInfiniteQuery } from '../../../queries/useApiInfiniteQuery';
+import { useOwnReportsQuery } from '../../../queries/reports';
 import { ageText } from '../../../utils/time';
 import { TargetHeading } from './TargetHeading';
 
 export function OwnReportsScreen() {
   const { t } = useWords();
-  const pages = useApiInfiniteQuery('GET /me/reports');
+  const pages = useOwnReportsQuery();
   return (
     <ScreenFrame title={t('reports.mine')} scrolls={false}>
       <PagedList

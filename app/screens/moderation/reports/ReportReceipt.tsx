@@ -5,8 +5,8 @@ import { Callout } from '../../../components/ui/Callout';
 import { IconDisc } from '../../../components/ui/IconDisc';
 import { Column, Row } from '../../../components/ui/Layout';
 import type { ReportSheetModel } from '../../../hooks/moderation/reports/useReportSheet';
-import type { OpenReport } from '../../../hooks/moderation/reports/useReportTarget';
 import { useWords } from '../../../hooks/useWords';
+import type { OpenReport } from '../../../queries/reports';
 
 export function ReportReceipt({ sheet, report }: { sheet: ReportSheetModel; report: OpenReport }) {
   const { t } = useWords();

@@ -23,7 +23,7 @@ test('a screen reader’s action on a card, then a reason, stores a report and t
 
   expect(await screen.findByText('Report sent')).toBeTruthy();
   expect((await buyer.get('/me/reports')).items).toMatchObject([{ targetId: listing.id, reason: 'scam' }]);
-  expect(screen.queryByLabelText(/^Montre suspecte/, { includeHiddenElements: true })).toBeNull();
+  await waitFor(() => expect(screen.queryByLabelText(/^Montre suspecte/, { includeHiddenElements: true })).toBeNull());
 });
 
 test('a moderator opens a case and removes the listing', async () => {
