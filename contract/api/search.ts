@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
+import { FILTERS } from '../search/filters';
 import type { Endpoints } from './endpoint';
 import { byId, byListingId, city, currency, line, minor, pageOf, pageQuery } from './fields';
 import { attributes, category, colour, condition } from './listingFields';
@@ -15,13 +16,13 @@ const bound = z.coerce.number<number>().pipe(minor);
 export const searchFilters = z
   .looseObject({
     q: line(LIMITS.queryMax),
+    // Every declared filter is a parameter. Those that follow have a stricter type, for the OpenAPI document.
+    ...(Object.fromEntries(FILTERS.map(({ name }) => [name, line(LIMITS.nameMax)])) as Record<'kind' | 'commune', ReturnType<typeof line>>),
     category,
-    kind: line(LIMITS.nameMax),
     brand: line(LIMITS.brandMax),
     colour,
     condition,
     city,
-    commune: line(LIMITS.nameMax),
     minPrice: bound,
     maxPrice: bound,
     /** The unit of the price bounds, francs by default. It filters nothing. */

@@ -4,7 +4,7 @@ import { characterCount, nameKey } from '../text';
 import { CATALOGUE, type CategoryId } from './table';
 import type { Attribute, Attributes, AttributeValue, Choice } from './types';
 
-type Reading = { value: AttributeValue } | { problem: FieldProblem };
+export type Reading = { value: AttributeValue } | { problem: FieldProblem };
 
 export const attributeOf = (category: CategoryId, name: string): Attribute | undefined =>
   CATALOGUE[category].attributes.find(attribute => attribute.name === name);

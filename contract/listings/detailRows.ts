@@ -1,5 +1,6 @@
 import type { Listing } from '../api/listings';
 import { COLOURS, type ColourId } from '../catalogue/colours';
+import { label } from '../catalogue/labels';
 import { CATALOGUE } from '../catalogue/table';
 import { attributeRows, kindText } from '../catalogue/wording';
 import type { Language } from '../language';
@@ -17,10 +18,10 @@ export function detailRows(listing: Listing, language: Language, { views = 0 } =
   const t = translatorFor(language);
   const { category, kind, brand, colour, attributes, ref } = listing;
   return [
-    { label: t('search.filters.category'), text: category && CATALOGUE[category].label[language] },
-    { label: t('search.filters.kind'), text: category && kind && kindText(category, kind, language) },
-    { label: t('search.filters.brand'), text: brand },
-    { label: t('search.filters.colour'), text: colour && COLOURS[colour].label[language], colour },
+    { label: label('filters', 'category')[language], text: category && CATALOGUE[category].label[language] },
+    { label: label('filters', 'kind')[language], text: category && kind && kindText(category, kind, language) },
+    { label: label('filters', 'brand')[language], text: brand },
+    { label: label('filters', 'colour')[language], text: colour && COLOURS[colour].label[language], colour },
     ...(category ? attributeRows(category, attributes, language) : []),
     { label: t('listings.views'), text: views > 0 && String(views) },
     { label: t('listings.reference'), text: ref },

@@ -1,10 +1,8 @@
 import type { Parsed } from '@marketplace/contract/api/index';
-import { attributeOf, findChoice, readAttribute } from '@marketplace/contract/catalogue/attributes';
-import { CATALOGUE, CATEGORY_IDS, type CategoryId } from '@marketplace/contract/catalogue/table';
-import { CITIES, findCommune } from '@marketplace/contract/cities';
 import type { FieldProblem, FieldProblems } from '@marketplace/contract/errors';
 import { LIMITS } from '@marketplace/contract/limits';
 import { MAX_MINOR } from '@marketplace/contract/money';
+import { ATTRIBUTE_PREFIX, filtersOf, type Filter, type Scope } from '@marketplace/contract/search/filters';
 import { refuseProblems } from '../core/errors';
 import { tagOf, type Clause } from './indexing/tokens';
 import type { PriceRanges } from './planner/priceRanges';
@@ -17,15 +15,18 @@ export type Choices = Record<string, string[]>;
 
 const VALUES_MAX = 60;
 
-function attributeValues(categories: readonly CategoryId[], name: string, sent: unknown): string[] | FieldProblem {
-  const attributes = categories.flatMap(category => attributeOf(category, name) ?? []);
-  const typed = [sent].flat().flatMap(list => String(list).split(',').filter(Boolean));
-  if (attributes.length === 0) return 'not_in_category';
+/** Several categories may each have an attribute of one name. A value need only suit one of them. */
+function readValues(filters: Filter[], sent: unknown, scope: Scope): string[] | FieldProblem {
+  if (filters.length === 0) return 'not_in_category';
+  const typed = [sent]
+    .flat()
+    .flatMap(list => (filters[0]?.multiple ? String(list).split(',') : String(list)))
+    .filter(Boolean);
   if (typed.length > VALUES_MAX) return 'too_many_items';
   if (typed.some(one => one.length > LIMITS.queryMax)) return 'too_long';
   const values: string[] = [];
   for (const one of typed) {
-    const readings = attributes.map(attribute => readAttribute(attribute, one));
+    const readings = filters.map(filter => filter.read(one, scope));
     const reading = readings.find(result => 'value' in result) ?? readings[0];
     if (reading && 'problem' in reading) return reading.problem;
     values.push(String(reading?.value));
@@ -35,27 +36,13 @@ function attributeValues(categories: readonly CategoryId[], name: string, sent: 
 
 /** Refuses a kind, commune or attribute that no listing could have, which would otherwise look like an empty catalogue. */
 export function readChoices(query: FilterQuery): Choices {
-  const { category, kind, brand, colour, condition, city, commune } = query;
-  const categories = category ? [category] : CATEGORY_IDS;
-  const read: Record<string, string[] | FieldProblem> = {};
-  for (const [name, value] of Object.entries({ category, brand, colour, condition, city })) if (value) read[name] = [value];
-  if (kind) {
-    const choice = findChoice(
-      categories.flatMap(id => CATALOGUE[id].kinds),
-      kind
-    );
-    read.kind = choice ? [choice.id] : 'not_in_category';
-  }
-  if (commune) {
-    const [place] = (city ? [city] : CITIES.map(({ id }) => id)).flatMap(id => findCommune(id, commune) ?? []);
-    read.commune = place ? [place.id] : 'not_in_city';
-  }
-  for (const [name, sent] of Object.entries(query))
-    if (name.startsWith('attr.')) read[name] = attributeValues(categories, name.slice('attr.'.length), sent);
-
+  const declared = filtersOf(query.category);
   const choices: Choices = {};
   const problems: FieldProblems = {};
-  for (const [name, result] of Object.entries(read)) {
+  for (const [name, sent] of Object.entries(query)) {
+    const filters = declared.filter(filter => filter.name === name);
+    if (sent === undefined || (filters.length === 0 && !name.startsWith(ATTRIBUTE_PREFIX))) continue;
+    const result = readValues(filters, sent, query);
     if (typeof result === 'string') problems[name] = result;
     else if (result.length > 0) choices[name] = result;
   }

@@ -1,6 +1,7 @@
 import type { ListingCard } from '@marketplace/contract/api/listings';
 import { searchQuery } from '@marketplace/contract/api/search';
 import { CATEGORY_ICONS } from '@marketplace/contract/catalogue/icons';
+import { label as catalogueLabel } from '@marketplace/contract/catalogue/labels';
 import { CATALOGUE, CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
 import { findCity } from '@marketplace/contract/cities';
 import { PRODUCT_NAME } from '@marketplace/contract/language';
@@ -80,8 +81,8 @@ export async function categoryPage(ctx: Context, reader: Reader, id: string, que
     <div class="list split by-filters wide">
       <aside class="shortcuts">
         <h2>${t('search.filters.title')}</h2>
-        <nav class="chips line"><small>${t('search.filters.kind')}</small>${kinds.map(kind => chip(`${path}?kind=${kind.id}`, kind.label[language]))}</nav>
-        <nav class="chips line"><small>${t('search.filters.brand')}</small>${brands.map(brand => chip(`${path}?brand=${encodeURIComponent(brand)}`, brand))}</nav>
+        <nav class="chips line"><small>${catalogueLabel('filters', 'kind')[language]}</small>${kinds.map(kind => chip(`${path}?kind=${kind.id}`, kind.label[language]))}</nav>
+        <nav class="chips line"><small>${catalogueLabel('filters', 'brand')[language]}</small>${brands.map(brand => chip(`${path}?brand=${encodeURIComponent(brand)}`, brand))}</nav>
       </aside>
       <div>${heading(t('site.latest'))}${cardList('grid', cards, pageText)}</div>
     </div>`;

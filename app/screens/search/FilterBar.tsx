@@ -10,7 +10,7 @@ import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { FilterForm } from './FilterForm';
 
-const QUICK = ['category', 'kind', 'brand', 'city', 'commune'];
+const isPlace = ({ name }: { name: string }) => name === 'city' || name === 'commune';
 
 /** A phone's filters: all of them in one sheet, and the most used each one tap away. */
 export function FilterBar({ results, except }: { results: Results; except: readonly string[] }) {
@@ -18,8 +18,7 @@ export function FilterBar({ results, except }: { results: Results; except: reado
   const { t } = useWords();
   const [open, setOpen] = useState<{ name?: string; label: string }>();
   const { groups, active, total } = results;
-  const offered = groups.filter(({ name, leading }) => (leading || QUICK.includes(name)) && !except.includes(name));
-  const isPlace = ({ name }: { name: string }) => name === 'city' || name === 'commune';
+  const offered = groups.filter(group => (group.leading || isPlace(group)) && !except.includes(group.name));
   const quick = [
     ...offered.filter(group => !isPlace(group)),
     { name: 'price', label: t('search.filters.price') },

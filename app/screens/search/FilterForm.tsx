@@ -36,13 +36,12 @@ export function FilterForm({ results, only }: Props) {
   );
 
   if (only) return only === 'price' ? price : results.groups.filter(group => group.name === only).map(section);
-  const isWhatItIs = (group: FilterGroup) => ['category', 'kind', 'brand'].includes(group.name) || group.leading;
   return (
     <>
       <Switches results={results} />
-      {results.groups.filter(isWhatItIs).map(section)}
+      {results.groups.filter(group => group.leading).map(section)}
       {price}
-      {results.groups.filter(group => !isWhatItIs(group)).map(section)}
+      {results.groups.filter(group => !group.leading).map(section)}
     </>
   );
 }

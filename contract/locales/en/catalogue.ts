@@ -9,6 +9,15 @@ export const catalogue = {
     perfume: 'Perfume',
     home: 'Home',
   },
+  filters: {
+    category: 'Category',
+    kind: 'Kind',
+    brand: 'Brand',
+    city: 'City',
+    commune: 'Commune',
+    condition: 'Condition',
+    colour: 'Colour',
+  },
   conditions: { new: 'New', like_new: 'Like new', used: 'Used' },
   colours: {
     black: 'Black',

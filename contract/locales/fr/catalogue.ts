@@ -11,6 +11,15 @@ export const catalogue: Translation<typeof english> = {
     perfume: 'Parfums',
     home: 'Maison',
   },
+  filters: {
+    category: 'Catégorie',
+    kind: 'Type',
+    brand: 'Marque',
+    city: 'Ville',
+    commune: 'Commune',
+    condition: 'État',
+    colour: 'Couleur',
+  },
   conditions: { new: 'Neuf', like_new: 'Comme neuf', used: 'Occasion' },
   colours: {
     black: 'Noir',

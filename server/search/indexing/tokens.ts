@@ -1,34 +1,19 @@
-import { listingWords, type Searchable } from '@marketplace/contract/catalogue/listingWords';
+import { listingWords } from '@marketplace/contract/catalogue/listingWords';
 import type { Term } from '@marketplace/contract/catalogue/query';
-import { nameKey } from '@marketplace/contract/text';
+import { filterValuesOf, valueKey, type Filterable } from '@marketplace/contract/search/filters';
 
 // A listing's `tokens` column holds three kinds, so that one index answers words and filters together:
 // "robe" is a word found anywhere, "^robe" a word of the title, and "=city:goma" a filter value.
 const TITLE_MARK = '^';
 
-export type Filterable = Omit<Searchable, 'title' | 'description' | 'attributes'> & { attributes: Searchable['attributes'] | null };
-
-const COLUMN_FILTERS = ['category', 'kind', 'brand', 'colour', 'condition', 'city', 'commune'] as const;
-
-/** The filters that a listing answers to, by their names in the API. */
-export function filterValues(listing: Partial<Filterable>): [string, string][] {
-  const named: [string, string][] = [];
-  for (const name of COLUMN_FILTERS) if (listing[name]) named.push([name, listing[name]]);
-  for (const [name, values] of Object.entries(listing.attributes ?? {}))
-    for (const value of Array.isArray(values) ? values : [values]) named.push([`attr.${name}`, String(value)]);
-  return named;
-}
-
-/** "NIKE" and "Nike " are one brand, as are "3.1" and "31"; 1.5 and 15 inches are two sizes. */
-export const tagOf = (filter: string, value: string): string =>
-  `=${filter}:${filter !== 'brand' && /^[\d.]+$/.test(value) ? value : nameKey(value)}`;
+export const tagOf = (filter: string, value: string): string => `=${filter}:${valueKey(filter, value)}`;
 
 // Tokens hold no quote or backslash: their words are runs of letters and digits.
 const quoted = (token: string): string => `'${token}'`;
 
-export function tokenVector(listing: Searchable): string {
+export function tokenVector(listing: Filterable): string {
   const { title, all } = listingWords(listing);
-  const tags = filterValues(listing).map(([filter, value]) => tagOf(filter, value));
+  const tags = filterValuesOf(listing).map(([filter, value]) => tagOf(filter, value));
   return [...all, ...title.map(word => TITLE_MARK + word), ...tags].map(quoted).join(' ');
 }
 

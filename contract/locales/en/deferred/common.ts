@@ -1,4 +1,5 @@
 export const common = {
+  city: 'City',
   cancel: 'Cancel',
   save: 'Save',
   saved: 'Saved',

@@ -10,7 +10,6 @@ export const common = {
   search: 'Search',
   optional: 'optional',
   loading: 'Loading',
-  city: 'City',
   noItems: 'No items yet',
   noChoice: 'Nothing matches',
   removeNamed: 'Remove {{name}}',

@@ -13,7 +13,6 @@ export const common: Translation<typeof english> = {
   search: 'Rechercher',
   optional: 'facultatif',
   loading: 'Chargement',
-  city: 'Ville',
   noItems: 'Aucun article pour le moment',
   noChoice: 'Aucun résultat',
   removeNamed: 'Retirer {{name}}',
