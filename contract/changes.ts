@@ -60,7 +60,7 @@ export const CHANGES = {
     [ANYONE]: [...SHOP_PROFILES, `/shops/${shopId}`, '/me/blocks', '/cart', '/orders', '/service-requests'],
   }),
   /** It gained or lost its badge, or was suspended, reinstated or closed. */
-  shopStanding: () => ({ [MODERATORS]: ['/moderation'], [ANYONE]: [...WHOLE_CATALOGUE, '/me/listings', '/orders'] }),
+  shopStanding: () => ({ [MODERATORS]: ['/moderation'], [ANYONE]: [...WHOLE_CATALOGUE, '/me/listings', '/orders', '/me/payouts'] }),
 
   /** An autosave. The editor of another device is not told: it meets the newer version when it next saves. */
   workingCopy: ({ id, shop }: OfListing) => ({ [shop.ownerId]: ['/me/listings'], [ANYONE]: [`/listings/${id}`] }),
@@ -89,7 +89,8 @@ export const CHANGES = {
   cart: ({ userId }: OfUser) => ({ [userId]: ['/cart'] }),
   order: ({ buyerId, sellerId }: OfDeal) => ({
     [buyerId]: ['/orders', '/invoices'],
-    [sellerId]: ['/orders', '/invoices', '/me/business', '/me/stock'],
+    [sellerId]: ['/orders', '/invoices', '/me/business', '/me/stock', '/me/payouts'],
+    [MODERATORS]: ['/moderation/ledger'],
     // A charge under way keeps stock from other carts.
     [ANYONE]: ['/cart', '/moderation/accounts'],
   }),
@@ -112,7 +113,11 @@ export const CHANGES = {
   expense: ({ userId }: OfUser) => ({ [userId]: ['/expenses', '/me/business'] }),
 
   /** One of this person's reports was filed, taken back or decided. While it is open, its listing is kept out of their lists. */
-  report: ({ userId }: OfUser) => ({ [userId]: ['/me/reports', ...PATHS_IN_SCOPE.browse] }),
+  report: ({ userId }: OfUser) => ({
+    [userId]: ['/me/reports', ...PATHS_IN_SCOPE.browse],
+    // A buyer's report holds back the seller's money.
+    [ANYONE]: ['/orders', '/me/payouts'],
+  }),
   /** A queue, a case or the log of decisions. */
   moderation: () => ({ [MODERATORS]: ['/moderation'] }),
   /** A decision about this person or their shop was made, answered or reversed. */

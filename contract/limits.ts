@@ -92,6 +92,8 @@ export const LIMITS = {
   buyerListingsPerDay: 200,
   cashOrderHours: 72,
   unpaidOrderHours: 24,
+  payoutAfterDeliveryDays: 7,
+  transferReferenceMax: 64,
 
   servicesPerShop: 50,
   serviceChangesPerDay: 300,

@@ -15,6 +15,7 @@ import { searchEndpoints } from './search';
 import { serviceEndpoints } from './services';
 import { shopEndpoints } from './shops';
 import { systemEndpoints } from './system';
+import { transferEndpoints } from './transfers';
 
 /** The whole API. The server's routes, the OpenAPI document and the app's client all come from it. */
 export const API = {
@@ -29,6 +30,7 @@ export const API = {
   ...savedEndpoints,
   ...contactEndpoints,
   ...orderEndpoints,
+  ...transferEndpoints,
   ...refusedBuyerEndpoints,
   ...serviceEndpoints,
   ...businessEndpoints,

@@ -3,10 +3,12 @@ import { LIMITS } from '../limits';
 import { WARNINGS } from '../moderation/reporting';
 import { ORDER_SIDES, ORDER_STATUSES, PAY_STATUSES } from '../orders/orderStates';
 import { OPERATORS, PAY_METHODS } from '../orders/payMethods';
+import { TRANSFER_MOVES } from '../orders/transferStates';
 import type { Endpoints } from './endpoint';
 import { byId, byListingId, city, currency, id, line, listingId, note, pageOf, pageQuery, paragraphs, version } from './fields';
 import { photo } from './media';
 import { phone } from './phoneField';
+import { transfer } from './transfers';
 
 export const orderStatus = z.enum(ORDER_STATUSES);
 export const payStatus = z.enum(PAY_STATUSES);
@@ -91,8 +93,11 @@ export const order = z.object({
   depositMinor: z.int(),
   /** What the buyer has still to pay. */
   dueMinor: z.int(),
+  /** A refund has yet to be sent, or the buyer says that it did not arrive. */
   refundDue: z.boolean(),
   refundDueMinor: z.int(),
+  /** Its refunds and, for the seller, the mobile money that the site passes on. */
+  transfers: z.array(transfer),
   /** When it is cancelled unless confirmed (cash) or paid (mobile money) first; null once it is. */
   lapsesAt: z.string().nullable(),
   /** Cancelled by that deadline. */
@@ -128,6 +133,12 @@ const review = z.object({
 export type Review = z.output<typeof review>;
 
 export const reviewFields = z.object({ orderId: id, listingId, size: typedSize, stars, text: note.nullish() });
+
+export const transferMove = z.object({
+  state: z.enum(TRANSFER_MOVES),
+  /** With `sent`. Cash has none. */
+  reference: line(LIMITS.transferReferenceMax).nullish(),
+});
 
 const orderCall = { access: 'user', params: byId, reply: order } as const;
 
@@ -165,6 +176,12 @@ export const orderEndpoints = {
     ...orderCall,
     summary: 'Advance or cancel an order',
     body: z.object({ status: orderStatus, version: version.optional() }),
+  },
+  'PATCH /orders/:id/transfers/:transferId': {
+    ...orderCall,
+    summary: 'As its sender, record a refund as `sent`, or as `due` again; as its payee, a transfer as `received` or `missing`',
+    params: z.object({ id, transferId: id }),
+    body: transferMove,
   },
   'POST /reviews': { summary: 'Review a line of a received order', access: 'user', body: reviewFields, reply: review, creates: true },
   'GET /listings/:id/reviews': {

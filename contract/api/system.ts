@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { PAY_METHODS } from '../orders/payMethods';
+import { OPERATORS, PAY_METHODS } from '../orders/payMethods';
 import type { Endpoints } from './endpoint';
+import { currency } from './fields';
 
 const serverInfo = z.object({
   /** True where sign-in codes and payments are stand-ins. Every screen then shows a "Demo" mark. */
@@ -9,6 +10,8 @@ const serverInfo = z.object({
   publicUrl: z.string(),
   /** What checkout accepts: cash on delivery, and each operator that has a gateway. */
   payMethods: z.array(z.enum(PAY_METHODS)),
+  /** The currencies that each of those operators takes. */
+  payCurrencies: z.partialRecord(z.enum(OPERATORS), z.array(currency).readonly().optional()),
 });
 export type ServerInfo = z.output<typeof serverInfo>;
 

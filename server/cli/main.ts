@@ -1,9 +1,11 @@
 import { existsSync, readFileSync } from 'node:fs';
+import { OPERATORS, type Operator } from '@marketplace/contract/orders/payMethods';
 import { Argument, program } from 'commander';
 import { parse, populate } from 'dotenv';
 import { version } from '../../package.json';
 import { SetupError } from '../db/setupError';
 import type { DemoOptions } from './demo';
+import type { PaymentTestOptions } from './paymentTest';
 import { say } from './progress';
 
 // Node 20's own reader loses the setting that follows a line of spaces.
@@ -30,6 +32,16 @@ program
     const [{ withDatabase }, { runModerator }] = await Promise.all([import('./storage'), import('./moderator')]);
     say(await withDatabase(db => runModerator(db, action, phoneParts.join(' '))));
   });
+program
+  .command('payment-test')
+  .description("make one small mobile money charge with your merchant settings, and explain the operator's replies")
+  .addArgument(new Argument('<operator>').choices(OPERATORS))
+  .argument('<phone...>')
+  .option('--amount <amount>', 'such as 1000FC or 1USD')
+  .option('--resume <reference>', 'ask again about an earlier test, and charge nothing')
+  .action(async (operator: Operator, phoneParts: string[], options: PaymentTestOptions) =>
+    (await import('./paymentTest')).runPaymentTest(operator, phoneParts.join(' '), options)
+  );
 program
   .command('backup <file>')
   .description('copy the database and photos into a new file; the server may be running')

@@ -7,6 +7,7 @@ import { kannelSms } from '../gateways/kannel';
 import { claimPhotoStore } from '../media/storeOwner';
 import { buildServer, type Marketplace } from '../server';
 import { checkFormerSecret } from '../shops/formerSecret';
+import { gatewaysFor } from './mobileMoneySettings';
 import type { ServeSettings } from './serveSettings';
 import { WEB_FOLDER } from './settings';
 
@@ -28,6 +29,7 @@ export async function buildRealServer(settings: ServeSettings): Promise<Marketpl
       { url: settings.KANNEL_URL, username: settings.KANNEL_USER, password: settings.KANNEL_PASSWORD },
       { callingCodes: settings.SMS_CALLING_CODES, textsPerDay: settings.SMS_PER_DAY }
     ),
+    mobileMoney: gatewaysFor(settings.accounts),
     settings: {
       demo: false,
       secret: settings.SECRET,
@@ -35,6 +37,7 @@ export async function buildRealServer(settings: ServeSettings): Promise<Marketpl
       webFolder: WEB_FOLDER,
       androidCertificates: settings.ANDROID_CERTIFICATES,
       appleTeamId: settings.APPLE_TEAM_ID,
+      orangeCallbackPassword: settings.orangeCallbackPassword,
     },
   });
 }

@@ -3,22 +3,23 @@ import { access, constants, mkdir } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { searchEndpoints } from '@marketplace/contract/api/search';
+import { OPERATORS } from '@marketplace/contract/orders/payMethods';
 import { z } from 'zod';
 import { withConnection } from '../db/postgres';
 import { SetupError } from '../db/setupError';
 import { kannelObjection } from '../gateways/kannel';
+import { isSandbox, readMobileMoneySettings } from './mobileMoneySettings';
+import { isSecure, list } from './settingFields';
 import { count, logLevel, port, readSettings } from './settings';
 
 // Each process may open 11 connections, and PostgreSQL allows 100 unless told otherwise.
 const MOST_WORKERS_BY_DEFAULT = 8;
 
-const list = z.string().transform(text => text.split(/[\s,]+/).filter(Boolean));
-
 const publicUrl = z
   .url({ protocol: /^https?$/ })
   .transform(text => new URL(text))
   .refine(url => url.href === `${url.origin}/`)
-  .refine(url => url.protocol === 'https:' || ['localhost', '127.0.0.1', '[::1]'].includes(url.hostname))
+  .refine(isSecure)
   .transform(url => url.origin);
 
 const SERVE_SETTINGS = {
@@ -70,7 +71,7 @@ const SERVE_SETTINGS = {
     .describe('how many processes to run, from 1 to 64'),
   LOG_LEVEL: logLevel('info'),
 };
-export type ServeSettings = z.output<z.ZodObject<typeof SERVE_SETTINGS>>;
+export type ServeSettings = z.output<z.ZodObject<typeof SERVE_SETTINGS>> & Omit<ReturnType<typeof readMobileMoneySettings>, 'problems'>;
 
 async function tryFolder(folder: string): Promise<void> {
   try {
@@ -95,11 +96,19 @@ async function tryKannel({ KANNEL_URL: url, KANNEL_USER: username, KANNEL_PASSWO
 /** Reads every setting and tries the database, the folder and the gateway, so that one message names all that is wrong. */
 export async function checkServeSettings(env: NodeJS.ProcessEnv): Promise<ServeSettings> {
   const { values, problems } = readSettings(SERVE_SETTINGS, env);
+  const { problems: paymentProblems, ...mobileMoney } = readMobileMoneySettings(env);
+  const sandboxes = OPERATORS.filter(operator => isSandbox(operator, mobileMoney.accounts));
+  problems.push(
+    ...paymentProblems,
+    ...sandboxes.map(
+      operator => `${operator.toUpperCase()}_URL is a sandbox, whose play money would pay real orders: it is only for payment-test`
+    )
+  );
   const note = (error: Error) => void problems.push(error.message);
   if (values.DATABASE_URL) await withConnection(values.DATABASE_URL, client => client.query('select 1')).catch(note);
   // A worker that replaces another must start whatever has become of the disk and the gateway.
   if (cluster.isPrimary && values.MEDIA_DIR) await tryFolder(values.MEDIA_DIR).catch(note);
   if (cluster.isPrimary) await tryKannel(values).catch(note);
   if (problems.length) throw new SetupError(['Cannot serve until these settings are put right:', ...problems].join('\n  '));
-  return values as ServeSettings;
+  return { ...values, ...mobileMoney } as ServeSettings;
 }

@@ -4,7 +4,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Db } from '../db/database';
 import type { Signals, SignalTable, Topic } from '../db/signals';
 import type { FileStore } from '../gateways/fileStore';
-import type { MobileMoneyGateway } from '../gateways/mobileMoney';
+import type { MobileMoneyGateways } from '../gateways/mobileMoney/gateway';
 import type { SmsGateway } from '../gateways/sms';
 import { holdAccount } from './accountHold';
 import type { LastingKeys } from './lastingKeys';
@@ -19,6 +19,16 @@ export interface Settings {
   /** Who signed the phone app. With these, Android and iOS let it open the site's links. */
   androidCertificates?: string[];
   appleTeamId?: string;
+  /** With it, Orange Money's callbacks are served. */
+  orangeCallbackPassword?: string;
+}
+
+/** Work that goes on after the request or job that began it. It ends with the process, so the database must already know of it. */
+export interface Tasks {
+  /** `work` gets a context outside any request or transaction, and a signal that the server is stopping. */
+  start(name: string, work: (ctx: Context, stopping: AbortSignal) => Promise<void>): void;
+  /** Signals the tasks, and waits for them. */
+  stop(): Promise<void>;
 }
 
 /** All that a rule needs. Inside `transaction`, `db` is the transaction: the embedded database would deadlock on any other handle. */
@@ -29,8 +39,8 @@ export interface Context {
   signals: Signals;
   photoStore: FileStore;
   sms: SmsGateway;
-  /** Without one, orders are cash on delivery only. */
-  mobileMoney?: MobileMoneyGateway;
+  mobileMoney: MobileMoneyGateways;
+  tasks: Tasks;
   log: FastifyBaseLogger;
   /** Present during a signed-in write. Each of its transactions first makes sure that this account exists, and keeps it so. */
   writerId?: string;

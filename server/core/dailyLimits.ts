@@ -32,6 +32,7 @@ const LIMIT_OF: Record<AccountWrite, DailyLimit | null> = {
   'POST /payments': 'ledgerEntriesPerDay',
   'POST /expenses': 'ledgerEntriesPerDay',
   'POST /orders/:id/pay': 'repeatsPerDay',
+  'PATCH /orders/:id/transfers/:transferId': 'ledgerEntriesPerDay',
   'POST /reports': 'repeatsPerDay',
 
   // These have limits in their own rules.

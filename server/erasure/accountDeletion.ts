@@ -12,6 +12,7 @@ import { devices, notices } from '../db/tables/notices';
 import { cartLines, orders } from '../db/tables/orders';
 import { blocks, contactedShops, follows, shops } from '../db/tables/shops';
 import { idempotencyKeys } from '../db/tables/system';
+import { keepPayoutNumber } from '../orders/ledger/moves';
 import { moveOrder } from '../orders/progress';
 import { findOwnShop } from '../shops/queries';
 import { transactionWithLockRetry } from './lockRetry';
@@ -63,6 +64,7 @@ export async function deleteAccount(writing: Context, user: UserRow): Promise<vo
     const shop = await findOwnShop(ctx, user.id);
     if (shop) await closeShop(ctx, shop, user.phone);
     await endDealings(ctx, user.id, shop?.id);
+    if (shop) await keepPayoutNumber(ctx, shop.id, user.phone);
     if (shop) await emptyShop(ctx, shop);
     await forgetPerson(ctx, user);
     await announce(ctx, CHANGES.accountDeleted());

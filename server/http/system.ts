@@ -1,8 +1,9 @@
+import { payMethodsFor } from '@marketplace/contract/orders/payMethods';
 import { lt, sql } from 'drizzle-orm';
 import { healthCheck } from '../core/health';
 import { HOUR } from '../core/rateLimits';
 import { idempotencyKeys, rateCounts } from '../db/tables/system';
-import { payMethodsOf } from '../gateways/mobileMoney';
+import { payCurrenciesOf } from '../gateways/mobileMoney/gateway';
 import type { Area } from './area';
 import { originOf } from './routes';
 
@@ -16,7 +17,8 @@ export const systemArea: Area = {
     route('GET /info', async (ctx, { request }) => ({
       demo: ctx.settings.demo,
       publicUrl: originOf(ctx, request),
-      payMethods: payMethodsOf(ctx.mobileMoney),
+      payMethods: payMethodsFor(payCurrenciesOf(ctx.mobileMoney)),
+      payCurrencies: payCurrenciesOf(ctx.mobileMoney),
     }));
     app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
   },

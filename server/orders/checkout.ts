@@ -3,6 +3,7 @@ import type { Cart, CartGroup } from '@marketplace/contract/api/orders';
 import { CHANGES } from '@marketplace/contract/changes';
 import type { FieldProblem } from '@marketplace/contract/errors';
 import { CURRENCY_IDS } from '@marketplace/contract/money';
+import { payMethodsFor } from '@marketplace/contract/orders/payMethods';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { announce } from '../core/changes';
 import type { Context } from '../core/context';
@@ -10,7 +11,7 @@ import { RequestError, refuseProblems } from '../core/errors';
 import { theRow } from '../db/database';
 import { users, type UserRow } from '../db/tables/accounts';
 import { cartLines, orderLines, orders, type CartLineRow } from '../db/tables/orders';
-import { payMethodsOf } from '../gateways/mobileMoney';
+import { payCurrenciesOf } from '../gateways/mobileMoney/gateway';
 import { countOrdered } from './buyerLimits';
 import { linePath, lockCart } from './cart';
 import { cartOf, linesOf } from './cartView';
@@ -66,13 +67,15 @@ async function placeOrder(ctx: Context, buyerId: string, group: CartGroup, { add
 /** All or nothing, inside the route's transaction. Gives the new orders' ids in the cart's order. */
 export async function checkOut(ctx: Context, buyer: UserRow, checkout: Checkout): Promise<string[]> {
   const buyerId = buyer.id;
-  if (!payMethodsOf(ctx.mobileMoney).includes(checkout.payMethod)) refuseProblems({ payMethod: 'not_offered' });
   const stored = await lockCart(ctx, buyerId);
   // A suspension takes the same lock, so it either came before this or will cancel these orders.
   if (await ctx.db.$count(users, and(eq(users.id, buyerId), isNotNull(users.suspensionId)))) throw new RequestError('account_suspended');
   // Locked before pricing, so that neither stock nor price moves between the check and the order.
   await lockDemands(ctx, stored);
   const cart = await cartOf(ctx, buyerId);
+  const currencies = cart.groups.map(({ currency }) => currency);
+  if (!payMethodsFor(payCurrenciesOf(ctx.mobileMoney), currencies).includes(checkout.payMethod))
+    refuseProblems({ payMethod: 'not_offered' });
   refuseUnlessAsSeen(cart, stored, checkout);
   await countOrdered(ctx, buyer, linesOf(cart));
 

@@ -1,5 +1,6 @@
 import { CHANGES } from '@marketplace/contract/changes';
 import { ORDER_SIDES, type OrderSide, type OrderStatus } from '@marketplace/contract/orders/orderStates';
+import { isRefundDue } from '@marketplace/contract/orders/transferStates';
 import { eq, sql } from 'drizzle-orm';
 import { announce } from '../core/changes';
 import type { Context } from '../core/context';
@@ -8,6 +9,7 @@ import { theRow } from '../db/database';
 import { orderLines, orders, type OrderRow } from '../db/tables/orders';
 import { shops } from '../db/tables/shops';
 import { notify } from '../notices/notify';
+import { transfersOf } from './ledger/views';
 import { lockDemands, type Demand } from './supply';
 
 export interface LockedOrder {
@@ -64,9 +66,10 @@ export async function notifySides(
   type: 'order.status' | 'order.payment',
   to: readonly OrderSide[]
 ): Promise<void> {
-  const { id: orderId, status, payStatus, refundDueMinor, history, lapsed } = locked.order;
+  const { id: orderId, status, payStatus, history, lapsed } = locked.order;
   const at = (type === 'order.status' && history.at(-1)?.at) || new Date().toISOString();
-  const news = { type, orderId, status, at, payStatus, refundDue: refundDueMinor > 0, ...(lapsed && { lapsed }) };
+  const refundDue = (await transfersOf(ctx, locked.order)).some(isRefundDue);
+  const news = { type, orderId, status, at, payStatus, refundDue, ...(lapsed && { lapsed }) };
   for (const side of to) await notify(ctx, locked.people[side], news);
   await announceOrder(ctx, locked);
 }

@@ -8,11 +8,12 @@ import { found } from '../core/errors';
 import { pageByTime } from '../core/paging';
 import { users } from '../db/tables/accounts';
 import { invoices } from '../db/tables/business';
-import { orderLines, orders, reviews } from '../db/tables/orders';
+import { orderLines, orders, reviews, type OrderRow } from '../db/tables/orders';
 import { shops } from '../db/tables/shops';
 import { findOwnShop } from '../shops/queries';
 import { removedAsScams, warningOf } from '../shops/warnings';
 import { balanceOf } from './balance';
+import { refundsDue, transfersOfOrders, transfersSeenBy } from './ledger/views';
 import { isOrderShop } from './orderRows';
 
 const selectOrders = (ctx: Context) =>
@@ -48,12 +49,14 @@ async function presenter(ctx: Context, userId: string, views: OrderView[]): Prom
     ctx,
     lines.map(({ line }) => line.listingId)
   );
+  const transfersOf = await transfersOfOrders(ctx, ids);
+  const sideOf = ({ buyerId }: OrderRow) => (buyerId === userId ? 'buyer' : 'seller');
 
   return ({ order, shop, buyerName, buyerDeleted, invoiceId, receiptedMinor }) => ({
     ...order,
     ...balanceOf(order, receiptedMinor ?? 0),
     invoiceId,
-    side: order.buyerId === userId ? 'buyer' : 'seller',
+    side: sideOf(order),
     buyerName,
     buyerDeleted,
     shopName: shop.name,
@@ -66,7 +69,8 @@ async function presenter(ctx: Context, userId: string, views: OrderView[]): Prom
     ),
     lines: lines.filter(({ line }) => line.orderId === order.id).map(({ line, review }) => ({ ...line, size: line.size || null, review })),
     charging: order.stockClaim === 'held',
-    refundDue: order.refundDueMinor > 0,
+    ...refundsDue(order, transfersOf(order)),
+    transfers: transfersSeenBy(sideOf(order), transfersOf(order)),
     lapsesAt: (order.status === 'placed' && !order.paidAt && order.lapsesAt?.toISOString()) || null,
     createdAt: order.createdAt.toISOString(),
   });

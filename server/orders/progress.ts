@@ -17,7 +17,9 @@ async function consequences(ctx: Context, order: OrderRow, status: OrderStatus):
   if (status !== 'cancelled') return {};
   if (order.stockClaim === 'taken') await returnStock(ctx, await lockOrderDemands(ctx, order.id));
   const [invoice] = await ctx.db.select({ receiptedMinor: invoices.receiptedMinor }).from(invoices).where(eq(invoices.orderId, order.id));
-  return { stockClaim: 'none', refundDueMinor: order.refundDueMinor + balanceOf(order, invoice?.receiptedMinor ?? 0).paidMinor };
+  // Mobile money went to the site, whose ledger now owes it back.
+  const heldBySeller = order.payStatus === 'paid' ? 0 : balanceOf(order, invoice?.receiptedMinor ?? 0).paidMinor;
+  return { stockClaim: 'none', refundDueMinor: heldBySeller };
 }
 
 /** Cancels, inside a transaction, the orders that meet `which` once they are locked. It is for the caller to choose ones that may be. */

@@ -1,16 +1,22 @@
 import type { Area } from '../http/area';
+import { serveCallbacks } from './callbacks';
 import { setCartLine } from './cart';
 import { cartOf } from './cartView';
-import { followCharges, startCharge } from './charging';
+import { followCharges } from './chargeQueries';
+import { keepGatewaysReady, startCharge } from './charging';
 import { checkOut } from './checkout';
 import { lapseOrders } from './lapsing';
+import { ledgerCsv } from './ledger/csv';
+import { entriesWhere } from './ledger/entries';
+import { moveOwnTransfer, recordTransfer, refundEntry, undoTransfer } from './ledger/moves';
+import { ledgerEntry, ledgerPage, payoutsOf } from './ledger/views';
 import { orderSeenBy, ordersOf, ordersSeenBy } from './orderViews';
 import { moveOrder } from './progress';
 import { acceptBuyer, refuseBuyer, refusedBuyersOf } from './refusing';
 import { addReview, reviewsOf } from './reviews';
 
 export const ordersArea: Area = {
-  routes(route) {
+  async routes(route, app, server) {
     route('GET /cart', (ctx, { user }) => cartOf(ctx, user.id));
     route('PUT /cart/:listingId', (ctx, { user, params, body }) => setCartLine(ctx, user.id, { ...params, size: body.size }, body.qty));
 
@@ -26,6 +32,32 @@ export const ordersArea: Area = {
     route('PATCH /orders/:id/status', async (ctx, { user, params, body }) => {
       await moveOrder(ctx, user.id, params.id, body);
       return orderSeenBy(ctx, user.id, params.id);
+    });
+
+    await app.register(async scope => serveCallbacks(scope, server), { prefix: '/mobile-money' });
+    keepGatewaysReady(server);
+
+    route('PATCH /orders/:id/transfers/:transferId', async (ctx, { user, params, body }) => {
+      await moveOwnTransfer(ctx, user.id, params, body);
+      return orderSeenBy(ctx, user.id, params.id);
+    });
+    route('GET /me/payouts', (ctx, { user, query }) => payoutsOf(ctx, user.id, query));
+    route('GET /moderation/ledger', (ctx, { query }) => ledgerPage(ctx, query));
+    route('GET /moderation/ledger.csv', async (ctx, { query, reply }) => {
+      const csv = ledgerCsv(await entriesWhere(ctx), query.language);
+      return reply.status(200).type('text/csv; charset=utf-8').header('content-disposition', 'attachment; filename="ledger.csv"').send(csv);
+    });
+    route('PUT /moderation/ledger/:id/transfer', async (ctx, { user, params, body }) => {
+      await recordTransfer(ctx, user.id, params.id, body);
+      return ledgerEntry(ctx, params.id);
+    });
+    route('DELETE /moderation/ledger/:id/transfer', async (ctx, { user, params }) => {
+      await undoTransfer(ctx, user.id, params.id);
+      return ledgerEntry(ctx, params.id);
+    });
+    route('POST /moderation/ledger/:id/refund', async (ctx, { user, params }) => {
+      await refundEntry(ctx, user.id, params.id);
+      return ledgerEntry(ctx, params.id);
     });
 
     route('GET /me/refused-buyers', (ctx, { user, query }) => refusedBuyersOf(ctx, user.id, query));

@@ -68,6 +68,7 @@ export function workshop() {
     launch,
     postgres,
     atEnd: step => undo.push(step),
+    start: marketplace,
     /** Gives `{ code, output }`. */
     run: (args, env = {}) => marketplace(args, env).ended,
     /** Settings for a demo with nothing in it yet: on PostgreSQL if TEST_DATABASE_URL is set, else embedded. */

@@ -11,7 +11,9 @@ export function testPicture({ seed = randomInt(1, 2 ** 31), width = 320, height 
     .toBuffer();
 }
 
-export const newPhone = () => `+24382${randomInt(1_000_000, 10_000_000)}`;
+// In sequence, since among hundreds of random numbers two are soon the same.
+let lastNumber = randomInt(1_000_000, 9_000_000);
+export const newPhone = () => `+24382${++lastNumber}`;
 
 /** Calls the API as one person. `send` gives `{ status, body, headers }`; `get`, `post` and the rest give the body and throw on a refusal. */
 export function caller(url, token = undefined) {

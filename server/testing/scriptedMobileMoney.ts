@@ -1,28 +1,31 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { CURRENCY_IDS } from '@marketplace/contract/money';
 import { OPERATORS } from '@marketplace/contract/orders/payMethods';
 import { eq } from 'drizzle-orm';
 import { charges } from '../db/tables/orders';
-import { CHARGE_LIFE_MS, followCharges } from '../orders/charging';
+import { followCharges } from '../orders/chargeQueries';
+import { CHARGE_LIFE_MS } from '../orders/settling';
 
-/** Replaces the demo's stand-in with a gateway that answers what the test says, and `pending` until then. */
+/** Replaces the demo's stand-in with gateways that answer what the test says, and `pending` until then. */
 export function scriptMobileMoney(ctx) {
   const outcomes = new Map();
   const requests = [];
-  ctx.mobileMoney = {
-    operators: OPERATORS,
-    request: async charge => void requests.push(charge),
-    outcomeOf: async ({ reference }) => outcomes.get(reference) ?? 'pending',
-  };
+  for (const operator of OPERATORS) {
+    ctx.mobileMoney[operator] = {
+      ...{ currencies: CURRENCY_IDS, firstQueryMs: 0, queryEveryMs: 60_000 },
+      request: async charge => (requests.push({ ...charge, operator }), { outcome: 'pending' }),
+      query: async ({ reference }) => ({ outcome: outcomes.get(reference) ?? 'pending' }),
+    };
+  }
 
   async function follow(reference, change, state) {
     const isCharge = eq(charges.reference, reference);
-    // The server's own job runs alongside, and may put the charge off between these two steps.
-    do {
-      await ctx.db
-        .update(charges)
-        .set({ ...change, askAt: new Date(0) })
-        .where(isCharge);
-      await followCharges(ctx);
-    } while ((await ctx.db.select().from(charges).where(isCharge))[0].state !== state);
+    await ctx.db
+      .update(charges)
+      .set({ ...change, askAt: new Date(0) })
+      .where(isCharge);
+    await followCharges(ctx);
+    while ((await ctx.db.select().from(charges).where(isCharge))[0].state !== state) await sleep(2);
   }
 
   return {

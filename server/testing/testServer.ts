@@ -55,7 +55,7 @@ export async function startTestServer() {
     await postgres?.drop();
     await rm(folder, { recursive: true });
   }
-  return { ...peopleAt(url), ...folders, app, ctx, databaseUrl: postgres?.url, listen, stop };
+  return { ...peopleAt(url), ...folders, app, ctx, database, databaseUrl: postgres?.url, listen, stop };
 }
 
 /** One server for a test file. Its members are there once the tests run. */

@@ -1,5 +1,5 @@
 import type { Currency } from '@marketplace/contract/money';
-import type { Operator } from '@marketplace/contract/orders/payMethods';
+import { OPERATORS, type Operator, type PayCurrencies } from '@marketplace/contract/orders/payMethods';
 
 export interface Charge {
   /** Names one attempt, in letters and digits. An operator never takes money twice for the same reference. */
@@ -58,3 +58,6 @@ export interface MobileMoneyGateway {
 
 /** The operators that a server offers. With none, orders are cash on delivery only. */
 export type MobileMoneyGateways = Partial<Record<Operator, MobileMoneyGateway>>;
+
+export const payCurrenciesOf = (gateways: MobileMoneyGateways): PayCurrencies =>
+  Object.fromEntries(OPERATORS.map(operator => [operator, gateways[operator]?.currencies]));

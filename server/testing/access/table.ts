@@ -1,12 +1,13 @@
 import { userWithPhone } from '../../accounts/users';
 import { shopkeeper, thingsOf } from '../ownedThings';
+import { LEDGER } from './ledger';
 import { CATALOGUE } from './listings';
 import { MODERATION } from './moderation';
 import { PEOPLE } from './people';
 import { TRADE } from './trade';
 
 /** For every call of the API: who may make it, and a valid example. rules.ts explains an entry. */
-export const ACCESS = { ...PEOPLE, ...CATALOGUE, ...TRADE, ...MODERATION };
+export const ACCESS = { ...PEOPLE, ...CATALOGUE, ...TRADE, ...LEDGER, ...MODERATION };
 
 /** The document's operations, keyed as the table is. */
 export async function documentedCalls(market) {

@@ -1,2 +1,3 @@
+export { ledgerFile } from './ledgerFile';
 export { site } from './site';
 export { sms } from './sms';

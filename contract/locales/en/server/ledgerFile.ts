@@ -1,0 +1,22 @@
+export const ledgerFile = {
+  column: {
+    collectedAt: 'Collected (UTC)',
+    operator: 'Operator',
+    id: 'Payment',
+    receipt: 'Operator’s receipt',
+    order: 'Order',
+    shop: 'Shop',
+    buyer: 'Buyer',
+    amount: 'Amount',
+    currency: 'Currency',
+    payee: 'Payee',
+    phone: 'Number',
+    state: 'State',
+    sentAt: 'Sent (UTC)',
+    reference: 'Transfer’s reference',
+    recordedBy: 'Recorded by',
+    voided: 'Undone references',
+  },
+  payee: { seller: 'Seller', buyer: 'Buyer' },
+  state: { held: 'Held', disputed: 'Disputed', due: 'Due', sent: 'Sent', missing: 'Not received', received: 'Received' },
+};
