@@ -68,8 +68,8 @@ test('an order on its way is no dead end when either side deletes their account'
   await expect(button(shop, 'Mark as delivered')).toBeVisible();
   await expect(button(shop, 'Refuse this buyer')).toHaveCount(0);
 
-  await seller.delete('/me');
   const page = await openAs(buyer, `/my/orders/${awaited.id}`);
+  await seller.delete('/me');
   await expect(shown(page, 'The seller has deleted their account')).toBeVisible();
   await expect(button(page, 'Cancel order')).toBeVisible();
   await button(page, 'Confirm receipt').click();

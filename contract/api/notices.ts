@@ -46,6 +46,8 @@ export const noticeEvent = z.discriminatedUnion('type', [
     orderId: z.string().optional(),
     requestId: z.string().optional(),
   }),
+  /** The seller of an order on its way has deleted their account. */
+  z.object({ type: z.literal('shop.closed'), orderId: z.string() }),
   z.object({ type: z.literal('report.decided'), reportId: z.string(), title: z.string(), outcome: z.enum(CASE_OUTCOMES) }),
   orderNews.extend({ type: z.literal('order.status') }),
   orderNews.extend({ type: z.literal('order.payment') }),

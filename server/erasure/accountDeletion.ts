@@ -9,15 +9,22 @@ import { phoneCodes, sessions, users, type UserRow } from '../db/tables/accounts
 import { serviceRequests } from '../db/tables/business';
 import { favourites } from '../db/tables/listings';
 import { devices, notices } from '../db/tables/notices';
-import { cartLines, orders } from '../db/tables/orders';
+import { cartLines, orders, type OrderRow } from '../db/tables/orders';
 import { blocks, contactedShops, follows, shops } from '../db/tables/shops';
 import { idempotencyKeys } from '../db/tables/system';
+import { notify } from '../notices/notify';
 import { keepPayoutNumber } from '../orders/ledger/moves';
 import { moveOrder } from '../orders/progress';
 import { findOwnShop } from '../shops/queries';
 import { transactionWithLockRetry } from './lockRetry';
 import { closeShop, emptyShop, withdrawInBatches } from './shopClosing';
 import { deletePhotosOf } from './unusedPhotos';
+
+/** Nobody else can end this order now. */
+async function handOverToBuyer(ctx: Context, { id, buyerId }: OrderRow, sellerId: string): Promise<void> {
+  await notify(ctx, buyerId, { type: 'shop.closed', orderId: id });
+  await announce(ctx, CHANGES.order({ buyerId, sellerId }));
+}
 
 /** Ends the person's bookings and the orders that they could have cancelled, so that nobody waits for them. An order already on its way is left to arrive. */
 async function endDealings(ctx: Context, userId: string, shopId = ''): Promise<void> {
@@ -29,6 +36,7 @@ async function endDealings(ctx: Context, userId: string, shopId = ''): Promise<v
   for (const order of underWay) {
     const mayCancel = nextStatuses(order, order.buyerId === userId ? 'buyer' : 'seller').includes('cancelled');
     if (mayCancel) await moveOrder(ctx, userId, order.id, { status: 'cancelled' });
+    else if (order.shopId === shopId) await handOverToBuyer(ctx, order, userId);
   }
   await closeRequests(ctx, userId, or(eq(serviceRequests.buyerId, userId), eq(serviceRequests.shopId, shopId)));
 }

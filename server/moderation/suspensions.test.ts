@@ -86,6 +86,7 @@ test('the buyer says how an order ends once its seller has deleted the account',
   await seller.post('/payments', paymentBody(await seller.post('/invoices', invoiceBody(lost.totalMinor, { orderId: lost.id })), 500_000));
   await seller.delete('/me');
 
+  expect((await eventsOf(buyer, 'shop.closed')).map(({ orderId }) => orderId).sort()).toEqual([arrived.id, lost.id].sort());
   expect(await moving(buyer, arrived, 'received')).toMatchObject({ status: 'received', shopClosed: true, dueMinor: 0 });
   expect(await moving(buyer, lost, 'cancelled')).toMatchObject({ status: 'cancelled', dueMinor: 0, refundDueMinor: 500_000 });
   expect((await market.guest.send('GET', `/listings/${listing.id}`)).status).toBe(404);
