@@ -35,6 +35,8 @@ export const listings = pgTable(
     queuedAt: stamp(),
     /** First publication: edits never bump a listing. */
     publishedAt: instant(),
+    /** When the seller last said that it is still available. Null until they have: `publishedAt` then counts. */
+    confirmedAt: instant(),
     /** The seller deleted it. The row stays for orders and reports. */
     withdrawnAt: instant(),
     updatedAt: stamp(),

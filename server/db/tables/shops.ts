@@ -22,6 +22,10 @@ export const shops = pgTable(
     ownerNumberHash: text(),
     /** The latest shop that was opened with its owner's number after it closed. */
     successorId: text(),
+    /** While it is set, the shop's goods are out of lists and checkout. A job clears it when the time has come. */
+    awayUntil: instant(),
+    /** When its owner was last asked whether their older listings are still available. */
+    availabilityAskedAt: instant(),
     followerCount: integer().notNull().default(0),
     ratingSum: integer().notNull().default(0),
     ratingCount: integer().notNull().default(0),
@@ -30,7 +34,7 @@ export const shops = pgTable(
   t => [
     index('shops_shut')
       .on(t.id)
-      .where(sql`${t.suspendedAt} is not null or ${t.closedAt} is not null`),
+      .where(sql`${t.suspendedAt} is not null or ${t.closedAt} is not null or ${t.awayUntil} is not null`),
     index('shops_by_owner_number')
       .on(t.ownerNumberHash)
       .where(sql`${t.ownerNumberHash} is not null`),
