@@ -27,7 +27,7 @@ async function restartWith(secret) {
   const [database, photoStore] = [await openEmbedded(`${folder}/data/database`), folderStore(`${folder}/data/media`)];
   const lastingKeys = await openLastingKeys(database.db, photoStore, secret);
   const settings = { demo: true, secret, webFolder: folder };
-  server = await buildServer({ database, photoStore, lastingKeys, settings, sms: standInSms, logLevel: 'error' });
+  server = await buildServer({ database, photoStore, lastingKeys, settings, sms: standInSms, mobileMoney: {}, logLevel: 'error' });
   market = peopleAt(await server.app.listen({ port: 0, host: '127.0.0.1' }));
 }
 
