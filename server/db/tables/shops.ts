@@ -26,6 +26,8 @@ export const shops = pgTable(
     awayUntil: instant(),
     /** When its owner was last asked whether their older listings are still available. */
     availabilityAskedAt: instant(),
+    /** The name as search reads it: see shops/nameSearch.ts. */
+    nameWords: text().notNull().default(''),
     followerCount: integer().notNull().default(0),
     ratingSum: integer().notNull().default(0),
     ratingCount: integer().notNull().default(0),
@@ -38,6 +40,9 @@ export const shops = pgTable(
     index('shops_by_owner_number')
       .on(t.ownerNumberHash)
       .where(sql`${t.ownerNumberHash} is not null`),
+    index('shops_by_name')
+      .using('gin', sql`replace(name_words, ' ', '') gin_trgm_ops`)
+      .with({ fastupdate: 'off' }),
     index('shops_by_successor')
       .on(t.successorId)
       .where(sql`${t.successorId} is not null`),
