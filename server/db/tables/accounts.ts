@@ -15,6 +15,8 @@ export const users = pgTable(
     suspensionId: text(),
     /** Kept while suspended, so that the suspension outlives the account. */
     numberHash: text(),
+    /** With SECRET, it gives the key of a moderator's authenticator app. So no backup holds that key. */
+    authenticatorSalt: text(),
     createdAt: stamp(),
   },
   t => [
@@ -41,6 +43,8 @@ export const sessions = pgTable(
     signInHash: text(),
     /** For a session kept in a cookie, which is then refreshed only together with this key. */
     deviceKeyHash: text(),
+    /** That of the authenticator whose code was typed in this session. */
+    authenticatorSalt: text(),
     expiresAt: instant().notNull(),
   },
   t => [index().on(t.userId)]

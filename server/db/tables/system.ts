@@ -1,4 +1,4 @@
-import { index, integer, json, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { date, index, integer, json, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant, stamp } from '../columns';
 
 export const storedSettings = pgTable('stored_settings', {
@@ -22,6 +22,18 @@ export const idempotencyKeys = pgTable(
     createdAt: stamp(),
   },
   t => [primaryKey({ columns: [t.userId, t.key] }), index().on(t.createdAt)]
+);
+
+/** What the overview cannot count from other tables. No row names a person. */
+export const dailyCounts = pgTable(
+  'daily_counts',
+  {
+    day: date().notNull(),
+    name: text().$type<'texts' | 'emptySearches'>().notNull(),
+    subject: text().notNull(),
+    count: integer().notNull(),
+  },
+  t => [primaryKey({ columns: [t.name, t.day, t.subject] })]
 );
 
 export const jobClaims = pgTable('job_claims', {
