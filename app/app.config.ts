@@ -35,8 +35,15 @@ const config: ExpoConfig = {
   android: {
     package: phoneApp.id,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', monochromeImage: './assets/monochrome-icon.png', backgroundColor: BLUE },
-    // Finding the city needs no more than a coarse position.
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.ACCESS_FINE_LOCATION'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      // Finding the city needs no more than a coarse position.
+      'android.permission.ACCESS_FINE_LOCATION',
+      // For features of the notification library that the app does not use.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+    ],
     intentFilters: linkHost
       ? [
           {
@@ -67,9 +74,25 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: PURPOSES.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never asked for, but the library links CoreMotion, and Apple rejects a build that does so without a purpose.
+        motionUsagePermission: PURPOSES.NSMotionUsageDescription,
       },
     ],
+    [
+      'expo-sharing',
+      {
+        android: { enabled: true, singleShareMimeTypes: ['image/*', 'text/plain'], multipleShareMimeTypes: ['image/*'] },
+        ios: {
+          enabled: true,
+          appGroupId: `group.${phoneApp.id}`,
+          extensionBundleIdentifier: `${phoneApp.id}.share`,
+          activationRule: { supportsText: true, supportsImageWithMaxCount: phoneApp.photosPerShare },
+        },
+      },
+    ],
+    'expo-background-task',
+    ['react-native-notify-kit', { android: { icons: [{ name: 'notification', path: './assets/notification-icon.png', type: 'small' }] } }],
+    './tooling/withNativeSetup',
   ],
 };
 

@@ -7,6 +7,7 @@ import { ToastHost } from '../components/ui/ToastHost';
 import { useSessionEffects } from '../hooks/accounts/useSessionEffects';
 import { useUser } from '../hooks/accounts/useUser';
 import { useTapDelivery } from '../hooks/contact/useTapDelivery';
+import { useIncomingShares } from '../hooks/listings/selling/useIncomingShares';
 import { useHiddenListings } from '../hooks/moderation/reports/useHiddenListings';
 import { useLiveUpdates } from '../hooks/notices/useLiveUpdates';
 import { useOfflineFavourites } from '../hooks/saved/useFavouriteLists';
@@ -32,6 +33,7 @@ const Background = memo(function Background() {
   useServerPageReplacement();
   useNextServerPage();
   useHiddenListings();
+  useIncomingShares();
   return (
     <>
       <DemoMark />

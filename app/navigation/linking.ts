@@ -9,6 +9,8 @@ const pathsOf = (routes: NamedRoute[]) => Object.fromEntries(routes.map(({ name,
 
 export const createLinking = (): LinkingOptions<RootParams> => ({
   prefixes: ['marchecongo://', serverUrl()],
+  // expo-sharing announces a share with this link, which names no screen.
+  filter: url => !url.includes('://expo-sharing'),
   // `initialRouteName` puts Home beneath a screen that was opened by its link.
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(TAB_ROUTES) }, ...pathsOf(STACK_ROUTES) } },
   getStateFromPath(path, config) {

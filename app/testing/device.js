@@ -26,6 +26,11 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageTag: 'en-GB' }]) }));
 jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-file-system', () => require('./phoneFiles'));
+// Loaded now, since it adds a hook that removes its folder.
+require('./phoneFiles');
+jest.mock('expo-sharing', () => require('./phoneSharing'));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn(() => false) }));
 
 const mockKeychain = new Map();
 jest.mock('expo-secure-store', () => ({
@@ -56,10 +61,17 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 require('react-native').View.prototype.getBoundingClientRect = jest.fn();
 
+// The preset's AppState never changes. `setAppState` drives this one.
+const { AppState, DeviceEventEmitter } = require('react-native');
+AppState.addEventListener.mockImplementation((type, listener) =>
+  DeviceEventEmitter.addListener(type === 'change' ? 'appStateChange' : type, listener)
+);
+
 const screenSize = { width: 360, height: 740, scale: 2, fontScale: 1 };
 require('react-native').Dimensions.set({ window: screenSize, screen: screenSize });
 
 beforeEach(async () => {
+  AppState.currentState = 'active';
   mockKeychain.clear();
   await require('@react-native-async-storage/async-storage').clear();
 });

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AppState, DeviceEventEmitter, Linking } from 'react-native';
 import { App } from '../App';
 import { hideToast } from '../contexts/toasts';
 import { hasLaunched } from '../repositories/preferences';
@@ -17,6 +17,7 @@ beforeAll(loadDeferred, 600_000);
 afterEach(() => {
   closers.forEach(close => close());
   onlineManager.setOnline(true);
+  focusManager.setFocused(undefined);
 });
 
 /**
@@ -30,7 +31,7 @@ export async function openApp({ as = undefined, path = undefined, firstLaunch = 
     await services.session.signIn(as.phone, '123456');
   }
   if (!firstLaunch) await hasLaunched.write(true);
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? serverUrl(path) : null);
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(path?.startsWith('/') ? serverUrl(path) : (path ?? null));
 
   const view = render(<App services={services} />);
   function close() {
@@ -52,4 +53,10 @@ export async function openApp({ as = undefined, path = undefined, firstLaunch = 
 export function setConnected(isConnected: boolean) {
   const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
   act(() => listener({ isConnected }));
+}
+
+/** Has the phone report that the app came to the front or left it. */
+export function setAppState(state: 'active' | 'background') {
+  AppState.currentState = state;
+  act(() => void DeviceEventEmitter.emit('appStateChange', state));
 }

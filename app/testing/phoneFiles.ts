@@ -17,14 +17,38 @@ class Entry {
   get exists() {
     return fs.existsSync(this.path);
   }
+  delete() {
+    fs.rmSync(this.path, { recursive: true });
+  }
+}
+
+export class Directory extends Entry {
   create() {
     fs.mkdirSync(this.path, { recursive: true });
   }
   list() {
-    return fs.readdirSync(this.path).map(name => new Entry(this, name));
+    return fs.readdirSync(this.path, { withFileTypes: true }).map(entry => new (entry.isFile() ? File : Directory)(this, entry.name));
   }
-  delete() {
-    fs.rmSync(this.path, { recursive: true });
+}
+
+export class File extends Entry {
+  get size() {
+    return fs.statSync(this.path).size;
+  }
+  get lastModified() {
+    return fs.statSync(this.path).mtimeMs;
+  }
+  create() {
+    this.write('');
+  }
+  write(content, options = undefined) {
+    fs.writeFileSync(this.path, content, options);
+  }
+  textSync() {
+    return fs.readFileSync(this.path, 'utf8');
+  }
+  copy(to) {
+    return fs.promises.copyFile(this.path, to.path);
   }
   /** A picture that exists only by its name (see phonePictures.ts) begins as a JPEG does. */
   open() {
@@ -36,7 +60,6 @@ class Entry {
   }
 }
 
-export { Entry as Directory, Entry as File };
 export const FileMode = { ReadOnly: 'r' };
-export const Paths = { document: new Entry(root, 'document'), cache: new Entry(root, 'cache') };
+export const Paths = { document: new Directory(root, 'document'), cache: new Directory(root, 'cache') };
 Paths.cache.create();

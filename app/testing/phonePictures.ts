@@ -24,25 +24,26 @@ function manipulate(uri) {
   phoneMemory.decoded.push(uri);
   const steps = [];
   async function renderAsync() {
-    const picture = () => steps.reduce((so, step) => step(so), load(uri));
-    const { width, height } = steps.length
-      ? (await picture().raw().toBuffer({ resolveWithObject: true })).info
-      : await load(uri).metadata();
+    const shaped = () => steps.reduce((so, step) => step(so), load(uri));
+    const { width, height } = steps.length ? (await shaped().raw().toBuffer({ resolveWithObject: true })).info : await load(uri).metadata();
     async function saveAsync({ format }) {
       const file = new File(Paths.cache, `${randomUUID()}.${format}`);
       // Like Android's, this JPEG encoder drops transparency and leaves black.
-      await picture().toFile(file.path);
+      await shaped().toFile(file.path);
       return { uri: file.uri, width, height };
     }
     return { width, height, saveAsync, release: releasable() };
   }
   return {
-    crop: ({ originX, originY, ...size }) => void steps.push(picture => picture.extract({ left: originX, top: originY, ...size })),
-    resize: size => void steps.push(picture => picture.resize({ ...size, fit: 'fill' })),
-    rotate: degrees => void steps.push(picture => picture.rotate(degrees)),
+    crop: ({ originX, originY, ...size }) => void steps.push(image => image.extract({ left: originX, top: originY, ...size })),
+    resize: size => void steps.push(image => image.resize({ ...size, fit: 'fill' })),
+    rotate: degrees => void steps.push(image => image.rotate(degrees)),
     renderAsync,
     release: releasable(),
   };
 }
+
+/** The bytes of a plain JPEG. */
+export const picture = (width, height) => load(`${width}x${height}.jpg`).jpeg().toBuffer();
 
 export const ImageManipulator = { manipulate };

@@ -22,6 +22,8 @@ const PICTURES = {
   // Android's launcher masks all but the middle two thirds.
   'adaptive-icon.png': [1024, mark(0.46, ORANGE)],
   'monochrome-icon.png': [1024, mark(0.46, WHITE)],
+  // Android's status bar keeps only the outline.
+  'notification-icon.png': [96, mark(1, WHITE)],
   'splash-icon.png': [512, mark(0.8, ORANGE)],
   'favicon.png': [96, tile(5) + mark(0.8, ORANGE)],
 };

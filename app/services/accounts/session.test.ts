@@ -8,8 +8,6 @@ import { CallFailure } from '../../utils/failure';
 import { httpTransport } from '../api/transport';
 import { createAppServices } from '../appServices';
 
-jest.mock('expo-file-system', () => jest.requireActual('../../testing/phoneFiles'));
-
 const market = serverForApp();
 const draft = personalValue('draft');
 

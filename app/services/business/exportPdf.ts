@@ -9,6 +9,8 @@ export const EXPORT_WAY: 'share' | 'print' = 'share';
 
 /** Makes the PDF on the device and opens the share sheet. */
 export async function exportPdf(html: string, name: string): Promise<void> {
-  const { uri } = await printToFileAsync({ html, ...A4 });
-  await shareAsync(await keepPdf(uri, name), { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: name });
+  // Expo Go may neither read nor move the printed file, which lies outside the folders that it gives to a project.
+  const { base64 } = await printToFileAsync({ html, ...A4, base64: true });
+  if (!base64) throw new Error('The PDF is empty');
+  await shareAsync(keepPdf(base64, name), { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: name });
 }

@@ -14,8 +14,6 @@ import { httpTransport } from '../api/transport';
 import { createDraftSync, findDraft } from './draftSync';
 import { blankForm, isSynced } from './form';
 
-jest.mock('expo-file-system', () => jest.requireActual('../../testing/phoneFiles'));
-
 const market = serverForApp();
 const BLANK = blankForm({ city: 'kinshasa' }, 'fr');
 const opened = [];

@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 import { oneTabAtATime } from '../../repositories/otherTabs';
+import { createQueue } from '../../utils/createQueue';
 import { CallFailure } from '../../utils/failure';
 import type { ApiClient } from '../api/client';
 import type { DraftStore } from './draftStore';
@@ -19,11 +20,6 @@ export interface Outbox {
   sendAll(): void;
   sendAfterPause(): void;
   close(): void;
-}
-
-function createQueue(): Outbox['inTurn'] {
-  let last: Promise<unknown> = Promise.resolve();
-  return task => (last = last.then(task, task)) as ReturnType<typeof task>;
 }
 
 /** Decides when drafts leave: after a pause in typing, on going to the background, on reconnecting, and after a failure. */

@@ -11,7 +11,6 @@ import { importPhoto, addressOf } from '../listings/draftPhotos';
 import { pickAvatar } from './pickAvatar';
 import { preparePhoto } from './preparePhoto';
 
-jest.mock('expo-file-system', () => jest.requireActual('../../testing/phoneFiles'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('../../testing/phonePictures'));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 

@@ -3,13 +3,12 @@ import { numberText } from '@marketplace/contract/formats';
 import { LIMITS } from '@marketplace/contract/limits';
 import { useMemo, useState } from 'react';
 import type { AmountName, DraftForm } from '../../../domain/listings/draftTypes';
-import { useListingDefaultsQuery } from '../../../queries/ownListings';
 import { withoutEndedDiscount } from '../../../services/listings/edits';
-import { amountOf, blankForm, readForm } from '../../../services/listings/form';
+import { amountOf, readForm } from '../../../services/listings/form';
 import { problemText } from '../../../utils/failure';
-import { useUser } from '../../accounts/useUser';
 import { useNow } from '../../useNow';
 import { useWords } from '../../useWords';
+import { useBlankForm } from './useBlankForm';
 import { useDraftSync, useDraftStore } from './useDraftSync';
 
 export type DraftFormState = ReturnType<typeof useDraftForm>;
@@ -19,10 +18,8 @@ type Edit = Partial<DraftForm> | ((form: DraftForm) => Partial<DraftForm>);
 export function useDraftForm(id: string) {
   const draftSync = useDraftSync();
   const { t, language } = useWords();
-  const city = useUser()?.city;
   const draft = useDraftStore(state => state.drafts[id]);
-  const defaults = useListingDefaultsQuery(!draft).data;
-  const blank = useMemo(() => blankForm(defaults ?? { city }, language), [defaults, city, language]);
+  const { blank } = useBlankForm(!draft);
   const now = useNow();
   const stored = draft?.form ?? blank;
   const form = useMemo(() => withoutEndedDiscount(stored, now), [stored, now]);

@@ -1,3 +1,4 @@
+import { serverNow } from '@marketplace/contract/clock';
 import { LIMITS } from '@marketplace/contract/limits';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Linking } from 'react-native';
@@ -19,6 +20,7 @@ export function useDraftPhotos({ id, form, edit }: DraftFormState) {
   const { t } = useWords();
   const [preparing, setPreparing] = useState(0);
   const [denied, setDenied] = useState<PhotoSource>();
+  const [isShotLost, setShotLost] = useState(false);
   const [messages, setMessages] = useState<string[]>([]);
   const room = LIMITS.photosPerListing - form.photos.length - preparing;
 
@@ -54,6 +56,7 @@ export function useDraftPhotos({ id, form, edit }: DraftFormState) {
   async function add(source: PhotoSource) {
     setMessages([]);
     setDenied(undefined);
+    setShotLost(false);
     try {
       // Android may end the app while the camera is open, so the draft must be on the device by then.
       if (source === 'camera') await edit({}).then(() => draftSync.setAwaitingCamera(id, true));
@@ -67,17 +70,21 @@ export function useDraftPhotos({ id, form, edit }: DraftFormState) {
   }
 
   const recover = useEffectEvent(async () => {
-    if (!draftSync.store.getState().drafts[id]?.awaitingCamera) return;
+    const draft = draftSync.store.getState().drafts[id];
+    if (!draft?.awaitingCamera) return;
     await draftSync.setAwaitingCamera(id, false);
-    await photosTakenMeanwhile().then(bringIn).catch(report);
+    // Opening the camera was the draft's last edit.
+    const openedAt = Date.now() - (serverNow() - draft.editedAt);
+    await photosTakenMeanwhile(openedAt).then(taken => (taken === 'lost' ? setShotLost(true) : bringIn(taken)));
   });
-  useEffect(() => void recover(), []);
+  useEffect(() => void recover().catch(log.warn), []);
 
   return {
     photos: form.photos,
     preparing,
     isFull: room <= 0,
     denied,
+    isShotLost,
     messages,
     add,
     openSettings: () => Linking.openSettings().catch(log.warn),

@@ -1,13 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import fs from 'node:fs';
+import { Platform } from 'react-native';
 import { openApp } from '../../../testing/openApp';
 import { serverForApp } from '../../../testing/serverForApp';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+const PDF = Buffer.from('%PDF-1.4\n%âãÏÓ', 'latin1');
 const market = serverForApp();
 
 // An open sheet comes before the screen's own footer.
@@ -23,14 +24,14 @@ async function openInvoice() {
 
 beforeEach(() => {
   shareAsync.mockReset();
-  printToFileAsync.mockReset().mockImplementation(async () => {
-    const file = new File(Paths.cache, 'printed.pdf');
-    file.create();
-    return { uri: file.uri };
-  });
+  // As in Expo Go, the printed file is out of the app's reach.
+  printToFileAsync.mockReset().mockImplementation(async ({ base64 }) => ({
+    uri: 'file:///elsewhere/printed.pdf',
+    base64: base64 ? PDF.toString('base64') : undefined,
+  }));
 });
 
-test('shares the invoice, then its receipt, as A4 PDFs named by their numbers', async () => {
+test(`${Platform.OS} shares the invoice, then its receipt, as A4 PDFs named by their numbers`, async () => {
   await openInvoice();
   await press('Share PDF');
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
@@ -38,6 +39,7 @@ test('shares the invoice, then its receipt, as A4 PDFs named by their numbers', 
     expect.stringMatching(/\/INV-0001\.pdf$/),
     expect.objectContaining({ mimeType: 'application/pdf' }),
   ]);
+  expect(fs.readFileSync(new URL(shareAsync.mock.lastCall[0]))).toEqual(PDF);
   expect(printToFileAsync.mock.lastCall[0]).toMatchObject({ width: 595, height: 842 });
   for (const part of ['Chez Zoé &amp; Fils', '&lt;b&gt;Test&lt;/b&gt;', 'Pièce n° 60', '$180']) expect(lastHtml()).toContain(part);
 

@@ -2,15 +2,15 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import * as picker from 'expo-image-picker';
 import fs from 'node:fs';
-import { AppState, Linking } from 'react-native';
+import { Linking } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { readDrafts } from '../../../repositories/drafts';
 import { draftSyncOf } from '../../../services/listings/draftSyncOf';
-import { openApp, setConnected } from '../../../testing/openApp';
-import { Paths } from '../../../testing/phoneFiles';
+import { openApp, setAppState, setConnected } from '../../../testing/openApp';
+import { File, Paths } from '../../../testing/phoneFiles';
+import { picture } from '../../../testing/phonePictures';
 import { serverForApp } from '../../../testing/serverForApp';
 
-jest.mock('expo-file-system', () => jest.requireActual('../../../testing/phoneFiles'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('../../../testing/phonePictures'));
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(async () => {}), ImpactFeedbackStyle: {} }));
 jest.mock('expo-image-picker', () => ({
@@ -86,30 +86,62 @@ test('a denied gallery is explained, and the camera still works', async () => {
   expect(await screen.findByRole('button', { name: 'Photo 1, Cover' })).toBeTruthy();
 });
 
-test('when the app is ended behind the camera, the draft and the shot are both there on return', async () => {
-  const app = await openSell(await market.seller());
-  fireEvent.changeText(screen.getByLabelText('Title'), 'Pagne hollandais');
-  const storedAsCameraOpens = new Promise(resolve =>
-    phone.launchCameraAsync.mockImplementation(() => new Promise(() => resolve(readDrafts())))
-  );
-  await press('Take a photo');
-  expect(await storedAsCameraOpens).toMatchObject([{ form: { title: 'Pagne hollandais' } }]);
-  app.kill();
+describe('when the app is ended behind the camera', () => {
+  const pickerFile = name => new File(Paths.cache, 'ImagePicker', name).path;
 
-  phone.getPendingResultAsync.mockResolvedValue(chosen('shot-4000x3000.jpg'));
-  await openSell();
-  expect(screen.getByLabelText('Title').props.value).toBe('Pagne hollandais');
-  expect(await screen.findByRole('button', { name: 'Photo 1, Cover' })).toBeTruthy();
+  async function killBehindCamera() {
+    fs.mkdirSync(pickerFile(''), { recursive: true });
+    fs.writeFileSync(pickerFile('chosen-earlier.jpg'), await picture(100, 100));
+    const app = await openSell(await market.seller());
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Pagne hollandais');
+    const storedAsCameraOpens = new Promise(resolve =>
+      phone.launchCameraAsync.mockImplementation(() => new Promise(() => resolve(readDrafts())))
+    );
+    await press('Take a photo');
+    expect(await storedAsCameraOpens).toMatchObject([{ form: { title: 'Pagne hollandais' } }]);
+    app.kill();
+    fs.writeFileSync(pickerFile('shot.jpg'), '');
+    phone.getPendingResultAsync.mockResolvedValue(null);
+  }
+
+  afterEach(() => fs.rmSync(pickerFile(''), { recursive: true }));
+
+  test('the draft and the shot that the picker remembers are there on return', async () => {
+    await killBehindCamera();
+    phone.getPendingResultAsync.mockResolvedValue(chosen('shot-4000x3000.jpg'));
+    await openSell();
+    expect(screen.getByLabelText('Title').props.value).toBe('Pagne hollandais');
+    expect(await screen.findByRole('button', { name: 'Photo 1, Cover' })).toBeTruthy();
+  });
+
+  test('for lack of memory, the app opens on the draft, with the shot that the camera wrote', async () => {
+    await killBehindCamera();
+    fs.writeFileSync(pickerFile('shot.jpg'), await picture(400, 300));
+    const aMinuteLater = new Date(Date.now() + 60_000);
+    fs.utimesSync(pickerFile('shot.jpg'), aMinuteLater, aMinuteLater);
+    draftSyncs.push(draftSyncOf(await openApp()));
+    await screen.findByRole('button', { name: 'Photo 1, Cover' });
+    await waitFor(async () => expect(await readDrafts()).toMatchObject([{ form: { photos: [{ width: 400, height: 300 }] } }]));
+  });
+
+  test('with no shot, the editor says so and offers the gallery', async () => {
+    await killBehindCamera();
+    await openSell();
+    await screen.findByText(/closed the app while the camera was open/);
+    phone.launchImageLibraryAsync.mockResolvedValue(chosen('a-800x600.jpg'));
+    await press('Open the gallery');
+    await screen.findByRole('button', { name: 'Photo 1, Cover' });
+    expect(screen.queryByText(/closed the app/)).toBeNull();
+  });
 });
 
 test('going to the background saves without waiting for the pause', async () => {
   const seller = await market.seller();
-  const listening = jest.mocked(AppState.addEventListener).mockClear();
   await openSell(seller);
   fireEvent.changeText(screen.getByLabelText('Title'), 'Sandales en cuir');
   await screen.findByText('Saving…');
   expect(await onServer(seller)).toEqual([]);
-  act(() => listening.mock.calls.forEach(([type, listener]) => type === 'change' && listener('background')));
+  setAppState('background');
   await screen.findByText('Draft saved');
   expect(await onServer(seller)).toMatchObject([{ title: 'Sandales en cuir' }]);
 });

@@ -119,6 +119,9 @@ export const selling = {
       gallery: 'The app is not allowed to see your photos. Allow it in Settings, or take a photo with the camera.',
     },
     settings: 'Open Settings',
+    shotLost:
+      'The phone closed the app while the camera was open, and no photo came back. Take it with the phone’s own camera app, then add it from the gallery.',
+    openGallery: 'Open the gallery',
     makeCover: 'Make cover',
     earlier: 'Move left',
     later: 'Move right',
@@ -126,6 +129,11 @@ export const selling = {
     crop: 'Crop',
     cropHint: 'Drag the frame or its corners.',
     shape: { whole: 'Whole photo', square: 'Square', portrait: 'Portrait', landscape: 'Landscape' },
+  },
+  shared: {
+    setAside: 'The listing you had started is kept in your drafts.',
+    tooManyPhotos: 'A listing takes {{max}} photos, so the last ones were left out.',
+    lostPhotos: 'Some of the shared photos could not be added. Add them from the gallery.',
   },
   mine: {
     all: 'All',

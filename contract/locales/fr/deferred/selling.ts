@@ -123,6 +123,9 @@ export const selling: Translation<typeof english> = {
       gallery: 'L’application n’a pas accès à vos photos. Autorisez-le dans les réglages, ou prenez une photo.',
     },
     settings: 'Ouvrir les réglages',
+    shotLost:
+      'Le téléphone a fermé l’application pendant la prise de vue, et aucune photo n’est arrivée. Prenez-la avec l’appareil photo du téléphone, puis ajoutez-la depuis la galerie.',
+    openGallery: 'Ouvrir la galerie',
     makeCover: 'Mettre en couverture',
     earlier: 'Vers la gauche',
     later: 'Vers la droite',
@@ -130,6 +133,11 @@ export const selling: Translation<typeof english> = {
     crop: 'Recadrer',
     cropHint: 'Déplacez le cadre ou ses coins.',
     shape: { whole: 'Photo entière', square: 'Carré', portrait: 'Portrait', landscape: 'Paysage' },
+  },
+  shared: {
+    setAside: 'L’annonce commencée est gardée dans vos brouillons.',
+    tooManyPhotos: 'Une annonce prend {{max}} photos : les dernières n’ont pas été ajoutées.',
+    lostPhotos: 'Certaines photos partagées n’ont pas pu être ajoutées. Ajoutez-les depuis la galerie.',
   },
   mine: {
     all: 'Toutes',

@@ -97,6 +97,11 @@ export function PhotosPanel({ album, error, isStalled }: Props) {
           <Button label={t('selling.photos.settings')} variant="secondary" compact onPress={album.openSettings} />
         </Callout>
       )}
+      {album.isShotLost && (
+        <Callout tone="warning" text={t('selling.photos.shotLost')}>
+          <Button label={t('selling.photos.openGallery')} variant="secondary" compact onPress={() => album.add('gallery')} />
+        </Callout>
+      )}
       {isStalled && photos.some(photo => !photo.uploaded && !photo.refusal) && (
         <Callout tone="warning" text={t('selling.photos.stalled')}>
           <Button label={t('common.retry')} variant="secondary" compact onPress={album.retry} />
