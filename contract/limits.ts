@@ -109,6 +109,7 @@ export const LIMITS = {
 
   reportsPerUserPerDay: 30,
   changesPerReportPerDay: 20,
+  wordingTerms: 1000,
   evidenceDays: 90,
   listingsWithdrawnAtOnce: 500,
 } as const;

@@ -11,6 +11,7 @@ import { noticesArea } from './notices/routes';
 import { ordersArea } from './orders/routes';
 import { pricesArea } from './prices/routes';
 import { savedArea } from './saved/routes';
+import { screeningArea } from './screening/routes';
 import { searchArea } from './search/routes';
 import { shopsArea } from './shops/routes';
 import { siteArea } from './site/routes';
@@ -29,6 +30,7 @@ export const AREAS: Area[] = [
   contactArea,
   ordersArea,
   businessArea,
+  screeningArea,
   moderationArea,
   erasureArea,
   siteArea,

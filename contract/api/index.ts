@@ -11,6 +11,7 @@ import { priceEndpoints } from './prices';
 import { refusedBuyerEndpoints } from './refusedBuyers';
 import { reportEndpoints } from './reports';
 import { savedEndpoints } from './saved';
+import { screeningEndpoints } from './screening';
 import { searchEndpoints } from './search';
 import { serviceEndpoints } from './services';
 import { shopEndpoints } from './shops';
@@ -35,6 +36,7 @@ export const API = {
   ...serviceEndpoints,
   ...businessEndpoints,
   ...reportEndpoints,
+  ...screeningEndpoints,
   ...moderationEndpoints,
 };
 

@@ -9,23 +9,16 @@ import { listingContent } from './listingFields';
 import { listing } from './listings';
 import { photo } from './media';
 import { caseOutcome, namedTarget, reportReason, sellerDecision } from './reports';
+import { flag } from './screening';
 import { shop } from './shops';
-
-/** A hint for the moderator, never a decision. */
-const flag = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('removed_photo'), photoKey: z.string(), removedKey: z.string(), listingId: z.string(), caseId: z.string() }),
-  z.object({ kind: z.literal('suspended_number'), shopId: z.string(), shopName: z.string() }),
-  /** The owner's number had this shop, which was reported or sanctioned, before its account was deleted. */
-  z.object({ kind: z.literal('former_shop'), shopId: z.string(), shopName: z.string() }),
-  z.object({ kind: z.literal('open_case'), caseId: z.string() }),
-]);
-export type Flag = z.output<typeof flag>;
 
 const pendingListing = listing.extend({
   submittedAt: z.string(),
   /** What buyers last saw, when this is an edit. */
   published: listingContent.nullable(),
   flags: z.array(flag),
+  /** False until every check has finished: more flags may come. */
+  screened: z.boolean(),
 });
 export type PendingListing = z.output<typeof pendingListing>;
 

@@ -14,7 +14,11 @@ export const buildServer = () =>
     const { dependencies } = JSON.parse(await readFile(inRoot('package.json'), 'utf8'));
     await rm(inRoot(SERVER.output), { recursive: true, force: true });
     await esbuild.build({
-      entryPoints: { marketplace: inRoot('server/cli/main.ts'), decoderProcess: inRoot('server/media/decoderProcess.js') },
+      entryPoints: {
+        marketplace: inRoot('server/cli/main.ts'),
+        decoderProcess: inRoot('server/media/decoderProcess.js'),
+        photoWorker: inRoot('server/screening/photos/photoWorker.js'),
+      },
       outdir: inRoot(SERVER.output),
       banner: { js: '#!/usr/bin/env node' },
       bundle: true,

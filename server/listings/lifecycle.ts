@@ -8,7 +8,7 @@ import { listings, revisions } from '../db/tables/listings';
 import { refuseSuspended } from '../shops/queries';
 import { saveDraft, type ListingChange } from './drafts';
 import { changeListing, isRevision, lockOwnListing, revisionOf, stateAfter, staysSold, stockWith, type LockedListing } from './listingRows';
-import { placeInQueue } from './reviewQueue';
+import { listPhotos, placeInQueue } from './reviewQueue';
 
 async function sendToReview(ctx: Context, locked: LockedListing): Promise<void> {
   const { listing, shop } = locked;
@@ -22,6 +22,7 @@ async function sendToReview(ctx: Context, locked: LockedListing): Promise<void> 
   const isSold = staysSold(listing, stock);
   refuseProblems(submitProblems({ ...working.content, stock }, isSold));
   const queuedAt = await placeInQueue(ctx, listing);
+  await listPhotos(ctx, working);
   const submittedAt = new Date();
   if (!working.submittedAt) await ctx.db.update(revisions).set({ submittedAt }).where(isRevision(listing.id, working.version));
   const forSale = !isSold && { soldOut: false, markedSold: false };

@@ -4,7 +4,18 @@ import type { Context } from '../core/context';
 import { RequestError } from '../core/errors';
 import { HOUR } from '../core/rateLimits';
 import { theRow } from '../db/database';
-import { listings, type ListingRow } from '../db/tables/listings';
+import { listings, type ListingRow, type RevisionRow } from '../db/tables/listings';
+import { listedPhotos } from '../db/tables/screening';
+import { shops } from '../db/tables/shops';
+
+/** For `listings` joined to `shops`. */
+export const AWAITS_REVIEW = and(sql`${listings.state} = 'pending'`, isNull(listings.withdrawnAt), isNull(shops.suspendedAt));
+
+/** Queues a submitted revision's photos for the index in which copies are looked for, however soon the listing is decided. */
+export async function listPhotos({ db }: Context, { listingId, content }: RevisionRow): Promise<void> {
+  const rows = content.photos.map(({ key }) => ({ key, listingId, groupKey: key }));
+  if (rows.length) await db.insert(listedPhotos).values(rows).onConflictDoNothing();
+}
 
 /**
  * The time by which a submission is sorted in the moderators' queue. A shop's first few get the current time, and each further few an hour

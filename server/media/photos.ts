@@ -11,10 +11,8 @@ import { renderDrawing, type Renditions } from './pictures';
 
 export const avatarUrlOf = (key: string | null): string | null => key && photoPath(key, 'thumb');
 
-export type StoredPhoto = Photo & { fingerprint: string };
-
 /** The files reach the store before the row exists, so a stored key always has its pictures. A failure leaves none of them. */
-export async function storePhoto(ctx: Context, { files, ...facts }: Renditions): Promise<StoredPhoto> {
+export async function storePhoto(ctx: Context, { files, ...facts }: Renditions): Promise<Photo> {
   const key = newId();
   const writes = await Promise.allSettled(files.map(({ size, bytes }) => ctx.photoStore.write(photoFile(key, size), bytes)));
   const failed = writes.find(write => write.status === 'rejected');
@@ -24,10 +22,10 @@ export async function storePhoto(ctx: Context, { files, ...facts }: Renditions):
 }
 
 /** For a picture that the server drew itself. */
-export const writePhotoFiles = async (ctx: Context, drawing: Buffer): Promise<StoredPhoto> => storePhoto(ctx, await renderDrawing(drawing));
+export const writePhotoFiles = async (ctx: Context, drawing: Buffer): Promise<Photo> => storePhoto(ctx, await renderDrawing(drawing));
 
-export async function recordPhoto(ctx: Context, ownerId: string, { fingerprint, ...photo }: StoredPhoto): Promise<Photo> {
-  await ctx.db.insert(media).values({ ...photo, fingerprint, ownerId });
+export async function recordPhoto(ctx: Context, ownerId: string, photo: Photo): Promise<Photo> {
+  await ctx.db.insert(media).values({ ...photo, ownerId });
   return photo;
 }
 

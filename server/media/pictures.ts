@@ -3,7 +3,6 @@ import { PHOTO_SIZES, type PhotoSize } from '@marketplace/contract/references';
 import sharp, { type Sharp } from 'sharp';
 import { concurrencyLimiter } from '../core/concurrency';
 import { decode, inspect } from './decoding';
-import { fingerprintOf } from './fingerprints';
 import { uprightPixels, type Pixels } from './uprightPixels';
 
 export const SHARE_EDGE = 600;
@@ -23,7 +22,6 @@ export interface Renditions {
   width: number;
   height: number;
   placeholder: string;
-  fingerprint: string;
   files: { size: PhotoSize; bytes: Buffer }[];
 }
 
@@ -33,8 +31,7 @@ async function render({ data, info }: Pixels): Promise<Renditions> {
     pixels().resize(1, 1, { fit: 'fill' }).raw().toBuffer(),
     Promise.all(PHOTO_SIZES.map(async size => ({ size, bytes: await RENDITIONS[size](pixels()).toBuffer() }))),
   ]);
-  const fingerprint = await fingerprintOf(pixels(), average);
-  return { width: info.width, height: info.height, placeholder: `#${average.toString('hex', 0, 3)}`, fingerprint, files };
+  return { width: info.width, height: info.height, placeholder: `#${average.toString('hex', 0, 3)}`, files };
 }
 
 // A decoded picture takes tens of megabytes, and two already keep every picture thread busy.

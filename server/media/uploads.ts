@@ -1,5 +1,6 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
+import type { Photo } from '@marketplace/contract/api/media';
 import { LIMITS } from '@marketplace/contract/limits';
 import type { FastifyRequest } from 'fastify';
 import { concurrencyLimiter, type Limiter } from '../core/concurrency';
@@ -10,7 +11,7 @@ import { Outage } from '../db/outages';
 import type { UserRow } from '../db/tables/accounts';
 import { withScratchFile } from '../gateways/scratchFile';
 import { countUpload } from './photoLimits';
-import { storePhoto, type StoredPhoto } from './photos';
+import { storePhoto } from './photos';
 import { renderUpload } from './pictures';
 
 const RETRY_SECONDS = 2;
@@ -47,7 +48,7 @@ async function saveUpload(request: FastifyRequest, file: string): Promise<void> 
   if (part.file.truncated) throw new RequestError('photo_too_many_bytes');
 }
 
-export const receivePhoto = (ctx: Context, user: UserRow, request: FastifyRequest): Promise<StoredPhoto> =>
+export const receivePhoto = (ctx: Context, user: UserRow, request: FastifyRequest): Promise<Photo> =>
   withPlace(user.id, async limited => {
     const limitKey = await countUpload(ctx, user);
     try {

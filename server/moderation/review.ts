@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { Listing } from '@marketplace/contract/api/listings';
 import type { PendingListing } from '@marketplace/contract/api/moderation';
-import { and, count, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, or, type SQL } from 'drizzle-orm';
 import { transaction, type Context } from '../core/context';
 import { found, RequestError, refuseStale } from '../core/errors';
 import { pageByTime } from '../core/paging';
@@ -13,13 +13,13 @@ import { isListingShop } from '../listings/cards';
 import { changeListing, isRevision, lockListing, stateAfter } from '../listings/listingRows';
 import { presentRevision, selectListingViews, type ListingView } from '../listings/listingViews';
 import { publishRevision } from '../listings/publishing';
+import { AWAITS_REVIEW } from '../listings/reviewQueue';
 import { notify } from '../notices/notify';
+import { flagsOfListings } from '../screening/flags';
+import { screenNow } from '../screening/screener';
 import { refuseOwnShop } from './caseRows';
 import { namedListing } from './evidence';
-import { flaggerFor } from './flags';
 import { logDecision, notesOf } from './log';
-
-const AWAITS_REVIEW = and(sql`${listings.state} = 'pending'`, isNull(listings.withdrawnAt), isNull(shops.suspendedAt));
 
 export async function countPending({ db }: Context): Promise<number> {
   return theRow(await db.select({ pending: count() }).from(listings).innerJoin(shops, isListingShop).where(AWAITS_REVIEW)).pending;
@@ -41,7 +41,8 @@ export async function pendingListings(ctx: Context, moderatorId: string, query: 
     .where(and(AWAITS_REVIEW, only, pager.after))
     .orderBy(...pager.order)
     .limit(pager.take);
-  const [published, flagsOf] = await Promise.all([publishedRevisions(ctx, views), flaggerFor(ctx, views)]);
+  const ids = views.map(({ listing }) => listing.id);
+  const [published, screening] = await Promise.all([publishedRevisions(ctx, views), flagsOfListings(ctx, ids)]);
   return pager.page(
     views,
     ({ listing }) => [listing.queuedAt, listing.id],
@@ -50,12 +51,14 @@ export async function pendingListings(ctx: Context, moderatorId: string, query: 
       submittedAt: (view.listing.submittedAt ?? view.listing.updatedAt).toISOString(),
       published: published.find(({ listingId }) => listingId === view.listing.id)?.content ?? null,
       // A moderator who sells is not told that their own shop has been reported.
-      flags: view.shop.ownerId === moderatorId ? [] : flagsOf(view),
+      flags: view.shop.ownerId === moderatorId ? [] : (screening.get(view.listing.id)?.flags ?? []),
+      screened: screening.get(view.listing.id)?.screened ?? false,
     })
   );
 }
 
 export async function pendingListing(ctx: Context, moderatorId: string, id: string): Promise<PendingListing> {
+  await screenNow(ctx, id);
   return found((await pendingListings(ctx, moderatorId, { limit: 1 }, eq(listings.id, id))).items[0]);
 }
 

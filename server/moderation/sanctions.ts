@@ -1,24 +1,24 @@
 import { CHANGES } from '@marketplace/contract/changes';
 import type { ListingState } from '@marketplace/contract/listings/listingStates';
 import type { ReportReason } from '@marketplace/contract/moderation/reporting';
-import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { numberHash } from '../accounts/numberHashes';
 import { announce } from '../core/changes';
 import type { Context } from '../core/context';
 import { theRow } from '../db/database';
 import { users } from '../db/tables/accounts';
 import { revisions } from '../db/tables/listings';
-import { media } from '../db/tables/media';
 import { formerShopDetails, removedPhotos, suspendedNumbers, type DecisionRow } from '../db/tables/reports';
 import { shops } from '../db/tables/shops';
 import { changeListing, stateAfter, type LockedListing } from '../listings/listingRows';
+import { forgetRemoval, forgetSuspension, rememberRemoval, rememberSuspension } from '../screening/sanctionMarks';
 import { warnBuyers } from './buyerWarnings';
 import { refuseOwnShop } from './caseRows';
 import { keepPhotos, namedShop, subjectOf } from './evidence';
 import { logDecision } from './log';
 import { tellSeller } from './sellerDecisions';
 
-/** Remembers the photos of every version, since the one that was reported may have been replaced. */
+/** Remembers the photos and text of every version, since the one that was reported may have been replaced. */
 export async function removeListing(ctx: Context, locked: LockedListing, caseId: string, modNote: string | null): Promise<void> {
   const listingId = locked.listing.id;
   await changeListing(ctx, locked, { state: stateAfter(locked.listing, 'remove'), modNote });
@@ -27,9 +27,8 @@ export async function removeListing(ctx: Context, locked: LockedListing, caseId:
     .from(revisions)
     .where(and(eq(revisions.listingId, listingId), isNotNull(revisions.submittedAt)));
   const keys = [...new Set(versions.flatMap(({ content }) => content.photos.map(({ key }) => key)))];
-  const photos = await ctx.db.select({ key: media.key, fingerprint: media.fingerprint }).from(media).where(inArray(media.key, keys));
-  const rows = photos.flatMap(({ key, fingerprint }) => (fingerprint ? { listingId, caseId, key, fingerprint } : []));
-  if (rows.length) await ctx.db.insert(removedPhotos).values(rows);
+  if (keys.length) await ctx.db.insert(removedPhotos).values(keys.map(key => ({ listingId, caseId, key })));
+  await rememberRemoval(ctx, locked.listing);
   await keepPhotos(ctx, keys);
 }
 
@@ -40,6 +39,7 @@ export async function restoreListing(ctx: Context, locked: LockedListing, former
   const set = followsStock ? ({ state: stock > 0 ? 'live' : 'sold', soldOut: stock < 1 } as const) : { state: formerState };
   await changeListing(ctx, locked, { ...set, modNote: null });
   await ctx.db.delete(removedPhotos).where(eq(removedPhotos.listingId, id));
+  await forgetRemoval(ctx, locked.listing);
   return set.state;
 }
 
@@ -58,6 +58,7 @@ export async function suspendShop(ctx: Context, shopId: string, reason: ReportRe
   const hashes = new Set([signIn, ...shown.map(phone => numberHash(ctx, phone))]);
   const rows = [...hashes].map(hash => ({ shopId, hash, isSignIn: hash === signIn }));
   await ctx.db.insert(suspendedNumbers).values(rows);
+  await rememberSuspension(ctx, shop);
   await announce(ctx, CHANGES.shopStanding());
   return true;
 }
@@ -85,5 +86,6 @@ export async function suspendAlongWith(ctx: Context, cause: DecisionRow, shopId:
 export async function reinstateShop(ctx: Context, shopId: string): Promise<void> {
   await ctx.db.update(shops).set({ suspendedAt: null, suspendedFor: null }).where(eq(shops.id, shopId));
   await ctx.db.delete(suspendedNumbers).where(eq(suspendedNumbers.shopId, shopId));
+  await forgetSuspension(ctx, shopId);
   await announce(ctx, CHANGES.shopStanding());
 }

@@ -136,7 +136,7 @@ test('reversing a removal restores the listing as it was, closes the answer, and
   expect((await market.guest.get(`/listings/${listing.id}`)).state).toBe('live');
   expect(await openCase(market, listing)).toBeUndefined();
   expect((await buyer.get('/me/reports')).items[0].reversed).toBe(true);
-  expect(await flagsOf(await market.submit(seller))).toEqual([]);
+  expect(await flagsOf(await market.submit(seller, { title: 'Jupe plissée' }))).toEqual([]);
   const by = { id: moderator.id };
   expect((await moderator.get(`/moderation/decisions?shopId=${seller.shop.id}`)).items).toMatchObject([
     { action: 'reverse', note: 'Erreur', moderator: by },
@@ -165,7 +165,7 @@ test('a suspended seller can neither publish nor open a shop, and their number f
   const approval = { decision: 'approve', version: waiting.version };
   expect((await moderator.send('POST', `/moderation/listings/${waiting.id}/decision`, approval)).status).toBe(409);
 
-  const comeback = await market.seller();
+  const comeback = await market.seller({ name: 'Chez Mado' });
   await comeback.post('/shops/number-code', { phone: seller.phone });
   await comeback.patch(`/shops/${comeback.shop.id}`, { whatsappPhone: seller.phone, whatsappPhoneCode: '123456' });
   const repost = await market.submit(comeback);
@@ -184,7 +184,10 @@ test('a removed listing’s photo flags a repost, resized or recompressed, and t
   await cheat.patch(`/listings/${removed.id}`, { photos: [cheat.photo] });
   await decide(market, removed, 'remove');
 
-  const repost = async bytes => market.submit(comeback, { photos: [await comeback.upload(await bytes)] });
+  const repost = async bytes => {
+    const photo = await comeback.upload(await bytes);
+    return market.submit(comeback, { title: `Robe ${photo.key}`, photos: [photo] });
+  };
   for (const copy of [sharp(original).resize(300).jpeg({ quality: 25 }), sharp(original).resize(900, 900, { fit: 'fill' }).webp()]) {
     const pending = await repost(copy.toBuffer());
     expect(await flagsOf(pending)).toMatchObject([{ kind: 'removed_photo', listingId: removed.id, photoKey: pending.photos[0].key }]);

@@ -14,7 +14,7 @@ const ICONS: Partial<Record<Tone, string>> = {
 };
 
 interface Props {
-  text: string;
+  text?: string;
   title?: string;
   tone?: Tone;
   icon?: string;
@@ -34,7 +34,7 @@ export function Callout({ text, title, tone = 'info', icon, children }: Props) {
             {title}
           </AppText>
         )}
-        <AppText variant="small">{text}</AppText>
+        {text ? <AppText variant="small">{text}</AppText> : null}
         {children}
       </Column>
     </Row>

@@ -1,11 +1,9 @@
-import type { Flag, PendingListing } from '@marketplace/contract/api/moderation';
+import type { PendingListing } from '@marketplace/contract/api/moderation';
 import { photoPath } from '@marketplace/contract/references';
 import { mdiAlertOutline, mdiCheckAll } from '@mdi/js';
-import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { Column, Row } from '../../components/ui/Layout';
 import { Panel } from '../../components/ui/Panel';
 import { QueryView } from '../../components/ui/QueryView';
 import { StatusPill } from '../../components/ui/StatusPill';
@@ -20,8 +18,8 @@ import { spanText } from '../../utils/time';
 import { Comparison } from './Comparison';
 import { DecisionBar } from './DecisionBar';
 import { listingFacts } from './facts';
+import { FlagList } from './flags/FlagList';
 import { MasterDetail, DetailPane, type DetailProps } from './MasterDetail';
-import { PhotoStrip } from './PhotoStrip';
 import { TargetHeading } from './reports/TargetHeading';
 
 export function ListingQueue() {
@@ -49,6 +47,7 @@ function PendingHeading({ listing }: { listing: PendingListing }) {
       <StatusPill label={t('moderation.waited', { span })} />
       {listing.published && <StatusPill label={t('moderation.edited')} tone="info" />}
       {listing.flags.length > 0 && <StatusPill label={t('moderation.flagged')} tone="danger" icon={mdiAlertOutline} />}
+      {!listing.screened && <StatusPill label={t('flags.checking')} />}
     </TargetHeading>
   );
 }
@@ -76,9 +75,7 @@ function Review({ listing, onDone }: { listing: PendingListing; onDone: () => vo
   const isOwn = useUser()?.shopId === listing.shopId;
   return (
     <DetailPane footer={isOwn ? <Callout text={t('moderation.ownShop')} /> : <DecisionBar {...deciding} />}>
-      {listing.flags.map((flag, index) => (
-        <FlagCallout key={index} flag={flag} />
-      ))}
+      <FlagList listing={listing} />
       <Panel>
         <PendingHeading listing={listing} />
         <Comparison
@@ -94,31 +91,5 @@ function Review({ listing, onDone }: { listing: PendingListing; onDone: () => vo
         />
       </Panel>
     </DetailPane>
-  );
-}
-
-function FlagCallout({ flag }: { flag: Flag }) {
-  const { t } = useWords();
-  const go = useGo();
-  const namesShop = 'shopId' in flag;
-  const photos = flag.kind === 'removed_photo' && ({ thisPhoto: flag.photoKey, removedPhoto: flag.removedKey } as const);
-  return (
-    <Callout tone="warning" title={t(`moderation.flag.${flag.kind}`, { name: namesShop && flag.shopName })} text={t('moderation.flagHint')}>
-      <Row wrap align="flex-end">
-        {photos &&
-          (['thisPhoto', 'removedPhoto'] as const).map(side => (
-            <Column key={side} gap="xxs">
-              <AppText variant="caption">{t(`moderation.${side}`)}</AppText>
-              <PhotoStrip photos={[{ key: photos[side] }]} />
-            </Column>
-          ))}
-        <Button
-          label={t(namesShop ? 'moderation.openShop' : 'moderation.openCase')}
-          variant="secondary"
-          compact
-          onPress={() => go.to('Moderation', namesShop ? { section: 'shops', id: flag.shopId } : { section: 'cases', id: flag.caseId })}
-        />
-      </Row>
-    </Callout>
   );
 }

@@ -11,6 +11,7 @@ import { NotFoundScreen } from '../NotFoundScreen';
 import { AccountDirectory } from './AccountDirectory';
 import { CaseQueue } from './CaseQueue';
 import { DecisionLog } from './DecisionLog';
+import { TermList } from './flags/TermList';
 import { ListingQueue } from './ListingQueue';
 import { RateForm } from './RateForm';
 import { ShopDirectory } from './ShopDirectory';
@@ -21,6 +22,7 @@ const SECTIONS = {
   shops: ShopDirectory,
   accounts: AccountDirectory,
   log: DecisionLog,
+  terms: TermList,
   rate: RateForm,
 } satisfies Record<string, ComponentType>;
 const SECTION_NAMES = Object.keys(SECTIONS) as (keyof typeof SECTIONS)[];
@@ -34,7 +36,7 @@ export function ModerationScreen() {
   if (!section) return <NotFoundScreen />;
 
   const Section = SECTIONS[section];
-  const showsOneItem = !isDesktop && id !== undefined && section !== 'log' && section !== 'rate';
+  const showsOneItem = !isDesktop && id !== undefined && section !== 'log' && section !== 'terms' && section !== 'rate';
   return (
     <ScreenFrame title={showsOneItem ? t(`moderation.detail.${section}`) : t('moderation.title')} width="wide" scrolls={false}>
       <View style={styles.page}>

@@ -10,8 +10,6 @@ export const media = pgTable(
     width: integer().notNull(),
     height: integer().notNull(),
     placeholder: text().notNull(),
-    /** A perceptual hash: see media/fingerprints.ts. */
-    fingerprint: text(),
     /** Set while nothing is known to use it: see erasure/unusedPhotos.ts. */
     unusedSince: instant(),
     createdAt: stamp(),

@@ -120,8 +120,8 @@ export const keptPhotos = pgTable('kept_photos', { key: text().primaryKey() });
 
 export const removedPhotos = pgTable(
   'removed_photos',
-  { listingId: text().notNull(), key: text().notNull(), caseId: text().notNull(), fingerprint: text().notNull() },
-  t => [primaryKey({ columns: [t.listingId, t.key] }), index().on(t.fingerprint)]
+  { listingId: text().notNull(), key: text().notNull(), caseId: text().notNull() },
+  t => [primaryKey({ columns: [t.listingId, t.key] }), index().on(t.key)]
 );
 
 /** Keyed hashes, so that a suspension can outlive the account without keeping its numbers. */

@@ -1,5 +1,13 @@
 export const moderation = {
-  section: { listings: 'Pending listings', cases: 'Reports', shops: 'Shops', accounts: 'Accounts', log: 'Log', rate: 'Exchange rate' },
+  section: {
+    listings: 'Pending listings',
+    cases: 'Reports',
+    shops: 'Shops',
+    accounts: 'Accounts',
+    log: 'Log',
+    terms: 'Terms',
+    rate: 'Exchange rate',
+  },
   detail: { listings: 'Pending listing', cases: 'Case', shops: 'Shop', accounts: 'Account' },
   keys: 'J next · K previous',
   withKey: '{{label}} ({{key}})',
@@ -18,17 +26,8 @@ export const moderation = {
 
   edited: 'Edit',
   flagged: 'Flagged',
-  flag: {
-    removed_photo: 'A photo looks like one from a removed listing.',
-    suspended_number: 'This shop uses a number of “{{name}}”, which is suspended.',
-    former_shop: 'This seller had the shop “{{name}}”, which was reported, and deleted that account.',
-    open_case: 'This listing or its shop has reports waiting.',
-  },
-  flagHint: 'A flag is a hint: check it before you decide.',
   openCase: 'Open the case',
   openShop: 'Open the shop’s record',
-  thisPhoto: 'This listing',
-  removedPhoto: 'Removed',
 
   do: {
     approve: 'Approve',

@@ -2,6 +2,7 @@ export { accounts } from './accounts';
 export { business } from './business';
 export { common } from './common';
 export { contact } from './contact';
+export { flags } from './flags';
 export { listings } from './listings';
 export { moderation } from './moderation';
 export { notices } from './notices';

@@ -2,7 +2,15 @@ import type { moderation as english } from '../../en/deferred/moderation';
 import type { Translation } from '../../types';
 
 export const moderation: Translation<typeof english> = {
-  section: { listings: 'Annonces', cases: 'Signalements', shops: 'Boutiques', accounts: 'Comptes', log: 'Journal', rate: 'Taux de change' },
+  section: {
+    listings: 'Annonces',
+    cases: 'Signalements',
+    shops: 'Boutiques',
+    accounts: 'Comptes',
+    log: 'Journal',
+    terms: 'Termes',
+    rate: 'Taux de change',
+  },
   detail: { listings: 'Annonce à vérifier', cases: 'Dossier', shops: 'Boutique', accounts: 'Compte' },
   keys: 'J suivant · K précédent',
   withKey: '{{label}} ({{key}})',
@@ -21,17 +29,8 @@ export const moderation: Translation<typeof english> = {
 
   edited: 'Modification',
   flagged: 'À surveiller',
-  flag: {
-    removed_photo: 'Une photo ressemble à celle d’une annonce retirée.',
-    suspended_number: 'Cette boutique utilise un numéro de « {{name}} », qui est suspendue.',
-    former_shop: 'Ce vendeur tenait la boutique « {{name}} », qui a été signalée, puis a supprimé son compte.',
-    open_case: 'Cette annonce ou sa boutique a des signalements en attente.',
-  },
-  flagHint: 'Ce n’est qu’un indice : vérifiez avant de décider.',
   openCase: 'Ouvrir le dossier',
   openShop: 'Ouvrir la fiche de la boutique',
-  thisPhoto: 'Cette annonce',
-  removedPhoto: 'Retirée',
 
   do: {
     approve: 'Approuver',

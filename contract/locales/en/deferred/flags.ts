@@ -1,0 +1,60 @@
+export const flags = {
+  hint: 'A flag is a hint: check it before you decide.',
+  unfinished: 'The automatic checks have not finished. More flags may appear.',
+  checking: 'Being checked',
+  quote: '“{{text}}”',
+  reference: 'Ref. {{ref}}',
+  openOtherShop: 'Open that shop’s record',
+
+  wording: {
+    money_first: 'It seems to ask for money before the goods are seen.',
+    code_request: 'It seems to ask for a code or a password.',
+    weapons: 'It seems to offer weapons or military kit.',
+    wildlife: 'It seems to offer protected animals or their parts.',
+    drugs: 'It seems to offer drugs or medicines.',
+    documents: 'It seems to offer official papers.',
+    illicit_trade: 'It seems to offer stolen, forged or forbidden goods.',
+    term: 'It uses the term “{{term}}”.',
+  },
+  price: {
+    below: 'The price is far below the usual one.',
+    above: 'The price is far above the usual one.',
+    discount: 'The discount is unlikely.',
+  },
+  usualPrice: '{{price}}, where {{listings}} comparable listings usually ask {{low}} to {{high}}.',
+  discount: '{{price}} in place of {{oldPrice}}: {{percent}}% off.',
+
+  link: 'The text holds a link or an address.',
+  ownNumber: 'The text holds the shop’s own number.',
+  otherNumber: 'The text holds a number that the shop has not confirmed.',
+  suspendedNumberInText: 'The text holds a number of “{{name}}”, which is suspended.',
+
+  copiedPhoto: 'A photo looks like one that “{{name}}” had first.',
+  suspendedPhoto: 'A photo looks like one of “{{name}}”, which is suspended.',
+  removedPhoto: 'A photo looks like one from a removed listing.',
+  thisPhoto: 'This listing',
+  removed: 'Removed',
+
+  duplicate: {
+    own_listing: 'This shop has already posted the same listing.',
+    removed_text: 'The text is that of a removed listing of “{{name}}”.',
+    suspended_text: 'The text is that of a listing of “{{name}}”, which is suspended.',
+    suspended_name: 'This shop’s name is like that of “{{name}}”, which is suspended.',
+  },
+  suspended_number: 'This shop uses a number of “{{name}}”, which is suspended.',
+  former_shop: 'This seller had the shop “{{name}}”, which was reported, and deleted that account.',
+  open_case: 'This listing or its shop has reports waiting.',
+
+  terms: {
+    new: 'Add a term',
+    text: 'Word or phrase',
+    textHint: 'Spell it once, correctly. Capitals, accents and disguises such as “m0t” are found too.',
+    effect: 'What it does',
+    add: 'Add',
+    added: 'Added. Waiting listings are being checked again.',
+    removed: '“{{text}}” removed',
+    none: 'None yet. The built-in rules apply all the same.',
+    flag: { title: 'Flagged terms', choice: 'Flag it', hint: 'For a new scam, or a new word for forbidden goods.' },
+    allow: { title: 'Allowed terms', choice: 'Allow it', hint: 'For an honest phrase that keeps being flagged.' },
+  },
+};
