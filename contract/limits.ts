@@ -67,6 +67,7 @@ export const LIMITS = {
   titleMin: 3,
   titleMax: 80,
   descriptionMax: 4000,
+  postMax: 8000,
   brandMax: 40,
   stockMax: 100_000,
   queryMax: 200,

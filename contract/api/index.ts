@@ -7,6 +7,7 @@ import { mediaEndpoints } from './media';
 import { moderationEndpoints } from './moderation';
 import { noticeEndpoints } from './notices';
 import { orderEndpoints } from './orders';
+import { postEndpoints } from './posts';
 import { priceEndpoints } from './prices';
 import { refusedBuyerEndpoints } from './refusedBuyers';
 import { reportEndpoints } from './reports';
@@ -27,6 +28,7 @@ export const API = {
   ...shopEndpoints,
   ...listingEndpoints,
   ...searchEndpoints,
+  ...postEndpoints,
   ...priceEndpoints,
   ...savedEndpoints,
   ...contactEndpoints,

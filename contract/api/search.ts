@@ -46,7 +46,7 @@ const facets = z.object({
 });
 export type Facets = z.output<typeof facets>;
 
-const listingSuggestion = z.object({
+export const listingSuggestion = z.object({
   category: category.optional(),
   kind: z.string().optional(),
   brand: z.string().optional(),

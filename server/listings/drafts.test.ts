@@ -49,3 +49,15 @@ onPostgres('of several devices saving the same version at once, one wins', async
   const replies = await Promise.all(['A', 'B', 'C', 'D'].map(title => seller.send('PUT', `/listings/${id}/draft`, { title, version })));
   expect(replies.map(reply => reply.status).sort()).toEqual([200, 409, 409, 409]);
 });
+
+test('a whole post is read into a listing’s fields, and an overlong one is refused', async () => {
+  expect(await market.guest.post('/suggestions/listing', { text: '*Pagne Woodin* 85.000 FC\nlivraison 3000fc' })).toMatchObject({
+    title: 'Pagne Woodin',
+    category: 'wax',
+    priceMinor: 8_500_000,
+    currency: 'CDF',
+    deliveryFeeMinor: 300_000,
+  });
+  const { body } = await market.guest.send('POST', '/suggestions/listing', { text: 'a'.repeat(8001) });
+  expect(body.fields).toEqual({ text: 'too_long' });
+});

@@ -1,3 +1,4 @@
+import { readPost } from '@marketplace/contract/listings/posts/postReading';
 import { transaction, type Context } from '../core/context';
 import type { Area } from '../http/area';
 import { createListing, discardChanges, duplicateListing, saveDraft } from './drafts';
@@ -15,6 +16,7 @@ export const listingsArea: Area = {
     route('GET /listings/:id', (ctx, { viewerId, params }) => listingSeenBy(ctx, viewerId, params.id));
     route('GET /me/listings', (ctx, { user, query }) => ownListings(ctx, user.id, query));
     route('GET /me/listing-defaults', (ctx, { user }) => listingDefaultsOf(ctx, user));
+    route('POST /suggestions/listing', async (_ctx, { body }) => readPost(body.text));
 
     route('POST /listings', async (ctx, { user, body }) => workingCopy(ctx, user.id, await createListing(ctx, user.id, body)));
     route('POST /listings/:id/duplicate', async (ctx, { user, params, body }) =>

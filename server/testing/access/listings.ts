@@ -37,6 +37,7 @@ export const CATALOGUE = {
   'GET /search/facets': [ANYONE, amidSecrets(plain)],
   'GET /suggestions/search': [ANYONE, searching('q')],
   'GET /suggestions/listing': [ANYONE, searching('title')],
+  'POST /suggestions/listing': [ANYONE, () => ({ body: { text: 'Robe wax 25$' } })],
   'GET /listings/:id/similar': [ANYONE, amidSecrets(about('live'))],
   'GET /listings/:id/price-guide': [{ ...OWNER, guest: 404 }, about('draft')],
   'GET /shops/:id/listings': [ANYONE, amidSecrets(aboutShop())],

@@ -1,0 +1,96 @@
+const usd = (price: number, more = {}) => ({ priceMinor: price * 100, currency: 'USD', ...more });
+const fc = (price: number, more = {}) => ({ priceMinor: price * 100, currency: 'CDF', ...more });
+const sizes = (list: string) => ({ sizes: list.split(' ') });
+const was = (price: number) => ({ oldPriceMinor: price * 100 });
+const fee = (amount: number) => ({ deliveryMode: 'paid', deliveryFeeMinor: amount * 100 });
+
+/** Model-written posts, each with its title and all that should be read of its amounts, sizes and terms. */
+export const SAMPLE_POSTS: [post: string, title: string | undefined, terms: object][] = [
+  [
+    '🔥 ARRIVAGE 🔥\n*Baskets Puma Suede*\nPointure : 40-44\nPrix: 35$\nGombe, livraison possible',
+    'Baskets Puma Suede',
+    usd(35, sizes('40 41 42 43 44')),
+  ],
+  ['Tecno Camon 20 256Go 8Go ram propre à 140 dollars, contactez-moi 0999999002', 'Tecno Camon 20 256Go 8Go ram propre', usd(140)],
+  ['Pagne Woodin 6 yards 85.000 FC\nlivraison 3000fc', 'Pagne Woodin 6 yards', fc(85_000, fee(3000))],
+  ['Solde!! Matelas 2 places ~150$~ *120$* à discuter', 'Matelas 2 places', usd(120, { ...was(150), negotiable: true })],
+  ['[04/01, 09:15] Boutique: Chemise lin homme S/M/L 30 mille fc', 'Chemise lin homme', fc(30_000, sizes('S M L'))],
+  ['Dell Latitude 5400\n_i5 8ème, 16Go, 512 SSD_\n💵 230 usd', 'Dell Latitude 5400', usd(230)],
+  ['Huile de parfum oud 12ml prix inbox', 'Huile de parfum oud 12ml', {}],
+
+  ['iPhone 11 250$', 'iPhone 11', usd(250)],
+  ['iPhone 8 120$', 'iPhone 8', usd(120)],
+  ['iPhone 12 $300', 'iPhone 12', usd(300)],
+  ['Tecno Spark 10 280 000 FC', 'Tecno Spark 10', fc(280_000)],
+  ['Redmi Note 12 350.000fc', 'Redmi Note 12', fc(350_000)],
+  ['Samsung A14 130 $', 'Samsung A14', usd(130)],
+  ['Salon 7 places en cuir 1 200$', 'Salon 7 places en cuir', usd(1200)],
+  ['Salon complet 2 500 000 FC', 'Salon complet', fc(2_500_000)],
+  ['Nike Air Force 1 45$', 'Nike Air Force 1', usd(45)],
+  ['Jordan 4 120$ pointure 42', 'Jordan 4', usd(120, sizes('42'))],
+  ['Mocassins cuir pointure 40 à 43 150 000 fc', 'Mocassins cuir', fc(150_000, sizes('40 41 42 43'))],
+  ['Télévision Hisense 55 pouces 4K\n380$', 'Télévision Hisense 55 pouces 4K', usd(380)],
+  ['Oppo Reno 12F 256Go, 210$', 'Oppo Reno 12F 256Go', usd(210)],
+  ['Chaîne en or 18k', 'Chaîne en or 18k', {}],
+  ['Power bank 20000 mAh 15$', 'Power bank 20000 mAh', usd(15)],
+  ['Sac à main 45k', 'Sac à main', fc(45_000)],
+  ['Robe de soirée\nPrix : 25000', 'Robe de soirée', { priceMinor: 2_500_000 }],
+  ['Jupe plissée\n18.000', 'Jupe plissée', { priceMinor: 1_800_000 }],
+  ['Brume parfumée 12,50$', 'Brume parfumée', usd(12.5)],
+  ['Congélateur 200L 1,2 million fc', 'Congélateur 200L', fc(1_200_000)],
+  ['𝐑𝐨𝐛𝐞 𝐥𝐨𝐧𝐠𝐮𝐞 👗 2️⃣5️⃣💲', 'Robe longue', usd(25)],
+  ['Fer à repasser Philips USD 18', 'Fer à repasser Philips', usd(18)],
+  ['15$ seulement la montre Casio', 'la montre Casio', usd(15)],
+
+  ['Ventilateur Binatone 25$ au lieu de 35$', 'Ventilateur Binatone', usd(25, was(35))],
+  ['PROMO DU JOUR\nMixeur Moulinex\nAvant : 60.000 FC\nMaintenant : 45.000 FC', 'Mixeur Moulinex', fc(45_000, was(60_000))],
+  ['Perruque lisse 22 pouces\n80$ ❌\n65$ ✅', 'Perruque lisse 22 pouces', usd(65, was(80))],
+  ['Cuisinière 4 feux passe de 200$ à 170$', 'Cuisinière 4 feux', usd(170, was(200))],
+  ['Costume 3 pièces 120$ ➡️ 95$', 'Costume 3 pièces', usd(95, was(120))],
+  ['Tapis salon\nPrix : 50$\nPrix promo : 40$', 'Tapis salon', usd(40, was(50))],
+  ['Sandales dame 10$ ou 28.000 FC', 'Sandales dame', usd(10)],
+  ['Super wax Vlisco\nDétail : 60$\nGros : 52$', 'Super wax Vlisco', usd(60)],
+  ['T-shirts coton 5$ la pièce, 3 pour 12$', 'T-shirts coton', usd(5)],
+
+  ['iPhone 13\n128Go : 420$\n256Go : 480$', 'iPhone 13', {}],
+  ['Robes à partir de 15$', 'Robes', {}],
+  ['Rideaux salon de 20 à 35$', 'Rideaux salon', {}],
+  ['Sac Zara 15000 FCFA', 'Sac Zara', {}],
+  ['Montre homme 12$50', 'Montre homme', {}],
+  ['Robe 20$\nFoulard 8000 fc', 'Robe', {}],
+  ['🔥🔥🔥', undefined, {}],
+  ['Bonjour à tous ! Appelez-nous au 0999999002', undefined, {}],
+
+  ['Basket Adidas 30$ + livraison 5000 FC', 'Basket Adidas', usd(30)],
+  ['Basket Adidas 30$, livraison 3000', 'Basket Adidas', usd(30)],
+  ['Marmites inox 40$ + 3$ de livraison', 'Marmites inox', usd(40, fee(3))],
+  ['Drap 3 places 35 000 fc\n🚚 Frais de livraison : 5 000 fc', 'Drap 3 places', fc(35_000, fee(5000))],
+  ['Bazin riche 50$\nLivraison Gombe 2$\nLivraison Masina 5$', 'Bazin riche', usd(50)],
+  ['Lattafa Yara 100ml 25$ livraison gratuite', 'Lattafa Yara 100ml', usd(25, { deliveryMode: 'free' })],
+  ['Lattafa Asad 25$\nLivraison gratuite à Gombe', 'Lattafa Asad', usd(25)],
+  [
+    'Armoire 3 portes 180$ non négociable. Pas de livraison',
+    'Armoire 3 portes',
+    usd(180, { negotiable: false, deliveryMode: 'collection' }),
+  ],
+
+  ['Robe wax du S au XXL 20$', 'Robe wax', usd(20)],
+  ['Polo Lacoste dispo en M, L, XL et 2XL à 12$', 'Polo Lacoste', usd(12, sizes('M L XL XXL'))],
+  ['Jean slim\nTailles disponibles : 38 à 44\n15$', 'Jean slim', usd(15, sizes('38 40 42 44'))],
+  ['Escarpins noirs du 37 au 40 - 22$', 'Escarpins noirs', usd(22, sizes('37 38 39 40'))],
+  ['Boubou brodé taille unique 30$', 'Boubou brodé', usd(30, sizes('one_size'))],
+  ['Veste homme taille M-XL 35 000 FC', 'Veste homme', fc(35_000, sizes('M L XL'))],
+  ['NEW ARRIVAL\nNike sneakers\nSizes 41/42/44\nPrice: $40\nCall +243 99 999 9002', 'Nike sneakers', usd(40, sizes('41 42 44'))],
+
+  ['04/01/2027, 09:15 - +243 999 999 002: <Médias omis>\n04/01/2027, 09:16 - +243 999 999 002: Itel A70 75$', 'Itel A70', usd(75)],
+  ['[9:15 PM, 1/4/2027] Boutique 🌸: Je vends HP EliteBook 840 G5 260$', 'HP EliteBook 840 G5', usd(260)],
+  ['Bonjour chers clients 🙏\nNouvel arrivage de sacs en cuir disponibles\n👉 25$\n📞 099 999 90 02 / 0819999002', 'sacs en cuir', usd(25)],
+  ['✨ ÉLÉGANCE SHOP ✨\nTalons dorés ✅ 28$ ✅ WhatsApp : wa.me/243999999002 #mode #kin', 'Talons dorés', usd(28)],
+  ['Réchaud à gaz 0999999002 45 000 FC', 'Réchaud à gaz', fc(45_000)],
+  ['Matelas 160*200 à 110$', 'Matelas 160x200', usd(110)],
+  [
+    'Frigo Samsung deux portes. Utilisé six mois, très propre. 220$ à débattre',
+    'Frigo Samsung deux portes',
+    usd(220, { negotiable: true }),
+  ],
+];
