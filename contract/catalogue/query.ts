@@ -1,4 +1,4 @@
-import { BRAND_SPELLINGS, LINE_SPELLINGS } from './vocabulary/makers';
+import { BRAND_SPELLINGS, OTHER_SPELLINGS } from './vocabulary/makers';
 import { phrases } from './vocabulary/phrases';
 import { COLOUR_WORDS, SMALL_WORDS, SYNONYMS } from './vocabulary/synonyms';
 import { isModelCode, isNumber, piecesOf, stem, stemsOf, type Piece } from './words';
@@ -22,8 +22,7 @@ const smallWords = new Set(phrases(SMALL_WORDS));
 const synonymLines = [
   ...SYNONYMS,
   ...Object.values(COLOUR_WORDS),
-  ...LINE_SPELLINGS,
-  ...Object.entries(BRAND_SPELLINGS).map(([brand, spellings]) => `${brand}, ${spellings}`),
+  ...Object.entries({ ...BRAND_SPELLINGS, ...OTHER_SPELLINGS }).map(([brand, spellings]) => `${brand}, ${spellings}`),
 ].map(line => phrases(line).map(phrase => stemsOf(phrase).filter(word => !smallWords.has(word))));
 
 const synonyms = new Map(synonymLines.flatMap(line => line.map(words => [words.join(' '), line] as const)));

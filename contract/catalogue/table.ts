@@ -1,16 +1,51 @@
-import { choices, label, named } from './labels';
-import type { Attribute, CategoryEntry, Choice } from './types';
+import { choices, label, named, type LabelId } from './labels';
+import type { Attribute, CategoryEntry, Choice, Kind } from './types';
 
 const range = (from: number, to: number, step = 1): number[] => Array.from({ length: (to - from) / step + 1 }, (_, i) => from + i * step);
 const numbered = (values: number[]): Choice[] => values.map(value => named(String(value)));
 
 const OTHER: Choice = { id: 'other', label: label('anyList', 'other') };
 
+/** A kind, then its children. */
+const family = ([parent, ...children]: Choice[]): Kind[] =>
+  parent ? [parent, ...children.map(child => ({ ...child, parent: parent.id }))] : [];
+
+/** The figure by which goods of these kinds are sold. */
+const measure = (name: LabelId<'attributes'>, unit: LabelId<'units'>, only: string[], max: number, usual: number[]) =>
+  ({
+    name,
+    label: label('attributes', name),
+    type: 'number',
+    unit: label('units', unit),
+    min: 1,
+    max,
+    usual,
+    leading: true,
+    only,
+  }) as const;
+
+const NO_MEMORY = ['basic_phone', 'accessory'];
+const NOT_A_COMPUTER = ['monitor', 'printer', 'accessory'];
+const NO_DISK = ['monitor', 'printer', 'ink', 'networking', 'charger', 'keyboard_mouse'];
+
 const audience: Attribute = {
   name: 'for',
   label: label('attributes', 'for'),
   type: 'choice',
   choices: choices('audience', ['women', 'men', 'children', 'unisex']),
+};
+const clothesSizes: Attribute = {
+  name: 'sizes',
+  label: label('attributes', 'sizes'),
+  type: 'choices',
+  leading: true,
+  choices: [
+    ...['XS', 'S', 'M', 'L', 'XL', 'XXL', '3XL', '4XL'].map(size => named(size)),
+    ...numbered(range(34, 56, 2)),
+    ...[3, 6, 12, 18].map(months => ({ id: `${months}mo`, label: label('sizes', 'months', months) })),
+    ...range(2, 16, 2).map(years => ({ id: `${years}y`, label: label('sizes', 'years', years) })),
+    ...choices('sizes', ['one_size']),
+  ],
 };
 const material: Attribute = { name: 'material', label: label('attributes', 'material'), type: 'text' };
 const storage = (usual: number[]): Attribute => ({
@@ -48,29 +83,21 @@ export const CATALOGUE: Record<CategoryId, CategoryEntry> = {
         'trousers',
         'skirt',
         'suit',
+        'outfit',
         'traditional',
         'sportswear',
         'underwear',
+        'children',
         'bag',
         'jewellery',
         'wig',
+        'bale',
       ]),
       OTHER,
     ],
     attributes: [
-      {
-        name: 'sizes',
-        label: label('attributes', 'sizes'),
-        type: 'choices',
-        leading: true,
-        choices: [
-          ...['XS', 'S', 'M', 'L', 'XL', 'XXL', '3XL', '4XL'].map(size => named(size)),
-          ...numbered(range(34, 56, 2)),
-          ...[3, 6, 12, 18].map(months => ({ id: `${months}mo`, label: label('sizes', 'months', months) })),
-          ...range(2, 16, 2).map(years => ({ id: `${years}y`, label: label('sizes', 'years', years) })),
-          ...choices('sizes', ['one_size']),
-        ],
-      },
+      { ...clothesSizes, except: ['bag', 'jewellery', 'wig', 'bale'] },
+      measure('weightKg', 'kilograms', ['bale'], 500, [25, 45, 55, 75]),
       audience,
       material,
     ],
@@ -78,7 +105,7 @@ export const CATALOGUE: Record<CategoryId, CategoryEntry> = {
   },
   wax: {
     label: label('categories', 'wax'),
-    kinds: [...choices('waxKinds', ['wax_print', 'super_wax', 'fancy_print', 'bazin', 'lace', 'kuba', 'kente']), OTHER],
+    kinds: [...choices('waxKinds', ['wax_print', 'super_wax', 'fancy_print', 'bazin', 'lace', 'kuba', 'kente', 'garment']), OTHER],
     attributes: [
       {
         name: 'lengthYards',
@@ -90,6 +117,16 @@ export const CATALOGUE: Record<CategoryId, CategoryEntry> = {
         max: 1000,
         usual: [2, 4, 6, 12],
         leading: true,
+        except: ['garment'],
+      },
+      { ...clothesSizes, only: ['garment'] },
+      { ...audience, only: ['garment'] },
+      {
+        name: 'soldBy',
+        label: label('attributes', 'soldBy'),
+        type: 'choice',
+        choices: choices('soldBy', ['piece', 'yard']),
+        except: ['garment'],
       },
       {
         name: 'origin',
@@ -115,22 +152,28 @@ export const CATALOGUE: Record<CategoryId, CategoryEntry> = {
   },
   phones: {
     label: label('categories', 'phones'),
-    kinds: [...choices('phonesKinds', ['smartphone', 'basic_phone', 'tablet', 'smartwatch', 'accessory']), OTHER],
+    kinds: [
+      ...choices('phonesKinds', ['smartphone', 'basic_phone', 'tablet', 'smartwatch']),
+      ...family(choices('phonesKinds', ['accessory', 'case', 'charger', 'earphones', 'power_bank', 'part'])),
+      OTHER,
+    ],
     attributes: [
-      storage([16, 32, 64, 128, 256, 512]),
-      ram([2, 3, 4, 6, 8, 12]),
-      { name: 'model', label: label('attributes', 'model'), type: 'text' },
+      { ...storage([16, 32, 64, 128, 256, 512]), except: NO_MEMORY },
+      { ...ram([2, 3, 4, 6, 8, 12]), except: NO_MEMORY },
+      { name: 'model', label: label('attributes', 'model'), type: 'text', except: ['accessory'] },
       {
         name: 'sim',
         label: label('attributes', 'sim'),
         type: 'choice',
         choices: choices('sim', ['single', 'dual', 'esim']),
+        except: ['accessory'],
       },
       {
         name: 'networkLock',
         label: label('attributes', 'networkLock'),
         type: 'choice',
         choices: choices('networkLock', ['unlocked', 'locked']),
+        except: ['smartwatch', 'accessory'],
       },
       {
         name: 'batteryHealth',
@@ -140,19 +183,32 @@ export const CATALOGUE: Record<CategoryId, CategoryEntry> = {
         min: 1,
         max: 100,
         usual: [],
+        except: NO_MEMORY,
+      },
+      {
+        name: 'comesWith',
+        label: label('attributes', 'comesWith'),
+        type: 'choices',
+        choices: choices('comesWith', ['warranty', 'box', 'receipt']),
+        only: ['smartphone', 'basic_phone', 'tablet', 'smartwatch'],
       },
     ],
     brands: ['Tecno', 'Itel', 'Samsung', 'Infinix', 'Apple', 'Xiaomi', 'Huawei', 'Oppo', 'Nokia'],
   },
   computers: {
     label: label('categories', 'computers'),
-    kinds: [...choices('computersKinds', ['laptop', 'desktop', 'monitor', 'printer', 'accessory']), OTHER],
+    kinds: [
+      ...choices('computersKinds', ['laptop', 'desktop', 'monitor', 'printer']),
+      ...family(choices('computersKinds', ['accessory', 'storage', 'ink', 'networking', 'charger', 'keyboard_mouse'])),
+      OTHER,
+    ],
     attributes: [
       {
         name: 'processor',
         label: label('attributes', 'processor'),
         type: 'choice',
         leading: true,
+        except: NOT_A_COMPUTER,
         choices: [
           named('celeron', 'Celeron'),
           named('pentium', 'Pentium'),
@@ -163,9 +219,16 @@ export const CATALOGUE: Record<CategoryId, CategoryEntry> = {
           OTHER,
         ],
       },
-      ram([4, 8, 16, 32]),
-      storage([128, 256, 500, 512, 1000]),
-      { name: 'disk', label: label('attributes', 'disk'), type: 'choice', choices: choices('disk', ['ssd', 'hdd']) },
+      {
+        name: 'generation',
+        label: label('attributes', 'generation'),
+        type: 'choice',
+        choices: range(2, 14).map(count => ({ id: String(count), label: label('units', 'generation', count) })),
+        only: ['laptop', 'desktop'],
+      },
+      { ...ram([4, 8, 16, 32]), except: NOT_A_COMPUTER },
+      { ...storage([128, 256, 500, 512, 1000]), except: NO_DISK },
+      { name: 'disk', label: label('attributes', 'disk'), type: 'choice', choices: choices('disk', ['ssd', 'hdd']), except: NO_DISK },
       {
         name: 'screenInches',
         label: label('attributes', 'screenInches'),
@@ -174,12 +237,14 @@ export const CATALOGUE: Record<CategoryId, CategoryEntry> = {
         min: 5,
         max: 100,
         usual: [13.3, 14, 15.6, 17.3, 24],
+        except: ['printer', 'accessory'],
       },
       {
         name: 'keyboard',
         label: label('attributes', 'keyboard'),
         type: 'choice',
         choices: choices('keyboard', ['azerty', 'qwerty']),
+        except: ['monitor', 'printer', 'storage', 'ink', 'networking', 'charger'],
       },
     ],
     brands: ['HP', 'Dell', 'Lenovo', 'Apple', 'Asus', 'Acer', 'Toshiba'],
@@ -211,16 +276,39 @@ export const CATALOGUE: Record<CategoryId, CategoryEntry> = {
   },
   home: {
     label: label('categories', 'home'),
-    kinds: [...choices('homeKinds', ['furniture', 'kitchen', 'appliance', 'tv_audio', 'bedding', 'decoration', 'power']), OTHER],
+    kinds: [
+      ...family(choices('homeKinds', ['furniture', 'sofa', 'bed', 'table', 'wardrobe'])),
+      ...choices('homeKinds', ['kitchen']),
+      ...family(choices('homeKinds', ['appliance', 'fridge', 'freezer', 'air_conditioner', 'washer', 'cooker', 'oven', 'fan'])),
+      ...family(choices('homeKinds', ['tv_audio', 'tv', 'speaker'])),
+      ...family(choices('homeKinds', ['bedding', 'mattress', 'curtain'])),
+      ...choices('homeKinds', ['decoration']),
+      ...family(choices('homeKinds', ['power', 'generator', 'solar'])),
+      OTHER,
+    ],
     attributes: [
-      { name: 'dimensions', label: label('attributes', 'dimensions'), type: 'dimensions', leading: true },
+      measure('litres', 'litres', ['fridge', 'freezer', 'oven'], 2000, [90, 150, 200, 300, 500]),
+      measure('btu', 'btu', ['air_conditioner'], 100_000, [9000, 12_000, 18_000, 24_000]),
+      measure('loadKg', 'kilograms', ['washer'], 50, [6, 7, 8, 10, 12]),
+      { ...measure('burners', 'burners', ['cooker'], 12, [2, 4, 5, 6]), unitOfOne: label('units', 'burner') },
+      measure('screenInches', 'inches', ['tv'], 120, [32, 43, 50, 55, 65]),
+      measure('watts', 'watts', ['power', 'speaker'], 1_000_000, [100, 300, 1000, 3000]),
+      { ...measure('places', 'places', ['sofa', 'bed', 'mattress'], 15, [1, 2, 3, 5, 7]), unitOfOne: label('units', 'place') },
+      {
+        name: 'dimensions',
+        label: label('attributes', 'dimensions'),
+        type: 'dimensions',
+        leading: true,
+        except: ['air_conditioner', 'tv', 'speaker', 'power'],
+      },
       {
         name: 'powerSource',
         label: label('attributes', 'powerSource'),
         type: 'choice',
         choices: choices('powerSource', ['mains', 'solar', 'battery', 'gas', 'charcoal']),
+        except: ['furniture', 'bedding'],
       },
-      material,
+      { ...material, except: ['appliance', 'tv_audio', 'power'] },
     ],
     brands: ['Samsung', 'LG', 'Hisense', 'TCL', 'Philips', 'Binatone'],
   },

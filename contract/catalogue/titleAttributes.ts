@@ -1,7 +1,10 @@
 import { fold } from '../text';
 import { readAttributes } from './attributes';
+import { figuresIn } from './figures';
 import type { CategoryId } from './table';
+import { modelName } from './titleModel';
 import type { Attributes, AttributeValue } from './types';
+import { piecesOf } from './words';
 
 type Found = Record<string, AttributeValue | undefined>;
 
@@ -13,7 +16,12 @@ const figure = (text: string, pattern: RegExp): number | undefined => {
   return found === undefined ? undefined : Number(found.replace(',', '.'));
 };
 
+/** The first figure given in this unit. */
+const measured = (text: string, unit: string): number | undefined => figuresIn(piecesOf(text)).find(found => found.unit === unit)?.value;
+
 const GIGA = '(?:gigas?|g[ob])';
+const VIDEO_MEMORY =
+  /\b(?:nvidia|geforce|radeon|quadro|[rg]tx?|graphique|vram)\b[a-z ]{0,12}?(?:\d{3,4}(?: ?ti)? )?(?<!ram ?)[1-8] ?g[ob]?\b(?! ?(?:de )?ram)|\b\d{1,2} ?g[ob]? ?(?:dedie|vram|gddr)/g;
 const RAM_SIZES = [1, 2, 3, 4, 6, 8, 12, 16, 18, 24, 32, 36, 48, 64];
 const STORAGE_SIZES = [8, 16, 32, 64, 120, 128, 160, 240, 250, 256, 320, 480, 500, 512, 750, 1000, 1024, 2000];
 
@@ -23,18 +31,18 @@ const figures = (text: string, pattern: string): number[] =>
 /** Titles give memory as "128Go 8Go RAM", "RAM 8 / 256", "8+256GB" or "ssd 1 tera": of two sizes, the larger is the storage. */
 function memory(title: string): Found {
   // "(4+4)Go" is real memory plus borrowed storage.
-  const text = title.replace(/[([](\d+) ?\+ ?\d+[)\]]/g, ' $1');
+  const text = title.replace(/[([](\d+) ?\+ ?\d+[)\]]/g, ' $1').replace(VIDEO_MEMORY, ' ');
   const terabytes = figure(text, /(?<![\d.,])(\d) ?(?:t[ob]|tera)\b/);
   const sizes = [
     ...figures(text, `(?<![\\d.,])(\\d{1,4}) ?(?:${GIGA}|ssd|hdd|rom|ram)`),
     ...figures(text, `(?<![\\d.,])(\\d{1,3}) ?[/+] ?(\\d{1,4})(?![\\d.,]| ?mp)`),
-    ...figures(text, '(?:ram|rom|ssd|hdd) ?(\\d{1,4})(?![\\d.,])'),
+    ...figures(text, '(?<![a-z])(?:ram|rom|ssd|hdd) ?(\\d{1,4})(?![\\d.,])'),
     ...figures(text, '(?<![\\w.,])(64|128|256|512)(?:g|\\b)'),
   ];
   const largest = Math.max(0, ...sizes.filter(size => STORAGE_SIZES.includes(size)));
   const named = [
     ...figures(text, `(?<![\\d.,])(\\d{1,2}) ?(?:${GIGA} ?(?:de )?|g ?)ram|(?<![\\d.,])(\\d{1,2})ram`),
-    ...figures(text, 'ram ?:? ?(\\d{1,2})(?![\\d.,])'),
+    ...figures(text, '(?<![a-z])ram ?:? ?(\\d{1,2})(?![\\d.,])'),
   ];
   const onlyRam = named.length > 0 && named.every(size => size === largest);
   const storage = terabytes ? terabytes * 1000 : largest > 0 && !onlyRam ? largest : undefined;
@@ -83,11 +91,21 @@ function processor(text: string): string | undefined {
   return ryzen ? `ryzen${ryzen}` : (apple ?? firstMatch(text, { celeron: /celeron/, pentium: /pentium/, ultra: /core ultra/ }));
 }
 
+function comesWith(text: string): string[] | undefined {
+  const offered = text.replace(/\b(?:sans|ni|pas de|no|without) \w+/g, '');
+  const patterns = { warranty: /\b(garantie?|warranty)\b/, box: /\b(boite|carton|box)\b/, receipt: /\b(facture|receipt)\b/ };
+  const found = Object.entries(patterns).flatMap(([id, pattern]) => (pattern.test(offered) ? id : []));
+  return found.length > 0 ? found : undefined;
+}
+
 const READERS: Record<CategoryId, (text: string) => Found> = {
-  fashion: text => ({ for: audience(text), sizes: sizes(text, 2), material: firstMatch(text, MATERIALS) }),
+  fashion: text => ({ for: audience(text), sizes: sizes(text, 2), weightKg: measured(text, 'kg'), material: firstMatch(text, MATERIALS) }),
   shoes: text => ({ for: audience(text), sizes: sizes(text, 1), material: firstMatch(text, MATERIALS) }),
   wax: text => ({
     lengthYards: figure(text, /(\d+(?:[.,]\d)?) ?(?:yards?|yds?)\b/) ?? ((figure(text, /\b(\d) pagnes?\b/) ?? 0) * 2 || undefined),
+    sizes: sizes(text, 2),
+    for: audience(text),
+    soldBy: firstMatch(text, { yard: /\b(au|par|le|per|by the) yard\b/, piece: /\b(la|par|per|by the) piece\b|piece (entiere|complete)/ }),
     origin: firstMatch(text, {
       netherlands: /holland/,
       drc: /\b(congolais|rdc)/,
@@ -102,6 +120,8 @@ const READERS: Record<CategoryId, (text: string) => Found> = {
   }),
   phones: text => ({
     ...memory(text),
+    model: modelName(text),
+    comesWith: comesWith(text),
     sim: firstMatch(text, {
       dual: /(dual|double|\b2 ?x?) ?(sim|puces?)/,
       esim: /\be-?sim\b/,
@@ -113,6 +133,7 @@ const READERS: Record<CategoryId, (text: string) => Found> = {
   computers: text => ({
     ...memory(text),
     processor: processor(text),
+    generation: figure(text, /(?<![\d.,a-z])(\d{1,2}) ?(?:th|nd|rd|i?eme|e? ?gen)/),
     disk: firstMatch(text, { ssd: /ssd|nvme/, hdd: /hdd/ }),
     screenInches: figure(text, /(?<![\d.,])(\d{2}(?:[.,]\d)?) ?(?:pouces?|inch|["”“]|''|’’)/),
     keyboard: firstMatch(text, { azerty: /azerty/, qwerty: /qwerty/ }),
@@ -123,6 +144,13 @@ const READERS: Record<CategoryId, (text: string) => Found> = {
     seal: firstMatch(text, { sealed: /\b(scelle|sealed|sous blister)/, opened: /\b(ouvert|entame|opened)/ }),
   }),
   home: text => ({
+    litres: measured(text, 'litre'),
+    btu: measured(text, 'btu'),
+    loadKg: measured(text, 'kg'),
+    burners: measured(text, 'feu'),
+    screenInches: measured(text, 'pouce') ?? figure(text, /\b(\d{2}) ?(?:["”]|'')/),
+    watts: measured(text, 'w') ?? ((measured(text, 'kw') ?? 0) * 1000 || undefined),
+    places: measured(text, 'place'),
     dimensions: /\b\d{2,3}(?: ?(?:cm)? ?[x×*] ?\d{2,3}){1,2}(?!\d| ?mm)/.exec(text)?.[0].replace(/cm/g, ''),
     powerSource: firstMatch(text, {
       solar: /\bsola(ire|r)/,

@@ -8,11 +8,20 @@ export interface Choice {
   label: Label;
 }
 
+export interface Kind extends Choice {
+  /** The broader kind, under which this one is found too. */
+  parent?: string;
+}
+
 interface AttributeBase {
   name: string;
   label: Label;
   /** Shown on the card, and first among the filters. */
   leading?: boolean;
+  /** Asked only of these kinds and their children… */
+  only?: string[];
+  /** …or of all but these. Any listing of the category may still hold it. */
+  except?: string[];
 }
 
 export type Attribute = AttributeBase &
@@ -29,7 +38,7 @@ export type Attributes = Record<string, AttributeValue>;
 
 export interface CategoryEntry {
   label: Label;
-  kinds: Choice[];
+  kinds: Kind[];
   attributes: Attribute[];
   brands: string[];
   /** The detail screen also shows the price of `quantity` of this attribute. */

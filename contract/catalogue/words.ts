@@ -1,7 +1,8 @@
+import { remove as withoutLookalikes } from 'confusables';
 import { fold } from '../text';
 
-/** What stands between a piece and the one before it. `touching` is the seam in "iPhone13". */
-export type Seam = 'apart' | 'touching' | 'hyphen' | 'apostrophe';
+/** What stands between a piece and the one before it. `touching` is the seam in "iPhone13", and `point` the one in "1,5". */
+export type Seam = 'apart' | 'touching' | 'hyphen' | 'apostrophe' | 'point';
 
 export interface Piece {
   /** A run of letters or a run of digits, folded. */
@@ -12,21 +13,36 @@ export interface Piece {
 // Longer runs are keyboard mashing or links, and would overflow an index entry.
 const PIECE_MAX = 40;
 
-function seamOf(gap: string): Seam {
+function seamOf(gap: string, isInNumber: boolean): Seam {
+  if (isInNumber && /^[.,]$/.test(gap)) return 'point';
   if (gap === '') return 'touching';
   if (gap === "'") return 'apostrophe';
   return /^[-‐‑&.]$/.test(gap) ? 'hyphen' : 'apart';
 }
 
+const LINGALA_LETTERS: Record<string, string> = { ɛ: 'e', ɔ: 'o', ŋ: 'n' };
+
+const plainText = (text: string): string =>
+  // Before folding, which would turn "™" into letters and "´" into a space.
+  fold(text.replace(/[’‘ʼ´`]/g, "'").replace(/[™℠]/g, ' '))
+    .toLowerCase()
+    .replace(
+      /(?![a-z])[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Greek}]/gu,
+      letter => LINGALA_LETTERS[letter] ?? withoutLookalikes(letter).toLowerCase()
+    )
+    .replace(/(?<=[a-z])0(?=[a-z]{2})|(?<=[a-z]{4})0\b/g, 'o')
+    // "S21+" is a model, and "8+256" is not.
+    .replace(/(?<=(?:\b[a-z]|note ?)\d{1,2}|pro)(?:\+(?![\p{L}\p{N}])| \+$)/gu, ' plus');
+
 /** Cuts a listing's text or a query into pieces. Nothing else survives, so no character is ever an operator. */
 export function piecesOf(text: string): Piece[] {
-  // Before folding, which would turn "™" into letters and "´" into a space.
-  const plain = fold(text.replace(/[’‘ʼ´`]/g, "'").replace(/[™℠]/g, ' ')).toLowerCase();
+  const plain = plainText(text);
   const pieces: Piece[] = [];
   let end = 0;
   for (const { 0: run, index } of plain.matchAll(/\p{L}+|\p{N}+/gu)) {
     const text = run.length > PIECE_MAX ? [...run].slice(0, PIECE_MAX).join('') : run;
-    pieces.push({ text, seam: end === 0 ? 'apart' : seamOf(plain.slice(end, index)) });
+    const isInNumber = isNumber(text) && isNumber(pieces.at(-1)?.text ?? '');
+    pieces.push({ text, seam: end === 0 ? 'apart' : seamOf(plain.slice(end, index), isInNumber) });
     end = index + run.length;
   }
   return pieces;

@@ -3,6 +3,7 @@ import { findChoice, readAttribute, type Reading } from '../catalogue/attributes
 import { brandName } from '../catalogue/brands';
 import { COLOUR_IDS, COLOURS } from '../catalogue/colours';
 import { CONDITION_IDS, CONDITIONS } from '../catalogue/conditions';
+import { kindAndParent } from '../catalogue/kinds';
 import { label, named, type LabelId } from '../catalogue/labels';
 import { CATALOGUE, CATEGORY_IDS, type CategoryId } from '../catalogue/table';
 import type { Attribute, Choice, Label } from '../catalogue/types';
@@ -73,6 +74,7 @@ export const FILTERS: Filter[] = [
     ...listed('kind', scope => categoriesIn(scope).flatMap(id => CATALOGUE[id].kinds), 'not_in_category'),
     within: 'category',
     leading: true,
+    valuesOf: ({ category, kind }) => category && kindAndParent(category, kind),
   },
   {
     name: 'brand',

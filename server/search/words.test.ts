@@ -154,6 +154,6 @@ test('the editor gets a title read', async () => {
     kind: 'smartphone',
     brand: 'Tecno',
     colour: 'blue',
-    attributes: { storage: 128, ram: 8 },
+    attributes: { storage: 128, ram: 8, model: 'Spark 10' },
   });
 });

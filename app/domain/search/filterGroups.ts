@@ -1,7 +1,8 @@
 import type { Facets } from '@marketplace/contract/api/search';
+import { attributesOf } from '@marketplace/contract/catalogue/kinds';
 import type { Language } from '@marketplace/contract/language';
 import { priceText } from '@marketplace/contract/money';
-import { filtersOf, type Filter } from '@marketplace/contract/search/filters';
+import { ATTRIBUTE_PREFIX, filtersOf, type Filter } from '@marketplace/contract/search/filters';
 import { t } from 'i18next';
 import { isSameValue, toggled, valuesOf, type FilterChanges, type Filters } from './searchFilters';
 
@@ -45,16 +46,17 @@ function optionsOf(filter: Filter, filters: Filters, facets: Facets | undefined,
   return options.filter(option => option.selected || option.count !== 0);
 }
 
+const suitsKind = ({ name }: Filter, { category, kind }: Filters): boolean =>
+  !category || !name.startsWith(ATTRIBUTE_PREFIX) || attributesOf(category, kind).some(asked => ATTRIBUTE_PREFIX + asked.name === name);
+
 /** The filters that apply to this search, most useful first. An option known to give nothing is not offered. */
 export const filterGroups = (filters: Filters, facets: Facets | undefined, language: Language): FilterGroup[] =>
-  filtersOffered(filters)
-    .map(filter => ({
-      name: filter.name,
-      label: filter.label[language],
-      leading: filter.leading,
-      options: optionsOf(filter, filters, facets, language),
-    }))
-    .filter(group => group.options.length > 0);
+  filtersOffered(filters).flatMap(filter => {
+    const suits = suitsKind(filter, filters);
+    // Another kind's attribute, such as BTU among all home goods, shows only once matches are known to have it.
+    const options = optionsOf(filter, filters, facets, language).filter(({ count, selected }) => suits || count || selected);
+    return options.length > 0 ? { name: filter.name, label: filter.label[language], leading: suits && filter.leading, options } : [];
+  });
 
 export interface ActiveFilter {
   name: string;

@@ -1,4 +1,5 @@
 import { COLOUR_IDS, COLOURS } from '@marketplace/contract/catalogue/colours';
+import { attributesOf } from '@marketplace/contract/catalogue/kinds';
 import { CATALOGUE } from '@marketplace/contract/catalogue/table';
 import { nameKey } from '@marketplace/contract/text';
 import { View } from 'react-native';
@@ -16,6 +17,7 @@ export function DetailsPanel({ editor, anchor }: PanelProps) {
   const { t, language } = useWords();
   const { form, fields, edit, typing } = editor;
   const entry = form.category ? CATALOGUE[form.category] : undefined;
+  const attributes = form.category ? attributesOf(form.category, form.kind, form.attributes) : [];
   const isListed = entry?.brands.includes(fields.brand ?? '');
   const brands = entry?.brands.filter(brand => isListed || nameKey(brand).startsWith(nameKey(form.brand ?? ''))) ?? [];
   const colours = COLOUR_IDS.map(value => ({ value, label: COLOURS[value].label[language], leading: <ColourSwatch colour={value} /> }));
@@ -46,7 +48,7 @@ export function DetailsPanel({ editor, anchor }: PanelProps) {
           />
         )}
       </View>
-      {entry?.attributes.map(attribute => (
+      {attributes.map(attribute => (
         <View key={attribute.name} ref={anchor(`attributes.${attribute.name}`)}>
           <AttributeField attribute={attribute} editor={editor} />
         </View>
