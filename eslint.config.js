@@ -24,6 +24,7 @@ const SERVER_LAYERS = [
   'business',
   'screening',
   'moderation',
+  'upkeep',
   'erasure',
   'site',
 ];

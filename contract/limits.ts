@@ -81,6 +81,8 @@ export const LIMITS = {
   newListingsAwaitingReview: 200,
   queuePlacesPerHour: 10,
   stockChangesPerDay: 3000,
+  listingsChangedAtOnce: 200,
+  bulkChangesPerDay: 50,
   unseenRevisionDays: 7,
 
   cartLines: 100,
@@ -124,6 +126,7 @@ export type DailyLimit =
   | 'draftsPerDay'
   | 'submissionsPerDay'
   | 'stockChangesPerDay'
+  | 'bulkChangesPerDay'
   | 'promotionsPerDay'
   | 'serviceChangesPerDay'
   | 'invoicesPerDay'

@@ -55,3 +55,11 @@ export function shorten(text: string, max: number): string {
 
 // French sets its quotation marks apart with a space, where a line must not break.
 export const withQuotesAttached = (text: string): string => text.replace(/« /g, '«\u00A0').replace(/ »/g, '\u00A0»');
+
+/** Whether every typed word is somewhere in the text, whatever their case and accents. */
+export function holdsWords(text: string, typed: string): boolean {
+  const folded = fold(text);
+  return fold(typed)
+    .split(' ')
+    .every(word => folded.includes(word));
+}

@@ -15,6 +15,7 @@ import { screeningArea } from './screening/routes';
 import { searchArea } from './search/routes';
 import { shopsArea } from './shops/routes';
 import { siteArea } from './site/routes';
+import { upkeepArea } from './upkeep/routes';
 
 export const AREAS: Area[] = [
   systemArea,
@@ -23,6 +24,7 @@ export const AREAS: Area[] = [
   accountsArea,
   shopsArea,
   listingsArea,
+  upkeepArea,
   searchArea,
   pricesArea,
   savedArea,

@@ -6,7 +6,7 @@ import { mutationHook } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 
 export const useOwnListingsQuery = (query: Sent<'GET /me/listings', 'query'>) =>
-  useApiInfiniteQuery('GET /me/listings', { query, persist: true, keepPrevious: true, staleTime: 0 });
+  useApiInfiniteQuery('GET /me/listings', { query, persist: !query.q, keepPrevious: true, staleTime: 0 });
 
 export const useListingDefaultsQuery = (enabled: boolean) => useApiQuery('GET /me/listing-defaults', { persist: true, enabled });
 

@@ -18,6 +18,7 @@ import { serviceEndpoints } from './services';
 import { shopEndpoints } from './shops';
 import { systemEndpoints } from './system';
 import { transferEndpoints } from './transfers';
+import { upkeepEndpoints } from './upkeep';
 
 /** The whole API. The server's routes, the OpenAPI document and the app's client all come from it. */
 export const API = {
@@ -27,6 +28,7 @@ export const API = {
   ...accountEndpoints,
   ...shopEndpoints,
   ...listingEndpoints,
+  ...upkeepEndpoints,
   ...searchEndpoints,
   ...postEndpoints,
   ...priceEndpoints,

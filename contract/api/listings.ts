@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../language';
+import { LIMITS } from '../limits';
 import { LISTING_STATES } from '../listings/listingStates';
 import type { Endpoints } from './endpoint';
-import { byListingId, currency, pageOf, pageQuery, version } from './fields';
+import { byListingId, currency, line, pageOf, pageQuery, version } from './fields';
 import { attributes, category, condition, listingContent, listingFields } from './listingFields';
 import { photo } from './media';
 import { shop } from './shops';
@@ -73,6 +74,9 @@ export const listingDefaults = listingContent.pick({
 });
 export type ListingDefaults = z.output<typeof listingDefaults>;
 
+/** `q` is words of a title, or a reference. */
+export const ownListingsFilter = z.object({ state: listingState.optional(), q: line(LIMITS.queryMax).optional() });
+
 const change = listingFields.extend({
   version: version.optional(),
   /** The listing's `unitsSold` when `stock` was counted; by default, now. What sells after that is taken off the count. */
@@ -106,7 +110,7 @@ export const listingEndpoints = {
   'GET /me/listings': {
     summary: 'The seller’s listings in every state, last changed first',
     access: 'user',
-    query: pageQuery.extend({ state: listingState.optional() }),
+    query: pageQuery.extend(ownListingsFilter.shape),
     reply: pageOf(listing).extend({ counts: z.record(listingState, z.int()) }),
   },
 } satisfies Endpoints;

@@ -3,8 +3,7 @@ import type { Page } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import { LIMITS } from '@marketplace/contract/limits';
 import { priceNow } from '@marketplace/contract/listings/pricing';
-import { fold } from '@marketplace/contract/text';
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { RequestError } from '../core/errors';
 import { pageByTime } from '../core/paging';
@@ -14,18 +13,8 @@ import { asPublished } from '../listings/cards';
 import { lockOwnListing } from '../listings/listingRows';
 import { isPromotionOfListing, isRunning } from '../listings/promotedOffers';
 import { recountStock } from '../listings/stock';
+import { titleHolds } from '../listings/titleSearch';
 import { ownShop } from '../shops/queries';
-
-/** Search's own index holds live listings only, and sold ones are counted here too, so the shop's titles are read and folded. */
-async function titleHolds(ctx: Context, among: SQL | undefined, typed: string): Promise<SQL> {
-  const words = fold(typed).split(' ');
-  const rows = await ctx.db.select({ id: listings.id, title: listings.title }).from(listings).where(among);
-  const ids = rows.flatMap(({ id, title }) => {
-    const folded = fold(title ?? '');
-    return words.every(word => folded.includes(word)) ? id : [];
-  });
-  return sql`${listings.id} = any(${sql.param(ids)}::text[])`;
-}
 
 export async function stockOf(ctx: Context, userId: string, query: Parsed<'GET /me/stock', 'query'>): Promise<Page<StockItem>> {
   const shop = await ownShop(ctx, userId);
@@ -43,7 +32,7 @@ export async function stockOf(ctx: Context, userId: string, query: Parsed<'GET /
     .from(listings)
     .leftJoin(promotedListings, eq(promotedListings.listingId, id))
     .leftJoin(promotions, and(isPromotionOfListing, isRunning()))
-    .where(and(isListed, query.q ? await titleHolds(ctx, isListed, query.q) : undefined))
+    .where(and(isListed, query.q ? titleHolds(await ctx.db.select({ id, title }).from(listings).where(isListed), query.q) : undefined))
     .orderBy(...pager.order)
     .limit(pager.take);
   return pager.page(

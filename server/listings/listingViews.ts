@@ -15,7 +15,7 @@ import { promotionOf } from './promotedOffers';
 import { visibleTo } from './visibility';
 
 /** The version of the revision to show for a listing in its current state. */
-const versionInForce = sql`case
+export const versionInForce = sql`case
   when ${listings.state} in ('live', 'sold') then ${listings.publishedVersion}
   when ${listings.state} in ('pending', 'removed') then ${listings.submittedVersion}
   else ${listings.workingVersion} end`;

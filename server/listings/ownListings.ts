@@ -1,14 +1,44 @@
 import type { Parsed, Reply } from '@marketplace/contract/api/index';
 import type { ListingDefaults } from '@marketplace/contract/api/listings';
+import { LIMITS } from '@marketplace/contract/limits';
 import { BLANK_LISTING } from '@marketplace/contract/listings/listingRules';
 import { LISTING_STATES, type ListingState } from '@marketplace/contract/listings/listingStates';
-import { and, count, desc, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { pageByTime } from '../core/paging';
 import type { UserRow } from '../db/tables/accounts';
-import { listings } from '../db/tables/listings';
+import { listings, revisions } from '../db/tables/listings';
 import { findOwnShop } from '../shops/queries';
-import { presentListing, selectListingViews } from './listingViews';
+import { presentListing, selectListingViews, versionInForce } from './listingViews';
+import { titleHolds } from './titleSearch';
+
+type Filter = Parsed<'GET /me/listings/ids', 'query'>;
+
+const keptBy = async (ctx: Context, userId: string) =>
+  and(eq(listings.shopId, (await findOwnShop(ctx, userId))?.id ?? ''), isNull(listings.withdrawnAt));
+
+async function matching(ctx: Context, kept: SQL | undefined, { state, q }: Filter) {
+  const inState = and(kept, state && eq(listings.state, state));
+  if (!q) return inState;
+  const titles = await ctx.db
+    .select({ id: listings.id, title: sql<string>`${revisions.content} ->> 'title'` })
+    .from(listings)
+    .innerJoin(revisions, and(eq(revisions.listingId, listings.id), eq(revisions.version, versionInForce)))
+    .where(inState);
+  return titleHolds(titles, q);
+}
+
+export async function ownListingIds(ctx: Context, userId: string, filter: Filter): Promise<Reply<'GET /me/listings/ids'>> {
+  const most = LIMITS.listingsChangedAtOnce;
+  const rows = await ctx.db
+    .select({ id: listings.id })
+    .from(listings)
+    .where(await matching(ctx, await keptBy(ctx, userId), filter))
+    // Longest unchanged first, so that in a larger shop a second round reaches those that the first left.
+    .orderBy(listings.updatedAt, listings.id)
+    .limit(most + 1);
+  return { ids: rows.slice(0, most).map(({ id }) => id), hasMore: rows.length > most };
+}
 
 export async function ownListings(
   ctx: Context,
@@ -16,13 +46,12 @@ export async function ownListings(
   query: Parsed<'GET /me/listings', 'query'>
 ): Promise<Reply<'GET /me/listings'>> {
   const pager = pageByTime('newest', listings.updatedAt, listings.id, query);
-  const shop = await findOwnShop(ctx, userId);
-  const kept = and(eq(listings.shopId, shop?.id ?? ''), isNull(listings.withdrawnAt));
+  const kept = await keptBy(ctx, userId);
   // The page is picked before the joins, or the planner would join the whole shop and then sort it.
   const onPage = ctx.db
     .select({ id: listings.id })
     .from(listings)
-    .where(and(kept, query.state && eq(listings.state, query.state), pager.after))
+    .where(and(await matching(ctx, kept, query), pager.after))
     .orderBy(...pager.order)
     .limit(pager.take);
   const [views, tallies] = await Promise.all([

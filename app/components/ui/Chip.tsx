@@ -1,5 +1,5 @@
 import { mdiChevronDown, mdiClose } from '@mdi/js';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWidth } from '../../hooks/useWidth';
@@ -58,15 +58,17 @@ interface RowProps {
   scrolls?: boolean;
   /** Pads the ends, for a row that runs from edge to edge. */
   inset?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
-export function ChipRow({ children, scrolls, inset }: RowProps) {
+export function ChipRow({ children, scrolls, inset, scrollRef }: RowProps) {
   const styles = useStyles();
   const { isDesktop } = useWidth();
   const row = [styles.row, inset && styles.inset];
   if (!scrolls || isDesktop) return <View style={[row, styles.wrap]}>{children}</View>;
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

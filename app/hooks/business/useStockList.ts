@@ -1,17 +1,8 @@
-import { useState } from 'react';
 import { useStockQuery } from '../../queries/stock';
-import { useDebouncedCallback } from '../useDebouncedCallback';
+import { useTypedSearch } from '../useTypedSearch';
 
 /** The seller's published listings, narrowed by what they type. */
 export function useStockList(state?: 'live') {
-  const [typed, setTyped] = useState('');
-  const [q, setQ] = useState('');
-  const searchSoon = useDebouncedCallback(setQ);
-  const pages = useStockQuery({ q: q.trim() || undefined, state });
-
-  function type(text: string) {
-    setTyped(text);
-    searchSoon(text);
-  }
-  return { pages, typed, type };
+  const { typed, type, q } = useTypedSearch();
+  return { pages: useStockQuery({ q, state }), typed, type };
 }

@@ -1,5 +1,6 @@
 import { PRIVATE } from '../ownedThings';
 import { about, aboutShop, ANYONE, listing, OWNER, plain, SIGNED_IN } from './rules';
+import { UPKEEP } from './upkeep';
 
 /** The owner has unpublished words for a list to leak, and a number for a link to dial. */
 const amidSecrets = scene => async things => {
@@ -30,6 +31,7 @@ export const CATALOGUE = {
   'DELETE /listings/:id/sold': [OWNER, about('sold')],
   'GET /me/listing-defaults': [SIGNED_IN, amidSecrets(plain)],
   'GET /me/listings': [SIGNED_IN, listing('draft')],
+  ...UPKEEP,
 
   'GET /feed': [ANYONE, amidSecrets(plain)],
   'GET /deals': [ANYONE, amidSecrets(plain)],

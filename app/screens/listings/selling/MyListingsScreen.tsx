@@ -1,48 +1,38 @@
-import type { ListingState } from '@marketplace/contract/listings/listingStates';
-import { mdiTagOutline } from '@mdi/js';
+import { mdiMagnify, mdiTagOutline } from '@mdi/js';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Chip, ChipRow } from '../../../components/ui/Chip';
+import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Layout';
 import { PagedList } from '../../../components/ui/PagedList';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { useListingActions } from '../../../hooks/listings/selling/useListingActions';
 import { useMyListingsScreen } from '../../../hooks/listings/selling/useMyListingsScreen';
+import { useSelection } from '../../../hooks/upkeep/useSelection';
 import { useIsSuspended } from '../../../hooks/moderation/reports/useIsSuspended';
 import { useGo } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
+import { FindListingField } from '../../business/goods/FindListingField';
 import { SuspensionNotice } from '../../moderation/reports/SuspensionNotice';
+import { SelectableRow } from '../../upkeep/SelectableRow';
+import { SelectionBar } from '../../upkeep/SelectionBar';
 import { DeleteSheet } from './DeleteSheet';
 import { OwnListingRow } from './OwnListingRow';
+import { StateChips } from './StateChips';
 
 export function MyListingsScreen() {
   const { t } = useWords();
   const go = useGo();
-  const { state, choose, pages, total, chips } = useMyListingsScreen();
+  const { state, q, search, choose, pages, total, chips } = useMyListingsScreen();
+  const selection = useSelection({ state, q });
   const actions = useListingActions();
   const { toDelete, deletion } = actions;
   const isSuspended = useIsSuspended();
 
-  function chipLabel(of: ListingState) {
-    if (of === 'live' && isSuspended) return t('reports.hidden');
-    return t(of === 'draft' ? 'selling.mine.drafts' : `selling.state.${of}`);
-  }
-
   const header = (
     <Column gap="sm">
       {isSuspended && <SuspensionNotice />}
-      <ChipRow scrolls>
-        <Chip label={t('selling.mine.all')} count={total} selected={!state} onPress={() => choose(undefined)} />
-        {chips.map(chip => (
-          <Chip
-            key={chip.state}
-            label={chipLabel(chip.state)}
-            count={chip.count}
-            selected={chip.state === state}
-            onPress={() => choose(chip.state)}
-          />
-        ))}
-      </ChipRow>
+      {total !== 0 && <FindListingField {...search} />}
+      <StateChips chips={[{ count: total }, ...chips]} chosen={state} onChoose={choose} />
     </Column>
   );
   const empty = {
@@ -51,11 +41,29 @@ export function MyListingsScreen() {
     hint: t('selling.mine.empty'),
     action: { label: t('selling.title'), onPress: () => go.to('Sell') },
   };
+  const noMatch = { icon: mdiMagnify, title: t('upkeep.noMatch'), hint: t('upkeep.noMatchHint') };
+  const selectButton = selection.isOn ? (
+    <Button label={t('common.cancel')} variant="plain" compact onPress={selection.stop} />
+  ) : (
+    Boolean(total) && <Button label={t('upkeep.selection.start')} variant="plain" compact onPress={selection.start} />
+  );
 
   return (
-    <ScreenFrame title={t('selling.mine.title')} scrolls={false}>
+    <ScreenFrame
+      title={t('selling.mine.title')}
+      scrolls={false}
+      actions={selectButton}
+      footer={selection.isOn && <SelectionBar selection={selection} />}
+    >
       <GestureHandlerRootView style={styles.fill}>
-        <PagedList pages={pages} header={header} empty={empty} renderItem={entry => <OwnListingRow entry={entry} actions={actions} />} />
+        <PagedList
+          pages={pages}
+          header={header}
+          empty={q ? noMatch : empty}
+          renderItem={entry =>
+            selection.isOn ? <SelectableRow entry={entry} selection={selection} /> : <OwnListingRow entry={entry} actions={actions} />
+          }
+        />
       </GestureHandlerRootView>
       {toDelete && (
         <DeleteSheet

@@ -3,25 +3,22 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '../../../components/ui/AppText';
-import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
 import { Icon } from '../../../components/ui/Icon';
-import { IconButton } from '../../../components/ui/IconButton';
 import { Divider, Row } from '../../../components/ui/Layout';
 import { Touchable } from '../../../components/ui/Touchable';
 import { feelSwipe, type ListingAction, type ListingActions } from '../../../hooks/listings/selling/useListingActions';
 import type { OwnListingEntry } from '../../../hooks/listings/selling/useMyListingsScreen';
 import { themedStyles } from '../../../hooks/useTheme';
-import { useWidth } from '../../../hooks/useWidth';
 import { useWords } from '../../../hooks/useWords';
 import { RADIUS, SHADOW, SPACE } from '../../../utils/theme';
 import { ReadDecisionButton } from '../../moderation/reports/ReadDecisionButton';
+import { ActionButton } from '../../upkeep/ActionButton';
 import { OwnListingSummary } from './OwnListingSummary';
 
 export function OwnListingRow({ entry, actions }: { entry: OwnListingEntry; actions: ListingActions }) {
   const styles = useStyles();
   const { t } = useWords();
-  const { isPhone } = useWidth();
   const swipeable = useRef<SwipeableMethods>(null);
   // A mouse that ends its drag on the row also clicks it.
   const [swipedId, setSwipedId] = useState<string>();
@@ -81,19 +78,16 @@ export function OwnListingRow({ entry, actions }: { entry: OwnListingEntry; acti
         </View>
       )}
       <Divider />
-      <Row wrap gap="none" style={styles.buttons}>
-        {available.map((action, index) => {
+      <Row wrap gap="none" align="stretch" style={styles.buttons}>
+        {available.map(action => {
           const label = t(`selling.mine.action.${action.name}`);
-          const button = { icon: action.icon, onPress: () => run(action) };
-          if (isPhone && index > 0) return <IconButton key={action.name} {...button} label={named(label)} size={22} colour="primary" />;
-          return <Button key={action.name} {...button} label={label} aria-label={named(label)} variant="plain" compact />;
+          return <ActionButton key={action.name} icon={action.icon} label={label} aria-label={named(label)} onPress={() => run(action)} />;
         })}
-        <IconButton
+        <ActionButton
           icon={mdiTrashCanOutline}
-          label={named(t('common.delete'))}
-          size={22}
-          colour="muted"
-          style={styles.last}
+          label={t('common.delete')}
+          aria-label={named(t('common.delete'))}
+          danger
           onPress={() => actions.askToDelete(entry)}
         />
       </Row>
@@ -108,5 +102,4 @@ const useStyles = themedStyles(colours => ({
   sold: { backgroundColor: colours.success },
   note: { paddingHorizontal: 12, paddingBottom: 12 },
   buttons: { paddingHorizontal: SPACE.xs },
-  last: { marginLeft: 'auto' },
 }));

@@ -27,8 +27,11 @@ const STATE_TONES: Record<ListingState, Tone> = {
 
 export function OwnListingSummary({
   entry: { title, state, cover, priceMinor, currency, changedAt, mark, listing },
+  brief,
 }: {
   entry: OwnListingEntry;
+  /** Without its views and taps. */
+  brief?: boolean;
 }) {
   const styles = useStyles();
   const { t, language } = useWords();
@@ -63,7 +66,7 @@ export function OwnListingSummary({
           )}
         </Column>
       </Row>
-      {listing?.publishedAt && <Interest listing={listing} />}
+      {!brief && listing?.publishedAt && <Interest listing={listing} />}
     </Column>
   );
 }

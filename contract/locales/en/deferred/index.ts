@@ -11,3 +11,4 @@ export { reports } from './reports';
 export { selling } from './selling';
 export { shops } from './shops';
 export { signIn } from './signIn';
+export { upkeep } from './upkeep';

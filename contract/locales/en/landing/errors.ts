@@ -70,6 +70,7 @@ export const errors = {
     draftsPerDay: 'new listings',
     submissionsPerDay: 'listings sent for review',
     stockChangesPerDay: 'stock changes',
+    bulkChangesPerDay: 'changes to several listings',
     promotionsPerDay: 'promotions',
     serviceChangesPerDay: 'changes to your services',
     invoicesPerDay: 'invoices',

@@ -72,6 +72,7 @@ export const errors: Translation<typeof english> = {
     draftsPerDay: 'les nouvelles annonces',
     submissionsPerDay: 'les annonces envoyées en vérification',
     stockChangesPerDay: 'les modifications de stock',
+    bulkChangesPerDay: 'les modifications groupées',
     promotionsPerDay: 'les promotions',
     serviceChangesPerDay: 'les modifications de services',
     invoicesPerDay: 'les factures',

@@ -1,0 +1,49 @@
+import type { upkeep as english } from '../../en/deferred/upkeep';
+import type { Translation } from '../../types';
+
+export const upkeep: Translation<typeof english> = {
+  noMatch: 'Aucune annonce trouvée',
+  noMatchHint: 'Essayez un autre mot du titre, ou la référence.',
+  percent: '{{percent}} %',
+  selection: {
+    start: 'Sélectionner',
+    all: 'Tout sélectionner',
+    count_one: '{{count}} sélectionnée',
+    count_other: '{{count}} sélectionnées',
+    full: 'Vous pouvez changer {{max}} annonces à la fois. Cherchez pour réduire la liste.',
+  },
+  reprice: {
+    title: 'Changer les prix',
+    raise: 'Augmenter',
+    lower: 'Baisser',
+    percent: 'Pourcentage',
+    badPercent: 'Tapez un nombre supérieur à 0, jusqu’à {{max}}.',
+    apply_one: 'Changer {{count}} prix',
+    apply_other: 'Changer {{count}} prix',
+    checkedFirst: 'Les prix sont arrondis, et vérifiés avant d’être affichés.',
+    leftOut_one: '{{count}} annonce garde son prix : elle n’est pas en vente, ou a des changements non envoyés.',
+    leftOut_other: '{{count}} annonces gardent leur prix : elles ne sont pas en vente, ou ont des changements non envoyés.',
+  },
+  question: {
+    sold_one: 'Marquer {{count}} annonce comme vendue ?',
+    sold_other: 'Marquer {{count}} annonces comme vendues ?',
+    deleted_one: 'Supprimer {{count}} annonce ?',
+    deleted_other: 'Supprimer {{count}} annonces ?',
+  },
+  consequence: {
+    sold: 'Seules les annonces en ligne sont marquées. Vous pourrez les remettre en vente.',
+    deleted: 'Leurs liens ne marcheront plus. C’est définitif.',
+  },
+  outcome: {
+    repriced_one: '{{count}} prix changé.',
+    repriced_other: '{{count}} prix changés.',
+    submitted_one: '{{count}} nouveau prix envoyé.',
+    submitted_other: '{{count}} nouveaux prix envoyés.',
+    sold_one: '{{count}} annonce marquée comme vendue.',
+    sold_other: '{{count}} annonces marquées comme vendues.',
+    deleted_one: '{{count}} annonce supprimée.',
+    deleted_other: '{{count}} annonces supprimées.',
+    skipped_one: '{{count}} reste inchangée : elle n’est pas en vente, ou vient d’être modifiée.',
+    skipped_other: '{{count}} restent inchangées : elles ne sont pas en vente, ou viennent d’être modifiées.',
+  },
+};
