@@ -5,6 +5,7 @@ import type { ConditionId } from '@marketplace/contract/catalogue/conditions';
 import type { CategoryId } from '@marketplace/contract/catalogue/table';
 import type { Attributes } from '@marketplace/contract/catalogue/types';
 import type { ListingState } from '@marketplace/contract/listings/listingStates';
+import type { Offer } from '@marketplace/contract/listings/pricing';
 import type { Currency } from '@marketplace/contract/money';
 import { sql } from 'drizzle-orm';
 import { boolean, customType, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
@@ -33,6 +34,10 @@ export const listings = pgTable(
     submittedAt: instant(),
     /** While pending, its place in the moderators' queue: see listings/reviewQueue.ts. */
     queuedAt: stamp(),
+    /** While pending: it was live, and nothing but its price has changed since. */
+    priceOnly: boolean().notNull().default(false),
+    /** The prices that a moderator last saw, while those published are by standing approval. */
+    reviewedOffer: jsonb().$type<Offer>(),
     /** First publication: edits never bump a listing. */
     publishedAt: instant(),
     /** When the seller last said that it is still available. Null until they have: `publishedAt` then counts. */
@@ -42,12 +47,15 @@ export const listings = pgTable(
     updatedAt: stamp(),
 
     stock: integer().notNull().default(1),
+    /** By size, where the seller counts each. `stock` is then its sum. */
+    sizeStock: jsonb().$type<Record<string, number>>(),
     /** Sold because its stock ran out, not by hand. */
     soldOut: boolean().notNull().default(false),
     /** Sold by hand. It outlasts a correction, after which the listing is still sold. */
     markedSold: boolean().notNull().default(false),
     /** What orders have taken from the stock and not given back. */
     unitsSold: integer().notNull().default(0),
+    sizesSold: jsonb().$type<Record<string, number>>().notNull().default({}),
     views: integer().notNull().default(0),
     callTaps: integer().notNull().default(0),
     whatsappTaps: integer().notNull().default(0),
@@ -124,8 +132,10 @@ export const revisions = pgTable(
     content: jsonb().$type<ListingContent>().notNull(),
     /** A count that the seller typed, which becomes the listing's stock on submission, less what has sold since. */
     stock: integer(),
-    /** The listing's `unitsSold` when that count was typed. */
+    sizeStock: jsonb().$type<Record<string, number>>(),
+    /** The listing's sales when that count was typed. */
     unitsSold: integer().notNull().default(0),
+    sizesSold: jsonb().$type<Record<string, number>>().notNull().default({}),
     submittedAt: instant(),
     /** Set once buyers could see this revision. */
     approvedAt: instant(),
