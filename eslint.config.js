@@ -20,6 +20,7 @@ const SERVER_LAYERS = [
   'prices',
   'saved',
   'contact',
+  'sharing',
   'orders',
   'business',
   'screening',

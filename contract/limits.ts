@@ -109,6 +109,7 @@ export const LIMITS = {
   listingsPerPromotion: 200,
   promotionPercentMax: 90,
   promotionsPerDay: 100,
+  picturesSharedAtOnce: 30,
 
   reportsPerUserPerDay: 30,
   changesPerReportPerDay: 20,

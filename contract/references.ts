@@ -10,6 +10,8 @@ export const findReference = (text: string): string | undefined => REFERENCE.exe
 
 export const listingPath = (ref: string): string => `/item/${ref}`;
 export const shopPath = (shopId: string): string => `/shop/${shopId}`;
+export const statusPicturePath = (ref: string, language: string): string => `${listingPath(ref)}/status.jpg?language=${language}`;
+export const posterPath = (shopId: string, language: string): string => `${shopPath(shopId)}/poster.jpg?language=${language}`;
 export const categoryPath = (category: string): string => `/browse/${category}`;
 
 const LINK_THEN_TEXT = /^(\/?(?:item|shop|browse)\/[a-z\d]+(?:\/[a-z]+)?)\/?[^a-z\d/?#][^?#]*/i;

@@ -13,6 +13,7 @@ import { pricesArea } from './prices/routes';
 import { savedArea } from './saved/routes';
 import { screeningArea } from './screening/routes';
 import { searchArea } from './search/routes';
+import { sharingArea } from './sharing/routes';
 import { shopsArea } from './shops/routes';
 import { siteArea } from './site/routes';
 import { upkeepArea } from './upkeep/routes';
@@ -30,6 +31,7 @@ export const AREAS: Area[] = [
   savedArea,
   // The areas below build on listings.
   contactArea,
+  sharingArea,
   ordersArea,
   businessArea,
   screeningArea,

@@ -54,6 +54,9 @@ export const ROUTES = {
   MyListings: route<{ state?: string } | undefined>({ path: 'my/listings', screen: deferredScreen('MyListingsScreen'), needs: 'account' }),
   /** A listing's id, or that of a draft which only this device holds. */
   EditListing: route<{ id: string }>({ path: 'my/listings/:id/edit', screen: deferredScreen('EditListingScreen'), needs: 'account' }),
+  /** `refs` lists, with commas, the listings that start ticked. */
+  Status: route<{ refs?: string } | undefined>({ path: 'my/status', screen: deferredScreen('StatusScreen'), needs: 'account' }),
+  Poster: route({ path: 'my/poster', screen: deferredScreen('PosterScreen'), needs: 'account' }),
   Contacted: route({ path: 'my/contacted', screen: deferredScreen('ContactedScreen') }),
   ShopSettings: route({ path: 'my/shop', screen: deferredScreen('ShopSettingsScreen'), needs: 'account' }),
   Notices: route({ path: 'my/notices', screen: deferredScreen('NoticesScreen'), needs: 'account' }),

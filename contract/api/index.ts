@@ -15,6 +15,7 @@ import { savedEndpoints } from './saved';
 import { screeningEndpoints } from './screening';
 import { searchEndpoints } from './search';
 import { serviceEndpoints } from './services';
+import { sharingEndpoints } from './sharing';
 import { shopEndpoints } from './shops';
 import { systemEndpoints } from './system';
 import { transferEndpoints } from './transfers';
@@ -34,6 +35,7 @@ export const API = {
   ...priceEndpoints,
   ...savedEndpoints,
   ...contactEndpoints,
+  ...sharingEndpoints,
   ...orderEndpoints,
   ...transferEndpoints,
   ...refusedBuyerEndpoints,

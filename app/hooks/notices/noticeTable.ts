@@ -15,6 +15,8 @@ export interface NoticeMeaning {
   tone?: Tone;
   /** The screen that the notice opens. */
   opens?: Destination;
+  /** A next step, offered as a button. */
+  offer?: { label: string; opens: Destination };
 }
 
 type Table = { [Type in NoticeEvent['type']]: (event: Extract<NoticeEvent, { type: Type }>) => NoticeMeaning };
@@ -29,6 +31,7 @@ const NOTICES: Table = {
     icon: mdiTagOutline,
     tone: state === 'live' ? 'success' : state === 'needs_fix' || state === 'removed' ? 'warning' : 'info',
     opens: decisionId ? ['Decisions'] : state === 'needs_fix' ? ['EditListing', { id }] : ['MyListings', { state }],
+    offer: state === 'live' ? { label: t('sharing.offer'), opens: ['Status', { refs: id }] } : undefined,
   }),
   'shop.decision': ({ title, action, reason, note }) => ({
     text: t('reports.decisionNotice', { action: t(`reports.action.${action}`), title }),

@@ -34,8 +34,9 @@ export function useLiveUpdates(): void {
       push.onMessage(event => {
         const meaning = meaningOf(event);
         if (!meaning) return;
-        const { text, opens = ['Notices'] } = meaning;
-        showToast({ text, actions: go.isAt(...opens) ? [] : [{ label: t('common.open'), onPress: () => go.to(...opens) }] });
+        const { text, opens = ['Notices'], offer } = meaning;
+        const steps = [{ label: t('common.open'), opens }, ...(offer ? [offer] : [])].filter(step => !go.isAt(...step.opens));
+        showToast({ text, actions: steps.map(step => ({ label: step.label, onPress: () => go.to(...step.opens) })) });
       }),
     [push, go]
   );

@@ -14,6 +14,7 @@ import {
   mdiViewListOutline,
   mdiHeartOutline,
   mdiStorefrontOutline,
+  mdiWhatsapp,
 } from '@mdi/js';
 import type { ParseKeys } from 'i18next';
 import { useWaitingTotal } from '../../hooks/moderation/useWaiting';
@@ -50,6 +51,7 @@ export const ACCOUNT_MENU: Record<(typeof MENU_SECTIONS)[number], MenuEntry[]> =
     { label: 'selling.mine.title', icon: mdiViewListOutline, opens: ['MyListings'], shownTo: 'seller' },
     { label: 'orders.sides.seller', icon: mdiTruckOutline, opens: ['Orders', { side: 'seller' }], shownTo: 'seller' },
     { label: 'shops.page.mine', icon: mdiStorefrontOutline, opens: user => ['Shop', { id: user?.shopId ?? '' }], shownTo: 'seller' },
+    { label: 'sharing.title', icon: mdiWhatsapp, opens: ['Status'], shownTo: 'seller' },
     { label: 'shops.edit', icon: mdiStoreEditOutline, opens: ['ShopSettings'], shownTo: 'seller' },
     { label: 'reports.decisions', icon: mdiShieldCheckOutline, opens: ['Decisions'], shownTo: 'seller' },
   ],

@@ -1,4 +1,5 @@
 import { mdiBellOutline } from '@mdi/js';
+import { Button } from '../../components/ui/Button';
 import { IconDisc } from '../../components/ui/IconDisc';
 import { ListRow } from '../../components/ui/ListRow';
 import { PagedList } from '../../components/ui/PagedList';
@@ -22,7 +23,7 @@ export function NoticesScreen() {
       <PagedList
         pages={notices}
         empty={{ icon: mdiBellOutline, title: t('notices.empty'), hint: t('notices.emptyHint') }}
-        renderItem={({ text, detail, icon, tone, opens, createdAt, isNew }) => (
+        renderItem={({ text, detail, icon, tone, opens, offer, createdAt, isNew }) => (
           <Panel rows>
             <ListRow
               leading={<IconDisc icon={icon} tone={tone} />}
@@ -32,6 +33,7 @@ export function NoticesScreen() {
               chevron={false}
               onPress={opens && (() => go.to(...opens))}
             />
+            {offer && <Button label={offer.label} variant="plain" compact onPress={() => go.to(...offer.opens)} />}
           </Panel>
         )}
       />

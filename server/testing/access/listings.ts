@@ -46,6 +46,9 @@ export const CATALOGUE = {
   'GET /exchange-rate': [ANYONE, plain],
   'POST /listings/:id/views': [ANYONE, about('live')],
 
+  'GET /item/:ref/status.jpg': [ANYONE, about('live')],
+  'GET /shop/:id/poster.jpg': [ANYONE, aboutShop()],
+
   'GET /listings/:id/contact': [ANYONE, about('live')],
   'GET /shops/:id/contact': [ANYONE, aboutShop()],
   'POST /listings/:id/taps': [ANYONE, withNumbers(about('live', { channel: 'call' }))],

@@ -1,3 +1,4 @@
 export { ledgerFile } from './ledgerFile';
+export { pictures } from './pictures';
 export { site } from './site';
 export { sms } from './sms';

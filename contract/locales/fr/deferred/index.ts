@@ -9,6 +9,7 @@ export { notices } from './notices';
 export { orders } from './orders';
 export { reports } from './reports';
 export { selling } from './selling';
+export { sharing } from './sharing';
 export { shops } from './shops';
 export { signIn } from './signIn';
 export { upkeep } from './upkeep';

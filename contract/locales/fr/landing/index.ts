@@ -11,5 +11,6 @@ export { reports } from './reports';
 export { saved } from './saved';
 export { search } from './search';
 export { selling } from './selling';
+export { sharing } from './sharing';
 export { shops } from './shops';
 export { signIn } from './signIn';

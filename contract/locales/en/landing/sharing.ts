@@ -1,0 +1,1 @@
+export const sharing = { title: 'WhatsApp status', offer: 'Share as a status' };
