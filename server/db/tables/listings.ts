@@ -4,6 +4,7 @@ import type { ColourId } from '@marketplace/contract/catalogue/colours';
 import type { ConditionId } from '@marketplace/contract/catalogue/conditions';
 import type { CategoryId } from '@marketplace/contract/catalogue/table';
 import type { Attributes } from '@marketplace/contract/catalogue/types';
+import type { DeliveryMode } from '@marketplace/contract/listings/delivery';
 import type { ListingState } from '@marketplace/contract/listings/listingStates';
 import type { Offer } from '@marketplace/contract/listings/pricing';
 import type { Currency } from '@marketplace/contract/money';
@@ -71,10 +72,13 @@ export const listings = pgTable(
     brand: text(),
     brandKey: text(),
     colour: text().$type<ColourId>(),
+    colourGroup: text(),
     priceMinor: minorUnits(),
     currency: text().$type<Currency>(),
     oldPriceMinor: minorUnits(),
     discountEndsAt: instant(),
+    /** Null for what release 0.1.0 published, where the fee tells: no fee was free delivery. */
+    deliveryMode: text().$type<DeliveryMode>(),
     deliveryFeeMinor: minorUnits(),
     city: text(),
     commune: text(),
@@ -106,6 +110,9 @@ export const listings = pgTable(
     index('listings_shown_in_shop')
       .on(t.shopId, t.publishedAt, t.id)
       .where(sql`state in ('live', 'sold')`),
+    index('listings_in_colour_group')
+      .on(t.colourGroup)
+      .where(sql`colour_group is not null`),
     index('listings_of_shop').on(t.shopId, t.updatedAt, t.id),
     index('listings_of_shop_in_state')
       .on(t.shopId, t.state, t.updatedAt, t.id)
