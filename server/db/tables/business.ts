@@ -49,6 +49,8 @@ export const serviceRequests = pgTable(
     priceMinor: minorUnits(),
     currency: currencyColumn(),
     message: text().notNull(),
+    /** Where the client asked to be called. */
+    phone: text(),
     status: text().$type<RequestStatus>().notNull().default('open'),
     createdAt: stamp(),
   },
@@ -63,7 +65,7 @@ export const bookCounters = pgTable('book_counters', {
   receipts: integer().notNull().default(0),
 });
 
-/** Only `receiptedMinor` changes after issue. */
+/** After issue, it can only be paid or cancelled. */
 export const invoices = pgTable(
   'invoices',
   {
@@ -74,24 +76,30 @@ export const invoices = pgTable(
     customerName: text().notNull(),
     /** The client of its request or order, who may open it. */
     buyerId: text().references(() => users.id),
-    requestId: text()
-      .unique()
-      .references(() => serviceRequests.id),
-    orderId: text()
-      .unique()
-      .references(() => orders.id),
+    requestId: text().references(() => serviceRequests.id),
+    orderId: text().references(() => orders.id),
     currency: currencyColumn(),
     lines: jsonb().$type<InvoiceLine[]>().notNull(),
     totalMinor: minorUnits().notNull(),
     /** The sum of its payments. */
     receiptedMinor: minorUnits().notNull().default(0),
     createdAt: stamp(),
+    cancelledAt: instant(),
+    cancelNote: text(),
   },
-  t => [uniqueIndex().on(t.shopId, t.serial)]
+  t => [
+    uniqueIndex().on(t.shopId, t.serial),
+    uniqueIndex('invoices_one_for_a_request')
+      .on(t.requestId)
+      .where(sql`cancelled_at is null`),
+    uniqueIndex('invoices_one_for_an_order')
+      .on(t.orderId)
+      .where(sql`cancelled_at is null`),
+  ]
 );
 export type InvoiceRow = typeof invoices.$inferSelect;
 
-/** The seller's own record of money received. A row never changes. */
+/** The seller's own record of money received. A row changes only by being voided. */
 export const payments = pgTable(
   'payments',
   {
@@ -107,7 +115,10 @@ export const payments = pgTable(
     currency: currencyColumn(),
     balanceMinor: minorUnits(),
     note: text(),
+    payerName: text(),
     at: stamp(),
+    voidedAt: instant(),
+    voidNote: text(),
   },
   t => [
     uniqueIndex().on(t.shopId, t.serial),

@@ -59,6 +59,10 @@ export const orders = pgTable(
     lapsesAt: instant(),
     /** Cancelled by that deadline, not by a person. */
     lapsed: boolean().notNull().default(false),
+    /** Set to `received` by time, not by its buyer. */
+    receiptAssumed: boolean().notNull().default(false),
+    /** When to text the seller about it; null once they have seen it, or been texted. */
+    remindAt: instant(),
     createdAt: stamp(),
   },
   t => [
@@ -70,6 +74,12 @@ export const orders = pgTable(
     index('orders_to_lapse')
       .on(t.lapsesAt)
       .where(sql`status = 'placed' and paid_at is null`),
+    index('orders_to_remind')
+      .on(t.remindAt)
+      .where(sql`remind_at is not null`),
+    index('orders_delivered')
+      .on(t.id)
+      .where(sql`status = 'delivered'`),
   ]
 );
 export type OrderRow = typeof orders.$inferSelect;
