@@ -102,6 +102,7 @@ export const ROUTES = {
   }),
   Invoice: route<{ id: string }>({ path: 'my/invoices/:id', screen: deferredScreen('InvoiceScreen'), needs: 'account' }),
   Receipts: route({ path: 'my/payments', screen: deferredScreen('ReceiptsScreen'), needs: 'account' }),
+  Payouts: route({ path: 'my/payouts', screen: deferredScreen('PayoutsScreen'), needs: 'account' }),
   Expenses: route({ path: 'my/expenses', screen: deferredScreen('ExpensesScreen'), needs: 'account' }),
   NewExpense: route({ path: 'my/expenses/new', screen: deferredScreen('NewExpenseScreen'), needs: 'account' }),
   Stock: route({ path: 'my/stock', screen: deferredScreen('StockScreen'), needs: 'account' }),

@@ -1,6 +1,7 @@
 import type { BusinessFigures } from '@marketplace/contract/api/business';
 import { numberText } from '@marketplace/contract/formats';
 import {
+  mdiBankTransferOut,
   mdiCalendarCheckOutline,
   mdiCashMinus,
   mdiCashMultiple,
@@ -21,6 +22,7 @@ import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { useGo, type Destination } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
 import { useBusinessQuery } from '../../queries/ownShop';
+import { usePayoutsQuery } from '../../queries/transfers';
 import { CurrencyTotals } from './CurrencyTotals';
 import { forSellers } from './forSellers';
 
@@ -63,6 +65,7 @@ export const BusinessScreen = forSellers(function Business() {
   const { t } = useWords();
   const go = useGo();
   const query = useBusinessQuery();
+  const hasPayouts = Boolean(usePayoutsQuery().firstPage?.totals.length);
   return (
     <ScreenFrame title={t('business.title')}>
       <QueryView query={query}>{figures => <Figures figures={figures} />}</QueryView>
@@ -79,6 +82,7 @@ export const BusinessScreen = forSellers(function Business() {
           trailing={<CountBadge count={query.data?.openRequests} />}
           onPress={() => go.to('ServiceRequests', { side: 'seller' })}
         />
+        {hasPayouts && <ListRow icon={mdiBankTransferOut} title={t('transfers.payouts')} onPress={() => go.to('Payouts')} />}
         {TOOLS.map(({ name, icon, opens }) => (
           <ListRow key={name} icon={icon} title={t(`business.${name}.title`)} onPress={() => go.to(...opens)} />
         ))}

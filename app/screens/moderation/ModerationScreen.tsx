@@ -12,6 +12,7 @@ import { AccountDirectory } from './AccountDirectory';
 import { CaseQueue } from './CaseQueue';
 import { DecisionLog } from './DecisionLog';
 import { TermList } from './flags/TermList';
+import { Ledger } from './Ledger';
 import { ListingQueue } from './ListingQueue';
 import { RateForm } from './RateForm';
 import { ShopDirectory } from './ShopDirectory';
@@ -21,6 +22,7 @@ const SECTIONS = {
   cases: CaseQueue,
   shops: ShopDirectory,
   accounts: AccountDirectory,
+  ledger: Ledger,
   log: DecisionLog,
   terms: TermList,
   rate: RateForm,
@@ -36,7 +38,8 @@ export function ModerationScreen() {
   if (!section) return <NotFoundScreen />;
 
   const Section = SECTIONS[section];
-  const showsOneItem = !isDesktop && id !== undefined && section !== 'log' && section !== 'terms' && section !== 'rate';
+  const showsOneItem =
+    !isDesktop && id !== undefined && section !== 'ledger' && section !== 'log' && section !== 'terms' && section !== 'rate';
   return (
     <ScreenFrame title={showsOneItem ? t(`moderation.detail.${section}`) : t('moderation.title')} width="wide" scrolls={false}>
       <View style={styles.page}>

@@ -1,7 +1,7 @@
 import type { Order, OrderLine } from '@marketplace/contract/api/orders';
 import { findCity } from '@marketplace/contract/cities';
 import { priceText } from '@marketplace/contract/money';
-import { orderNumber } from '@marketplace/contract/orders/orderStates';
+import { orderNumber, type OrderSide } from '@marketplace/contract/orders/orderStates';
 import { phoneText } from '@marketplace/contract/phone';
 import { mdiAccountOutline, mdiFlag, mdiFlagOutline, mdiMapMarkerOutline, mdiPhoneOutline, mdiWalletOutline } from '@mdi/js';
 import { Button } from '../../components/ui/Button';
@@ -32,6 +32,7 @@ import { LineSummary } from './LineSummary';
 import { OrderPills } from './OrderPills';
 import { Timeline } from './Timeline';
 import { AmountRow, Totals } from './Totals';
+import { OrderTransfer } from './transfers/OrderTransfer';
 
 /** Reports the listing as it was when bought, whatever has become of it since. */
 function ReportLine({ shopId, line }: { shopId: string; line: OrderLine }) {
@@ -83,15 +84,13 @@ function Balance({ order }: { order: Order }) {
 }
 
 function OrderDetails({ order, title }: { order: Order; title: string }) {
-  const { t, language } = useWords();
+  const { t } = useWords();
   const go = useGo();
   const online = useOnline();
   const { advance, isUnpaid, ...moves } = useOrderMoves(order);
   const { side, currency } = order;
-  const refund = {
-    name: side === 'buyer' ? order.shopName : order.buyerName || t('accounts.formerUser'),
-    amount: priceText(order.refundDueMinor, currency, language),
-  };
+  const transfersTo = (payee: OrderSide) =>
+    order.transfers.filter(one => one.payee === payee).map(one => <OrderTransfer key={one.id} order={order} transfer={one} />);
   const payLabel = t(`orders.payment.${order.charging ? 'follow' : order.payStatus === 'failed' ? 'retry' : 'pay'}`);
 
   const warning = side === 'buyer' && order.warning;
@@ -125,7 +124,7 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
       {warning && <BuyerWarning warning={warning} />}
       {order.shopClosed && moves.canCancel && <Callout tone="warning" title={t('orders.shopClosed')} text={t('orders.shopClosedHint')} />}
       {side === 'seller' && order.shopSuspended && <SuspensionNotice />}
-      {order.refundDue && <Callout tone="warning" title={t('orders.refundDue')} text={t(`orders.refundHint.${side}`, refund)} />}
+      {transfersTo('buyer')}
       {isUnpaid && side === 'seller' && <Callout tone="warning" text={t('orders.unpaidHint')} />}
       {(!order.shopSuspended || order.lapsed) && <Deadline order={order} />}
       <Panel>
@@ -143,6 +142,7 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
         {order.depositMinor > 0 && <Balance order={order} />}
       </Panel>
       <Particulars order={order} />
+      {transfersTo('seller')}
       <OrderInvoiceButton order={order} />
       {leadsToCancel ? forward : cancel}
       {side === 'seller' && !order.buyerDeleted && <BuyerRefusal id={order.buyerId} name={order.buyerName} />}

@@ -46,7 +46,8 @@ export const httpTransport: Transport = async (call, input, accessToken) => {
       onUploadProgress: input.onProgress && (event => input.onProgress?.(event.progress ?? 0)),
     });
     // An operator's "buy more data" page answers 200 to anything.
-    if (typeof data === 'string' && data !== '') throw new CallFailure('network');
+    if (typeof data === 'string' && data !== '' && !String(headers['content-type']).startsWith('text/csv'))
+      throw new CallFailure('network');
     checkClock(headers.date, sentAt);
     if (headers[STALE_HEADER]) input.onStale?.(headers[STALE_HEADER].split(','));
     return data || undefined;

@@ -4,6 +4,7 @@ export const moderation = {
     cases: 'Reports',
     shops: 'Shops',
     accounts: 'Accounts',
+    ledger: 'Ledger',
     log: 'Log',
     terms: 'Terms',
     rate: 'Exchange rate',

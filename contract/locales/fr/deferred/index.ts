@@ -13,3 +13,4 @@ export { sharing } from './sharing';
 export { shops } from './shops';
 export { signIn } from './signIn';
 export { upkeep } from './upkeep';
+export { transfers } from './transfers';

@@ -7,6 +7,7 @@ export const moderation: Translation<typeof english> = {
     cases: 'Signalements',
     shops: 'Boutiques',
     accounts: 'Comptes',
+    ledger: 'Registre',
     log: 'Journal',
     terms: 'Termes',
     rate: 'Taux de change',

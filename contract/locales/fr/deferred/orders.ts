@@ -84,10 +84,6 @@ export const orders: Translation<typeof english> = {
   },
   progress: 'Suivi',
   stepAhead: '{{step}} : pas encore',
-  refundHint: {
-    buyer: '{{name}} vous doit {{amount}}. Contactez la boutique pour être remboursé, et signalez-la si elle ne paie pas.',
-    seller: 'Vous devez {{amount}} à {{name}}. Appelez pour rendre cette somme.',
-  },
   shopClosed: 'Le vendeur a supprimé son compte',
   shopClosedHint:
     'Confirmez la réception si vous avez reçu les articles. S’ils n’arrivent pas, annulez la commande et signalez le vendeur.',
@@ -131,7 +127,7 @@ export const orders: Translation<typeof english> = {
   cancelQuestion: 'Annuler cette commande ?',
   cancelHint: 'L’annulation est définitive.',
   cancelDepositHint: 'L’annulation est définitive. Le vendeur devra rembourser ce qui a déjà été payé.',
-  cancelPaidHint: 'L’annulation est définitive. La commande est payée : le vendeur devra rembourser l’acheteur.',
+  cancelPaidHint: 'L’annulation est définitive. La commande est payée : l’acheteur devra être remboursé.',
   keep: 'Garder la commande',
   call: { buyer: 'Appeler le vendeur', seller: 'Appeler l’acheteur' },
   noDialer: 'Cet appareil ne peut pas appeler. Composez le {{number}} sur votre téléphone.',

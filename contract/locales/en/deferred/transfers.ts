@@ -1,0 +1,52 @@
+export const transfers = {
+  to: { buyer: 'Refund', seller: 'Your payout' },
+  state: { held: 'Held', disputed: 'Disputed', due: 'Due', sent: 'Sent', missing: 'Not received', received: 'Received' },
+  move: { sent: 'Record the refund', due: 'Undo', received: 'I received it', missing: 'It did not arrive' },
+  bySite: {
+    held: 'The site holds this until the buyer confirms receipt, or for {{days}} days after delivery unless it needs checking.',
+    due: 'The site will send this to {{number}}.',
+    sent: 'The site has sent this to {{number}}. Check your balance.',
+    missing: 'The site’s team will check this transfer.',
+  },
+  siteRefunds: 'The site refunds the buyer. You have nothing to send.',
+  bySeller: {
+    buyer: {
+      due: '{{name}} owes you {{amount}}. Contact the shop to get it back, and report it if it does not pay.',
+      sent: '{{name}} says that it has paid you back.',
+      missing: '{{name}} has been told. Report the shop if it does not pay.',
+    },
+    seller: {
+      due: 'You owe {{name}} {{amount}}. Call them to send it back.',
+      sent: '{{name}} has been asked to confirm it.',
+      missing: '{{name}} says that it did not arrive. Call them, then record it again.',
+    },
+  },
+  recordsOnly: 'Send the money first: this only records it.',
+  reference: 'Transfer’s reference',
+  referenceHint: 'As in the operator’s confirmation.',
+  collected: 'Collected',
+
+  payouts: 'Payouts',
+  payoutsHint:
+    'Mobile money payments reach the site first. It sends them to {{number}} once the buyer confirms receipt, or {{days}} days after delivery.',
+  noPayouts: 'No payouts yet',
+  dueToYou: 'Due to you',
+
+  dueToSellers: 'Due to sellers',
+  dueToBuyers: 'Due to buyers',
+  export: 'Export CSV',
+  fileName: 'ledger',
+  noEntries: 'Nothing here',
+  noEntriesHint: 'Each mobile money payment is in one of these lists.',
+  payee: { seller: 'To the seller: {{name}}', buyer: 'To the buyer: {{name}}' },
+  shopSuspended: 'This shop is suspended.',
+  viewShop: 'View shop',
+  record: 'Record transfer',
+  recordedBy: 'Recorded by {{name}}',
+  voided: 'Undone: {{references}}',
+  undo: 'Undo transfer',
+  undoQuestion: 'Undo this transfer?',
+  undoHint: 'The money will show as not sent. Do this only if it did not reach the payee.',
+  refund: 'Refund the buyer',
+  refundHint: 'This cancels order {{number}} for good, and its payment becomes due to the buyer.',
+};
