@@ -17,6 +17,8 @@ export const users = pgTable(
     numberHash: text(),
     /** With SECRET, it gives the key of a moderator's authenticator app. So no backup holds that key. */
     authenticatorSalt: text(),
+    /** When one of their devices last signed in or renewed its session, to the hour. */
+    activeAt: instant(),
     createdAt: stamp(),
   },
   t => [

@@ -1,6 +1,7 @@
 import type { ReportReason } from '@marketplace/contract/moderation/reporting';
+import type { OpeningHours } from '@marketplace/contract/shops/openingHours';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, type ExtraConfigColumn } from 'drizzle-orm/pg-core';
 import { idColumn, instant, stamp } from '../columns';
 import { userColumn } from './accounts';
 
@@ -10,6 +11,14 @@ export const shops = pgTable(
     id: idColumn(),
     ownerId: userColumn().unique(),
     name: text().notNull(),
+    /** The end of its address, /s/…. Null for a shop of release 0.1.0 until the backfill reaches it. */
+    handle: text(),
+    /** Its owner has replaced the proposed handle, which can be done once. */
+    handleChosen: boolean().notNull().default(false),
+    description: text().notNull().default(''),
+    /** The market, street or stall. */
+    stall: text().notNull().default(''),
+    hours: jsonb().$type<OpeningHours>(),
     callPhone: text(),
     whatsappPhone: text(),
     verified: boolean().notNull().default(false),
@@ -55,13 +64,24 @@ export const shopColumn = () =>
     .notNull()
     .references(() => shops.id);
 
-const userAndShop = (name: string) =>
-  pgTable(name, { userId: userColumn(), shopId: shopColumn(), createdAt: stamp() }, t => [
-    primaryKey({ columns: [t.userId, t.shopId] }),
-    index().on(t.shopId),
-  ]);
+/** Every handle that a shop has had, under a key that its look-alikes share. Rows stay for good, since addresses get printed. */
+export const shopHandles = pgTable('shop_handles', { key: text().primaryKey(), shopId: shopColumn() });
 
-export const follows = userAndShop('follows');
-export const blocks = userAndShop('blocks');
+const userAndShop = () => ({ userId: userColumn(), shopId: shopColumn(), createdAt: stamp() });
+const oncePerPair = (t: Record<'userId' | 'shopId', ExtraConfigColumn>) => [
+  primaryKey({ columns: [t.userId, t.shopId] }),
+  index().on(t.shopId),
+];
+
+export const follows = pgTable('follows', userAndShop(), oncePerPair);
+export const blocks = pgTable(
+  'blocks',
+  {
+    ...userAndShop(),
+    /** The block ended a follow, which unblocking brings back. */
+    endedFollow: boolean().notNull().default(false),
+  },
+  oncePerPair
+);
 /** Who has tapped Call or WhatsApp for which shop. It only gives weight to their reports. */
-export const contactedShops = userAndShop('contacted_shops');
+export const contactedShops = pgTable('contacted_shops', userAndShop(), oncePerPair);
