@@ -54,6 +54,7 @@ export const API_ERRORS = {
   too_many_services: [409, `A shop offers ${LIMITS.servicesPerShop} services at most`],
   already_invoiced: [409, 'This request or order already has its invoice'],
 
+  reporting_stopped: [403, 'A moderator has stopped this account from reporting'],
   own_shop: [403, 'That cannot be done for your own shop'],
   already_decided: [409, 'A moderator has already decided this'],
   already_answered: [409, 'This decision has already been answered'],

@@ -79,7 +79,6 @@ export const LIMITS = {
   draftsPerDay: 500,
   submissionsPerDay: 3000,
   newListingsAwaitingReview: 200,
-  queuePlacesPerHour: 10,
   stockChangesPerDay: 3000,
   listingsChangedAtOnce: 200,
   bulkChangesPerDay: 50,
@@ -113,6 +112,10 @@ export const LIMITS = {
 
   reportsPerUserPerDay: 30,
   changesPerReportPerDay: 20,
+  screenshotsPerReport: 4,
+  numberChecksPerDay: 30,
+  listingsPerBatch: 24,
+  claimMinutes: 10,
   wordingTerms: 1000,
   evidenceDays: 90,
   listingsWithdrawnAtOnce: 500,

@@ -116,13 +116,12 @@ test('on a phone: the seller answers a suspension, and the moderator reverses it
   await expect(shown(staff, 'J’ai livré, voici le reçu')).toBeVisible();
   await expect(button(staff, 'Uphold decision')).toBeVisible();
   await expectAccessible(staff);
-  await button(staff, 'Reverse').click();
+  await button(staff, 'Accept the answer').click();
   await sheet(staff).getByRole('textbox').fill('Reçu vérifié');
-  await sheet(staff).getByRole('button', { name: 'Reverse' }).click();
+  await sheet(staff).getByRole('button', { name: 'Accept the answer' }).click();
   await expect(shown(sellerPage, 'Reçu vérifié')).toBeVisible();
   expect((await market.guest.get(`/listings/${listing.id}`)).state).toBe('live');
 
-  await button(staff, 'Go to the next').click();
   await expect(button(staff, 'Exchange rate')).toBeInViewport({ ratio: 1 });
   await button(staff, 'Log').click();
   await expect(shown(staff, 'Plaintes répétées')).toBeVisible();
@@ -180,4 +179,25 @@ test('a moderator grants the badge and sets the exchange rate', async ({ market,
   await expectToast(page, 'Saved', () => button(page, 'Save').click());
   await expectAccessible(page);
   expect(await market.guest.get('/exchange-rate')).toEqual({ cdfPerUsd: 2900 });
+});
+
+test('unflagged listings are approved together, and one among them is rejected with a ready-made note', async ({ market, openAs }) => {
+  const [seller, moderator] = [await market.seller({ name: 'Grand déballage' }), await market.moderator()];
+  const ids = [];
+  for (const title of ['Jupe', 'Veste', 'Objet douteux']) ids.push((await market.submit(seller, { title })).id);
+  await expect.poll(async () => (await moderator.get(`/moderation/listings?flag=none&shopId=${seller.shop.id}`)).items.length).toBe(3);
+  const page = await openAs(moderator, '/staff', DESKTOP);
+  await button(page, 'Approve the unflagged together').click();
+  await page.getByRole('checkbox', { name: /Objet douteux/ }).click();
+  await expectAccessible(page);
+  await button(page, 'Reject').click();
+  await button(page, 'Forbidden goods').click();
+  await sheet(page).getByRole('button', { name: 'Reject' }).click();
+  await button(page, 'Approve 2 listings').click();
+  await expect(shown(page, 'No unflagged listing is left')).toBeVisible();
+  expect(await Promise.all(ids.map(id => seller.get(`/listings/${id}`)))).toMatchObject([
+    { state: 'live' },
+    { state: 'live' },
+    { state: 'removed', modNote: 'Ceci ne peut pas être proposé ici.' },
+  ]);
 });

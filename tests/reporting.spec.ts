@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
-import { newPhone } from '../server/testing/people';
-import { openCase } from '../server/testing/reportScenes';
-import { DESKTOP, enterPhoneAndCode, expect, expectAccessible, setUpProfile, shown, test } from './support/fixtures';
+import { newPhone, testPicture } from '../server/testing/people';
+import { decide, openCase } from '../server/testing/reportScenes';
+import { DESKTOP, enterPhoneAndCode, expect, expectAccessible, shown, test } from './support/fixtures';
 import { loseReply } from './support/network';
 
 test.use({ site: 'reporting' });
@@ -104,7 +104,6 @@ test('a guest follows a shared page’s link, picks the reason, signs in, and is
   await page.goto(`/item/${listing.id}/report`);
   await reason(page, 'Prohibited').click();
   await enterPhoneAndCode(page, newPhone());
-  await setUpProfile(page);
   await expect(sent(page)).toBeVisible();
   expect((await openCase(market, listing)).reports).toMatchObject([{ reason: 'prohibited' }]);
   await button(page, 'Close').click();
@@ -203,4 +202,33 @@ test('a blocked shop’s listings leave feed and search on every device, and ret
   await button(page, 'Unblock Chez Parapluie').click();
   await expect(shown(page, 'No blocked sellers')).toBeVisible();
   await expect(card(otherDevice, 'Parapluie')).toBeVisible();
+});
+
+test('a number is checked, reported with a payment and a screenshot, and then known as a scam', async ({ market, openAs }) => {
+  const phone = newPhone();
+  const page = await openAs(await market.buyer(), '/my/account');
+  const press = name => page.getByRole('button', { name, exact: true }).click();
+  await press('Check or report a number');
+  await page.getByRole('textbox', { name: 'Phone number' }).fill(phone.replace('+243', '0'));
+  await press('Check');
+  await expect(shown(page, 'Nothing is known of this number')).toBeVisible();
+  await press('Report this number');
+  await press(/^Scam/);
+  await press('Add details');
+  await press('Payment and screenshots');
+  await page.getByRole('textbox', { name: /Amount paid/ }).fill('20$');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press('Add screenshots')]);
+  await chooser.setFiles({ name: 'sms.jpg', mimeType: 'image/jpeg', buffer: await testPicture() });
+  await expect(page.getByRole('img', { name: 'Photo 1' })).toBeVisible();
+  await expectAccessible(page);
+  await press('Send details');
+  await expect(page.getByRole('dialog', { name: 'Report sent' })).toBeVisible();
+  await press('Close');
+  expect((await openCase(market, { id: phone })).reports).toMatchObject([
+    { paidMinor: 2000, paidCurrency: 'USD', screenshotKeys: [expect.any(String)] },
+  ]);
+
+  await decide(market, { id: phone }, 'suspend');
+  await press('Check');
+  await expect(shown(page, 'Moderators upheld a scam against this number')).toBeVisible();
 });

@@ -48,7 +48,7 @@ export const ROUTES = {
   Favourites: route<{ show?: string } | undefined>({ path: 'my/favourites', screen: FavouritesScreen, needs: 'account' }),
 
   /** The shared page on which a guest met the daily limit on numbers. */
-  SignIn: route<{ item?: string; shop?: string } | undefined>({ path: 'sign-in', screen: deferredScreen('SignInScreen') }),
+  SignIn: route<{ item?: string; shop?: string; to?: 'report' } | undefined>({ path: 'sign-in', screen: deferredScreen('SignInScreen') }),
   Profile: route({ path: 'my/profile', screen: deferredScreen('ProfileScreen'), needs: 'account' }),
   Preferences: route({ path: 'my/settings', screen: deferredScreen('PreferencesScreen') }),
   MyListings: route<{ state?: string } | undefined>({ path: 'my/listings', screen: deferredScreen('MyListingsScreen'), needs: 'account' }),
@@ -64,6 +64,7 @@ export const ROUTES = {
   ListingReport: route<{ ref: string; version?: string }>({ path: 'item/:ref/report', screen: ListingReportScreen }),
   ShopReport: route<{ id: string }>({ path: 'shop/:id/report', screen: ShopReportScreen }),
   OwnReports: route({ path: 'my/reports', screen: deferredScreen('OwnReportsScreen'), needs: 'account' }),
+  NumberCheck: route({ path: 'my/number-check', screen: deferredScreen('NumberCheckScreen'), needs: 'account' }),
   BlockedShops: route({ path: 'my/blocked', screen: deferredScreen('BlockedShopsScreen'), needs: 'account' }),
   Decisions: route({ path: 'my/decisions', screen: deferredScreen('DecisionsScreen'), needs: 'account' }),
   Moderation: route<{ section?: string; id?: string } | undefined>({

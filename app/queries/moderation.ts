@@ -1,15 +1,16 @@
 import type { Sent } from '@marketplace/contract/api/index';
-import type { PendingListing } from '@marketplace/contract/api/moderation';
+import type { PendingListing, QueueFilter } from '@marketplace/contract/api/moderation';
 import { useApiInfiniteQuery } from './useApiInfiniteQuery';
 import { mutationHook } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 
-export const usePendingListingsQuery = () => useApiInfiniteQuery('GET /moderation/listings');
+export const usePendingListingsQuery = (filter: QueueFilter) =>
+  useApiInfiniteQuery('GET /moderation/listings', { query: { ...filter, free: 'true' }, keepPrevious: true });
 
 export const usePendingListingQuery = (id: string, listed?: PendingListing) =>
   useApiQuery('GET /moderation/listings/:id', { params: { id }, placeholderData: listed, gcTime: 0 });
 
-export const useCasesQuery = () => useApiInfiniteQuery('GET /moderation/cases');
+export const useCasesQuery = () => useApiInfiniteQuery('GET /moderation/cases', { query: { free: 'true' } });
 
 export const useCaseQuery = (id: string) => useApiQuery('GET /moderation/cases/:id', { params: { id }, gcTime: 0 });
 
@@ -38,5 +39,12 @@ export const useDecideListingMutation = mutationHook('POST /moderation/listings/
 export const useDecideCaseMutation = mutationHook('POST /moderation/cases/:id/decision', DECISION);
 export const useReverseDecisionMutation = mutationHook('POST /moderation/decisions/:id/reversal', DECISION);
 export const useSuspendAccountMutation = mutationHook('POST /moderation/accounts/:id/suspension', DECISION);
+export const useSuspendShopMutation = mutationHook('POST /moderation/shops/:id/suspension', DECISION);
+export const useResetShopMutation = mutationHook('POST /moderation/shops/:id/reset', DECISION);
+export const useDismissReporterMutation = mutationHook('POST /moderation/accounts/:id/dismissal', DECISION);
+export const useStopReportingMutation = mutationHook('POST /moderation/accounts/:id/reporting-stop', DECISION);
+export const useApproveTogetherMutation = mutationHook('POST /moderation/approvals');
+export const useClaimBatchMutation = mutationHook('POST /moderation/batches', { showsOwnError: true });
+export const useClaimMutation = mutationHook('POST /moderation/claims', { showsOwnError: true });
 export const useBadgeMutation = mutationHook('PUT /moderation/shops/:id/badge', DECISION);
 export const useSetRateMutation = mutationHook('PUT /moderation/exchange-rate');

@@ -26,3 +26,9 @@ export async function keepOpenReport(queryClient: QueryClient, targetId: string,
 // A second report of the same thing amends the first.
 export const useReportMutation = mutationHook('POST /reports', { takesCorrections: true });
 export const useTakeBackReportMutation = mutationHook('DELETE /reports/:id');
+export const useNumberCheckMutation = mutationHook('POST /number-checks', { showsOwnError: true });
+
+export const useListingWarningQuery = (id: string) => useApiQuery('GET /listings/:id/warning', { params: { id } });
+
+/** The key of the uploads that go with a report or an answer. */
+export const ATTACHING = ['attachments'];

@@ -6,6 +6,7 @@ import { screenFiles } from './screenFiles';
 
 // Components that a screen of the first download shows later, through `deferredPart`.
 export { DraftSender } from './listings/selling/DraftSender';
+export { ProofFields } from './moderation/reports/ProofFields';
 export { ZoomablePhoto } from './listings/ZoomablePhoto';
 
 /** The screen that the file of the same name exports. */

@@ -93,7 +93,11 @@ export const listingEndpoints = {
   'GET /listings/:id/draft': { ...ownerCall, summary: 'The owner’s working copy' },
   'PUT /listings/:id/draft': { ...ownerCall, summary: 'Save the working copy; what is published does not change', body: change },
   'DELETE /listings/:id/draft': { ...ownerCall, summary: 'Drop the changes made since the last submission' },
-  'POST /listings/:id/submit': { ...ownerCall, summary: 'Send the working copy to review', body: atVersion },
+  'POST /listings/:id/submit': {
+    ...ownerCall,
+    summary: 'Send the working copy to review. Moderators’ ready-made notes come in the `language` last given',
+    body: atVersion.extend({ language: z.enum(LANGUAGES).optional() }),
+  },
   'POST /listings/:id/duplicate': {
     ...ownerCall,
     summary: 'Copy a listing as a new draft',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { REQUEST_KINDS, REQUEST_STATUSES } from '../business/serviceRules';
 import { LISTING_STATES } from '../listings/listingStates';
-import { CASE_OUTCOMES, DECISION_ACTIONS, REPORT_REASONS, WARNINGS } from '../moderation/reporting';
+import { CASE_OUTCOMES, DECISION_ACTIONS, REPORT_REASONS, TARGET_TYPES, WARNINGS } from '../moderation/reporting';
 import { ORDER_STATUSES, PAY_STATUSES } from '../orders/orderStates';
 import type { Endpoints } from './endpoint';
 import { id, line, pageOf, pageQuery } from './fields';
@@ -48,7 +48,13 @@ export const noticeEvent = z.discriminatedUnion('type', [
   }),
   /** The seller of an order on its way has deleted their account. */
   z.object({ type: z.literal('shop.closed'), orderId: z.string() }),
-  z.object({ type: z.literal('report.decided'), reportId: z.string(), title: z.string(), outcome: z.enum(CASE_OUTCOMES) }),
+  z.object({
+    type: z.literal('report.decided'),
+    reportId: z.string(),
+    title: z.string(),
+    outcome: z.enum(CASE_OUTCOMES),
+    targetType: z.enum(TARGET_TYPES).optional(),
+  }),
   orderNews.extend({ type: z.literal('order.status') }),
   orderNews.extend({ type: z.literal('order.payment') }),
   z.object({

@@ -128,6 +128,8 @@ const review = z.object({
   buyerName: z.string(),
   stars,
   text: z.string().nullable(),
+  /** What the buyer had ordered, when the listing has since become something else. */
+  aboutTitle: z.string().optional(),
   createdAt: z.string(),
 });
 export type Review = z.output<typeof review>;

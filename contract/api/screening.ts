@@ -46,6 +46,8 @@ export const flag = z.discriminatedUnion('kind', [
     state: z.enum(LISTING_STATES).optional(),
   }),
   namedShop.extend({ kind: z.literal('suspended_number') }),
+  /** Moderators upheld a scam against a number of the shop's, or one in the text. */
+  z.object({ kind: z.literal('scam_number'), caseId: z.string() }),
   /** The owner's number had this shop, which was reported or sanctioned, before its account was deleted. */
   namedShop.extend({ kind: z.literal('former_shop') }),
   z.object({ kind: z.literal('open_case'), caseId: z.string() }),

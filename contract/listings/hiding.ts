@@ -12,7 +12,7 @@ export const PATHS_IN_SCOPE: Record<Scope, readonly StalePath[]> = {
 };
 
 /** The ids of the shops and listings that are kept from one person. Reporting a shop hides nothing. */
-export const hiddenIdsOf = (blockedIds: string[], openReports: { targetId: string; shopId: string }[], scope: Scope): string[] => [
+export const hiddenIdsOf = (blockedIds: string[], openReports: { targetId: string; shopId: string | null }[], scope: Scope): string[] => [
   ...blockedIds,
   ...openReports.flatMap(({ targetId, shopId }) => (scope === 'browse' && targetId !== shopId ? targetId : [])),
 ];

@@ -9,6 +9,7 @@ const MOVES = {
   edit: { draft: 'draft', pending: 'pending', needs_fix: 'needs_fix', live: 'pending', sold: 'pending' },
   submit: { draft: 'pending', pending: 'pending', needs_fix: 'pending', live: 'pending', sold: 'pending' },
   approve: { pending: 'live' },
+  take_back: { live: 'pending', sold: 'pending' },
   needs_fix: { pending: 'needs_fix', live: 'needs_fix', sold: 'needs_fix' },
   sell: { live: 'sold', sold: 'sold' },
   relist: { live: 'live', sold: 'live' },

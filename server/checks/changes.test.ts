@@ -3,6 +3,7 @@ import { ANYONE } from '@marketplace/contract/changes';
 import { SEARCH_PATHS } from '@marketplace/contract/listings/hiding';
 import { covers, STALE_HEADER } from '@marketplace/contract/stalePaths';
 import { audiencesOf } from '../core/changes';
+import { screenPending } from '../screening/screener';
 import { ACCESS, newCast, sendCall } from '../testing/access/table';
 import { OTHER_OUTCOMES } from '../testing/otherOutcomes';
 import { thingsOf } from '../testing/ownedThings';
@@ -63,7 +64,11 @@ async function read({ reader, path, query }, extra = '') {
 }
 let uncachedReads = 0;
 const readUncached = probe => read(probe, `&unique=${++uncachedReads}`);
-const readAll = () => Promise.all(probes.map(readUncached));
+async function readAll() {
+  // Otherwise opening a pending listing would screen it, and so alter the queue between two reads.
+  await screenPending(market.ctx);
+  return Promise.all(probes.map(readUncached));
+}
 
 beforeAll(async () => {
   await suspendJobs(market.ctx.db);

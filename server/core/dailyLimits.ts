@@ -48,6 +48,7 @@ const LIMIT_OF: Record<AccountWrite, DailyLimit | null> = {
   'PUT /cart/:listingId': null,
   'POST /orders': null,
   'POST /reviews': null,
+  'POST /number-checks': null,
   'POST /service-requests': null,
   'POST /me/decisions/:id/answer': null,
 

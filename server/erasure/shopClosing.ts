@@ -54,12 +54,15 @@ export async function closeShop(ctx: Context, shop: ShopRow, ownerPhone: string)
 /** Deletes all of a closed shop that nobody else has a part in or has seen: a cheated buyer may yet report what was published. */
 export async function emptyShop({ db }: Context, { id }: ShopRow): Promise<void> {
   const isOfShop = eq(listings.shopId, id);
-  await db.delete(listings).where(and(isOfShop, isNull(listings.publishedVersion)));
-  const published = sql`${listings.publishedVersion}`;
+  const caseOfListing = db.select({ id: cases.id }).from(cases).where(eq(cases.targetId, listings.id));
+  // A rejected listing stays as it was judged, for its case.
+  await db.delete(listings).where(and(isOfShop, isNull(listings.publishedVersion), notExists(caseOfListing)));
+  const published = sql`coalesce(${listings.publishedVersion}, ${listings.submittedVersion})`;
   const isEdited = or(ne(listings.workingVersion, published), ne(listings.submittedVersion, published));
   await db.update(listings).set({ workingVersion: published, submittedVersion: published }).where(and(isOfShop, isEdited));
   const kept = db.select({ id: listings.id }).from(listings).where(isOfShop);
-  await db.delete(revisions).where(and(inArray(revisions.listingId, kept), isNull(revisions.approvedAt)));
+  const shown = db.select({ version: listings.submittedVersion }).from(listings).where(eq(listings.id, revisions.listingId));
+  await db.delete(revisions).where(and(inArray(revisions.listingId, kept), isNull(revisions.approvedAt), ne(revisions.version, shown)));
 
   const clientsInvoice = db
     .select({ one: sql`1` })

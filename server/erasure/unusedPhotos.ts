@@ -5,14 +5,15 @@ import { users } from '../db/tables/accounts';
 import { listings, revisions } from '../db/tables/listings';
 import { media } from '../db/tables/media';
 import { orderLines } from '../db/tables/orders';
-import { keptPhotos } from '../db/tables/reports';
+import { decisions, keptPhotos, reports } from '../db/tables/reports';
 import { shops } from '../db/tables/shops';
 import { removePhotoFiles } from '../media/photoFiles';
 
 const among = (keys: SQL) => sql`exists (select from (${keys}) as used (key) where used.key = ${media.key})`;
 
-/** Shown by a report's evidence or by an order, which outlast their photo's owner. */
-const OTHERS_NEED = sql`select ${keptPhotos.key} from ${keptPhotos} union all select ${orderLines.photo} ->> 'key' from ${orderLines}`;
+/** Shown by a report, an answer to a decision or an order, which outlast their photo's owner. */
+const OTHERS_NEED = sql`select ${keptPhotos.key} from ${keptPhotos} union all select ${orderLines.photo} ->> 'key' from ${orderLines}
+  union all select unnest(${reports.screenshotKeys}) from ${reports} union all select ${decisions.answerPhotoKey} from ${decisions}`;
 export const CLOSED_LONG_AGO = lt(shops.closedAt, sql`now() - make_interval(days => ${LIMITS.evidenceDays})`);
 const IN_LISTINGS = sql`select jsonb_array_elements(${revisions.content} -> 'photos') ->> 'key' from ${revisions}
   join ${listings} on ${listings.id} = ${revisions.listingId} join ${shops} on ${shops.id} = ${listings.shopId}

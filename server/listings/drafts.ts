@@ -54,7 +54,7 @@ export const createListing = (ctx: Context, userId: string, fields: ListingField
   });
 
 /** Counts discarded revisions too, so that a version never names two different copies. */
-async function nextVersion(ctx: Context, id: string): Promise<number> {
+export async function nextVersion(ctx: Context, id: string): Promise<number> {
   const [last] = await ctx.db
     .select({ version: max(revisions.version) })
     .from(revisions)

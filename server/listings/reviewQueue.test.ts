@@ -7,14 +7,19 @@ afterEach(() => jest.restoreAllMocks());
 
 const queue = async () => (await everyItem(await market.moderator(), '/moderation/listings')).map(({ id }) => id);
 
-test('a seller who comes after a large batch waits behind ten of it, and the batch is all there', async () => {
-  const [trader, neighbour] = [await market.seller(), await market.seller()];
-  const batch = [];
-  while (batch.length < 25) batch.push((await market.submit(trader)).id);
-  const { id } = await market.submit(neighbour);
+test('shops take turns, also once the first have been decided', async () => {
+  const [trader, rival, neighbour] = [await market.seller(), await market.seller(), await market.seller()];
+  const submit = async (seller, count) => {
+    const batch = [];
+    while (batch.length < count) batch.push(await market.submit(seller));
+    return batch;
+  };
+  const [a, b] = [await submit(trader, 4), await submit(rival, 3)];
+  expect(await queue()).toEqual([a[0], b[0], a[1], b[1], a[2], b[2], a[3]].map(({ id }) => id));
 
-  const first = batch.slice(0, LIMITS.queuePlacesPerHour);
-  expect(await queue()).toEqual([...first, id, ...batch.slice(first.length)]);
+  for (const listing of [a[0], b[0]]) await market.approve(listing);
+  const [late] = await submit(neighbour, 1);
+  expect(await queue()).toEqual([a[1], b[1], late, a[2], b[2], a[3]].map(({ id }) => id));
 });
 
 test('a shop’s new listings stop at the limit, even sent at once, until one is decided; its edits go on', async () => {

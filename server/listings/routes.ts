@@ -1,6 +1,7 @@
 import { readPost } from '@marketplace/contract/listings/posts/postReading';
 import { transaction, type Context } from '../core/context';
 import type { Area } from '../http/area';
+import { rememberLanguage } from '../shops/language';
 import { createListing, discardChanges, duplicateListing, saveDraft } from './drafts';
 import { editListing, markSold, submitListing, undoSold, withdrawListing } from './lifecycle';
 import { listingSeenBy, workingCopy } from './listingViews';
@@ -39,9 +40,11 @@ export const listingsArea: Area = {
     route('PATCH /listings/:id', (ctx, { user, params: { id }, body }) =>
       listingAfter(ctx, user.id, id, editListing(ctx, user.id, id, body))
     );
-    route('POST /listings/:id/submit', (ctx, { user, params: { id }, body }) =>
-      listingAfter(ctx, user.id, id, submitListing(ctx, user.id, id, body.version))
-    );
+    route('POST /listings/:id/submit', async (ctx, { user, params: { id }, body }) => {
+      const submitted = await listingAfter(ctx, user.id, id, submitListing(ctx, user.id, id, body.version));
+      if (body.language) await rememberLanguage(ctx, submitted.shopId, body.language);
+      return submitted;
+    });
     route('POST /listings/:id/sold', (ctx, { user, params: { id } }) => listingAfter(ctx, user.id, id, markSold(ctx, user.id, id)));
     route('DELETE /listings/:id/sold', (ctx, { user, params: { id } }) => listingAfter(ctx, user.id, id, undoSold(ctx, user.id, id)));
     route('DELETE /listings/:id', (ctx, { user, params }) => withdrawListing(ctx, user.id, params.id));

@@ -9,6 +9,7 @@ import { ACCOUNT_EXISTS } from '../core/accountHold';
 import type { Context } from '../core/context';
 import { found } from '../core/errors';
 import { pageByTime } from '../core/paging';
+import { theRow } from '../db/database';
 import { users, type UserRow } from '../db/tables/accounts';
 import { orders } from '../db/tables/orders';
 import { decisions } from '../db/tables/reports';
@@ -17,6 +18,8 @@ import { avatarUrlOf } from '../media/photos';
 import { IS_UNCOMMITTED } from '../orders/orderRows';
 import { isShopOwner } from '../shops/queries';
 import { isAboutAccount, readLog } from './log';
+import { isMarked } from './markedNumbers';
+import { reportingRecordColumns } from './reporterRecords';
 
 const DECISIONS_SHOWN = 50;
 
@@ -77,6 +80,8 @@ export async function accountRecordOf(ctx: Context, id: string): Promise<Account
   const ordersIn = (...statuses: OrderStatus[]) => ctx.db.$count(orders, and(eq(orders.buyerId, id), inArray(orders.status, statuses)));
   return {
     ...presentAccount(row),
+    ...theRow(await ctx.db.select(reportingRecordColumns).from(users).where(eq(users.id, id))),
+    reportingStopped: await isMarked(ctx, row.user.phone, 'no_reports'),
     openOrders: await ordersIn('placed', 'confirmed', 'shipped'),
     completedOrders: await ordersIn('delivered', 'received'),
     cancelledOrders: await ordersIn('cancelled'),

@@ -18,7 +18,20 @@ import { logDecision, notesOf, type LogEntry } from './log';
 import { suspendAlongWith } from './sanctions';
 import { tellSeller } from './sellerDecisions';
 
-async function logAndTell(ctx: Context, user: UserRow, entry: Omit<LogEntry, keyof ReturnType<typeof namedAccount>>): Promise<DecisionRow> {
+export async function lockAccount({ db }: Context, id: string): Promise<UserRow> {
+  const locked = await db
+    .select()
+    .from(users)
+    .where(and(eq(users.id, id), ACCOUNT_EXISTS))
+    .for('no key update');
+  return found(locked[0]);
+}
+
+export async function logAndTell(
+  ctx: Context,
+  user: UserRow,
+  entry: Omit<LogEntry, keyof ReturnType<typeof namedAccount>>
+): Promise<DecisionRow> {
   const decision = await logDecision(ctx, { ...entry, ...namedAccount(user), sellerTold: true });
   await tellSeller(ctx, { ownerId: user.id }, decision);
   return decision;
@@ -43,12 +56,7 @@ export const suspendAccount = (
 ): Promise<AccountRecord> =>
   transaction(outside, async ctx => {
     // Waits for a checkout under way, whose orders are then cancelled with the others.
-    const locked = await ctx.db
-      .select()
-      .from(users)
-      .where(and(eq(users.id, id), ACCOUNT_EXISTS))
-      .for('no key update');
-    const user = found(locked[0]);
+    const user = await lockAccount(ctx, id);
     if (user.role === 'moderator') throw new RequestError('forbidden');
     const entry = { ...notesOf(notes, 'suspend_account'), moderatorId, reason };
 

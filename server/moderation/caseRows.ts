@@ -1,14 +1,16 @@
 import type { NamedTarget } from '@marketplace/contract/api/reports';
 import { CHANGES } from '@marketplace/contract/changes';
 import type { ReportReason } from '@marketplace/contract/moderation/reporting';
-import { and, count, eq, isNull, lte, ne, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, lte, sql, type Column, type SQL } from 'drizzle-orm';
 import { announce } from '../core/changes';
 import type { Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
 import { theRow } from '../db/database';
+import { users } from '../db/tables/accounts';
 import { cases, reports, type CaseRow } from '../db/tables/reports';
 import { shops, type ShopRow } from '../db/tables/shops';
 import { tally } from './ranking';
+import { reporterColumns } from './reporterRecords';
 
 export const isOpenReportOf = (caseId: string) => and(eq(reports.caseId, caseId), isNull(reports.outcome));
 
@@ -17,7 +19,10 @@ export const isSeenReportOf = (caseId: string, version: number) => and(isOpenRep
 
 /** A moderator who also sells must not learn who reported their shop, from a case or from a colleague's note. */
 export const isOthersShop = (shopId: Column, moderatorId: string) =>
-  ne(shopId, sql`coalesce((select own.id from ${shops} as own where own.owner_id = ${moderatorId}), '')`);
+  sql`${shopId} is distinct from coalesce((select own.id from ${shops} as own where own.owner_id = ${moderatorId}), '')`;
+
+export const isOthersCase = (moderatorId: string) =>
+  and(isOthersShop(cases.shopId, moderatorId), sql`${moderatorId} <> all(${cases.partyIds})`);
 
 export function refuseOwnShop(shop: Pick<ShopRow, 'ownerId'>, userId: string): void {
   if (shop.ownerId === userId) throw new RequestError('own_shop');
@@ -29,12 +34,15 @@ export async function lockCase({ db }: Context, id: string): Promise<CaseRow> {
 }
 
 /** Locks the target's case, making it if this is the first report. */
-export async function lockCaseOf({ db }: Context, target: NamedTarget, reason: ReportReason): Promise<CaseRow> {
+export async function lockCaseOf({ db }: Context, target: NamedTarget, reason: ReportReason, partyIds: string[] = []): Promise<CaseRow> {
   return theRow(
     await db
       .insert(cases)
-      .values({ ...target, reason })
-      .onConflictDoUpdate({ target: cases.targetId, set: { shopId: target.shopId } })
+      .values({ ...target, reason, partyIds })
+      .onConflictDoUpdate({
+        target: cases.targetId,
+        set: { partyIds: sql`array(select distinct unnest(${cases.partyIds} || excluded.party_ids))` },
+      })
       .returning()
   );
 }
@@ -42,12 +50,12 @@ export async function lockCaseOf({ db }: Context, target: NamedTarget, reason: R
 export const nextVersionOf = (row: CaseRow): number => row.version + 1;
 
 export async function tallyOf(ctx: Context, row: CaseRow, which: SQL | undefined) {
-  const groups = await ctx.db
-    .select({ reason: reports.reason, dealing: reports.dealing, count: count() })
+  const weighed = await ctx.db
+    .select({ reason: reports.reason, dealing: reports.dealing, ...reporterColumns })
     .from(reports)
-    .where(which)
-    .groupBy(reports.reason, reports.dealing);
-  return tally(groups, row.reason);
+    .innerJoin(users, eq(users.id, reports.reporterId))
+    .where(which);
+  return tally(weighed, row.reason);
 }
 
 /** Ranks the case afresh and gives it a new version. */

@@ -1,5 +1,5 @@
 import { id, type Page, type PageQuery } from '@marketplace/contract/api/fields';
-import type { Reply } from '@marketplace/contract/api/index';
+import type { Parsed, Reply } from '@marketplace/contract/api/index';
 import type { CaseFile, CaseReport, CaseSummary } from '@marketplace/contract/api/moderation';
 import { and, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
@@ -7,19 +7,20 @@ import type { Context } from '../core/context';
 import { found } from '../core/errors';
 import { cursorTime, pageByTime, pageFrom, readCursor } from '../core/paging';
 import { users } from '../db/tables/accounts';
-import { cases, decisions, reports, type CaseRow, type ReportRow } from '../db/tables/reports';
-import { revisionOf } from '../listings/listingRows';
+import { cases, decisions, reports, type CaseRow } from '../db/tables/reports';
 import { countAnsweredAccounts } from './accountRecords';
-import { isOthersShop } from './caseRows';
-import { evidenceOf, namedTargetOf, subjectOf } from './evidence';
+import { isOthersCase } from './caseRows';
+import { isFreeFor } from './claims';
+import { namedTargetOf } from './evidence';
 import { readLog } from './log';
+import { proofOf } from './proof';
+import { reporterColumns } from './reporterRecords';
 import { countPending } from './review';
 import { shopRecordOf } from './shopRecords';
+import { findTarget } from './targets';
 
 const SHOWN_IN_FILE = 50;
 const queuePosition = z.tuple([z.int32(), cursorTime, id]);
-
-const isOthersCase = (moderatorId: string) => isOthersShop(cases.shopId, moderatorId);
 
 const presentCase = (row: CaseRow): CaseSummary => ({
   ...namedTargetOf(row),
@@ -29,6 +30,7 @@ const presentCase = (row: CaseRow): CaseSummary => ({
   reason: row.reason,
   reporterCount: row.reporterCount,
   dealtCount: row.dealtCount,
+  provenCount: row.provenCount,
   answered: row.answered,
   openedAt: row.openedAt?.toISOString() ?? null,
 });
@@ -39,13 +41,17 @@ export const waitingCounts = async (ctx: Context, moderatorId: string): Promise<
   accounts: await countAnsweredAccounts(ctx),
 });
 
-export async function openCases({ db }: Context, moderatorId: string, { cursor, limit }: PageQuery): Promise<Page<CaseSummary>> {
+export async function openCases(
+  { db }: Context,
+  moderatorId: string,
+  { cursor, limit, free }: Parsed<'GET /moderation/cases', 'query'>
+): Promise<Page<CaseSummary>> {
   const at = cursor ? readCursor(queuePosition, cursor) : undefined;
   const after = at && sql`(${cases.rank}, ${cases.openedAt}, ${cases.id}) > (${at[0]}, ${at[1]}::timestamptz, ${at[2]})`;
   const rows = await db
     .select()
     .from(cases)
-    .where(and(isNotNull(cases.openedAt), isOthersCase(moderatorId), after))
+    .where(and(isNotNull(cases.openedAt), isOthersCase(moderatorId), free ? isFreeFor(cases.id, moderatorId) : undefined, after))
     .orderBy(cases.rank, cases.openedAt, cases.id)
     .limit(limit + 1);
   return pageFrom(rows, limit, row => [row.rank, row.openedAt?.getTime(), row.id], presentCase);
@@ -61,13 +67,15 @@ async function caseSeenBy({ db }: Context, moderatorId: string, caseId: string):
 
 const selectReports = ({ db }: Context) =>
   db
-    .select({ report: reports, reporter: { id: users.id, name: users.name } })
+    .select({ report: reports, reporter: { id: users.id, name: users.name, createdAt: users.createdAt, ...reporterColumns } })
     .from(reports)
     .innerJoin(users, eq(users.id, reports.reporterId));
 
-const presentCaseReport = ({ report, reporter }: { report: ReportRow; reporter: CaseReport['reporter'] }): CaseReport => ({
+const presentCaseReport = ({ report, reporter }: Awaited<ReturnType<typeof selectReports>>[number]): CaseReport => ({
   id: report.id,
-  reporter,
+  ...proofOf(report),
+  reporter: { ...reporter, createdAt: reporter.createdAt.toISOString() },
+  dealingProven: reporter.dealingProven,
   reason: report.reason,
   note: report.note,
   dealing: report.dealing,
@@ -93,17 +101,16 @@ export async function caseFileOf(ctx: Context, moderatorId: string, caseId: stri
     .where(eq(reports.caseId, caseId))
     .orderBy(desc(isNull(reports.outcome)), isNull(reports.note), reports.createdAt, reports.id)
     .limit(SHOWN_IN_FILE);
-  const subject = await subjectOf(ctx, row);
-  const { listing } = subject;
-  const latest = listing && (await revisionOf(ctx, listing.id, found(listing.submittedVersion)));
+  const { subject, evidence } = await findTarget(ctx, row);
+  const listing = subject?.listing;
   return {
     ...presentCase(row),
     reports: shown.map(presentCaseReport),
     reportCount: await ctx.db.$count(reports, eq(reports.caseId, caseId)),
     turnVersion: row.turnVersion,
-    now: await evidenceOf(ctx, subject, latest),
+    now: evidence,
     listingState: listing ? (listing.withdrawnAt && listing.state !== 'removed' ? 'withdrawn' : listing.state) : null,
-    shop: await shopRecordOf(ctx, row.shopId),
+    shop: row.shopId ? await shopRecordOf(ctx, row.shopId) : null,
     decisions: (await readLog(ctx, eq(decisions.caseId, caseId), { limit: SHOWN_IN_FILE })).items,
   };
 }

@@ -2,15 +2,15 @@ import type { Evidence } from '@marketplace/contract/api/moderation';
 import type { DecisionTarget, NamedTarget, Target } from '@marketplace/contract/api/reports';
 import { LIMITS } from '@marketplace/contract/limits';
 import { photoPath } from '@marketplace/contract/references';
-import { and, desc, eq, gt, isNotNull, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { found } from '../core/errors';
 import { users } from '../db/tables/accounts';
-import { services } from '../db/tables/business';
+import { services, type ServiceRow } from '../db/tables/business';
 import { listings, revisions, type ListingRow, type RevisionRow } from '../db/tables/listings';
 import { formerShopDetails, keptPhotos } from '../db/tables/reports';
 import { shops } from '../db/tables/shops';
-import { asPublished, isListingShop } from '../listings/cards';
+import { asPublished } from '../listings/cards';
 import { offerNow } from '../listings/offers';
 import { avatarUrlOf } from '../media/photos';
 import { isShopOwner, shopProfileColumns, type ShopProfileRow } from '../shops/queries';
@@ -21,20 +21,17 @@ const FORMER_DETAILS_SINCE = sql`now() - make_interval(days => ${LIMITS.evidence
 
 export interface Subject extends ShopProfileRow {
   listing?: ListingRow;
+  service?: ServiceRow;
 }
 
-/** The listing or shop that a report is about, in whatever state it is now. A listing that was never published is treated as missing. */
+/** A shop, or a listing or service with its shop, in whatever state it is now. */
 export async function subjectOf({ db }: Context, { targetType, targetId }: Target): Promise<Subject> {
-  const rows =
-    targetType === 'shop'
-      ? await db.select(shopProfileColumns).from(shops).innerJoin(users, isShopOwner).where(eq(shops.id, targetId))
-      : await db
-          .select({ listing: listings, ...shopProfileColumns })
-          .from(listings)
-          .innerJoin(shops, isListingShop)
-          .innerJoin(users, isShopOwner)
-          .where(and(eq(listings.id, targetId.toUpperCase()), isNotNull(listings.publishedAt)));
-  return found(rows[0]);
+  const listing =
+    targetType === 'listing' ? found((await db.select().from(listings).where(eq(listings.id, targetId.toUpperCase())))[0]) : undefined;
+  const service = targetType === 'service' ? found((await db.select().from(services).where(eq(services.id, targetId)))[0]) : undefined;
+  const shopId = (listing ?? service)?.shopId ?? targetId;
+  const [profile] = await db.select(shopProfileColumns).from(shops).innerJoin(users, isShopOwner).where(eq(shops.id, shopId));
+  return { ...found(profile), listing, service };
 }
 
 /** A promotion changes the published price without making a revision. */
@@ -59,13 +56,8 @@ async function goodsOf({ db }: Context, shopId: string): Promise<Evidence['goods
   });
 }
 
-async function servicesOf({ db }: Context, shopId: string): Promise<Evidence['services']> {
-  const rows = await db
-    .select()
-    .from(services)
-    .where(eq(services.shopId, shopId))
-    .orderBy(desc(services.updatedAt), services.id)
-    .limit(GOODS_KEPT);
+async function servicesOf({ db }: Context, which: SQL): Promise<Evidence['services']> {
+  const rows = await db.select().from(services).where(which).orderBy(desc(services.updatedAt), services.id).limit(GOODS_KEPT);
   return rows.map(({ id, title, description, currency, priceMinor, packages }) => ({
     ...{ id, title, description, currency },
     pricesMinor: priceMinor === null ? packages.map(offer => offer.priceMinor) : [priceMinor],
@@ -88,13 +80,13 @@ export async function forgetOldDetails({ db }: Context): Promise<void> {
 }
 
 /** `revision` is the one to show of a listing. */
-export async function evidenceOf(ctx: Context, { shop, owner, listing }: Subject, revision?: RevisionRow): Promise<Evidence> {
+export async function evidenceOf(ctx: Context, { shop, owner, listing, service }: Subject, revision?: RevisionRow): Promise<Evidence> {
   return {
     shop: { name: shop.name, callPhone: shop.callPhone, whatsappPhone: shop.whatsappPhone, avatarUrl: avatarUrlOf(owner.avatarKey) },
     formerly: await formerDetailsOf(ctx, shop.id),
     listing: listing && revision ? listingAsShown(listing, revision) : null,
-    goods: listing ? [] : await goodsOf(ctx, shop.id),
-    services: listing ? [] : await servicesOf(ctx, shop.id),
+    goods: listing || service ? [] : await goodsOf(ctx, shop.id),
+    services: listing ? [] : await servicesOf(ctx, service ? eq(services.id, service.id) : eq(services.shopId, shop.id)),
   };
 }
 

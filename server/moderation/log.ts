@@ -1,14 +1,17 @@
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
-import type { LoggedDecision, Notes } from '@marketplace/contract/api/moderation';
+import type { Grounds, LoggedDecision, Notes } from '@marketplace/contract/api/moderation';
 import { CHANGES } from '@marketplace/contract/changes';
+import { languageOf, LOCALES } from '@marketplace/contract/language';
+import { REASON_OF_NOTE } from '@marketplace/contract/moderation/readyNotes';
 import type { DecisionAction } from '@marketplace/contract/moderation/reporting';
-import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import { announce } from '../core/changes';
 import type { Context } from '../core/context';
 import { pageByTime } from '../core/paging';
 import { theRow } from '../db/database';
 import { users, type UserRow } from '../db/tables/accounts';
-import { decisions, type DecisionRow } from '../db/tables/reports';
+import { cases, decisions, type DecisionRow } from '../db/tables/reports';
+import type { ShopRow } from '../db/tables/shops';
 import { isOthersShop } from './caseRows';
 import { namedTargetOf } from './evidence';
 
@@ -17,6 +20,23 @@ export function notesOf({ message, privateNote, note }: Notes, choice: DecisionA
   return choice === 'dismiss' || choice === 'approve'
     ? { message: message || null, privateNote: privateNote || note || null }
     : { message: message || note || null, privateNote: privateNote || null };
+}
+
+/** With the ready-made note written out in the seller's language, and the reason if the moderator gave one. */
+export async function groundsOf({ readyNote, reason, ...written }: Grounds, choice: DecisionAction, shop?: ShopRow) {
+  const { message, privateNote } = notesOf(written, choice);
+  const ready = readyNote && (await LOCALES[languageOf(shop?.language)].deferred()).readyNotes[readyNote].text;
+  return {
+    message: [ready, message].filter(Boolean).join('\n') || null,
+    privateNote,
+    reason: reason ?? (readyNote && REASON_OF_NOTE[readyNote]) ?? null,
+  };
+}
+
+/** The decision of this kind that is in force on a target. */
+export async function standingDecision({ db }: Context, action: DecisionAction, targetId: string): Promise<DecisionRow | undefined> {
+  const isStanding = and(eq(decisions.targetId, targetId), eq(decisions.action, action), eq(decisions.reversed, false));
+  return (await db.select().from(decisions).where(isStanding))[0];
 }
 
 export type LogEntry = typeof decisions.$inferInsert;
@@ -43,6 +63,7 @@ export const decisionFacts = (row: DecisionRow) => ({
   reason: row.reason,
   note: row.message,
   answer: row.answer,
+  answerPhotoKey: row.answerPhotoKey,
   reversed: row.reversed,
   createdAt: row.createdAt.toISOString(),
 });
@@ -73,6 +94,10 @@ export const decisionLog = (
 ): Promise<Page<LoggedDecision>> =>
   readLog(
     ctx,
-    and(or(isNull(decisions.shopId), isOthersShop(decisions.shopId, moderatorId)), shopId ? eq(decisions.shopId, shopId) : undefined),
+    and(
+      isOthersShop(decisions.shopId, moderatorId),
+      sql`not exists (select from ${cases} where ${cases.id} = ${decisions.caseId} and ${moderatorId} = any(${cases.partyIds}))`,
+      shopId ? eq(decisions.shopId, shopId) : undefined
+    ),
     query
   );

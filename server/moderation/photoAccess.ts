@@ -28,7 +28,7 @@ const IS_TAKEN_DOWN = sql`(
 
 /**
  * A photo opens for anyone who has its random address, until it is taken down: its owner's shop is closed or suspended, a listing
- * with it was removed and nothing on show uses it, or every listing with it was deleted.
+ * with it was removed and nothing on show uses it, or every listing with it was deleted. One sent with a report or an answer never does.
  */
 function isRestricted({ db }: Pick<Context, 'db'>): SQL<boolean> {
   const shutShop = db
@@ -39,7 +39,7 @@ function isRestricted({ db }: Pick<Context, 'db'>): SQL<boolean> {
     .select(ONE)
     .from(users)
     .where(and(eq(users.id, media.ownerId), eq(users.avatarKey, media.key)));
-  return sql<boolean>`${or(exists(shutShop), and(IS_TAKEN_DOWN, notExists(asAvatar)))}`;
+  return sql<boolean>`${or(media.confidential, exists(shutShop), and(IS_TAKEN_DOWN, notExists(asAvatar)))}`;
 }
 
 const readPhoto = preparedByShape(db =>

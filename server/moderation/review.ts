@@ -1,55 +1,73 @@
-import type { Page, PageQuery } from '@marketplace/contract/api/fields';
+import type { Page } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
-import type { Listing } from '@marketplace/contract/api/listings';
-import type { PendingListing } from '@marketplace/contract/api/moderation';
-import { and, count, eq, or, type SQL } from 'drizzle-orm';
-import { transaction, type Context } from '../core/context';
-import { found, RequestError, refuseStale } from '../core/errors';
+import type { ListingContent } from '@marketplace/contract/api/listingFields';
+import type { PendingListing, QueueFilter } from '@marketplace/contract/api/moderation';
+import { LIMITS } from '@marketplace/contract/limits';
+import { and, count, eq, inArray, ne, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../core/context';
+import { found } from '../core/errors';
 import { pageByTime } from '../core/paging';
 import { theRow } from '../db/database';
-import { listings, revisions } from '../db/tables/listings';
+import { listings } from '../db/tables/listings';
 import { shops } from '../db/tables/shops';
 import { isListingShop } from '../listings/cards';
-import { changeListing, isRevision, lockListing, stateAfter } from '../listings/listingRows';
-import { presentRevision, selectListingViews, type ListingView } from '../listings/listingViews';
-import { publishRevision } from '../listings/publishing';
+import { presentRevision, selectListingViews } from '../listings/listingViews';
 import { AWAITS_REVIEW } from '../listings/reviewQueue';
-import { notify } from '../notices/notify';
-import { flagsOfListings } from '../screening/flags';
+import { flagsOfListings, hasFlag, IS_UNFLAGGED } from '../screening/flags';
 import { screenNow } from '../screening/screener';
-import { refuseOwnShop } from './caseRows';
-import { namedListing } from './evidence';
-import { logDecision, notesOf } from './log';
+import { claimWork, isFreeFor } from './claims';
+import { isShopMatching, referenceIn } from './shopSearch';
 
 export async function countPending({ db }: Context): Promise<number> {
   return theRow(await db.select({ pending: count() }).from(listings).innerJoin(shops, isListingShop).where(AWAITS_REVIEW)).pending;
 }
 
-async function publishedRevisions({ db }: Context, views: ListingView[]) {
-  const wanted = views.flatMap(({ listing }) => (listing.publishedVersion ? [isRevision(listing.id, listing.publishedVersion)] : []));
-  return wanted.length
-    ? db
-        .select()
-        .from(revisions)
-        .where(or(...wanted))
-    : [];
+const contentAt = (version: SQL) => sql<ListingContent | null>`(
+  select earlier.content from revisions as earlier where earlier.listing_id = listings.id and earlier.version = ${version})`;
+
+/** By listing id: what buyers last saw of it, and the correction that it answers. */
+async function historiesOf({ db }: Context, ids: string[]) {
+  const rows = await db
+    .select({
+      id: listings.id,
+      published: contentAt(sql`nullif(listings.published_version, listings.submitted_version)`),
+      corrected: sql<PendingListing['corrected']>`(
+        select case when action = 'needs_fix' then jsonb_build_object('note', message, 'content', ${contentAt(sql`decisions.version`)}) end
+        from decisions where target_id = listings.id and action in ('approve', 'needs_fix') and not reversed order by created_at desc limit 1)`,
+    })
+    .from(listings)
+    .where(inArray(listings.id, ids));
+  return new Map(rows.map(({ id, ...history }) => [id, history]));
 }
 
-export async function pendingListings(ctx: Context, moderatorId: string, query: PageQuery, only?: SQL): Promise<Page<PendingListing>> {
+/** For `listings` joined to `shops`. Moderators' own listings match no flag filter, which would tell them that they are reported. */
+const isInQueue = (moderatorId: string, { flag, category, shopId, q }: QueueFilter) =>
+  and(
+    AWAITS_REVIEW,
+    flag && and(ne(shops.ownerId, moderatorId), flag === 'none' ? IS_UNFLAGGED : hasFlag(flag === 'any' ? undefined : flag)),
+    category && sql`${contentAt(sql`listings.submitted_version`)} ->> 'category' = ${category}`,
+    shopId ? eq(listings.shopId, shopId) : undefined,
+    q ? or(eq(listings.id, referenceIn(q)), isShopMatching(q)) : undefined
+  );
+
+type QueueQuery = Parsed<'GET /moderation/listings', 'query'>;
+
+export async function pendingListings(ctx: Context, moderatorId: string, query: QueueQuery, only?: SQL): Promise<Page<PendingListing>> {
   const pager = pageByTime('oldest', listings.queuedAt, listings.id, query);
   const views = await selectListingViews(ctx, listings.submittedVersion)
-    .where(and(AWAITS_REVIEW, only, pager.after))
+    .where(and(isInQueue(moderatorId, query), query.free ? isFreeFor(listings.id, moderatorId) : undefined, only, pager.after))
     .orderBy(...pager.order)
     .limit(pager.take);
   const ids = views.map(({ listing }) => listing.id);
-  const [published, screening] = await Promise.all([publishedRevisions(ctx, views), flagsOfListings(ctx, ids)]);
+  const [histories, screening] = [await historiesOf(ctx, ids), await flagsOfListings(ctx, ids)];
   return pager.page(
     views,
     ({ listing }) => [listing.queuedAt, listing.id],
     view => ({
       ...presentRevision(view),
       submittedAt: (view.listing.submittedAt ?? view.listing.updatedAt).toISOString(),
-      published: published.find(({ listingId }) => listingId === view.listing.id)?.content ?? null,
+      published: histories.get(view.listing.id)?.published ?? null,
+      corrected: histories.get(view.listing.id)?.corrected ?? null,
       // A moderator who sells is not told that their own shop has been reported.
       flags: view.shop.ownerId === moderatorId ? [] : (screening.get(view.listing.id)?.flags ?? []),
       screened: screening.get(view.listing.id)?.screened ?? false,
@@ -62,34 +80,32 @@ export async function pendingListing(ctx: Context, moderatorId: string, id: stri
   return found((await pendingListings(ctx, moderatorId, { limit: 1 }, eq(listings.id, id))).items[0]);
 }
 
-type Decision = Parsed<'POST /moderation/listings/:id/decision', 'body'>;
+const selectQueued = ({ db }: Context) =>
+  db
+    .select({ id: listings.id, version: sql<number>`${listings.submittedVersion}` })
+    .from(listings)
+    .innerJoin(shops, isListingShop);
 
-export const decideListing = (
+export async function claimBatch(
   ctx: Context,
   moderatorId: string,
-  id: string,
-  { decision, version, ...written }: Decision
-): Promise<Listing> =>
-  transaction(ctx, async tx => {
-    const locked = await lockListing(tx, id);
-    if (!locked.listing.submittedVersion) throw new RequestError('not_found');
-    refuseOwnShop(locked.shop, moderatorId);
-    if (locked.listing.state !== 'pending' || locked.listing.withdrawnAt || locked.shop.suspendedAt) throw new RequestError('wrong_state');
-    refuseStale(version, locked.listing.submittedVersion);
-
-    const notes = notesOf(written, decision);
-    const { listing } =
-      decision === 'approve'
-        ? await publishRevision(tx, locked, version)
-        : await changeListing(tx, locked, { state: stateAfter(locked.listing, 'needs_fix'), modNote: notes.message });
-    const decided = presentRevision(theRow(await selectListingViews(tx, listings.submittedVersion).where(eq(listings.id, id))));
-    await logDecision(tx, { ...namedListing(listing, decided), ...notes, moderatorId, action: decision });
-    await notify(tx, locked.shop.ownerId, {
-      type: 'listing.state',
-      id,
-      title: decided.title,
-      state: listing.state,
-      modNote: listing.modNote,
-    });
-    return { ...decided, modNote: listing.modNote };
+  { except, ...filter }: Parsed<'POST /moderation/batches', 'body'>
+): Promise<PendingListing[]> {
+  const isWanted = and(
+    isInQueue(moderatorId, { ...filter, flag: 'none' }),
+    isFreeFor(listings.id, moderatorId),
+    notInArray(listings.id, except)
+  );
+  const ids = await claimWork(ctx, moderatorId, async tx => {
+    const rows = await selectQueued(tx).where(isWanted).orderBy(listings.queuedAt, listings.id).limit(LIMITS.listingsPerBatch);
+    return rows.map(({ id }) => id);
   });
+  return (await pendingListings(ctx, moderatorId, { limit: LIMITS.listingsPerBatch }, inArray(listings.id, ids))).items;
+}
+
+/** Those of `ids` that wait with no flag. They are locked in one order, so that two batches cannot deadlock. */
+export const lockUnflagged = (ctx: Context, moderatorId: string, ids: string[]) =>
+  selectQueued(ctx)
+    .where(and(inArray(listings.id, ids), isInQueue(moderatorId, { flag: 'none' })))
+    .orderBy(listings.id)
+    .for('no key update', { of: listings });

@@ -7,9 +7,10 @@ import { announce } from '../core/changes';
 import type { Context } from '../core/context';
 import { theRow } from '../db/database';
 import { users } from '../db/tables/accounts';
+import { services } from '../db/tables/business';
 import { revisions } from '../db/tables/listings';
 import { formerShopDetails, removedPhotos, suspendedNumbers, type DecisionRow } from '../db/tables/reports';
-import { shops } from '../db/tables/shops';
+import { shops, type ShopRow } from '../db/tables/shops';
 import { changeListing, stateAfter, type LockedListing } from '../listings/listingRows';
 import { forgetRemoval, forgetSuspension, rememberRemoval, rememberSuspension } from '../screening/sanctionMarks';
 import { warnBuyers } from './buyerWarnings';
@@ -88,4 +89,21 @@ export async function reinstateShop(ctx: Context, shopId: string): Promise<void>
   await ctx.db.delete(suspendedNumbers).where(eq(suspendedNumbers.shopId, shopId));
   await forgetSuspension(ctx, shopId);
   await announce(ctx, CHANGES.shopStanding());
+}
+
+/** Call it once the shop is locked by its suspension, since its owner may have just opened another. */
+export async function suspendSuccessor(ctx: Context, cause: DecisionRow, shopId: string): Promise<void> {
+  const { successorId } = (await subjectOf(ctx, { targetType: 'shop', targetId: shopId })).shop;
+  if (successorId) await suspendAlongWith(ctx, cause, successorId);
+}
+
+/** False if it was so already. */
+export async function setServiceOffered(ctx: Context, shop: ShopRow, id: string, isOffered: boolean): Promise<boolean> {
+  const changed = await ctx.db
+    .update(services)
+    .set({ withdrawnAt: isOffered ? null : new Date() })
+    .where(and(eq(services.id, id), (isOffered ? isNotNull : isNull)(services.withdrawnAt)))
+    .returning({ id: services.id });
+  await announce(ctx, CHANGES.service(shop));
+  return changed.length > 0;
 }

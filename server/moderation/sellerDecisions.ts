@@ -1,4 +1,5 @@
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
+import type { Parsed } from '@marketplace/contract/api/index';
 import type { SellerDecision } from '@marketplace/contract/api/reports';
 import { CHANGES } from '@marketplace/contract/changes';
 import type { ListingState } from '@marketplace/contract/listings/listingStates';
@@ -15,15 +16,19 @@ import { notify } from '../notices/notify';
 import { findOwnShop } from '../shops/queries';
 import { endTurn, lockCase } from './caseRows';
 import { decisionFacts, isAboutAccount } from './log';
+import { makeConfidential } from './proof';
 
 // A shop that was suspended with its account has no case: the answer goes to the account's suspension.
 const canAnswer = (row: DecisionRow) =>
-  isSanction(row.action) && (row.caseId !== null || row.targetType === 'account') && row.answer === null && !row.reversed;
+  isSanction(row.action) && (row.caseId !== null || row.action === 'suspend_account') && row.answer === null && !row.reversed;
 const presentToSeller = (row: DecisionRow): SellerDecision => ({ ...decisionFacts(row), canAnswer: canAnswer(row) });
 
 async function isToldTo(ctx: Context, user: UserRow) {
   const shop = await findOwnShop(ctx, user.id);
-  return and(eq(decisions.sellerTold, true), or(isAboutAccount(user), shop && eq(decisions.shopId, shop.id)));
+  return and(
+    eq(decisions.sellerTold, true),
+    or(isAboutAccount(user), eq(decisions.personId, user.id), shop && eq(decisions.shopId, shop.id))
+  );
 }
 
 /** `state` is the listing's, when the decision changed it. */
@@ -57,7 +62,12 @@ export async function sellerDecisions(ctx: Context, user: UserRow, query: PageQu
   return pager.page(rows, row => [row.createdAt, row.id], presentToSeller);
 }
 
-export const answerDecision = (ctx: Context, user: UserRow, id: string, answer: string): Promise<SellerDecision> =>
+export const answerDecision = (
+  ctx: Context,
+  user: UserRow,
+  id: string,
+  { answer, photoKey }: Parsed<'POST /me/decisions/:id/answer', 'body'>
+): Promise<SellerDecision> =>
   transaction(ctx, async tx => {
     const isThis = and(await isToldTo(tx, user), eq(decisions.id, id));
     const select = () => tx.db.select().from(decisions).where(isThis);
@@ -67,9 +77,11 @@ export const answerDecision = (ctx: Context, user: UserRow, id: string, answer: 
     // The same words again are a repeat of an answer whose reply was lost.
     if (decision.answer === answer) return presentToSeller(decision);
     if (!canAnswer(decision)) throw new RequestError(decision.answer === null ? 'wrong_state' : 'already_answered');
-    await tx.db.update(decisions).set({ answer }).where(eq(decisions.id, id));
+    if (photoKey) await makeConfidential(tx, user.id, [photoKey], 'photoKey');
+    const answered = { answer, answerPhotoKey: photoKey ?? null };
+    await tx.db.update(decisions).set(answered).where(eq(decisions.id, id));
     if (locked) await endTurn(tx, { ...locked, answered: true });
     else await announce(tx, CHANGES.moderation());
     await announce(tx, CHANGES.decision({ userId: user.id }));
-    return presentToSeller({ ...decision, answer });
+    return presentToSeller({ ...decision, ...answered });
   });

@@ -4,8 +4,7 @@ import type { ShopRecord } from '@marketplace/contract/api/moderation';
 import type { Shop } from '@marketplace/contract/api/shops';
 import { CHANGES } from '@marketplace/contract/changes';
 import type { DecisionAction } from '@marketplace/contract/moderation/reporting';
-import { fold } from '@marketplace/contract/text';
-import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import { announce } from '../core/changes';
 import { transaction, type Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
@@ -14,11 +13,12 @@ import { users } from '../db/tables/accounts';
 import { listings } from '../db/tables/listings';
 import { cases, decisions } from '../db/tables/reports';
 import { shops } from '../db/tables/shops';
-import { isShopOwner, presentShop, shopProfileColumns } from '../shops/queries';
+import { isShopOwner, presentShop, shopProfileColumns, type ShopProfileRow } from '../shops/queries';
 import { refuseOwnShop } from './caseRows';
 import { namedShop } from './evidence';
 import { logDecision, notesOf } from './log';
 import { tellSeller } from './sellerDecisions';
+import { isShopMatching, referenceIn } from './shopSearch';
 
 export async function shopRecordOf({ db }: Context, shopId: string): Promise<ShopRecord> {
   const standing = (action: DecisionAction) =>
@@ -43,7 +43,8 @@ export async function shopRecordOf({ db }: Context, shopId: string): Promise<Sho
   return { ...presentShop({ shop, owner }), ...record };
 }
 
-const foldedName = sql`lower(regexp_replace(normalize(${shops.name}, nfkd), '[\\u0300-\\u036f]', '', 'g'))`;
+const isShopOfListing = (typed: string) =>
+  sql`${shops.id} = (select shop_id from ${listings} where ${listings.id} = ${referenceIn(typed)})`;
 
 export async function findShops({ db }: Context, { q, ...query }: Parsed<'GET /moderation/shops', 'query'>): Promise<Page<Shop>> {
   const pager = pageByTime('newest', shops.createdAt, shops.id, query);
@@ -51,10 +52,22 @@ export async function findShops({ db }: Context, { q, ...query }: Parsed<'GET /m
     .select(shopProfileColumns)
     .from(shops)
     .innerJoin(users, isShopOwner)
-    .where(and(q ? sql`strpos(${foldedName}, ${fold(q)}) > 0` : undefined, pager.after))
+    .where(and(q ? or(isShopMatching(q), isShopOfListing(q)) : undefined, pager.after))
     .orderBy(...pager.order)
     .limit(pager.take);
   return pager.page(rows, ({ shop }) => [shop.createdAt, shop.id], presentShop);
+}
+
+export async function lockOthersShop({ db }: Context, moderatorId: string, shopId: string): Promise<ShopProfileRow> {
+  const rows = await db
+    .select(shopProfileColumns)
+    .from(shops)
+    .innerJoin(users, isShopOwner)
+    .where(eq(shops.id, shopId))
+    .for('no key update', { of: shops });
+  const profile = found(rows[0]);
+  refuseOwnShop(profile.shop, moderatorId);
+  return profile;
 }
 
 type BadgeChange = Parsed<'PUT /moderation/shops/:id/badge', 'body'>;
@@ -66,14 +79,7 @@ export const setBadge = (
   { verified, name, ...notes }: BadgeChange
 ): Promise<ShopRecord> =>
   transaction(ctx, async tx => {
-    const rows = await tx.db
-      .select(shopProfileColumns)
-      .from(shops)
-      .innerJoin(users, isShopOwner)
-      .where(eq(shops.id, shopId))
-      .for('no key update', { of: shops });
-    const profile = found(rows[0]);
-    refuseOwnShop(profile.shop, moderatorId);
+    const profile = await lockOthersShop(tx, moderatorId, shopId);
     // The badge vouches for the name that the moderator checked.
     if (verified && name !== undefined && name !== profile.shop.name) throw new RequestError('stale_version');
     if (verified && profile.shop.suspendedAt) throw new RequestError('wrong_state');

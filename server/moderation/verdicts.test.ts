@@ -28,7 +28,7 @@ test('a dismissal tells the reporter, not the seller, and a later report opens t
   expect(await lastDecision(seller)).toBeUndefined();
   expect((await buyer.send('DELETE', `/reports/${sent.id}`)).status).toBe(409);
 
-  expect((await report(buyer, listing, { reason: 'other' })).id).not.toBe(sent.id);
+  expect((await report(await market.buyer(), listing, { reason: 'other' })).id).not.toBe(sent.id);
   expect(await openCase(market, listing)).toMatchObject({ reporterCount: 1, reason: 'other', reportCount: 2 });
 });
 

@@ -1,29 +1,23 @@
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { Review } from '@marketplace/contract/api/orders';
-import { CHANGES } from '@marketplace/contract/changes';
-import { and, eq, sql } from 'drizzle-orm';
-import { announce } from '../core/changes';
+import { isSameItem } from '@marketplace/contract/orders/sameItem';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { found, RequestError, refuseProblems } from '../core/errors';
 import { pageByTime } from '../core/paging';
 import { users, type UserRow } from '../db/tables/accounts';
-import { listings } from '../db/tables/listings';
+import { listings, revisions } from '../db/tables/listings';
 import { orderLines, reviews, type ReviewRow } from '../db/tables/orders';
-import { shops } from '../db/tables/shops';
 import { listingSeenBy } from '../listings/listingViews';
 import { lockOrder, announceOrder, sideIn } from './orderRows';
+import { countedReviews, recountRatingsWith } from './ratings';
 
 /** Reviews are public, so they carry only the first word of the buyer's name. */
 const presentReview = (review: ReviewRow, name: string): Review => ({
   ...review,
   buyerName: name.replace(/ .*/, ''),
   createdAt: review.createdAt.toISOString(),
-});
-
-const withRating = (table: typeof listings | typeof shops, stars: number) => ({
-  ratingSum: sql`${table.ratingSum} + ${stars}`,
-  ratingCount: sql`${table.ratingCount} + 1`,
 });
 
 /** Inside the route's transaction. `size` is needed only where the order has the listing in several. */
@@ -45,9 +39,7 @@ export async function addReview(ctx: Context, buyer: UserRow, fields: Parsed<'PO
     .onConflictDoNothing()
     .returning();
   if (!review) throw new RequestError('already_reviewed');
-  await ctx.db.update(listings).set(withRating(listings, stars)).where(eq(listings.id, listingId));
-  await ctx.db.update(shops).set(withRating(shops, stars)).where(eq(shops.id, locked.order.shopId));
-  await announce(ctx, CHANGES.review({ shopId: locked.order.shopId }));
+  await recountRatingsWith(ctx, review.id);
   await announceOrder(ctx, locked);
   return presentReview(review, buyer.name);
 }
@@ -55,16 +47,26 @@ export async function addReview(ctx: Context, buyer: UserRow, fields: Parsed<'PO
 export async function reviewsOf(ctx: Context, viewerId: string | null, listingId: string, query: PageQuery): Promise<Page<Review>> {
   const listing = await listingSeenBy(ctx, viewerId, listingId);
   const pager = pageByTime('newest', reviews.createdAt, reviews.id, query);
+  const counted = countedReviews(ctx, eq(listings.id, listing.id));
   const rows = await ctx.db
-    .select({ review: reviews, name: users.name })
+    .select({ review: reviews, name: users.name, ordered: revisions.content })
     .from(reviews)
+    .innerJoin(counted, eq(counted.id, reviews.id))
+    .innerJoin(
+      orderLines,
+      and(eq(orderLines.orderId, reviews.orderId), eq(orderLines.listingId, reviews.listingId), eq(orderLines.size, reviews.size))
+    )
+    .leftJoin(revisions, and(eq(revisions.listingId, reviews.listingId), eq(revisions.version, orderLines.version)))
     .innerJoin(users, eq(users.id, reviews.buyerId))
-    .where(and(eq(reviews.listingId, listing.id), pager.after))
+    .where(pager.after)
     .orderBy(...pager.order)
     .limit(pager.take);
   return pager.page(
     rows,
     ({ review }) => [review.createdAt, review.id],
-    ({ review, name }) => presentReview(review, name)
+    ({ review, name, ordered }) => ({
+      ...presentReview(review, name),
+      ...(ordered && !isSameItem(ordered, listing) && { aboutTitle: ordered.title }),
+    })
   );
 }

@@ -12,6 +12,7 @@ import { moveOwnTransfer, recordTransfer, refundEntry, undoTransfer } from './le
 import { ledgerEntry, ledgerPage, payoutsOf } from './ledger/views';
 import { orderSeenBy, ordersOf, ordersSeenBy } from './orderViews';
 import { moveOrder } from './progress';
+import { ratingsBackfill } from './ratings';
 import { acceptBuyer, refuseBuyer, refusedBuyersOf } from './refusing';
 import { addReview, reviewsOf } from './reviews';
 
@@ -67,6 +68,7 @@ export const ordersArea: Area = {
     route('POST /reviews', (ctx, { user, body }) => addReview(ctx, user, body));
     route('GET /listings/:id/reviews', (ctx, { viewerId, params, query }) => reviewsOf(ctx, viewerId, params.id, query));
   },
+  backfills: [ratingsBackfill],
   jobs: [
     { name: 'follow mobile money charges', everySeconds: 2, run: followCharges },
     { name: 'lapse orders', everySeconds: 60, run: lapseOrders },

@@ -77,6 +77,14 @@ const SUSPENDED_NUMBER = sql`
   from screenings, suspended_numbers join shops as other_shop on other_shop.id = suspended_numbers.shop_id
   where ${IS_OWN_SCREENING} and hash = any(screenings.number_hashes) limit 1`;
 
+// A shop's own removals are in its record, and would otherwise flag all that it submits.
+const SCAM_NUMBER = sql`
+  select jsonb_build_object('kind', 'scam_number', 'caseId', decisions.case_id)
+  from screenings, marked_numbers join decisions on decisions.id = marked_numbers.decision_id
+  where ${IS_OWN_SCREENING} and mark = 'scam' and not reversed and decisions.shop_id is distinct from shops.id
+    and hash = any(screenings.number_hashes || array(select jsonb_path_query(screenings.flags, '$[*].hashes[*]') #>> '{}'))
+    and not exists (select from suspended_numbers where suspended_numbers.hash = marked_numbers.hash) limit 1`;
+
 // Deleting the account and opening another shop leaves neither open reports nor removals behind.
 const FORMER_SHOP = sql`
   select jsonb_build_object('kind', 'former_shop') || ${OTHER_SHOP} from shops as other_shop
@@ -98,6 +106,7 @@ const OPEN_CASE = sql`
 const SOURCES: [SQL, ...FlagKind[]][] = [
   [REMOVED_PHOTO, 'removed_photo'],
   [SUSPENDED_NUMBER, 'suspended_number'],
+  [SCAM_NUMBER, 'scam_number'],
   [SUSPENDED_NAME, 'duplicate'],
   [SANCTIONED_TEXT, 'duplicate'],
   [FORMER_SHOP, 'former_shop'],

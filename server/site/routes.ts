@@ -11,6 +11,7 @@ import { categoryPage, homePage } from './listPages';
 import { missingPage } from './missingPage';
 import { isNotFound, readerOf, sendPage, wantsPage, type Reader, type SitePage } from './page';
 import { redirectRoutes } from './redirects';
+import { scamPage } from './scamPage';
 import { securityHeaders } from './securityHeaders';
 import { shopPage } from './shopPage';
 
@@ -35,7 +36,9 @@ function pageRoutes(site: FastifyInstance, ctx: Context): void {
 
   serve('/', reader => homePage(ctx, reader));
   serve('/browse/:id', (reader, { params, query }) => categoryPage(ctx, reader, params.id, query));
-  serve('/item/:id', (reader, { params }) => listingPage(ctx, reader, params.id));
+  serve('/item/:id', (reader, { params }) =>
+    listingPage(ctx, reader, params.id).catch((failure: unknown) => scamPage(ctx, reader, params.id, failure))
+  );
   serve('/shop/:id', (reader, { params }) => shopPage(ctx, reader, params.id));
   for (const url of APP_PAGES) serve(url, async () => ({}));
 }

@@ -28,3 +28,8 @@ export async function reportAndDecide(market, target, outcome, note = undefined)
   await report(await market.buyer(), target);
   return decide(market, target, outcome, note);
 }
+
+export const lastDecision = async person => (await person.get('/me/decisions')).items[0];
+
+export const reverse = async (market, { id }) =>
+  (await market.moderator()).post(`/moderation/decisions/${id}/reversal`, { note: 'Erreur' });

@@ -7,10 +7,11 @@ import { takeWaitingAction } from './useWithAccount';
 /** Leaves the sign-in screen once the person has an account and a profile, and finishes what they came for. */
 export function useReturnAfterSignIn(): void {
   const go = useGo();
-  const [{ item, shop }] = useScreenParams('SignIn');
+  const [{ item, shop, to }] = useScreenParams('SignIn');
   const user = useUser();
   const { session } = useServices();
-  const isComplete = hasProfile(user);
+  // A report needs no name or city. They are asked for when something else does.
+  const isComplete = to === 'report' ? user !== null : hasProfile(user);
 
   useEffect(() => {
     const { user: signedIn } = session.store.getState();

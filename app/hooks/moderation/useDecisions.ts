@@ -1,5 +1,13 @@
-import type { AccountRecord, CaseFile, LoggedDecision, Notes, PendingListing, ShopRecord } from '@marketplace/contract/api/moderation';
-import { outcomesFor, type CaseOutcome, type DecisionAction } from '@marketplace/contract/moderation/reporting';
+import type { AccountRecord, CaseFile, Grounds, LoggedDecision, PendingListing, ShopRecord } from '@marketplace/contract/api/moderation';
+import type { Shop } from '@marketplace/contract/api/shops';
+import type { CategoryId } from '@marketplace/contract/catalogue/table';
+import {
+  actionOf,
+  outcomesFor,
+  type CaseOutcome,
+  type DecisionAction,
+  type ReportReason,
+} from '@marketplace/contract/moderation/reporting';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { showToast } from '../../contexts/toasts';
@@ -7,16 +15,24 @@ import {
   useBadgeMutation,
   useDecideCaseMutation,
   useDecideListingMutation,
+  useDismissReporterMutation,
+  useResetShopMutation,
   useReverseDecisionMutation,
+  useStopReportingMutation,
   useSuspendAccountMutation,
+  useSuspendShopMutation,
 } from '../../queries/moderation';
 
-export type Written = Pick<Notes, 'message' | 'privateNote'>;
+export type Written = Pick<Grounds, 'message' | 'privateNote' | 'readyNote'> & { markNumbers?: string[] };
+
+export type ChoiceName = Exclude<DecisionAction, 'recategorise'> | 'reject' | 'accept' | 'dismiss_all';
 
 export interface Choice {
-  action: DecisionAction;
+  action: ChoiceName;
   /** Where it differs from the action's usual one. A dismissal after the seller's answer settles that too, so they hear of it. */
   effect?: 'dismissAnswered' | 'reverseAccount';
+  /** For a sanction that upholds reports: the reason that they give, and the numbers that they say were paid. */
+  upholds?: { reason: ReportReason; paidPhones: string[] };
   decide: (written: Written) => void;
 }
 
@@ -31,6 +47,20 @@ export interface Deciding {
   acknowledgeReports?: () => void;
 }
 
+/** One bar for choices that go to different calls. */
+function together(main: Deciding, ...others: Deciding[]): Deciding {
+  const writes = [main, ...others].map(({ write }) => write);
+  return {
+    ...main,
+    choices: [...others, main].flatMap(({ choices }) => choices),
+    write: {
+      isPending: writes.some(({ isPending }) => isPending),
+      error: writes.find(({ error }) => error)?.error,
+      reset: () => writes.forEach(write => write.reset()),
+    },
+  };
+}
+
 /** The version that the moderator has read, which their decision names. A live update does not advance it. */
 function useSeenVersion(version: number) {
   const [seen, setSeen] = useState(version);
@@ -42,23 +72,40 @@ function confirm(action: DecisionAction, title: string, onDecided?: () => void) 
   onDecided?.();
 }
 
-export function useListingDecision({ id, title, version }: PendingListing, onDecided: () => void): Deciding {
+function useShopSuspension({ id, name, suspended }: Shop, onDecided?: () => void): Deciding {
+  const write = useSuspendShopMutation({ onSuccess: () => confirm('suspend', name, onDecided) });
+  return { choices: suspended ? [] : [{ action: 'suspend', decide: body => write.mutate({ params: { id }, body }) }], write };
+}
+
+/** An approval moves the listing to `category`. */
+export function useListingDecision({ id, title, version, shop }: PendingListing, onDecided: () => void, category?: CategoryId): Deciding {
   const { seen, acknowledgeChange } = useSeenVersion(version);
-  const write = useDecideListingMutation({ onSuccess: (_, { body }) => confirm(body.decision, title, onDecided) });
-  const choices = (['needs_fix', 'approve'] as const).map(decision => ({
+  const write = useDecideListingMutation({
+    onSuccess: (_, { body: { decision } }) => confirm(decision === 'reject' ? 'remove' : decision, title, onDecided),
+  });
+  const choices = (['reject', 'needs_fix', 'approve'] as const).map(decision => ({
     action: decision,
-    decide: (written: Written) => write.mutate({ params: { id }, body: { decision, version: seen, ...written } }),
+    decide: (written: Written) => write.mutate({ params: { id }, body: { decision, version: seen, category, ...written } }),
   }));
-  return { choices, write, acknowledgeChange };
+  return together({ choices, write, acknowledgeChange }, useShopSuspension(shop, onDecided));
+}
+
+/** Accepting an answer reverses the decision that it answers. */
+function useAcceptance({ answered, decisions }: CaseFile | AccountRecord, onDecided?: () => void): Deciding {
+  const write = useReverseDecisionMutation({ onSuccess: ({ action, title }) => confirm(action, title, onDecided) });
+  const id = answered && decisions.find(({ answer, reversed }) => answer && !reversed)?.id;
+  return { choices: id ? [{ action: 'accept', decide: body => write.mutate({ params: { id }, body }) }] : [], write };
 }
 
 /** A sanction already in force cannot be given twice: choosing its outcome upholds it. */
-function actionFor(outcome: CaseOutcome, file: CaseFile): DecisionAction | undefined {
-  const isRemoved = file.listingState === 'removed';
+function choiceFor(outcome: CaseOutcome, file: CaseFile): ChoiceName | undefined {
+  const action = actionOf(outcome, file.targetType);
   const isAnswerAlone = file.answered && file.reporterCount === 0;
-  const isInForce = { dismiss: isAnswerAlone, needs_fix: false, remove: isRemoved, suspend: file.shop.suspended }[outcome];
-  if (outcome === 'needs_fix' && (isRemoved || isAnswerAlone)) return undefined;
-  return isInForce ? 'uphold' : outcome;
+  if (action === 'needs_fix') return file.listingState === 'removed' || isAnswerAlone ? undefined : action;
+  if (action === 'dismiss') return isAnswerAlone ? 'uphold' : action;
+  const isInForce =
+    action === 'suspend' ? file.shop?.suspended : file.decisions.some(earlier => earlier.action === action && !earlier.reversed);
+  return isInForce ? 'uphold' : action;
 }
 
 export function useCaseDecision(file: CaseFile, onDecided: () => void): Deciding {
@@ -66,36 +113,67 @@ export function useCaseDecision(file: CaseFile, onDecided: () => void): Deciding
   const write = useDecideCaseMutation({
     onSuccess: ({ decisions: [latest] }) => latest && confirm(latest.action, latest.title, onDecided),
   });
-  const choices = new Map<DecisionAction, Choice>();
+  const paidPhones = [...new Set(file.reports.flatMap(({ status, paidPhone }) => (status === 'open' && paidPhone) || []))];
+  const choices = new Map<ChoiceName, Choice>();
   for (const outcome of outcomesFor(file.targetType)) {
-    const action = actionFor(outcome, file);
+    const action = choiceFor(outcome, file);
     if (action)
       choices.set(action, {
         action,
         effect: action === 'dismiss' && file.answered ? 'dismissAnswered' : undefined,
+        upholds: outcome === 'remove' || outcome === 'suspend' ? { reason: file.reason, paidPhones } : undefined,
         decide: written => write.mutate({ params: { id: file.id }, body: { outcome, version: seen, ...written, leaveNewer: true } }),
       });
   }
   const news = seen < file.turnVersion ? { acknowledgeChange } : { acknowledgeReports: acknowledgeChange };
-  return { choices: [...choices.values()], write, ...news };
+  return together({ choices: [...choices.values()], write, isAboutAccount: !file.shop, ...news }, useAcceptance(file, onDecided));
 }
 
-export function useReversal({ id, title, targetType }: LoggedDecision): Deciding {
-  const write = useReverseDecisionMutation({ onSuccess: () => confirm('reverse', title) });
-  const isAboutAccount = targetType === 'account';
-  const decide = (body: Written) => write.mutate({ params: { id }, body });
-  return { choices: [{ action: 'reverse', effect: isAboutAccount ? 'reverseAccount' : undefined, decide }], write, isAboutAccount };
+export function useReversal({ id, action, shopId }: LoggedDecision): Deciding {
+  const write = useReverseDecisionMutation({ onSuccess: reversal => confirm(reversal.action, reversal.title) });
+  const choice: Choice = {
+    action: action === 'approve' ? 'take_back' : 'reverse',
+    effect: action === 'suspend_account' ? 'reverseAccount' : undefined,
+    decide: body => write.mutate({ params: { id }, body }),
+  };
+  return { choices: [choice], write, isAboutAccount: !shopId };
 }
 
-export function useAccountDecision({ id, role, suspended, answered }: AccountRecord): Deciding {
-  const write = useSuspendAccountMutation({ onSuccess: ({ decisions: [latest] }) => latest && confirm(latest.action, latest.title) });
-  const decide = (body: Written) => write.mutate({ params: { id }, body });
-  const mayDecide = suspended ? answered : role !== 'moderator';
-  return { choices: mayDecide ? [{ action: suspended ? 'uphold' : 'suspend_account', decide }] : [], write, isAboutAccount: true };
+const confirmLatest = ({ decisions: [latest] }: AccountRecord) => latest && confirm(latest.action, latest.title);
+
+export function useAccountDecision(record: AccountRecord): Deciding {
+  const { id, role, suspended, answered, openReports, reportingStopped } = record;
+  const offer = (isOffered: boolean, action: ChoiceName, write: ReturnType<typeof useStopReportingMutation>): Deciding => ({
+    choices: isOffered ? [{ action, decide: body => write.mutate({ params: { id }, body }) }] : [],
+    isAboutAccount: true,
+    write,
+  });
+  const mayRestrict = role !== 'moderator' && !suspended;
+  const dismissal = useDismissReporterMutation({ onSuccess: () => showToast({ text: t('moderation.allDismissed'), tone: 'success' }) });
+  return together(
+    offer(mayRestrict || answered, suspended ? 'uphold' : 'suspend_account', useSuspendAccountMutation({ onSuccess: confirmLatest })),
+    useAcceptance(record),
+    offer(openReports > 0, 'dismiss_all', dismissal),
+    offer(mayRestrict && !reportingStopped, 'stop_reports', useStopReportingMutation({ onSuccess: confirmLatest }))
+  );
 }
 
-export function useBadgeDecision({ id, name, verified }: ShopRecord): Deciding {
+export function useShopDecision(record: ShopRecord): Deciding {
+  const { id, name, verified } = record;
   const write = useBadgeMutation({ onSuccess: shop => confirm(shop.verified ? 'verify' : 'unverify', name) });
   const decide = (written: Written) => write.mutate({ params: { id }, body: { verified: !verified, name, ...written } });
-  return { choices: [{ action: verified ? 'unverify' : 'verify', decide }], write };
+  const choices: Choice[] = verified || !record.suspended ? [{ action: verified ? 'unverify' : 'verify', decide }] : [];
+  return together({ choices, write }, useShopSuspension(record));
+}
+
+export function useShopReset({ id, name, avatarUrl }: ShopRecord): Deciding {
+  const write = useResetShopMutation({ onSuccess: (_, { body }) => confirm(`reset_${body.part}`, name) });
+  const parts = avatarUrl ? (['name', 'avatar'] as const) : (['name'] as const);
+  return {
+    choices: parts.map(part => ({
+      action: `reset_${part}`,
+      decide: written => write.mutate({ params: { id }, body: { part, ...written } }),
+    })),
+    write,
+  };
 }

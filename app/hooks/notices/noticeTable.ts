@@ -1,5 +1,5 @@
 import type { NoticeEvent } from '@marketplace/contract/api/notices';
-import type { ReportReason } from '@marketplace/contract/moderation/reporting';
+import { actionOf, type ReportReason } from '@marketplace/contract/moderation/reporting';
 import { orderNumber } from '@marketplace/contract/orders/orderStates';
 import { mdiAlertOctagonOutline, mdiCalendarCheckOutline, mdiFlagCheckered, mdiShieldCheckOutline, mdiTagOutline } from '@mdi/js';
 import { t } from 'i18next';
@@ -60,8 +60,8 @@ const NOTICES: Table = {
     tone: status === 'paid' ? 'success' : status === 'closed' ? 'warning' : 'info',
     opens: ['ServiceRequest', { id: requestId }],
   }),
-  'report.decided': ({ title, outcome }) => ({
-    text: t('reports.decided', { title, outcome: t(`reports.outcome.${outcome}`).toLowerCase() }),
+  'report.decided': ({ title, outcome, targetType }) => ({
+    text: t('reports.decided', { title, outcome: t(`reports.outcome.${actionOf(outcome, targetType)}`).toLowerCase() }),
     icon: mdiFlagCheckered,
     opens: ['OwnReports'],
   }),

@@ -15,6 +15,7 @@ import {
   mdiHeartOutline,
   mdiStorefrontOutline,
   mdiWhatsapp,
+  mdiShieldSearch,
 } from '@mdi/js';
 import type { ParseKeys } from 'i18next';
 import { useWaitingTotal } from '../../hooks/moderation/useWaiting';
@@ -40,6 +41,7 @@ export const ACCOUNT_MENU: Record<(typeof MENU_SECTIONS)[number], MenuEntry[]> =
   buying: [
     // What a buyer keeps and follows.
     { label: 'saved.title', icon: mdiHeartOutline, opens: ['Favourites'] },
+    { label: 'reports.numberCheck', icon: mdiShieldSearch, opens: ['NumberCheck'], shownTo: 'everyone' },
     { label: 'reports.mine', icon: mdiFlagOutline, opens: ['OwnReports'] },
     { label: 'orders.title', icon: mdiPackageVariantClosed, opens: ['Orders'] },
     { label: 'contact.recent', icon: mdiPhoneOutgoingOutline, opens: ['Contacted'], shownTo: 'everyone' },

@@ -19,7 +19,7 @@ import { MasterDetail, DetailPane } from './MasterDetail';
 import { TargetHeading } from './reports/TargetHeading';
 import { Tallies } from './Tallies';
 
-const TALLIES = ['openOrders', 'completedOrders', 'cancelledOrders'] as const;
+const TALLIES = ['openOrders', 'completedOrders', 'cancelledOrders', 'openReports', 'upheldReports', 'dismissedReports'] as const;
 
 export function AccountDirectory() {
   const { t } = useWords();
@@ -87,7 +87,7 @@ function AccountRecordView({ record }: { record: AccountRecord }) {
   const deciding = useAccountDecision(record);
   const { shopId } = record;
   return (
-    <DetailPane footer={deciding.choices.length > 0 && <DecisionBar {...deciding} />}>
+    <DetailPane footer={deciding.choices.length > 0 && <DecisionBar key={record.decisions[0]?.id} {...deciding} />}>
       <Panel>
         <AccountHeading account={record} />
         <Tallies names={TALLIES} record={record} />

@@ -6,17 +6,18 @@ import { Panel } from '../../components/ui/Panel';
 import { QueryView } from '../../components/ui/QueryView';
 import { StatusPill } from '../../components/ui/StatusPill';
 import { useCaseDecision } from '../../hooks/moderation/useDecisions';
-import { useGo } from '../../hooks/useGo';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import { useCaseQuery, useCasesQuery } from '../../queries/moderation';
 import { spanText } from '../../utils/time';
 import { CaseReports } from './CaseReports';
+import { ColleagueNotice } from './ColleagueNotice';
 import { Comparison } from './Comparison';
 import { DecisionBar } from './DecisionBar';
 import { LogEntry } from './DecisionLog';
 import { evidenceFacts } from './facts';
 import { MasterDetail, DetailPane, type DetailProps } from './MasterDetail';
+import { RecordLink } from './RecordLink';
 import { REASON_LOOKS } from './reports/reasonLooks';
 import { TargetHeading } from './reports/TargetHeading';
 import { ShopRecordPanel } from './ShopDirectory';
@@ -36,11 +37,11 @@ export function CaseQueue() {
 function CaseHeading({ summary }: { summary: CaseSummary }) {
   const { t } = useWords();
   const now = useNow();
-  const { reason, reporterCount, dealtCount, answered, openedAt } = summary;
+  const { reason, reporterCount, provenCount, answered, openedAt } = summary;
   const caption = [
-    t(summary.targetType === 'shop' ? 'moderation.detail.shops' : 'moderation.listing'),
+    t(`moderation.target.${summary.targetType}`),
     reporterCount > 0 && t('moderation.reporters', { count: reporterCount }),
-    dealtCount > 0 && t('moderation.dealt', { count: dealtCount }),
+    provenCount > 0 && t('moderation.dealt', { count: provenCount }),
   ];
   return (
     <TargetHeading target={summary} caption={caption.filter(Boolean).join(' · ')}>
@@ -59,7 +60,6 @@ function CaseDetail({ id, onDone }: DetailProps) {
 
 function CaseFileView({ file, onDone }: { file: CaseFile; onDone: () => void }) {
   const { t, language } = useWords();
-  const go = useGo();
   const deciding = useCaseDecision(file, onDone);
   const [chosen, setChosen] = useState<CaseFile['now']>();
   const evidence = chosen ?? file.reports[0]?.evidence;
@@ -71,6 +71,7 @@ function CaseFileView({ file, onDone }: { file: CaseFile; onDone: () => void }) 
         file.status === 'open' ? <DecisionBar {...deciding} /> : <Button label={t('moderation.next')} variant="tonal" onPress={onDone} />
       }
     >
+      {file.status === 'open' && <ColleagueNotice id={file.id} onDone={onDone} />}
       <Panel>
         <CaseHeading summary={file} />
         <CaseReports file={file} shown={evidence} onShow={setChosen} />
@@ -85,15 +86,16 @@ function CaseFileView({ file, onDone }: { file: CaseFile; onDone: () => void }) 
           after={evidenceFacts(file.now, language)}
           captions={[t('moderation.asReported'), t('moderation.now')]}
         />
+        {file.now.shownBy?.map(({ id, name }) => (
+          <RecordLink key={id} label={name} section="shops" id={id} />
+        ))}
+        {file.now.review && <RecordLink label={t('moderation.openAccount')} section="accounts" id={file.now.review.authorId} />}
       </Panel>
-      <ShopRecordPanel record={file.shop}>
-        <Button
-          label={t('moderation.openShop')}
-          variant="plain"
-          compact
-          onPress={() => go.to('Moderation', { section: 'shops', id: file.shopId })}
-        />
-      </ShopRecordPanel>
+      {file.shop && (
+        <ShopRecordPanel record={file.shop}>
+          <RecordLink label={t('moderation.openShop')} section="shops" id={file.shop.id} />
+        </ShopRecordPanel>
+      )}
       {!file.answered && history}
     </DetailPane>
   );

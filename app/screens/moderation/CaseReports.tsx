@@ -1,4 +1,4 @@
-import type { CaseFile, Evidence } from '@marketplace/contract/api/moderation';
+import type { CaseFile, CaseReport, Evidence } from '@marketplace/contract/api/moderation';
 import { mdiEyeOutline } from '@mdi/js';
 import { Fragment, useState } from 'react';
 import { AppText } from '../../components/ui/AppText';
@@ -8,7 +8,9 @@ import { Column, Divider, Row } from '../../components/ui/Layout';
 import { StatusPill } from '../../components/ui/StatusPill';
 import { useWords } from '../../hooks/useWords';
 import { useCaseReportsQuery } from '../../queries/moderation';
-import { ageText } from '../../utils/time';
+import { ageText, spanText } from '../../utils/time';
+import { RecordLink } from './RecordLink';
+import { ProofView } from './reports/ProofView';
 import { REASON_LOOKS } from './reports/reasonLooks';
 
 interface Props {
@@ -27,7 +29,7 @@ export function CaseReports({ file, shown, onShow }: Props) {
 
   return (
     <>
-      {reports.map(({ id, reason, reporter, dealing, status, note, evidence, createdAt }) => (
+      {reports.map(({ id, reason, reporter, dealing, dealingProven, status, note, evidence, createdAt, ...proof }) => (
         <Fragment key={id}>
           <Divider />
           <Row align="flex-start">
@@ -38,10 +40,18 @@ export function CaseReports({ file, shown, onShow }: Props) {
                 <AppText variant="small" colour="muted">
                   {[reporter.name, ageText(createdAt)].filter(Boolean).join(' · ')}
                 </AppText>
-                {dealing !== 'none' && <StatusPill label={t(`moderation.dealing.${dealing}`)} tone="info" />}
+                {dealing !== 'none' && (
+                  <StatusPill
+                    label={t(`moderation.dealing.${dealingProven ? dealing : 'claimed'}`)}
+                    tone={dealingProven ? 'info' : 'neutral'}
+                  />
+                )}
+                {reporter.sellsSameGoods && <StatusPill label={t('moderation.reporter.rival')} tone="warning" />}
                 {status === 'resolved' && <StatusPill label={t('moderation.settled')} />}
               </Row>
               {note && <AppText variant="small">{note}</AppText>}
+              <ProofView proof={proof} />
+              <ReporterRecord reporter={reporter} reportedAt={createdAt} />
               {JSON.stringify(evidence) !== shownText && (
                 <Button
                   label={t('moderation.showEvidence')}
@@ -64,5 +74,19 @@ export function CaseReports({ file, shown, onShow }: Props) {
         />
       )}
     </>
+  );
+}
+
+function ReporterRecord({ reporter, reportedAt }: { reporter: CaseReport['reporter']; reportedAt: string }) {
+  const { t } = useWords();
+  const { id, createdAt, upheldReports: upheld, dismissedReports: dismissed, openReports: open } = reporter;
+  const span = spanText(Date.parse(reportedAt) - Date.parse(createdAt));
+  return (
+    <Row wrap gap="none">
+      <AppText variant="caption" colour="muted">
+        {t('moderation.reporter.record', { span, upheld, dismissed, open })}
+      </AppText>
+      <RecordLink label={t('moderation.reporter.open')} section="accounts" id={id} />
+    </Row>
   );
 }

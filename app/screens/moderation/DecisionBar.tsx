@@ -1,17 +1,16 @@
-import type { DecisionAction } from '@marketplace/contract/moderation/reporting';
 import { useState, type ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
 import { Column, Row } from '../../components/ui/Layout';
-import type { Choice, Deciding, Written } from '../../hooks/moderation/useDecisions';
+import type { Choice, ChoiceName, Deciding } from '../../hooks/moderation/useDecisions';
 import { useShortcuts } from '../../hooks/moderation/useShortcuts';
 import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../hooks/useWords';
 import { failedWith, failureText } from '../../utils/failure';
-import { NoteSheet } from './reports/NoteSheet';
+import { DecisionSheet } from './DecisionSheet';
 
-const LOOKS: Record<DecisionAction, { variant: ComponentProps<typeof Button>['variant']; key?: string }> = {
+const LOOKS: Record<ChoiceName, { variant: ComponentProps<typeof Button>['variant']; key?: string }> = {
   approve: { variant: 'primary', key: 'A' },
   dismiss: { variant: 'secondary', key: 'D' },
   needs_fix: { variant: 'secondary', key: 'C' },
@@ -22,15 +21,28 @@ const LOOKS: Record<DecisionAction, { variant: ComponentProps<typeof Button>['va
   reverse: { variant: 'tonal' },
   verify: { variant: 'primary' },
   unverify: { variant: 'secondary' },
+  reject: { variant: 'danger', key: 'R' },
+  remove_review: { variant: 'danger', key: 'R' },
+  remove_service: { variant: 'danger', key: 'R' },
+  mark_number: { variant: 'danger', key: 'S' },
+  accept: { variant: 'tonal' },
+  take_back: { variant: 'plain' },
+  reset_name: { variant: 'plain' },
+  reset_avatar: { variant: 'plain' },
+  dismiss_all: { variant: 'secondary' },
+  stop_reports: { variant: 'secondary' },
 };
 
-const NEED_MESSAGE: DecisionAction[] = ['needs_fix', 'suspend_account', 'reverse'];
+interface Props extends Deciding {
+  /** For one of several bars on a screen, where a key could not say which. */
+  withoutKeys?: boolean;
+}
 
 /** The buttons of a decision, their keys, and the sheet that asks for its notes. An approval asks nothing. */
-export function DecisionBar({ choices, write, acknowledgeChange, acknowledgeReports, isAboutAccount }: Deciding) {
+export function DecisionBar({ choices, write, acknowledgeChange, acknowledgeReports, isAboutAccount, withoutKeys }: Props) {
   const { t } = useWords();
   const { isDesktop } = useWidth();
-  const [asked, setAsked] = useState<{ action: Exclude<DecisionAction, 'approve'>; visible: boolean }>();
+  const [asked, setAsked] = useState<{ action: Exclude<ChoiceName, 'approve'>; visible: boolean }>();
   const choice = choices.find(({ action }) => action === asked?.action);
   const isAsking = Boolean(choice && asked?.visible && !acknowledgeChange);
 
@@ -40,19 +52,10 @@ export function DecisionBar({ choices, write, acknowledgeChange, acknowledgeRepo
     if (action === 'approve') decide({});
     else setAsked({ action, visible: true });
   }
-  useShortcuts(Object.fromEntries(choices.map(each => [LOOKS[each.action].key, () => choose(each)])));
+  useShortcuts(withoutKeys ? {} : Object.fromEntries(choices.map(each => [LOOKS[each.action].key, () => choose(each)])));
 
   // A stale version has its own message, until the moderator has read the change.
   const error = failedWith(write.error, 'stale_version') && choices.length > 1 ? null : write.error;
-  function noteField(name: keyof Written) {
-    const words = name === 'message' && isAboutAccount ? 'toPerson' : name;
-    return {
-      name,
-      label: t(`moderation.note.${words}.label`),
-      hint: t(`moderation.note.${words}.hint`),
-      addLabel: t(`moderation.note.${name}.add`),
-    };
-  }
   const close = () => setAsked(asked && { ...asked, visible: false });
   return (
     <Column gap="sm">
@@ -82,7 +85,7 @@ export function DecisionBar({ choices, write, acknowledgeChange, acknowledgeRepo
             return (
               <Button
                 key={each.action}
-                label={isDesktop && key ? t('moderation.withKey', { label, key }) : label}
+                label={isDesktop && key && !withoutKeys ? t('moderation.withKey', { label, key }) : label}
                 variant={variant}
                 compact
                 busy={write.isPending && each.action === 'approve' && !isAsking}
@@ -94,18 +97,13 @@ export function DecisionBar({ choices, write, acknowledgeChange, acknowledgeRepo
         </Row>
       )}
       {asked && choice && (
-        <NoteSheet
+        <DecisionSheet
           key={asked.action}
+          choice={{ ...choice, action: asked.action }}
+          isAboutAccount={isAboutAccount}
           visible={isAsking}
-          title={t(`moderation.do.${asked.action}`)}
-          message={t(`moderation.effect.${choice.effect ?? asked.action}`)}
-          {...(asked.action === 'dismiss'
-            ? { field: noteField('privateNote'), extra: choice.effect === 'dismissAnswered' ? noteField('message') : undefined }
-            : { field: { ...noteField('message'), required: NEED_MESSAGE.includes(asked.action) }, extra: noteField('privateNote') })}
-          confirmLabel={t(`moderation.do.${asked.action}`)}
           danger={LOOKS[asked.action].variant === 'danger'}
           write={{ isPending: write.isPending, error }}
-          onConfirm={choice.decide}
           onClose={close}
         />
       )}

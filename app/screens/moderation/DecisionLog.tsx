@@ -1,5 +1,5 @@
 import type { LoggedDecision } from '@marketplace/contract/api/moderation';
-import { isReversible } from '@marketplace/contract/moderation/reporting';
+import { canReverse } from '@marketplace/contract/moderation/reporting';
 import { mdiHistory, mdiLockOutline } from '@mdi/js';
 import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
@@ -38,10 +38,10 @@ export function LogEntry({ decision, linksToCase }: { decision: LoggedDecision; 
       <DecisionSummary
         decision={{ ...decision, note: message }}
         caption={t('moderation.by', { name: moderator.name || moderator.id, date: dateTimeText(decision.createdAt) })}
-        answerTitle={t(decision.targetType === 'account' ? 'moderation.personAnswer' : 'moderation.sellerAnswer')}
+        answerTitle={t(decision.shopId ? 'moderation.sellerAnswer' : 'moderation.personAnswer')}
       />
       {privateNote && <Callout tone="neutral" icon={mdiLockOutline} title={t('moderation.note.privateNote.label')} text={privateNote} />}
-      {isReversible(decision.action) && !decision.reversed && <DecisionBar {...reversal} />}
+      {canReverse(decision) && !decision.reversed && <DecisionBar {...reversal} />}
       {linksToCase && caseId && (
         <Button
           label={t('moderation.openCase')}

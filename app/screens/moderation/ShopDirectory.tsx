@@ -11,13 +11,14 @@ import { Panel } from '../../components/ui/Panel';
 import { QueryView } from '../../components/ui/QueryView';
 import { StatusPill } from '../../components/ui/StatusPill';
 import { useUser } from '../../hooks/accounts/useUser';
-import { useBadgeDecision } from '../../hooks/moderation/useDecisions';
+import { useShopDecision, useShopReset } from '../../hooks/moderation/useDecisions';
 import { useWords } from '../../hooks/useWords';
 import { useDecisionLogQuery, useShopDirectoryQuery, useShopRecordQuery } from '../../queries/moderation';
 import { monthText } from '../../utils/time';
 import { DecisionBar } from './DecisionBar';
 import { LogEntry } from './DecisionLog';
 import { MasterDetail, DetailPane } from './MasterDetail';
+import { RecordLink } from './RecordLink';
 import { TargetHeading } from './reports/TargetHeading';
 import { Tallies } from './Tallies';
 
@@ -37,7 +38,7 @@ export function ShopDirectory() {
           icon={mdiMagnify}
           value={q}
           onChangeText={setQ}
-          maxLength={LIMITS.nameMax}
+          maxLength={LIMITS.queryMax}
         />
       }
       empty={{ icon: mdiStoreSearchOutline, title: t('moderation.noShops') }}
@@ -65,6 +66,7 @@ export function ShopRecordPanel({ record, children }: { record: ShopRecord; chil
       <ShopHeading shop={record} />
       <Tallies names={TALLIES} record={record} />
       {children}
+      <RecordLink label={t('moderation.openAccount')} section="accounts" id={record.ownerId} />
     </Panel>
   );
 }
@@ -76,8 +78,12 @@ function ShopDetail({ id }: { id: string }) {
   return (
     <QueryView query={query}>
       {record => (
-        <DetailPane footer={(record.verified || !record.suspended) && <BadgeBar key={String(record.verified)} record={record} />}>
-          <ShopRecordPanel record={record} />
+        <DetailPane
+          footer={(record.verified || !record.suspended) && <ShopBar key={[record.verified, record.suspended].join()} record={record} />}
+        >
+          <ShopRecordPanel record={record}>
+            <ResetBar key={[record.name, record.avatarUrl].join()} record={record} />
+          </ShopRecordPanel>
           <QueryView query={log}>
             {() => log.items.map(decision => <LogEntry key={decision.id} decision={decision} linksToCase />)}
           </QueryView>
@@ -90,8 +96,13 @@ function ShopDetail({ id }: { id: string }) {
   );
 }
 
-function BadgeBar({ record }: { record: ShopRecord }) {
+function ResetBar({ record }: { record: ShopRecord }) {
+  const deciding = useShopReset(record);
+  return useUser()?.shopId !== record.id && <DecisionBar {...deciding} />;
+}
+
+function ShopBar({ record }: { record: ShopRecord }) {
   const { t } = useWords();
-  const deciding = useBadgeDecision(record);
+  const deciding = useShopDecision(record);
   return useUser()?.shopId === record.id ? <Callout text={t('moderation.ownShop')} /> : <DecisionBar {...deciding} />;
 }

@@ -46,20 +46,23 @@ export function listingFacts(listing: ListingContent, language: Language): Fact[
   ];
 }
 
-export function evidenceFacts({ shop, formerly, listing, goods, services }: Evidence, language: Language): Fact[] {
-  const number = (phone: string | null) => phone && phoneText(phone);
+export function evidenceFacts({ shop, formerly, listing, goods, services, review, shownBy }: Evidence, language: Language): Fact[] {
+  const number = (phone?: string | null) => phone && phoneText(phone);
   const formerLines = formerly.map(({ name, callPhone, whatsappPhone, until }) =>
     joined([name, ...new Set([number(callPhone), number(whatsappPhone)]), t('moderation.until', { date: dateText(until) })])
   );
   return [
     ...(listing ? listingFacts(listing, language) : []),
-    ...fact('shopName', shop.name),
-    ...fact('callPhone', number(shop.callPhone)),
-    ...fact('whatsappPhone', number(shop.whatsappPhone)),
+    ...fact('title', review?.listingTitle),
+    ...fact('review', review && joined([joined([review.authorName, `${review.stars}/5`]), review.text], '\n')),
+    ...fact('shownBy', shownBy && (joined(shownBy.map(({ name }) => name)) || t('moderation.nothing'))),
+    ...fact('shopName', shop?.name),
+    ...fact('callPhone', number(shop?.callPhone)),
+    ...fact('whatsappPhone', number(shop?.whatsappPhone)),
     ...fact('formerly', joined(formerLines, '\n')),
     ...goods.map(item => ({
       id: item.id,
-      label: `${t('moderation.listing')} ${item.id}`,
+      label: `${t('moderation.target.listing')} ${item.id}`,
       text: joined([joined([item.title, priceText(item.priceMinor, item.currency, language)]), item.description], '\n'),
       photos: [item.photo],
     })),

@@ -100,7 +100,10 @@ export function createDraftSync(api: ApiClient, language: () => Language) {
         const refusal = form?.photos.find(photo => photo.refusal)?.refusal;
         if (refusal || conflict || !listing) throw new CallFailure(refusal ?? 'stale_version', 409);
         try {
-          const submitted = await api.call('POST /listings/:id/submit', { params: { id: listing.id }, body: { version: listing.version } });
+          const submitted = await api.call('POST /listings/:id/submit', {
+            params: { id: listing.id },
+            body: { version: listing.version, language: language() },
+          });
           await draftStore.forget(id);
           return submitted;
         } catch (error) {

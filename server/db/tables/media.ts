@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant, stamp } from '../columns';
 import { userColumn } from './accounts';
 
@@ -12,6 +12,8 @@ export const media = pgTable(
     placeholder: text().notNull(),
     /** Set while nothing is known to use it: see erasure/unusedPhotos.ts. */
     unusedSince: instant(),
+    /** Sent with a report or an answer: only its owner and moderators open it. */
+    confidential: boolean().notNull().default(false),
     createdAt: stamp(),
   },
   t => [index().on(t.ownerId)]

@@ -8,17 +8,19 @@ import type {
   ReportReason,
   TargetType,
 } from '@marketplace/contract/moderation/reporting';
+import type { Currency } from '@marketplace/contract/money';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
-import { idColumn, instant, stamp } from '../columns';
-import { userColumn } from './accounts';
+import { idColumn, instant, minorUnits, stamp } from '../columns';
+import { userColumn, users } from './accounts';
 import { shopColumn, shops } from './shops';
 
 /** The title and picture are copies, so that a seller's edits cannot disguise an entry in a list. */
 const targetColumns = () => ({
   targetType: text().$type<TargetType>().notNull(),
   targetId: text().notNull(),
-  shopId: shopColumn(),
+  /** Null for a number, a review or an account. */
+  shopId: text().references(() => shops.id),
   title: text().notNull(),
   pictureUrl: text(),
 });
@@ -37,10 +39,13 @@ export const cases = pgTable(
     /** Null while nothing awaits a decision. */
     openedAt: instant(),
     answered: boolean().notNull().default(false),
+    /** The people with a stake in a case that has no shop. None of them may moderate it. */
+    partyIds: text().array().notNull().default([]),
     // A tally of the open reports, so that the queue is one walk along an index.
     reason: text().$type<ReportReason>().notNull(),
     reporterCount: integer().notNull().default(0),
     dealtCount: integer().notNull().default(0),
+    provenCount: integer().notNull().default(0),
     /** The lowest comes first. */
     rank: integer().notNull().default(0),
   },
@@ -62,8 +67,10 @@ export const decisions = pgTable(
     action: text().$type<DecisionAction>().notNull(),
     ...targetColumns(),
     targetType: text().$type<DecisionTargetType>().notNull(),
-    /** Null for a decision about an account. */
-    shopId: text().references(() => shops.id),
+    /** Who is told, and may answer, when the target is a number or a review. */
+    personId: text().references(() => users.id),
+    /** The listing's submitted version at the time. */
+    version: integer(),
     caseId: text().references(() => cases.id),
     /** The suspension that brought this one with it. They are reversed together. */
     causeId: text(),
@@ -74,12 +81,19 @@ export const decisions = pgTable(
     privateNote: text(),
     sellerTold: boolean().notNull().default(false),
     answer: text(),
-    /** What a removed listing returns to if the removal is reversed. */
+    answerPhotoKey: text(),
+    /** What the listing returns to if the decision is reversed. `live` for a service that was on offer. */
     formerState: text().$type<ListingState>(),
     reversed: boolean().notNull().default(false),
     createdAt: stamp(),
   },
-  t => [index().on(t.createdAt, t.id), index().on(t.shopId, t.createdAt, t.id), index().on(t.caseId), index().on(t.targetId)]
+  t => [
+    index().on(t.createdAt, t.id),
+    index().on(t.shopId, t.createdAt, t.id),
+    index().on(t.caseId),
+    index().on(t.targetId),
+    index().on(t.personId),
+  ]
 );
 export type DecisionRow = typeof decisions.$inferSelect;
 
@@ -98,6 +112,10 @@ export const reports = pgTable(
     evidence: jsonb().$type<Evidence>().notNull(),
     /** The photos that the reporter may still open once they are taken down. */
     photoKeys: text().array().notNull().default([]),
+    paidMinor: minorUnits(),
+    paidCurrency: text().$type<Currency>(),
+    paidPhone: text(),
+    screenshotKeys: text().array().notNull().default([]),
     /** The first version of the case to show the report as it now reads. */
     caseVersion: integer().notNull().default(0),
     /** Both null while the report is open. */
@@ -137,3 +155,19 @@ export const formerShopDetails = pgTable(
   { shopId: shopColumn(), name: text().notNull(), callPhone: text(), whatsappPhone: text(), until: stamp() },
   t => [index().on(t.shopId, t.until)]
 );
+
+/** Keyed hashes of the numbers that a decision marked. A mark holds until the decision is reversed. */
+export const markedNumbers = pgTable(
+  'marked_numbers',
+  {
+    hash: text().notNull(),
+    decisionId: text()
+      .notNull()
+      .references(() => decisions.id),
+    mark: text().$type<'scam' | 'no_reports'>().notNull(),
+  },
+  t => [primaryKey({ columns: [t.hash, t.decisionId] })]
+);
+
+/** Which moderator is working on a pending listing or a case. */
+export const workClaims = pgTable('work_claims', { id: text().primaryKey(), moderatorId: userColumn(), until: instant().notNull() });

@@ -1,3 +1,4 @@
+import type { Language } from '@marketplace/contract/language';
 import type { ReportReason } from '@marketplace/contract/moderation/reporting';
 import type { OpeningHours } from '@marketplace/contract/shops/openingHours';
 import { sql } from 'drizzle-orm';
@@ -37,6 +38,8 @@ export const shops = pgTable(
     availabilityAskedAt: instant(),
     /** The name as search reads it: see shops/nameSearch.ts. */
     nameWords: text().notNull().default(''),
+    /** That of the owner's app when it last submitted a listing. */
+    language: text().$type<Language>(),
     followerCount: integer().notNull().default(0),
     ratingSum: integer().notNull().default(0),
     ratingCount: integer().notNull().default(0),
@@ -52,6 +55,8 @@ export const shops = pgTable(
     index('shops_by_name')
       .using('gin', sql`replace(name_words, ' ', '') gin_trgm_ops`)
       .with({ fastupdate: 'off' }),
+    index().on(t.callPhone),
+    index().on(t.whatsappPhone),
     index('shops_by_successor')
       .on(t.successorId)
       .where(sql`${t.successorId} is not null`),

@@ -5,6 +5,7 @@ import { useAnswerMutation } from '../../../queries/decisions';
 
 export function useAnswer(id: string) {
   const [isAsking, setAsking] = useState(false);
+  const [photoKeys, setPhotoKeys] = useState<string[]>([]);
   const write = useAnswerMutation({
     showsOwnError: true,
     onSuccess() {
@@ -12,5 +13,12 @@ export function useAnswer(id: string) {
       showToast({ text: t('reports.answerSent'), tone: 'success' });
     },
   });
-  return { isAsking, setAsking, write, send: (answer: string) => write.mutate({ params: { id }, body: { answer } }) };
+  return {
+    isAsking,
+    setAsking,
+    photoKeys,
+    setPhotoKeys,
+    write,
+    send: (answer: string) => write.mutate({ params: { id }, body: { answer, photoKey: photoKeys[0] } }),
+  };
 }

@@ -14,7 +14,8 @@ interface Options {
 export function useBlocking(shopId: string, { onBlocked, showsOwnError }: Options = {}) {
   const { session } = useServices();
   const withAccount = useWithAccount();
-  const blocked = useUser()?.blockedIds.includes(shopId) ?? false;
+  const signedIn = useUser();
+  const blocked = signedIn?.blockedIds.includes(shopId) ?? false;
 
   function remember(id: string, isBlocked: boolean) {
     const { user } = session.store.getState();
@@ -35,13 +36,15 @@ export function useBlocking(shopId: string, { onBlocked, showsOwnError }: Option
       onBlocked?.();
     },
   });
+  const block = () => blocking.mutate({ params: { shopId } });
 
   return {
     blocked,
     busy: blocking.isPending || unblocking.isPending,
     error: blocking.error,
     forgetError: blocking.reset,
-    block: () => withAccount(() => blocking.mutate({ params: { shopId } })),
+    // Someone who signed in only to report has no profile yet, and needs none for this.
+    block: () => (signedIn ? block() : withAccount(block)),
     unblock: () => unblocking.mutate({ params: { shopId } }),
   };
 }

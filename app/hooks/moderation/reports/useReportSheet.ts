@@ -8,9 +8,11 @@ import { keepOpenReport, useReportMutation, useTakeBackReportMutation } from '..
 import { contactBook } from '../../../repositories/contactBook';
 import { dropReport, keepReport } from '../../../repositories/signInProgress';
 import { failedWith, failureText, problemText } from '../../../utils/failure';
-import { hasProfile, useUser } from '../../accounts/useUser';
+import { minorOf, type TypedAmount } from '../../../utils/typedAmount';
+import { useUser } from '../../accounts/useUser';
 import { useGo } from '../../useGo';
 import { useBlocking } from './useBlocking';
+import { useIsAttaching } from './useIsAttaching';
 import { useReportTarget, useReportSheetState, type ReportTarget } from './useReportTarget';
 import { useReportToSend } from './useWaitingReports';
 
@@ -18,6 +20,20 @@ const setVisible = (visible: boolean) => useReportSheetState.setState({ visible 
 
 const hasContacted = ({ id, shopId }: ReportTarget) =>
   contactBook.getState().contacted.some(({ item }) => item.id === id || item.shopId === shopId);
+
+export interface TypedProof {
+  amount: TypedAmount;
+  paidPhone: string;
+  screenshotKeys: string[];
+}
+
+const proofFields = ({ amount, paidPhone, screenshotKeys }: TypedProof) => ({
+  // An amount that cannot be read goes as 0, which is refused, so that it is never dropped unnoticed.
+  paidMinor: amount.text.trim() ? (minorOf(amount) ?? 0) : null,
+  paidCurrency: amount.currency,
+  paidPhone: paidPhone.trim() || null,
+  screenshotKeys,
+});
 
 export type ReportSheetModel = ReturnType<typeof useReportSheet>;
 
@@ -30,14 +46,18 @@ export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
   const { report, isOwn } = useReportTarget(target);
   const visible = useReportSheetState(state => state.visible);
   const [note, setNote] = useState<string>();
+  const [proof, setProof] = useState<TypedProof>();
+  const isAttaching = useIsAttaching();
   // Separate state, because the open report disappears if a moderator decides it while its details are being typed.
   const [writingAbout, setWritingAbout] = useState<ReportReason>();
 
   const sending = useReportMutation({
     showsOwnError: true,
     async onSuccess(confirmed) {
-      await keepOpenReport(queryClient, target.id, confirmed);
+      await keepOpenReport(queryClient, target.id, confirmed.outcome ? undefined : confirmed);
       dropReport(target.id);
+      if (confirmed.outcome) return setVisible(true);
+      setProof(undefined);
       setWritingAbout(undefined);
       setNote(undefined);
       if (useReportSheetState.getState().visible) AccessibilityInfo.announceForAccessibility(t('reports.sent'));
@@ -54,6 +74,7 @@ export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
     await keepOpenReport(queryClient, target.id);
     setVisible(false);
     setNote(undefined);
+    setProof(undefined);
     showToast({ text: t('reports.undone') });
   }
   const undoing = useTakeBackReportMutation({
@@ -87,7 +108,10 @@ export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
     report,
     /** The reason being sent, or the one kept after a failure. */
     chosen: sending.isPending || error ? sending.variables?.body.reason : undefined,
-    isSending: sending.isPending,
+    isSending: sending.isPending || isAttaching,
+    /** A moderator has dismissed this very report, so it was not filed again. */
+    wasDismissed: Boolean(sending.data?.outcome),
+    problems: error?.fields ?? {},
     sendError:
       error && (error.code === 'too_many' && !report ? t('reports.dailyCap') : (problemText(error.fields.note) ?? failureText(error))),
     followUpError: followUpError && failureText(followUpError),
@@ -96,10 +120,12 @@ export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
     isWriting: writingAbout !== undefined,
     setWriting(isWriting: boolean) {
       setNote(note ?? report?.note ?? undefined);
-      setWritingAbout(isWriting ? report?.reason : undefined);
+      setWritingAbout(isWriting ? (report ?? sending.data)?.reason : undefined);
     },
     note: note ?? report?.note ?? '',
     setNote,
+    proof,
+    setProof,
     close() {
       setVisible(false);
       undoing.reset();
@@ -107,12 +133,12 @@ export function useReportSheet(target: ReportTarget, onBlocked: () => void) {
     },
     send(reason: ReportReason) {
       if (sending.isPending) return;
-      if (hasProfile(user)) return post({ reason });
+      if (user) return post({ reason });
       keepReport({ target, reason });
       setVisible(false);
-      go.to('SignIn');
+      go.to('SignIn', { to: 'report' });
     },
-    sendNote: () => writingAbout && post({ reason: report?.reason ?? writingAbout, note }),
+    sendNote: () => writingAbout && post({ reason: report?.reason ?? writingAbout, note, ...(proof && proofFields(proof)) }),
     undo: () => report && undoing.mutate({ params: { id: report.id } }),
   };
 }

@@ -4,12 +4,12 @@ import { useStore } from 'zustand';
 import { useServices } from '../../../contexts/services';
 import { showToast } from '../../../contexts/toasts';
 import { dropReport, signInProgress, type WaitingReport } from '../../../repositories/signInProgress';
-import { hasProfile, useUser } from '../../accounts/useUser';
+import { useUser } from '../../accounts/useUser';
 
 /** The first report made as a guest, once it can be sent. */
 export function useReportToSend(): WaitingReport | undefined {
   const first = useStore(signInProgress, ({ reports }) => reports[0]);
-  return hasProfile(useUser()) ? first : undefined;
+  return useUser() ? first : undefined;
 }
 
 /** For the sign-in screen. Someone who leaves it without an account is told that their report has not gone. */
@@ -18,7 +18,7 @@ export function useWaitingReports() {
   useEffect(
     () => () => {
       const count = signInProgress.getState().reports.length;
-      if (count && !hasProfile(session.store.getState().user)) showToast({ text: t('signIn.reportKept', { count }) });
+      if (count && !session.store.getState().user) showToast({ text: t('signIn.reportKept', { count }) });
     },
     [session]
   );

@@ -24,6 +24,7 @@ import { dayOf, timeOnDay } from '../../../utils/days';
 import { problemText } from '../../../utils/failure';
 import { timeText } from '../../../utils/time';
 import { ChipField } from '../../listings/selling/editor/ChipField';
+import { ReportButton } from '../../moderation/reports/ReportButton';
 import { Loaded, SubmitButton } from '../FormParts';
 
 /** Every half hour from 06:00 to 21:00, in minutes. */
@@ -118,6 +119,7 @@ function RequestForm({ service, title }: { service: Service; title: string }) {
           onChangeText={text => form.edit({ message: text })}
         />
       </Panel>
+      <ReportButton target={{ type: 'service', id: service.id, shopId: service.shopId, title: service.title }} />
       <DiscardGuard active={form.isUnsaved} />
     </ScreenFrame>
   );

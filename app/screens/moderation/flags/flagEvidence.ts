@@ -79,6 +79,8 @@ export function flagEvidence(flag: Flag, listing: PendingListing, words: Words):
     case 'suspended_number':
     case 'former_shop':
       return { title: t(`flags.${flag.kind}`, { name: flag.shopName }), link: toShop(flag.shopId) };
+    case 'scam_number':
+      return { title: t('flags.scamNumber'), link: toCase(flag.caseId) };
     case 'open_case':
       return { title: t('flags.open_case'), link: toCase(flag.caseId) };
   }

@@ -4,6 +4,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Callout } from '../../../components/ui/Callout';
 import { StatusPill } from '../../../components/ui/StatusPill';
 import { useWords } from '../../../hooks/useWords';
+import { PhotoStrip } from '../PhotoStrip';
 import { ACTION_TONES } from './reasonLooks';
 import { TargetHeading } from './TargetHeading';
 
@@ -15,7 +16,7 @@ interface Props {
 
 export function DecisionSummary({ decision, caption, answerTitle }: Props) {
   const { t } = useWords();
-  const { action, reason, note, answer, reversed } = decision;
+  const { action, reason, note, answer, answerPhotoKey, reversed } = decision;
   return (
     <>
       <TargetHeading target={decision} caption={caption}>
@@ -24,7 +25,11 @@ export function DecisionSummary({ decision, caption, answerTitle }: Props) {
       </TargetHeading>
       {reason && <AppText variant="label">{t('reports.because', { reason: t(`reports.reason.${reason}`) })}</AppText>}
       {note && <AppText variant="small">{note}</AppText>}
-      {answer && <Callout tone="neutral" icon={mdiReplyOutline} title={answerTitle} text={answer} />}
+      {answer && (
+        <Callout tone="neutral" icon={mdiReplyOutline} title={answerTitle} text={answer}>
+          {answerPhotoKey && <PhotoStrip photos={[{ key: answerPhotoKey }]} />}
+        </Callout>
+      )}
     </>
   );
 }

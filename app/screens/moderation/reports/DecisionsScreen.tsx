@@ -4,10 +4,13 @@ import { Button } from '../../../components/ui/Button';
 import { PagedList } from '../../../components/ui/PagedList';
 import { Panel } from '../../../components/ui/Panel';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
+import { useUser } from '../../../hooks/accounts/useUser';
 import { useAnswer } from '../../../hooks/moderation/reports/useAnswer';
+import { useIsAttaching } from '../../../hooks/moderation/reports/useIsAttaching';
 import { useWords } from '../../../hooks/useWords';
 import { useOwnDecisionsQuery } from '../../../queries/decisions';
 import { dateTimeText } from '../../../utils/time';
+import { Attachments } from './Attachments';
 import { DecisionSummary } from './DecisionSummary';
 import { NoteSheet } from './NoteSheet';
 
@@ -32,7 +35,9 @@ export function DecisionsScreen() {
 
 function AnswerButton({ decision }: { decision: SellerDecision }) {
   const { t } = useWords();
-  const { isAsking, setAsking, write, send } = useAnswer(decision.id);
+  const { isAsking, setAsking, photoKeys, setPhotoKeys, write, send } = useAnswer(decision.id);
+  const isAttaching = useIsAttaching();
+  const canUpload = !useUser()?.suspended;
   return (
     <>
       <Button label={t('reports.answer')} icon={mdiReplyOutline} variant="tonal" onPress={() => setAsking(true)} />
@@ -42,10 +47,12 @@ function AnswerButton({ decision }: { decision: SellerDecision }) {
         message={t('reports.answerHint')}
         field={{ name: 'answer', label: t('reports.yourAnswer'), required: true }}
         confirmLabel={t('reports.sendAnswer')}
-        write={write}
+        write={{ error: write.error, isPending: write.isPending || isAttaching }}
         onConfirm={({ answer = '' }) => send(answer)}
         onClose={() => setAsking(false)}
-      />
+      >
+        {canUpload && <Attachments keys={photoKeys} most={1} addLabel={t('reports.addPhoto')} onChange={setPhotoKeys} />}
+      </NoteSheet>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { LIMITS } from '@marketplace/contract/limits';
 import { mdiPlus } from '@mdi/js';
-import { useState, type ComponentProps } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import type { TextInputKeyPressEvent } from 'react-native';
 import { TextField } from '../../../components/forms/TextField';
 import { AppText } from '../../../components/ui/AppText';
@@ -21,6 +21,8 @@ interface Props<Name extends string> extends Pick<ComponentProps<typeof Sheet>, 
   field: NoteField<Name> & { required?: boolean };
   /** A second text, for another reader. A button with its `addLabel` opens it. */
   extra?: NoteField<Name> & { addLabel: string };
+  /** Other things to choose, above the text. */
+  children?: ReactNode;
   confirmLabel: string;
   danger?: boolean;
   write: { isPending: boolean; error: unknown };
@@ -28,7 +30,17 @@ interface Props<Name extends string> extends Pick<ComponentProps<typeof Sheet>, 
 }
 
 /** Confirms an action with a few words. They stay through a failure and through closing, for as long as this is mounted. */
-export function NoteSheet<Name extends string>({ message, field, extra, confirmLabel, danger, write, onConfirm, ...sheet }: Props<Name>) {
+export function NoteSheet<Name extends string>({
+  message,
+  field,
+  extra,
+  children,
+  confirmLabel,
+  danger,
+  write,
+  onConfirm,
+  ...sheet
+}: Props<Name>) {
   const { t } = useWords();
   const [texts, setTexts] = useState<Partial<Record<Name, string>>>({});
   const [wasTried, setTried] = useState(false);
@@ -54,6 +66,7 @@ export function NoteSheet<Name extends string>({ message, field, extra, confirmL
   return (
     <Sheet {...sheet}>
       <AppText colour="muted">{message}</AppText>
+      {children}
       <TextField {...input(field)} optional={!field.required} error={wasTried && isMissing ? problemText('required') : undefined} />
       {extra &&
         (extra.name in texts ? (

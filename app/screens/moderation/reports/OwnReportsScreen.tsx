@@ -1,4 +1,5 @@
 import type { Report } from '@marketplace/contract/api/reports';
+import { actionOf } from '@marketplace/contract/moderation/reporting';
 import { mdiFlagOutline } from '@mdi/js';
 import { AppText } from '../../../components/ui/AppText';
 import { PagedList } from '../../../components/ui/PagedList';
@@ -10,6 +11,7 @@ import { startReport } from '../../../hooks/moderation/reports/useReportTarget';
 import { useWords } from '../../../hooks/useWords';
 import { useOwnReportsQuery } from '../../../queries/reports';
 import { ageText } from '../../../utils/time';
+import { ProofView } from './ProofView';
 import { TargetHeading } from './TargetHeading';
 
 export function OwnReportsScreen() {
@@ -29,18 +31,24 @@ export function OwnReportsScreen() {
 function OwnReport({ report }: { report: Report }) {
   const { t } = useWords();
   const { targetType: type, targetId: id, shopId, title, outcome } = report;
-  const panel = (
+  const heading = (
+    <TargetHeading target={report} caption={`${t(`reports.reason.${report.reason}`)} · ${ageText(report.createdAt)}`}>
+      {outcome ? (
+        <StatusPill
+          label={t(`reports.outcome.${actionOf(outcome, type)}`)}
+          tone={outcome === 'dismiss' || report.reversed ? 'neutral' : 'success'}
+        />
+      ) : (
+        <StatusPill label={t('reports.waiting')} tone="warning" />
+      )}
+      {report.reversed && <StatusPill label={t('reports.reversed')} tone="info" />}
+    </TargetHeading>
+  );
+  return (
     <Panel gap="sm">
-      <TargetHeading target={report} caption={`${t(`reports.reason.${report.reason}`)} · ${ageText(report.createdAt)}`}>
-        {outcome ? (
-          <StatusPill label={t(`reports.outcome.${outcome}`)} tone={outcome === 'dismiss' || report.reversed ? 'neutral' : 'success'} />
-        ) : (
-          <StatusPill label={t('reports.waiting')} tone="warning" />
-        )}
-        {report.reversed && <StatusPill label={t('reports.reversed')} tone="info" />}
-      </TargetHeading>
+      {outcome ? heading : <Touchable onPress={() => startReport({ type, id, shopId: shopId ?? undefined, title })}>{heading}</Touchable>}
       {report.note && <AppText variant="small">{report.note}</AppText>}
+      <ProofView proof={report} />
     </Panel>
   );
-  return outcome ? panel : <Touchable onPress={() => startReport({ type, id, shopId, title })}>{panel}</Touchable>;
 }

@@ -1,4 +1,4 @@
-import { REPORT_REASONS } from '@marketplace/contract/moderation/reporting';
+import { REPORT_REASONS, type ReportReason, type TargetType } from '@marketplace/contract/moderation/reporting';
 import { mdiRefresh } from '@mdi/js';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
@@ -13,8 +13,11 @@ import { useWords } from '../../../hooks/useWords';
 import { SPACE } from '../../../utils/theme';
 import { REASON_LOOKS } from './reasonLooks';
 
+/** The others, and the hints, speak of goods. */
+const FEWER_REASONS: Partial<Record<TargetType, ReportReason[]>> = { phone: ['scam', 'other'], review: ['wrong_info', 'other'] };
+
 /** Tapping a reason sends the report: there is no separate submit button. */
-export function ReasonList({ sheet, subject }: { sheet: ReportSheetModel; subject?: string }) {
+export function ReasonList({ sheet, type, subject }: { sheet: ReportSheetModel; type: TargetType; subject?: string }) {
   const { t } = useWords();
   const { chosen, isSending, sendError, send } = sheet;
   return (
@@ -24,6 +27,11 @@ export function ReasonList({ sheet, subject }: { sheet: ReportSheetModel; subjec
           <AppText variant="label" numberOfLines={1}>
             {subject}
           </AppText>
+        )}
+        {sheet.wasDismissed && (
+          <Callout tone="warning" text={t('reports.dismissedAlready')}>
+            <Button label={t('reports.addDetails')} variant="secondary" compact onPress={() => sheet.setWriting(true)} />
+          </Callout>
         )}
         {chosen && sendError ? (
           <Column gap="sm">
@@ -36,13 +44,13 @@ export function ReasonList({ sheet, subject }: { sheet: ReportSheetModel; subjec
           </AppText>
         )}
       </Column>
-      {REPORT_REASONS.map(reason => {
+      {(FEWER_REASONS[type] ?? REPORT_REASONS).map(reason => {
         const isOnItsWay = isSending && reason === chosen;
         return (
           <ListRow
             key={reason}
             title={t(`reports.reason.${reason}`)}
-            subtitle={isOnItsWay ? t('reports.sending') : t(`reports.reasonHint.${reason}`)}
+            subtitle={isOnItsWay ? t('reports.sending') : type === 'review' ? undefined : t(`reports.reasonHint.${reason}`)}
             leading={<IconDisc {...REASON_LOOKS[reason]} />}
             trailing={isOnItsWay && <Spinner />}
             chevron={false}

@@ -33,7 +33,8 @@ function ReportSheet({ target, onBlocked }: { target: ReportTarget; onBlocked: (
   return (
     <Sheet visible={sheet.visible} title={title} onClose={sheet.close} flush={!report && !isWriting}>
       {isWriting && <ReportDetails sheet={sheet} />}
-      {!isWriting && (report ? <ReportReceipt sheet={sheet} report={report} /> : <ReasonList sheet={sheet} subject={target.title} />)}
+      {!isWriting &&
+        (report ? <ReportReceipt sheet={sheet} report={report} /> : <ReasonList sheet={sheet} type={target.type} subject={target.title} />)}
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { mdiAccountCancelOutline, mdiCashRefund, mdiCheck, mdiPencilOutline, mdiUndo } from '@mdi/js';
+import { mdiAccountCancelOutline, mdiCheck, mdiPencilOutline, mdiUndo } from '@mdi/js';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
@@ -7,6 +7,7 @@ import { Column, Row } from '../../../components/ui/Layout';
 import type { ReportSheetModel } from '../../../hooks/moderation/reports/useReportSheet';
 import { useWords } from '../../../hooks/useWords';
 import type { OpenReport } from '../../../queries/reports';
+import { MoneyAdvice } from './MoneyAdvice';
 
 export function ReportReceipt({ sheet, report }: { sheet: ReportSheetModel; report: OpenReport }) {
   const { t } = useWords();
@@ -23,12 +24,7 @@ export function ReportReceipt({ sheet, report }: { sheet: ReportSheetModel; repo
         </Column>
       </Row>
       {report.note && <Callout tone="neutral" icon={mdiPencilOutline} text={report.note} />}
-      {report.reason === 'scam' && (
-        <Callout tone="warning" icon={mdiCashRefund} title={t('reports.money.title')} text={t('reports.money.operator')}>
-          <AppText variant="small">{t('reports.money.proof')}</AppText>
-          <AppText variant="small">{t('reports.money.stop')}</AppText>
-        </Callout>
-      )}
+      {report.reason === 'scam' && <MoneyAdvice />}
       {sheet.followUpError && <Callout tone="danger" text={sheet.followUpError} />}
       <Column gap="sm">
         <Button
@@ -39,7 +35,7 @@ export function ReportReceipt({ sheet, report }: { sheet: ReportSheetModel; repo
         />
         <Row wrap justify="space-around">
           <Button label={t('reports.undo')} icon={mdiUndo} variant="plain" compact busy={sheet.isUndoing} onPress={sheet.undo} />
-          {!blocking.blocked && (
+          {report.shopId && !blocking.blocked && (
             <Button
               label={t('reports.block')}
               icon={mdiAccountCancelOutline}

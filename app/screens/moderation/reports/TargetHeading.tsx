@@ -1,7 +1,9 @@
 import type { DecisionTarget } from '@marketplace/contract/api/reports';
+import { mdiPhoneOutline, mdiStarOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { AppText } from '../../../components/ui/AppText';
 import { Avatar } from '../../../components/ui/Avatar';
+import { IconDisc } from '../../../components/ui/IconDisc';
 import { Column, Row } from '../../../components/ui/Layout';
 import { RemoteImage } from '../../../components/ui/RemoteImage';
 import { themedStyles } from '../../../hooks/useTheme';
@@ -9,6 +11,7 @@ import { serverUrl } from '../../../utils/serverUrl';
 import { RADIUS } from '../../../utils/theme';
 
 const SIZE = 56;
+const ICONS: Partial<Record<DecisionTarget['targetType'], string>> = { phone: mdiPhoneOutline, review: mdiStarOutline };
 
 interface Props {
   target: Pick<DecisionTarget, 'targetType' | 'title' | 'pictureUrl'>;
@@ -20,10 +23,13 @@ interface Props {
 /** What a report, a case or a decision is about. */
 export function TargetHeading({ target: { targetType, title, pictureUrl }, caption, children }: Props) {
   const styles = useStyles();
+  const icon = ICONS[targetType];
   return (
     <Row gap="md" align="flex-start">
       {targetType === 'listing' && pictureUrl ? (
         <RemoteImage uri={serverUrl(pictureUrl)} style={styles.cover} />
+      ) : icon ? (
+        <IconDisc icon={icon} size={SIZE} />
       ) : (
         <Avatar name={title} url={pictureUrl} size={SIZE} />
       )}

@@ -20,4 +20,12 @@ export const ACTION_TONES: Record<DecisionAction, Tone> = {
   reverse: 'success',
   verify: 'success',
   unverify: 'warning',
+  remove_review: 'danger',
+  remove_service: 'danger',
+  mark_number: 'danger',
+  take_back: 'warning',
+  recategorise: 'info',
+  reset_name: 'warning',
+  reset_avatar: 'warning',
+  stop_reports: 'danger',
 };

@@ -8,11 +8,6 @@ export const reports = {
   noBlocks: 'No blocked sellers',
   noBlocksHint: 'Block a seller from their shop page to hide all their listings. They are not told.',
 
-  warning: {
-    shop_scam: 'This shop was suspended for a scam',
-    shop_suspended: 'This shop is suspended',
-    listing_scam: 'This item was removed as a scam',
-  },
   scamAdvice: 'Send no money, and never give your PIN. If you have paid, call your mobile money operator now.',
   hidden: 'Hidden',
   hiddenBySuspension: 'Hidden: shop suspended',
@@ -23,4 +18,30 @@ export const reports = {
   answerHint: 'You can answer once. A moderator will look at the case again.',
   sendAnswer: 'Send answer',
   answerSent: 'Answer sent',
+  addPhoto: 'Add a photo',
+
+  proof: {
+    add: 'Payment and screenshots',
+    amount: 'Amount paid',
+    number: 'Number paid',
+    addScreenshots: 'Add screenshots',
+    paid: 'Amount paid: {{amount}}',
+    paidTo: 'Number paid: {{number}}',
+    denied: 'Allow access to your photos in the phone’s settings.',
+  },
+  check: {
+    intro: 'Asked to send money? Check the number first.',
+    number: 'Phone number',
+    button: 'Check',
+    status: {
+      scam: 'Moderators upheld a scam against this number',
+      shop: 'A shop shows this number',
+      unknown: 'Nothing is known of this number',
+    },
+    advice: {
+      scam: 'Send no money, and never give your PIN.',
+      shop: 'Make sure that it is the shop you are dealing with, and pay only once you have the goods.',
+      unknown: 'That is no promise: scammers change numbers. Pay only once you have the goods.',
+    },
+  },
 };

@@ -56,6 +56,7 @@ export const errors = {
     too_many_services: 'You have reached the most services a shop can offer. Delete one first.',
     already_invoiced: 'This already has its invoice.',
 
+    reporting_stopped: 'A moderator has stopped you from reporting.',
     own_shop: 'You cannot do that for your own shop.',
     already_decided: 'A moderator has already decided this.',
     already_answered: 'You have already answered this decision.',

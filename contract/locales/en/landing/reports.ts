@@ -1,7 +1,19 @@
 export const reports = {
-  button: { listing: 'Report', shop: 'Report seller' },
+  button: {
+    listing: 'Report',
+    shop: 'Report seller',
+    phone: 'Report this number',
+    review: 'Report this review',
+    service: 'Report service',
+  },
   reported: 'Reported',
-  sheetTitle: { listing: 'Report this listing', shop: 'Report this seller' },
+  sheetTitle: {
+    listing: 'Report this listing',
+    shop: 'Report this seller',
+    phone: 'Report this number',
+    review: 'Report this review',
+    service: 'Report this service',
+  },
   prompt: 'Tap a reason to send. The seller never learns who reported.',
   reason: { scam: 'Scam', prohibited: 'Prohibited', wrong_info: 'Wrong information', other: 'Other' },
   reasonHint: {
@@ -31,8 +43,17 @@ export const reports = {
     stop: 'Send nothing more, and never give your PIN.',
   },
 
+  numberCheck: 'Check or report a number',
   mine: 'My reports',
-  outcome: { dismiss: 'No breach found', needs_fix: 'Correction requested', remove: 'Listing removed', suspend: 'Shop suspended' },
+  outcome: {
+    dismiss: 'No breach found',
+    needs_fix: 'Correction requested',
+    remove: 'Listing removed',
+    suspend: 'Shop suspended',
+    remove_review: 'Review removed',
+    remove_service: 'Service removed',
+    mark_number: 'Number marked as a scam',
+  },
   decided: 'Your report on “{{title}}”: {{outcome}}.',
 
   block: 'Block seller',
@@ -40,6 +61,11 @@ export const reports = {
   unblockNamed: 'Unblock {{name}}',
   blocked: 'Seller blocked. You will no longer see their listings.',
   unblocked: 'Seller unblocked',
+  warning: {
+    shop_scam: 'This shop was suspended for a scam',
+    shop_suspended: 'This shop is suspended',
+    listing_scam: 'This item was removed as a scam',
+  },
   warningNotice: {
     shop_scam: '“{{name}}” was suspended for a scam.',
     shop_suspended: '“{{name}}” was suspended.',
@@ -64,7 +90,17 @@ export const reports = {
     reverse: 'Decision reversed',
     verify: 'Badge granted',
     unverify: 'Badge withdrawn',
+    remove_review: 'Review removed',
+    remove_service: 'Service removed',
+    mark_number: 'Number marked as a scam',
+    take_back: 'Approval taken back',
+    recategorise: 'Category corrected',
+    reset_name: 'Name reset',
+    reset_avatar: 'Avatar removed',
+    stop_reports: 'Reporting stopped',
   },
   decisionNotice: '{{action}}: “{{title}}”.',
   because: 'Reason: {{reason}}',
+  dismissedAlready: 'A moderator has already read your report and found no breach. Only new proof reopens it.',
+  otherItem: 'About another item: {{title}}',
 };

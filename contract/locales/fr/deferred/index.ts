@@ -7,6 +7,7 @@ export { listings } from './listings';
 export { moderation } from './moderation';
 export { notices } from './notices';
 export { orders } from './orders';
+export { readyNotes } from './readyNotes';
 export { reports } from './reports';
 export { selling } from './selling';
 export { sharing } from './sharing';

@@ -11,11 +11,6 @@ export const reports: Translation<typeof english> = {
   noBlocks: 'Aucun vendeur bloqué',
   noBlocksHint: 'Bloquez un vendeur depuis sa boutique pour masquer toutes ses annonces. Il n’en est pas informé.',
 
-  warning: {
-    shop_scam: 'Cette boutique a été suspendue pour arnaque',
-    shop_suspended: 'Cette boutique est suspendue',
-    listing_scam: 'Cet article a été retiré pour arnaque',
-  },
   scamAdvice:
     'N’envoyez pas d’argent et ne donnez jamais votre code PIN. Si vous avez payé, appelez tout de suite votre opérateur mobile money.',
   hidden: 'Masquées',
@@ -27,4 +22,30 @@ export const reports: Translation<typeof english> = {
   answerHint: 'Vous pouvez répondre une seule fois. La modération réexaminera le dossier.',
   sendAnswer: 'Envoyer la réponse',
   answerSent: 'Réponse envoyée',
+  addPhoto: 'Ajouter une photo',
+
+  proof: {
+    add: 'Paiement et captures d’écran',
+    amount: 'Montant payé',
+    number: 'Numéro payé',
+    addScreenshots: 'Ajouter des captures',
+    paid: 'Montant payé : {{amount}}',
+    paidTo: 'Numéro payé : {{number}}',
+    denied: 'Autorisez l’accès aux photos dans les réglages du téléphone.',
+  },
+  check: {
+    intro: 'On vous demande d’envoyer de l’argent ? Vérifiez d’abord le numéro.',
+    number: 'Numéro de téléphone',
+    button: 'Vérifier',
+    status: {
+      scam: 'La modération a confirmé une arnaque avec ce numéro',
+      shop: 'Une boutique affiche ce numéro',
+      unknown: 'Nous ne savons rien de ce numéro',
+    },
+    advice: {
+      scam: 'N’envoyez pas d’argent et ne donnez jamais votre code PIN.',
+      shop: 'Assurez-vous que c’est bien votre vendeur, et ne payez qu’une fois l’article en main.',
+      unknown: 'Ce n’est pas une garantie : les escrocs changent de numéro. Ne payez qu’une fois l’article en main.',
+    },
+  },
 };

@@ -58,6 +58,7 @@ export const errors: Translation<typeof english> = {
     too_many_services: 'Votre boutique a atteint le nombre maximal de services. Supprimez-en un.',
     already_invoiced: 'Une facture a déjà été émise.',
 
+    reporting_stopped: 'La modération a bloqué vos signalements.',
     own_shop: 'Impossible pour votre propre boutique.',
     already_decided: 'La modération a déjà pris une décision.',
     already_answered: 'Vous avez déjà répondu à cette décision.',

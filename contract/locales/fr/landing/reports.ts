@@ -2,9 +2,21 @@ import type { reports as english } from '../../en/landing/reports';
 import type { Translation } from '../../types';
 
 export const reports: Translation<typeof english> = {
-  button: { listing: 'Signaler', shop: 'Signaler le vendeur' },
+  button: {
+    listing: 'Signaler',
+    shop: 'Signaler le vendeur',
+    phone: 'Signaler ce numéro',
+    review: 'Signaler cet avis',
+    service: 'Signaler le service',
+  },
   reported: 'Signalé',
-  sheetTitle: { listing: 'Signaler cette annonce', shop: 'Signaler ce vendeur' },
+  sheetTitle: {
+    listing: 'Signaler cette annonce',
+    shop: 'Signaler ce vendeur',
+    phone: 'Signaler ce numéro',
+    review: 'Signaler cet avis',
+    service: 'Signaler ce service',
+  },
   prompt: 'Touchez un motif pour envoyer. Le vendeur ne saura jamais qui l’a signalé.',
   reason: { scam: 'Arnaque', prohibited: 'Article interdit', wrong_info: 'Informations fausses', other: 'Autre' },
   reasonHint: {
@@ -35,8 +47,17 @@ export const reports: Translation<typeof english> = {
     stop: 'N’envoyez plus rien, et ne donnez jamais votre code PIN.',
   },
 
+  numberCheck: 'Vérifier ou signaler un numéro',
   mine: 'Mes signalements',
-  outcome: { dismiss: 'Aucune infraction', needs_fix: 'Correction demandée', remove: 'Annonce retirée', suspend: 'Boutique suspendue' },
+  outcome: {
+    dismiss: 'Aucune infraction',
+    needs_fix: 'Correction demandée',
+    remove: 'Annonce retirée',
+    suspend: 'Boutique suspendue',
+    remove_review: 'Avis retiré',
+    remove_service: 'Service retiré',
+    mark_number: 'Numéro marqué comme arnaque',
+  },
   decided: 'Votre signalement de « {{title}} » : {{outcome}}.',
 
   block: 'Bloquer le vendeur',
@@ -44,6 +65,11 @@ export const reports: Translation<typeof english> = {
   unblockNamed: 'Débloquer {{name}}',
   blocked: 'Vendeur bloqué. Vous ne verrez plus ses annonces.',
   unblocked: 'Vendeur débloqué',
+  warning: {
+    shop_scam: 'Cette boutique a été suspendue pour arnaque',
+    shop_suspended: 'Cette boutique est suspendue',
+    listing_scam: 'Cet article a été retiré pour arnaque',
+  },
   warningNotice: {
     shop_scam: '« {{name}} » a été suspendue pour arnaque.',
     shop_suspended: '« {{name}} » a été suspendue.',
@@ -68,7 +94,17 @@ export const reports: Translation<typeof english> = {
     reverse: 'Décision annulée',
     verify: 'Badge accordé',
     unverify: 'Badge retiré',
+    remove_review: 'Avis retiré',
+    remove_service: 'Service retiré',
+    mark_number: 'Numéro marqué comme arnaque',
+    take_back: 'Approbation retirée',
+    recategorise: 'Catégorie corrigée',
+    reset_name: 'Nom réinitialisé',
+    reset_avatar: 'Photo de profil retirée',
+    stop_reports: 'Signalements bloqués',
   },
   decisionNotice: '{{action}} : « {{title}} ».',
   because: 'Motif : {{reason}}',
+  dismissedAlready: 'La modération a déjà lu votre signalement sans trouver d’infraction. Seule une nouvelle preuve le rouvre.',
+  otherItem: 'Concerne un autre article : {{title}}',
 };
