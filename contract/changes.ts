@@ -62,6 +62,9 @@ export const CHANGES = {
   /** It gained or lost its badge, or was suspended, reinstated or closed. */
   shopStanding: () => ({ [MODERATORS]: ['/moderation'], [ANYONE]: [...WHOLE_CATALOGUE, '/me/listings', '/orders', '/me/payouts'] }),
 
+  /** It went away, or came back. */
+  absence: ({ id: shopId, ownerId }: OfShop) => ({ [ownerId]: [`/shops/${shopId}`], [ANYONE]: [...WHOLE_CATALOGUE, ...SHOP_PROFILES] }),
+
   /** An autosave. The editor of another device is not told: it meets the newer version when it next saves. */
   workingCopy: ({ id, shop }: OfListing) => ({ [shop.ownerId]: ['/me/listings'], [ANYONE]: [`/listings/${id}`] }),
   /** What only its seller sees of a listing. */
@@ -71,6 +74,11 @@ export const CHANGES = {
   /** A listing was published, sold, withdrawn or taken down, or came back. */
   publishedListing: ({ id, shop }: OfListing) => ({
     [ANYONE]: [...CARDS, `/listings/${id}`, `/shops/${shop.id}`, '/moderation'],
+  }),
+  /** The seller said that it is still available, which may change its rank in a search. */
+  confirmation: ({ id, shop }: OfListing) => ({
+    [shop.ownerId]: ['/me/listings'],
+    [ANYONE]: ['/search', `/listings/${id}`, '/moderation/cases/:id'],
   }),
   promotion: ({ id: shopId, ownerId }: OfShop) => ({
     [ownerId]: [...OWN_GOODS, ...SEARCH_PATHS, '/me/business', '/listings', `/shops/${shopId}`],

@@ -1,4 +1,5 @@
 import { LIMITS, type DailyLimit } from './limits';
+import type { UpdatingListing } from './listings/updating';
 
 /** Every refusal the server can give: its status and its English message. The app words the code in its own language. */
 export const API_ERRORS = {
@@ -36,6 +37,7 @@ export const API_ERRORS = {
   shop_required: [409, 'Open a shop first'],
   account_suspended: [403, 'This account is suspended'],
   shop_suspended: [403, 'This shop is suspended'],
+  shop_away: [409, 'This shop is away, and takes no orders until it is back'],
   contact_needs_account: [429, 'Many shops were contacted from this address: sign in to go on'],
 
   out_of_stock: [409, 'Not enough of this item is available'],
@@ -119,4 +121,6 @@ export interface ErrorReply {
   retryAfter?: number;
   /** With `too_many`: the daily limit that was reached. */
   limit?: DailyLimit;
+  /** With `not_found`: the listing will be back once its edit is approved. */
+  updating?: UpdatingListing;
 }

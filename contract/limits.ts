@@ -82,6 +82,8 @@ export const LIMITS = {
   stockChangesPerDay: 3000,
   listingsChangedAtOnce: 200,
   bulkChangesPerDay: 50,
+  awayDaysMax: 180,
+  confirmationDays: 30,
   unseenRevisionDays: 7,
 
   cartLines: 100,

@@ -106,6 +106,7 @@ export const ROUTES = {
   Payouts: route({ path: 'my/payouts', screen: deferredScreen('PayoutsScreen'), needs: 'account' }),
   Expenses: route({ path: 'my/expenses', screen: deferredScreen('ExpensesScreen'), needs: 'account' }),
   NewExpense: route({ path: 'my/expenses/new', screen: deferredScreen('NewExpenseScreen'), needs: 'account' }),
+  StillAvailable: route({ path: 'my/availability', screen: deferredScreen('StillAvailableScreen'), needs: 'account' }),
   Stock: route({ path: 'my/stock', screen: deferredScreen('StockScreen'), needs: 'account' }),
   Promotions: route({ path: 'my/promotions', screen: deferredScreen('PromotionsScreen'), needs: 'account' }),
   NewPromotion: route({ path: 'my/promotions/new', screen: deferredScreen('NewPromotionScreen'), needs: 'account' }),

@@ -2,6 +2,7 @@ import type { Sent } from '@marketplace/contract/api/index';
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../contexts/services';
 import { showFailure } from '../contexts/toasts';
+import { useApiInfiniteQuery } from './useApiInfiniteQuery';
 import { mutationHook } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 
@@ -20,3 +21,10 @@ export const useOwnPricesQuery = (ids: string[]) =>
 export const useRepriceMutation = mutationHook('POST /me/listings/prices', { showsOwnError: true });
 export const useMarkSeveralSoldMutation = mutationHook('POST /me/listings/sold', { showsOwnError: true });
 export const useDeleteSeveralMutation = mutationHook('POST /me/listings/deletions', { showsOwnError: true });
+
+export const useUnconfirmedQuery = () => useApiInfiniteQuery('GET /me/listings/unconfirmed', { staleTime: 0 });
+export const useUnconfirmedTotal = () => useApiQuery('GET /me/listings/unconfirmed', { query: { limit: 1 } }).data?.total ?? 0;
+export const useConfirmMutation = mutationHook('POST /me/listings/confirmations');
+
+export const useGoAwayMutation = mutationHook('PUT /me/absence', { showsOwnError: true });
+export const useComeBackMutation = mutationHook('DELETE /me/absence');

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LANGUAGES } from '../language';
 import { LIMITS } from '../limits';
 import { LISTING_STATES } from '../listings/listingStates';
+import type { UpdatingListing } from '../listings/updating';
 import type { Endpoints } from './endpoint';
 import { byListingId, currency, line, pageOf, pageQuery, version } from './fields';
 import { attributes, category, condition, listingContent, listingFields } from './listingFields';
@@ -47,6 +48,8 @@ export const listing = listingContent.extend({
   shopId: z.string(),
   shop,
   publishedAt: z.string().nullable(),
+  /** When the seller last said that it is still available, if they have since publishing it. */
+  confirmedAt: z.string().nullable(),
   updatedAt: z.string(),
   /** For the owner and moderators only. */
   modNote: z.string().nullable().optional(),
@@ -64,6 +67,8 @@ export const listing = listingContent.extend({
   promotion: z.object({ percent: z.int(), endsAt: z.string() }).optional(),
 });
 export type Listing = z.output<typeof listing>;
+
+export const updatingListing = z.object({ id: z.string(), shopId: z.string(), shopName: z.string() }) satisfies z.ZodType<UpdatingListing>;
 
 export const listingDefaults = listingContent.pick({
   city: true,

@@ -36,6 +36,10 @@ const cartLine = itemLine.extend({
   maxQty: z.int(),
   /** Stops the checkout. Such a line is left out of the totals. */
   problem: z.enum(['unavailable', 'out_of_stock', 'size_gone']).optional(),
+  /** With `unavailable`: an edit awaits review. Until then the line has no title, photo or price. */
+  updating: z.literal(true).optional(),
+  /** With `unavailable`: when the shop is back. */
+  awayUntil: z.string().optional(),
   /** The price or the delivery fee is no longer what it was when the buyer last set this line. */
   priceChanged: z.literal(true).optional(),
 });

@@ -14,6 +14,8 @@ export const shop = z.object({
   verified: z.boolean(),
   sample: z.boolean(),
   suspended: z.boolean(),
+  /** There while the shop is away: its goods are out of lists, and cannot be ordered. */
+  awayUntil: z.string().optional(),
   followerCount: z.int(),
   ratingAvg: z.number(),
   ratingCount: z.int(),

@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { serverNow } from '../clock';
 import { LIMITS } from '../limits';
 import type { Endpoints } from './endpoint';
-import { currency, listingId, minor, version } from './fields';
-import { listing, ownListingsFilter } from './listings';
+import { currency, futureInstant, listingId, minor, pageOf, pageQuery, problem, version } from './fields';
+import { listing, listingCard, ownListingsFilter } from './listings';
 
 export const several = <Item extends z.ZodType>(item: Item) => z.array(item).min(1).max(LIMITS.listingsChangedAtOnce);
 const byIds = z.object({ ids: several(listingId) });
@@ -24,6 +25,14 @@ const ownPrice = z.object({
   currency,
 });
 export type OwnPrice = z.output<typeof ownPrice>;
+
+const unconfirmedListing = listingCard.extend({ confirmedAt: z.string() });
+export type UnconfirmedListing = z.output<typeof unconfirmedListing>;
+
+const DAY_MS = 24 * 3600 * 1000;
+export const absenceFields = z.object({
+  until: futureInstant.refine(text => Date.parse(text) <= serverNow() + LIMITS.awayDaysMax * DAY_MS, problem('too_big')),
+});
 
 const bulkCall = { access: 'user', body: byIds, reply: bulkOutcome } as const;
 
@@ -53,4 +62,13 @@ export const upkeepEndpoints = {
   },
   'POST /me/listings/sold': { ...bulkCall, summary: 'Mark several listings as sold' },
   'POST /me/listings/deletions': { ...bulkCall, summary: 'Delete or withdraw several listings' },
+  'GET /me/listings/unconfirmed': {
+    summary: 'Live listings that the seller has not confirmed lately, longest first',
+    access: 'user',
+    query: pageQuery,
+    reply: pageOf(unconfirmedListing).extend({ total: z.int() }),
+  },
+  'POST /me/listings/confirmations': { ...bulkCall, summary: 'Say that live listings are still available' },
+  'PUT /me/absence': { summary: 'Take the shop’s goods out of lists and checkout until a time', access: 'user', body: absenceFields },
+  'DELETE /me/absence': { summary: 'End the shop’s absence now', access: 'user' },
 } satisfies Endpoints;

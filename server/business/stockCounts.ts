@@ -22,7 +22,7 @@ export async function stockOf(ctx: Context, userId: string, query: Parsed<'GET /
   const { id, title, cover, state, stock, priceMinor, oldPriceMinor, discountEndsAt, currency, publishedAt } = listings;
   const isListed = and(
     eq(listings.shopId, shop.id),
-    sql`${state} in ('live', 'sold')`,
+    sql`${publishedAt} is not null and ${state} <> 'removed'`,
     query.state && eq(state, query.state),
     isNull(listings.withdrawnAt),
     pager.after

@@ -5,12 +5,12 @@ export class RequestError extends Error {
   readonly status: number;
   readonly reply: ErrorReply;
 
-  constructor(code: ErrorCode, { fields, retryAfter, limit }: Omit<ErrorReply, 'code' | 'message'> = {}) {
+  constructor(code: ErrorCode, { fields, ...details }: Omit<ErrorReply, 'code' | 'message'> = {}) {
     const [status, summary] = API_ERRORS[code];
     const causes = Object.entries(fields ?? {}).map(([field, problem]) => `${field} ${FIELD_PROBLEMS[problem]}`);
     super(causes.length ? `${summary}: ${causes.join('; ')}` : summary);
     this.status = status;
-    this.reply = { code, message: this.message, fields, retryAfter, limit };
+    this.reply = { code, message: this.message, fields, ...details };
   }
 }
 

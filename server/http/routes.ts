@@ -1,5 +1,6 @@
 import type { Endpoint } from '@marketplace/contract/api/endpoint';
 import { API, type Api, type Call, type Parsed, type Reply } from '@marketplace/contract/api/index';
+import { updatingListing } from '@marketplace/contract/api/listings';
 import { STALE_HEADER } from '@marketplace/contract/stalePaths';
 import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods } from 'fastify';
 import { z } from 'zod';
@@ -51,6 +52,7 @@ const errorReply = z.object({
   fields: z.record(z.string(), z.string()).optional(),
   retryAfter: z.int().optional(),
   limit: z.string().optional(),
+  updating: updatingListing.optional(),
 });
 
 const BEARER: Record<string, string[]> = { bearer: [] };

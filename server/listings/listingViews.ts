@@ -2,7 +2,7 @@ import type { Listing } from '@marketplace/contract/api/listings';
 import { isPublicState } from '@marketplace/contract/listings/listingStates';
 import { and, eq, getTableColumns, isNull, or, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../core/context';
-import { found } from '../core/errors';
+import { found, RequestError } from '../core/errors';
 import { preparedByShape, opaqueParam } from '../db/prepared';
 import { users } from '../db/tables/accounts';
 import { listings, revisions, type ListingRow, type RevisionRow } from '../db/tables/listings';
@@ -12,6 +12,7 @@ import { asPublished, isListingShop } from './cards';
 import { staysSold, stockWith } from './listingRows';
 import { offerNow } from './offers';
 import { promotionOf } from './promotedOffers';
+import { updatingListings } from './updating';
 import { visibleTo } from './visibility';
 
 /** The version of the revision to show for a listing in its current state. */
@@ -62,6 +63,7 @@ export function presentRevision(view: ListingView): Listing {
     shopId: listing.shopId,
     shop: presentShop(view),
     publishedAt: listing.publishedAt?.toISOString() ?? null,
+    confirmedAt: listing.confirmedAt?.toISOString() ?? null,
     updatedAt: listing.updatedAt.toISOString(),
   });
 }
@@ -93,7 +95,9 @@ const readSeenBy = preparedByShape((db, isSignedIn: boolean) => {
 
 export async function listingSeenBy(ctx: Context, viewerId: string | null, id: string): Promise<Listing> {
   const [view] = await readSeenBy(ctx.db, viewerId !== null, { viewerId, id });
-  return presentListing(found(view), viewerId);
+  if (view) return presentListing(view, viewerId);
+  const [updating] = await updatingListings(ctx, viewerId, eq(listings.id, id));
+  throw new RequestError('not_found', { updating });
 }
 
 export async function workingCopy(ctx: Context, userId: string, id: string): Promise<Listing> {

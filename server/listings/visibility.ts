@@ -12,10 +12,15 @@ const none = (rows: SQL): SQL => sql`exists (${rows}) is false`;
 export const isOpenReportBy = (viewerId: string | SQLWrapper): SQL =>
   sql`${reports.reporterId} = ${viewerId} and ${reports.outcome} is null`;
 
-/** The shop is not suspended, closed, or blocked by the viewer. */
-export const shopOpenTo = (viewerId: Viewer, shopId: SQLWrapper): SQL =>
+const IS_SHUT: Record<Scope, SQL> = {
+  lookup: sql`shut.suspended_at is not null or shut.closed_at is not null`,
+  browse: sql`shut.suspended_at is not null or shut.closed_at is not null or shut.away_until is not null`,
+};
+
+/** The shop is not suspended, closed, or blocked by the viewer. To `browse`, it must not be away either. */
+export const shopOpenTo = (viewerId: Viewer, shopId: SQLWrapper, scope: Scope = 'lookup'): SQL =>
   and(
-    none(sql`select from ${shops} as shut where shut.id = ${shopId} and (shut.suspended_at is not null or shut.closed_at is not null)`),
+    none(sql`select from ${shops} as shut where shut.id = ${shopId} and (${IS_SHUT[scope]})`),
     viewerId ? none(sql`select from ${blocks} where ${blocks.userId} = ${viewerId} and ${blocks.shopId} = ${shopId}`) : undefined
   ) as SQL;
 
@@ -28,8 +33,16 @@ export const visibleTo = (viewerId: Viewer, scope: Scope): SQL =>
     // Literals, so that the planner can match the partial indexes.
     scope === 'browse' ? sql`${listings.state} = 'live'` : sql`${listings.state} in ('live', 'sold')`,
     isNull(listings.withdrawnAt),
-    shopOpenTo(viewerId, listings.shopId),
+    shopOpenTo(viewerId, listings.shopId, scope),
     viewerId && scope === 'browse'
       ? none(sql`select from ${reports} where ${isOpenReportBy(viewerId)} and ${reports.targetId} = ${listings.id}`)
       : undefined
+  ) as SQL;
+
+/** It was on sale, and will be again once its edit is approved. The viewer may be told so, and shown nothing of it. */
+export const isUpdatingFor = (viewerId: Viewer): SQL =>
+  and(
+    sql`${listings.state} = 'pending' and ${listings.publishedAt} is not null and not ${listings.markedSold}`,
+    isNull(listings.withdrawnAt),
+    shopOpenTo(viewerId, listings.shopId)
   ) as SQL;

@@ -66,7 +66,8 @@ async function writeLine(ctx: Context, userId: string, wanted: LineKey, qty: num
   // Asking for fewer is always allowed, also when it is still too many.
   if (qty <= (before.find(isThisLine)?.qty ?? 0)) return cart;
   if (linesOf(cart).length > LIMITS.cartLines) throw new RequestError('cart_full');
-  const problem = linesOf(cart).find(isThisLine)?.problem;
+  const { problem, awayUntil } = linesOf(cart).find(isThisLine) ?? {};
+  if (awayUntil) throw new RequestError('shop_away');
   if (problem) throw new RequestError('out_of_stock', { fields: { [linePath({ listingId, size })]: problem } });
   return cart;
 }

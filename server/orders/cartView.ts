@@ -9,7 +9,7 @@ import { listings, type ListingRow } from '../db/tables/listings';
 import { cartLines } from '../db/tables/orders';
 import { shops } from '../db/tables/shops';
 import { asPublished, isListingShop } from '../listings/cards';
-import { shopOpenTo, visibleTo } from '../listings/visibility';
+import { isUpdatingFor, shopOpenTo, visibleTo } from '../listings/visibility';
 import { shopsRefusing } from '../shops/refusedBuyers';
 import { heldUnitsSql } from './supply';
 
@@ -25,6 +25,8 @@ const selectCartRows = (ctx: Context, userId: string) =>
       line: cartLines,
       listing: listings,
       shopName: shops.name,
+      awayUntil: shops.awayUntil,
+      updating: isUpdatingFor(userId).mapWith(Boolean),
       held: heldUnitsSql(ctx),
       visible: visibleTo(userId, 'lookup').mapWith(Boolean),
     })
@@ -36,13 +38,15 @@ const selectCartRows = (ctx: Context, userId: string) =>
 
 type CartRow = Awaited<ReturnType<typeof selectCartRows>>[number];
 
-function problemOf({ line, listing, visible }: CartRow, maxQty: number): CartLine['problem'] {
-  if (!visible || (listing.state === 'sold' && !listing.soldOut)) return 'unavailable';
+function problemOf({ line, listing, visible, awayUntil }: CartRow, maxQty: number): CartLine['problem'] {
+  if (!visible || awayUntil || (listing.state === 'sold' && !listing.soldOut)) return 'unavailable';
   const { category, attributes } = asPublished(listing);
   const sizes = offeredSizes(category, attributes).map(({ id }) => id);
   if (!(sizes.length ? sizes : ['']).includes(line.size)) return 'size_gone';
   return line.qty > maxQty ? 'out_of_stock' : undefined;
 }
+
+const WHILE_UPDATING = { updating: true, title: '', photo: null, priceMinor: 0, maxQty: 0, priceChanged: undefined } as const;
 
 function priceLine(row: CartRow, rows: CartRow[]) {
   const { line, held } = row;
@@ -63,13 +67,15 @@ function priceLine(row: CartRow, rows: CartRow[]) {
     maxQty,
     problem: problemOf(row, maxQty),
     priceChanged: line.seenTerms !== termsOf(listing) || undefined,
+    awayUntil: (row.visible && listing.state === 'live' && row.awayUntil?.toISOString()) || undefined,
+    ...(row.updating && WHILE_UPDATING),
   };
 }
 
 async function cartRowsOf(ctx: Context, userId: string): Promise<CartRow[]> {
   const rows = await selectCartRows(ctx, userId);
   const refusing = rows.length ? await shopsRefusing(ctx, userId) : undefined;
-  return rows.map(row => (refusing?.has(row.listing.shopId) ? { ...row, visible: false } : row));
+  return rows.map(row => (refusing?.has(row.listing.shopId) ? { ...row, visible: false, updating: false } : row));
 }
 
 /** The cart at today's prices. Checkout places exactly these groups. */

@@ -2,7 +2,8 @@ import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { ListingCard } from '@marketplace/contract/api/listings';
 import { CHANGES } from '@marketplace/contract/changes';
 import { LIMITS } from '@marketplace/contract/limits';
-import { and, eq } from 'drizzle-orm';
+import type { UpdatingListing } from '@marketplace/contract/listings/updating';
+import { and, eq, inArray, or } from 'drizzle-orm';
 import { announce } from '../core/changes';
 import type { Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
@@ -10,14 +11,22 @@ import { pageByTime } from '../core/paging';
 import { favourites, listings } from '../db/tables/listings';
 import { shops } from '../db/tables/shops';
 import { cardColumns, isListingShop, presentCard } from '../listings/cards';
-import { visibleTo } from '../listings/visibility';
+import { updatingListings } from '../listings/updating';
+import { isUpdatingFor, visibleTo } from '../listings/visibility';
 
 const isSavedListing = eq(listings.id, favourites.listingId);
 const seenBy = (userId: string) => and(eq(favourites.userId, userId), visibleTo(userId, 'lookup'));
+const keptBy = (userId: string) => and(eq(favourites.userId, userId), or(visibleTo(userId, 'lookup'), isUpdatingFor(userId)));
 
 export async function favouriteIds(ctx: Context, userId: string): Promise<string[]> {
-  const rows = await ctx.db.select({ id: listings.id }).from(favourites).innerJoin(listings, isSavedListing).where(seenBy(userId));
+  const rows = await ctx.db.select({ id: listings.id }).from(favourites).innerJoin(listings, isSavedListing).where(keptBy(userId));
   return rows.map(({ id }) => id);
+}
+
+export async function updatingFavourites(ctx: Context, userId: string): Promise<UpdatingListing[] | undefined> {
+  const saved = ctx.db.select({ id: favourites.listingId }).from(favourites).where(eq(favourites.userId, userId));
+  const updating = await updatingListings(ctx, userId, inArray(listings.id, saved));
+  return updating.length ? updating : undefined;
 }
 
 export async function favouriteCards(ctx: Context, userId: string, query: PageQuery): Promise<Page<ListingCard>> {

@@ -1,7 +1,7 @@
 import type { Area } from '../http/area';
 import { visitorOf } from '../http/visitors';
 import { countVisit } from '../listings/visits';
-import { addFavourite, favouriteCards, favouriteIds, removeFavourite } from './favourites';
+import { addFavourite, favouriteCards, favouriteIds, removeFavourite, updatingFavourites } from './favourites';
 import { follow, followedIds, followedShops, unfollow } from './follows';
 
 export const savedArea: Area = {
@@ -11,7 +11,10 @@ export const savedArea: Area = {
       shopIds: await followedIds(ctx, user.id),
     }));
 
-    route('GET /me/favourites', (ctx, { user, query }) => favouriteCards(ctx, user.id, query));
+    route('GET /me/favourites', async (ctx, { user, query }) => ({
+      ...(await favouriteCards(ctx, user.id, query)),
+      updating: query.cursor ? undefined : await updatingFavourites(ctx, user.id),
+    }));
     route('PUT /me/favourites/:listingId', (ctx, { user, params }) => addFavourite(ctx, user.id, params.listingId));
     route('DELETE /me/favourites/:listingId', (ctx, { user, params }) => removeFavourite(ctx, user.id, params.listingId));
 

@@ -29,6 +29,7 @@ export const presentShop = ({ shop, owner }: ShopProfileRow): Shop => ({
   verified: shop.verified,
   sample: shop.sample,
   suspended: shop.suspendedAt !== null,
+  awayUntil: shop.awayUntil?.toISOString(),
   followerCount: shop.followerCount,
   ...ratingOf(shop),
   hasCallPhone: shop.callPhone !== null,

@@ -4,20 +4,23 @@ import { CONDITIONS } from '@marketplace/contract/catalogue/conditions';
 import { unitPriceText } from '@marketplace/contract/catalogue/wording';
 import { placeText } from '@marketplace/contract/cities';
 import { QUESTION_IDS } from '@marketplace/contract/contact/contactMessage';
+import { instantText } from '@marketplace/contract/formats';
 import type { Language } from '@marketplace/contract/language';
 import { detailRows } from '@marketplace/contract/listings/detailRows';
 import { priceText } from '@marketplace/contract/money';
 import { listingPath, photoPath, shopPath } from '@marketplace/contract/references';
 import { markup, type Markup } from '@marketplace/contract/site/markup';
 import { translatorFor } from '@marketplace/contract/translator';
-import { mdiMapMarkerOutline, mdiTruckOutline, mdiWhatsapp } from '@mdi/js';
+import { mdiCheck, mdiMapMarkerOutline, mdiTruckOutline, mdiWhatsapp } from '@mdi/js';
 import type { Context } from '../core/context';
-import { found } from '../core/errors';
+import { found, RequestError } from '../core/errors';
 import { listingSeenBy } from '../listings/listingViews';
+import { absence } from './absence';
 import { frame } from './frame';
 import { productData } from './headTags';
 import type { Reader, SitePage } from './page';
 import { avatar, chip, contactLinks, fact, reportLink, safetyLine, shopBadges, wordedPrice, pageTextFor } from './parts';
+import { updatingPage } from './updatingPage';
 
 type Published = Listing & { [Field in 'category' | 'priceMinor' | 'city']: NonNullable<Listing[Field]> };
 
@@ -50,8 +53,10 @@ function offer(listing: Published, price: ReturnType<typeof wordedPrice>, langua
         ${hints && markup`<p class="muted">${hints}</p>`}
       </div>
       ${pills.some(Boolean) && markup`<p class="pills">${pills}</p>`}
+      ${absence(listing.shop, language)}
       ${fact(mdiMapMarkerOutline, placeText(listing.city, listing.commune))}
       ${listing.deliveryMode === 'free' ? fact(mdiTruckOutline, t('listings.freeDelivery'), 'free') : fact(mdiTruckOutline, paidDelivery)}
+      ${listing.state === 'live' && listing.confirmedAt && fact(mdiCheck, t('site.confirmedOn', { date: instantText(listing.confirmedAt, 'date', language) }))}
     </section>`;
 }
 
@@ -78,7 +83,7 @@ function details(listing: Published, language: Language): Markup {
     </section>`;
 }
 
-export async function listingPage(ctx: Context, reader: Reader, typedRef: string): Promise<SitePage> {
+async function publishedPage(ctx: Context, reader: Reader, typedRef: string): Promise<SitePage> {
   const { language } = reader;
   const t = translatorFor(language);
   const { id } = found(byListingId.safeParse({ id: typedRef }).data);
@@ -119,3 +124,9 @@ export async function listingPage(ctx: Context, reader: Reader, typedRef: string
     },
   };
 }
+
+export const listingPage = (ctx: Context, reader: Reader, typedRef: string): Promise<SitePage> =>
+  publishedPage(ctx, reader, typedRef).catch((error: unknown) => {
+    if (error instanceof RequestError && error.reply.updating) return updatingPage(reader, error.reply.updating);
+    throw error;
+  });

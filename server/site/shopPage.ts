@@ -11,6 +11,7 @@ import type { Context } from '../core/context';
 import { found } from '../core/errors';
 import { shopListings } from '../search/lists';
 import { shopSeenBy } from '../shops/queries';
+import { absence } from './absence';
 import { cardList, FIRST_PAGE, heading } from './cardList';
 import { frame } from './frame';
 import { storeData } from './headTags';
@@ -32,6 +33,7 @@ function profile(shop: Shop, language: Language): Markup {
         </div>
       </div>
       ${fact(mdiAccountMultipleOutline, t('shops.page.followers', { count: shop.followerCount }))}
+      ${absence(shop, language)}
       ${links && markup`<div class="reach">${links}${safetyLine(language)}</div>`}
       <div class="awaited"></div>
     </aside>`;

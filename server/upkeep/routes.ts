@@ -1,8 +1,11 @@
+import { HOUR } from '../core/rateLimits';
 import type { Area } from '../http/area';
 import { changeEach } from '../listings/bulkChanges';
 import { markSold, withdrawListing } from '../listings/lifecycle';
 import { ownedBy } from '../listings/listingViews';
 import { ownListingIds } from '../listings/ownListings';
+import { comeBack, endAbsences, goAway } from './absence';
+import { askAboutAvailability, confirmListing, unconfirmedListings } from './availability';
 import { ownPrices, repriceListings } from './repricing';
 
 export const upkeepArea: Area = {
@@ -16,5 +19,16 @@ export const upkeepArea: Area = {
     route('POST /me/listings/deletions', (ctx, { user, body }) =>
       changeEach(ctx, body.ids, ownedBy(user.id), (tx, id) => withdrawListing(tx, user.id, id))
     );
+
+    route('GET /me/listings/unconfirmed', (ctx, { user, query }) => unconfirmedListings(ctx, user.id, query));
+    route('POST /me/listings/confirmations', (ctx, { user, body }) =>
+      changeEach(ctx, body.ids, ownedBy(user.id), (tx, id) => confirmListing(tx, user.id, id))
+    );
+    route('PUT /me/absence', (ctx, { user, body }) => goAway(ctx, user.id, new Date(body.until)));
+    route('DELETE /me/absence', (ctx, { user }) => comeBack(ctx, user.id));
   },
+  jobs: [
+    { name: 'end absences', everySeconds: 60, run: endAbsences },
+    { name: 'ask about availability', everySeconds: 6 * HOUR, run: askAboutAvailability },
+  ],
 };

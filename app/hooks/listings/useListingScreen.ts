@@ -12,6 +12,7 @@ import { useOnline } from '../useOnline';
 import { useWords } from '../useWords';
 import { SHOWS_PREVIEW } from './useListingPreview';
 import { useOpenedCard } from './useOpenCard';
+import { useRefetchWhileUpdating } from './useRefetchWhileUpdating';
 
 const RELATED_SHOWN = 10;
 
@@ -21,6 +22,14 @@ function useViewCount(id: string | undefined) {
   useEffect(() => {
     if (id && online) countView(services, id).catch(log.warn);
   }, [services, id, online]);
+}
+
+/** React Query forgets an error while it asks again, which would flash a skeleton at every poll. */
+function useSettledError(id: string, { error, fetchStatus }: ReturnType<typeof useListingQuery>) {
+  const [settled, setSettled] = useState({ id, error });
+  const isCurrent = fetchStatus === 'idle' || settled.id !== id;
+  if (isCurrent && (settled.error !== error || settled.id !== id)) setSettled({ id, error });
+  return isCurrent ? error : settled.error;
 }
 
 export function useListingScreen() {
@@ -33,7 +42,10 @@ export function useListingScreen() {
   // them, everything is drawn at once.
   const hasControls = useDeferredValue(true, SHOWS_PREVIEW);
   const query = useListingQuery(id);
-  const isGone = failedWith(query.error, 'not_found', 'invalid');
+  const error = useSettledError(id, query);
+  const updating = error?.reply?.updating;
+  useRefetchWhileUpdating(Boolean(updating), query.refetch);
+  const isGone = failedWith(error, 'not_found', 'invalid');
   // The first frame draws only the card's data, which is quicker, even when the whole listing is cached.
   const drawn = useDeferredValue(query.data ?? null, null);
   const listing = !isGone && drawn?.id === id ? drawn : undefined;
@@ -52,6 +64,7 @@ export function useListingScreen() {
     listing,
     hasControls,
     isGone,
+    updating,
     isOwn,
     isPublic,
     sizeLabel: sizes.find(choice => choice.id === size)?.label[language],

@@ -65,6 +65,7 @@ const NOTICES: Table = {
     icon: mdiFlagCheckered,
     opens: ['OwnReports'],
   }),
+  'listings.unconfirmed': ({ count }) => ({ text: t('notices.unconfirmed', { count }), icon: mdiTagOutline, opens: ['StillAvailable'] }),
   'order.status': orderNotice,
   'order.payment': orderNotice,
 };

@@ -31,7 +31,7 @@ export function useAddToCart(listing: Listing, pickedSize: string | null | undef
   }
 
   return {
-    isOffered: listing.state === 'live' && listing.shop.ownerId !== user?.id,
+    isOffered: listing.state === 'live' && !listing.shop.awayUntil && listing.shop.ownerId !== user?.id,
     isInCart: lines.some(line => line.listingId === listing.id && line.size === chosenSize),
     isAdding: adding.isPending,
     sizes,

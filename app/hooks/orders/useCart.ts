@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import { showToast } from '../../contexts/toasts';
 import { cartLinesOf, useCartLineMutation, useCartQuery, useIsCartChanging } from '../../queries/cart';
 import { useUser } from '../accounts/useUser';
+import { useRefetchWhileUpdating } from '../listings/useRefetchWhileUpdating';
 import { useOnline } from '../useOnline';
 import { useWords } from '../useWords';
 
@@ -15,6 +16,10 @@ export function useFreshCart() {
   const { refetch } = query;
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   const lines = cartLinesOf(query.data);
+  useRefetchWhileUpdating(
+    lines.some(line => line.updating),
+    refetch
+  );
   const isChanging = useIsCartChanging();
   return { query, isChanging, isEmpty: lines.length === 0, isBlocked: lines.some(line => line.problem) };
 }

@@ -1,5 +1,6 @@
 import { mdiEyeOffOutline, mdiTagOffOutline } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
+import { AwayNotice } from '../../components/listing/AwayNotice';
 import { reportTargetOf } from '../../components/listing/ListingCardView';
 import { ShopLink } from '../../components/listing/ShopLink';
 import { Callout } from '../../components/ui/Callout';
@@ -18,6 +19,7 @@ import { ReadDecisionButton } from '../moderation/reports/ReadDecisionButton';
 import { ReportButton } from '../moderation/reports/ReportButton';
 import { AddToCartButton } from '../orders/AddToCartButton';
 import { ListingReviews } from '../orders/ListingReviews';
+import { ListingBeingUpdated } from './ListingBeingUpdated';
 import { ListingDetails } from './ListingDetails';
 import { ListingFooter } from './ListingFooter';
 import { ListingLayout } from './ListingLayout';
@@ -32,9 +34,10 @@ export function ListingScreen() {
   const { t } = useWords();
   const go = useGo();
   const { isCramped } = useWidth();
-  const { query, card, listing, hasControls, isGone, isOwn, isPublic, sizing, sizeLabel } = useListingScreen();
+  const { query, card, listing, hasControls, isGone, updating, isOwn, isPublic, sizing, sizeLabel } = useListingScreen();
   const cardOrListing = listing ?? card;
 
+  if (updating) return <ListingBeingUpdated {...updating} />;
   if (isGone) {
     const action = { label: t('search.explore'), onPress: () => go.to('Home') };
     return (
@@ -82,6 +85,7 @@ export function ListingScreen() {
               <Callout tone="warning" icon={mdiEyeOffOutline} text={t(isRemoved ? 'selling.effect.removed' : 'listings.notPublic')} />
             )}
             {listing?.state === 'sold' && <Callout tone="neutral" text={t('listings.soldHint')} />}
+            {listing?.state === 'live' && <AwayNotice until={listing.shop.awayUntil} />}
             {listing?.state === 'live' && <SizeChoice {...sizing} />}
             {listing && <AddToCartButton listing={listing} size={sizing.size} />}
           </>

@@ -2,7 +2,7 @@ import type { Listing, ListingCard } from '@marketplace/contract/api/listings';
 import { CONDITIONS } from '@marketplace/contract/catalogue/conditions';
 import { placeText } from '@marketplace/contract/cities';
 import { priceText } from '@marketplace/contract/money';
-import { mdiClockOutline, mdiMapMarkerOutline, mdiPackageVariantClosed, mdiTimerSand, mdiTruckOutline } from '@mdi/js';
+import { mdiCheck, mdiClockOutline, mdiMapMarkerOutline, mdiPackageVariantClosed, mdiTimerSand, mdiTruckOutline } from '@mdi/js';
 import { RatingMark } from '../../components/listing/RatingMark';
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
@@ -58,7 +58,7 @@ export function ListingSummary({ listing }: { listing: Listing | ListingCard }) 
   );
 }
 
-function Terms({ listing: { state, stock, deliveryMode, deliveryFeeMinor, currency, publishedAt } }: { listing: Listing }) {
+function Terms({ listing: { state, stock, deliveryMode, deliveryFeeMinor, currency, publishedAt, confirmedAt } }: { listing: Listing }) {
   const { t, language } = useWords();
   return (
     <>
@@ -69,6 +69,7 @@ function Terms({ listing: { state, stock, deliveryMode, deliveryFeeMinor, curren
       )}
       {state === 'live' && stock > 1 && <Fact icon={mdiPackageVariantClosed} text={t('listings.inStock', { count: stock })} />}
       {publishedAt && <Fact icon={mdiClockOutline} text={t('listings.posted', { age: ageText(publishedAt) })} />}
+      {state === 'live' && confirmedAt && <Fact icon={mdiCheck} text={t('listings.confirmed', { age: ageText(confirmedAt) })} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { CartGroup, CartLine } from '@marketplace/contract/api/orders';
-import type { Currency } from '@marketplace/contract/money';
 import { mdiMinus, mdiPlus, mdiTrashCanOutline } from '@mdi/js';
+import { AwayNotice } from '../../components/listing/AwayNotice';
+import { UpdatingNotice } from '../../components/listing/UpdatingNotice';
 import { AppText } from '../../components/ui/AppText';
 import { Callout } from '../../components/ui/Callout';
 import { IconButton } from '../../components/ui/IconButton';
@@ -14,8 +15,9 @@ import { RADIUS, SPACE } from '../../utils/theme';
 import { LINE_PHOTO_WIDTH, LineSummary } from './LineSummary';
 import { Totals } from './Totals';
 
-function LineFlag({ line: { problem, maxQty, priceChanged } }: { line: CartLine }) {
+function LineFlag({ line: { problem, maxQty, priceChanged, awayUntil } }: { line: CartLine }) {
   const { t } = useWords();
+  if (awayUntil) return <AwayNotice until={awayUntil} />;
   if (problem === 'out_of_stock' && maxQty > 0) return <Callout tone="danger" text={t('orders.cart.onlyLeft', { count: maxQty })} />;
   if (problem) return <Callout tone="danger" text={t(`errors.field.${problem}`)} />;
   return priceChanged && <Callout tone="warning" text={t('errors.field.price_changed')} />;
@@ -42,11 +44,17 @@ function LineControls({ line }: { line: CartLine }) {
   );
 }
 
-function GroupLine({ line, currency, editable }: { line: CartLine; currency: Currency; editable?: boolean }) {
+function GroupLine({ line, group, editable }: { line: CartLine; group: CartGroup; editable?: boolean }) {
   return (
     <Column gap="sm">
-      <LineSummary line={line} currency={currency} />
-      <LineFlag line={line} />
+      {line.updating ? (
+        <UpdatingNotice shopId={group.shopId} shopName={group.shopName} />
+      ) : (
+        <>
+          <LineSummary line={line} currency={group.currency} />
+          <LineFlag line={line} />
+        </>
+      )}
       {editable && <LineControls line={line} />}
     </Column>
   );
@@ -56,7 +64,7 @@ export function CartGroups({ groups, editable }: { groups: CartGroup[]; editable
   return groups.map(group => (
     <Panel key={group.shopId + group.currency} title={group.shopName}>
       {group.lines.map(line => (
-        <GroupLine key={lineKey(line)} line={line} currency={group.currency} editable={editable} />
+        <GroupLine key={lineKey(line)} line={line} group={group} editable={editable} />
       ))}
       {group.totalMinor > 0 && <Totals of={group} />}
     </Panel>

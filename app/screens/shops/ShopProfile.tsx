@@ -3,6 +3,7 @@ import { placeText } from '@marketplace/contract/cities';
 import { mdiAccountMultipleOutline, mdiCheck, mdiPlus, mdiStarOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { AwayNotice } from '../../components/listing/AwayNotice';
 import { RatingMark } from '../../components/listing/RatingMark';
 import { ShopBadges } from '../../components/listing/ShopLink';
 import { AppText } from '../../components/ui/AppText';
@@ -63,6 +64,7 @@ export function ShopProfile({ shop, children }: { shop: Shop; children?: ReactNo
           </Row>
         )}
       </Row>
+      <AwayNotice until={shop.awayUntil} />
       {shop.suspended && <SuspensionNotice />}
       {children}
     </Panel>

@@ -1,4 +1,4 @@
-import { listing, SIGNED_IN } from './rules';
+import { listing, plain, SIGNED_IN } from './rules';
 
 // A change to several listings skips those of other people: server/upkeep/bulk.test.ts checks that.
 const liveIds = async things => ({ body: { ids: [(await things.live()).id] } });
@@ -19,6 +19,10 @@ export const UPKEEP = {
       return { body: { items: [{ id, version, priceMinor: 2_700_000, oldPriceMinor: null }] } };
     },
   ],
+  'GET /me/listings/unconfirmed': [SIGNED_IN, plain],
+  'POST /me/listings/confirmations': [SIGNED_IN, liveIds],
+  'PUT /me/absence': [SIGNED_IN, () => ({ body: { until: new Date(Date.now() + 86_400_000).toISOString() } })],
+  'DELETE /me/absence': [SIGNED_IN, plain],
   'POST /me/listings/sold': [SIGNED_IN, liveIds],
   'POST /me/listings/deletions': [SIGNED_IN, liveIds],
 };

@@ -3,8 +3,7 @@ import { mdiCheckCircleOutline, mdiContentCopy, mdiPencilOutline, mdiRestore, md
 import { useMutation } from '@tanstack/react-query';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState } from 'react';
-import { showToast } from '../../../contexts/toasts';
-import { useDuplicateMutation, useMarkSoldMutation, useRelistMutation } from '../../../queries/ownListings';
+import { useDuplicateMutation } from '../../../queries/ownListings';
 import { log } from '../../../utils/log';
 import { useShareLink } from '../../contact/useShareLink';
 import { useIsSuspended } from '../../moderation/reports/useIsSuspended';
@@ -12,6 +11,7 @@ import { useGo } from '../../useGo';
 import { useWords } from '../../useWords';
 import { useDraftSync } from './useDraftSync';
 import type { OwnListingEntry } from './useMyListingsScreen';
+import { useSoldMarking } from './useSoldMarking';
 
 export interface ListingAction {
   name: 'edit' | 'duplicate' | 'share' | 'markSold' | 'relist';
@@ -27,19 +27,12 @@ export const feelSwipe = (): void => void impactAsync(ImpactFeedbackStyle.Light)
 export function useListingActions() {
   const draftSync = useDraftSync();
   const go = useGo();
-  const { t, language } = useWords();
+  const { language } = useWords();
   const { shareListing } = useShareLink();
   const isSuspended = useIsSuspended();
   const [toDelete, setToDelete] = useState<OwnListingEntry>();
 
-  const relist = useRelistMutation({ onSuccess: () => showToast({ text: t('selling.mine.relisted') }) });
-  const markSold = useMarkSoldMutation({
-    onSuccess: ({ id }) =>
-      showToast({
-        text: t('selling.mine.markedSold'),
-        actions: [{ label: t('common.undo'), onPress: () => relist.mutate({ params: { id } }) }],
-      }),
-  });
+  const { markSold, relist } = useSoldMarking();
   const duplicate = useDuplicateMutation({ onSuccess: ({ id }) => go.to('EditListing', { id }) });
   const deletion = useMutation({ mutationFn: draftSync.remove, onSuccess: () => setToDelete(undefined) });
 

@@ -1,4 +1,5 @@
 import type { StockItem } from '@marketplace/contract/api/business';
+import { isPublicState } from '@marketplace/contract/listings/listingStates';
 import { priceText } from '@marketplace/contract/money';
 import { useState } from 'react';
 import { TextField } from '../../../components/forms/TextField';
@@ -66,6 +67,7 @@ export const StockScreen = forSellers(function Stock() {
                         ? t('business.stock.sold')
                         : priceText(item.priceMinor, item.currency, language)}
                     </AppText>
+                    {!isPublicState(item.state) && <StatusPill label={t(`selling.state.${item.state}`)} tone="info" />}
                     <StockPill item={item} />
                   </Row>
                 </Column>

@@ -15,6 +15,7 @@ import { FindListingField } from '../../business/goods/FindListingField';
 import { SuspensionNotice } from '../../moderation/reports/SuspensionNotice';
 import { SelectableRow } from '../../upkeep/SelectableRow';
 import { SelectionBar } from '../../upkeep/SelectionBar';
+import { StallStatus } from '../../upkeep/StallStatus';
 import { DeleteSheet } from './DeleteSheet';
 import { OwnListingRow } from './OwnListingRow';
 import { StateChips } from './StateChips';
@@ -30,7 +31,7 @@ export function MyListingsScreen() {
 
   const header = (
     <Column gap="sm">
-      {isSuspended && <SuspensionNotice />}
+      {isSuspended ? <SuspensionNotice /> : total !== 0 && <StallStatus />}
       {total !== 0 && <FindListingField {...search} />}
       <StateChips chips={[{ count: total }, ...chips]} chosen={state} onChoose={choose} />
     </Column>

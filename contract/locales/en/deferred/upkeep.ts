@@ -43,4 +43,20 @@ export const upkeep = {
     skipped_one: '{{count}} was left alone: it is not on sale, or has just changed.',
     skipped_other: '{{count}} were left alone: they are not on sale, or have just changed.',
   },
+  absence: {
+    start: 'Away until a date',
+    backOn: 'Back on',
+    effect: 'Your goods leave the feed and search, and cannot be ordered. Their links give the date, and they come back by themselves.',
+    tooLong: 'Choose a day within {{days}} days.',
+    until: 'Away until {{date}}',
+    end: 'I am back',
+    change: 'Change the date',
+  },
+  availability: {
+    title: 'Still available?',
+    why: 'Buyers see when you last confirmed. After {{days}} days, a listing comes lower in search until you do.',
+    answer: 'Answer',
+    confirm: 'Available',
+    done: 'Everything is up to date',
+  },
 };

@@ -48,6 +48,7 @@ export const errors = {
     unpaid_order: 'This order has not been paid yet.',
     order_limit: 'That is more than your account can order for now. For a large order, call or WhatsApp the seller.',
     order_lapsed: 'This order was not paid in time. Order again, at today’s price.',
+    shop_away: 'This shop is away, and takes no orders until it is back.',
     buyer_refused: 'This shop does not take orders or bookings from your account.',
     already_reviewed: 'You have already reviewed this item.',
 

@@ -27,4 +27,11 @@ export const listings = {
   notPublic: 'Only you can see this listing: it is not published.',
   gone: 'This item is no longer available',
   goneHint: 'It may have been withdrawn, or the link may be wrong.',
+  updating_one: 'This item is being updated',
+  updating_other: '{{count}} items are being updated',
+  updatingHint_one: 'It will be back once the change has been checked.',
+  updatingHint_other: 'They will be back once the changes have been checked.',
+  visitShop: 'Visit {{name}}',
+  away: 'This shop is away until {{date}}. Orders reopen then.',
+  confirmed: 'Availability confirmed {{age}}',
 };

@@ -8,4 +8,6 @@ export const notices = {
     sold: '“{{title}}” is sold.',
     removed: '“{{title}}” was removed.',
   },
+  unconfirmed_one: 'Is your older listing still available?',
+  unconfirmed_other: 'Are your {{count}} older listings still available?',
 };

@@ -6,4 +6,5 @@ export const saved = {
   noShops: 'No followed shops yet',
   shopsHint: 'Follow a shop to find it again here.',
   removed: 'Removed from favourites',
+  noOthers: 'No other favourites',
 };

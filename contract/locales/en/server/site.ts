@@ -3,4 +3,5 @@ export const site = {
   about: 'Buy and sell near you in the Congo: fashion, wax fabric, shoes, phones, computers, perfume and home items.',
   latest: 'New arrivals',
   aboutCategory: '{{category}}, latest listings in the Congo',
+  confirmedOn: 'Availability confirmed on {{date}}',
 };

@@ -46,4 +46,21 @@ export const upkeep: Translation<typeof english> = {
     skipped_one: '{{count}} reste inchangée : elle n’est pas en vente, ou vient d’être modifiée.',
     skipped_other: '{{count}} restent inchangées : elles ne sont pas en vente, ou viennent d’être modifiées.',
   },
+  absence: {
+    start: 'Mettre la boutique en pause',
+    backOn: 'De retour le',
+    effect:
+      'Vos articles quittent l’accueil et la recherche, et ne peuvent plus être commandés. Leurs liens donnent la date, et ils reviennent tout seuls.',
+    tooLong: 'Choisissez un jour dans les {{days}} prochains jours.',
+    until: 'En pause jusqu’au {{date}}',
+    end: 'Je suis de retour',
+    change: 'Changer la date',
+  },
+  availability: {
+    title: 'Toujours disponible\u00A0?',
+    why: 'Les acheteurs voient votre dernière confirmation. Après {{days}} jours sans confirmation, une annonce descend dans la recherche.',
+    answer: 'Répondre',
+    confirm: 'Disponible',
+    done: 'Tout est à jour',
+  },
 };

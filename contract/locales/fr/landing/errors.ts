@@ -50,6 +50,7 @@ export const errors: Translation<typeof english> = {
     order_limit:
       'C’est plus que votre compte ne peut commander pour le moment. Pour une grosse commande, appelez le vendeur ou écrivez-lui sur WhatsApp.',
     order_lapsed: 'Cette commande n’a pas été payée à temps. Commandez à nouveau, au prix du jour.',
+    shop_away: 'Cette boutique est en pause, et reprendra les commandes à son retour.',
     buyer_refused: 'Cette boutique n’accepte ni commandes ni réservations de votre compte.',
     already_reviewed: 'Vous avez déjà donné votre avis sur cet article.',
 

@@ -30,4 +30,11 @@ export const listings: Translation<typeof english> = {
   notPublic: 'Cette annonce n’est pas publiée : personne d’autre ne la voit.',
   gone: 'Cet article n’est plus disponible',
   goneHint: 'Il a peut-être été retiré, ou le lien est incorrect.',
+  updating_one: 'Cet article est en cours de mise à jour',
+  updating_other: '{{count}} articles sont en cours de mise à jour',
+  updatingHint_one: 'Il reviendra dès que la modification sera vérifiée.',
+  updatingHint_other: 'Ils reviendront dès que les modifications seront vérifiées.',
+  visitShop: 'Voir {{name}}',
+  away: 'Boutique en pause jusqu’au {{date}}. Les commandes reprendront ce jour-là.',
+  confirmed: 'Disponibilité confirmée {{age}}',
 };

@@ -11,4 +11,6 @@ export const notices: Translation<typeof english> = {
     sold: '« {{title}} » est vendu.',
     removed: '« {{title}} » a été retiré.',
   },
+  unconfirmed_one: 'Votre ancienne annonce est-elle toujours disponible\u00A0?',
+  unconfirmed_other: 'Vos {{count}} anciennes annonces sont-elles toujours disponibles\u00A0?',
 };

@@ -9,4 +9,5 @@ export const saved: Translation<typeof english> = {
   noShops: 'Aucune boutique suivie',
   shopsHint: 'Suivez une boutique pour la retrouver ici.',
   removed: 'Retiré des favoris',
+  noOthers: 'Aucun autre favori',
 };

@@ -6,4 +6,5 @@ export const site: Translation<typeof english> = {
   about: 'Achetez et vendez près de chez vous au Congo\u00A0: mode, wax, chaussures, téléphones, ordinateurs, parfums et maison.',
   latest: 'Nouveautés',
   aboutCategory: '{{category}}, annonces récentes au Congo',
+  confirmedOn: 'Disponibilité confirmée le {{date}}',
 };
