@@ -19,6 +19,7 @@ const SERVER_LAYERS = [
   'search',
   'prices',
   'saved',
+  'alerts',
   'contact',
   'sharing',
   'orders',

@@ -1,4 +1,4 @@
-import { PATHS_IN_SCOPE, SEARCH_PATHS } from './listings/hiding';
+import { PATHS_IN_SCOPE, PRICE_PATHS, SEARCH_PATHS } from './listings/hiding';
 import type { StalePath } from './stalePaths';
 
 /** Readers who cannot be listed. Their apps are not told, but the reply cache and the writer's own app follow these paths. */
@@ -32,7 +32,7 @@ interface OfInvoice {
 // The reply cache holds SEARCH_PATHS, so name them for ANYONE only when a card, or which cards are found, may have changed.
 const CARDS = [...PATHS_IN_SCOPE.browse, '/me/favourites', '/me/saved', '/cart'] as const;
 /** Where a shop's profile shows, outside its own page. */
-const SHOP_PROFILES = ['/listings', '/me/listings', '/me/follows', '/moderation'] as const;
+const SHOP_PROFILES = ['/listings', '/me/listings', '/me/follows', '/search/shops', '/moderation'] as const;
 const WHOLE_CATALOGUE = [...SEARCH_PATHS, ...PATHS_IN_SCOPE.lookup];
 const OWN_GOODS = ['/me/listings', '/me/listing-defaults', '/me/stock', '/promotions'] as const;
 
@@ -52,7 +52,7 @@ export const CHANGES = {
 
   shopOpened: ({ ownerId }: OfShop) => ({
     [ownerId]: ['/me', '/invoices', '/payments', '/expenses', '/promotions'],
-    [ANYONE]: ['/moderation'],
+    [ANYONE]: ['/moderation', '/search/shops'],
   }),
   /** Its name or numbers. */
   shopDetails: ({ id: shopId, ownerId }: OfShop) => ({
@@ -84,7 +84,7 @@ export const CHANGES = {
     [ownerId]: [...OWN_GOODS, ...SEARCH_PATHS, '/me/business', '/listings', `/shops/${shopId}`],
     [ANYONE]: [...CARDS, '/listings', `/shops/${shopId}`, '/moderation/cases/:id'],
   }),
-  exchangeRate: () => ({ [ANYONE]: ['/exchange-rate', '/search'] }),
+  exchangeRate: () => ({ [ANYONE]: ['/exchange-rate', '/search', ...PRICE_PATHS] }),
   searchIndex: () => ({ [ANYONE]: PATHS_IN_SCOPE.browse }),
 
   favourite: ({ userId }: OfUser) => ({ [userId]: ['/me/saved', '/me/favourites'] }),
@@ -92,6 +92,8 @@ export const CHANGES = {
     [userId]: ['/me/saved', '/me/follows', `/shops/${shopId}`],
     [ANYONE]: [...SHOP_PROFILES, `/shops/${shopId}`, '/me/business'],
   }),
+  savedSearch: ({ userId }: OfUser) => ({ [userId]: ['/me/searches'] }),
+  alertSettings: ({ userId }: OfUser) => ({ [userId]: ['/me/alerts'] }),
   block: ({ userId }: OfUser) => ({ [userId]: ['/me', ...WHOLE_CATALOGUE] }),
 
   cart: ({ userId }: OfUser) => ({ [userId]: ['/cart'] }),

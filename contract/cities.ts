@@ -42,10 +42,13 @@ export const citiesMatching = (typed: string): City[] =>
   CITIES.filter(city => spellings(city).some(spelling => spelling.includes(nameKey(typed))));
 
 /** "Lemba, Kinshasa", or the city alone. */
-export function placeText(cityId: string, communeId?: string | null): string {
+export const placeText = (cityId: string, communeId?: string | null): string => placeParts(cityId, communeId).join('');
+
+/** The same, cut before the comma, for a line that may shorten the commune but never the city. */
+export function placeParts(cityId: string, communeId?: string | null): [shortenable: string, kept: string] {
   const city = findCity(cityId)?.name ?? cityId;
   const commune = communeId ? findCommune(cityId, communeId)?.name : undefined;
-  return commune && commune !== city ? `${commune}, ${city}` : city;
+  return commune && commune !== city ? [commune, `, ${city}`] : [city, ''];
 }
 
 /** Nearest first. The country straddles the equator, so degrees of latitude and longitude are nearly equal. */

@@ -51,6 +51,7 @@ export const API_ERRORS = {
   already_reviewed: [409, 'This order line already has its review'],
 
   favourites_full: [409, `An account keeps at most ${LIMITS.favourites} favourites`],
+  searches_full: [409, `An account keeps at most ${LIMITS.savedSearches} saved searches`],
   follows_full: [409, `An account follows at most ${LIMITS.follows} shops`],
 
   too_many_services: [409, `A shop offers ${LIMITS.servicesPerShop} services at most`],

@@ -22,6 +22,7 @@ export const LIMITS = {
   devicesPerUser: 20,
   profileChangesPerDay: 100,
   blocksPerDay: 200,
+  savedSearchesPerDay: 300,
   repeatsPerDay: 1000,
   readNoticeDays: 90,
   unreadNoticeDays: 365,
@@ -76,6 +77,8 @@ export const LIMITS = {
   searchWaitSeconds: 3,
   favourites: 2000,
   follows: 1000,
+  savedSearches: 50,
+  savedSearchMax: 2000,
   draftsPerDay: 500,
   submissionsPerDay: 3000,
   newListingsAwaitingReview: 200,
@@ -127,6 +130,7 @@ export const LIMITS = {
 export type DailyLimit =
   | 'profileChangesPerDay'
   | 'blocksPerDay'
+  | 'savedSearchesPerDay'
   | 'repeatsPerDay'
   | 'photosWithoutShopPerDay'
   | 'draftsPerDay'

@@ -89,3 +89,9 @@ export const inOtherCurrency = (minor: number, currency: Currency, cdfPerUsd: nu
   currency === 'USD'
     ? Math.max(inFrancs(minor, currency, cdfPerUsd), SMALLEST_MINOR.CDF)
     : Math.max(Math.round(minor / cdfPerUsd), SMALLEST_MINOR.USD);
+
+/** "≈ 56,000 FC" beside dollars, and "≈ $20" beside francs, with cents only under ten dollars. */
+export function convertedText(minor: number, currency: Currency, cdfPerUsd: number, language: Language): string {
+  const other = inOtherCurrency(minor, currency, cdfPerUsd);
+  return `≈\u00A0${priceText(other < 1000 ? other : Math.round(other / 100) * 100, currency === 'USD' ? 'CDF' : 'USD', language)}`;
+}

@@ -9,6 +9,7 @@ const REFERENCE = new RegExp(`(?:^|[^a-z\\d])([${REFERENCE_ALPHABET}]{${REFERENC
 export const findReference = (text: string): string | undefined => REFERENCE.exec(text)?.[1]?.toUpperCase();
 
 export const listingPath = (ref: string): string => `/item/${ref}`;
+export const comparablesPath = (ref: string): string => `${listingPath(ref)}/prices`;
 export const shopPath = (shopId: string): string => `/shop/${shopId}`;
 export const statusPicturePath = (ref: string, language: string): string => `${listingPath(ref)}/status.jpg?language=${language}`;
 export const posterPath = (shopId: string, language: string): string => `${shopPath(shopId)}/poster.jpg?language=${language}`;

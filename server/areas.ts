@@ -1,4 +1,5 @@
 import { accountsArea } from './accounts/routes';
+import { alertsArea } from './alerts/routes';
 import { businessArea } from './business/routes';
 import { contactArea } from './contact/routes';
 import { erasureArea } from './erasure/routes';
@@ -29,6 +30,7 @@ export const AREAS: Area[] = [
   searchArea,
   pricesArea,
   savedArea,
+  alertsArea,
   // The areas below build on listings.
   contactArea,
   sharingArea,

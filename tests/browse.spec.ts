@@ -88,7 +88,7 @@ test('a listing opens from its card before the server answers, and counts one vi
   await card(page, 'Super wax fleuri').click();
   await expect(page).toHaveURL(`/item/${id}`);
   await expect(page.getByRole('heading', { name: 'Super wax fleuri' })).toBeVisible();
-  await expect(shown(page, /^25,000.FC per yard$/)).toBeVisible();
+  await expect(shown(page, /^≈.\$53 · 25,000.FC per yard$/)).toBeVisible();
 
   await Promise.all([page.waitForResponse(`**/${id}/views`), release()]);
   await expect(shown(page, /^Delivery: 5,000.FC$/)).toBeVisible();
@@ -241,8 +241,8 @@ test('a finger opens a card once with a tap, and never with a drag', async ({ op
 });
 
 test('a long feed keeps few cards mounted, and Back returns to the same place', async ({ page, market }) => {
-  const seller = await market.seller();
-  for (let number = 70; number > 0; number--) await market.publish(seller, { title: `Modèle ${number} bis` });
+  const sellers = [await market.seller(), await market.seller(), await market.seller()];
+  for (let number = 70; number > 0; number--) await market.publish(sellers[number % 3], { title: `Modèle ${number} bis` });
   await page.goto('/');
   const wanted = card(page, 'Modèle 65 bis');
   await scrollUntil(page, wanted);

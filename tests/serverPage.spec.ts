@@ -76,7 +76,7 @@ for (const [device, options] of Object.entries({ phone: {}, desktop: { ...DESKTO
     });
 
     for (const [path, call] of [
-      ['/', '/deals'],
+      ['/', '/deals?varied=true'],
       ['/browse/wax', '/search?category=wax'],
     ]) {
       test(`the first cards of ${path}`, async ({ page, market }) => {

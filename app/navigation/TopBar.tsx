@@ -6,11 +6,14 @@ import { Touchable } from '../components/ui/Touchable';
 import { useGo } from '../hooks/useGo';
 import { themedStyles } from '../hooks/useTheme';
 import { useWords } from '../hooks/useWords';
+import { SearchInvitation } from '../screens/search/home/SearchInvitation';
 import { CONTENT_WIDTH, SPACE, TOUCH_TARGET } from '../utils/theme';
 import { TAB_ROUTES } from './routeLists';
 import { TabButton } from './TabButton';
 
-/** The desktop's tabs, above every screen. */
+const HAVE_OWN_SEARCH = ['Home', 'Search'];
+
+/** The desktop's tabs and search box, above every screen. */
 export function TopBar({ currentScreen }: { currentScreen: string | undefined }) {
   const styles = useStyles();
   const { t } = useWords();
@@ -21,6 +24,7 @@ export function TopBar({ currentScreen }: { currentScreen: string | undefined })
         <Touchable role="link" aria-label={PRODUCT_NAME} onPress={() => go.to('Home')} style={styles.brand}>
           <Brand />
         </Touchable>
+        <View style={styles.search}>{currentScreen && !HAVE_OWN_SEARCH.includes(currentScreen) && <SearchInvitation />}</View>
         <Row gap="xs" role="tablist" aria-label={t('common.mainMenu')}>
           {TAB_ROUTES.map(route => (
             <TabButton key={route.name} inline route={route} isCurrent={route.name === currentScreen} onPress={go.to} />
@@ -34,5 +38,6 @@ export function TopBar({ currentScreen }: { currentScreen: string | undefined })
 const useStyles = themedStyles(colours => ({
   bar: { backgroundColor: colours.surface, borderBottomWidth: 1, borderBottomColor: colours.border },
   content: { width: '100%', maxWidth: CONTENT_WIDTH.wide, alignSelf: 'center', paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  search: { flex: 1, minWidth: 0, marginHorizontal: SPACE.sm },
   brand: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
 }));

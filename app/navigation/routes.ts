@@ -44,7 +44,9 @@ export const ROUTES = {
 
   Category: route<Record<string, string | undefined> & { category: string }>({ path: 'browse/:category', screen: CategoryScreen }),
   Listing: route<{ ref: string }>({ path: 'item/:ref', screen: ListingScreen }),
+  Comparables: route<{ ref: string }>({ path: 'item/:ref/prices', screen: deferredScreen('ComparablesScreen') }),
   Shop: route<{ id: string }>({ path: 'shop/:id', screen: ShopScreen }),
+  Alerts: route({ path: 'my/alerts', screen: deferredScreen('AlertsScreen'), needs: 'account' }),
   Favourites: route<{ show?: string } | undefined>({ path: 'my/favourites', screen: FavouritesScreen, needs: 'account' }),
 
   /** The shared page on which a guest met the daily limit on numbers. */

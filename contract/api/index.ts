@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { accountEndpoints } from './accounts';
+import { alertEndpoints } from './alerts';
 import { businessEndpoints } from './business';
 import { contactEndpoints } from './contact';
 import { listingEndpoints } from './listings';
@@ -34,6 +35,7 @@ export const API = {
   ...postEndpoints,
   ...priceEndpoints,
   ...savedEndpoints,
+  ...alertEndpoints,
   ...contactEndpoints,
   ...sharingEndpoints,
   ...orderEndpoints,

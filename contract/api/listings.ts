@@ -29,6 +29,8 @@ export const listingCard = z.object({
   commune: z.string().optional(),
   photo,
   verified: z.literal(true).optional(),
+  /** In a `varied` list: how many more of this shop's listings follow, and were left out. */
+  moreFromShop: z.int().optional(),
   sold: z.literal(true).optional(),
 });
 export type ListingCard = z.output<typeof listingCard>;

@@ -3,6 +3,7 @@ import { REQUEST_KINDS, REQUEST_STATUSES } from '../business/serviceRules';
 import { LISTING_STATES } from '../listings/listingStates';
 import { CASE_OUTCOMES, DECISION_ACTIONS, REPORT_REASONS, TARGET_TYPES, WARNINGS } from '../moderation/reporting';
 import { ORDER_STATUSES, PAY_STATUSES } from '../orders/orderStates';
+import { alertEvents } from './alerts';
 import type { Endpoints } from './endpoint';
 import { id, line, pageOf, pageQuery } from './fields';
 
@@ -59,6 +60,7 @@ export const noticeEvent = z.discriminatedUnion('type', [
   z.object({ type: z.literal('listings.unconfirmed'), count: z.int() }),
   orderNews.extend({ type: z.literal('order.status') }),
   orderNews.extend({ type: z.literal('order.payment') }),
+  ...alertEvents,
   z.object({
     type: z.literal('request.status'),
     requestId: z.string(),

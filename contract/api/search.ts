@@ -5,6 +5,7 @@ import type { Endpoints } from './endpoint';
 import { byId, byListingId, city, currency, line, minor, pageOf, pageQuery } from './fields';
 import { attributes, category, colour, condition } from './listingFields';
 import { listingCard } from './listings';
+import { shop } from './shops';
 
 export const cardPage = pageOf(listingCard);
 
@@ -56,7 +57,11 @@ export const listingSuggestion = z.object({
 export type ListingSuggestion = z.output<typeof listingSuggestion>;
 
 const exchangeRate = z.object({ cdfPerUsd: z.number().min(1).max(1_000_000) });
-const cityPage = pageQuery.extend({ city: city.optional() });
+const cityPage = pageQuery.extend({
+  city: city.optional(),
+  /** Folds a shop's run of listings into its first three and a count. */
+  varied: z.union([z.boolean(), z.stringbool()]).optional(),
+});
 
 export const searchEndpoints = {
   'GET /feed': { summary: 'Newest in the city, then newest elsewhere', access: 'public', query: cityPage, reply: cardPage },
@@ -73,6 +78,12 @@ export const searchEndpoints = {
       /** The rate at which dollars were compared with francs, for a sort or a filter by price. */
       cdfPerUsd: z.number().optional(),
     }),
+  },
+  'GET /search/shops': {
+    summary: 'The shops whose names best match, on one page',
+    access: 'public',
+    query: z.object({ q: line(LIMITS.queryMax).default(''), limit: pageQuery.shape.limit }),
+    reply: pageOf(shop),
   },
   'GET /search/facets': { summary: 'How many listings each filter option gives', access: 'public', query: searchFilters, reply: facets },
   'GET /suggestions/search': {

@@ -6,8 +6,11 @@ export type Scope = 'browse' | 'lookup';
 /** The lists that all guests share. The server caches them, and people scroll far down them. */
 export const SEARCH_PATHS = ['/feed', '/deals', '/search', '/suggestions/search'] as const;
 
+/** The usual price, and the listings that set it. */
+export const PRICE_PATHS = ['/listings/:id/price-guide', '/listings/:id/comparables', '/suggestions/price'] as const;
+
 export const PATHS_IN_SCOPE: Record<Scope, readonly StalePath[]> = {
-  browse: [...SEARCH_PATHS, '/listings/:id/similar'],
+  browse: [...SEARCH_PATHS, ...PRICE_PATHS, '/listings/:id/similar'],
   lookup: ['/listings', '/shops', '/services', '/me/favourites', '/me/follows', '/me/saved', '/cart'],
 };
 

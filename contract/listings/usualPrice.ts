@@ -1,4 +1,6 @@
 import type { PriceGuide, UsualPrice } from '../api/prices';
+import type { Language } from '../language';
+import { priceText } from '../money';
 
 /** The usual price, if the guide has one. */
 export function usualPriceIn({ count, lowMinor, typicalMinor, highMinor, currency }: PriceGuide): UsualPrice | undefined {
@@ -10,3 +12,6 @@ export function farFromUsual(priceMinor: number, { lowMinor, typicalMinor, highM
   if (priceMinor <= typicalMinor * 0.5 && priceMinor <= lowMinor * 0.6) return 'below';
   return priceMinor >= typicalMinor * 4 && priceMinor >= highMinor * 3 ? 'above' : undefined;
 }
+
+export const rangeText = ({ lowMinor, highMinor, currency }: UsualPrice, language: Language): string =>
+  [...new Set([lowMinor, highMinor])].map(minor => priceText(minor, currency, language)).join('\u00A0– ');

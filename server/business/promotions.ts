@@ -12,6 +12,7 @@ import { theRow } from '../db/database';
 import { promotedListings, promotions, type PromotionRow } from '../db/tables/business';
 import { listings, revisions } from '../db/tables/listings';
 import { shops, type ShopRow } from '../db/tables/shops';
+import { recordRepricing } from '../listings/events';
 import { isPromotionOfListing, isRunning, ownOffer, underPromotion, type OfferColumns } from '../listings/promotedOffers';
 import { ownShop, refuseSuspended } from '../shops/queries';
 import { lockBooks, shopHolding } from './books';
@@ -93,6 +94,7 @@ export async function startPromotion(ctx: Context, userId: string, fields: Parse
     .values(ids.map(listingId => ({ listingId, promotionId: promotion.id })))
     // Its last promotion has ended and has not been cleared away yet.
     .onConflictDoUpdate({ target: promotedListings.listingId, set: { promotionId: promotion.id } });
+  await recordRepricing(ctx, ids);
   await writeOffers(ctx, shop, offers);
   return presentPromotion(promotion, offers.map(({ title }) => title).sort());
 }

@@ -8,6 +8,7 @@ afterEach(() => jest.restoreAllMocks());
 
 const WRITES = {
   profileChangesPerDay: (seller, n) => seller.send('PATCH', '/me', { name: `Vendeuse ${n}` }),
+  savedSearchesPerDay: seller => seller.send('POST', '/me/searches', { query: 'q=robe' }),
   blocksPerDay: async seller => seller.send('PUT', `/me/blocks/${(await market.seller()).shop.id}`),
   repeatsPerDay: async seller =>
     seller.send('POST', '/reports', { targetType: 'shop', targetId: (await market.seller()).shop.id, reason: 'other' }),

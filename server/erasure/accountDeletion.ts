@@ -6,6 +6,7 @@ import { deletedPhone, holdAccount } from '../core/accountHold';
 import { announce } from '../core/changes';
 import { signal, type Context } from '../core/context';
 import { phoneCodes, sessions, users, type UserRow } from '../db/tables/accounts';
+import { alertedPrices, alertPauses, mutedAlerts, pendingAlerts, savedSearches } from '../db/tables/alerts';
 import { serviceRequests } from '../db/tables/business';
 import { favourites } from '../db/tables/listings';
 import { devices, notices } from '../db/tables/notices';
@@ -48,6 +49,10 @@ async function forgetPerson(ctx: Context, { id, phone }: UserRow): Promise<void>
     .update(shops)
     .set({ followerCount: sql`${shops.followerCount} - 1` })
     .where(inArray(shops.id, followed));
+  // Before the notices: this waits for an alert that is being sent.
+  for (const table of [pendingAlerts, alertPauses, savedSearches, alertedPrices, mutedAlerts]) {
+    await db.delete(table).where(eq(table.userId, id));
+  }
   for (const table of [follows, blocks, contactedShops, favourites, cartLines, notices, devices, idempotencyKeys]) {
     await db.delete(table).where(eq(table.userId, id));
   }

@@ -4,6 +4,7 @@ import { theRow } from '../db/database';
 import { revisions, type ListingRow } from '../db/tables/listings';
 import { rememberWords } from '../search/indexing/knownWords';
 import { searchColumns } from '../search/indexing/searchIndex';
+import { recordPublication, recordRepricing } from './events';
 import { changeListing, isRevision, stateAfter, type LockedListing } from './listingRows';
 import { offerOnApproval } from './promotedOffers';
 
@@ -27,6 +28,7 @@ export async function publishRevision(ctx: Context, locked: LockedListing, versi
   const now = new Date();
   const { content } = theRow(await ctx.db.update(revisions).set({ approvedAt: now }).where(isRevision(listing.id, version)).returning());
   await rememberWords(ctx.db, [content]);
+  await (listing.publishedAt ? recordRepricing(ctx, [listing.id]) : recordPublication(ctx, listing.id));
   // A payment begun before the edit may have taken the last unit meanwhile.
   const soldOut = listing.stock < 1 && !listing.markedSold;
   return changeListing(ctx, locked, {

@@ -60,25 +60,24 @@ function filtersFor(
 }
 
 /** Live listings of the same model, or else of the same kind, with the same condition and leading attributes. */
-export async function findComparables(db: Db, goods: Goods, exceptId?: string): Promise<{ cards: ListingCard[]; query: string }> {
+export async function findComparables(db: Db, goods: Goods, exceptId?: string, viewerId: string | null = null): Promise<ListingCard[]> {
   const { category } = goods;
   const traits = category && traitsOf(category, goods);
   const filters = traits && filtersFor(category, goods, traits);
-  if (!filters) return { cards: [], query: '' };
+  if (!filters) return [];
 
   const { q: model, ...choices } = filters;
   const words = model ? [{ anyOf: [stemsOf(model)] }] : [];
   const selection = chosen(Object.fromEntries(Object.entries(choices).map(([name, value]) => [name, [value]])), words);
   const { items } = await stagedPage(db, {
-    viewerId: null,
+    viewerId,
     stages: [selection],
     sorting: { by: 'newest' },
     from: undefined,
     limit: NEWEST,
     except: exceptId,
   });
-  const query = String(new URLSearchParams(filters));
-  if (!model) return { cards: items, query };
+  if (!model) return items;
 
   // The words of "iPhone 15" also find its cases, and the 15 Pro.
   const { id, title, kind, brand, attributes } = listings;
@@ -94,5 +93,5 @@ export async function findComparables(db: Db, goods: Goods, exceptId?: string): 
   const same = rows.filter(row =>
     isSameModel(traits, traitsOf(category, { ...row, title: row.title ?? '', attributes: row.attributes ?? {} }))
   );
-  return { cards: items.filter(card => same.some(row => row.id === card.id)), query };
+  return items.filter(card => same.some(row => row.id === card.id));
 }

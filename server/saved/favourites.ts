@@ -8,9 +8,11 @@ import { announce } from '../core/changes';
 import type { Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
 import { pageByTime } from '../core/paging';
+import { alertedPrices } from '../db/tables/alerts';
 import { favourites, listings } from '../db/tables/listings';
 import { shops } from '../db/tables/shops';
-import { cardColumns, isListingShop, presentCard } from '../listings/cards';
+import { asPublished, cardColumns, isListingShop, presentCard } from '../listings/cards';
+import { priceNowSql } from '../listings/offers';
 import { updatingListings } from '../listings/updating';
 import { isUpdatingFor, visibleTo } from '../listings/visibility';
 
@@ -44,19 +46,25 @@ export async function favouriteCards(ctx: Context, userId: string, query: PageQu
 
 export async function addFavourite(ctx: Context, userId: string, listingId: string): Promise<void> {
   const [listing] = await ctx.db
-    .select({ id: listings.id })
+    .select({ currency: listings.currency, priceMinor: priceNowSql })
     .from(listings)
     .where(and(eq(listings.id, listingId), visibleTo(userId, 'lookup')));
-  found(listing);
+  const price = asPublished(found(listing));
   // Only those still visible count, since the others cannot be removed by hand.
   const saved = await favouriteIds(ctx, userId);
   if (saved.includes(listingId)) return;
   if (saved.length >= LIMITS.favourites) throw new RequestError('favourites_full');
   await ctx.db.insert(favourites).values({ userId, listingId }).onConflictDoNothing();
+  // Only a price below this one will be news.
+  await ctx.db
+    .insert(alertedPrices)
+    .values({ userId, listingId, ...price })
+    .onConflictDoNothing();
   await announce(ctx, CHANGES.favourite({ userId }));
 }
 
 export async function removeFavourite(ctx: Context, userId: string, listingId: string): Promise<void> {
   await ctx.db.delete(favourites).where(and(eq(favourites.userId, userId), eq(favourites.listingId, listingId)));
+  await ctx.db.delete(alertedPrices).where(and(eq(alertedPrices.userId, userId), eq(alertedPrices.listingId, listingId)));
   await announce(ctx, CHANGES.favourite({ userId }));
 }

@@ -1,4 +1,5 @@
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
+import type { Parsed } from '@marketplace/contract/api/index';
 import type { ListingCard } from '@marketplace/contract/api/listings';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../core/context';
@@ -13,6 +14,7 @@ import { shopSeenBy } from '../shops/queries';
 import { chosen, type Choices } from './filters';
 import type { Selection } from './planner/selection';
 import { readListCursor, stagedPage } from './stages';
+import { variedPage } from './variedFeed';
 
 type Cards = Promise<Page<ListingCard>>;
 
@@ -20,9 +22,10 @@ type Cards = Promise<Page<ListingCard>>;
 const widening = (steps: Choices[]): Selection[] => steps.map((step, i) => ({ ...chosen(step), unless: chosen(steps[i - 1] ?? {}).match }));
 
 /** Newest in the city, then newest elsewhere: the feed, or with `discounted` the deals. */
-export function cityFirst(db: Db, viewerId: string | null, query: PageQuery & { city?: string; discounted?: boolean }): Cards {
+export function cityFirst(db: Db, viewerId: string | null, query: Parsed<'GET /feed', 'query'> & { discounted?: boolean }): Cards {
   const { city, discounted, cursor, limit } = query;
   const stages = widening(city ? [{ city: [city] }, {}] : [{}]).map(stage => ({ ...stage, discounted }));
+  if (query.varied) return variedPage(db, viewerId, stages, query);
   return stagedPage(db, { viewerId, stages, sorting: { by: 'newest' }, from: readListCursor(cursor), limit });
 }
 

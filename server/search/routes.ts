@@ -12,6 +12,7 @@ import { cityFirst, shopListings, similarListings } from './lists';
 import { searchIndexRebuild } from './rebuild';
 import { searchListings } from './results';
 import { searchLimiter } from './searchLimiter';
+import { shopNamesRebuild, shopsByName } from './shopsByName';
 
 export const searchArea: Area = {
   routes(route, _app, ctx) {
@@ -55,6 +56,10 @@ export const searchArea: Area = {
     );
 
     route('GET /suggestions/listing', async (_ctx, { query }) => readTitle(query.title));
+    route('GET /search/shops', async (_ctx, { viewerId, query }) => ({
+      items: await shopsByName(db, viewerId, query.q, query.limit),
+      nextCursor: null,
+    }));
     route('GET /listings/:id/similar', (_ctx, { viewerId, params, query }) => similarListings(ctx, viewerId, params.id, query));
     route('GET /shops/:id/listings', (_ctx, { viewerId, params, query }) => shopListings(ctx, viewerId, params.id, query));
 
@@ -64,5 +69,5 @@ export const searchArea: Area = {
       return body;
     });
   },
-  backfills: [searchIndexRebuild],
+  backfills: [searchIndexRebuild, shopNamesRebuild],
 };

@@ -8,6 +8,7 @@ import type { UserRow } from '../db/tables/accounts';
 import { shops, type ShopRow } from '../db/tables/shops';
 import { rememberDetails } from './formerDetails';
 import { refuseMisleadingName } from './names';
+import { nameWordsOf } from './nameSearch';
 import { redeemNumberCodes, type Proof, type ShopChange } from './numberCodes';
 import { refuseSuspended } from './queries';
 import { succeedClosedShops } from './succession';
@@ -15,7 +16,11 @@ import { refuseSuspendedSignIn } from './suspendedNumbers';
 
 export async function openShop(ctx: Context, user: UserRow, fields: Parsed<'POST /shops', 'body'>, proofs: Proof[]): Promise<ShopRow> {
   const { name, callPhone, whatsappPhone } = fields;
-  const [shop] = await ctx.db.insert(shops).values({ ownerId: user.id, name, callPhone, whatsappPhone }).onConflictDoNothing().returning();
+  const [shop] = await ctx.db
+    .insert(shops)
+    .values({ ownerId: user.id, name, nameWords: nameWordsOf(name), callPhone, whatsappPhone })
+    .onConflictDoNothing()
+    .returning();
   if (!shop) throw new RequestError('shop_exists');
   await succeedClosedShops(ctx, shop, user.phone);
   await refuseSuspendedSignIn(ctx, user.phone);
@@ -43,7 +48,10 @@ export const changeShop = (ctx: Context, user: UserRow, shopId: string, change: 
     await rememberDetails(tx, shop, change);
     // The badge vouched for the old name.
     const verified = shop.verified && name === shop.name;
-    await tx.db.update(shops).set({ name, callPhone, whatsappPhone, verified }).where(eq(shops.id, shopId));
+    await tx.db
+      .update(shops)
+      .set({ name, nameWords: nameWordsOf(name), callPhone, whatsappPhone, verified })
+      .where(eq(shops.id, shopId));
     await announce(tx, CHANGES.shopDetails(shop));
     if (verified !== shop.verified) await announce(tx, CHANGES.shopStanding());
   });

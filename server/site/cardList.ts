@@ -1,13 +1,15 @@
 import type { ListingCard } from '@marketplace/contract/api/listings';
 import { CONDITIONS } from '@marketplace/contract/catalogue/conditions';
 import { leadingAttributesText } from '@marketplace/contract/catalogue/wording';
-import { placeText } from '@marketplace/contract/cities';
+import { placeParts } from '@marketplace/contract/cities';
 import { LIMITS } from '@marketplace/contract/limits';
-import { listingPath, photoPath } from '@marketplace/contract/references';
+import { isHidden } from '@marketplace/contract/listings/hiding';
+import { listingPath, photoPath, shopPath } from '@marketplace/contract/references';
 import { markup, type Markup } from '@marketplace/contract/site/markup';
 import { withQuotesAttached } from '@marketplace/contract/text';
 import { translatorFor } from '@marketplace/contract/translator';
-import { mdiCheckDecagram } from '@mdi/js';
+import { mdiCheckDecagram, mdiStorefrontOutline } from '@mdi/js';
+import type { Reader } from './page';
 import { icon, wordedPrice, type PageText } from './parts';
 
 export const FIRST_PAGE = { limit: LIMITS.pageDefault };
@@ -15,7 +17,14 @@ export const FIRST_PAGE = { limit: LIMITS.pageDefault };
 // What a phone shows without scrolling. The app's download waits for these photos, and the others wait to be reached.
 const FIRST_PHOTOS = { grid: 2, strip: 3 };
 
+export const wantedBy = ({ hidden }: Reader, cards: ListingCard[]): ListingCard[] => cards.filter(card => !isHidden(hidden, card));
+
 export const heading = (title: string | Markup, action?: Markup) => markup`<div class="heading"><h2>${title}</h2>${action}</div>`;
+
+function foldAfter({ shopId, moreFromShop: count }: ListingCard, { language }: PageText): Markup | undefined {
+  if (!count) return undefined;
+  return markup`<a class="card fold" href="${shopPath(shopId)}">${icon(mdiStorefrontOutline)}${translatorFor(language)('search.moreFromShop', { count })}</a>`;
+}
 
 function cardMarkup(card: ListingCard, pageText: PageText, isBrief: boolean, isFirst: boolean): Markup {
   const { language } = pageText;
@@ -23,20 +32,22 @@ function cardMarkup(card: ListingCard, pageText: PageText, isBrief: boolean, isF
   const facts = [card.condition && CONDITIONS[card.condition][language], leadingAttributesText(card.category, card.attributes, language)]
     .filter(Boolean)
     .join(' · ');
+  const [commune, city] = placeParts(card.city, card.commune);
   const more = markup`
     ${facts && markup`<small class="clamp">${facts}</small>`}
-    <small class="place"><span>${placeText(card.city, card.commune)}</span>${card.verified && icon(mdiCheckDecagram)}</small>`;
+    <small class="place"><span>${commune}</span><span>${city}</span>${card.verified && icon(mdiCheckDecagram)}</small>`;
   return markup`
     <a class="card" href="${listingPath(card.id)}">
       <div class="photo${card.sold && ' faded'}" style="background:${card.photo.placeholder}">
         <img src="${photoPath(card.photo.key, 'thumb')}" alt="" ${isFirst ? markup`fetchpriority="high"` : markup`loading="lazy"`}>${price.tag}
       </div>
       <div class="words">
-        <p><strong class="${price.ink}">${price.text}</strong>${price.old}${price.inFrancs && markup`<small>${price.inFrancs}</small>`}</p>
+        <p><strong class="${price.ink}">${price.text}</strong>${price.old}${card.currency === 'USD' && price.converted && markup`<small>${price.converted}</small>`}</p>
         <span class="clamp">${withQuotesAttached(card.title)}</span>
         ${!isBrief && more}
       </div>
-    </a>`;
+    </a>
+    ${foldAfter(card, pageText)}`;
 }
 
 /** Cards in a grid, or in a strip that scrolls sideways. */

@@ -1,11 +1,9 @@
-import type { ListingCard } from '@marketplace/contract/api/listings';
 import { searchQuery } from '@marketplace/contract/api/search';
-import { CATEGORY_ICONS } from '@marketplace/contract/catalogue/icons';
 import { label as catalogueLabel } from '@marketplace/contract/catalogue/labels';
-import { CATALOGUE, CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
+import { CATEGORY_PICTURES } from '@marketplace/contract/catalogue/pictures';
+import { CATALOGUE, CATEGORY_IDS, type CategoryId } from '@marketplace/contract/catalogue/table';
 import { findCity } from '@marketplace/contract/cities';
-import { PRODUCT_NAME } from '@marketplace/contract/language';
-import { isHidden } from '@marketplace/contract/listings/hiding';
+import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
 import { categoryPath } from '@marketplace/contract/references';
 import { markup } from '@marketplace/contract/site/markup';
 import { LISTS } from '@marketplace/contract/site/serverPage';
@@ -15,7 +13,7 @@ import type { Context } from '../core/context';
 import { found } from '../core/errors';
 import { cityFirst } from '../search/lists';
 import { searchListings } from '../search/results';
-import { cardList, FIRST_PAGE, heading } from './cardList';
+import { cardList, FIRST_PAGE, heading, wantedBy } from './cardList';
 import { brandMark, frame } from './frame';
 import type { Reader, SitePage } from './page';
 import { chip, icon, iconLink, pageTextFor } from './parts';
@@ -23,7 +21,11 @@ import { chip, icon, iconLink, pageTextFor } from './parts';
 const DEALS_SHOWN = 10;
 const SCREENFUL = 5;
 
-const wantedBy = ({ hidden }: Reader, cards: ListingCard[]): ListingCard[] => cards.filter(card => !isHidden(hidden, card));
+const categoryTile = (id: CategoryId, language: Language) => markup`
+  <a href="${categoryPath(id)}">
+    <svg aria-hidden="true">${CATEGORY_PICTURES[id].map(([fill, path]) => markup`<path fill="${fill}" d="${path}"/>`)}</svg>
+    ${CATALOGUE[id].label[language]}
+  </a>`;
 
 export async function homePage(ctx: Context, reader: Reader): Promise<SitePage> {
   const { language, lists } = reader;
@@ -31,17 +33,18 @@ export async function homePage(ctx: Context, reader: Reader): Promise<SitePage> 
   const city = findCity(lists ?? '')?.id;
   const t = translatorFor(language);
   const [feed, discounted, pageText] = await Promise.all([
-    cityFirst(ctx.db, null, { city, ...FIRST_PAGE }),
-    cityFirst(ctx.db, null, { city, discounted: true, limit: DEALS_SHOWN }),
+    cityFirst(ctx.db, null, { city, varied: true, ...FIRST_PAGE }),
+    cityFirst(ctx.db, null, { city, varied: true, discounted: true, limit: DEALS_SHOWN }),
     pageTextFor(ctx, reader),
   ]);
   // The app puts a heading before the other cities' cards, which would push them down.
   const cards = wantedBy(reader, feed.items).filter(card => !city || card.city === city);
   const deals = wantedBy(reader, discounted.items);
-  if (cards.length < (city ? SCREENFUL : Math.min(feed.items.length, SCREENFUL))) return {};
+  const listed = cards.reduce((sum, card) => sum + 1 + (card.moreFromShop ?? 0), 0);
+  if (listed < (city ? SCREENFUL : Math.min(feed.items.length, SCREENFUL))) return {};
 
   const bar = markup`
-    <h1 aria-label="${PRODUCT_NAME}">${brandMark}</h1>
+    <h1 class="name">${brandMark}<span>${PRODUCT_NAME}</span></h1>
     <a class="search" href="/browse">${icon(mdiMagnify)}${t('search.placeholder')}</a>
     ${iconLink('/my/favourites', t('saved.title'), mdiHeartOutline)}`;
   const dealsHeading = heading(
@@ -50,7 +53,7 @@ export async function homePage(ctx: Context, reader: Reader): Promise<SitePage> 
   );
   const content = markup`
     <div class="list wide">
-      <nav class="chips line">${CATEGORY_IDS.map(id => chip(categoryPath(id), CATALOGUE[id].label[language], CATEGORY_ICONS[id]))}</nav>
+      <nav class="tiles" aria-label="${t('search.categories')}">${CATEGORY_IDS.map(id => categoryTile(id, language))}</nav>
       ${deals.length > 0 && markup`<section class="deals">${dealsHeading}${cardList('strip', deals, pageText)}</section>`}
       ${heading(t('search.forYou'))}
       ${cardList('grid', cards, pageText)}

@@ -1,25 +1,38 @@
 import { byListingId } from '@marketplace/contract/api/fields';
 import type { Listing } from '@marketplace/contract/api/listings';
+import type { UsualPrice } from '@marketplace/contract/api/prices';
 import { CONDITIONS } from '@marketplace/contract/catalogue/conditions';
 import { unitPriceText } from '@marketplace/contract/catalogue/wording';
 import { placeText } from '@marketplace/contract/cities';
 import { QUESTION_IDS } from '@marketplace/contract/contact/contactMessage';
 import { instantText } from '@marketplace/contract/formats';
 import type { Language } from '@marketplace/contract/language';
+import { categoryTrail } from '@marketplace/contract/listings/categoryTrail';
 import { detailRows } from '@marketplace/contract/listings/detailRows';
+import { farFromUsual, rangeText, usualPriceIn } from '@marketplace/contract/listings/usualPrice';
 import { priceText } from '@marketplace/contract/money';
-import { listingPath, photoPath, shopPath } from '@marketplace/contract/references';
+import { comparablesPath, listingPath, photoPath } from '@marketplace/contract/references';
 import { markup, type Markup } from '@marketplace/contract/site/markup';
 import { translatorFor } from '@marketplace/contract/translator';
-import { mdiCheck, mdiMapMarkerOutline, mdiTruckOutline, mdiWhatsapp } from '@mdi/js';
+import {
+  mdiAlertCircleOutline,
+  mdiCheck,
+  mdiChevronRight,
+  mdiMapMarkerOutline,
+  mdiScaleBalance,
+  mdiTruckOutline,
+  mdiWhatsapp,
+} from '@mdi/js';
 import type { Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
 import { listingSeenBy } from '../listings/listingViews';
+import { priceGuideFor } from '../prices/priceGuide';
 import { absence } from './absence';
 import { frame } from './frame';
 import { productData } from './headTags';
 import type { Reader, SitePage } from './page';
-import { avatar, chip, contactLinks, fact, reportLink, safetyLine, shopBadges, wordedPrice, pageTextFor } from './parts';
+import { chip, contactLinks, fact, icon, reportLink, safetyLine, wordedPrice, pageTextFor } from './parts';
+import { sellerLine } from './sellerLine';
 import { updatingPage } from './updatingPage';
 
 type Published = Listing & { [Field in 'category' | 'priceMinor' | 'city']: NonNullable<Listing[Field]> };
@@ -37,12 +50,28 @@ function photos({ photos: [first, ...others], title }: Listing): Markup {
     </div>`;
 }
 
-function offer(listing: Published, price: ReturnType<typeof wordedPrice>, language: Language): Markup {
+function trail(listing: Listing, language: Language): Markup {
   const t = translatorFor(language);
-  const hints = [price.inFrancs, unitPriceText(listing, listing.priceMinor, language)].filter(Boolean).join(' · ');
+  const steps = categoryTrail(listing, language).map(({ label, path }) => markup`${icon(mdiChevronRight)}<a href="${path}">${label}</a>`);
+  return markup`<nav class="trail" aria-label="${t('listings.trail')}"><a href="/">${t('common.tabs.Home')}</a>${steps}</nav>`;
+}
+
+function usualPriceLink(ref: string, usual: UsualPrice, language: Language): Markup {
+  const t = translatorFor(language);
+  return markup`
+    <a class="fact note usual" rel="nofollow" href="${comparablesPath(ref)}">
+      ${icon(mdiScaleBalance)}<span><b>${t('prices.usual', { range: rangeText(usual, language) })}</b>${t('prices.compare', { count: usual.count })}</span>
+    </a>`;
+}
+
+function offer(listing: Published, price: ReturnType<typeof wordedPrice>, usual: UsualPrice | undefined, language: Language): Markup {
+  const t = translatorFor(language);
+  const isSuspect = usual && farFromUsual(listing.priceMinor, usual) === 'below';
+  const hints = [price.converted, unitPriceText(listing, listing.priceMinor, language)].filter(Boolean).join(' · ');
   const pills = [
     listing.condition && markup`<b class="pill${listing.condition !== 'used' && ' good'}">${CONDITIONS[listing.condition][language]}</b>`,
     listing.negotiable && markup`<b class="pill info">${t('listings.negotiable')}</b>`,
+    isSuspect && markup`<b class="pill wary">${t('prices.unusuallyLow')}</b>`,
   ];
   const paidDelivery = t('listings.paidDelivery', { fee: priceText(listing.deliveryFeeMinor, listing.currency, language) });
   return markup`
@@ -55,8 +84,11 @@ function offer(listing: Published, price: ReturnType<typeof wordedPrice>, langua
       ${pills.some(Boolean) && markup`<p class="pills">${pills}</p>`}
       ${absence(listing.shop, language)}
       ${fact(mdiMapMarkerOutline, placeText(listing.city, listing.commune))}
+      ${sellerLine(listing.shop, language)}
+      ${isSuspect && fact(mdiAlertCircleOutline, t('prices.caution'), 'note wary')}
       ${listing.deliveryMode === 'free' ? fact(mdiTruckOutline, t('listings.freeDelivery'), 'free') : fact(mdiTruckOutline, paidDelivery)}
       ${listing.state === 'live' && listing.confirmedAt && fact(mdiCheck, t('site.confirmedOn', { date: instantText(listing.confirmedAt, 'date', language) }))}
+      ${usual && usualPriceLink(listing.ref, usual, language)}
     </section>`;
 }
 
@@ -64,10 +96,6 @@ function seller({ ref, state, shop }: Listing, language: Language): Markup {
   const t = translatorFor(language);
   const questions = QUESTION_IDS.map(id => chip(`${listingPath(ref)}/whatsapp?ask=${id}`, t(`contact.question.${id}`), mdiWhatsapp));
   return markup`
-    <a class="panel seller" href="${shopPath(shop.id)}">
-      ${avatar(shop)}
-      <div><strong>${shop.name}</strong><p class="muted">${placeText(shop.city)}</p>${shopBadges(shop, language)}</div>
-    </a>
     ${state === 'live' && shop.hasWhatsappPhone && markup`<section class="panel"><h2>${t('contact.askSeller')}</h2><div class="chips">${questions}</div></section>`}`;
 }
 
@@ -92,17 +120,18 @@ async function publishedPage(ctx: Context, reader: Reader, typedRef: string): Pr
   if (reader.hidden.includes(listing.shop.id)) return {};
   const isSold = listing.state === 'sold';
   const price = wordedPrice(listing, isSold, pageText);
+  const usual = isSold ? undefined : usualPriceIn(await priceGuideFor(ctx.db, listing, id));
   const links = !isSold && contactLinks(listingPath(id), listing.shop, language);
 
   const content = markup`
     <div class="item wide">
       ${photos(listing)}
-      <div class="side">${offer(listing, price, language)}<div class="stack">${seller(listing, language)}</div></div>
+      <div class="side">${offer(listing, price, usual, language)}<div class="stack">${seller(listing, language)}</div></div>
       <div class="stack">${details(listing, language)}</div>
     </div>`;
   return {
     rendered: frame(language, {
-      bar: reportLink(`${listingPath(id)}/report?version=${listing.version}`, t('reports.button.listing')),
+      bar: markup`${trail(listing, language)}${reportLink(`${listingPath(id)}/report?version=${listing.version}`, t('reports.button.listing'))}`,
       content,
       footer:
         links &&

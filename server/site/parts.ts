@@ -1,7 +1,7 @@
 import type { Shop } from '@marketplace/contract/api/shops';
 import type { Language } from '@marketplace/contract/language';
 import { discountBadge, priceNow, type Offer } from '@marketplace/contract/listings/pricing';
-import { inFrancs, priceText, type Currency } from '@marketplace/contract/money';
+import { convertedText, priceText, type Currency } from '@marketplace/contract/money';
 import { markup, type Markup } from '@marketplace/contract/site/markup';
 import { translatorFor } from '@marketplace/contract/translator';
 import { mdiAccount, mdiCheckDecagram, mdiFlagOutline, mdiPhone, mdiShieldCheckOutline, mdiWhatsapp } from '@mdi/js';
@@ -40,7 +40,7 @@ export function wordedPrice(offer: Offer & { currency: Currency }, isSold: boole
     tag: isSold
       ? markup`<b class="tag">${translatorFor(language)('listings.sold')}</b>`
       : deal && markup`<b class="tag hot">${discountBadge(deal.percent)}</b>`,
-    inFrancs: offer.currency === 'USD' && cdfPerUsd ? `≈\u00A0${priceText(inFrancs(priceMinor, 'USD', cdfPerUsd), 'CDF', language)}` : '',
+    converted: cdfPerUsd ? convertedText(priceMinor, offer.currency, cdfPerUsd, language) : '',
   };
 }
 

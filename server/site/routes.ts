@@ -5,6 +5,7 @@ import { withoutTrailingText } from '@marketplace/contract/references';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../core/context';
 import type { Area } from '../http/area';
+import { comparablesPage } from './comparablesPage';
 import { crawlerRoutes } from './crawlerRoutes';
 import { listingPage } from './listingPage';
 import { categoryPage, homePage } from './listPages';
@@ -39,6 +40,7 @@ function pageRoutes(site: FastifyInstance, ctx: Context): void {
   serve('/item/:id', (reader, { params }) =>
     listingPage(ctx, reader, params.id).catch((failure: unknown) => scamPage(ctx, reader, params.id, failure))
   );
+  serve('/item/:id/prices', (reader, { params }) => comparablesPage(ctx, reader, params.id));
   serve('/shop/:id', (reader, { params }) => shopPage(ctx, reader, params.id));
   for (const url of APP_PAGES) serve(url, async () => ({}));
 }

@@ -1,3 +1,4 @@
+import { DRAWING_SIZE, FIRST_LINE_TILES } from '@marketplace/contract/catalogue/pictures';
 import { COLUMN_STEPS, gridColumns, PHOTO_STAGE, SIDEBAR_WIDTH } from '@marketplace/contract/site/pageLayout';
 import { PALETTES, type Palette } from '@marketplace/contract/site/palette';
 import { SERVER_PAGE_ID } from '@marketplace/contract/site/serverPage';
@@ -5,6 +6,9 @@ import { SERVER_PAGE_ID } from '@marketplace/contract/site/serverPage';
 const VIEW = `#${SERVER_PAGE_ID}`;
 const DESKTOP = 900;
 const WIDEST = 1200;
+
+const stageHeight = (unit: 'vh' | 'dvh') =>
+  `min(100vw, clamp(${PHOTO_STAGE.phoneMin}px, 100${unit} - ${PHOTO_STAGE.phoneRest}px, ${PHOTO_STAGE.phoneMax}px))`;
 
 // Keep each rule on one line: it is prefixed with the page's id, so that no rule styles the app beneath.
 const COMMON = `
@@ -24,8 +28,10 @@ const COMMON = `
   header .wide { display: flex; align-items: center; gap: 4px; min-height: 56px; padding: 4px }
   .title { flex: 1 }
   .round { display: grid; place-items: center; flex: none; width: 48px; height: 48px }
-  .mark { display: grid; place-items: center; width: 36px; height: 36px; border-radius: 9px; background: var(--primary); color: var(--onPrimary) }
-  h1 .mark { margin: 0 4px 0 12px }
+  .mark { display: grid; place-items: center; width: 32px; height: 32px; border-radius: 8px; background: var(--primary); color: var(--onPrimary) }
+  .name { flex: none; display: flex; align-items: center; gap: 8px; margin: 0 4px 0 12px; font-size: 15px; line-height: 17px; color: var(--primary) }
+  .name span:last-child { width: min-content; overflow-wrap: normal }
+  .trail { display: none }
   .search { flex: 1; display: flex; align-items: center; gap: 8px; height: 48px; padding: 0 12px; border-radius: 12px; font-size: 16px; white-space: nowrap; overflow: hidden; background: var(--sunken); color: var(--muted) }
   .tabs { display: none; order: 1; background: var(--surface); border-top: 1px solid var(--border); padding-bottom: env(safe-area-inset-bottom) }
   .tabs.home { display: block; margin-top: auto }
@@ -71,12 +77,22 @@ const COMMON = `
   .empty { display: grid; justify-items: center; gap: 16px; max-width: 420px; margin: auto; padding: 48px 16px; text-align: center; font-size: 16px; line-height: 22px }
   .empty .button { padding: 8px 24px }
 
-  .stage { display: flex; height: min(100vw, ${PHOTO_STAGE.phoneMax}px); overflow: auto hidden; scroll-snap-type: x mandatory; background: var(--sunken) }
+  .stage { display: flex; height: ${stageHeight('vh')}; height: ${stageHeight('dvh')}; overflow: auto hidden; scroll-snap-type: x mandatory; background: var(--sunken) }
   .stage picture, .stage noscript { display: contents }
   .stage source { display: none }
   .stage img { flex: none; width: 100%; height: 100%; object-fit: contain; scroll-snap-align: start }
   .offer { display: grid; gap: 8px; padding: 16px; background: var(--surface) }
-  .offer div { display: grid; gap: 4px }
+  .offer > div { display: grid; gap: 4px }
+  .byline { display: flex; align-items: center; gap: 8px; min-height: 48px }
+  .byline .avatar { width: 40px; height: 40px }
+  .byline div { flex: auto; width: 100%; display: flex; flex-wrap: wrap; align-items: center; gap: 2px 8px }
+  .byline strong { font-size: 16px; line-height: 22px; font-weight: 600 }
+  .rating { display: flex; align-items: center; gap: 4px }
+  .rating svg { width: 16px; height: 16px; color: var(--star) }
+  .note { padding: 12px; border-radius: 8px }
+  .usual { align-items: center; background: var(--background); color: var(--primary) }
+  .usual b { display: block; font-weight: 600; color: var(--text) }
+  .wary, .wary svg { background: var(--warningSoft); color: var(--warning) }
   .price { display: flex; flex-wrap: wrap; align-items: center; column-gap: 8px }
   .price strong { font-size: 26px; line-height: 32px }
   .price s, .prose { font-size: 16px; line-height: 22px }
@@ -91,7 +107,11 @@ const COMMON = `
   .heading { display: flex; align-items: center; justify-content: space-between; height: 48px }
   .heading h2 { display: flex; align-items: center; gap: 4px }
   .heading a { padding: 14px 9px; font-weight: 600; color: var(--primary) }
-  .deals { margin: -4px 0 4px }
+  .tiles { display: flex; flex-wrap: wrap; gap: 4px; margin: 8px 0 4px }
+  .tiles a { flex: 1 0 22%; display: grid; justify-items: center; gap: 2px; padding: 6px 0; border-radius: 12px; font-size: 12px; line-height: 16px; background: var(--surface); box-shadow: 0 1px 2px #1018280f }
+  .tiles a:nth-child(-n+${FIRST_LINE_TILES}) { flex-basis: 30% }
+  .tiles svg { width: ${DRAWING_SIZE}px; height: ${DRAWING_SIZE}px }
+  .deals { margin-bottom: 4px }
   .shortcuts h2 { display: none }
   .line small { flex: none; align-self: center; min-width: 50px; font-size: 14px }
   .profile { gap: 16px; margin: 8px 0 4px }
@@ -105,6 +125,8 @@ const COMMON = `
   .grid { display: grid; gap: 8px; grid-template-columns: repeat(var(--columns, 1), 1fr) }
   .strip { display: flex; gap: 8px; margin: 0 -16px; padding: 0 16px 4px; overflow-x: auto; scrollbar-width: none }
   .card { display: flex; flex-direction: column; overflow: hidden; border-radius: 12px; background: var(--surface); box-shadow: 0 1px 2px #1018280f }
+  .fold { align-items: center; justify-content: center; gap: 8px; padding: 16px; text-align: center; font-weight: 600; background: var(--primarySoft); color: var(--primary); box-shadow: none }
+  .fold svg { width: 40px; height: 40px }
   .strip .card { flex: none; width: 132px }
   .photo { position: relative; padding-top: 100%; content-visibility: auto }
   .photo img { position: absolute; top: 0; width: 100%; height: 100%; object-fit: cover }
@@ -114,13 +136,15 @@ const COMMON = `
   .words p { display: flex; flex-wrap: wrap; align-items: baseline; column-gap: 6px }
   .words strong { font-size: 17px; line-height: 24px }
   .strip strong { font-size: 16px; line-height: 22px; font-weight: 600 }
-  .clamp, .place span { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden }
-  .strip .clamp, .place span { -webkit-line-clamp: 1 }
-  .place { display: flex; justify-content: space-between; gap: 4px; margin-top: auto; padding-top: 4px }`;
+  .clamp { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden }
+  .strip .clamp { -webkit-line-clamp: 1 }
+  .place { display: flex; margin-top: auto; padding-top: 4px; white-space: nowrap }
+  .place span { overflow: hidden; text-overflow: ellipsis }
+  .place span + span { flex: 1 0 auto; padding-right: 4px }`;
 
 const ON_DESKTOP = `
   header { padding-top: 8px; border: 0; background: none }
-  h1 .mark, .filters { display: none }
+  .name, .filters { display: none }
   .search { margin-left: 8px; border: 1px solid var(--border); background: var(--surface) }
   .title { font-size: 20px }
   .tabs { display: block; order: 0; border-top: 0; border-bottom: 1px solid var(--border) }
@@ -130,7 +154,10 @@ const ON_DESKTOP = `
   .tabs i { width: auto }
   .tabs [aria-current] { background: var(--primarySoft) }
   .tabs .brand { display: flex; margin-right: auto; padding: 0; font-size: 20px; font-weight: 700; color: var(--primary) }
-  .brand .mark { width: 32px; height: 32px }
+  .trail { display: flex; align-items: center; gap: 2px; color: var(--muted) }
+  .trail svg { width: 16px; height: 16px }
+  .trail a { padding: 14px 9px; font-weight: 600; color: var(--primary) }
+  .tiles a:nth-child(n) { flex-basis: 12% }
   .line { flex-wrap: wrap }
   .line small { width: 100% }
   footer .wide { display: grid; grid-template-columns: ${PHOTO_STAGE.desktopShare * 100}% 1fr; gap: 24px; align-items: center }

@@ -1,7 +1,7 @@
 import type { ListingCard } from '@marketplace/contract/api/listings';
 import { CONDITIONS } from '@marketplace/contract/catalogue/conditions';
 import { leadingAttributesText } from '@marketplace/contract/catalogue/wording';
-import { placeText } from '@marketplace/contract/cities';
+import { placeParts } from '@marketplace/contract/cities';
 import { withQuotesAttached } from '@marketplace/contract/text';
 import { mdiCheckDecagram } from '@mdi/js';
 import type { ReactNode } from 'react';
@@ -18,7 +18,7 @@ import { PhotoTag } from './PhotoTag';
 export interface CardWords {
   price: ShownPrice;
   facts: string;
-  place: string;
+  place: ReturnType<typeof placeParts>;
   /** All that the card shows, for a screen reader. */
   spoken: string;
 }
@@ -28,10 +28,18 @@ export function useCardWords(card: ListingCard): CardWords {
   const price = useShownPrice(card);
   const attributes = leadingAttributesText(card.category, card.attributes, language);
   const facts = [card.condition && CONDITIONS[card.condition][language], attributes].filter(Boolean).join(' · ');
-  const place = placeText(card.city, card.commune);
+  const place = placeParts(card.city, card.commune);
   const { discount } = price;
   const deal = discount ? [t('listings.was', { price: discount.oldText }), discount.badge, discount.timeLeft] : [];
-  const spoken = [card.title, card.sold && t('listings.sold'), price.text, ...deal, facts, place, card.verified && t('listings.verified')];
+  const spoken = [
+    card.title,
+    card.sold && t('listings.sold'),
+    price.text,
+    ...deal,
+    facts,
+    place.join(''),
+    card.verified && t('listings.verified'),
+  ];
   return { price, facts, place, spoken: spoken.filter(Boolean).join(', ') };
 }
 
@@ -81,9 +89,9 @@ export function WordedFace({ card, picture, shape = 'full', words: { price, fact
               {discount.oldText}
             </AppText>
           )}
-          {price.inFrancs && (
+          {card.currency === 'USD' && price.converted && (
             <AppText variant="caption" colour="muted" style={styles.amount}>
-              {price.inFrancs}
+              {price.converted}
             </AppText>
           )}
         </View>
@@ -98,9 +106,16 @@ export function WordedFace({ card, picture, shape = 'full', words: { price, fact
               </AppText>
             )}
             <View style={styles.place}>
-              <AppText variant="caption" colour="muted" numberOfLines={lines(1)} grow>
-                {place}
-              </AppText>
+              <View style={[styles.placeName, shape === 'roomy' && styles.wrapped]}>
+                <AppText variant="caption" colour="muted" numberOfLines={lines(1)} style={styles.commune}>
+                  {place[0]}
+                </AppText>
+                {place[1] !== '' && (
+                  <AppText variant="caption" colour="muted" style={styles.city}>
+                    {place[1]}
+                  </AppText>
+                )}
+              </View>
               {card.verified && <Icon path={mdiCheckDecagram} size={16} colour="primary" />}
             </View>
           </>
@@ -120,5 +135,9 @@ const useStyles = themedStyles(colours => ({
   // An amount has no place to break, and must not lose its last figures.
   amount: { maxWidth: '100%' },
   struck: { maxWidth: '100%', textDecorationLine: 'line-through' },
+  placeName: { flex: 1, flexDirection: 'row' },
+  wrapped: { flexWrap: 'wrap' },
+  commune: { flexShrink: 1 },
+  city: { flexShrink: 0, maxWidth: '100%' },
   place: { marginTop: 'auto', paddingTop: SPACE.xs, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 }));

@@ -2,7 +2,7 @@ import { gridColumns } from '@marketplace/contract/site/pageLayout';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, type ReactElement, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { isHeading, type GridEntry } from '../../domain/search/gridEntries';
+import { isFold, isHeading, type GridEntry } from '../../domain/search/gridEntries';
 import { useExchangeRate } from '../../hooks/search/useExchangeRate';
 import { useWords } from '../../hooks/useWords';
 import { CONTENT_WIDTH, RADIUS } from '../../utils/theme';
@@ -11,6 +11,7 @@ import { Column, Row } from '../ui/Layout';
 import { PagedList, type PagedSource } from '../ui/PagedList';
 import { Skeleton } from '../ui/Skeleton';
 import { ListingCardView, type CardEvents } from './ListingCardView';
+import { MoreFromShop } from './MoreFromShop';
 import { SectionHeading } from './SectionHeading';
 
 export type CardGridRef = FlashListRef<GridEntry>;
@@ -28,7 +29,7 @@ interface Props extends CardEvents {
 
 const NOTHING_YET = { items: [], data: undefined, hasNextPage: false };
 
-const typeOf = (entry: GridEntry) => (isHeading(entry) ? 'heading' : 'card');
+const typeOf = (entry: GridEntry) => (isHeading(entry) ? 'heading' : isFold(entry) ? 'fold' : 'card');
 
 function spanHeadings(layout: { span?: number }, entry: GridEntry, _index: number, columns: number) {
   layout.span = isHeading(entry) ? columns : 1;
@@ -50,6 +51,8 @@ export function CardGrid({ pages, besideWidth, isHeldBack, onOpen, onUnsaved, ..
     (entry: GridEntry) =>
       isHeading(entry) ? (
         <SectionHeading title={entry.heading} hint={entry.hint} />
+      ) : isFold(entry) ? (
+        <MoreFromShop {...entry} />
       ) : (
         <ListingCardView card={entry} shape={columns === 1 ? 'roomy' : 'full'} onOpen={onOpen} onUnsaved={onUnsaved} />
       ),

@@ -1,8 +1,10 @@
 import type { ListingCard } from '@marketplace/contract/api/listings';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { isFold, withFolds } from '../../domain/search/gridEntries';
 import { useWidth } from '../../hooks/useWidth';
 import { CONTENT_WIDTH, SPACE } from '../../utils/theme';
 import { ListingCardView } from './ListingCardView';
+import { MoreFromShop } from './MoreFromShop';
 
 // Two and a half show on a small phone, which says that the strip scrolls.
 const CARD_WIDTH = 132;
@@ -18,11 +20,13 @@ export function CardStrip({ cards }: { cards: readonly ListingCard[] }) {
 
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip} contentContainerStyle={styles.content}>
-      {(isDesktop ? cards.slice(0, fitting) : cards).map(card => (
-        <View key={card.id} style={size}>
-          <ListingCardView card={card} shape="brief" />
-        </View>
-      ))}
+      {withFolds(cards)
+        .slice(0, isDesktop ? fitting : undefined)
+        .map(entry => (
+          <View key={entry.id} style={size}>
+            {isFold(entry) ? <MoreFromShop {...entry} /> : <ListingCardView card={entry} shape="brief" />}
+          </View>
+        ))}
     </ScrollView>
   );
 }

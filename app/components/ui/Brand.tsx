@@ -15,16 +15,20 @@ export function BrandMark({ size = 32 }: { size?: number }) {
   );
 }
 
-/** The mark and the product's name. */
-export function Brand() {
+/** The mark and the product's name. `stacked` puts one word on each line, to leave a phone's bar room for the search box. */
+export function Brand({ stacked }: { stacked?: boolean }) {
+  const styles = useStyles();
   return (
     <Row>
       <BrandMark />
-      <AppText variant="title" colour="primary" maxFontSizeMultiplier={1.3}>
-        {PRODUCT_NAME}
+      <AppText variant="title" colour="primary" maxFontSizeMultiplier={1.3} style={stacked && styles.stacked}>
+        {stacked ? PRODUCT_NAME.replace(' ', '\n') : PRODUCT_NAME}
       </AppText>
     </Row>
   );
 }
 
-const useStyles = themedStyles(colours => ({ mark: { alignItems: 'center', justifyContent: 'center', backgroundColor: colours.primary } }));
+const useStyles = themedStyles(colours => ({
+  stacked: { fontSize: 15, lineHeight: 17 },
+  mark: { alignItems: 'center', justifyContent: 'center', backgroundColor: colours.primary },
+}));

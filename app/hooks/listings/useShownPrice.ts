@@ -1,6 +1,6 @@
 import { serverNow } from '@marketplace/contract/clock';
 import { discountBadge, priceNow, type Offer } from '@marketplace/contract/listings/pricing';
-import { inFrancs, priceText, type Currency } from '@marketplace/contract/money';
+import { convertedText, priceText, type Currency } from '@marketplace/contract/money';
 import { useEffect } from 'react';
 import { spanText } from '../../utils/time';
 import { useExchangeRate } from '../search/useExchangeRate';
@@ -13,8 +13,8 @@ const DAY = 24 * 60 * MINUTE;
 export interface ShownPrice {
   minor: number;
   text: string;
-  /** For a price in dollars. */
-  inFrancs?: string;
+  /** In the other currency, once there is a rate. */
+  converted?: string;
   discount?: { oldText: string; badge: string; endsAt: number | null; timeLeft?: string };
 }
 
@@ -37,8 +37,7 @@ export function useShownPrice(offer: Offer & { currency: Currency }): ShownPrice
   return {
     minor: priceMinor,
     text: priceText(priceMinor, currency, language),
-    inFrancs:
-      currency === 'USD' && cdfPerUsd ? `≈\u00A0${priceText(inFrancs(priceMinor, currency, cdfPerUsd), 'CDF', language)}` : undefined,
+    converted: cdfPerUsd ? convertedText(priceMinor, currency, cdfPerUsd, language) : undefined,
     discount: discount
       ? {
           oldText: priceText(discount.oldPriceMinor, currency, language),

@@ -4,6 +4,7 @@ import { orderNumber } from '@marketplace/contract/orders/orderStates';
 import { mdiAlertOctagonOutline, mdiCalendarCheckOutline, mdiFlagCheckered, mdiShieldCheckOutline, mdiTagOutline } from '@mdi/js';
 import { t } from 'i18next';
 import type { Tone } from '../../utils/theme';
+import { alertNotice } from '../alerts/alertNotice';
 import { orderNotice } from '../orders/orderNotice';
 import type { Destination } from '../useGo';
 
@@ -68,6 +69,9 @@ const NOTICES: Table = {
   'listings.unconfirmed': ({ count }) => ({ text: t('notices.unconfirmed', { count }), icon: mdiTagOutline, opens: ['StillAvailable'] }),
   'order.status': orderNotice,
   'order.payment': orderNotice,
+  'alert.search': alertNotice,
+  'alert.price': alertNotice,
+  'alert.shop': alertNotice,
 };
 
 /** Nothing for a kind of event that a newer server sends and this build does not know. */

@@ -2,7 +2,7 @@ import { placeText } from '@marketplace/contract/cities';
 import { priceNow } from '@marketplace/contract/listings/pricing';
 import { useMemo } from 'react';
 import { useServices } from '../../contexts/services';
-import { withHeadingBefore } from '../../domain/search/gridEntries';
+import { withFolds, withHeadingBefore } from '../../domain/search/gridEntries';
 import { rewindFeed, useDealsQuery, useFeedQuery } from '../../queries/search';
 import { isInitialLoad } from '../isInitialLoad';
 import { useNow } from '../useNow';
@@ -18,14 +18,14 @@ export function useHomeScreen() {
   const now = useNow();
   const { city, isKnown } = useMyCity();
   const feed = useFeedQuery(city, isKnown);
-  const deals = useDealsQuery({ city, limit: DEALS_SHOWN }, isKnown);
+  const deals = useDealsQuery({ city, varied: true, limit: DEALS_SHOWN }, isKnown);
   const cards = feed.items;
   const rate = useExchangeRate();
 
   const entries = useMemo(() => {
     const firstElsewhere = city ? cards.findIndex(card => card.city !== city) : -1;
     const hint = city && firstElsewhere === 0 ? t('search.noneInCity', { city: placeText(city) }) : undefined;
-    return withHeadingBefore(cards, firstElsewhere, { id: 'elsewhere', heading: t('search.otherCities'), hint });
+    return withFolds(withHeadingBefore(cards, firstElsewhere, { id: 'elsewhere', heading: t('search.otherCities'), hint }));
   }, [cards, city, t]);
 
   /** Starts again from the first page, however far the person had scrolled. */

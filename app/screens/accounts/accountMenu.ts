@@ -1,5 +1,6 @@
 import type { User } from '@marketplace/contract/api/accounts';
 import {
+  mdiBellCheckOutline,
   mdiBellOutline,
   mdiCalendarCheckOutline,
   mdiChartBoxOutline,
@@ -41,6 +42,7 @@ export const ACCOUNT_MENU: Record<(typeof MENU_SECTIONS)[number], MenuEntry[]> =
   buying: [
     // What a buyer keeps and follows.
     { label: 'saved.title', icon: mdiHeartOutline, opens: ['Favourites'] },
+    { label: 'alerts.title', icon: mdiBellCheckOutline, opens: ['Alerts'] },
     { label: 'reports.numberCheck', icon: mdiShieldSearch, opens: ['NumberCheck'], shownTo: 'everyone' },
     { label: 'reports.mine', icon: mdiFlagOutline, opens: ['OwnReports'] },
     { label: 'orders.title', icon: mdiPackageVariantClosed, opens: ['Orders'] },

@@ -17,7 +17,7 @@ export function ListingHeadline({ listing, price, isSold }: Props) {
   const { t, language } = useWords();
   const discount = isSold ? undefined : price.discount;
   const perUnit = listing.category && unitPriceText({ ...listing, category: listing.category }, price.minor, language);
-  const hints = [price.inFrancs, perUnit].filter(Boolean).join(' · ');
+  const hints = [price.minor > 0 && price.converted, perUnit].filter(Boolean).join(' · ');
 
   return (
     <Column gap="xs">

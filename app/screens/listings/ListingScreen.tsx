@@ -2,11 +2,9 @@ import { mdiEyeOffOutline, mdiTagOffOutline } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { AwayNotice } from '../../components/listing/AwayNotice';
 import { reportTargetOf } from '../../components/listing/ListingCardView';
-import { ShopLink } from '../../components/listing/ShopLink';
 import { Callout } from '../../components/ui/Callout';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Column, Row } from '../../components/ui/Layout';
-import { Panel } from '../../components/ui/Panel';
 import { QueryView } from '../../components/ui/QueryView';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { Skeleton, SkeletonRows } from '../../components/ui/Skeleton';
@@ -19,6 +17,7 @@ import { ReadDecisionButton } from '../moderation/reports/ReadDecisionButton';
 import { ReportButton } from '../moderation/reports/ReportButton';
 import { AddToCartButton } from '../orders/AddToCartButton';
 import { ListingReviews } from '../orders/ListingReviews';
+import { CategoryTrail } from './CategoryTrail';
 import { ListingBeingUpdated } from './ListingBeingUpdated';
 import { ListingDetails } from './ListingDetails';
 import { ListingFooter } from './ListingFooter';
@@ -33,7 +32,7 @@ import { SizeChoice } from './SizeChoice';
 export function ListingScreen() {
   const { t } = useWords();
   const go = useGo();
-  const { isCramped } = useWidth();
+  const { isCramped, isDesktop } = useWidth();
   const { query, card, listing, hasControls, isGone, updating, isOwn, isPublic, sizing, sizeLabel } = useListingScreen();
   const cardOrListing = listing ?? card;
 
@@ -64,7 +63,7 @@ export function ListingScreen() {
       title={cardOrListing?.title ?? t('common.loading')}
       width="wide"
       flush
-      bar={<View />}
+      bar={isDesktop && listing ? <CategoryTrail listing={listing} /> : <View />}
       actions={
         isShown && (
           <>
@@ -90,16 +89,7 @@ export function ListingScreen() {
             {listing && <AddToCartButton listing={listing} size={sizing.size} />}
           </>
         }
-        seller={
-          listing && (
-            <>
-              <Panel>
-                <ShopLink shop={listing.shop} />
-              </Panel>
-              <QuickQuestions listing={listing} size={sizeLabel} />
-            </>
-          )
-        }
+        seller={listing && <QuickQuestions listing={listing} size={sizeLabel} />}
         details={
           <>
             {hasControls && details}

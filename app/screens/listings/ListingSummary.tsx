@@ -1,18 +1,31 @@
 import type { Listing, ListingCard } from '@marketplace/contract/api/listings';
 import { CONDITIONS } from '@marketplace/contract/catalogue/conditions';
 import { placeText } from '@marketplace/contract/cities';
+import { farFromUsual } from '@marketplace/contract/listings/usualPrice';
 import { priceText } from '@marketplace/contract/money';
-import { mdiCheck, mdiClockOutline, mdiMapMarkerOutline, mdiPackageVariantClosed, mdiTimerSand, mdiTruckOutline } from '@mdi/js';
+import {
+  mdiAlertCircleOutline,
+  mdiCheck,
+  mdiClockOutline,
+  mdiMapMarkerOutline,
+  mdiPackageVariantClosed,
+  mdiTimerSand,
+  mdiTruckOutline,
+} from '@mdi/js';
 import { RatingMark } from '../../components/listing/RatingMark';
 import { AppText } from '../../components/ui/AppText';
+import { Callout } from '../../components/ui/Callout';
 import { Icon } from '../../components/ui/Icon';
 import { Column, Row } from '../../components/ui/Layout';
 import { StatusPill } from '../../components/ui/StatusPill';
 import { useShownPrice } from '../../hooks/listings/useShownPrice';
+import { useUsualPrice } from '../../hooks/prices/useUsualPrice';
 import { useWords } from '../../hooks/useWords';
 import type { Tint } from '../../utils/theme';
 import { ageText, dateText } from '../../utils/time';
+import { UsualPriceRow } from '../prices/UsualPriceRow';
 import { ListingHeadline } from './ListingHeadline';
+import { SellerLine } from './SellerLine';
 
 function Fact({ icon, text, colour = 'muted' }: { icon: string; text: string; colour?: Tint }) {
   return (
@@ -32,11 +45,13 @@ export function ListingSummary({ listing }: { listing: Listing | ListingCard }) 
   const isSold = 'state' in listing ? listing.state === 'sold' : listing.sold;
   const price = useShownPrice({ ...listing, priceMinor: listing.priceMinor ?? 0 });
   const discount = isSold ? undefined : price.discount;
+  const usual = useUsualPrice(listing.id, !isSold && listing.priceMinor !== null);
+  const isSuspect = usual && farFromUsual(price.minor, usual) === 'below';
 
   return (
     <Column gap="sm">
       <ListingHeadline listing={listing} price={price} isSold={isSold} />
-      {(listing.condition || discount?.endsAt || loaded?.negotiable || Boolean(loaded?.ratingCount)) && (
+      {(isSuspect || listing.condition || discount?.endsAt || loaded?.negotiable || Boolean(loaded?.ratingCount)) && (
         <Row gap="xs" wrap>
           {listing.condition && (
             <StatusPill tone={listing.condition === 'used' ? 'neutral' : 'success'} label={CONDITIONS[listing.condition][language]} />
@@ -49,11 +64,19 @@ export function ListingSummary({ listing }: { listing: Listing | ListingCard }) 
             />
           )}
           {loaded?.negotiable && <StatusPill tone="info" label={t('listings.negotiable')} />}
+          {isSuspect && <StatusPill tone="warning" icon={mdiAlertCircleOutline} label={t('prices.unusuallyLow')} />}
           {loaded && <RatingMark of={loaded} />}
         </Row>
       )}
       {listing.city && <Fact icon={mdiMapMarkerOutline} text={placeText(listing.city, listing.commune)} />}
-      {loaded && <Terms listing={loaded} />}
+      {loaded && (
+        <>
+          <SellerLine shop={loaded.shop} />
+          {isSuspect && <Callout tone="warning" text={t('prices.caution')} />}
+          <Terms listing={loaded} />
+          {usual && <UsualPriceRow listingId={listing.id} usual={usual} />}
+        </>
+      )}
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import type { Photo } from '@marketplace/contract/api/media';
 import { PHOTO_STAGE } from '@marketplace/contract/site/pageLayout';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWidth } from '../../hooks/useWidth';
 import { CONTENT_WIDTH, RADIUS, SPACE } from '../../utils/theme';
@@ -9,12 +9,13 @@ import { WholePhoto } from './WholePhoto';
 
 export function useStageSize() {
   const { width, isDesktop } = useWidth();
+  const room = Math.max(useWindowDimensions().height - PHOTO_STAGE.phoneRest, PHOTO_STAGE.phoneMin);
   return isDesktop
     ? {
         width: Math.round((Math.min(width, CONTENT_WIDTH.wide) - 2 * SPACE.md) * PHOTO_STAGE.desktopShare),
         height: PHOTO_STAGE.desktopHeight,
       }
-    : { width, height: Math.min(width, PHOTO_STAGE.phoneMax) };
+    : { width, height: Math.min(width, room, PHOTO_STAGE.phoneMax) };
 }
 
 interface Props {

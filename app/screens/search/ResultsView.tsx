@@ -15,8 +15,10 @@ import type { Results } from '../../hooks/search/useResults';
 import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../hooks/useWords';
 import { SPACE } from '../../utils/theme';
+import { SaveSearchButton } from '../alerts/SaveSearchButton';
 import { FilterBar } from './FilterBar';
 import { FilterForm } from './FilterForm';
+import { MatchingShops } from './MatchingShops';
 import { SortButton } from './SortButton';
 
 interface Props {
@@ -49,11 +51,20 @@ export function ResultsView({ results, intro, introduced = [], isSettling, onOpe
   const header = (
     <View style={styles.header}>
       {intro}
+      {filters.q && (
+        <View style={styles.edgeToEdge}>
+          <ChipRow scrolls inset>
+            <SaveSearchButton filters={{ ...filters, q: correctedTo ?? filters.q }} />
+            <MatchingShops q={filters.q} />
+          </ChipRow>
+        </View>
+      )}
       {active.length > 0 && (
         <ChipRow>
           {active.map(({ name, label, removal }) => (
             <Chip key={name + label} removable label={label} onPress={() => results.change(removal)} />
           ))}
+          {!filters.q && <SaveSearchButton filters={filters} />}
         </ChipRow>
       )}
       {accept && results.pages.items.length > 0 && <Button variant="tonal" icon={mdiTuneVariant} {...accept} style={styles.proposal} />}
@@ -94,4 +105,8 @@ export function ResultsView({ results, intro, introduced = [], isSettling, onOpe
   );
 }
 
-const styles = StyleSheet.create({ header: { marginVertical: -SPACE.sm }, proposal: { marginTop: SPACE.sm } });
+const styles = StyleSheet.create({
+  edgeToEdge: { marginHorizontal: -SPACE.md },
+  header: { marginVertical: -SPACE.sm },
+  proposal: { marginTop: SPACE.sm },
+});

@@ -19,10 +19,10 @@ export const savedSearches = pgTable(
   t => [index().on(t.userId), index('saved_searches_keys').using('gin', t.keys).with({ fastupdate: 'off' })]
 );
 
-/** Listings that have just appeared or become cheaper, until a job has found whom that concerns. */
+/** Listings that have just appeared or may have become cheaper, until a job has found whom that concerns. */
 export const listingEvents = pgTable(
   'listing_events',
-  { listingId: listingColumn(), kind: text().$type<'published' | 'cheaper'>().notNull(), createdAt: stamp() },
+  { listingId: listingColumn(), kind: text().$type<'published' | 'repriced'>().notNull(), createdAt: stamp() },
   t => [primaryKey({ columns: [t.listingId, t.kind] })]
 );
 
@@ -43,7 +43,7 @@ export const alertPauses = pgTable('alert_pauses', { ...topicColumns(), endsAt: 
   index().on(t.endsAt),
 ]);
 
-/** The lowest price of a favourite that a person was told of, so that a price going up and down is news only once. */
+/** The lowest price of a favourite that a person has saved it at or been told of, so that a price going up and down is news only once. */
 export const alertedPrices = pgTable(
   'alerted_prices',
   { userId: userColumn(), listingId: listingColumn(), currency: text().$type<Currency>().notNull(), priceMinor: minorUnits().notNull() },

@@ -1,5 +1,6 @@
 import { userWithPhone } from '../../accounts/users';
 import { shopkeeper, thingsOf } from '../ownedThings';
+import { ALERTS } from './alerts';
 import { LEDGER } from './ledger';
 import { CATALOGUE } from './listings';
 import { MODERATION } from './moderation';
@@ -7,7 +8,7 @@ import { PEOPLE } from './people';
 import { TRADE } from './trade';
 
 /** For every call of the API: who may make it, and a valid example. rules.ts explains an entry. */
-export const ACCESS = { ...PEOPLE, ...CATALOGUE, ...TRADE, ...LEDGER, ...MODERATION };
+export const ACCESS = { ...PEOPLE, ...CATALOGUE, ...ALERTS, ...TRADE, ...LEDGER, ...MODERATION };
 
 /** The document's operations, keyed as the table is. */
 export async function documentedCalls(market) {

@@ -9,7 +9,8 @@ import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { useHomeScreen } from '../../../hooks/search/useHomeScreen';
 import { useGo } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
-import { CategoryChips, DealsStrip, FeedHeading } from './HomeSections';
+import { CategoryTiles } from './CategoryTiles';
+import { DealsStrip, FeedHeading } from './HomeSections';
 import { SearchInvitation } from './SearchInvitation';
 
 export function HomeScreen() {
@@ -33,7 +34,7 @@ export function HomeScreen() {
         isHeldBack={isSettling}
         header={
           <Column gap="xs">
-            <CategoryChips />
+            <CategoryTiles />
             {!isSettling && (
               <>
                 <DealsStrip deals={deals} />

@@ -1,6 +1,4 @@
 import type { ListingCard } from '@marketplace/contract/api/listings';
-import { CATEGORY_ICONS } from '@marketplace/contract/catalogue/icons';
-import { CATALOGUE, CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
 import { placeText } from '@marketplace/contract/cities';
 import { mdiFire, mdiMapMarkerOutline } from '@mdi/js';
 import { useState } from 'react';
@@ -9,32 +7,10 @@ import { MyCitySheet } from '../../../components/forms/MyCitySheet';
 import { CardStrip } from '../../../components/listing/CardStrip';
 import { SectionHeading } from '../../../components/listing/SectionHeading';
 import { Button } from '../../../components/ui/Button';
-import { Chip, ChipRow } from '../../../components/ui/Chip';
-import { Icon } from '../../../components/ui/Icon';
 import { useMyCity } from '../../../hooks/search/useMyCity';
 import { useGo } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
-import { linkTo } from '../../../utils/linkTo';
 import { SPACE } from '../../../utils/theme';
-
-export function CategoryChips() {
-  const { t, language } = useWords();
-  const go = useGo();
-  return (
-    <View role="navigation" aria-label={t('search.categories')} style={styles.chips}>
-      <ChipRow scrolls inset>
-        {CATEGORY_IDS.map(category => (
-          <Chip
-            key={category}
-            label={CATALOGUE[category].label[language]}
-            leading={<Icon path={CATEGORY_ICONS[category]} size={20} colour="primary" />}
-            {...linkTo(`/browse/${category}`, () => go.to('Category', { category }))}
-          />
-        ))}
-      </ChipRow>
-    </View>
-  );
-}
 
 export function DealsStrip({ deals }: { deals: ListingCard[] }) {
   const { t } = useWords();
@@ -79,6 +55,5 @@ export function FeedHeading() {
 }
 
 const styles = StyleSheet.create({
-  chips: { marginHorizontal: -SPACE.md, marginVertical: -SPACE.sm },
   feedHeading: { marginBottom: -SPACE.sm },
 });

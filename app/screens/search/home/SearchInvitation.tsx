@@ -2,7 +2,7 @@ import { PRODUCT_NAME } from '@marketplace/contract/language';
 import { mdiMagnify } from '@mdi/js';
 import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
-import { BrandMark } from '../../../components/ui/Brand';
+import { Brand } from '../../../components/ui/Brand';
 import { Icon } from '../../../components/ui/Icon';
 import { Row } from '../../../components/ui/Layout';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -17,7 +17,7 @@ export function SearchInvitation() {
   const pill = useSearchPill();
   const { t } = useWords();
   const go = useGo();
-  const { isDesktop, isCramped } = useWidth();
+  const { isPhone, isDesktop, isCramped } = useWidth();
 
   function open() {
     go.to('Search', {});
@@ -28,13 +28,13 @@ export function SearchInvitation() {
     <Row>
       {!isDesktop && !isCramped && (
         <View accessible role="heading" aria-label={PRODUCT_NAME}>
-          <BrandMark size={36} />
+          <Brand stacked />
         </View>
       )}
       <Touchable aria-label={t('common.search')} onPress={open} style={pill}>
         {!isCramped && <Icon path={mdiMagnify} size={22} colour="muted" />}
-        <AppText colour="muted" grow>
-          {t(isCramped ? 'common.search' : 'search.placeholder')}
+        <AppText colour="muted" numberOfLines={isCramped ? undefined : 1} grow>
+          {t(isPhone || isCramped ? 'common.search' : 'search.placeholder')}
         </AppText>
       </Touchable>
     </Row>

@@ -1,4 +1,5 @@
 export { accounts } from './accounts';
+export { alerts } from './alerts';
 export { business } from './business';
 export { common } from './common';
 export { contact } from './contact';
@@ -8,6 +9,7 @@ export { moderation } from './moderation';
 export { notices } from './notices';
 export { orders } from './orders';
 export { readyNotes } from './readyNotes';
+export { prices } from './prices';
 export { reports } from './reports';
 export { selling } from './selling';
 export { sharing } from './sharing';

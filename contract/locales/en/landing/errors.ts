@@ -53,6 +53,7 @@ export const errors = {
     already_reviewed: 'You have already reviewed this item.',
 
     favourites_full: 'Your favourites are full. Remove some to save this one.',
+    searches_full: 'You have saved as many searches as an account can. Remove one in Alerts.',
     follows_full: 'You follow as many shops as an account can. Unfollow one first.',
     too_many_services: 'You have reached the most services a shop can offer. Delete one first.',
     already_invoiced: 'This already has its invoice.',
@@ -66,6 +67,7 @@ export const errors = {
   untilTomorrow: 'You have reached the daily limit on {{what}}. Try again tomorrow.',
   dailyLimit: {
     profileChangesPerDay: 'changes to your profile and shop',
+    savedSearchesPerDay: 'saving searches',
     blocksPerDay: 'blocking and refusing people',
     repeatsPerDay: 'attempts',
     photosWithoutShopPerDay: 'photos for an account with no shop',

@@ -22,6 +22,7 @@ export const listings = {
   views: 'Views',
   posted: 'Posted {{age}}',
   moreFromShop: 'More from this shop',
+  trail: 'You are here',
   similar: 'Similar items',
   soldHint: 'This item has been sold.',
   notPublic: 'Only you can see this listing: it is not published.',

@@ -55,6 +55,7 @@ export const errors: Translation<typeof english> = {
     already_reviewed: 'Vous avez déjà donné votre avis sur cet article.',
 
     favourites_full: 'Vos favoris sont pleins. Retirez-en pour garder celui-ci.',
+    searches_full: 'Vous avez déjà le maximum de recherches. Retirez-en une dans Alertes.',
     follows_full: 'Vous suivez déjà le maximum de boutiques. Retirez-en une d’abord.',
     too_many_services: 'Votre boutique a atteint le nombre maximal de services. Supprimez-en un.',
     already_invoiced: 'Une facture a déjà été émise.',
@@ -68,6 +69,7 @@ export const errors: Translation<typeof english> = {
   untilTomorrow: 'Vous avez atteint la limite du jour pour {{what}}. Réessayez demain.',
   dailyLimit: {
     profileChangesPerDay: 'les modifications du profil et de la boutique',
+    savedSearchesPerDay: 'les recherches enregistrées',
     blocksPerDay: 'les blocages et les refus',
     repeatsPerDay: 'les tentatives',
     photosWithoutShopPerDay: 'les photos d’un compte sans boutique',

@@ -1,4 +1,5 @@
 export { accounts } from './accounts';
+export { alerts } from './alerts';
 export { business } from './business';
 export { common } from './common';
 export { contact } from './contact';
@@ -7,6 +8,7 @@ export { listings } from './listings';
 export { moderation } from './moderation';
 export { notices } from './notices';
 export { orders } from './orders';
+export { prices } from './prices';
 export { reports } from './reports';
 export { saved } from './saved';
 export { search } from './search';

@@ -25,6 +25,7 @@ export const listings: Translation<typeof english> = {
   views: 'Vues',
   posted: 'Publié {{age}}',
   moreFromShop: 'Dans la même boutique',
+  trail: 'Fil d’Ariane',
   similar: 'Articles similaires',
   soldHint: 'Cet article a été vendu.',
   notPublic: 'Cette annonce n’est pas publiée : personne d’autre ne la voit.',

@@ -10,6 +10,7 @@ import { Panel } from '../../../../components/ui/Panel';
 import { buyersOffer } from '../../../../hooks/listings/selling/buyersOffer';
 import { useWords } from '../../../../hooks/useWords';
 import { dateTimeText } from '../../../../utils/time';
+import { UsualPriceHint } from '../../../prices/UsualPriceHint';
 import { ChipField } from './ChipField';
 import type { PanelProps } from './panelProps';
 import { PriceInput } from './PriceInput';
@@ -47,6 +48,7 @@ export function PricePanel(props: PanelProps) {
           onChange={negotiable => edit({ negotiable })}
         />
       </Column>
+      <UsualPriceHint goods={fields} listingId={props.editor.draft?.listing?.id} />
       <PriceNotices editor={props.editor} />
       <PriceInput {...props} name="oldPrice" optional hint={oldPriceMinor && priceMinor ? oldPriceHint : undefined} />
       {isReduced && (
