@@ -79,6 +79,8 @@ export const LIMITS = {
   follows: 1000,
   savedSearches: 50,
   savedSearchMax: 2000,
+  coloursShown: 24,
+  draftsPerBatch: 100,
   draftsPerDay: 500,
   submissionsPerDay: 3000,
   newListingsAwaitingReview: 200,

@@ -169,8 +169,8 @@ test('errors appear at their fields, and the first is brought into view', async 
   await expect(page.getByRole('alert')).toHaveText([
     'Add at least one photo.',
     'Write a title of 3 to 80 characters.',
-    'This is required.',
     'Francs have no decimals.',
+    'This is required.',
     'Enter a whole number from 1 to 100,000.',
   ]);
   await expect(shown(page, 'Add at least one photo.')).toBeInViewport();

@@ -36,7 +36,7 @@ test('in French, in the dark, at 360 px and 200% text, selling is accessible and
     await putBack();
   }
 
-  await button(page, 'Soumettre').click();
+  await button(page, 'Publier').click();
   await expectReadable();
   await addPhotos(page, await pictureFiles(2), 'Ajouter des photos');
   await field(page, 'Titre').fill('Tecno Spark 10 128Go 8Go RAM bleu');

@@ -59,6 +59,8 @@ export const ROUTES = {
   /** `refs` lists, with commas, the listings that start ticked. */
   Status: route<{ refs?: string } | undefined>({ path: 'my/status', screen: deferredScreen('StatusScreen'), needs: 'account' }),
   Poster: route({ path: 'my/poster', screen: deferredScreen('PosterScreen'), needs: 'account' }),
+  /** Without an id, the batch of "Many at once". */
+  Batch: route<{ id?: string } | undefined>({ path: 'my/sell/many', screen: deferredScreen('BatchScreen'), needs: 'account' }),
   Contacted: route({ path: 'my/contacted', screen: deferredScreen('ContactedScreen') }),
   ShopSettings: route({ path: 'my/shop', screen: deferredScreen('ShopSettingsScreen'), needs: 'account' }),
   Notices: route({ path: 'my/notices', screen: deferredScreen('NoticesScreen'), needs: 'account' }),

@@ -1,5 +1,4 @@
 import type { Sent } from '@marketplace/contract/api/index';
-import { keepPreviousData } from '@tanstack/react-query';
 import { replyKey } from '../services/api/queries';
 import { useApiInfiniteQuery } from './useApiInfiniteQuery';
 import { mutationHook } from './useApiMutation';
@@ -9,9 +8,6 @@ export const useOwnListingsQuery = (query: Sent<'GET /me/listings', 'query'>) =>
   useApiInfiniteQuery('GET /me/listings', { query, persist: !query.q, keepPrevious: true, staleTime: 0 });
 
 export const useListingDefaultsQuery = (enabled: boolean) => useApiQuery('GET /me/listing-defaults', { persist: true, enabled });
-
-export const useTitleReadingQuery = (title: string, enabled: boolean) =>
-  useApiQuery('GET /suggestions/listing', { query: { title }, enabled, staleTime: Infinity, placeholderData: keepPreviousData });
 
 /** Under the listing's path, so that it goes stale when a sale, a promotion or a moderator changes the listing. */
 export const workingCopyKey = (id: string | undefined) => replyKey('GET /listings/:id/draft', { params: { id } });

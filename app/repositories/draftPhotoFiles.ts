@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import type { ChosenPhoto } from '../domain/listings/batchTypes';
 
 // Not the cache folder, where pickers leave their files and which the system empties when it is short of room.
 const folder = () => new Directory(Paths.document, 'draft-photos');
@@ -20,4 +21,17 @@ export const draftPhotoFiles = {
   },
   remove: async (id: string): Promise<void> => deleteIfThere(fileOf(id)),
   clear: async (): Promise<void> => deleteIfThere(folder()),
+};
+
+const originalOf = (id: string) => fileOf(`${id}-original`);
+
+/** The originals of a batch's photos, until each has been resized. */
+export const chosenPhotoFiles = {
+  async hold(photos: ChosenPhoto[]): Promise<void> {
+    folder().create({ idempotent: true });
+    // Only the app's own copies, which a picker or a share has made, are its to move.
+    for (const { id, uri } of photos) if (uri.startsWith(Paths.cache.uri)) await new File(uri).move(originalOf(id));
+  },
+  uriOf: async ({ id, uri }: ChosenPhoto): Promise<string> => (originalOf(id).exists ? originalOf(id).uri : uri),
+  release: async ({ id }: ChosenPhoto): Promise<void> => deleteIfThere(originalOf(id)),
 };

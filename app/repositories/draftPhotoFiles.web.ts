@@ -1,4 +1,5 @@
-import { clear, createStore, del, get, set } from 'idb-keyval';
+import { clear, createStore, del, get, set, setMany } from 'idb-keyval';
+import type { ChosenPhoto } from '../domain/listings/batchTypes';
 
 const files = createStore('draft-photos', 'files');
 const addresses = new Map<string, string>();
@@ -27,4 +28,20 @@ export const draftPhotoFiles = {
     [...addresses.keys()].forEach(release);
     await clear(files);
   },
+};
+
+const originalOf = (id: string) => `${id}-original`;
+
+/** The originals of a batch's photos, until each has been resized. The address of a chosen file dies with its page. */
+export const chosenPhotoFiles = {
+  async hold(photos: ChosenPhoto[]): Promise<void> {
+    const entryOf = async ({ id, uri }: ChosenPhoto): Promise<[string, Blob]> => [originalOf(id), await (await fetch(uri)).blob()];
+    await setMany(await Promise.all(photos.map(entryOf)), files);
+  },
+  async uriOf({ id, uri }: ChosenPhoto): Promise<string> {
+    const original = await get<Blob>(originalOf(id), files);
+    if (original) addresses.set(originalOf(id), URL.createObjectURL(original));
+    return addresses.get(originalOf(id)) ?? uri;
+  },
+  release: ({ id }: ChosenPhoto): Promise<void> => draftPhotoFiles.remove(originalOf(id)),
 };

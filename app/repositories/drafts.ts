@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { PhotoChoice } from '../domain/listings/batchTypes';
 import type { Draft } from '../domain/listings/draftTypes';
 import { draftPhotoFiles } from './draftPhotoFiles';
 import { watchOtherTabs } from './otherTabs';
@@ -37,6 +38,9 @@ export const removeDraft = (id: string): Promise<void> => stored(id).clear();
 
 /** The draft that the Sell tab shows. */
 export const sellTabDraftId = personalValue<string>('sellTabDraft');
+
+/** Photos chosen for a batch that are not yet drafts. */
+export const photoChoices = personalValue<PhotoChoice[]>('photoChoices');
 
 export async function eraseDrafts(): Promise<void> {
   await Promise.all([...(await storedDraftIds()).map(removeDraft), draftPhotoFiles.clear()]);

@@ -3,13 +3,14 @@ import { COLOUR_IDS } from '../catalogue/colours';
 import { CONDITION_IDS } from '../catalogue/conditions';
 import { CATEGORY_IDS } from '../catalogue/table';
 import { LIMITS } from '../limits';
+import { DELIVERY_MODES } from '../listings/delivery';
 import { city, currency, id, instant, line, minor, paragraphs } from './fields';
 import { photo } from './media';
 
 export const category = z.enum(CATEGORY_IDS);
 export const condition = z.enum(CONDITION_IDS);
 export const colour = z.enum(COLOUR_IDS);
-const deliveryMode = z.enum(['free', 'paid']);
+export const deliveryMode = z.enum(DELIVERY_MODES);
 
 const typedValue = z.union([line(LIMITS.queryMax), z.number()]);
 
@@ -24,6 +25,8 @@ export const listingFields = z
     condition: condition.nullable(),
     brand: line(LIMITS.brandMax).nullable(),
     colour: colour.nullable(),
+    /** Links the colours of one model within a shop: the id of the first, or any key that they all carry. */
+    colourGroup: id.nullable(),
     priceMinor: minor.nullable(),
     currency,
     oldPriceMinor: minor.nullable(),
@@ -51,6 +54,7 @@ export const listingContent = z.object({
   condition: condition.nullable(),
   brand: z.string().nullable(),
   colour: colour.nullable(),
+  colourGroup: z.string().nullish(),
   priceMinor: z.int().nullable(),
   currency,
   oldPriceMinor: z.int().nullable(),

@@ -5,7 +5,7 @@ import { LISTING_STATES } from '../listings/listingStates';
 import type { UpdatingListing } from '../listings/updating';
 import type { Endpoints } from './endpoint';
 import { byListingId, currency, line, pageOf, pageQuery, version } from './fields';
-import { attributes, category, condition, listingContent, listingFields } from './listingFields';
+import { attributes, category, colour, condition, listingContent, listingFields } from './listingFields';
 import { photo } from './media';
 import { shop } from './shops';
 
@@ -53,6 +53,8 @@ export const listing = listingContent.extend({
   /** When the seller last said that it is still available, if they have since publishing it. */
   confirmedAt: z.string().nullable(),
   updatedAt: z.string(),
+  /** The published colours of the same model, when there are others. Only `GET /listings/:id` is sure to give them. */
+  colours: z.array(z.object({ id: z.string(), colour: colour.nullable(), photo, sold: z.literal(true).optional() })).optional(),
   /** For the owner and moderators only. */
   modNote: z.string().nullable().optional(),
   /** For the owner only: the version of the working copy, newer than `version` while it holds unsubmitted changes. */

@@ -6,6 +6,7 @@ import { OPERATORS, PAY_METHODS } from '../orders/payMethods';
 import { TRANSFER_MOVES } from '../orders/transferStates';
 import type { Endpoints } from './endpoint';
 import { byId, byListingId, city, currency, id, line, listingId, note, pageOf, pageQuery, paragraphs, version } from './fields';
+import { category, deliveryMode } from './listingFields';
 import { photo } from './media';
 import { phone } from './phoneField';
 import { transfer } from './transfers';
@@ -27,6 +28,9 @@ const itemLine = z.object({
   size: z.string().nullable(),
   title: z.string(),
   photo: photo.nullable(),
+  category: category.nullable(),
+  /** Null for what release 0.1.0 published, which is always delivered. */
+  deliveryMode: deliveryMode.nullable(),
   priceMinor: z.int(),
   qty: z.int(),
 });

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { DELIVERY_MODES } from '../listings/delivery';
 import type { Endpoints } from './endpoint';
 import { currency, paragraphs } from './fields';
+import { deliveryMode } from './listingFields';
 import { listingSuggestion } from './search';
 
 const postSuggestion = listingSuggestion.extend({
@@ -12,7 +12,7 @@ const postSuggestion = listingSuggestion.extend({
   oldPriceMinor: z.int().optional(),
   /** Of every amount. Left out when the price has no sign. */
   currency: currency.optional(),
-  deliveryMode: z.enum(DELIVERY_MODES).optional(),
+  deliveryMode: deliveryMode.optional(),
   deliveryFeeMinor: z.int().optional(),
   negotiable: z.boolean().optional(),
 });

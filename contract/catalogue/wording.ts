@@ -31,6 +31,12 @@ export function attributeText(attribute: Attribute, value: AttributeValue, langu
   }
 }
 
+/** A value or unit that follows its attribute's label does not repeat it: "RAM : 4 Go", while a card says "4 Go RAM". */
+export const afterLabel = (label: string, text: string): string => (text.endsWith(` ${label}`) ? text.slice(0, -label.length - 1) : text);
+
+/** The i18next context of the words for a size, since French has its own for shoes. */
+export const sizeContext = (category: CategoryId | null | undefined) => (category === 'shoes' ? 'shoes' : undefined);
+
 export interface AttributeRow {
   attribute: Attribute;
   label: string;

@@ -1,3 +1,5 @@
+import type { CategoryId } from '../catalogue/table';
+import { sizeContext } from '../catalogue/wording';
 import { PRODUCT_NAME, type Language } from '../language';
 import { LIMITS } from '../limits';
 import { priceNow, type Offer } from '../listings/pricing';
@@ -13,6 +15,7 @@ export interface MessageListing extends Offer {
   id: string;
   title: string;
   currency: Currency;
+  category?: CategoryId | null;
 }
 
 export interface MessageDetails {
@@ -36,7 +39,7 @@ export function listingMessage(listing: MessageListing, { language, origin, ques
     question === 'delivery' && city ? t('contact.message.deliveryTo', { city }) : t(`contact.message.opening.${question ?? 'interest'}`),
     quoted(listing.title),
     priceText(priceNow(listing).priceMinor, listing.currency, language),
-    ...(size ? [t('contact.message.size', { size })] : []),
+    ...(size ? [t('contact.message.size', { size, context: sizeContext(listing.category) })] : []),
     t('contact.message.reference', { reference: listing.id }),
     origin + listingPath(listing.id),
   ].join('\n');

@@ -1,3 +1,23 @@
+import type { Language } from '../language';
+import { priceText, type Currency } from '../money';
+import { translatorFor } from '../translator';
+
 /** `unstated` until the seller chooses, so that nothing is promised in their name. */
 export const DELIVERY_MODES = ['free', 'paid', 'collection', 'unstated'] as const;
 export type DeliveryMode = (typeof DELIVERY_MODES)[number];
+
+interface Delivery {
+  deliveryMode: DeliveryMode;
+  deliveryFeeMinor: number;
+  currency: Currency;
+}
+
+export const deliveryText = ({ deliveryMode, deliveryFeeMinor, currency }: Delivery, language: Language): string =>
+  translatorFor(language)(`listings.delivery.${deliveryMode}`, { fee: priceText(deliveryFeeMinor, currency, language) });
+
+/** For lines that make one order. One that is collected changes nothing for those that are delivered. */
+export function orderDeliveryMode(lines: { deliveryMode: DeliveryMode | null }[], deliveryFeeMinor: number): DeliveryMode {
+  if (deliveryFeeMinor > 0) return 'paid';
+  if (lines.length === 0 || lines.some(line => line.deliveryMode === 'unstated')) return 'unstated';
+  return lines.every(line => line.deliveryMode === 'collection') ? 'collection' : 'free';
+}

@@ -2,7 +2,7 @@ import type { Listing } from '../api/listings';
 import { COLOURS, type ColourId } from '../catalogue/colours';
 import { label } from '../catalogue/labels';
 import { CATALOGUE } from '../catalogue/table';
-import { attributeRows, kindText } from '../catalogue/wording';
+import { afterLabel, attributeRows, kindText } from '../catalogue/wording';
 import type { Language } from '../language';
 import { translatorFor } from '../translator';
 
@@ -22,7 +22,7 @@ export function detailRows(listing: Listing, language: Language, { views = 0 } =
     { label: label('filters', 'kind')[language], text: category && kind && kindText(category, kind, language) },
     { label: label('filters', 'brand')[language], text: brand },
     { label: label('filters', 'colour')[language], text: colour && COLOURS[colour].label[language], colour },
-    ...(category ? attributeRows(category, attributes, language) : []),
+    ...(category ? attributeRows(category, attributes, language) : []).map(row => ({ ...row, text: afterLabel(row.label, row.text) })),
     { label: t('listings.views'), text: views > 0 && String(views) },
     { label: t('listings.reference'), text: ref },
   ].flatMap(({ text, ...row }) => (text ? { ...row, text } : []));

@@ -19,6 +19,7 @@ export const BLANK_LISTING: ListingContent = {
   condition: null,
   brand: null,
   colour: null,
+  colourGroup: null,
   priceMinor: null,
   currency: 'CDF',
   oldPriceMinor: null,
@@ -26,7 +27,7 @@ export const BLANK_LISTING: ListingContent = {
   negotiable: false,
   city: null,
   commune: null,
-  deliveryMode: 'free',
+  deliveryMode: 'unstated',
   deliveryFeeMinor: 0,
   photos: [],
 };

@@ -8,7 +8,7 @@ test('a first listing defaults to the seller’s city, later ones to the last su
     city: 'goma',
     commune: null,
     currency: 'CDF',
-    deliveryMode: 'free',
+    deliveryMode: 'unstated',
     deliveryFeeMinor: 0,
   });
   const last = { city: 'kinshasa', commune: 'lemba', currency: 'USD', deliveryMode: 'paid', deliveryFeeMinor: 300 };

@@ -98,5 +98,5 @@ export const duplicateListing = (ctx: Context, userId: string, id: string, langu
     const { listing } = await lockOwnListing(tx, userId, id);
     const working = await revisionOf(tx, id, listing.workingVersion);
     const title = copyTitle(working.content.title, language);
-    return createListing(tx, userId, { ...working.content, title, stock: Math.max(stockWith(listing, working), 1) });
+    return createListing(tx, userId, { ...working.content, title, colourGroup: null, stock: Math.max(stockWith(listing, working), 1) });
   });

@@ -10,6 +10,7 @@ import { shops } from '../db/tables/shops';
 import { isShopOwner, presentShop, ratingOf, shopProfileColumns, type ShopProfileRow } from '../shops/queries';
 import { asPublished, isListingShop } from './cards';
 import { staysSold, stockWith } from './listingRows';
+import { coloursOf, HEADS_COLOUR_GROUP } from './colourGroups';
 import { offerNow } from './offers';
 import { promotionOf } from './promotedOffers';
 import { updatingListings } from './updating';
@@ -34,12 +35,13 @@ const {
 export interface ListingView extends ShopProfileRow {
   listing: Pick<ListingRow, keyof typeof ownColumns>;
   revision: RevisionRow;
+  headsColourGroup: boolean;
 }
 
 /** Listings with their shop and one revision each. Add the `where`. */
 export const selectListingViews = (ctx: Pick<Context, 'db'>, version: SQLWrapper = versionInForce) =>
   ctx.db
-    .select({ listing: ownColumns, revision: revisions, ...shopProfileColumns })
+    .select({ listing: ownColumns, revision: revisions, headsColourGroup: HEADS_COLOUR_GROUP, ...shopProfileColumns })
     .from(listings)
     .innerJoin(revisions, and(eq(revisions.listingId, listings.id), eq(revisions.version, version)))
     .innerJoin(shops, isListingShop)
@@ -95,7 +97,11 @@ const readSeenBy = preparedByShape((db, isSignedIn: boolean) => {
 
 export async function listingSeenBy(ctx: Context, viewerId: string | null, id: string): Promise<Listing> {
   const [view] = await readSeenBy(ctx.db, viewerId !== null, { viewerId, id });
-  if (view) return presentListing(view, viewerId);
+  if (view) {
+    const listing = presentListing(view, viewerId);
+    if (listing.colourGroup || view.headsColourGroup) listing.colours = await coloursOf(ctx, viewerId, listing);
+    return listing;
+  }
   const [updating] = await updatingListings(ctx, viewerId, eq(listings.id, id));
   throw new RequestError('not_found', { updating });
 }

@@ -15,6 +15,8 @@ export function publishedColumns(content: ListingContent) {
   return {
     ...{ title, category, kind, attributes, condition, colour, priceMinor, currency, oldPriceMinor, deliveryFeeMinor, city, commune },
     brand: content.brand,
+    colourGroup: content.colourGroup ?? null,
+    deliveryMode: content.deliveryMode,
     discountEndsAt: content.discountEndsAt ? new Date(content.discountEndsAt) : null,
     cover: content.photos[0],
     ...searchColumns(content),

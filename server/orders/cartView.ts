@@ -46,7 +46,16 @@ function problemOf({ line, listing, visible, awayUntil }: CartRow, maxQty: numbe
   return line.qty > maxQty ? 'out_of_stock' : undefined;
 }
 
-const WHILE_UPDATING = { updating: true, title: '', photo: null, priceMinor: 0, maxQty: 0, priceChanged: undefined } as const;
+const WHILE_UPDATING = {
+  updating: true,
+  title: '',
+  photo: null,
+  category: null,
+  deliveryMode: null,
+  priceMinor: 0,
+  maxQty: 0,
+  priceChanged: undefined,
+} as const;
 
 function priceLine(row: CartRow, rows: CartRow[]) {
   const { line, held } = row;
@@ -62,6 +71,8 @@ function priceLine(row: CartRow, rows: CartRow[]) {
     title: listing.title,
     photo: listing.cover,
     priceMinor,
+    category: listing.category,
+    deliveryMode: listing.deliveryMode,
     deliveryFeeMinor: listing.deliveryFeeMinor,
     qty: line.qty,
     maxQty,

@@ -9,8 +9,9 @@ import { instantText } from '@marketplace/contract/formats';
 import type { Language } from '@marketplace/contract/language';
 import { categoryTrail } from '@marketplace/contract/listings/categoryTrail';
 import { detailRows } from '@marketplace/contract/listings/detailRows';
+import { colourName } from '@marketplace/contract/listings/colourName';
+import { deliveryText } from '@marketplace/contract/listings/delivery';
 import { farFromUsual, rangeText, usualPriceIn } from '@marketplace/contract/listings/usualPrice';
-import { priceText } from '@marketplace/contract/money';
 import { comparablesPath, listingPath, photoPath } from '@marketplace/contract/references';
 import { markup, type Markup } from '@marketplace/contract/site/markup';
 import { translatorFor } from '@marketplace/contract/translator';
@@ -73,7 +74,9 @@ function offer(listing: Published, price: ReturnType<typeof wordedPrice>, usual:
     listing.negotiable && markup`<b class="pill info">${t('listings.negotiable')}</b>`,
     isSuspect && markup`<b class="pill wary">${t('prices.unusuallyLow')}</b>`,
   ];
-  const paidDelivery = t('listings.paidDelivery', { fee: priceText(listing.deliveryFeeMinor, listing.currency, language) });
+  const colours = listing.colours?.map(
+    (other, index) => other.id !== listing.id && chip(listingPath(other.id), colourName(other, index, language))
+  );
   return markup`
     <section class="offer">
       <div>
@@ -86,9 +89,10 @@ function offer(listing: Published, price: ReturnType<typeof wordedPrice>, usual:
       ${fact(mdiMapMarkerOutline, placeText(listing.city, listing.commune))}
       ${sellerLine(listing.shop, language)}
       ${isSuspect && fact(mdiAlertCircleOutline, t('prices.caution'), 'note wary')}
-      ${listing.deliveryMode === 'free' ? fact(mdiTruckOutline, t('listings.freeDelivery'), 'free') : fact(mdiTruckOutline, paidDelivery)}
+      ${fact(mdiTruckOutline, deliveryText(listing, language), listing.deliveryMode === 'free' ? 'free' : '')}
       ${listing.state === 'live' && listing.confirmedAt && fact(mdiCheck, t('site.confirmedOn', { date: instantText(listing.confirmedAt, 'date', language) }))}
       ${usual && usualPriceLink(listing.ref, usual, language)}
+      ${colours && markup`<nav class="chips" aria-label="${t('listings.colours')}">${colours}</nav>`}
     </section>`;
 }
 

@@ -12,7 +12,7 @@ export const asFile = (buffer: Buffer, name = 'photo.jpg', mimeType = 'image/jpe
 export const pictureFiles = (count: number) =>
   Promise.all(Array.from({ length: count }, async (_, index) => asFile(await testPicture({ width: 301 + index }))));
 
-export async function addPhotos(page: Page, files, label = 'Add photos') {
+export async function addPhotos(page: Page, files, label: string | RegExp = 'Add photos') {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).click()]);
   await chooser.setFiles(files);
 }

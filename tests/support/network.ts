@@ -40,3 +40,18 @@ export const loseRequest = (page: Page, url) => onNextWrite(page, url, route => 
 
 /** The server carries out the next write to `url`, but the app never hears so. */
 export const loseReply = (page: Page, url) => onNextWrite(page, url, route => route.fetch().then(() => route.abort()));
+
+/** Of every `period` matching writes, one never reaches the server, and the reply to another is lost. */
+export async function dropWrites(page: Page, url, period: number) {
+  const dropped = { requests: 0, replies: 0 };
+  let writes = 0;
+  await page.route(url, async route => {
+    const turn = route.request().method() === 'GET' ? undefined : ++writes % period;
+    if (turn !== 0 && turn !== Math.floor(period / 2)) return route.fallback();
+    // Playwright cannot pass on a file in a form, so an upload is always lost on its way out.
+    if (turn === 0 || route.request().url().endsWith('/media')) dropped.requests++;
+    else await route.fetch().then(() => dropped.replies++);
+    return route.abort();
+  });
+  return dropped;
+}

@@ -2,6 +2,7 @@ import type { ListingContent, ListingFields } from '@marketplace/contract/api/li
 import type { Listing } from '@marketplace/contract/api/listings';
 import type { Photo } from '@marketplace/contract/api/media';
 import type { CategoryId } from '@marketplace/contract/catalogue/table';
+import type { ErrorReply } from '@marketplace/contract/errors';
 import type { ListingState } from '@marketplace/contract/listings/listingStates';
 import type { Currency } from '@marketplace/contract/money';
 import type { FailureCode } from '../../utils/failure';
@@ -50,6 +51,16 @@ export interface KnownListing extends Pick<Listing, 'unitsSold' | 'staysSold' | 
   saved: DraftFields;
 }
 
+/** Where a draft stands among those that are edited on one screen. */
+export interface BatchPlace {
+  id: string;
+  position: number;
+  /** The seller chose its category, which then no longer follows its title. */
+  keepsCategory?: boolean;
+  /** The rows that were joined to it, as they were, so that a join can be undone. */
+  joined?: DraftForm[];
+}
+
 /** Stored on the device as it is: a change to its shape, other than a new optional field, needs a new `DRAFT_FORMAT` and a step in `upgrade`. */
 export interface Draft {
   id: string;
@@ -64,4 +75,9 @@ export interface Draft {
   conflict?: Listing;
   /** The camera is open for this draft, or was when Android ended the app. */
   awaitingCamera?: boolean;
+  batch?: BatchPlace;
+  /** What the outbox does once it has saved the draft. `confirmation` is a submission whose reply has not come. An edit cancels it. */
+  queued?: 'submission' | 'confirmation' | 'deletion';
+  /** Why the server turned down its queued submission. */
+  submitError?: { code: FailureCode; reply?: ErrorReply };
 }

@@ -18,6 +18,7 @@ import { ReportButton } from '../moderation/reports/ReportButton';
 import { AddToCartButton } from '../orders/AddToCartButton';
 import { ListingReviews } from '../orders/ListingReviews';
 import { CategoryTrail } from './CategoryTrail';
+import { ColourChoice } from './ColourChoice';
 import { ListingBeingUpdated } from './ListingBeingUpdated';
 import { ListingDetails } from './ListingDetails';
 import { ListingFooter } from './ListingFooter';
@@ -33,7 +34,7 @@ export function ListingScreen() {
   const { t } = useWords();
   const go = useGo();
   const { isCramped, isDesktop } = useWidth();
-  const { query, card, listing, hasControls, isGone, updating, isOwn, isPublic, sizing, sizeLabel } = useListingScreen();
+  const { id, query, card, listing, hasControls, isGone, updating, isOwn, isPublic, sizing, sizeLabel } = useListingScreen();
   const cardOrListing = listing ?? card;
 
   if (updating) return <ListingBeingUpdated {...updating} />;
@@ -75,6 +76,7 @@ export function ListingScreen() {
       footer={hasControls && cardOrListing && (isOwn ? ownAction : isLive && <ListingFooter listing={cardOrListing} size={sizeLabel} />)}
     >
       <ListingLayout
+        key={id}
         photos={<PhotoStage photos={listing?.photos} cover={card?.photo} />}
         offer={
           <>
@@ -85,7 +87,8 @@ export function ListingScreen() {
             )}
             {listing?.state === 'sold' && <Callout tone="neutral" text={t('listings.soldHint')} />}
             {listing?.state === 'live' && <AwayNotice until={listing.shop.awayUntil} />}
-            {listing?.state === 'live' && <SizeChoice {...sizing} />}
+            {listing && <ColourChoice listing={listing} />}
+            {listing?.state === 'live' && <SizeChoice {...sizing} category={listing.category} />}
             {listing && <AddToCartButton listing={listing} size={sizing.size} />}
           </>
         }

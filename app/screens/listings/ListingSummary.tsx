@@ -1,8 +1,8 @@
 import type { Listing, ListingCard } from '@marketplace/contract/api/listings';
 import { CONDITIONS } from '@marketplace/contract/catalogue/conditions';
 import { placeText } from '@marketplace/contract/cities';
+import { deliveryText } from '@marketplace/contract/listings/delivery';
 import { farFromUsual } from '@marketplace/contract/listings/usualPrice';
-import { priceText } from '@marketplace/contract/money';
 import {
   mdiAlertCircleOutline,
   mdiCheck,
@@ -85,11 +85,11 @@ function Terms({ listing: { state, stock, deliveryMode, deliveryFeeMinor, curren
   const { t, language } = useWords();
   return (
     <>
-      {deliveryMode === 'free' ? (
-        <Fact icon={mdiTruckOutline} colour="success" text={t('listings.freeDelivery')} />
-      ) : (
-        <Fact icon={mdiTruckOutline} text={t('listings.paidDelivery', { fee: priceText(deliveryFeeMinor, currency, language) })} />
-      )}
+      <Fact
+        icon={mdiTruckOutline}
+        colour={deliveryMode === 'free' ? 'success' : 'muted'}
+        text={deliveryText({ deliveryMode, deliveryFeeMinor, currency }, language)}
+      />
       {state === 'live' && stock > 1 && <Fact icon={mdiPackageVariantClosed} text={t('listings.inStock', { count: stock })} />}
       {publishedAt && <Fact icon={mdiClockOutline} text={t('listings.posted', { age: ageText(publishedAt) })} />}
       {state === 'live' && confirmedAt && <Fact icon={mdiCheck} text={t('listings.confirmed', { age: ageText(confirmedAt) })} />}

@@ -1,21 +1,25 @@
+import type { CategoryId } from '@marketplace/contract/catalogue/table';
 import type { Choice } from '@marketplace/contract/catalogue/types';
+import { sizeContext } from '@marketplace/contract/catalogue/wording';
 import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Chip, ChipRow } from '../../components/ui/Chip';
 import { useWords } from '../../hooks/useWords';
 
 interface Props {
+  category: CategoryId | null;
   sizes: Choice[];
   size: string | undefined;
   pickSize: (size: string) => void;
 }
 
-export function SizeChoice({ sizes, size, pickSize }: Props) {
+export function SizeChoice({ category, sizes, size, pickSize }: Props) {
   const { t, language } = useWords();
   if (sizes.length === 0) return null;
+  const heading = t('listings.size', { context: sizeContext(category) });
   return (
-    <View role="group" aria-label={t('listings.size')}>
-      <AppText variant="label">{t('listings.size')}</AppText>
+    <View role="group" aria-label={heading}>
+      <AppText variant="label">{heading}</AppText>
       <ChipRow>
         {sizes.map(({ id, label }) => (
           <Chip key={id} label={label[language]} selected={id === size} onPress={() => pickSize(id)} />

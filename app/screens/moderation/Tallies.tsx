@@ -5,7 +5,8 @@ import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { RADIUS } from '../../utils/theme';
 
-type TallyName = keyof typeof moderation.tally;
+type Counted<Key> = Key extends `${infer Name}_other` ? Name : never;
+type TallyName = Counted<keyof typeof moderation.tally>;
 
 /** The figures of a shop's or an account's record. */
 export function Tallies<Name extends TallyName>({ names, record }: { names: readonly Name[]; record: Record<Name, number> }) {
@@ -17,7 +18,7 @@ export function Tallies<Name extends TallyName>({ names, record }: { names: read
         <Column key={name} gap="none" padding="sm" style={styles.tally}>
           <AppText variant="title">{record[name]}</AppText>
           <AppText variant="caption" colour="muted">
-            {t(`moderation.tally.${name as TallyName}`)}
+            {t(`moderation.tally.${name as TallyName}`, { count: record[name] as number })}
           </AppText>
         </Column>
       ))}

@@ -4,9 +4,10 @@ import type { Evidence } from '@marketplace/contract/api/moderation';
 import { COLOURS } from '@marketplace/contract/catalogue/colours';
 import { CONDITIONS } from '@marketplace/contract/catalogue/conditions';
 import { CATALOGUE } from '@marketplace/contract/catalogue/table';
-import { attributeRows, kindText } from '@marketplace/contract/catalogue/wording';
+import { afterLabel, attributeRows, kindText } from '@marketplace/contract/catalogue/wording';
 import { placeText } from '@marketplace/contract/cities';
 import type { Language } from '@marketplace/contract/language';
+import { deliveryText } from '@marketplace/contract/listings/delivery';
 import type { moderation } from '@marketplace/contract/locales/en/deferred/moderation';
 import { priceText } from '@marketplace/contract/money';
 import { phoneText } from '@marketplace/contract/phone';
@@ -40,9 +41,9 @@ export function listingFacts(listing: ListingContent, language: Language): Fact[
     ...fact('condition', condition && CONDITIONS[condition][language]),
     ...fact('brand', listing.brand),
     ...fact('colour', colour && COLOURS[colour].label[language]),
-    ...attributes.map(({ attribute, label, text }) => ({ id: `attribute ${attribute.name}`, label, text })),
+    ...attributes.map(({ attribute, label, text }) => ({ id: `attribute ${attribute.name}`, label, text: afterLabel(label, text) })),
     ...fact('place', city && placeText(city, listing.commune)),
-    ...fact('delivery', listing.deliveryMode === 'free' ? t('moderation.free') : price(listing.deliveryFeeMinor)),
+    ...fact('delivery', deliveryText(listing, language)),
   ];
 }
 

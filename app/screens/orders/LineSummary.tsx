@@ -19,10 +19,12 @@ export function LinePhoto({ photo }: Pick<OrderLine, 'photo'>) {
 
 /** An item in the cart or in an order. Pressing it opens the listing. */
 export function LineSummary({ line, currency, trailing }: { line: CartLine | OrderLine; currency: Currency; trailing?: ReactNode }) {
-  const { language } = useWords();
+  const { t, language } = useWords();
   const go = useGo();
   const each = line.qty > 1 && `${line.qty} × ${priceText(line.priceMinor, currency, language)}`;
-  const details = [sizeText(line.size, language), each].filter(Boolean).join(' · ');
+  const details = [sizeText(line.size, language), each, line.deliveryMode === 'collection' && t('listings.delivery.collection')]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Row align="flex-start" gap="none">

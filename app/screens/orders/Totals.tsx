@@ -1,4 +1,6 @@
-import { priceText, type Currency } from '@marketplace/contract/money';
+import type { CartGroup, CartLine } from '@marketplace/contract/api/orders';
+import { orderDeliveryMode } from '@marketplace/contract/listings/delivery';
+import { priceText } from '@marketplace/contract/money';
 import { AppText } from '../../components/ui/AppText';
 import { Column, Divider, Row } from '../../components/ui/Layout';
 import { useWords } from '../../hooks/useWords';
@@ -15,13 +17,21 @@ export function AmountRow({ label, amount, strong }: { label: string; amount: st
 }
 
 /** Under the lines of an order, or of a group that will be one. */
-export function Totals({ of }: { of: { deliveryFeeMinor: number; totalMinor: number; currency: Currency } }) {
+export function Totals({
+  of,
+}: {
+  of: Pick<CartGroup, 'deliveryFeeMinor' | 'totalMinor' | 'currency'> & { lines: Pick<CartLine, 'deliveryMode' | 'problem'>[] };
+}) {
   const { t, language } = useWords();
   const amount = (minor: number) => priceText(minor, of.currency, language);
+  const mode = orderDeliveryMode(
+    of.lines.filter(line => !line.problem),
+    of.deliveryFeeMinor
+  );
   return (
     <Column gap="sm">
       <Divider />
-      <AmountRow label={t('orders.delivery')} amount={of.deliveryFeeMinor ? amount(of.deliveryFeeMinor) : t('orders.free')} />
+      <AmountRow label={t('orders.delivery')} amount={mode === 'paid' ? amount(of.deliveryFeeMinor) : t(`orders.noFee.${mode}`)} />
       <AmountRow label={t('orders.total')} amount={amount(of.totalMinor)} strong />
     </Column>
   );

@@ -35,8 +35,6 @@ test('an app ended halfway through a share goes on with the same draft, and doub
   await expect(run()).rejects.toThrow('ended');
   await run();
 
-  expect(await readDrafts()).toMatchObject([
-    { form: { description: 'Robe wax', photos: [{ width: 201 }, { width: 202 }, { width: 203 }] } },
-  ]);
+  expect(await readDrafts()).toMatchObject([{ form: { title: 'Robe wax', photos: [{ width: 201 }, { width: 202 }, { width: 203 }] } }]);
   expect(await waitingPosts.read()).toEqual([]);
 });

@@ -1,9 +1,12 @@
+import { serverNow } from '@marketplace/contract/clock';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Draft } from '../../domain/listings/draftTypes';
+import type { Draft, DraftForm } from '../../domain/listings/draftTypes';
 import { draftPhotoFiles } from '../../repositories/draftPhotoFiles';
 import { readDrafts, removeDraft, sellTabDraftId, watchDrafts, writeDraft } from '../../repositories/drafts';
 import { log } from '../../utils/log';
 import { randomKey } from '../../utils/randomKey';
+
+export const newDraft = (id: string, form: DraftForm): Draft => ({ id, form, creationKey: randomKey(), editedAt: serverNow() });
 
 export interface DraftStoreState {
   loaded: boolean;
@@ -57,9 +60,11 @@ export function createDraftStore(): DraftStore {
   }
 
   function show(id: string, next: Draft | undefined) {
-    const { [id]: _previous, ...others } = store.getState().drafts;
+    const { drafts } = store.getState();
+    const { [id]: _previous, ...others } = drafts;
     if (!next) forgotten.add(id);
-    store.setState({ drafts: next ? { ...others, [id]: next } : others });
+    // A changed draft keeps its place, so that a batch is sent from the top.
+    store.setState({ drafts: next ? { ...drafts, [id]: next } : others });
   }
 
   async function removeUnheldPhotos(draft: Draft | undefined) {
@@ -76,7 +81,7 @@ export function createDraftStore(): DraftStore {
     try {
       await Promise.all([next ? writeDraft(next) : removeDraft(id), startsSellTab && sellTabDraftId.write(id)]);
       store.setState({ storageFailed: false });
-      await removeUnheldPhotos(previous);
+      if (!closed) await removeUnheldPhotos(previous);
     } catch (error) {
       log.warn('Could not store a draft', error);
       store.setState({ storageFailed: true });

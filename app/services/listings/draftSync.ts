@@ -2,22 +2,24 @@ import type { Listing } from '@marketplace/contract/api/listings';
 import { serverNow } from '@marketplace/contract/clock';
 import type { Language } from '@marketplace/contract/language';
 import type { Draft, DraftForm } from '../../domain/listings/draftTypes';
-import { CallFailure, failedWith } from '../../utils/failure';
+import { failedWith } from '../../utils/failure';
+import { log } from '../../utils/log';
 import { randomKey } from '../../utils/randomKey';
 import type { ApiClient } from '../api/client';
-import { createDraftStore } from './draftStore';
-import { withEdit, withoutEndedDiscount } from './edits';
+import { createBatches } from './batch/batches';
+import { createIntake } from './batch/intake';
+import { createDraftStore, newDraft } from './draftStore';
+import { edited } from './edits';
+import { deleteDraft, deleteListing, submitSaved } from './endings';
 import { differingFields, fieldsOf, formOf, isBlank, isSynced } from './form';
 import { createOutbox } from './outbox';
-import { caughtUp, detached, knownListing, saveToServer, standingOf } from './saving';
+import { caughtUp, detached, knownListing, standingOf } from './saving';
 
 /** A draft that the server holds too stays on the device this long, to be opened offline. */
 const SYNCED_DRAFT_TTL_MS = 14 * 24 * 60 * 60 * 1000;
 
 export type ConflictChoice = 'mine' | 'theirs' | 'both';
 export type DraftSync = ReturnType<typeof createDraftSync>;
-
-export const newDraft = (id: string, form: DraftForm): Draft => ({ id, form, creationKey: randomKey(), editedAt: serverNow() });
 
 /** By its own id, or by its listing's. */
 export const findDraft = (drafts: Record<string, Draft>, id: string): Draft | undefined =>
@@ -26,7 +28,9 @@ export const findDraft = (drafts: Record<string, Draft>, id: string): Draft | un
 /** Everything that a seller can do with drafts. The device has each change first; the server follows when it can. */
 export function createDraftSync(api: ApiClient, language: () => Language) {
   const draftStore = createDraftStore();
-  const outbox = createOutbox(api, draftStore);
+  const outbox = createOutbox(api, draftStore, language);
+  const batches = createBatches(draftStore, outbox);
+  const intake = createIntake(draftStore, outbox);
   const find = (id: string) => findDraft(draftStore.store.getState().drafts, id);
 
   const adopt = (id: string, copy: Listing) =>
@@ -39,8 +43,10 @@ export function createDraftSync(api: ApiClient, language: () => Language) {
   const started = draftStore.loaded.then(async () => {
     const { drafts, sellTabId } = draftStore.store.getState();
     const isSpent = (draft: Draft) => isBlank(draft) || (isSynced(draft) && serverNow() - draft.editedAt > SYNCED_DRAFT_TTL_MS);
-    const spent = Object.values(drafts).filter(draft => draft.id !== sellTabId && isSpent(draft));
+    const spent = Object.values(drafts).filter(draft => draft.id !== sellTabId && !draft.queued && isSpent(draft));
     await Promise.all(spent.map(draft => draftStore.forget(draft.id)));
+    await batches.repair();
+    intake.resume().catch(log.warn);
     outbox.sendAll();
   });
 
@@ -65,17 +71,16 @@ export function createDraftSync(api: ApiClient, language: () => Language) {
   return {
     store: draftStore.store,
     started,
+    batches,
+    intake,
     send: outbox.send,
     sendAll: outbox.sendAll,
     clearSellTab: () => draftStore.clearSellTab(),
 
     /** `blank` is the form to start from, if this is the draft's first edit. An edit of a draft that has ended does nothing. */
     edit(id: string, blank: DraftForm, edit: (form: DraftForm) => Partial<DraftForm>): Promise<void> {
-      const draft = draftStore.get(id) ?? newDraft(id, blank);
       outbox.sendAfterPause();
-      const form = withoutEndedDiscount(draft.form, serverNow());
-      // Tabs compare `editedAt`, so it must grow even if the clock is set back.
-      return draftStore.put({ ...draft, form: withEdit(form, edit(form)), editedAt: Math.max(serverNow(), draft.editedAt + 1) });
+      return draftStore.put(edited(draftStore.get(id) ?? newDraft(id, blank), edit));
     },
 
     setAwaitingCamera: (id: string, awaitingCamera: boolean) => draftStore.change(id, () => ({ awaitingCamera })),
@@ -96,16 +101,8 @@ export function createDraftSync(api: ApiClient, language: () => Language) {
     async submit(id: string): Promise<Listing> {
       await outbox.send(id);
       return outbox.inTurn(async () => {
-        const { listing, conflict, form } = draftStore.get(id) ?? {};
-        const refusal = form?.photos.find(photo => photo.refusal)?.refusal;
-        if (refusal || conflict || !listing) throw new CallFailure(refusal ?? 'stale_version', 409);
         try {
-          const submitted = await api.call('POST /listings/:id/submit', {
-            params: { id: listing.id },
-            body: { version: listing.version, language: language() },
-          });
-          await draftStore.forget(id);
-          return submitted;
+          return await submitSaved(api, draftStore, id, language());
         } catch (error) {
           // Invalid, though the form found nothing wrong: the last unit has just sold.
           if (failedWith(error, 'stale_version', 'invalid')) await takeFromServer(id);
@@ -141,18 +138,11 @@ export function createDraftSync(api: ApiClient, language: () => Language) {
     remove: (id: string) =>
       outbox.inTurn(async () => {
         const held = find(id);
-        // A creation that was never confirmed may have happened: only its reply tells what to delete.
-        if (held?.sending && !held.listing) await saveToServer(api, draftStore, held.id);
-        const listingId = held ? draftStore.get(held.id)?.listing?.id : id;
-        if (listingId) {
-          await api.call('DELETE /listings/:id', { params: { id: listingId } }).catch((error: unknown) => {
-            if (!failedWith(error, 'not_found')) throw error;
-          });
-        }
-        if (held) await draftStore.forget(held.id);
+        await (held ? deleteDraft(api, draftStore, held.id) : deleteListing(api, id));
       }),
 
     close() {
+      intake.close();
       outbox.close();
       draftStore.close();
     },

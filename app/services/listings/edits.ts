@@ -1,13 +1,15 @@
+import { serverNow } from '@marketplace/contract/clock';
 import { BLANK_LISTING, settleListing } from '@marketplace/contract/listings/listingRules';
 import { priceNow } from '@marketplace/contract/listings/pricing';
-import type { DraftForm } from '../../domain/listings/draftTypes';
+import type { Draft, DraftForm } from '../../domain/listings/draftTypes';
 import { relabelled } from '../../utils/typedAmount';
 import { amountOf, readForm } from './form';
 
 type Edit = Partial<DraftForm>;
 
 /** Keeps those of the details that the new category has too, and brings back what was typed under it before. */
-function leaveCategory({ category, kind, attributes, formerDetails }: DraftForm, next: DraftForm): Edit {
+function leaveCategory({ category, kind, attributes }: DraftForm, next: DraftForm): Edit {
+  const { formerDetails } = next;
   const { content: kept } = settleListing({ ...BLANK_LISTING, category: next.category, kind: next.kind, attributes: next.attributes });
   const former = next.category ? formerDetails?.[next.category] : undefined;
   return {
@@ -51,4 +53,12 @@ export function withoutEndedDiscount(form: DraftForm, now: number): DraftForm {
   const { priceMinor, ...offer } = readForm(form).fields;
   const isRaised = priceMinor !== null && priceNow({ ...offer, priceMinor }, now).priceMinor > priceMinor;
   return { ...form, discountEndsAt: null, ...(isRaised && { price: form.oldPrice, oldPrice: '' }) };
+}
+
+/** A draft after the seller's edit. */
+export function edited(draft: Draft, edit: (form: DraftForm) => Edit): Draft {
+  const form = withoutEndedDiscount(draft.form, serverNow());
+  // Tabs compare `editedAt`, so it must grow even if the clock is set back.
+  const editedAt = Math.max(serverNow(), draft.editedAt + 1);
+  return { ...draft, form: withEdit(form, edit(form)), editedAt, queued: undefined, submitError: undefined };
 }

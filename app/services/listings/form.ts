@@ -10,7 +10,7 @@ import { readCount } from '../../domain/business/businessWords';
 import type { AmountName, Draft, DraftFields, DraftForm, DraftPhoto } from '../../domain/listings/draftTypes';
 import { textIn, type TypedAmount } from '../../utils/typedAmount';
 
-const BLANK_FIELDS: DraftFields = { ...BLANK_LISTING, stock: 1 };
+const BLANK_FIELDS: DraftFields = { ...BLANK_LISTING, colourGroup: null, stock: 1 };
 const FIELD_NAMES = Object.keys(BLANK_FIELDS) as (keyof DraftFields)[];
 
 /** The part of a listing that a draft sets. */
@@ -64,8 +64,18 @@ export interface FormReading {
   missing: FieldProblems;
 }
 
+// A batch reads each of its hundred forms at every keystroke, and only one has changed.
+const readings = new WeakMap<DraftForm, FormReading>();
+
 /** Runs the same schema and rules as the server. */
 export function readForm(form: DraftForm, staysSold?: boolean): FormReading {
+  if (staysSold) return checkForm(form, staysSold);
+  const reading = readings.get(form) ?? checkForm(form);
+  readings.set(form, reading);
+  return reading;
+}
+
+function checkForm(form: DraftForm, staysSold?: boolean): FormReading {
   const { currency, photos } = form;
   const problems: FieldProblems = {};
   function amount(name: AmountName) {

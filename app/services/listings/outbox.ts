@@ -1,3 +1,4 @@
+import type { Language } from '@marketplace/contract/language';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 import { oneTabAtATime } from '../../repositories/otherTabs';
@@ -5,6 +6,7 @@ import { createQueue } from '../../utils/createQueue';
 import { CallFailure } from '../../utils/failure';
 import type { ApiClient } from '../api/client';
 import type { DraftStore } from './draftStore';
+import { endAsQueued, giveUpIfRefused } from './endings';
 import { saveToServer } from './saving';
 import { forgetClearedUploads, uploadPhotos } from './uploads';
 
@@ -14,7 +16,7 @@ const LONGEST_RETRY_MS = 60_000;
 export interface Outbox {
   /** Runs after the calls already under way, so that no two of them work on one version of a draft. */
   inTurn<Result>(task: () => Promise<Result>): Promise<Result>;
-  /** Sends a draft's fields and photos. It rejects with what went wrong, and tries again later by itself. */
+  /** Sends a draft's fields and photos, then does what it is queued for. It rejects with what went wrong, and tries again later by itself. */
   send(id: string): Promise<void>;
   /** Sends every draft that waits, unless the device is offline. */
   sendAll(): void;
@@ -23,7 +25,7 @@ export interface Outbox {
 }
 
 /** Decides when drafts leave: after a pause in typing, on going to the background, on reconnecting, and after a failure. */
-export function createOutbox(api: ApiClient, draftStore: DraftStore): Outbox {
+export function createOutbox(api: ApiClient, draftStore: DraftStore, language: () => Language): Outbox {
   const inTurn = createQueue();
   const afterOtherUploads = createQueue();
   let retry: ReturnType<typeof setTimeout> | undefined;
@@ -39,15 +41,18 @@ export function createOutbox(api: ApiClient, draftStore: DraftStore): Outbox {
   }
 
   async function send(id: string): Promise<void> {
-    const save = () => inTurn(() => saveToServer(api, draftStore, id));
+    // Named, so that on a dead network each new attempt does not add a whole batch to the queues.
+    const save = () => inTurn(() => saveToServer(api, draftStore, id), `save ${id}`);
     try {
-      await Promise.all([save(), afterOtherUploads(() => oneTabAtATime(`photos of ${id}`, () => uploadPhotos(api, draftStore, id)))]);
+      await Promise.all([save(), afterOtherUploads(() => oneTabAtATime(`photos of ${id}`, () => uploadPhotos(api, draftStore, id)), id)]);
       await save();
+      if (draftStore.get(id)?.queued) await inTurn(() => endAsQueued(api, draftStore, id, language()), `end ${id}`);
       if (draftStore.store.getState().sendErrors[id]) retryMs = AUTOSAVE_MS;
       noteTrouble(id, undefined);
     } catch (error) {
       if (await forgetClearedUploads(draftStore, id, error)) return send(id);
       noteTrouble(id, error);
+      await giveUpIfRefused(draftStore, id, error);
       if (draftStore.get(id) && error instanceof CallFailure && (error.isPassing || error.code === 'too_many')) retryLater();
       throw error;
     }

@@ -71,7 +71,7 @@ export async function saveToServer(api: ApiClient, draftStore: DraftStore, id: s
   if (!draft || draft.conflict || isBlank(draft)) return;
   const current = readForm(draft.form).fields;
   const isSaved = ({ listing }: Partial<Draft>) => listing && differingFields(current, listing.saved).length === 0;
-  if (!draft.sending && isSaved(draft)) return;
+  if (!draft.sending && (draft.queued === 'deletion' || isSaved(draft))) return;
 
   const sending = draft.sending ?? current;
   await draftStore.change(id, () => ({ sending }));

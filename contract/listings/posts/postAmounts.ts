@@ -39,9 +39,9 @@ const NOT_THE_PRICE = endingIn(
   String.raw`gros|grossistes?|wholesale|douzaine|[àa] partir de|dès|from|acompte|avance|réduction(?: de)?|remise(?: de)?|acheté à|valeur|(?:^|[\n,(]|ou|et|les) ?\d{1,2}(?: pi[èe]ces| paires)? (?:pour|for)|les \d{1,2} à`
 );
 const NOT_THE_PRICE_AFTER = /^ ?(?:(?:en gros|la douzaine)(?! ?:? ?\d)|de (?:réduction|remise)|d['’]achats?|%)/i;
-const TRAILING = /^(?:~| ~(?! ?[\d$])| (?:seulement|only|(?:la |par )?pi[èe]ce|la paire|l['’]unité|chacune?)(?![a-zà-ÿ]))+/i;
+const TRAILING = /^(?:~| ~(?! ?[\d$])|[ /]{1,3}(?:seulement|only|(?:la |par )?pi[èe]ce|la paire|l['’]unité|chacune?)(?![a-zà-ÿ]))+/i;
 const NUMBERED = wholeWords(
-  '(?:tailles?|pointures?|size|note|pro|air|max|jordan|force|series?|watch|airpods|ps|playstation|windows|gen|core|ryzen|n°) $'
+  '(?:tailles?|pointures?|size|note|pro|air|max|jordan|force|series?|watch|ultra|airpods|ps|playstation|windows|gen|i?core|ram|rom|laptop|\\d (?:en|in)|ryzen|n°) $'
 );
 
 /**
@@ -51,12 +51,15 @@ const NUMBERED = wholeWords(
 function modelNumberLength(figure: string, before: string, currency: Currency | undefined): number | undefined {
   const [, first, rest] = /^(\d{1,3}) ([1-9]\d\d(?: \d{3})*)$/.exec(figure) ?? [];
   if (!first || !rest || (currency !== 'USD' && rest.length === 3)) return 0;
-  const endsRange = /\d ?(?:[-/,+x]|à|au|et) ?$/i.test(before) && first.length > 1;
-  const word = /([a-zà-ÿ°\d]+) $/i.exec(before)?.[1];
-  if (endsRange || NUMBERED.test(before.replace(/ ?: ?$/, ' '))) return first.length + 1;
-  if (!word || PRICE_LABEL.test(before) || OLD_LABEL.test(before) || first === '1') return 0;
-  if (first.length > 1 || readTitle(word).brand) return first.length + 1;
-  return currency === 'USD' && first !== '2' ? undefined : 0;
+  const endsCodeOrRange = /\w[-/×+]$/.test(before) || (first.length > 1 && /\d (?:à|au|et) $/i.test(before));
+  const isNumbered = endsCodeOrRange || NUMBERED.test(before.replace(/ ?: ?$/, ' '));
+  const startsPrice = /(?:^|[\n:~(à]) ?$/.test(before) || NAMES_PRICE.test(before) || OLD_LABEL.test(before);
+  if (startsPrice && !isNumbered) return 0;
+  const word = /([a-zà-ÿ°\d]+) $/i.exec(before)?.[1] ?? '';
+  // Nothing here sells for 10,000 dollars or ten million francs.
+  if (isNumbered || first.length > 1 || readTitle(word).brand)
+    return rest.length > (currency === 'USD' ? 3 : 7) ? undefined : first.length + 1;
+  return Number(first) <= 2 || !word || PRICE_LABEL.test(before) ? 0 : undefined;
 }
 
 function roleOf(before: string, after: string): { role: Role; label?: string; tail?: string } {
@@ -73,7 +76,9 @@ const CONTEXT = 60;
 
 function mentionsIn(text: string): Mention[] {
   const mentions: Mention[] = [];
-  for (const match of text.matchAll(AMOUNT)) {
+  const matches = [...text.matchAll(AMOUNT)];
+  const hasSign = matches.some(match => match[1] ?? match[4]);
+  for (const match of matches) {
     const [whole, signBefore, signedFigure, plainFigure, signAfter] = match;
     const [figure = '', sign] = [signedFigure ?? plainFigure, signBefore ?? signAfter];
     const end = match.index + whole.length;
@@ -82,7 +87,9 @@ function mentionsIn(text: string): Mention[] {
     // "Reno 8F" is a phone, and "4K" a screen.
     if (/^f$/i.test(sign ?? '') && /^\d{1,3}$/.test(figure)) continue;
     const inThousands =
-      /mil|\d\d ?k/i.test(figure) && /^(?:$|[\n,.!~]| (?:à|au|seulement|livraison) ?)/i.test(after) && !/\bor $/i.test(before);
+      (/mil/i.test(figure) || (/\d\d ?k/i.test(figure) && !hasSign)) &&
+      /^(?:$|[\n,.!~]| (?:à|au|seulement|livraison) ?)/i.test(after) &&
+      !/\bor $/i.test(before);
     const standsAlone = /000$/.test(figure) && /\n$/.test(before) && /^(?:$|\n)/.test(after);
     const isLabelled = NAMES_PRICE.test(before) || OLD_LABEL.test(before) || (FEE_LABEL.test(before) && /00$/.test(figure));
     if (!sign && !inThousands && !standsAlone && !isLabelled) continue;

@@ -20,9 +20,9 @@ const ASK_FOR_PRICE = wholeWords(
   'g'
 );
 // Only with nothing after it: "livraison gratuite à Gombe" is no promise to everyone.
-const FREE_DELIVERY = wholeWords('(?:livraison (?:gratuite|offerte|incluse)|free delivery)(?: partout)?(?= ?(?:$|[,.!)]))', 'gm');
+const FREE_DELIVERY = wholeWords('(?:livraison (?:gratuite|offerte|incluse|comprise)|free delivery)(?: partout)?(?= ?(?:$|[,.!)]))', 'gm');
 const NO_DELIVERY = wholeWords(
-  'pas de livraison|no delivery|(?:collection|pick ?up) only|retrait (?:sur place|en boutique) uniquement',
+  'pas de livraison(?= ?(?:$|[\\n,.!]))|no delivery|(?:collection|pick ?up) only|retrait (?:sur place|en boutique) uniquement',
   'g'
 );
 
@@ -35,9 +35,9 @@ const PATTER = [
 ].join('|');
 const OPENING_PATTER = new RegExp(`^(?:(?:${PATTER})(?![a-zà-ÿ])[ !:,.–—-]*(?:des? |d['’])?)+`, 'i');
 const CLOSING_PATTER = wholeWords(
-  '(?:(?:est |sont )?dispo(?:nible)?s?|available|[àa] vendre|for sale|en (?:promo(?:tion)?|solde|vente|stock))$'
+  '(?:(?:est |sont )?dispo(?:nible)?s?|available|(?:ou )?[àa] vendre|for sale|en (?:promo(?:tion)?|solde|vente|stock))$'
 );
-const LEFT_OVER = /^(?:ou|et|or|soit|prix|price|seulement)?$/i;
+const LEFT_OVER = /^(?:ou|et|or|soit|prix|price|seulement|nb|int[ée]ress[ée]e?s? ?\??)?$/i;
 
 /** Without the punctuation that is left hanging where something was taken out. */
 const trimmed = (line: string): string =>
@@ -45,7 +45,7 @@ const trimmed = (line: string): string =>
     .replace(/~/g, '')
     .replace(/ +/g, ' ')
     .replace(/ (?=[,.])/g, '')
-    .replace(/^[ ,.;:!?/=>)+–—-]+|[ ,.;:!/=>(–—-]{1,20}$| \+ ?$/g, '');
+    .replace(/^(?:[ ,.;:!?/=>)+–—]|-(?!\d+ ?%))+|[ ,.;:!/=>(–—-]{1,20}$| \+ ?$/g, '');
 
 const withoutPatter = (line: string): string => trimmed(line.replace(OPENING_PATTER, '').replace(CLOSING_PATTER, ''));
 

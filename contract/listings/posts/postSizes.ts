@@ -8,7 +8,7 @@ const SIZE = `(?:\\d{1,2} ?(?:ans|mois)|\\d\\d|${LETTERS})`;
 const UP_TO = "jusqu['’](?:à|au)|à|au|a|to";
 const BETWEEN = `(?: ?[,/;.&–-] ?| (?:et|and|ou|${UP_TO}) | )`;
 const AVAILABLE = '(?:dispo(?:nible)?s?|available)';
-const LABEL = `(?:${AVAILABLE} )?(?:en )?(?:tailles?|pointures?|sizes?|pts?)(?: ${AVAILABLE})?[\\s:.=]{0,4}(?:d[ue] |from )?`;
+const LABEL = `(?:${AVAILABLE} )?(?:en )?(?:tailles?|pointures?|sizes?|pts?|[pt] ?:)(?: ${AVAILABLE})?[\\s:.=]{0,4}(?:d[ue] |from )?`;
 
 const LISTS = [
   wholeWords(`${LABEL}(${SIZE}(?:${BETWEEN}${SIZE}){0,32})`),
@@ -16,6 +16,8 @@ const LISTS = [
   new RegExp(`(?:^|[\\s(:,])(?:${AVAILABLE} )?(?:en |d[ue] )?(${LETTERS}(?:${BETWEEN}${LETTERS}){1,8})(?![a-zà-ÿ\\d])`, 'i'),
   wholeWords(`(?:${AVAILABLE} )?(?:du|${AVAILABLE} ?(?::|en)?) ([2-5]\\d(?:${BETWEEN}[3-5]\\d){1,32})`),
 ];
+/** Beside shoes, such numbers need no label. */
+const SHOE_SIZES = wholeWords(`(?:de )?((?:3[5-9]|4[0-8])(?:(?: ?[,/.–-] ?| (?:et|${UP_TO}) )(?:3[5-9]|4[0-8])){1,14})`);
 
 const spelt = (size: string) => size.replace(/^2xl$/i, 'XXL').replace(/^xxxl$/i, '3XL');
 
@@ -31,7 +33,7 @@ function sizesIn(list: string, choices: Choice[]): string[] | undefined {
 /** The sizes that a post offers, and its text without them. A list with a size that the category lacks stays in the text. */
 export function takeSizes(text: string, category: CategoryId | undefined): { sizes?: string[]; rest: string } {
   const attribute = category && attributeOf(category, 'sizes');
-  const [phrase, list] = LISTS.map(pattern => pattern.exec(text)).find(Boolean) ?? [];
+  const [phrase, list] = [...LISTS, ...(category === 'shoes' ? [SHOE_SIZES] : [])].map(pattern => pattern.exec(text)).find(Boolean) ?? [];
   const sizes = list && attribute?.type === 'choices' ? sizesIn(list, attribute.choices) : undefined;
   return { sizes, rest: phrase ? text.replace(phrase, sizes ? '\n' : '\n$&') : text };
 }

@@ -1,4 +1,6 @@
 import type { Photo } from '@marketplace/contract/api/media';
+import type { CategoryId } from '@marketplace/contract/catalogue/table';
+import type { DeliveryMode } from '@marketplace/contract/listings/delivery';
 import type { Currency } from '@marketplace/contract/money';
 import type { OrderSide, OrderStatus, PayStatus } from '@marketplace/contract/orders/orderStates';
 import type { Operator, PayMethod } from '@marketplace/contract/orders/payMethods';
@@ -99,6 +101,9 @@ export const orderLines = pgTable(
     version: integer().notNull(),
     title: text().notNull(),
     photo: jsonb().$type<Photo>(),
+    /** This and `deliveryMode` are null in the orders of release 0.1.0. */
+    category: text().$type<CategoryId>(),
+    deliveryMode: text().$type<DeliveryMode>(),
     priceMinor: minorUnits().notNull(),
     qty: integer().notNull(),
   },

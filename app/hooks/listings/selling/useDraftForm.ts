@@ -15,7 +15,7 @@ export type DraftFormState = ReturnType<typeof useDraftForm>;
 type Edit = Partial<DraftForm> | ((form: DraftForm) => Partial<DraftForm>);
 
 /** A draft's fields and their errors. Until its first edit there is no draft, only the seller's defaults. */
-export function useDraftForm(id: string) {
+export function useDraftForm(id: string, isChecked = false) {
   const draftSync = useDraftSync();
   const { t, language } = useWords();
   const draft = useDraftStore(state => state.drafts[id]);
@@ -26,7 +26,8 @@ export function useDraftForm(id: string) {
   const { staysSold, unitsSold } = draft?.listing ?? {};
   const reading = useMemo(() => readForm(form, staysSold), [form, staysSold]);
   const [typingIn, setTypingIn] = useState<string>();
-  const [showsMissing, setShowsMissing] = useState(false);
+  const [wasChecked, setChecked] = useState(false);
+  const showsMissing = isChecked || wasChecked;
 
   const blocking: FieldProblems = { ...reading.missing, ...reading.problems };
 
@@ -53,7 +54,7 @@ export function useDraftForm(id: string) {
     endedDiscount: form.price === stored.price ? undefined : readForm(stored).fields,
     blocking,
     errorAt,
-    showMissing: () => setShowsMissing(true),
+    showMissing: () => setChecked(true),
     edit: (edit: Edit) => draftSync.edit(id, blank, typeof edit === 'function' ? edit : () => edit),
     /** For a text field: its error, which waits while the seller types there. */
     typing: (field: string) => ({ error: errorAt(field), onFocus: () => setTypingIn(field), onBlur: () => setTypingIn(undefined) }),

@@ -5,15 +5,17 @@ import { showToast } from '../../../contexts/toasts';
 import { draftSharedPosts, type ShareOutcome } from '../../../services/listings/draftFromShare';
 import { sharedPosts } from '../../../services/listings/sharedPosts';
 import { log } from '../../../utils/log';
+import { useGo } from '../../useGo';
 import { useBlankForm } from './useBlankForm';
 import { useDraftSync } from './useDraftSync';
-
-const tell = (outcome: ShareOutcome) => showToast({ text: t(`selling.shared.${outcome}`, { max: LIMITS.photosPerListing }) });
 
 /** Fills the Sell tab's draft with what other apps have shared. */
 export function useSharedPostDrafts(isBlankNeeded: boolean): void {
   const draftSync = useDraftSync();
   const { blank, isLoading } = useBlankForm(isBlankNeeded);
+  const go = useGo();
+  const tell = (outcome: ShareOutcome) =>
+    outcome === 'batch' ? go.to('Batch') : showToast({ text: t(`selling.shared.${outcome}`, { max: LIMITS.photosPerListing }) });
   const takeWaiting = useEffectEvent(() => void draftSharedPosts(draftSync, blank, tell).catch(log.warn));
 
   useEffect(() => {

@@ -1,13 +1,12 @@
-import { LIMITS } from '@marketplace/contract/limits';
-import { useEffect, useState } from 'react';
-import { useTitleReadingQuery } from '../../../queries/ownListings';
+import { readTitle } from '@marketplace/contract/catalogue/titleReading';
+import { useEffect, useMemo, useState } from 'react';
 import { proposalFor } from '../../../services/listings/proposals';
 import { useWords } from '../../useWords';
 import type { DraftFormState } from './useDraftForm';
 
 const PAUSE_MS = 400;
 
-/** Values that the server suggests from the title, for fields that are still empty. Offline there are none. */
+/** Values that the title suggests, for fields that are still empty. They wait for a pause in the typing. */
 export function useTitleProposal({ form, fields, edit }: DraftFormState) {
   const { language } = useWords();
   const [title, setTitle] = useState(fields.title);
@@ -16,8 +15,7 @@ export function useTitleProposal({ form, fields, edit }: DraftFormState) {
     return () => clearTimeout(timer);
   }, [fields.title]);
 
-  const enabled = title.length >= LIMITS.titleMin;
-  const { data } = useTitleReadingQuery(title, enabled);
-  const proposal = enabled && data && proposalFor(form, data, language);
+  const reading = useMemo(() => readTitle(title, form.category ?? undefined), [title, form.category]);
+  const proposal = proposalFor(form, reading, language);
   return proposal ? { labels: proposal.labels, accept: () => edit(proposal.edit) } : null;
 }

@@ -65,6 +65,7 @@ function ResumedDraft() {
       draftId={draftId}
       title={t('selling.title')}
       actions={actions}
+      offersBatches
       onSubmitted={() => go.to('MyListings', { state: 'pending' })}
     />
   );

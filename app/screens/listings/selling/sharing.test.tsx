@@ -15,6 +15,7 @@ jest.mock('expo-image-manipulator', () => jest.requireActual('../../../testing/p
 
 const market = serverForApp();
 const POST = 'Robe wax 🔥 25$';
+const READ = 'Robe wax 25';
 const gallery = new Directory(Paths.document, '../gallery');
 
 /** Has another app share photos, told apart by their widths, and a text. */
@@ -43,7 +44,7 @@ async function open(options) {
 async function expectDrafts(...expected) {
   await waitFor(async () => {
     const drafts = (await readDrafts()).sort((one, other) => one.editedAt - other.editedAt);
-    expect(drafts.map(({ form }) => [form.photos.map(photo => photo.width), form.description])).toEqual(expected);
+    expect(drafts.map(({ form }) => [form.photos.map(photo => photo.width), `${form.title} ${form.price}`.trim()])).toEqual(expected);
     expect([getSharedPayloads(), await waitingPosts.read()]).toEqual([[], []]);
   });
 }
@@ -52,7 +53,7 @@ test('a share that starts the app opens Sell with its photos in order and their 
   await share([300, 200], POST);
   await open({ as: await market.seller(), path: 'marchecongo://expo-sharing' });
   await screen.findByRole('button', { name: 'Photo 2' });
-  await expectDrafts([[300, 200], POST]);
+  await expectDrafts([[300, 200], READ]);
   expect(screen.queryByText('Page not found')).toBeNull();
   expect(fs.readdirSync(`${Paths.cache.path}/shared-photos`)).toEqual([]);
 });
@@ -64,12 +65,19 @@ test('text joins the photos shared before it, and more photos start another list
   await expectDrafts([[300], '']);
   await share([], POST);
   setAppState('active');
-  await expectDrafts([[300], POST]);
+  await expectDrafts([[300], READ]);
 
-  await share([201, 202, 203, 204, 205, 206, 207, 208, 209]);
+  await share([201, 202]);
   setAppState('active');
-  await expectDrafts([[300], POST], [[201, 202, 203, 204, 205, 206, 207, 208], '']);
-  await screen.findByText(/takes 8 photos/);
+  await expectDrafts([[300], READ], [[201, 202], '']);
+});
+
+test('more photos than a listing takes open a batch, whose rows all have the caption', async () => {
+  const widths = [201, 202, 203, 204, 205, 206, 207, 208, 209];
+  await share(widths, POST);
+  await open({ as: await market.seller() });
+  await screen.findByRole('button', { name: 'Submit 9 listings' });
+  await expectDrafts(...widths.map(width => [[width], READ]));
 });
 
 test('a share waits through a restart and sign-in, and says which photos could not be read', async () => {
@@ -83,5 +91,5 @@ test('a share waits through a restart and sign-in, and says which photos could n
   await open({ as: seller });
   fireEvent.press(await screen.findByRole('tab', { name: 'Sell' }));
   await screen.findByText(/Some of the shared photos could not be added/);
-  await expectDrafts([[300], POST]);
+  await expectDrafts([[300], READ]);
 });

@@ -13,7 +13,7 @@ export const orders = {
   },
   size: 'Size {{size}}',
   delivery: 'Delivery',
-  free: 'Free',
+  noFee: { free: 'Free', collection: 'None: to be collected', unstated: 'To be agreed' },
   total: 'Total',
   deposit: 'Already paid',
   leftToPay: 'Left to pay',

@@ -30,6 +30,7 @@ export const contact = {
       delivery: 'Hello, do you deliver to my city?',
     },
     deliveryTo: 'Hello, do you deliver to {{city}}?',
+    size_shoes: 'Size: {{size}}',
     size: 'Size: {{size}}',
     reference: 'Ref. {{reference}}',
     shop: 'Hello, I saw your shop {{name}} on {{product}}.',

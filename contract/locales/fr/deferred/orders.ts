@@ -16,7 +16,7 @@ export const orders: Translation<typeof english> = {
   },
   size: 'Taille {{size}}',
   delivery: 'Livraison',
-  free: 'Gratuite',
+  noFee: { free: 'Gratuite', collection: 'Aucune : à retirer', unstated: 'À convenir' },
   total: 'Total',
   deposit: 'Déjà payé',
   leftToPay: 'Reste à payer',

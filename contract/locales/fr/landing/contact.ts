@@ -33,6 +33,7 @@ export const contact: Translation<typeof english> = {
       delivery: 'Bonjour, livrez-vous dans ma ville ?',
     },
     deliveryTo: 'Bonjour, livrez-vous à {{city}} ?',
+    size_shoes: 'Pointure : {{size}}',
     size: 'Taille : {{size}}',
     reference: 'Réf. {{reference}}',
     shop: 'Bonjour, j’ai vu votre boutique {{name}} sur {{product}}.',

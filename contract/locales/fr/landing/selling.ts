@@ -4,7 +4,7 @@ import type { Translation } from '../../types';
 export const selling: Translation<typeof english> = {
   editTitle: 'Modifier l’annonce',
   effect: {
-    removed: 'Un modérateur a retiré cette annonce. Elle ne peut plus être soumise.',
+    removed: 'Un modérateur a retiré cette annonce. Elle ne peut plus être publiée.',
   },
   amount: {
     setAside: { CDF: 'C’était {{amount}}. Saisissez-le en francs.', USD: 'C’était {{amount}}. Saisissez-le en dollars.' },

@@ -1,5 +1,5 @@
 import type { Attribute, AttributeValue, Choice } from '@marketplace/contract/catalogue/types';
-import { attributeText } from '@marketplace/contract/catalogue/wording';
+import { afterLabel, attributeText } from '@marketplace/contract/catalogue/wording';
 import { numberText } from '@marketplace/contract/formats';
 import { mdiChevronDown } from '@mdi/js';
 import { useState } from 'react';
@@ -57,7 +57,7 @@ export function AttributeField({ attribute, editor }: { attribute: Attribute; ed
   const options = usual.map(amount => ({ value: amount, label: numberText(amount, language) }));
   return (
     <Column gap="none">
-      <TextField {...text} error={error} inputMode="decimal" suffix={unit[language]} />
+      <TextField {...text} error={error} inputMode="decimal" suffix={afterLabel(label, unit[language])} />
       {usual.length > 0 && (
         <ChipField
           label={label}

@@ -1,16 +1,15 @@
-import { COLOUR_IDS, COLOURS } from '@marketplace/contract/catalogue/colours';
 import { attributesOf } from '@marketplace/contract/catalogue/kinds';
 import { CATALOGUE } from '@marketplace/contract/catalogue/table';
 import { nameKey } from '@marketplace/contract/text';
 import { View } from 'react-native';
 import { SelectField } from '../../../../components/forms/SelectField';
 import { TextField } from '../../../../components/forms/TextField';
-import { ColourSwatch } from '../../../../components/listing/ColourSwatch';
 import { AppText } from '../../../../components/ui/AppText';
 import { Panel } from '../../../../components/ui/Panel';
 import { useWords } from '../../../../hooks/useWords';
 import { AttributeField } from './AttributeField';
 import { ChipField } from './ChipField';
+import { colourOptions } from './options';
 import type { PanelProps } from './panelProps';
 
 export function DetailsPanel({ editor, anchor }: PanelProps) {
@@ -20,7 +19,6 @@ export function DetailsPanel({ editor, anchor }: PanelProps) {
   const attributes = form.category ? attributesOf(form.category, form.kind, form.attributes) : [];
   const isListed = entry?.brands.includes(fields.brand ?? '');
   const brands = entry?.brands.filter(brand => isListed || nameKey(brand).startsWith(nameKey(form.brand ?? ''))) ?? [];
-  const colours = COLOUR_IDS.map(value => ({ value, label: COLOURS[value].label[language], leading: <ColourSwatch colour={value} /> }));
 
   return (
     <Panel title={t('selling.section.details')}>
@@ -55,7 +53,7 @@ export function DetailsPanel({ editor, anchor }: PanelProps) {
       ))}
       <SelectField
         label={t('selling.field.colour')}
-        options={[{ value: null, label: t('selling.none') }, ...colours]}
+        options={[{ value: null, label: t('selling.none') }, ...colourOptions(language)]}
         value={form.colour ?? undefined}
         onChange={colour => edit({ colour })}
       />

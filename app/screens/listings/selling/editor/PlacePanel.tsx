@@ -8,15 +8,24 @@ import { ChipField } from './ChipField';
 import type { PanelProps } from './panelProps';
 import { PriceInput } from './PriceInput';
 
-const DELIVERY_MODES = ['free', 'paid'] as const;
+const DELIVERY_CHOICES = ['free', 'paid', 'collection'] as const;
 
-export function PlacePanel({ editor, anchor }: PanelProps) {
+export function PlacePanel(props: PanelProps) {
+  const { t } = useWords();
+  return (
+    <Panel title={t('selling.section.place')}>
+      <PlaceFields {...props} />
+    </Panel>
+  );
+}
+
+export function PlaceFields({ editor, anchor }: PanelProps) {
   const { t } = useWords();
   const { form, edit, errorAt } = editor;
   const communes = findCity(form.city ?? '')?.communes ?? [];
 
   return (
-    <Panel title={t('selling.section.place')}>
+    <>
       <View ref={anchor('city')}>
         <CityPicker value={form.city} error={errorAt('city')} onChange={city => edit({ city })} />
       </View>
@@ -31,11 +40,13 @@ export function PlacePanel({ editor, anchor }: PanelProps) {
       )}
       <ChipField
         label={t('selling.field.deliveryMode')}
-        options={DELIVERY_MODES.map(value => ({ value, label: t(`selling.delivery.${value}`) }))}
+        options={DELIVERY_CHOICES.map(value => ({ value, label: t(`selling.delivery.${value}`) }))}
         value={form.deliveryMode}
         onChange={deliveryMode => edit({ deliveryMode })}
+        onClear={() => edit({ deliveryMode: 'unstated' })}
+        hint={form.deliveryMode === 'unstated' ? t('selling.delivery.unstated') : undefined}
       />
       {form.deliveryMode === 'paid' && <PriceInput editor={editor} anchor={anchor} name="deliveryFee" />}
-    </Panel>
+    </>
   );
 }

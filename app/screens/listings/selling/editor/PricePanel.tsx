@@ -1,20 +1,15 @@
 import { serverNow } from '@marketplace/contract/clock';
 import { discountBadge, priceNow } from '@marketplace/contract/listings/pricing';
-import { CURRENCY_IDS } from '@marketplace/contract/money';
 import { View } from 'react-native';
 import { ChoiceRow } from '../../../../components/forms/ChoiceRow';
 import { SelectField } from '../../../../components/forms/SelectField';
 import { TextField } from '../../../../components/forms/TextField';
-import { Column } from '../../../../components/ui/Layout';
 import { Panel } from '../../../../components/ui/Panel';
 import { buyersOffer } from '../../../../hooks/listings/selling/buyersOffer';
 import { useWords } from '../../../../hooks/useWords';
 import { dateTimeText } from '../../../../utils/time';
-import { UsualPriceHint } from '../../../prices/UsualPriceHint';
-import { ChipField } from './ChipField';
 import type { PanelProps } from './panelProps';
 import { PriceInput } from './PriceInput';
-import { PriceNotices } from './PriceNotices';
 
 const DISCOUNT_DAYS = [1, 3, 7, 30];
 const DAY_MS = 24 * 3600 * 1000;
@@ -31,25 +26,13 @@ export function PricePanel(props: PanelProps) {
 
   return (
     <Panel>
-      <Column gap="xs">
-        <PriceInput {...props} name="price" />
-        <ChipField
-          label={t('selling.field.currency')}
-          hideLabel
-          options={CURRENCY_IDS.map(value => ({ value, label: t(`selling.currency.${value}`) }))}
-          value={form.currency}
-          onChange={currency => edit({ currency })}
-        />
-        <ChoiceRow
-          kind="switch"
-          flush
-          label={t('selling.field.negotiable')}
-          checked={form.negotiable}
-          onChange={negotiable => edit({ negotiable })}
-        />
-      </Column>
-      <UsualPriceHint goods={fields} listingId={props.editor.draft?.listing?.id} />
-      <PriceNotices editor={props.editor} />
+      <ChoiceRow
+        kind="switch"
+        flush
+        label={t('selling.field.negotiable')}
+        checked={form.negotiable}
+        onChange={negotiable => edit({ negotiable })}
+      />
       <PriceInput {...props} name="oldPrice" optional hint={oldPriceMinor && priceMinor ? oldPriceHint : undefined} />
       {isReduced && (
         <SelectField<string | number | null>

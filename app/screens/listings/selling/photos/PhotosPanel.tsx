@@ -40,10 +40,9 @@ export function PhotosPanel({ album, error, isStalled }: Props) {
   const [openIndex, setOpenIndex] = useState<number>();
   const isEmpty = photos.length + preparing === 0;
   const refusal = photos.find(photo => photo.refusal)?.refusal;
-  const count = <AppText colour="muted">{t('selling.photos.count', { count: photos.length, max })}</AppText>;
 
   return (
-    <Panel title={t('selling.field.photos')} action={count} gap="sm">
+    <Panel gap="sm">
       {!isEmpty && (
         <GestureHandlerRootView style={styles.strip}>
           <DraggableFlatList
@@ -70,7 +69,7 @@ export function PhotosPanel({ album, error, isStalled }: Props) {
         hideLabel
         label={t('selling.field.photos')}
         error={error}
-        hint={t(isEmpty ? 'selling.photos.invite' : 'selling.photos.hint', { max })}
+        hint={t(isEmpty ? 'selling.photos.invite' : 'selling.photos.hint', { max, count: photos.length })}
       >
         <Row align="stretch" wrap>
           {SOURCES.map(({ source, icon, label }) => (
@@ -80,7 +79,7 @@ export function PhotosPanel({ album, error, isStalled }: Props) {
               onPress={() => album.add(source)}
               style={[styles.source, isEmpty && styles.inviting]}
             >
-              <Icon path={icon} size={isEmpty ? 32 : 20} colour="primary" />
+              <Icon path={icon} size={isEmpty ? 28 : 20} colour="primary" />
               <AppText variant="label" colour="primary" centred>
                 {t(label)}
               </AppText>
@@ -121,11 +120,10 @@ const useStyles = themedStyles(colours => ({
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACE.xxs,
     paddingHorizontal: SPACE.xs,
-    paddingVertical: SPACE.sm,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.md,
     backgroundColor: colours.primarySoft,
   },
-  inviting: { minHeight: 104, gap: SPACE.sm, borderWidth: 1, borderStyle: 'dashed', borderColor: colours.primary },
+  inviting: { minHeight: 64, borderWidth: 1, borderStyle: 'dashed', borderColor: colours.primary },
 }));
