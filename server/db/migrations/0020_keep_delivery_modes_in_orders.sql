@@ -1,0 +1,2 @@
+ALTER TABLE "order_lines" ADD COLUMN "category" text;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD COLUMN "delivery_mode" text;
