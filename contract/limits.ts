@@ -87,6 +87,8 @@ export const LIMITS = {
   stockChangesPerDay: 3000,
   listingsChangedAtOnce: 200,
   bulkChangesPerDay: 50,
+  editsAheadPerShop: 50,
+  standingApprovalPercentMax: 50,
   awayDaysMax: 180,
   confirmationDays: 30,
   unseenRevisionDays: 7,

@@ -5,7 +5,7 @@ import { mutationHook } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 
 export const usePendingListingsQuery = (filter: QueueFilter) =>
-  useApiInfiniteQuery('GET /moderation/listings', { query: { ...filter, free: 'true' }, keepPrevious: true });
+  useApiInfiniteQuery('GET /moderation/listings', { query: { ...filter, free: 'true', priceEdits: 'false' }, keepPrevious: true });
 
 export const usePendingListingQuery = (id: string, listed?: PendingListing) =>
   useApiQuery('GET /moderation/listings/:id', { params: { id }, placeholderData: listed, gcTime: 0 });

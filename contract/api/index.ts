@@ -9,6 +9,7 @@ import { moderationEndpoints } from './moderation';
 import { noticeEndpoints } from './notices';
 import { orderEndpoints } from './orders';
 import { postEndpoints } from './posts';
+import { priceEditEndpoints } from './priceEdits';
 import { priceEndpoints } from './prices';
 import { refusedBuyerEndpoints } from './refusedBuyers';
 import { reportEndpoints } from './reports';
@@ -31,6 +32,7 @@ export const API = {
   ...shopEndpoints,
   ...listingEndpoints,
   ...upkeepEndpoints,
+  ...priceEditEndpoints,
   ...searchEndpoints,
   ...postEndpoints,
   ...priceEndpoints,

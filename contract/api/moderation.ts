@@ -187,12 +187,17 @@ export const moderationEndpoints = {
   'GET /moderation/waiting': {
     summary: 'How much awaits a decision',
     access,
-    reply: z.object({ listings: z.int(), cases: z.int(), accounts: z.int() }),
+    reply: z.object({
+      listings: z.int(),
+      prices: z.int().describe('Those of the listings that are price edits.'),
+      cases: z.int(),
+      accounts: z.int(),
+    }),
   },
   'GET /moderation/listings': {
     summary: 'Pending listings, with shops taking turns',
     access,
-    query: queueQuery.extend(queueFilter.shape),
+    query: queueQuery.extend(queueFilter.shape).extend({ priceEdits: z.stringbool().optional().describe('False leaves them out.') }),
     reply: pageOf(pendingListing),
   },
   'GET /moderation/listings/:id': { summary: 'One pending listing', access, params: byListingId, reply: pendingListing },

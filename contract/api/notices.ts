@@ -56,6 +56,7 @@ export const noticeEvent = z.discriminatedUnion('type', [
     outcome: z.enum(CASE_OUTCOMES),
     targetType: z.enum(TARGET_TYPES).optional(),
   }),
+  z.object({ type: z.literal('prices.approved'), count: z.int() }),
   /** Asks a seller whether their older listings are still available. */
   z.object({ type: z.literal('listings.unconfirmed'), count: z.int() }),
   orderNews.extend({ type: z.literal('order.status') }),

@@ -22,6 +22,7 @@ export const DECISION_ACTIONS = [
   'uphold',
   'reverse',
   'approve',
+  'standing_approval',
   'verify',
   'unverify',
   'suspend_account',
@@ -35,6 +36,8 @@ export const DECISION_ACTIONS = [
   'stop_reports',
 ] as const;
 export type DecisionAction = (typeof DECISION_ACTIONS)[number];
+
+export const isApproval = (action: DecisionAction): boolean => ['approve', 'standing_approval'].includes(action);
 
 export const REVERSIBLE_ACTIONS: DecisionAction[] = [
   'remove',
@@ -50,7 +53,7 @@ export const isSanction = (action: DecisionAction): boolean => action === 'needs
 
 /** An approval can be taken back, and so can a correction that a case asked for. */
 export const canReverse = ({ action, caseId }: { action: DecisionAction; caseId: string | null }): boolean =>
-  isReversible(action) || action === 'approve' || (action === 'needs_fix' && caseId !== null);
+  isReversible(action) || isApproval(action) || (action === 'needs_fix' && caseId !== null);
 
 /** What a buyer is warned of: the shop is suspended, for a scam or not, or the listing was removed as a scam. */
 export const WARNINGS = ['shop_scam', 'shop_suspended', 'listing_scam'] as const;

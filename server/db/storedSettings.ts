@@ -4,6 +4,8 @@ import { storedSettings } from './tables/system';
 
 interface Stored {
   cdfPerUsd: number;
+  /** See upkeep/standingApproval.ts. */
+  standingApproval: { percent: number; moderatorId: string } | null;
   demoSecret: string;
   /** See core/lastingKeys.ts. `formerSecret` is null while it is still the SECRET in use. */
   lastingKey: string;

@@ -8,6 +8,7 @@ import { listings, revisions } from '../db/tables/listings';
 import { refuseSuspended } from '../shops/queries';
 import { saveDraft, type ListingChange } from './drafts';
 import { changeListing, isRevision, lockOwnListing, revisionOf, stateAfter, staysSold, stockWith, type LockedListing } from './listingRows';
+import { changesOnlyPrice } from './priceOnly';
 import { listPhotos, placeInQueue } from './reviewQueue';
 
 async function sendToReview(ctx: Context, locked: LockedListing): Promise<void> {
@@ -21,12 +22,22 @@ async function sendToReview(ctx: Context, locked: LockedListing): Promise<void> 
   const stock = stockWith(listing, working);
   const isSold = staysSold(listing, stock);
   refuseProblems(submitProblems({ ...working.content, stock }, isSold));
-  const queuedAt = await placeInQueue(ctx, listing);
+  const priceOnly = await changesOnlyPrice(ctx, listing, working.content);
+  const queuedAt = await placeInQueue(ctx, { ...listing, priceOnly });
   await listPhotos(ctx, working);
   const submittedAt = new Date();
   if (!working.submittedAt) await ctx.db.update(revisions).set({ submittedAt }).where(isRevision(listing.id, working.version));
   const forSale = !isSold && { soldOut: false, markedSold: false };
-  await changeListing(ctx, locked, { state, stock, submittedAt, queuedAt, submittedVersion: working.version, modNote: null, ...forSale });
+  await changeListing(ctx, locked, {
+    state,
+    stock,
+    submittedAt,
+    queuedAt,
+    priceOnly,
+    submittedVersion: working.version,
+    modNote: null,
+    ...forSale,
+  });
 }
 
 export const submitListing = (ctx: Context, userId: string, id: string, version?: number): Promise<void> =>

@@ -29,8 +29,9 @@ export async function publishRevision(ctx: Context, locked: LockedListing, versi
   const approvedState = stateAfter(listing, 'approve');
   const now = new Date();
   const { content } = theRow(await ctx.db.update(revisions).set({ approvedAt: now }).where(isRevision(listing.id, version)).returning());
-  await rememberWords(ctx.db, [content]);
   await (listing.publishedAt ? recordRepricing(ctx, [listing.id]) : recordPublication(ctx, listing.id));
+  // A price brings no new word, and locking the words of many listings in one transaction could deadlock.
+  if (!listing.priceOnly) await rememberWords(ctx.db, [content]);
   // A payment begun before the edit may have taken the last unit meanwhile.
   const soldOut = listing.stock < 1 && !listing.markedSold;
   return changeListing(ctx, locked, {
@@ -39,6 +40,8 @@ export async function publishRevision(ctx: Context, locked: LockedListing, versi
     state: soldOut || listing.markedSold ? 'sold' : approvedState,
     soldOut,
     modNote: null,
+    priceOnly: false,
+    reviewedOffer: null,
     publishedVersion: version,
     publishedAt: listing.publishedAt ?? now,
   });

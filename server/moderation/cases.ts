@@ -8,6 +8,7 @@ import { found } from '../core/errors';
 import { cursorTime, pageByTime, pageFrom, readCursor } from '../core/paging';
 import { users } from '../db/tables/accounts';
 import { cases, decisions, reports, type CaseRow } from '../db/tables/reports';
+import { isPriceEditFor } from '../listings/reviewQueue';
 import { countAnsweredAccounts } from './accountRecords';
 import { isOthersCase } from './caseRows';
 import { isFreeFor } from './claims';
@@ -37,6 +38,7 @@ const presentCase = (row: CaseRow): CaseSummary => ({
 
 export const waitingCounts = async (ctx: Context, moderatorId: string): Promise<Reply<'GET /moderation/waiting'>> => ({
   listings: await countPending(ctx),
+  prices: await countPending(ctx, isPriceEditFor(moderatorId)),
   cases: await ctx.db.$count(cases, and(isNotNull(cases.openedAt), isOthersCase(moderatorId))),
   accounts: await countAnsweredAccounts(ctx),
 });

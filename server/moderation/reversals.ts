@@ -1,6 +1,6 @@
 import type { LoggedDecision, Notes } from '@marketplace/contract/api/moderation';
 import { isPublicState, type ListingState } from '@marketplace/contract/listings/listingStates';
-import { canReverse, REVERSIBLE_ACTIONS } from '@marketplace/contract/moderation/reporting';
+import { canReverse, isApproval, REVERSIBLE_ACTIONS } from '@marketplace/contract/moderation/reporting';
 import { and, eq, inArray, or } from 'drizzle-orm';
 import { transaction, type Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
@@ -41,7 +41,7 @@ async function undo(ctx: Context, undone: DecisionRow, entry: LogEntry): Promise
   if (!shopId) return undoForPerson(ctx, undone, entry);
   const { shop } = await subjectOf(ctx, { targetType: 'shop', targetId: shopId });
   refuseOwnShop(shop, entry.moderatorId);
-  if (action === 'approve') return returnToQueue(ctx, entry);
+  if (isApproval(action)) return returnToQueue(ctx, entry);
 
   const state = targetType === 'listing' ? await restore(ctx, undone) : undefined;
   if (action === 'suspend') await reinstateShop(ctx, shopId);

@@ -3,7 +3,7 @@ import type { Parsed } from '@marketplace/contract/api/index';
 import type { ListingContent } from '@marketplace/contract/api/listingFields';
 import type { PendingListing, QueueFilter } from '@marketplace/contract/api/moderation';
 import { LIMITS } from '@marketplace/contract/limits';
-import { and, count, eq, inArray, ne, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, ne, not, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { found } from '../core/errors';
 import { pageByTime } from '../core/paging';
@@ -12,14 +12,14 @@ import { listings } from '../db/tables/listings';
 import { shops } from '../db/tables/shops';
 import { isListingShop } from '../listings/cards';
 import { presentRevision, selectListingViews } from '../listings/listingViews';
-import { AWAITS_REVIEW } from '../listings/reviewQueue';
+import { AWAITS_REVIEW, isPriceEditFor } from '../listings/reviewQueue';
 import { flagsOfListings, hasFlag, IS_UNFLAGGED } from '../screening/flags';
 import { screenNow } from '../screening/screener';
 import { claimWork, isFreeFor } from './claims';
 import { isShopMatching, referenceIn } from './shopSearch';
 
-export async function countPending({ db }: Context): Promise<number> {
-  return theRow(await db.select({ pending: count() }).from(listings).innerJoin(shops, isListingShop).where(AWAITS_REVIEW)).pending;
+export async function countPending({ db }: Context, among = AWAITS_REVIEW): Promise<number> {
+  return theRow(await db.select({ pending: count() }).from(listings).innerJoin(shops, isListingShop).where(among)).pending;
 }
 
 const contentAt = (version: SQL) => sql<ListingContent | null>`(
@@ -55,7 +55,15 @@ type QueueQuery = Parsed<'GET /moderation/listings', 'query'>;
 export async function pendingListings(ctx: Context, moderatorId: string, query: QueueQuery, only?: SQL): Promise<Page<PendingListing>> {
   const pager = pageByTime('oldest', listings.queuedAt, listings.id, query);
   const views = await selectListingViews(ctx, listings.submittedVersion)
-    .where(and(isInQueue(moderatorId, query), query.free ? isFreeFor(listings.id, moderatorId) : undefined, only, pager.after))
+    .where(
+      and(
+        isInQueue(moderatorId, query),
+        query.free ? isFreeFor(listings.id, moderatorId) : undefined,
+        query.priceEdits === false ? not(isPriceEditFor(moderatorId)) : undefined,
+        only,
+        pager.after
+      )
+    )
     .orderBy(...pager.order)
     .limit(pager.take);
   const ids = views.map(({ listing }) => listing.id);
@@ -94,6 +102,7 @@ export async function claimBatch(
   const isWanted = and(
     isInQueue(moderatorId, { ...filter, flag: 'none' }),
     isFreeFor(listings.id, moderatorId),
+    not(listings.priceOnly),
     notInArray(listings.id, except)
   );
   const ids = await claimWork(ctx, moderatorId, async tx => {

@@ -6,7 +6,9 @@ import { ownedBy } from '../listings/listingViews';
 import { ownListingIds } from '../listings/ownListings';
 import { comeBack, endAbsences, goAway } from './absence';
 import { askAboutAvailability, confirmListing, unconfirmedListings } from './availability';
+import { approvePriceEdits, priceEdits } from './priceEdits';
 import { ownPrices, repriceListings } from './repricing';
+import { applyStandingApproval, setStandingApproval, standingApprovalOf } from './standingApproval';
 
 export const upkeepArea: Area = {
   routes(route) {
@@ -26,8 +28,17 @@ export const upkeepArea: Area = {
     );
     route('PUT /me/absence', (ctx, { user, body }) => goAway(ctx, user.id, new Date(body.until)));
     route('DELETE /me/absence', (ctx, { user }) => comeBack(ctx, user.id));
+
+    route('GET /moderation/price-edits', (ctx, { user, query }) => priceEdits(ctx, user.id, query));
+    route('POST /moderation/price-edits/approvals', (ctx, { user, body }) => approvePriceEdits(ctx, user.id, body.items));
+    route('GET /moderation/standing-approval', async ctx => ({ percent: (await standingApprovalOf(ctx))?.percent ?? null }));
+    route('PUT /moderation/standing-approval', async (ctx, { user, body }) => {
+      await setStandingApproval(ctx, user.id, body.percent);
+      return body;
+    });
   },
   jobs: [
+    { name: 'apply the standing approval', everySeconds: 60, alsoWhenStale: '/moderation/price-edits', run: applyStandingApproval },
     { name: 'end absences', everySeconds: 60, run: endAbsences },
     { name: 'ask about availability', everySeconds: 6 * HOUR, run: askAboutAvailability },
   ],

@@ -3,6 +3,7 @@ import type { Shop } from '@marketplace/contract/api/shops';
 import type { CategoryId } from '@marketplace/contract/catalogue/table';
 import {
   actionOf,
+  isApproval,
   outcomesFor,
   type CaseOutcome,
   type DecisionAction,
@@ -25,7 +26,7 @@ import {
 
 export type Written = Pick<Grounds, 'message' | 'privateNote' | 'readyNote'> & { markNumbers?: string[] };
 
-export type ChoiceName = Exclude<DecisionAction, 'recategorise'> | 'reject' | 'accept' | 'dismiss_all';
+export type ChoiceName = Exclude<DecisionAction, 'standing_approval' | 'recategorise'> | 'reject' | 'accept' | 'dismiss_all';
 
 export interface Choice {
   action: ChoiceName;
@@ -132,7 +133,7 @@ export function useCaseDecision(file: CaseFile, onDecided: () => void): Deciding
 export function useReversal({ id, action, shopId }: LoggedDecision): Deciding {
   const write = useReverseDecisionMutation({ onSuccess: reversal => confirm(reversal.action, reversal.title) });
   const choice: Choice = {
-    action: action === 'approve' ? 'take_back' : 'reverse',
+    action: isApproval(action) ? 'take_back' : 'reverse',
     effect: action === 'suspend_account' ? 'reverseAccount' : undefined,
     decide: body => write.mutate({ params: { id }, body }),
   };

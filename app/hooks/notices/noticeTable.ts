@@ -66,6 +66,12 @@ const NOTICES: Table = {
     icon: mdiFlagCheckered,
     opens: ['OwnReports'],
   }),
+  'prices.approved': ({ count }) => ({
+    text: t('notices.pricesApproved', { count }),
+    icon: mdiTagOutline,
+    tone: 'success',
+    opens: ['MyListings', { state: 'live' }],
+  }),
   'listings.unconfirmed': ({ count }) => ({ text: t('notices.unconfirmed', { count }), icon: mdiTagOutline, opens: ['StillAvailable'] }),
   'order.status': orderNotice,
   'order.payment': orderNotice,

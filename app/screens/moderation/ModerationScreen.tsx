@@ -8,6 +8,7 @@ import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../hooks/useWords';
 import { CONTENT_WIDTH } from '../../utils/theme';
 import { NotFoundScreen } from '../NotFoundScreen';
+import { PriceEditList } from '../upkeep/PriceEditList';
 import { AccountDirectory } from './AccountDirectory';
 import { CaseQueue } from './CaseQueue';
 import { DecisionLog } from './DecisionLog';
@@ -19,6 +20,7 @@ import { ShopDirectory } from './ShopDirectory';
 
 const SECTIONS = {
   listings: ListingQueue,
+  prices: PriceEditList,
   cases: CaseQueue,
   shops: ShopDirectory,
   accounts: AccountDirectory,
@@ -33,13 +35,20 @@ export function ModerationScreen() {
   const { t } = useWords();
   const { isDesktop } = useWidth();
   const [{ section: asked = 'listings', id }, setParams] = useScreenParams('Moderation');
-  const waiting: Partial<Record<string, number>> = useWaiting() ?? {};
+  const counts = useWaiting();
+  const waiting: Partial<Record<string, number>> = counts ? { ...counts, listings: counts.listings - counts.prices } : {};
   const section = SECTION_NAMES.find(name => name === asked);
   if (!section) return <NotFoundScreen />;
 
   const Section = SECTIONS[section];
   const showsOneItem =
-    !isDesktop && id !== undefined && section !== 'ledger' && section !== 'log' && section !== 'terms' && section !== 'rate';
+    !isDesktop &&
+    id !== undefined &&
+    section !== 'ledger' &&
+    section !== 'prices' &&
+    section !== 'log' &&
+    section !== 'terms' &&
+    section !== 'rate';
   return (
     <ScreenFrame title={showsOneItem ? t(`moderation.detail.${section}`) : t('moderation.title')} width="wide" scrolls={false}>
       <View style={styles.page}>

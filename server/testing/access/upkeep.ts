@@ -1,4 +1,4 @@
-import { listing, plain, SIGNED_IN } from './rules';
+import { listing, MODERATOR, plain, SIGNED_IN } from './rules';
 
 // A change to several listings skips those of other people: server/upkeep/bulk.test.ts checks that.
 const liveIds = async things => ({ body: { ids: [(await things.live()).id] } });
@@ -23,6 +23,16 @@ export const UPKEEP = {
   'POST /me/listings/confirmations': [SIGNED_IN, liveIds],
   'PUT /me/absence': [SIGNED_IN, () => ({ body: { until: new Date(Date.now() + 86_400_000).toISOString() } })],
   'DELETE /me/absence': [SIGNED_IN, plain],
+  'GET /moderation/price-edits': [MODERATOR, plain],
+  'POST /moderation/price-edits/approvals': [
+    MODERATOR,
+    async ({ owner, live }) => {
+      const { id, version } = await owner.patch(`/listings/${(await live()).id}`, { priceMinor: 2_600_000 });
+      return { body: { items: [{ id, version }] } };
+    },
+  ],
+  'GET /moderation/standing-approval': [MODERATOR, plain],
+  'PUT /moderation/standing-approval': [MODERATOR, () => ({ body: { percent: 1 } })],
   'POST /me/listings/sold': [SIGNED_IN, liveIds],
   'POST /me/listings/deletions': [SIGNED_IN, liveIds],
 };

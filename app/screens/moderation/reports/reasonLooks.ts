@@ -11,6 +11,7 @@ export const REASON_LOOKS: Record<ReportReason, { icon: string; tone: Tone }> = 
 
 export const ACTION_TONES: Record<DecisionAction, Tone> = {
   approve: 'success',
+  standing_approval: 'success',
   dismiss: 'neutral',
   needs_fix: 'warning',
   remove: 'danger',

@@ -1,6 +1,7 @@
 export const moderation = {
   section: {
     listings: 'Pending listings',
+    prices: 'Prices',
     cases: 'Reports',
     shops: 'Shops',
     accounts: 'Accounts',

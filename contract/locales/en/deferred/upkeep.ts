@@ -59,4 +59,21 @@ export const upkeep = {
     confirm: 'Available',
     done: 'Everything is up to date',
   },
+  prices: {
+    none: 'No price change is waiting',
+    crossedOut: 'crossed out: {{price}}',
+    open: 'Review {{title}}',
+    tickUnflagged: 'Tick unflagged',
+    approve: 'Approve ({{count}})',
+  },
+  standing: {
+    title: 'Standing approval',
+    off: 'Off: every price change waits for a moderator.',
+    on: 'Changes of up to {{percent}}% are approved automatically.',
+    effect:
+      'For the whole site: an edit that changes only a price, with no flag or open case, is approved as it is submitted. The log shows each under your name.',
+    enable: 'Approve small changes automatically',
+    bound: 'Largest change, up or down',
+    boundHint: 'Counted from the last price that a moderator approved.',
+  },
 };

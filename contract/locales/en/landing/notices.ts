@@ -10,4 +10,6 @@ export const notices = {
   },
   unconfirmed_one: 'Is your older listing still available?',
   unconfirmed_other: 'Are your {{count}} older listings still available?',
+  pricesApproved_one: 'Your new price is live',
+  pricesApproved_other: 'Your {{count}} new prices are live',
 };

@@ -81,6 +81,7 @@ export const reports = {
   accountSuspended: 'Your account is suspended. You can browse, but not order, book, report or sell.',
   action: {
     approve: 'Approved',
+    standing_approval: 'Price approved automatically',
     dismiss: 'Dismissed',
     needs_fix: 'Needs correction',
     remove: 'Listing removed',

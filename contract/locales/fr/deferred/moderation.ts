@@ -4,6 +4,7 @@ import type { Translation } from '../../types';
 export const moderation: Translation<typeof english> = {
   section: {
     listings: 'Annonces',
+    prices: 'Prix',
     cases: 'Signalements',
     shops: 'Boutiques',
     accounts: 'Comptes',

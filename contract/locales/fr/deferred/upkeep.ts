@@ -63,4 +63,21 @@ export const upkeep: Translation<typeof english> = {
     confirm: 'Disponible',
     done: 'Tout est à jour',
   },
+  prices: {
+    none: 'Aucun changement de prix en attente',
+    crossedOut: 'prix barré\u00A0: {{price}}',
+    open: 'Examiner {{title}}',
+    tickUnflagged: 'Cocher sauf alertes',
+    approve: 'Approuver ({{count}})',
+  },
+  standing: {
+    title: 'Approbation d’office',
+    off: 'Désactivée\u00A0: chaque changement de prix attend un modérateur.',
+    on: 'Les changements jusqu’à {{percent}}\u00A0% sont approuvés d’office.',
+    effect:
+      'Pour tout le site\u00A0: une modification du seul prix, sans alerte ni dossier ouvert, est approuvée dès son envoi. Le journal l’inscrit à votre nom.',
+    enable: 'Approuver d’office les petits changements',
+    bound: 'Écart maximal, à la hausse ou à la baisse',
+    boundHint: 'Compté depuis le dernier prix approuvé par un modérateur.',
+  },
 };

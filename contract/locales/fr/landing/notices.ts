@@ -13,4 +13,6 @@ export const notices: Translation<typeof english> = {
   },
   unconfirmed_one: 'Votre ancienne annonce est-elle toujours disponible\u00A0?',
   unconfirmed_other: 'Vos {{count}} anciennes annonces sont-elles toujours disponibles\u00A0?',
+  pricesApproved_one: 'Votre nouveau prix est en ligne',
+  pricesApproved_other: 'Vos {{count}} nouveaux prix sont en ligne',
 };

@@ -85,6 +85,7 @@ export const reports: Translation<typeof english> = {
   accountSuspended: 'Votre compte est suspendu. Vous pouvez parcourir le marché, mais pas commander, réserver, signaler ni vendre.',
   action: {
     approve: 'Approuvée',
+    standing_approval: 'Prix approuvé d’office',
     dismiss: 'Classé sans suite',
     needs_fix: 'À corriger',
     remove: 'Annonce retirée',
