@@ -104,6 +104,9 @@ export const LIMITS = {
   cashOrderHours: 72,
   unpaidOrderHours: 24,
   payoutAfterDeliveryDays: 7,
+  disputedDeliveryDays: 30,
+  unseenOrderMinutes: 15,
+  orderTextsPerSellerPerDay: 10,
   transferReferenceMax: 64,
 
   servicesPerShop: 50,

@@ -121,6 +121,7 @@ test('a line that runs out during checkout is flagged, and what was typed is kep
   await placeOrder(await market.buyer(), [{ ...dress, qty: 3 }]);
   await button(page, 'Place order').click();
 
+  await expect(shown(page, 'Fix or remove to continue: Robe longue')).toBeInViewport();
   await button(page, 'Back to cart').click();
   await expect(shown(page, 'Out of stock.')).toBeVisible();
   await expect(button(page, 'Checkout')).toBeDisabled();

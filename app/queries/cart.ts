@@ -37,3 +37,8 @@ export function useAddToCartMutation(listingId: string, onSuccess: () => void) {
     onError: error => showFailure(error),
   });
 }
+
+export const useBackToCartMutation = mutationHook('POST /orders/:id/back-to-cart', {
+  keepReply: keepCart,
+  refetchOnError: ['/orders', '/cart'],
+});

@@ -20,8 +20,11 @@ export function useCheckoutMutation() {
   const { refresh } = useServices();
   return useApiMutation('POST /orders', {
     showsOwnError: true,
-    // Returned, so that the button stays busy until a price that has changed is on the screen.
-    onError: error => error.status && refresh(['/cart', '/info']),
+    // After a refusal the button stays busy until a changed price is on the screen. After no reply, the cart shows whether it was ordered.
+    onError(error) {
+      const refreshed = refresh(['/cart', '/info']);
+      return error.status && refreshed;
+    },
   });
 }
 
@@ -33,5 +36,6 @@ export const usePayMutation = mutationHook('POST /orders/:id/pay', {
   refetchOnError: ['/orders'],
 });
 
+export const useSwitchToCashMutation = mutationHook('POST /orders/:id/cash', { keepReply: keepOrder, refetchOnError: ['/orders'] });
 export const useMoveOrderMutation = mutationHook('PATCH /orders/:id/status', { keepReply: keepOrder, refetchOnError: ['/orders'] });
 export const useReviewMutation = mutationHook('POST /reviews');

@@ -5,16 +5,32 @@ import { CASE_OUTCOMES, DECISION_ACTIONS, REPORT_REASONS, TARGET_TYPES, WARNINGS
 import { ORDER_STATUSES, PAY_STATUSES } from '../orders/orderStates';
 import { alertEvents } from './alerts';
 import type { Endpoints } from './endpoint';
-import { id, line, pageOf, pageQuery } from './fields';
+import { currency, id, line, pageOf, pageQuery } from './fields';
 
-const orderNews = z.object({
-  orderId: z.string(),
+const orderSummary = z.object({
+  /** Of its dearest line. */
+  title: z.string(),
+  otherLines: z.int(),
+  shopName: z.string(),
+  amountMinor: z.int(),
+  currency,
+});
+export type OrderSummary = z.output<typeof orderSummary>;
+
+/** Notices stored by release 0.1.0 have no summary. */
+const aboutOrder = z.object({ orderId: z.string(), summary: orderSummary.optional() });
+
+const orderNews = aboutOrder.extend({
   status: z.enum(ORDER_STATUSES),
   at: z.string(),
   payStatus: z.enum(PAY_STATUSES),
   refundDue: z.boolean(),
   /** Cancelled for not being confirmed or paid in time. */
   lapsed: z.literal(true).optional(),
+  /** Cancelled after it was shipped. */
+  notDelivered: z.literal(true).optional(),
+  /** Received, since the buyer said nothing. */
+  receiptAssumed: z.literal(true).optional(),
 });
 
 /** What a person is told. Each is stored as a notice, and sent over the WebSocket with its `noticeId`. */
@@ -48,7 +64,7 @@ export const noticeEvent = z.discriminatedUnion('type', [
     requestId: z.string().optional(),
   }),
   /** The seller of an order on its way has deleted their account. */
-  z.object({ type: z.literal('shop.closed'), orderId: z.string() }),
+  aboutOrder.extend({ type: z.literal('shop.closed') }),
   z.object({
     type: z.literal('report.decided'),
     reportId: z.string(),
@@ -62,6 +78,8 @@ export const noticeEvent = z.discriminatedUnion('type', [
   orderNews.extend({ type: z.literal('order.status') }),
   orderNews.extend({ type: z.literal('order.payment') }),
   ...alertEvents,
+  /** A payout or a refund was sent, or the buyer says that the seller's refund is missing. The summary's amount is the transfer's. */
+  aboutOrder.extend({ type: z.literal('order.transfer'), state: z.enum(['sent', 'missing']) }),
   z.object({
     type: z.literal('request.status'),
     requestId: z.string(),

@@ -94,6 +94,8 @@ export const order = z.object({
   payStatus,
   /** The reference of the attempt that paid, or else of the latest one. */
   paymentRef: z.string().nullable(),
+  /** The number of that attempt. Null for the seller. */
+  payerPhone: z.string().nullable(),
   /** A charge awaits the payer's approval. */
   charging: z.boolean(),
   invoiceId: z.string().nullable(),
@@ -110,6 +112,8 @@ export const order = z.object({
   lapsesAt: z.string().nullable(),
   /** Cancelled by that deadline. */
   lapsed: z.boolean(),
+  /** It became `received` because the buyer said nothing after its delivery. */
+  receiptAssumed: z.boolean(),
   status: orderStatus,
   history: z.array(z.object({ status: orderStatus, at: z.string() })),
   createdAt: z.string(),
@@ -181,6 +185,15 @@ export const orderEndpoints = {
     body: z.object({ operator: z.enum(OPERATORS), phone: phone.optional(), version: version.optional() }),
     takesKey: true,
     commitsItself: true,
+  },
+  'POST /orders/:id/cash': {
+    ...orderCall,
+    summary: 'Pay an unpaid mobile money order in cash on delivery instead; not while a charge is under way',
+  },
+  'POST /orders/:id/back-to-cart': {
+    ...orderCall,
+    summary: 'Cancel an unpaid mobile money order, and put what can still be bought of it in the cart',
+    reply: cart,
   },
   'PATCH /orders/:id/status': {
     ...orderCall,

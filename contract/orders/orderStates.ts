@@ -15,7 +15,7 @@ type Moves = Record<OrderSide, Partial<Record<OrderStatus, OrderStatus[]>>>;
 
 /** For each side, the statuses that it may set and where from. The app's buttons and the server's guard both read this. */
 const MOVES: Moves = {
-  seller: { confirmed: ['placed'], shipped: ['confirmed'], delivered: ['shipped'], cancelled: ['placed', 'confirmed'] },
+  seller: { confirmed: ['placed'], shipped: ['confirmed'], delivered: ['shipped'], cancelled: ['placed', 'confirmed', 'shipped'] },
   buyer: { received: ['delivered'], cancelled: ['placed'] },
 };
 
@@ -51,6 +51,10 @@ export const nextStatuses = (order: Progress & SellerStanding, side: OrderSide):
   const moves = (isInDoubt(order, side) ? MOVES_IN_DOUBT : MOVES)[side];
   return ORDER_STATUSES.filter(next => moves[next]?.includes(order.status) && (next === 'cancelled' || !awaitsPayment(order)));
 };
+
+/** Cancelled on its way, as when it is refused at the door. */
+export const wasNotDelivered = ({ status, history }: { status: OrderStatus; history: { status: OrderStatus }[] }): boolean =>
+  status === 'cancelled' && history.at(-2)?.status === 'shipped';
 
 /** Short enough to read out on a call. */
 export const ORDER_NUMBER_LENGTH = 6;

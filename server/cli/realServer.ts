@@ -27,7 +27,7 @@ export async function buildRealServer(settings: ServeSettings): Promise<Marketpl
     lastingKeys: await openLastingKeys(database.db, photoStore, settings.SECRET),
     sms: kannelSms(
       { url: settings.KANNEL_URL, username: settings.KANNEL_USER, password: settings.KANNEL_PASSWORD },
-      { callingCodes: settings.SMS_CALLING_CODES, textsPerDay: settings.SMS_PER_DAY }
+      { callingCodes: settings.SMS_CALLING_CODES, textsPerDay: settings.SMS_PER_DAY, orderTextsPerDay: settings.ORDER_SMS_PER_DAY }
     ),
     mobileMoney: gatewaysFor(settings.accounts),
     settings: {

@@ -49,6 +49,12 @@ const SERVE_SETTINGS = {
     .default(['243'])
     .describe('the calling codes that texts may go to, such as 243,242'),
   SMS_PER_DAY: count.default(2000).describe('the most texts to send in 24 hours'),
+  ORDER_SMS_PER_DAY: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .default(500)
+    .describe('the most texts about unseen orders to send in 24 hours, or 0 for none'),
   TRUSTED_PROXIES: list
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).refine(range => !range.endsWith('/0'))))
     .default([])

@@ -69,6 +69,8 @@ const LIMIT_OF: Record<AccountWrite, DailyLimit | null> = {
   'PUT /listings/:id/draft': null,
   'DELETE /listings/:id': null,
   'PATCH /orders/:id/status': null,
+  'POST /orders/:id/cash': null,
+  'POST /orders/:id/back-to-cart': null,
   'DELETE /services/:id': null,
   'POST /service-requests/:id/close': null,
   'DELETE /expenses/:id': null,

@@ -7,5 +7,5 @@ export interface SmsGateway {
   /** A text still waiting after `lifeSeconds` is dropped, not paid for. */
   send(phone: string, text: string, lifeSeconds: number): Promise<void>;
   /** What the operator is willing to pay for. Absent where texts cost nothing. */
-  budget?: { callingCodes: string[]; textsPerDay: number };
+  budget?: { callingCodes: string[]; textsPerDay: number; orderTextsPerDay: number };
 }

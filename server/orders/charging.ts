@@ -14,13 +14,14 @@ import { charges, type OrderRow } from '../db/tables/orders';
 import { visibleTo } from '../listings/visibility';
 import { linePath } from './cart';
 import { forGateway, loggedCalls } from './chargeQueries';
+import { refuseLapsed } from './lapsing';
 import { changeOrder, lockOrder, lockOrderDemands, announceOrder, sideIn } from './orderRows';
 import { settleCharge } from './settling';
 import { freeUnits } from './supply';
 
 type PayRequest = Parsed<'POST /orders/:id/pay', 'body'>;
 
-async function refuseUnlessInStock(ctx: Context, order: OrderRow): Promise<void> {
+export async function refuseUnlessInStock(ctx: Context, order: OrderRow): Promise<void> {
   const demands = await lockOrderDemands(ctx, order.id);
   const free = await freeUnits(ctx, demands, and(visibleTo(order.buyerId, 'lookup'), eq(listings.state, 'live')));
   const short = demands.filter(({ listing, qty }) => free(listing.id) < qty);
@@ -36,7 +37,7 @@ const openCharge = (ctx: Context, userId: string, id: string, { operator, phone,
     const { order } = locked;
     if (sideIn(locked, userId) !== 'buyer') throw new RequestError('forbidden');
     if (order.status !== 'cancelled' && (order.payStatus === 'paid' || order.stockClaim === 'held')) return undefined;
-    if (order.lapsed || (awaitsPayment(order) && order.lapsesAt && order.lapsesAt <= new Date())) throw new RequestError('order_lapsed');
+    refuseLapsed(order);
     refuseStale(version, order.version);
     if (!awaitsPayment(order)) throw new RequestError('wrong_state');
     if (locked.shopSuspended) throw new RequestError('shop_suspended');

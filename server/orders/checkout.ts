@@ -17,6 +17,7 @@ import { linePath, lockCart } from './cart';
 import { cartOf, linesOf } from './cartView';
 import { deadlineOf } from './lapsing';
 import { notifySides, lockOrder } from './orderRows';
+import { reminderTime } from './reminders';
 import { lockDemands, takeStock } from './supply';
 
 type Checkout = Parsed<'POST /orders', 'body'>;
@@ -55,7 +56,9 @@ async function placeOrder(ctx: Context, buyerId: string, group: CartGroup, { add
         ...{ buyerId, shopId, currency, deliveryFeeMinor, totalMinor, address, city, phone, payMethod, createdAt },
         lapsesAt: deadlineOf(payMethod, createdAt),
         history: [{ status: 'placed', at: createdAt.toISOString() }],
-        ...(payMethod === 'cod' ? { payStatus: 'cod_due', stockClaim: 'taken' } : { payStatus: 'pending', stockClaim: 'none' }),
+        ...(payMethod === 'cod'
+          ? { payStatus: 'cod_due', stockClaim: 'taken', remindAt: reminderTime() }
+          : { payStatus: 'pending', stockClaim: 'none' }),
       })
       .returning({ id: orders.id })
   );

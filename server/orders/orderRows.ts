@@ -1,7 +1,8 @@
+import type { OrderSummary } from '@marketplace/contract/api/notices';
 import { CHANGES } from '@marketplace/contract/changes';
-import { ORDER_SIDES, type OrderSide, type OrderStatus } from '@marketplace/contract/orders/orderStates';
+import { ORDER_SIDES, wasNotDelivered, type OrderSide, type OrderStatus } from '@marketplace/contract/orders/orderStates';
 import { isRefundDue } from '@marketplace/contract/orders/transferStates';
-import { eq, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import { announce } from '../core/changes';
 import type { Context } from '../core/context';
 import { found } from '../core/errors';
@@ -59,6 +60,18 @@ export const withStatus = ({ history }: OrderRow, status: OrderStatus) => ({
 export const announceOrder = (ctx: Context, { people }: LockedOrder): Promise<void> =>
   announce(ctx, CHANGES.order({ buyerId: people.buyer, sellerId: people.seller }));
 
+/** What a notice says of the order, so that it is recognised without its number. */
+export async function summarise(ctx: Context, { id, totalMinor, currency }: OrderRow): Promise<OrderSummary> {
+  const lines = await ctx.db
+    .select({ title: orderLines.title, shopName: shops.name })
+    .from(orderLines)
+    .innerJoin(orders, eq(orders.id, orderLines.orderId))
+    .innerJoin(shops, isOrderShop)
+    .where(eq(orders.id, id))
+    .orderBy(desc(orderLines.priceMinor), orderLines.title);
+  return { ...theRow(lines), otherLines: lines.length - 1, amountMinor: totalMinor, currency };
+}
+
 /** Sends a notice of the order as it now stands to the sides that did not make the change. */
 export async function notifySides(
   ctx: Context,
@@ -66,10 +79,16 @@ export async function notifySides(
   type: 'order.status' | 'order.payment',
   to: readonly OrderSide[]
 ): Promise<void> {
-  const { id: orderId, status, payStatus, history, lapsed } = locked.order;
+  const { id: orderId, status, payStatus, history, lapsed, receiptAssumed } = locked.order;
   const at = (type === 'order.status' && history.at(-1)?.at) || new Date().toISOString();
   const refundDue = (await transfersOf(ctx, locked.order)).some(isRefundDue);
-  const news = { type, orderId, status, at, payStatus, refundDue, ...(lapsed && { lapsed }) };
+  const news = {
+    ...{ type, orderId, status, at, payStatus, refundDue },
+    summary: await summarise(ctx, locked.order),
+    ...(lapsed && { lapsed }),
+    ...(receiptAssumed && { receiptAssumed }),
+    ...(wasNotDelivered(locked.order) && { notDelivered: true as const }),
+  };
   for (const side of to) await notify(ctx, locked.people[side], news);
   await announceOrder(ctx, locked);
 }

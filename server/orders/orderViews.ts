@@ -8,7 +8,7 @@ import { found } from '../core/errors';
 import { pageByTime } from '../core/paging';
 import { users } from '../db/tables/accounts';
 import { invoices } from '../db/tables/business';
-import { orderLines, orders, reviews, type OrderRow } from '../db/tables/orders';
+import { charges, orderLines, orders, reviews, type OrderRow } from '../db/tables/orders';
 import { shops } from '../db/tables/shops';
 import { findOwnShop } from '../shops/queries';
 import { removedAsScams, warningOf } from '../shops/warnings';
@@ -23,12 +23,14 @@ const selectOrders = (ctx: Context) =>
       shop: shops,
       buyerName: users.name,
       buyerDeleted: ACCOUNT_DELETED,
+      payerPhone: charges.phone,
       invoiceId: invoices.id,
       receiptedMinor: invoices.receiptedMinor,
     })
     .from(orders)
     .innerJoin(shops, isOrderShop)
     .innerJoin(users, eq(users.id, orders.buyerId))
+    .leftJoin(charges, eq(charges.reference, orders.paymentRef))
     .leftJoin(invoices, eq(invoices.orderId, orders.id));
 
 type OrderView = Awaited<ReturnType<typeof selectOrders>>[number];
@@ -52,11 +54,12 @@ async function presenter(ctx: Context, userId: string, views: OrderView[]): Prom
   const transfersOf = await transfersOfOrders(ctx, ids);
   const sideOf = ({ buyerId }: OrderRow) => (buyerId === userId ? 'buyer' : 'seller');
 
-  return ({ order, shop, buyerName, buyerDeleted, invoiceId, receiptedMinor }) => ({
+  return ({ order, shop, buyerName, buyerDeleted, payerPhone, invoiceId, receiptedMinor }) => ({
     ...order,
     ...balanceOf(order, receiptedMinor ?? 0),
     invoiceId,
     side: sideOf(order),
+    payerPhone: sideOf(order) === 'buyer' ? payerPhone : null,
     buyerName,
     buyerDeleted,
     shopName: shop.name,

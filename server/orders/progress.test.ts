@@ -13,7 +13,7 @@ async function scene(fields = {}) {
 test.each([
   [[], ['confirmed', 'cancelled'], ['cancelled']],
   [['confirmed'], ['shipped', 'cancelled'], []],
-  [['confirmed', 'shipped'], ['delivered'], []],
+  [['confirmed', 'shipped'], ['delivered', 'cancelled'], []],
   [['confirmed', 'shipped', 'delivered'], [], ['received']],
   [['cancelled'], [], []],
 ])('after %j the seller can set %j and the buyer %j', async (steps, bySeller, byBuyer) => {

@@ -1,4 +1,5 @@
 import type { Area } from '../http/area';
+import { assumeReceipts } from './assumedReceipts';
 import { serveCallbacks } from './callbacks';
 import { setCartLine } from './cart';
 import { cartOf } from './cartView';
@@ -14,7 +15,9 @@ import { orderSeenBy, ordersOf, ordersSeenBy } from './orderViews';
 import { moveOrder } from './progress';
 import { ratingsBackfill } from './ratings';
 import { acceptBuyer, refuseBuyer, refusedBuyersOf } from './refusing';
+import { markSeen, remindSellers } from './reminders';
 import { addReview, reviewsOf } from './reviews';
+import { returnToCart, switchToCash } from './unpaid';
 
 export const ordersArea: Area = {
   async routes(route, app, server) {
@@ -25,11 +28,20 @@ export const ordersArea: Area = {
       orders: await ordersSeenBy(ctx, user.id, await checkOut(ctx, user, body)),
     }));
     route('GET /orders', (ctx, { user, query }) => ordersOf(ctx, user.id, query));
-    route('GET /orders/:id', (ctx, { user, params }) => orderSeenBy(ctx, user.id, params.id));
+    route('GET /orders/:id', async (ctx, { user, params }) => {
+      const order = await orderSeenBy(ctx, user.id, params.id);
+      await markSeen(ctx, order);
+      return order;
+    });
     route('POST /orders/:id/pay', async (ctx, { user, params, body, attempt }) => {
       await startCharge(ctx, user.id, params.id, body, attempt);
       return orderSeenBy(ctx, user.id, params.id);
     });
+    route('POST /orders/:id/cash', async (ctx, { user, params }) => {
+      await switchToCash(ctx, user.id, params.id);
+      return orderSeenBy(ctx, user.id, params.id);
+    });
+    route('POST /orders/:id/back-to-cart', (ctx, { user, params }) => returnToCart(ctx, user.id, params.id));
     route('PATCH /orders/:id/status', async (ctx, { user, params, body }) => {
       await moveOrder(ctx, user.id, params.id, body);
       return orderSeenBy(ctx, user.id, params.id);
@@ -72,5 +84,7 @@ export const ordersArea: Area = {
   jobs: [
     { name: 'follow mobile money charges', everySeconds: 2, run: followCharges },
     { name: 'lapse orders', everySeconds: 60, run: lapseOrders },
+    { name: 'text sellers about unseen orders', everySeconds: 30, run: remindSellers },
+    { name: 'end unconfirmed deliveries', everySeconds: 600, run: assumeReceipts },
   ],
 };

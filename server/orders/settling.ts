@@ -6,6 +6,7 @@ import { charges, type ChargeRow, type OrderRow } from '../db/tables/orders';
 import type { ChargeResult } from '../gateways/mobileMoney/gateway';
 import { shopOpenTo } from '../listings/visibility';
 import { notifySides, changeOrder, lockOrder, lockOrderDemands, announceOrder, withStatus, type LockedOrder } from './orderRows';
+import { reminderTime } from './reminders';
 import { freeUnits, takeStock } from './supply';
 
 export const CHARGE_LIFE_MS = 10 * 60_000;
@@ -35,7 +36,8 @@ async function receiveMoney(ctx: Context, locked: LockedOrder, charge: ChargeRow
   if (!awaitsPayment(order))
     return notifySides(ctx, await changeOrder(ctx, locked, isFirstPayment ? paid : {}), 'order.payment', ORDER_SIDES);
   if (await tryTakingStock(ctx, locked)) {
-    return notifySides(ctx, await changeOrder(ctx, locked, { ...paid, stockClaim: 'taken' }), 'order.payment', ORDER_SIDES);
+    const sold = await changeOrder(ctx, locked, { ...paid, stockClaim: 'taken', remindAt: reminderTime() });
+    return notifySides(ctx, sold, 'order.payment', ORDER_SIDES);
   }
   const cancelled = await changeOrder(ctx, locked, { ...paid, ...withStatus(order, 'cancelled'), stockClaim: 'none' });
   await notifySides(ctx, cancelled, 'order.status', ORDER_SIDES);

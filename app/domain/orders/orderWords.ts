@@ -17,8 +17,22 @@ export function sizeText(sizeId: string | null, language: Language): string | un
 export const lineName = (line: { title: string; size: string | null }, language: Language): string =>
   [line.title, sizeText(line.size, language)].filter(Boolean).join(', ');
 
+const LINES_NAMED = 3;
+
+/** "Robe, Size M; Sac +2" */
+export function lineNames(lines: Parameters<typeof lineName>[0][], language: Language): string {
+  const names = lines.slice(0, LINES_NAMED).map(line => lineName(line, language));
+  return names.join('; ') + (lines.length > LINES_NAMED ? ` +${lines.length - LINES_NAMED}` : '');
+}
+
 export const lineKey = (line: { listingId: string; size: string | null }): string => `${line.listingId} ${line.size}`;
 
 /** "73 000 FC + 60 $": currencies are never added together. */
 export const totalsText = (totals: Cart['totals'], language: Language): string =>
   CURRENCY_IDS.flatMap(currency => (totals[currency] ? priceText(totals[currency], currency, language) : [])).join(' + ');
+
+/** Names the flagged lines, which may be out of sight. */
+export function blockageText({ groups }: Cart, language: Language): string {
+  const flagged = groups.flatMap(({ lines }) => lines.filter(line => line.problem));
+  return t('orders.cart.blocked', { names: lineNames(flagged, language) });
+}

@@ -78,6 +78,7 @@ const NOTICES: Table = {
   'alert.search': alertNotice,
   'alert.price': alertNotice,
   'alert.shop': alertNotice,
+  'order.transfer': orderNotice,
 };
 
 /** Nothing for a kind of event that a newer server sends and this build does not know. */

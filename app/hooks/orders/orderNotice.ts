@@ -1,20 +1,40 @@
-import type { NoticeEvent } from '@marketplace/contract/api/notices';
+import type { NoticeEvent, OrderSummary } from '@marketplace/contract/api/notices';
+import { languageOf } from '@marketplace/contract/language';
+import { priceText } from '@marketplace/contract/money';
 import { orderNumber } from '@marketplace/contract/orders/orderStates';
+import { shorten } from '@marketplace/contract/text';
 import { mdiCashMultiple, mdiPackageVariantClosed } from '@mdi/js';
-import { t } from 'i18next';
+import i18next, { t } from 'i18next';
 import type { Destination } from '../useGo';
 
-type OrderEvent = Extract<NoticeEvent, { type: 'order.status' | 'order.payment' }>;
+type OrderEvent = Extract<NoticeEvent, { type: `order.${string}` | 'shop.closed' }>;
 
-export function orderNotice({ type, orderId, status, payStatus, refundDue, lapsed }: OrderEvent) {
-  const ofPayment = refundDue ? 'refund' : payStatus === 'paid' ? 'paid' : 'failed';
-  const news = type === 'order.payment' ? ofPayment : status;
-  const lapse = payStatus === 'cod_due' ? 'unconfirmed' : 'unpaid';
+const TITLE_SHOWN = 40;
+const BAD_NEWS = ['cancelled', 'unconfirmed', 'unpaid', 'notDelivered', 'failed', 'refund', 'missing', 'shopClosed'];
+
+function newsOf(event: OrderEvent) {
+  if (event.type === 'shop.closed') return 'shopClosed';
+  if (event.type === 'order.transfer') return event.state;
+  const isCash = event.payStatus === 'cod_due';
+  if (event.type === 'order.payment') return event.refundDue ? 'refund' : isCash ? 'cash' : event.payStatus === 'paid' ? 'paid' : 'failed';
+  if (event.lapsed) return isCash ? 'unconfirmed' : 'unpaid';
+  return event.notDelivered ? 'notDelivered' : event.receiptAssumed ? 'receiptAssumed' : event.status;
+}
+
+function summaryText({ title, otherLines, shopName, amountMinor, currency }: OrderSummary): string {
+  const items = shorten(title, TITLE_SHOWN) + (otherLines ? ` +${otherLines}` : '');
+  return [items, shopName, priceText(amountMinor, currency, languageOf(i18next.language))].join(' · ');
+}
+
+export function orderNotice(event: OrderEvent) {
+  const { type, orderId, summary } = event;
+  const news = newsOf(event);
+  const sentence = t(`orders.notice.${news}`, { number: orderNumber(orderId) });
   return {
-    text: t(`orders.notice.${lapsed && news === 'cancelled' ? lapse : news}`, { number: orderNumber(orderId) }),
-    detail: news === 'cancelled' && refundDue ? t('orders.refundDue') : undefined,
-    icon: type === 'order.payment' ? mdiCashMultiple : mdiPackageVariantClosed,
-    tone: ['cancelled', 'failed', 'refund'].includes(news) ? ('warning' as const) : ('info' as const),
+    text: summary ? `${sentence}\n${summaryText(summary)}` : sentence,
+    detail: type === 'order.status' && event.status === 'cancelled' && event.refundDue ? t('orders.refundDue') : undefined,
+    icon: type === 'order.payment' || type === 'order.transfer' ? mdiCashMultiple : mdiPackageVariantClosed,
+    tone: BAD_NEWS.includes(news) ? ('warning' as const) : ('info' as const),
     opens: ['Order', { id: orderId }] satisfies Destination,
   };
 }

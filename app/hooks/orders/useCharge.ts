@@ -1,13 +1,14 @@
-import type { Order } from '@marketplace/contract/api/orders';
+import type { Cart, Order } from '@marketplace/contract/api/orders';
 import { awaitsPayment } from '@marketplace/contract/orders/orderStates';
-import { OPERATORS } from '@marketplace/contract/orders/payMethods';
 import { phoneText, readPhone } from '@marketplace/contract/phone';
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useOrderQuery, usePayMutation } from '../../queries/orders';
-import { failedWith, failureText, problemText } from '../../utils/failure';
+import { showToast } from '../../contexts/toasts';
+import { lineKey } from '../../domain/orders/orderWords';
+import { cartLinesOf, useBackToCartMutation } from '../../queries/cart';
+import { useOrderQuery, usePayMutation, useSwitchToCashMutation } from '../../queries/orders';
+import { failureText, problemText } from '../../utils/failure';
 import { useGo, useScreenParams } from '../useGo';
-import { useServerInfo } from '../useServerInfo';
 import { useWords } from '../useWords';
 import { useMethodChoice } from './useMethodChoice';
 
@@ -21,7 +22,8 @@ export function usePaymentWalk() {
   const [{ id, among }, setParams] = useScreenParams('Payment');
   const ids = among?.split(',') ?? [id];
   const step = ids.indexOf(id) + 1;
-  const nextId = ids[step];
+  const [previousId, nextId] = [ids[step - 2], ids[step]];
+  const previous = useOrderQuery(previousId ?? id);
 
   function moveOn() {
     if (nextId) setParams({ id: nextId });
@@ -29,7 +31,7 @@ export function usePaymentWalk() {
     // Back to the order's screen if the buyer came from it, else in place of this one.
     else navigation.dispatch(StackActions.popTo('Order', { id }));
   }
-  return { query: useOrderQuery(id, { staleTime: 0 }), step, count: ids.length, moveOn };
+  return { query: useOrderQuery(id, { staleTime: 0 }), previous: previousId ? previous : undefined, step, count: ids.length, moveOn };
 }
 
 /** Polls while a charge is under way, for two minutes at a time. */
@@ -45,45 +47,89 @@ function useWaiting({ id, charging }: Order) {
   return { isPolling, waitAgain: () => setOutOfPatience(false) };
 }
 
-/** One order's payment. The first charge starts by itself; any other takes a press. */
-export function useCharge(order: Order, moveOn: () => void) {
+/** Gives up an order that can no longer be supplied whole. The rest is checked out again, after any orders that are still to pay. */
+function useBuyingTheRest({ id, lines }: Order, { hasNext, moveOn }: Walk) {
   const { t } = useWords();
+  const go = useGo();
+  const returning = useBackToCartMutation();
+
+  function onSuccess(cart: Cart) {
+    const hasRest = cartLinesOf(cart).some(line => lines.map(lineKey).includes(lineKey(line)));
+    showToast({ text: t(hasRest ? 'orders.payment.restInCart' : 'orders.payment.nothingLeft') });
+    if (hasRest && !hasNext) go.replace('Checkout');
+    else moveOn();
+  }
+  return { isLeaving: returning.isPending || returning.isSuccess, buyRest: () => returning.mutate({ params: { id } }, { onSuccess }) };
+}
+
+export interface Walk {
+  /** The checkout's order before this one. */
+  previous?: Order;
+  hasNext: boolean;
+  moveOn: () => void;
+}
+
+/**
+ * One order's payment. A checkout's first charge starts by itself, and so does the next order's, on the number that has just paid. Any
+ * other takes a press.
+ */
+export function useCharge(order: Order, walk: Walk) {
+  const { previous, moveOn } = walk;
   const isFocused = useIsFocused();
   const { isPolling, waitAgain } = useWaiting(order);
-  const [phone, setPhone] = useState(phoneText(order.phone));
+  const { isLeaving, buyRest } = useBuyingTheRest(order, walk);
+  // As things stood on arrival: an earlier order that is paid late must not start a charge under the buyer's fingers.
+  const [start] = useState(() => {
+    const { payerPhone, payMethod } = (!order.paymentRef && previous) || order;
+    return { phone: payerPhone ?? order.phone, payMethod, byItself: !previous || previous.payStatus === 'paid' };
+  });
+  const [phone, setPhone] = useState(phoneText(start.phone));
   const [isPhoneWrong, setPhoneWrong] = useState(false);
-  const offered = useServerInfo()?.payMethods;
-  const operators = useMethodChoice(
-    OPERATORS.filter(operator => offered?.includes(operator)),
-    readPhone(phone) === order.phone ? '' : phone,
-    order.payMethod === 'cod' ? OPERATORS[0] : order.payMethod
-  );
+  const methods = useMethodChoice([order.currency], readPhone(phone) === start.phone ? '' : phone, start.payMethod);
 
   const params = { id: order.id };
   const paying = usePayMutation({ showsOwnError: true, onSuccess: waitAgain });
+  const switching = useSwitchToCashMutation({ showsOwnError: true });
 
-  const charge = () => paying.mutate({ params, body: { operator: operators.method, phone, version: order.version } });
+  function send() {
+    const method = order.charging ? order.payMethod : methods.method;
+    if (method === 'cod') return switching.mutate({ params });
+    switching.reset();
+    paying.mutate({ params, body: { operator: method, phone, version: order.version } });
+  }
 
-  const isSettled = order.side !== 'buyer' || !awaitsPayment(order);
-  const isUntried = !isSettled && !order.paymentRef && paying.isIdle;
-  const act = useEffectEvent(() => (isSettled ? moveOn() : charge()));
+  const isSettled = !isLeaving && (order.side !== 'buyer' || !awaitsPayment(order));
+  const isUntried = start.byItself && !isSettled && !order.paymentRef && paying.isIdle;
+  const act = useEffectEvent(() => (isSettled ? moveOn() : send()));
   useEffect(() => {
     if (isFocused && (isSettled || isUntried)) act();
   }, [isFocused, isSettled, isUntried]);
 
-  const isWaiting = isSettled || isUntried || paying.isPending || isPolling;
   // Once the order has moved on, it says what happened better than the request's failure does.
-  const error = paying.variables?.body.version === order.version ? paying.error : null;
+  const error = switching.error ?? (isLeaving || paying.variables?.body.version === order.version ? paying.error : null);
+
+  function stageOf() {
+    if (isSettled || isUntried || paying.isPending || isPolling) return 'approve';
+    if (order.charging) return 'slow';
+    if (error) return error.code === 'out_of_stock' ? 'gone' : 'notStarted';
+    return order.paymentRef ? 'failed' : 'ready';
+  }
+
   return {
-    stage: isWaiting ? 'approve' : order.charging ? 'slow' : error ? 'notStarted' : 'failed',
-    failure: failedWith(error, 'out_of_stock') ? t('orders.payment.gone') : error ? failureText(error) : undefined,
+    stage: stageOf(),
+    failure: error ? failureText(error) : undefined,
+    goneLines: order.lines.filter(
+      ({ listingId, size }) => error?.fields[`lines.${listingId}`] ?? error?.fields[`lines.${listingId}.${size}`]
+    ),
+    isBusy: switching.isPending || isLeaving,
     phone,
     phoneError: isPhoneWrong ? problemText('phone_invalid') : undefined,
     editPhone(text: string) {
       setPhone(text);
       setPhoneWrong(false);
     },
-    operators,
-    pay: () => (readPhone(phone) ? charge() : setPhoneWrong(true)),
+    methods,
+    pay: () => (methods.method === 'cod' || readPhone(phone) ? send() : setPhoneWrong(true)),
+    buyRest,
   } as const;
 }

@@ -1,8 +1,9 @@
 import { checkoutFields, type Order } from '@marketplace/contract/api/orders';
 import type { FieldProblems } from '@marketplace/contract/errors';
+import type { PayMethod } from '@marketplace/contract/orders/payMethods';
 import { phoneText } from '@marketplace/contract/phone';
 import { check } from '@marketplace/contract/validation';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { showToast } from '../../contexts/toasts';
 import { useCheckoutMutation } from '../../queries/orders';
@@ -12,7 +13,6 @@ import { log } from '../../utils/log';
 import { useUser } from '../accounts/useUser';
 import { useGo } from '../useGo';
 import { useOnline } from '../useOnline';
-import { useServerInfo } from '../useServerInfo';
 import { useWords } from '../useWords';
 import { useFreshCart } from './useCart';
 import { useMethodChoice } from './useMethodChoice';
@@ -29,19 +29,29 @@ export function useCheckoutForm() {
   useEffect(() => void deliveryDetails.read().then(stored => setTyped(current => current ?? stored)), []);
   const details = typed ?? { address: '', city: user?.city ?? '', phone: phoneText(user?.phone ?? '') };
   const [problems, setProblems] = useState<FieldProblems>({});
-  const methods = useMethodChoice(useServerInfo()?.payMethods ?? ['cod'], details.phone, 'cod');
+  const currencies = cart.query.data?.groups.map(({ currency }) => currency) ?? [];
+  const choice = useMethodChoice(currencies, details.paysCash ? '' : details.phone, 'cod');
 
   const placing = useCheckoutMutation();
 
   const isOverLimit = failedWith(placing.error, 'order_limit');
   useEffect(() => void (isOverLimit && scrollRef.current?.scrollTo({ y: 0 })), [isOverLimit]);
 
-  const edit = (field: keyof DeliveryDetails) => (value: string) => {
-    const next = { ...details, [field]: value };
+  function remember(changes: Partial<DeliveryDetails>) {
+    const next = { ...details, ...changes };
     setTyped(next);
-    setProblems(({ [field]: _fixed, ...others }) => others);
     deliveryDetails.write(next).catch(log.warn);
+  }
+
+  const edit = (field: 'address' | 'city' | 'phone') => (value: string) => {
+    remember({ [field]: value });
+    setProblems(({ [field]: _fixed, ...others }) => others);
   };
+
+  function pick(method: PayMethod) {
+    choice.pick(method);
+    remember({ paysCash: method === 'cod' });
+  }
 
   function openPlaced({ orders }: { orders: Order[] }) {
     const [first] = orders;
@@ -62,9 +72,20 @@ export function useCheckoutForm() {
     else placing.mutate({ body }, { onSuccess: openPlaced });
   }
 
+  // The cart has emptied although no reply came. The same request again gives the orders that it made.
+  const isUnanswered = cart.isEmpty && Boolean(placing.error?.isPassing);
+  const askAgain = () => placing.variables && placing.mutate(placing.variables, { onSuccess: openPlaced });
+  const hasAskedAgain = useRef(false);
+  const askAgainOnce = useEffectEvent(() => {
+    if (!hasAskedAgain.current) askAgain();
+    hasAskedAgain.current = true;
+  });
+  useEffect(() => void (isUnanswered && online && askAgainOnce()), [isUnanswered, online]);
+
   return {
     ...cart,
-    ...{ details, problems, methods, edit, place, scrollRef, isOverLimit },
+    ...{ details, problems, edit, place, scrollRef, isOverLimit, isUnanswered, askAgain },
+    methods: { ...choice, pick },
     isPlacing: placing.isPending || placing.isSuccess,
     canPlace: online && !cart.isBlocked,
     failure: placing.error && !isOverLimit ? failureText(placing.error) : undefined,

@@ -1,10 +1,13 @@
-import { operatorOf, type PayMethod } from '@marketplace/contract/orders/payMethods';
+import type { Currency } from '@marketplace/contract/money';
+import { operatorOf, payMethodsFor, type PayMethod } from '@marketplace/contract/orders/payMethods';
 import { readPhone } from '@marketplace/contract/phone';
 import { useState } from 'react';
+import { useServerInfo } from '../useServerInfo';
 
-/** Until the buyer picks a method, it follows the network of the number being typed. */
-export function useMethodChoice<Method extends PayMethod>(offered: Method[], typedPhone: string, otherwise: Method) {
-  const [picked, pick] = useState<Method>();
-  const ownOperator = operatorOf(readPhone(typedPhone) ?? '');
-  return { offered, method: picked ?? offered.find(method => method === ownOperator) ?? otherwise, pick };
+/** The methods that take these currencies. Until the buyer picks one, it follows the network of the number being typed. */
+export function useMethodChoice(currencies: Currency[], typedPhone: string, otherwise: PayMethod) {
+  const offered = payMethodsFor(useServerInfo()?.payCurrencies ?? {}, currencies);
+  const [picked, pick] = useState<PayMethod>();
+  const wanted = [picked, operatorOf(readPhone(typedPhone) ?? '')];
+  return { offered, method: wanted.find(method => method && offered.includes(method)) ?? otherwise, pick };
 }

@@ -4,7 +4,7 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryView } from '../../components/ui/QueryView';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
-import { totalsText } from '../../domain/orders/orderWords';
+import { blockageText, totalsText } from '../../domain/orders/orderWords';
 import { useFreshCart } from '../../hooks/orders/useCart';
 import { useGo } from '../../hooks/useGo';
 import { useOnline } from '../../hooks/useOnline';
@@ -22,7 +22,7 @@ export function CartScreen() {
     <>
       {isBlocked ? (
         <AppText variant="small" colour="danger">
-          {t('orders.cart.blocked')}
+          {blockageText(query.data, language)}
         </AppText>
       ) : (
         <AmountRow label={t('orders.total')} amount={totalsText(query.data.totals, language)} strong />

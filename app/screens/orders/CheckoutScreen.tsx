@@ -8,7 +8,7 @@ import { Panel } from '../../components/ui/Panel';
 import { QueryView } from '../../components/ui/QueryView';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { SkeletonRows } from '../../components/ui/Skeleton';
-import { totalsText } from '../../domain/orders/orderWords';
+import { blockageText, totalsText } from '../../domain/orders/orderWords';
 import { useCheckoutForm } from '../../hooks/orders/useCheckoutForm';
 import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
@@ -25,7 +25,9 @@ export function CheckoutScreen() {
 
   const footer = query.data && !form.isEmpty && (
     <>
-      {(form.failure || form.isBlocked) && <Callout tone="danger" text={form.failure ?? t('orders.cart.blocked')} />}
+      {(form.failure || form.isBlocked) && (
+        <Callout tone="danger" text={form.isBlocked ? blockageText(query.data, language) : form.failure} />
+      )}
       {form.isBlocked || form.isOverLimit ? (
         <Button label={t('orders.checkout.backToCart')} onPress={() => go.to('Cart')} />
       ) : (
@@ -37,13 +39,20 @@ export function CheckoutScreen() {
     </>
   );
 
-  // If an order's reply was lost, the cart is already empty, so the buyer is sent to the list of orders.
   const nothingToOrder = form.isPlacing ? (
     <SkeletonRows />
+  ) : form.isUnanswered ? (
+    <EmptyState
+      tone="warning"
+      title={t('orders.checkout.unanswered')}
+      hint={t('orders.checkout.unansweredHint')}
+      action={{ label: t('orders.checkout.check'), onPress: form.askAgain }}
+    />
   ) : (
     <EmptyState
       icon={mdiCartOutline}
       title={t('errors.refusal.cart_empty')}
+      hint={t('orders.checkout.emptyHint')}
       action={{ label: t('orders.title'), onPress: () => go.replace('Orders') }}
     />
   );
@@ -62,6 +71,7 @@ export function CheckoutScreen() {
                   label={t('orders.checkout.address')}
                   hint={t('orders.checkout.addressHint')}
                   autoComplete="street-address"
+                  multiline
                   value={details.address}
                   onChangeText={edit('address')}
                   error={problemText(problems.address)}

@@ -83,6 +83,11 @@ function Balance({ order }: { order: Order }) {
   );
 }
 
+function cancelHintOf({ charging, payStatus, depositMinor }: Order) {
+  if (charging) return 'cancelChargingHint';
+  return payStatus === 'paid' ? 'cancelPaidHint' : depositMinor ? 'cancelDepositHint' : 'cancelHint';
+}
+
 function OrderDetails({ order, title }: { order: Order; title: string }) {
   const { t } = useWords();
   const go = useGo();
@@ -92,6 +97,9 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
   const transfersTo = (payee: OrderSide) =>
     order.transfers.filter(one => one.payee === payee).map(one => <OrderTransfer key={one.id} order={order} transfer={one} />);
   const payLabel = t(`orders.payment.${order.charging ? 'follow' : order.payStatus === 'failed' ? 'retry' : 'pay'}`);
+  const isOnItsWay = side === 'seller' && order.status === 'shipped';
+  const cancelLabel = t(isOnItsWay ? 'orders.notDelivered' : 'orders.cancel');
+  const cancelHint = t(`orders.${cancelHintOf(order)}`);
 
   const warning = side === 'buyer' && order.warning;
   // After a warning, the way out is the screen's main action.
@@ -113,7 +121,7 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
   const cancel = moves.canCancel && (
     <Button
       variant={leadsToCancel ? 'danger' : 'dangerPlain'}
-      label={t('orders.cancel')}
+      label={cancelLabel}
       disabled={!online}
       onPress={() => moves.setAskingToCancel(true)}
     />
@@ -150,8 +158,8 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
       <ConfirmSheet
         visible={moves.isAskingToCancel && moves.canCancel}
         title={t('orders.cancelQuestion')}
-        message={t(`orders.${order.payStatus === 'paid' ? 'cancelPaidHint' : order.depositMinor ? 'cancelDepositHint' : 'cancelHint'}`)}
-        confirmLabel={t('orders.cancel')}
+        message={isOnItsWay ? `${t('orders.notDeliveredHint')} ${cancelHint}` : cancelHint}
+        confirmLabel={cancelLabel}
         cancelLabel={t('orders.keep')}
         danger
         busy={moves.isMoving}

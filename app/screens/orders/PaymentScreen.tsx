@@ -1,6 +1,6 @@
 import type { Order } from '@marketplace/contract/api/orders';
 import { priceText } from '@marketplace/contract/money';
-import { mdiAlertCircleOutline, mdiCellphoneCheck, mdiTimerSand } from '@mdi/js';
+import { mdiAlertCircleOutline, mdiCellphoneCheck, mdiTimerSand, mdiWalletOutline } from '@mdi/js';
 import { TextField } from '../../components/forms/TextField';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -11,7 +11,8 @@ import { Panel } from '../../components/ui/Panel';
 import { QueryView } from '../../components/ui/QueryView';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { Spinner } from '../../components/ui/Spinner';
-import { useCharge, usePaymentWalk } from '../../hooks/orders/useCharge';
+import { lineNames } from '../../domain/orders/orderWords';
+import { useCharge, usePaymentWalk, type Walk } from '../../hooks/orders/useCharge';
 import { useOnline } from '../../hooks/useOnline';
 import { useServerInfo } from '../../hooks/useServerInfo';
 import { useWords } from '../../hooks/useWords';
@@ -23,27 +24,33 @@ const STAGE_MARKS = {
   slow: { icon: mdiTimerSand, tone: 'warning' },
   failed: { icon: mdiAlertCircleOutline, tone: 'danger' },
   notStarted: { icon: mdiAlertCircleOutline, tone: 'danger' },
+  gone: { icon: mdiAlertCircleOutline, tone: 'warning' },
+  ready: { icon: mdiWalletOutline, tone: 'info' },
 } as const;
 
-interface Props {
-  order: Order;
-  title: string;
-  hasNext: boolean;
-  moveOn: () => void;
-}
-
-function OrderPayment({ order, title, hasNext, moveOn }: Props) {
+function OrderPayment({ order, title, walk }: { order: Order; title: string; walk: Walk }) {
+  const { hasNext, moveOn } = walk;
   const { t, language } = useWords();
   const online = useOnline();
   const isDemo = useServerInfo()?.demo;
-  const { stage, failure, operators, ...charge } = useCharge(order, moveOn);
-  const hint = stage === 'notStarted' ? failure : t(`orders.payment.${stage}Hint`, { operator: t(`orders.methods.${operators.method}`) });
+  const { stage, failure, methods, ...charge } = useCharge(order, walk);
+  const facts = { operator: t(`orders.methods.${methods.method}`), names: lineNames(charge.goneLines, language) };
+  const hint = stage === 'notStarted' ? failure : t(`orders.payment.${stage}Hint`, facts);
+
+  function mainLabel() {
+    const units = order.lines.reduce((sum, { qty }) => sum + qty, 0);
+    if (stage === 'gone') return t(units > 1 ? 'orders.payment.buyRest' : 'orders.cancel');
+    if (methods.method === 'cod' && !order.charging) return t('orders.payment.payCash');
+    return t(stage === 'ready' ? 'orders.payment.pay' : 'common.retry');
+  }
 
   // One row, so that the notice of a failure doesn't cover Retry. Several orders are approved one at a time.
   const footer = (stage !== 'approve' || !hasNext) && (
     <Row align="stretch">
       <Button grow compact variant="plain" label={t(hasNext ? 'orders.payment.next' : 'orders.payment.viewOrder')} onPress={moveOn} />
-      {stage !== 'approve' && <Button grow label={t('common.retry')} disabled={!online} onPress={charge.pay} />}
+      {stage !== 'approve' && (
+        <Button grow label={mainLabel()} busy={charge.isBusy} disabled={!online} onPress={stage === 'gone' ? charge.buyRest : charge.pay} />
+      )}
     </Row>
   );
 
@@ -63,7 +70,7 @@ function OrderPayment({ order, title, hasNext, moveOn }: Props) {
         {stage === 'slow' && failure && <Callout tone="danger" text={failure} />}
         <AmountRow label={order.shopName} amount={priceText(order.totalMinor, order.currency, language)} strong />
       </Panel>
-      {(stage === 'failed' || stage === 'notStarted') && (
+      {(stage === 'failed' || stage === 'notStarted' || stage === 'ready') && (
         <Panel gap="xs">
           <TextField
             label={t('orders.payment.payer')}
@@ -73,7 +80,7 @@ function OrderPayment({ order, title, hasNext, moveOn }: Props) {
             onChangeText={charge.editPhone}
             error={charge.phoneError}
           />
-          <MethodChoice {...operators} />
+          <MethodChoice {...methods} />
         </Panel>
       )}
       {isDemo && <Callout tone="neutral" text={t('orders.payment.demoHint')} />}
@@ -83,12 +90,13 @@ function OrderPayment({ order, title, hasNext, moveOn }: Props) {
 
 export function PaymentScreen() {
   const { t } = useWords();
-  const { query, step, count, moveOn } = usePaymentWalk();
+  const { query, previous, step, count, moveOn } = usePaymentWalk();
   const title = count > 1 ? t('orders.payment.step', { step, count }) : t('orders.payment.title');
-  if (query.data) return <OrderPayment key={query.data.id} order={query.data} title={title} hasNext={step < count} moveOn={moveOn} />;
+  const walk = { previous: previous?.data, hasNext: step < count, moveOn };
+  if (query.data && (!previous || previous.data)) return <OrderPayment key={query.data.id} order={query.data} title={title} walk={walk} />;
   return (
     <ScreenFrame title={title} width="narrow">
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={(query.data && previous) ?? query}>{() => null}</QueryView>
     </ScreenFrame>
   );
 }

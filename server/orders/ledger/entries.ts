@@ -19,6 +19,8 @@ const PAYS_ITS_ORDER = sql`(${orders.payStatus} = 'paid' and ${orders.paymentRef
 
 const DELIVERED_AT = sql`(jsonb_path_query_first(${orders.history}, '$[*] ? (@.status == "delivered").at') #>> '{}')::timestamptz`;
 
+export const deliveredDaysAgo = (days: number): SQL => sql`${DELIVERED_AT} <= now() - make_interval(days => ${days})`;
+
 /** The order's shop is suspended, or its buyer has reported the shop or one of its items and has not been found wrong. */
 export const IS_DISPUTED = sql`(${shops.suspendedAt} is not null or exists (
   select from ${reports}
@@ -33,7 +35,7 @@ export const STATE = sql<TransferState>`case
   when ${transfers.state} is not null then ${transfers.state}
   when not ${PAYS_ITS_ORDER} or ${orders.status} = 'received' then 'due'
   when ${IS_DISPUTED} then 'disputed'
-  when ${DELIVERED_AT} <= now() - make_interval(days => ${LIMITS.payoutAfterDeliveryDays}) then 'due'
+  when ${deliveredDaysAgo(LIMITS.payoutAfterDeliveryDays)} then 'due'
   else 'held' end`;
 
 const IS_PAID = sql`${charges.state} = 'paid'`;

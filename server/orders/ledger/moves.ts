@@ -6,7 +6,8 @@ import { and, eq, inArray, isNull, notInArray } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { found, RequestError } from '../../core/errors';
 import { charges, orders, transfers } from '../../db/tables/orders';
-import { announceOrder, lockOrder, sideIn, type LockedOrder } from '../orderRows';
+import { notify } from '../../notices/notify';
+import { announceOrder, lockOrder, sideIn, summarise, type LockedOrder } from '../orderRows';
 import { cancelOrders } from '../progress';
 import { entriesWhere, PAYEE, STATE } from './entries';
 import { ledgerEntry, transfersOf, transfersSeenBy } from './views';
@@ -24,7 +25,7 @@ const isRepeat = (transfer: Transfer, { to, reference }: Move): boolean =>
 
 async function moveTransfer(ctx: Context, locked: LockedOrder, transfer: Transfer, move: Move): Promise<void> {
   const { userId, party, to } = move;
-  const { orderId, sender, payee, amountMinor } = transfer;
+  const { orderId, sender, payee, amountMinor, currency } = transfer;
   if (party !== (to === 'sent' || to === 'due' ? sender : payee)) throw new RequestError('forbidden');
   if (isRepeat(transfer, move)) return;
   if (!mayMoveTransfer(transfer, party, to, locked.order.status)) throw new RequestError('wrong_state');
@@ -41,6 +42,10 @@ async function moveTransfer(ctx: Context, locked: LockedOrder, transfer: Transfe
     await ctx.db.insert(transfers).values({ orderId, chargeReference, payee, amountMinor, reference, state: to, recordedBy: userId });
   }
 
+  if (to === 'sent' || (to === 'missing' && sender === 'seller')) {
+    const summary = { ...(await summarise(ctx, locked.order)), amountMinor, currency };
+    await notify(ctx, locked.people[to === 'sent' ? payee : 'seller'], { type: 'order.transfer', orderId, state: to, summary });
+  }
   await announceOrder(ctx, locked);
 }
 

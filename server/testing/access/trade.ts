@@ -30,6 +30,8 @@ export const TRADE = {
   'GET /orders': [SIGNED_IN, listing('sale', { side: 'seller' })],
   'GET /orders/:id': [OWNER, about('purchase')],
   'POST /orders/:id/pay': [OWNER, about('unpaidPurchase', { operator: 'mpesa' })],
+  'POST /orders/:id/cash': [OWNER, about('unpaidPurchase')],
+  'POST /orders/:id/back-to-cart': [OWNER, about('unpaidPurchase')],
   'PATCH /orders/:id/status': [OWNER, about('sale', { status: 'confirmed' })],
   'GET /me/refused-buyers': [SIGNED_IN, async things => ({ shows: await refused(things) })],
   'PUT /me/refused-buyers/:id': [OWNER, async ({ sale }) => ({ params: [(await sale()).buyerId] })],

@@ -27,6 +27,11 @@ export const orders = {
     paid: 'Order {{number}} is paid.',
     failed: 'The payment for order {{number}} failed.',
     shopClosed: 'The seller of order {{number}} has deleted their account. Confirm receipt, or cancel it.',
+    notDelivered: 'Order {{number}} was cancelled as not delivered.',
+    receiptAssumed: 'Order {{number}} now counts as received.',
+    cash: 'Order {{number}} will be paid in cash.',
+    sent: 'Money was sent to you for order {{number}}.',
+    missing: 'The refund of order {{number}} did not arrive.',
     refund: 'A refund is due on order {{number}}.',
   },
 };

@@ -30,6 +30,11 @@ export const orders: Translation<typeof english> = {
     paid: 'La commande {{number}} est payée.',
     failed: 'Le paiement de la commande {{number}} a échoué.',
     shopClosed: 'Le vendeur de la commande {{number}} a supprimé son compte. Confirmez la réception, ou annulez-la.',
+    notDelivered: 'La commande {{number}}, non livrée, a été annulée.',
+    receiptAssumed: 'La commande {{number}} est considérée comme reçue.',
+    cash: 'La commande {{number}} sera payée en espèces.',
+    sent: 'De l’argent vous a été envoyé pour la commande {{number}}.',
+    missing: 'Le remboursement de la commande {{number}} n’est pas arrivé.',
     refund: 'Un remboursement est dû pour la commande {{number}}.',
   },
 };
