@@ -56,6 +56,7 @@ export const API_ERRORS = {
 
   too_many_services: [409, `A shop offers ${LIMITS.servicesPerShop} services at most`],
   already_invoiced: [409, 'This request or order already has its invoice'],
+  invoice_has_payments: [409, 'Void this invoice’s payments before cancelling it'],
 
   reporting_stopped: [403, 'A moderator has stopped this account from reporting'],
   own_shop: [403, 'That cannot be done for your own shop'],

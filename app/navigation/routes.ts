@@ -100,7 +100,7 @@ export const ROUTES = {
   }),
   ServiceRequest: route<{ id: string }>({ path: 'my/requests/:id', screen: deferredScreen('ServiceRequestScreen'), needs: 'account' }),
   Invoices: route({ path: 'my/invoices', screen: deferredScreen('InvoicesScreen'), needs: 'account' }),
-  NewInvoice: route<{ requestId?: string; orderId?: string } | undefined>({
+  NewInvoice: route<{ requestId?: string; orderId?: string; replaces?: string } | undefined>({
     path: 'my/invoices/new',
     screen: deferredScreen('NewInvoiceScreen'),
     needs: 'account',

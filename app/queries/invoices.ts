@@ -7,3 +7,4 @@ export const useInvoicesQuery = () => useApiInfiniteQuery('GET /invoices', { per
 export const useInvoiceQuery = (id: string) => useApiQuery('GET /invoices/:id', { params: { id }, persist: true, staleTime: 0 });
 
 export const useIssueInvoiceMutation = mutationHook('POST /invoices');
+export const useCancelInvoiceMutation = mutationHook('POST /invoices/:id/cancel', { refetchOnError: ['/invoices'] });

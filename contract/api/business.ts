@@ -50,8 +50,21 @@ export const invoiceFields = z
     checkAmount(context, ['lines'], invoiceTotal(fields.lines), fields.currency);
   });
 
+const begunDay = instant.refine(text => hasDayBegun(Date.parse(text)), problem('in_the_future'));
+
+/** Why a payment is voided or an invoice cancelled. */
+export const correctionFields = z.object({ note: label(1) });
+
 export const paymentFields = z
-  .object({ invoiceId: id.nullish(), method, amountMinor: minor, currency, note: label().nullish() })
+  .object({
+    invoiceId: id.nullish(),
+    method,
+    amountMinor: minor,
+    currency,
+    note: label().nullish(),
+    payerName: label().nullish(),
+    at: begunDay.optional(),
+  })
   .superRefine((fields, context) => checkAmount(context, ['amountMinor'], fields.amountMinor, fields.currency));
 
 const payment = z.object({
@@ -66,9 +79,14 @@ const payment = z.object({
   invoiceId: z.string().nullable(),
   invoiceNumber: z.string().nullable(),
   customerName: z.string().nullable(),
+  /** Who paid, if the seller named someone. */
+  payerName: z.string().nullable(),
   /** What was still due on the invoice just after this payment. */
   balanceMinor: z.int().nullable(),
   at: z.string(),
+  /** It keeps its number, and counts nowhere. */
+  voided: z.boolean(),
+  voidNote: z.string().nullable(),
 });
 export type LedgerPayment = z.output<typeof payment>;
 
@@ -85,8 +103,10 @@ const invoiceSummary = z.object({
   /** What may still be recorded. More than is due only when the money came through the order and has no receipt yet; none while the order awaits mobile money. */
   unreceiptedMinor: z.int(),
   status: z.enum(['unpaid', 'paid']),
-  /** Its order was cancelled or its request closed, so nothing is due. */
+  /** It or its order was cancelled, or its request closed, so nothing is due. */
   cancelled: z.boolean(),
+  /** Set if the invoice itself was cancelled. */
+  cancelNote: z.string().nullable(),
   requestId: z.string().nullable(),
   orderId: z.string().nullable(),
   createdAt: z.string(),
@@ -99,10 +119,10 @@ const invoice = invoiceSummary.extend({
   issuer,
   lines: z.array(z.object({ label: z.string(), qty: z.int(), unitMinor: z.int() })),
   payments: z.array(payment),
+  /** It was cancelled, and any request or order of its still awaits another. */
+  replaceable: z.boolean(),
 });
 export type Invoice = z.output<typeof invoice>;
-
-const begunDay = instant.refine(text => hasDayBegun(Date.parse(text)), problem('in_the_future'));
 
 export const expenseFields = z
   .object({ amountMinor: minor, currency, category: line(LIMITS.nameMax, 1), note: label().nullish(), at: begunDay.optional() })
@@ -183,9 +203,23 @@ export const businessEndpoints = {
     params: byId,
     reply: invoice,
   },
+  'POST /invoices/:id/cancel': {
+    summary: 'Cancel an invoice whose payments are all void. It keeps its number, and its request or order can have another',
+    access,
+    params: byId,
+    body: correctionFields,
+    reply: invoice,
+  },
 
   'POST /payments': { summary: 'Record money received, and issue its receipt', access, body: paymentFields, reply: payment, creates: true },
   'GET /payments': { summary: 'The shop’s recorded payments, newest first', access, query: pageQuery, reply: pageOf(payment) },
+  'POST /payments/:id/void': {
+    summary: 'Void a payment recorded by mistake. It keeps its number, and its amount is due again',
+    access,
+    params: byId,
+    body: correctionFields,
+    reply: payment,
+  },
 
   'POST /expenses': { summary: 'Record an expense', access, body: expenseFields, reply: expense, creates: true },
   'GET /expenses': {

@@ -80,6 +80,15 @@ export const noticeEvent = z.discriminatedUnion('type', [
   ...alertEvents,
   /** A payout or a refund was sent, or the buyer says that the seller's refund is missing. The summary's amount is the transfer's. */
   aboutOrder.extend({ type: z.literal('order.transfer'), state: z.enum(['sent', 'missing']) }),
+  /** The seller voided one of the client's receipts, or cancelled their invoice. */
+  z.object({
+    type: z.literal('invoice.corrected'),
+    invoiceId: z.string(),
+    document: z.enum(['invoice', 'receipt']),
+    number: z.string(),
+    shopName: z.string(),
+    note: z.string(),
+  }),
   z.object({
     type: z.literal('request.status'),
     requestId: z.string(),

@@ -5,6 +5,7 @@ import { ORDER_SIDES } from '../orders/orderStates';
 import { nameKey } from '../text';
 import type { Endpoints } from './endpoint';
 import { byId, checkAmount, currency, futureInstant, id, line, minor, note, pageOf, pageQuery, paragraphs, problem } from './fields';
+import { phone } from './phoneField';
 
 const pricingMode = z.enum(PRICING_MODES);
 const side = z.enum(ORDER_SIDES);
@@ -58,6 +59,8 @@ export const requestFields = z
     slot: futureInstant.nullish(),
     packageName: line(LIMITS.nameMax).nullish(),
     message: note.default(''),
+    /** Where the seller can call the client. */
+    phone: phone.optional(),
     /** The price that the client saw. A booking is refused if it has changed. */
     expectedPriceMinor: minor.nullish(),
   })
@@ -82,6 +85,8 @@ const serviceRequest = z.object({
   priceMinor: z.int().nullable(),
   currency,
   message: z.string(),
+  /** Null if the client gave none, or has deleted their account. */
+  phone: z.string().nullable(),
   status: z.enum(REQUEST_STATUSES),
   invoiceId: z.string().nullable(),
   canClose: z.boolean(),

@@ -7,7 +7,7 @@ import { and, desc, eq, or } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { found } from '../core/errors';
 import { pageFrom } from '../core/paging';
-import { invoices, payments, serviceRequests, type InvoiceRow, type PaymentRow } from '../db/tables/business';
+import { INVOICE_STANDS, invoices, payments, serviceRequests, type InvoiceRow, type PaymentRow } from '../db/tables/business';
 import { orders } from '../db/tables/orders';
 import { shops } from '../db/tables/shops';
 import { ownShop } from '../shops/queries';
@@ -30,9 +30,9 @@ type InvoiceView = Awaited<ReturnType<typeof selectInvoices>>[number];
 
 /** Whether an invoice is paid is computed when it is read, not stored, so it can never disagree with its order. */
 export function summaryOf({ invoice, order, requestStatus }: InvoiceView): InvoiceSummary {
-  const { totalMinor, receiptedMinor } = invoice;
-  const cancelled = order?.status === 'cancelled' || requestStatus === 'closed';
-  const paidMinor = order?.paidAt ? totalMinor : receiptedMinor;
+  const { totalMinor, receiptedMinor, cancelledAt } = invoice;
+  const cancelled = cancelledAt !== null || order?.status === 'cancelled' || requestStatus === 'closed';
+  const paidMinor = order?.paidAt && !cancelledAt ? totalMinor : receiptedMinor;
   // A charge is for the order's whole total, so a deposit would be paid twice.
   const awaitsCharge = order && awaitsPayment(order);
   return {
@@ -53,10 +53,17 @@ export const presentPayment = (payment: PaymentRow, invoice?: Pick<InvoiceRow, '
   invoiceNumber: invoice ? invoiceNumber(invoice.serial) : null,
   customerName: invoice?.customerName ?? null,
   at: payment.at.toISOString(),
+  voided: payment.voidedAt !== null,
 });
 
 export async function shopInvoice(ctx: Context, shopId: string, id: string): Promise<InvoiceView> {
   return found((await selectInvoices(ctx).where(and(eq(invoices.id, id), eq(invoices.shopId, shopId))))[0]);
+}
+
+async function isReplaceable(ctx: Context, { invoice: { cancelledAt, orderId }, order, requestStatus }: InvoiceView): Promise<boolean> {
+  if (!cancelledAt || order?.status === 'cancelled') return false;
+  if (requestStatus) return requestStatus === 'open';
+  return !orderId || !(await ctx.db.$count(invoices, and(eq(invoices.orderId, orderId), INVOICE_STANDS)));
 }
 
 export async function invoiceSeenBy(ctx: Context, userId: string, id: string): Promise<Invoice> {
@@ -69,6 +76,7 @@ export async function invoiceSeenBy(ctx: Context, userId: string, id: string): P
     issuer: view.invoice.issuer,
     lines: view.invoice.lines,
     payments: received.map(payment => presentPayment(payment, view.invoice)),
+    replaceable: await isReplaceable(ctx, view),
   };
 }
 

@@ -8,7 +8,7 @@ import type { Context } from '../core/context';
 import { found, RequestError, refuseProblems } from '../core/errors';
 import { theRow } from '../db/database';
 import type { UserRow } from '../db/tables/accounts';
-import { invoices } from '../db/tables/business';
+import { INVOICE_STANDS, invoices } from '../db/tables/business';
 import { orders } from '../db/tables/orders';
 import type { ShopRow } from '../db/tables/shops';
 import { ownShop, refuseSuspended } from '../shops/queries';
@@ -36,7 +36,7 @@ async function checkOrder(ctx: Context, shop: ShopRow, orderId: string, { curren
     .from(orders)
     .where(and(eq(orders.id, orderId), eq(orders.shopId, shop.id)));
   const order = found(rows[0]);
-  if (await ctx.db.$count(invoices, eq(invoices.orderId, orderId))) throw new RequestError('already_invoiced');
+  if (await ctx.db.$count(invoices, and(eq(invoices.orderId, orderId), INVOICE_STANDS))) throw new RequestError('already_invoiced');
   if (order.status === 'cancelled') throw new RequestError('wrong_state');
   if (currency !== order.currency) refuseProblems({ currency: 'amount_currency' });
   if (invoiceTotal(lines) > order.totalMinor) refuseProblems({ lines: 'over_order' });

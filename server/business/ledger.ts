@@ -48,10 +48,11 @@ export async function recordPayment(ctx: Context, owner: UserRow, fields: Paymen
   const { receipts: serial } = await lockBooks(ctx, shop.id, 'receipts');
   const credited = fields.invoiceId ? await creditInvoice(ctx, shop, fields.invoiceId, fields) : undefined;
   const origin = { shopId: shop.id, serial, issuer: issuerOf(shop, owner), orderId: credited?.invoice.orderId };
+  const typed = { note: fields.note || null, payerName: fields.payerName || null, at: fields.at ? new Date(fields.at) : undefined };
   const payment = theRow(
     await ctx.db
       .insert(payments)
-      .values({ ...fields, ...origin, note: fields.note || null, balanceMinor: credited?.dueMinor })
+      .values({ ...fields, ...origin, ...typed, balanceMinor: credited?.dueMinor })
       .returning()
   );
   await announce(ctx, CHANGES.books({ sellerId: owner.id, buyerId: credited?.invoice.buyerId ?? null }));

@@ -15,7 +15,7 @@ import { pageByTime } from '../core/paging';
 import { DAY } from '../core/rateLimits';
 import { theRow } from '../db/database';
 import { users } from '../db/tables/accounts';
-import { invoices, serviceRequests, services, type ServiceRow } from '../db/tables/business';
+import { INVOICE_STANDS, invoices, serviceRequests, services, type ServiceRow } from '../db/tables/business';
 import { shops } from '../db/tables/shops';
 import { notify } from '../notices/notify';
 import { findOwnShop } from '../shops/queries';
@@ -39,7 +39,7 @@ const selectRequests = (ctx: Context) =>
     .from(serviceRequests)
     .innerJoin(shops, eq(shops.id, serviceRequests.shopId))
     .innerJoin(users, eq(users.id, serviceRequests.buyerId))
-    .leftJoin(invoices, eq(invoices.requestId, serviceRequests.id));
+    .leftJoin(invoices, and(eq(invoices.requestId, serviceRequests.id), INVOICE_STANDS));
 
 export type RequestView = Awaited<ReturnType<typeof selectRequests>>[number];
 
@@ -115,7 +115,7 @@ function chosenPackage({ packages }: ServiceRow, { kind, packageName }: RequestF
 }
 
 export async function requestService(ctx: Context, buyerId: string, fields: RequestFields): Promise<ServiceRequest> {
-  const { kind, slot, message, expectedPriceMinor } = fields;
+  const { kind, slot, message, phone, expectedPriceMinor } = fields;
   // Held, so that a shop which is closing either sees this request or has already withdrawn the service.
   await ctx.db.select({ id: services.id }).from(services).where(eq(services.id, fields.serviceId)).for('share');
   const service = await serviceSeenBy(ctx, buyerId, fields.serviceId);
@@ -132,7 +132,7 @@ export async function requestService(ctx: Context, buyerId: string, fields: Requ
   const { id } = theRow(
     await ctx.db
       .insert(serviceRequests)
-      .values({ ...terms, serviceId, shopId, buyerId, kind, message })
+      .values({ ...terms, serviceId, shopId, buyerId, kind, message, phone })
       .returning()
   );
   const view = await requestSeenBy(ctx, buyerId, id);

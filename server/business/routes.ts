@@ -1,4 +1,5 @@
 import type { Area } from '../http/area';
+import { cancelInvoice, voidPayment } from './corrections';
 import { deleteExpense, expensesOf, recordExpense } from './expenses';
 import { figuresOf } from './figures';
 import { invoiceSeenBy, invoicesOf } from './invoiceViews';
@@ -29,9 +30,11 @@ export const businessArea: Area = {
     route('POST /invoices', (ctx, { user, body }) => issueInvoice(ctx, user, body));
     route('GET /invoices', (ctx, { user, query }) => invoicesOf(ctx, user.id, query));
     route('GET /invoices/:id', (ctx, { user, params }) => invoiceSeenBy(ctx, user.id, params.id));
+    route('POST /invoices/:id/cancel', (ctx, { user, params, body }) => cancelInvoice(ctx, user.id, params.id, body.note));
 
     route('POST /payments', (ctx, { user, body }) => recordPayment(ctx, user, body));
     route('GET /payments', (ctx, { user, query }) => paymentsOf(ctx, user.id, query));
+    route('POST /payments/:id/void', (ctx, { user, params, body }) => voidPayment(ctx, user.id, params.id, body.note));
 
     route('POST /expenses', (ctx, { user, body }) => recordExpense(ctx, user.id, body));
     route('GET /expenses', (ctx, { user, query }) => expensesOf(ctx, user.id, query));

@@ -73,6 +73,8 @@ const LIMIT_OF: Record<AccountWrite, DailyLimit | null> = {
   'POST /orders/:id/back-to-cart': null,
   'DELETE /services/:id': null,
   'POST /service-requests/:id/close': null,
+  'POST /invoices/:id/cancel': null,
+  'POST /payments/:id/void': null,
   'DELETE /expenses/:id': null,
   'DELETE /promotions/:id': null,
 };

@@ -7,7 +7,7 @@ import type { Context } from '../core/context';
 import { found } from '../core/errors';
 import { pageByTime } from '../core/paging';
 import { users } from '../db/tables/accounts';
-import { invoices } from '../db/tables/business';
+import { INVOICE_STANDS, invoices } from '../db/tables/business';
 import { charges, orderLines, orders, reviews, type OrderRow } from '../db/tables/orders';
 import { shops } from '../db/tables/shops';
 import { findOwnShop } from '../shops/queries';
@@ -31,7 +31,7 @@ const selectOrders = (ctx: Context) =>
     .innerJoin(shops, isOrderShop)
     .innerJoin(users, eq(users.id, orders.buyerId))
     .leftJoin(charges, eq(charges.reference, orders.paymentRef))
-    .leftJoin(invoices, eq(invoices.orderId, orders.id));
+    .leftJoin(invoices, and(eq(invoices.orderId, orders.id), INVOICE_STANDS));
 
 type OrderView = Awaited<ReturnType<typeof selectOrders>>[number];
 

@@ -1,9 +1,9 @@
 import type { Parsed } from '@marketplace/contract/api/index';
 import { awaitsPayment, mayEverSet, nextStatuses, type OrderSide, type OrderStatus } from '@marketplace/contract/orders/orderStates';
-import { eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { transaction, type Context } from '../core/context';
 import { RequestError, refuseStale } from '../core/errors';
-import { invoices } from '../db/tables/business';
+import { INVOICE_STANDS, invoices } from '../db/tables/business';
 import { orderLines, orders, type OrderRow } from '../db/tables/orders';
 import { balanceOf } from './balance';
 import { notifySides, changeOrder, lockOrder, lockOrderDemands, sideIn, withStatus } from './orderRows';
@@ -16,7 +16,10 @@ async function consequences(ctx: Context, order: OrderRow, status: OrderStatus):
   if (hasArrived && order.payStatus === 'cod_due') return { payStatus: 'cod_collected', paidAt: new Date() };
   if (status !== 'cancelled') return {};
   if (order.stockClaim === 'taken') await returnStock(ctx, await lockOrderDemands(ctx, order.id));
-  const [invoice] = await ctx.db.select({ receiptedMinor: invoices.receiptedMinor }).from(invoices).where(eq(invoices.orderId, order.id));
+  const [invoice] = await ctx.db
+    .select({ receiptedMinor: invoices.receiptedMinor })
+    .from(invoices)
+    .where(and(eq(invoices.orderId, order.id), INVOICE_STANDS));
   // Mobile money went to the site, whose ledger now owes it back.
   const heldBySeller = order.payStatus === 'paid' ? 0 : balanceOf(order, invoice?.receiptedMinor ?? 0).paidMinor;
   return { stockClaim: 'none', refundDueMinor: heldBySeller };

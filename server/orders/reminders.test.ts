@@ -28,7 +28,7 @@ async function scene() {
 
 test('a seller who has not seen an order after 15 minutes gets one short text', async () => {
   const { buyer, order, textsAfter } = await scene();
-  market.ctx.publicUrl = 'https://marche.example';
+  market.ctx.settings.publicUrl = 'https://marche.example';
   const { id } = await order();
   await buyer.get(`/orders/${id}`);
   expect(await textsAfter(10)).toEqual([]);

@@ -44,7 +44,7 @@ async function chargeText(ctx: Context, phone: string): Promise<Charge> {
 }
 
 /** It names no item, since a title may hold any character, and plain spaces keep the amount within the GSM alphabet. */
-function wordsFor({ publicUrl }: Context, { id, totalMinor, currency }: OrderRow): string {
+function wordsFor({ settings: { publicUrl } }: Context, { id, totalMinor, currency }: OrderRow): string {
   const facts = {
     product: PRODUCT_NAME,
     number: orderNumber(id),

@@ -1,4 +1,4 @@
-import type { InvoiceSummary } from '@marketplace/contract/api/business';
+import type { InvoiceSummary, LedgerPayment } from '@marketplace/contract/api/business';
 import type { Service } from '@marketplace/contract/api/services';
 import { EXPENSE_CATEGORIES } from '@marketplace/contract/business/bookkeeping';
 import { pricesOf } from '@marketplace/contract/business/serviceRules';
@@ -16,6 +16,8 @@ export function servicePriceText(service: Service, language: Language): string {
 
 export const standingOf = ({ cancelled, status, paidMinor }: InvoiceSummary) =>
   cancelled ? 'cancelled' : status === 'unpaid' && paidMinor > 0 ? 'partPaid' : status;
+
+export const payerOf = ({ payerName, customerName }: LedgerPayment): string | null => payerName ?? customerName;
 
 /** One that came through the API in other words is shown as it was written. */
 export function expenseCategoryText(category: string): string {

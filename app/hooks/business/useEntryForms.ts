@@ -1,4 +1,5 @@
 import {
+  correctionFields,
   expenseFields,
   paymentFields,
   stockCountFields,
@@ -10,9 +11,10 @@ import type { LedgerMethod } from '@marketplace/contract/business/bookkeeping';
 import { showToast } from '../../contexts/toasts';
 import { readCount } from '../../domain/business/businessWords';
 import { useRecordExpenseMutation } from '../../queries/expenses';
-import { useRecordPaymentMutation } from '../../queries/payments';
+import { useCancelInvoiceMutation } from '../../queries/invoices';
+import { useRecordPaymentMutation, useVoidPaymentMutation } from '../../queries/payments';
 import { useCountStockMutation } from '../../queries/stock';
-import { dayOf, timeOnDay } from '../../utils/days';
+import { dayOf, timeOnDay, type Day } from '../../utils/days';
 import { minorOf, NO_AMOUNT, typedAmount, type TypedAmount } from '../../utils/typedAmount';
 import { useGo } from '../useGo';
 import { useNow } from '../useNow';
@@ -22,22 +24,39 @@ import { useOnceSaved } from './useOnceSaved';
 
 const NOON = 12 * 60;
 
+/** An earlier day is sent as its noon, which falls on the same date in both of the country's time zones. */
+const instantOn = (day: Day, today: Day) => (day === today ? undefined : new Date(timeOnDay(day, NOON)).toISOString());
+
 const amountFields = (amount: TypedAmount) => ({ amountMinor: minorOf(amount), currency: amount.currency });
 
 export function usePaymentEntry(invoice: Invoice | undefined, onRecorded: (payment: LedgerPayment) => void) {
   const { language } = useWords();
+  const today = dayOf(useNow());
   const write = useRecordPaymentMutation({
     showsOwnError: true,
     onSuccess: payment => onRecorded(payment),
   });
   const owed = invoice && typedAmount(invoice.unreceiptedMinor, invoice.currency, language);
-  return useCheckedForm({
-    initial: { amount: owed ?? NO_AMOUNT, note: '', method: 'cash' as LedgerMethod },
+  const form = useCheckedForm({
+    initial: { amount: owed ?? NO_AMOUNT, note: '', payerName: '', day: today, method: 'cash' as LedgerMethod },
     schema: paymentFields,
-    bodyOf: ({ amount, ...values }) => ({ ...values, ...amountFields(amount), invoiceId: invoice?.id }),
+    bodyOf: ({ amount, day, ...values }) => ({ ...values, ...amountFields(amount), at: instantOn(day, today), invoiceId: invoice?.id }),
     write,
     send: body => write.mutate({ body }),
   });
+  return { form, today };
+}
+
+const CORRECTION = { initial: { note: '' }, schema: correctionFields, bodyOf: (values: { note: string }) => values };
+
+export function useVoidEntry({ id }: LedgerPayment, onVoided: (payment: LedgerPayment) => void) {
+  const write = useVoidPaymentMutation({ showsOwnError: true, onSuccess: payment => onVoided(payment) });
+  return useCheckedForm({ ...CORRECTION, write, send: body => write.mutate({ params: { id }, body }) });
+}
+
+export function useCancelEntry({ id }: Invoice, onSuccess: () => void) {
+  const write = useCancelInvoiceMutation({ showsOwnError: true, onSuccess });
+  return useCheckedForm({ ...CORRECTION, write, send: body => write.mutate({ params: { id }, body }) });
 }
 
 export function useExpenseForm() {
@@ -48,12 +67,7 @@ export function useExpenseForm() {
   const form = useCheckedForm({
     initial: { amount: NO_AMOUNT, note: '', category: '', day: today },
     schema: expenseFields,
-    // The day is sent as its noon, which falls on the same date in both of the country's time zones.
-    bodyOf: ({ amount, day, ...values }) => ({
-      ...values,
-      ...amountFields(amount),
-      at: day === today ? undefined : new Date(timeOnDay(day, NOON)).toISOString(),
-    }),
+    bodyOf: ({ amount, day, ...values }) => ({ ...values, ...amountFields(amount), at: instantOn(day, today) }),
     write,
     send: body => write.mutate({ body }),
   });

@@ -1,4 +1,4 @@
-import { invoiceFields } from '@marketplace/contract/api/business';
+import { invoiceFields, type Invoice } from '@marketplace/contract/api/business';
 import type { Order } from '@marketplace/contract/api/orders';
 import type { ServiceRequest } from '@marketplace/contract/api/services';
 import { invoiceTotal } from '@marketplace/contract/business/bookkeeping';
@@ -41,6 +41,14 @@ export const startFromOrder = ({ id, buyerName, currency, lines, deliveryFeeMino
     ...lines.map(line => ({ label: lineName(line, language), qty: String(line.qty), unitMinor: line.priceMinor })),
     ...(deliveryFeeMinor ? [{ label: t('orders.delivery'), qty: '1', unitMinor: deliveryFeeMinor }] : []),
   ],
+});
+
+export const startFromInvoice = ({ customerName, currency, lines, requestId, orderId }: Invoice): InvoiceStart => ({
+  requestId: requestId ?? undefined,
+  orderId: orderId ?? undefined,
+  customerName,
+  currency,
+  lines: lines.map(line => ({ ...line, qty: String(line.qty) })),
 });
 
 const readLines = (lines: (typeof BLANK_LINE)[], currency: Currency) =>

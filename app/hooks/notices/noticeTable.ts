@@ -61,6 +61,13 @@ const NOTICES: Table = {
     tone: status === 'paid' ? 'success' : status === 'closed' ? 'warning' : 'info',
     opens: ['ServiceRequest', { id: requestId }],
   }),
+  'invoice.corrected': ({ invoiceId, document, number, shopName, note }) => ({
+    text: t(`business.corrected.${document}`, { shopName, number }),
+    detail: note,
+    icon: mdiAlertOctagonOutline,
+    tone: 'warning',
+    opens: ['Invoice', { id: invoiceId }],
+  }),
   'report.decided': ({ title, outcome, targetType }) => ({
     text: t('reports.decided', { title, outcome: t(`reports.outcome.${actionOf(outcome, targetType)}`).toLowerCase() }),
     icon: mdiFlagCheckered,

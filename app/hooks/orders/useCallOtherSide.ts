@@ -1,13 +1,11 @@
-import type { Order } from '@marketplace/contract/api/orders';
 import { phoneText } from '@marketplace/contract/phone';
 import { showToast } from '../../contexts/toasts';
 import { outsideApps } from '../../services/contact/outsideApps';
 import { useWords } from '../useWords';
 
-/** Nothing for the buyer of a shop that publishes no number. */
-export function useCallOtherSide({ side, shopPhone, phone: buyerPhone }: Order) {
+/** For an order or a request. Nothing if the other side has given no number. */
+export function useCallOtherSide(phone: string | null) {
   const { t } = useWords();
-  const phone = side === 'buyer' ? shopPhone : buyerPhone;
   if (!phone) return undefined;
   const number = phoneText(phone);
   return {

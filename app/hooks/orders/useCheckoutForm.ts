@@ -65,7 +65,7 @@ export function useCheckoutForm() {
 
   function place() {
     const expectedOrders = cart.query.data?.groups.map(({ shopId, currency, totalMinor }) => ({ shopId, currency, totalMinor }));
-    const body = { ...details, payMethod: methods.method, expectedOrders };
+    const body = { ...details, payMethod: choice.method, expectedOrders };
     const found = check(checkoutFields, body).problems;
     setProblems(found ?? {});
     if (found) scrollRef.current?.scrollTo({ y: 0 });

@@ -33,11 +33,13 @@ export function CurrencyChoice(props: { value: Currency; onChange: (currency: Cu
 export function EntrySheet({
   form,
   title,
+  submitLabel,
   onClose,
   children,
 }: {
   form: FormState;
   title: string;
+  submitLabel?: string;
   onClose: () => void;
   children: ReactNode;
 }) {
@@ -53,7 +55,7 @@ export function EntrySheet({
       </Row>
     </>
   ) : (
-    <SubmitButton form={form} label={t('common.save')} />
+    <SubmitButton form={form} label={submitLabel ?? t('common.save')} />
   );
   return (
     <Sheet visible title={title} footer={footer} onClose={() => (form.isUnsaved ? setAsking(true) : onClose())}>

@@ -53,7 +53,7 @@ function ReportLine({ shopId, line }: { shopId: string; line: OrderLine }) {
 
 function Particulars({ order }: { order: Order }) {
   const { t } = useWords();
-  const other = useCallOtherSide(order);
+  const other = useCallOtherSide(order.side === 'buyer' ? order.shopPhone : order.phone);
   return (
     <Panel rows>
       {other && <ListRow icon={mdiPhoneOutline} title={t(`orders.call.${order.side}`)} subtitle={other.number} onPress={other.call} />}

@@ -7,8 +7,8 @@ import { serverForApp } from '../../testing/serverForApp';
 const market = serverForApp();
 const DECLINED = { payMethod: 'mpesa', phone: '+243810000099' };
 
-// An open sheet comes before the screen's own buttons.
-const press = async (name, role = 'button') => fireEvent.press((await screen.findAllByRole(role, { name, disabled: false }))[0]);
+// An open sheet comes after the screen's own buttons.
+const press = async (name, role = 'button') => fireEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
 
 async function declinedFirstOfTwo() {
   const buyer = await market.buyer();

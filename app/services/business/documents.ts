@@ -7,9 +7,9 @@ import { orderNumber } from '@marketplace/contract/orders/orderStates';
 import { phoneText } from '@marketplace/contract/phone';
 import { markup } from '@marketplace/contract/site/markup';
 import { t } from 'i18next';
-import { joined, standingOf } from '../../domain/business/businessWords';
+import { joined, payerOf, standingOf } from '../../domain/business/businessWords';
 import { PALETTES } from '../../utils/theme';
-import { dateText, dateTimeText } from '../../utils/time';
+import { dateText } from '../../utils/time';
 
 /** What an invoice and a receipt have in common, and so all that the template knows. */
 export interface PrintableDocument {
@@ -19,6 +19,8 @@ export interface PrintableDocument {
   issuer: Issuer;
   party: { label: string; name: string | null };
   stamp: string;
+  /** Across the top of a document that no longer counts. */
+  annulment?: { mark: string; note: string | null };
   currency: Currency;
   lines: InvoiceLine[];
   /** False leaves out quantities and unit prices. */
@@ -34,6 +36,7 @@ export const invoiceDocument = (invoice: Invoice): PrintableDocument => ({
   issuer: invoice.issuer,
   party: { label: t('business.invoices.customer'), name: invoice.customerName },
   stamp: t(`business.invoices.status.${standingOf(invoice)}`),
+  annulment: invoice.cancelled ? { mark: t('business.invoices.status.cancelled'), note: invoice.cancelNote } : undefined,
   currency: invoice.currency,
   lines: invoice.lines,
   itemised: true,
@@ -51,21 +54,22 @@ export function receiptDocument(payment: LedgerPayment): PrintableDocument {
   return {
     heading: t('business.payments.receipt'),
     number: payment.receiptNo,
-    details: [dateTimeText(payment.at)],
+    details: [dateText(payment.at)],
     issuer: payment.issuer,
-    party: { label: t('business.payments.receivedFrom'), name: payment.customerName },
+    party: { label: t('business.payments.receivedFrom'), name: payerOf(payment) },
     stamp: t(`business.payments.methods.${payment.method}`),
+    annulment: payment.voided ? { mark: t('business.payments.voided'), note: payment.voidNote } : undefined,
     currency: payment.currency,
     lines: [{ label: purpose || t('business.payments.payment'), qty: 1, unitMinor: amountMinor }],
     itemised: false,
     sums: [
       { label: t('business.payments.received'), minor: amountMinor, strong: true },
-      ...(balanceMinor === null ? [] : [{ label: t('business.payments.balance'), minor: balanceMinor }]),
+      ...(balanceMinor === null || payment.voided ? [] : [{ label: t('business.payments.balance'), minor: balanceMinor }]),
     ],
   };
 }
 
-const { text, muted, primary, border } = PALETTES.light;
+const { text, muted, primary, border, danger } = PALETTES.light;
 
 // Nothing depends on a background, which printers leave out by default.
 const STYLE = markup`
@@ -78,6 +82,8 @@ const STYLE = markup`
   .quiet { color: ${muted} }
   .figure { text-align: right; white-space: nowrap; flex: none }
   .stamp { border: 1pt solid; border-radius: 4pt; padding: 3pt 10pt; font-weight: 700; text-transform: uppercase; letter-spacing: .5pt }
+  .annulment { border: 3pt solid ${danger}; padding: 8pt; margin-bottom: 20pt; text-align: center }
+  .annulment h1 { color: ${danger}; text-transform: uppercase; letter-spacing: 2pt }
   table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums }
   th, td { padding: 5pt 0; text-align: left; vertical-align: top }
   th + th, td + td { padding-left: 16pt }
@@ -91,7 +97,7 @@ const STYLE = markup`
 `;
 
 /** A whole page that loads nothing, so that it prints offline and under the website's content security policy. */
-export function documentHtml({ issuer, party, itemised, ...printable }: PrintableDocument, language: Language): string {
+export function documentHtml({ issuer, party, itemised, annulment, ...printable }: PrintableDocument, language: Language): string {
   const amount = (minor: number) => priceText(minor, printable.currency, language);
   const quiet = (words?: string | null) => words && markup`<p class="quiet">${words}</p>`;
   const figures = (tag: 'th' | 'td', ...cells: (string | number)[]) =>
@@ -108,6 +114,7 @@ export function documentHtml({ issuer, party, itemised, ...printable }: Printabl
     <html lang="${language}">
     <head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${printable.number}</title><style>${STYLE}</style></head>
     <body>
+      ${annulment && markup`<div class="annulment"><h1>${annulment.mark}</h1><p>${annulment.note}</p></div>`}
       <header>
         <div><h2>${issuer.name}</h2>${quiet(findCity(issuer.city)?.name)}${quiet(issuer.phone && phoneText(issuer.phone))}</div>
         <div class="figure"><h1>${printable.heading}</h1><p><strong>${printable.number}</strong></p>${printable.details.map(quiet)}</div>

@@ -2,7 +2,7 @@ import type { Issuer } from '@marketplace/contract/api/business';
 import type { InvoiceLine, LedgerMethod } from '@marketplace/contract/business/bookkeeping';
 import type { PricingMode, RequestKind, RequestStatus, ServicePackage } from '@marketplace/contract/business/serviceRules';
 import type { Currency } from '@marketplace/contract/money';
-import { sql } from 'drizzle-orm';
+import { isNull, sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { idColumn, instant, minorUnits, stamp } from '../columns';
 import { userColumn, users } from './accounts';
@@ -81,7 +81,7 @@ export const invoices = pgTable(
     currency: currencyColumn(),
     lines: jsonb().$type<InvoiceLine[]>().notNull(),
     totalMinor: minorUnits().notNull(),
-    /** The sum of its payments. */
+    /** The sum of its payments that are not void. */
     receiptedMinor: minorUnits().notNull().default(0),
     createdAt: stamp(),
     cancelledAt: instant(),
@@ -98,6 +98,9 @@ export const invoices = pgTable(
   ]
 );
 export type InvoiceRow = typeof invoices.$inferSelect;
+
+/** A request or an order has one such invoice at most. */
+export const INVOICE_STANDS = isNull(invoices.cancelledAt);
 
 /** The seller's own record of money received. A row changes only by being voided. */
 export const payments = pgTable(

@@ -58,6 +58,8 @@ export const TRADE = {
   'GET /invoices/:id': [OWNER, about('invoice')],
   'POST /payments': [OWNER, async ({ invoice }) => ({ body: { ...PAYMENT, invoiceId: (await invoice()).id } })],
   'GET /payments': [SIGNED_IN, listing('payment')],
+  'POST /invoices/:id/cancel': [OWNER, about('invoice', { note: 'Erreur' })],
+  'POST /payments/:id/void': [OWNER, about('payment', { note: 'Erreur' })],
   'POST /expenses': [SIGNED_IN, () => ({ body: { ...EXPENSE, category: 'Transport' } })],
   'GET /expenses': [SIGNED_IN, listing('expense')],
   'DELETE /expenses/:id': [OWNER, about('expense')],

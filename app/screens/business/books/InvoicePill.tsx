@@ -10,3 +10,8 @@ export function InvoicePill({ invoice }: { invoice: InvoiceSummary }) {
   const standing = standingOf(invoice);
   return <StatusPill label={t(`business.invoices.status.${standing}`)} tone={LOOKS[standing]} />;
 }
+
+export function VoidPill() {
+  const { t } = useWords();
+  return <StatusPill label={t('business.payments.voided')} tone="danger" />;
+}

@@ -3,6 +3,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import fs from 'node:fs';
 import { Platform } from 'react-native';
+import { askQuote, invoiceBody, offerService } from '../../../../server/testing/trading';
 import { openApp } from '../../../testing/openApp';
 import { serverForApp } from '../../../testing/serverForApp';
 
@@ -61,4 +62,36 @@ test('says so when the PDF cannot be made, and shares it at the next try', async
   expect(shareAsync).not.toHaveBeenCalled();
   await press('Share PDF');
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+});
+
+test('a void receipt and a cancelled invoice are marked on their PDFs, and another invoice starts from the wrong one', async () => {
+  const [seller, buyer] = await Promise.all([market.seller(), market.buyer()]);
+  const { id: requestId } = await askQuote(buyer, await offerService(seller));
+  const { id } = await seller.post('/invoices', invoiceBody(50_000_000, { requestId }));
+  await openApp({ as: seller, path: `/my/invoices/${id}` });
+  async function annul(action, note) {
+    await press(action);
+    fireEvent.changeText(screen.getByLabelText('Reason'), note);
+    fireEvent.press(screen.getAllByRole('button', { name: action }).at(-1));
+    await screen.findByText(note);
+    shareAsync.mockClear();
+    await press('Share PDF');
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  }
+
+  await press('Record payment');
+  fireEvent.changeText(screen.getByLabelText('Payer’s name'), 'Papa Léon');
+  await press('Save');
+  await annul('Void payment', 'Un <zéro> de trop');
+  expect(lastHtml()).toMatch(/<h1>Void<.*Un &lt;zéro&gt; de trop.*REC-0001.*Papa Léon/s);
+  await press('Close');
+  await annul('Cancel invoice', 'Mauvais prix');
+  expect(lastHtml()).toMatch(/<h1>Cancelled<.*Mauvais prix.*INV-0001/s);
+
+  await press('Issue another invoice');
+  fireEvent.changeText(await screen.findByLabelText('Unit price, line 1'), '50 000');
+  await press('Issue invoice');
+  await screen.findByText('Invoice INV-0002');
+  expect((await seller.get('/invoices')).items[0]).toMatchObject({ requestId, totalMinor: 5_000_000 });
+  expect((await seller.get(`/invoices/${id}`)).replaceable).toBe(false);
 });

@@ -3,38 +3,45 @@ import { priceText } from '@marketplace/contract/money';
 import { useState } from 'react';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
 import { Column, Divider, Row } from '../../../components/ui/Layout';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Panel } from '../../../components/ui/Panel';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { joined } from '../../../domain/business/businessWords';
-import { useScreenParams } from '../../../hooks/useGo';
+import { useGo, useScreenParams } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
 import { useInvoiceQuery } from '../../../queries/invoices';
 import { dateText } from '../../../utils/time';
 import { ShopWarning } from '../../moderation/reports/BuyerWarning';
 import { AmountRow } from '../../orders/Totals';
 import { Loaded } from '../FormParts';
+import { CancelInvoiceButton } from './Corrections';
 import { ExportButton } from './ExportButton';
-import { InvoicePill } from './InvoicePill';
+import { InvoicePill, VoidPill } from './InvoicePill';
 import { PaymentSheets, type PaymentShown } from './PaymentSheets';
 
 function InvoiceDetails({ invoice }: { invoice: Invoice }) {
   const { t, language } = useWords();
+  const go = useGo();
   const [shown, show] = useState<PaymentShown>();
   const amount = (minor: number) => priceText(minor, invoice.currency, language);
-  const canRecord = invoice.side === 'seller' && invoice.unreceiptedMinor > 0;
+  const isSeller = invoice.side === 'seller';
+  const canRecord = isSeller && invoice.unreceiptedMinor > 0;
+  const canReplace = isSeller && invoice.replaceable;
 
   const footer = (
     <>
-      <ExportButton source={invoice} variant={canRecord ? 'secondary' : 'primary'} />
+      <ExportButton source={invoice} variant={canRecord || canReplace ? 'secondary' : 'primary'} />
       {canRecord && <Button label={t(`business.payments.${invoice.dueMinor ? 'record' : 'issueReceipt'}`)} onPress={() => show('new')} />}
+      {canReplace && <Button label={t('business.invoices.another')} onPress={() => go.replace('NewInvoice', { replaces: invoice.id })} />}
     </>
   );
 
   return (
     <ScreenFrame title={`${t('business.invoices.one')} ${invoice.number}`} footer={footer}>
       {invoice.side === 'buyer' && <ShopWarning shopId={invoice.shopId} />}
+      {invoice.cancelNote && <Callout tone="warning" title={t('business.reason')} text={invoice.cancelNote} />}
       <Panel gap="sm">
         <Row justify="space-between" wrap>
           <InvoicePill invoice={invoice} />
@@ -64,11 +71,13 @@ function InvoiceDetails({ invoice }: { invoice: Invoice }) {
               key={payment.id}
               title={amount(payment.amountMinor)}
               subtitle={joined(payment.receiptNo, t(`business.payments.methods.${payment.method}`), dateText(payment.at))}
+              trailing={payment.voided ? <VoidPill /> : undefined}
               onPress={() => show(payment)}
             />
           ))}
         </Panel>
       )}
+      {isSeller && !invoice.cancelled && <CancelInvoiceButton invoice={invoice} />}
       <PaymentSheets shown={shown} show={show} invoice={invoice} />
     </ScreenFrame>
   );

@@ -11,9 +11,17 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Layout';
 import { Panel } from '../../../components/ui/Panel';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
-import { BLANK_INVOICE, startFromOrder, startFromRequest, useInvoiceForm, type InvoiceStart } from '../../../hooks/business/useInvoiceForm';
+import {
+  BLANK_INVOICE,
+  startFromInvoice,
+  startFromOrder,
+  startFromRequest,
+  useInvoiceForm,
+  type InvoiceStart,
+} from '../../../hooks/business/useInvoiceForm';
 import { useScreenParams } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
+import { useInvoiceQuery } from '../../../queries/invoices';
 import { useOrderQuery } from '../../../queries/orders';
 import { useServiceRequestQuery } from '../../../queries/serviceRequests';
 import { AmountRow } from '../../orders/Totals';
@@ -119,8 +127,18 @@ function FromOrder({ id }: { id: string }) {
   );
 }
 
+function FromCancelled({ id }: { id: string }) {
+  const { t } = useWords();
+  return (
+    <Loaded query={useInvoiceQuery(id)} title={t('business.invoices.create')}>
+      {invoice => <InvoiceForm start={startFromInvoice(invoice)} />}
+    </Loaded>
+  );
+}
+
 export const NewInvoiceScreen = forSellers(function NewInvoice() {
-  const [{ requestId, orderId }] = useScreenParams('NewInvoice');
+  const [{ requestId, orderId, replaces }] = useScreenParams('NewInvoice');
+  if (replaces) return <FromCancelled id={replaces} />;
   if (requestId) return <FromRequest id={requestId} />;
   return orderId ? <FromOrder id={orderId} /> : <InvoiceForm start={BLANK_INVOICE} />;
 });

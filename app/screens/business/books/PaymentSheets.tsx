@@ -1,19 +1,24 @@
 import type { Invoice, LedgerPayment } from '@marketplace/contract/api/business';
 import { LEDGER_METHODS } from '@marketplace/contract/business/bookkeeping';
 import { priceText } from '@marketplace/contract/money';
+import { useState } from 'react';
 import { AmountField } from '../../../components/forms/AmountField';
+import { DayField } from '../../../components/forms/DayField';
 import { TextField } from '../../../components/forms/TextField';
 import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
 import { Column } from '../../../components/ui/Layout';
 import { Sheet } from '../../../components/ui/Sheet';
+import { payerOf } from '../../../domain/business/businessWords';
 import { usePaymentEntry } from '../../../hooks/business/useEntryForms';
 import { useWords } from '../../../hooks/useWords';
-import { dateTimeText } from '../../../utils/time';
+import { dateText } from '../../../utils/time';
 import { relabelled } from '../../../utils/typedAmount';
 import { ChipField } from '../../listings/selling/editor/ChipField';
 import { AmountRow } from '../../orders/Totals';
 import { CurrencyChoice, EntrySheet } from '../FormParts';
+import { VoidSheet } from './Corrections';
 import { ExportButton } from './ExportButton';
 
 interface EntryProps {
@@ -24,7 +29,7 @@ interface EntryProps {
 
 function PaymentEntry({ invoice, onRecorded, onClose }: EntryProps) {
   const { t } = useWords();
-  const form = usePaymentEntry(invoice, onRecorded);
+  const { form, today } = usePaymentEntry(invoice, onRecorded);
   const { values, edit, errorAt } = form;
   return (
     <EntrySheet form={form} title={t('business.payments.record')} onClose={onClose}>
@@ -47,6 +52,23 @@ function PaymentEntry({ invoice, onRecorded, onClose }: EntryProps) {
         value={values.method}
         onChange={method => edit({ method })}
       />
+      <TextField
+        label={t('business.payments.payer')}
+        optional
+        autoCapitalize="words"
+        placeholder={invoice?.customerName}
+        value={values.payerName}
+        error={errorAt('payerName')}
+        onChangeText={payerName => edit({ payerName })}
+      />
+      <DayField
+        label={t('business.date')}
+        among="past"
+        today={today}
+        value={values.day}
+        error={errorAt('at')}
+        onChange={day => edit({ day })}
+      />
       <TextField label={t('business.note')} optional value={values.note} error={errorAt('note')} onChangeText={note => edit({ note })} />
     </EntrySheet>
   );
@@ -54,17 +76,44 @@ function PaymentEntry({ invoice, onRecorded, onClose }: EntryProps) {
 
 function ReceiptDetails({ payment }: { payment: LedgerPayment }) {
   const { t, language } = useWords();
-  const { currency, customerName, invoiceNumber, balanceMinor } = payment;
+  const { currency, invoiceNumber, balanceMinor, voidNote } = payment;
+  const payer = payerOf(payment);
   return (
     <Column gap="sm">
+      {voidNote && <Callout tone="warning" title={t('business.payments.voided')} text={voidNote} />}
       <AppText variant="display">{priceText(payment.amountMinor, currency, language)}</AppText>
       {payment.note && <AppText>{payment.note}</AppText>}
-      <AmountRow label={t('business.date')} amount={dateTimeText(payment.at)} />
+      <AmountRow label={t('business.date')} amount={dateText(payment.at)} />
       <AmountRow label={t('business.payments.method')} amount={t(`business.payments.methods.${payment.method}`)} />
-      {customerName && <AmountRow label={t('business.payments.receivedFrom')} amount={customerName} />}
+      {payer && <AmountRow label={t('business.payments.receivedFrom')} amount={payer} />}
       {invoiceNumber && <AmountRow label={t('business.invoices.one')} amount={invoiceNumber} />}
-      {balanceMinor !== null && <AmountRow label={t('business.payments.balance')} amount={priceText(balanceMinor, currency, language)} />}
+      {balanceMinor !== null && !payment.voided && (
+        <AmountRow label={t('business.payments.balance')} amount={priceText(balanceMinor, currency, language)} />
+      )}
     </Column>
+  );
+}
+
+interface ReceiptProps {
+  payment: LedgerPayment;
+  mayVoid: boolean;
+  show: (next: PaymentShown) => void;
+}
+
+function ReceiptSheet({ payment, mayVoid, show }: ReceiptProps) {
+  const { t } = useWords();
+  const [isVoiding, setVoiding] = useState(false);
+  function backToReceipt(current: LedgerPayment) {
+    setVoiding(false);
+    show(current);
+  }
+  if (isVoiding) return <VoidSheet payment={payment} onClose={backToReceipt} />;
+  const title = t('business.payments.receiptNamed', { number: payment.receiptNo });
+  return (
+    <Sheet visible title={title} footer={<ExportButton source={payment} variant="primary" />} onClose={() => show(undefined)}>
+      <ReceiptDetails payment={payment} />
+      {mayVoid && <Button variant="dangerPlain" label={t('business.payments.void')} onPress={() => setVoiding(true)} />}
+    </Sheet>
   );
 }
 
@@ -73,14 +122,7 @@ export type PaymentShown = 'new' | LedgerPayment | undefined;
 
 /** A payment that has just been recorded opens as its receipt. */
 export function PaymentSheets({ shown, show, invoice }: { shown: PaymentShown; show: (next: PaymentShown) => void; invoice?: Invoice }) {
-  const { t } = useWords();
-  const close = () => show(undefined);
   if (!shown) return null;
-  if (shown === 'new') return <PaymentEntry invoice={invoice} onRecorded={show} onClose={close} />;
-  const title = t('business.payments.receiptNamed', { number: shown.receiptNo });
-  return (
-    <Sheet visible title={title} footer={<ExportButton source={shown} variant="primary" />} onClose={close}>
-      <ReceiptDetails payment={shown} />
-    </Sheet>
-  );
+  if (shown === 'new') return <PaymentEntry invoice={invoice} onRecorded={show} onClose={() => show(undefined)} />;
+  return <ReceiptSheet payment={shown} mayVoid={!shown.voided && invoice?.side !== 'buyer'} show={show} />;
 }

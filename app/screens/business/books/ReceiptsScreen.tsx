@@ -4,12 +4,13 @@ import { useState } from 'react';
 import { Button } from '../../../components/ui/Button';
 import { PagedList } from '../../../components/ui/PagedList';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
-import { joined } from '../../../domain/business/businessWords';
+import { joined, payerOf } from '../../../domain/business/businessWords';
 import { useWords } from '../../../hooks/useWords';
 import { usePaymentsQuery } from '../../../queries/payments';
 import { dateText } from '../../../utils/time';
 import { EntryCard } from '../EntryCard';
 import { forSellers } from '../forSellers';
+import { VoidPill } from './InvoicePill';
 import { PaymentSheets, type PaymentShown } from './PaymentSheets';
 
 export const ReceiptsScreen = forSellers(function Receipts() {
@@ -24,9 +25,10 @@ export const ReceiptsScreen = forSellers(function Receipts() {
         empty={{ icon: mdiCashMultiple, title: t('business.payments.none'), hint: t('business.payments.noneHint') }}
         renderItem={payment => (
           <EntryCard
-            title={payment.customerName ?? payment.note ?? t('business.payments.payment')}
+            title={payerOf(payment) ?? payment.note ?? t('business.payments.payment')}
             amount={priceText(payment.amountMinor, payment.currency, language)}
             caption={joined(payment.receiptNo, t(`business.payments.methods.${payment.method}`), dateText(payment.at))}
+            mark={payment.voided && <VoidPill />}
             onPress={() => show(payment)}
           />
         )}

@@ -1,6 +1,6 @@
 import type { ServiceRequest } from '@marketplace/contract/api/services';
 import { priceText } from '@marketplace/contract/money';
-import { mdiAccountOutline, mdiCalendarBlankOutline, mdiStorefrontOutline, mdiTagOutline } from '@mdi/js';
+import { mdiAccountOutline, mdiCalendarBlankOutline, mdiPhoneOutline, mdiStorefrontOutline, mdiTagOutline } from '@mdi/js';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
@@ -12,6 +12,7 @@ import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { joined } from '../../../domain/business/businessWords';
 import { useConfirmedRemoval } from '../../../hooks/business/useConfirmedRemoval';
 import { useIsSuspended } from '../../../hooks/moderation/reports/useIsSuspended';
+import { useCallOtherSide } from '../../../hooks/orders/useCallOtherSide';
 import { useGo, useScreenParams } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
 import { useCloseRequestMutation, useServiceRequestQuery } from '../../../queries/serviceRequests';
@@ -28,6 +29,7 @@ function RequestDetails({ request }: { request: ServiceRequest }) {
   const closing = useConfirmedRemoval(useCloseRequestMutation);
   const { side, status, invoiceId, priceMinor } = request;
   const isSuspended = useIsSuspended() && side === 'seller';
+  const client = useCallOtherSide(side === 'seller' ? request.phone : null);
   const closeLabel = t(`business.requests.close.${side}`);
   const terms = joined(request.packageName, priceMinor !== null && priceText(priceMinor, request.currency, language));
 
@@ -63,6 +65,7 @@ function RequestDetails({ request }: { request: ServiceRequest }) {
         ) : (
           <ListRow icon={mdiStorefrontOutline} title={request.shopName} onPress={() => go.to('Shop', { id: request.shopId })} />
         )}
+        {client && <ListRow icon={mdiPhoneOutline} title={t('business.requests.call')} subtitle={client.number} onPress={client.call} />}
       </Panel>
       {side === 'buyer' && status === 'open' && <Callout text={t('business.requests.waiting')} />}
       {request.canClose && <Button variant="dangerPlain" label={closeLabel} onPress={() => closing.ask(request)} />}

@@ -94,7 +94,7 @@ function BookingFields({ service, form }: { service: Service; form: ReturnType<t
 function RequestForm({ service, title }: { service: Service; title: string }) {
   const { t } = useWords();
   const form = useRequestForm(service);
-  const { kind, message } = form.values;
+  const { kind, message, phone } = form.values;
   return (
     <ScreenFrame title={title} footer={<SubmitButton form={form} label={t(`business.requests.send.${kind}`)} />}>
       <About service={service} />
@@ -118,6 +118,21 @@ function RequestForm({ service, title }: { service: Service; title: string }) {
           error={form.errorAt('message')}
           onChangeText={text => form.edit({ message: text })}
         />
+        {phone === undefined ? (
+          <AppText variant="small" colour="muted">
+            {t('business.requests.signInPhoneHint')}
+          </AppText>
+        ) : (
+          <TextField
+            label={t('orders.checkout.phone')}
+            hint={t('business.requests.phoneHint')}
+            inputMode="tel"
+            autoComplete="tel"
+            value={phone}
+            error={form.errorAt('phone')}
+            onChangeText={text => form.edit({ phone: text })}
+          />
+        )}
       </Panel>
       <ReportButton target={{ type: 'service', id: service.id, shopId: service.shopId, title: service.title }} />
       <DiscardGuard active={form.isUnsaved} />

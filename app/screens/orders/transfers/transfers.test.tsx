@@ -1,12 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { INVOICE, PAYMENT } from '../../../../server/testing/ownedThings';
 import { advanceOrder, placeOrder } from '../../../../server/testing/shopping';
 import { openApp } from '../../../testing/openApp';
 import { serverForApp } from '../../../testing/serverForApp';
-
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const market = serverForApp();
 
@@ -37,5 +35,5 @@ test('the ledger is shared as a file', async () => {
   await waitFor(() =>
     expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/ledger\.csv$/), expect.objectContaining({ mimeType: 'text/csv' }))
   );
-  expect(Buffer.from(await new File(shareAsync.mock.calls[0][0]).bytes()).toString()).toMatch(/^\uFEFF"Collected \(UTC\)",/);
+  expect(readFileSync(new URL(shareAsync.mock.lastCall[0]), 'utf8')).toMatch(/^\uFEFF"Collected \(UTC\)",/);
 });

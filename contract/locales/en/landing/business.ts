@@ -16,4 +16,5 @@ export const business = {
       closed: 'The request for “{{title}}” was closed',
     },
   },
+  corrected: { invoice: '{{shopName}} cancelled invoice {{number}}', receipt: '{{shopName}} voided receipt {{number}}' },
 };

@@ -57,6 +57,7 @@ export const errors = {
     follows_full: 'You follow as many shops as an account can. Unfollow one first.',
     too_many_services: 'You have reached the most services a shop can offer. Delete one first.',
     already_invoiced: 'This already has its invoice.',
+    invoice_has_payments: 'Void this invoice’s payments before cancelling it.',
 
     reporting_stopped: 'A moderator has stopped you from reporting.',
     own_shop: 'You cannot do that for your own shop.',

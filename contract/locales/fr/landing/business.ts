@@ -19,4 +19,5 @@ export const business: Translation<typeof english> = {
       closed: 'La demande pour « {{title}} » est close',
     },
   },
+  corrected: { invoice: '{{shopName}} a annulé la facture {{number}}', receipt: '{{shopName}} a annulé le reçu {{number}}' },
 };

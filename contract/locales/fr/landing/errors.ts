@@ -59,6 +59,7 @@ export const errors: Translation<typeof english> = {
     follows_full: 'Vous suivez déjà le maximum de boutiques. Retirez-en une d’abord.',
     too_many_services: 'Votre boutique a atteint le nombre maximal de services. Supprimez-en un.',
     already_invoiced: 'Une facture a déjà été émise.',
+    invoice_has_payments: 'Annulez d’abord les paiements de cette facture.',
 
     reporting_stopped: 'La modération a bloqué vos signalements.',
     own_shop: 'Impossible pour votre propre boutique.',
