@@ -1,5 +1,5 @@
 import type { BusinessFigures } from '@marketplace/contract/api/business';
-import { and, eq, sql, sum, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, isNull, sql, sum, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { theRow } from '../db/database';
 import { payments, promotions, serviceRequests } from '../db/tables/business';
@@ -42,6 +42,7 @@ const paymentsBeyondOrders = (ctx: Context, shopId: string) =>
     .where(
       and(
         eq(payments.shopId, shopId),
+        isNull(payments.voidedAt),
         sql`(${payments.orderId} is null or ${payments.orderId} in (
           select ${orders.id} from ${orders} where ${orders.shopId} = ${shopId} and ${orders.paidAt} is null and ${isStanding}))`
       )

@@ -15,6 +15,7 @@ import { blocks, contactedShops, follows, shops } from '../db/tables/shops';
 import { idempotencyKeys } from '../db/tables/system';
 import { notify } from '../notices/notify';
 import { keepPayoutNumber } from '../orders/ledger/moves';
+import { summarise } from '../orders/orderRows';
 import { moveOrder } from '../orders/progress';
 import { findOwnShop } from '../shops/queries';
 import { transactionWithLockRetry } from './lockRetry';
@@ -22,8 +23,9 @@ import { closeShop, emptyShop, withdrawInBatches } from './shopClosing';
 import { deletePhotosOf } from './unusedPhotos';
 
 /** Nobody else can end this order now. */
-async function handOverToBuyer(ctx: Context, { id, buyerId }: OrderRow, sellerId: string): Promise<void> {
-  await notify(ctx, buyerId, { type: 'shop.closed', orderId: id });
+async function handOverToBuyer(ctx: Context, order: OrderRow, sellerId: string): Promise<void> {
+  const { id, buyerId } = order;
+  await notify(ctx, buyerId, { type: 'shop.closed', orderId: id, summary: await summarise(ctx, order) });
   await announce(ctx, CHANGES.order({ buyerId, sellerId }));
 }
 
@@ -36,7 +38,7 @@ async function endDealings(ctx: Context, userId: string, shopId = ''): Promise<v
     .for('no key update');
   for (const order of underWay) {
     const mayCancel = nextStatuses(order, order.buyerId === userId ? 'buyer' : 'seller').includes('cancelled');
-    if (mayCancel) await moveOrder(ctx, userId, order.id, { status: 'cancelled' });
+    if (mayCancel && order.status !== 'shipped') await moveOrder(ctx, userId, order.id, { status: 'cancelled' });
     else if (order.shopId === shopId) await handOverToBuyer(ctx, order, userId);
   }
   await closeRequests(ctx, userId, or(eq(serviceRequests.buyerId, userId), eq(serviceRequests.shopId, shopId)));
@@ -56,6 +58,7 @@ async function forgetPerson(ctx: Context, { id, phone }: UserRow): Promise<void>
   for (const table of [follows, blocks, contactedShops, favourites, cartLines, notices, devices, idempotencyKeys]) {
     await db.delete(table).where(eq(table.userId, id));
   }
+  await db.update(serviceRequests).set({ phone: null }).where(eq(serviceRequests.buyerId, id));
   await db.delete(phoneCodes).where(eq(phoneCodes.phone, phone));
   for (const session of await db.delete(sessions).where(eq(sessions.userId, id)).returning()) {
     await signal(ctx, 'signedOut', { sessionId: session.id });
