@@ -48,6 +48,8 @@ test('a scam, from two reports to a flagged repost', async ({ market, openAs, pa
   await expect(shown(sellerPage, 'Arnaque à l’acompte')).toBeVisible();
   await expectAccessible(sellerPage);
   expect((await guest.goto(`/item/${listing.id}`)).status()).toBe(404);
+  await expect(button(guest, 'Browse items')).toBeVisible();
+  await expect(shown(guest, 'This item was removed as a scam')).toBeVisible();
   await expect(guest.getByText('iPhone')).toHaveCount(0);
 
   const comeback = await market.seller();
@@ -184,7 +186,8 @@ test('a moderator grants the badge and sets the exchange rate', async ({ market,
 test('unflagged listings are approved together, and one among them is rejected with a ready-made note', async ({ market, openAs }) => {
   const [seller, moderator] = [await market.seller({ name: 'Grand déballage' }), await market.moderator()];
   const ids = [];
-  for (const title of ['Jupe', 'Veste', 'Objet douteux']) ids.push((await market.submit(seller, { title })).id);
+  for (const title of ['Jupe', 'Veste', 'Objet douteux'])
+    ids.push((await market.submit(seller, { title, photos: [await seller.upload()] })).id);
   await expect.poll(async () => (await moderator.get(`/moderation/listings?flag=none&shopId=${seller.shop.id}`)).items.length).toBe(3);
   const page = await openAs(moderator, '/staff', DESKTOP);
   await button(page, 'Approve the unflagged together').click();

@@ -1,15 +1,13 @@
-import { mdiEyeOffOutline, mdiTagOffOutline } from '@mdi/js';
+import { mdiEyeOffOutline } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { AwayNotice } from '../../components/listing/AwayNotice';
 import { reportTargetOf } from '../../components/listing/ListingCardView';
 import { Callout } from '../../components/ui/Callout';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { Column, Row } from '../../components/ui/Layout';
 import { QueryView } from '../../components/ui/QueryView';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { Skeleton, SkeletonRows } from '../../components/ui/Skeleton';
 import { useListingScreen } from '../../hooks/listings/useListingScreen';
-import { useGo } from '../../hooks/useGo';
 import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../hooks/useWords';
 import { QuickQuestions } from '../contact/QuickQuestions';
@@ -19,6 +17,7 @@ import { AddToCartButton } from '../orders/AddToCartButton';
 import { ListingReviews } from '../orders/ListingReviews';
 import { CategoryTrail } from './CategoryTrail';
 import { ColourChoice } from './ColourChoice';
+import { GoneListing } from './GoneListing';
 import { ListingBeingUpdated } from './ListingBeingUpdated';
 import { ListingDetails } from './ListingDetails';
 import { ListingFooter } from './ListingFooter';
@@ -32,20 +31,12 @@ import { SizeChoice } from './SizeChoice';
 
 export function ListingScreen() {
   const { t } = useWords();
-  const go = useGo();
   const { isCramped, isDesktop } = useWidth();
   const { id, query, card, listing, hasControls, isGone, updating, isOwn, isPublic, sizing, sizeLabel } = useListingScreen();
   const cardOrListing = listing ?? card;
 
   if (updating) return <ListingBeingUpdated {...updating} />;
-  if (isGone) {
-    const action = { label: t('search.explore'), onPress: () => go.to('Home') };
-    return (
-      <ScreenFrame title={t('common.notFound')}>
-        <EmptyState icon={mdiTagOffOutline} tone="neutral" title={t('listings.gone')} hint={t('listings.goneHint')} action={action} />
-      </ScreenFrame>
-    );
-  }
+  if (isGone) return <GoneListing id={id} />;
 
   const details = (
     <QueryView query={query} skeleton={<SkeletonRows count={2} />}>

@@ -30,7 +30,9 @@ export function BatchCard({ listing, isAside, onToggle, onDecided }: Props) {
   const deciding = useListingDecision(listing, onDecided);
   const [cover, ...others] = listing.photos;
   const facts = listingFacts(listing, language);
-  const details = facts.flatMap(({ id, text }) => (text && !LEADING_FACTS.includes(id) ? text : []));
+  const details = facts.flatMap(({ id, label, text }) =>
+    text && !LEADING_FACTS.includes(id) ? t('moderation.batch.fact', { label, text }) : []
+  );
   return (
     <View style={[styles.card, isAside && styles.aside]}>
       {cover && <Picture photo={cover} size="full" contentFit="contain" style={styles.cover} />}

@@ -202,6 +202,7 @@ export const moderation = {
   filter: { flag: 'Flag', all: 'All', noMatch: 'No listing matches' },
   batch: {
     open: 'Approve the unflagged together',
+    fact: '{{label}}: {{text}}',
     leave: 'Back to the list',
     hint: 'Untick a listing to decide it apart, or to leave it in the queue.',
     approve_one: 'Approve {{count}} listing',

@@ -211,6 +211,7 @@ export const moderation: Translation<typeof english> = {
   filter: { flag: 'Alerte', all: 'Toutes', noMatch: 'Aucune annonce ne correspond' },
   batch: {
     open: 'Approuver par lot, sans alerte',
+    fact: '{{label}} : {{text}}',
     leave: 'Retour à la liste',
     hint: 'Décochez une annonce pour la traiter à part, ou la laisser dans la file.',
     approve_one: 'Approuver {{count}} annonce',
