@@ -128,6 +128,7 @@ test('a search that could never match, or one too many, is refused, and all go w
   const refusal = async query => (await buyer.send('POST', '/me/searches', { query })).body;
   expect(await refusal('city=paris')).toMatchObject({ fields: { city: 'unknown_value' } });
   expect(await refusal('category=wax&kind=smartphone')).toMatchObject({ fields: { kind: 'not_in_category' } });
+  expect(await refusal(`q=robe&note=${'😀'.repeat(900)}`)).toMatchObject({ fields: { query: 'too_long' } });
   expect(await refusal('q=%00')).toMatchObject({ fields: { q: 'bad_characters' } });
   for (let i = 0; i < LIMITS.savedSearches; i++) await save(buyer, `maxPrice=${i}`);
   expect(await refusal('q=robe')).toMatchObject({ code: 'searches_full' });

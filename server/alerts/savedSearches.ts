@@ -7,7 +7,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Backfill } from '../core/backfills';
 import { announce } from '../core/changes';
 import type { Context } from '../core/context';
-import { found, RequestError } from '../core/errors';
+import { found, refuseProblems, RequestError } from '../core/errors';
 import { pageByTime } from '../core/paging';
 import { theRow } from '../db/database';
 import { savedSearches } from '../db/tables/alerts';
@@ -20,6 +20,8 @@ const present = ({ id, query, createdAt }: Row): SavedSearch => ({ id, query, cr
 
 export async function saveSearch(ctx: Context, userId: string, typed: string): Promise<SavedSearch> {
   const query = savedQueryOf(paramsOf(typed));
+  // Escaping can make it twelve times longer, and it must fit in a notice's signal.
+  if (query.length > LIMITS.savedSearchMax) refuseProblems({ query: 'too_long' });
   const keys = keysOfSearch(readSearch(query));
   // Two devices saving at once would otherwise both find the search missing.
   await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`saved searches ${userId}`}, 0))`);

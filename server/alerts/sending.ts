@@ -1,5 +1,5 @@
 import type { AlertEvent } from '@marketplace/contract/api/alerts';
-import { and, desc, eq, inArray, lt, lte, ne, notExists, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, lte, ne, not, notExists, or, sql, type SQL } from 'drizzle-orm';
 import { transaction, type Context } from '../core/context';
 import type { Db } from '../db/database';
 import { alertedPrices, alertPauses, mutedAlerts, pendingAlerts, savedSearches } from '../db/tables/alerts';
@@ -8,17 +8,21 @@ import { follows, shops } from '../db/tables/shops';
 import { asPublished, isListingShop } from '../listings/cards';
 import { priceNowSql } from '../listings/offers';
 import { visibleTo } from '../listings/visibility';
-import { notify } from '../notices/notify';
+import { NOTICES_AT_ONCE, notifyAll } from '../notices/notify';
 
 /** A topic's first alert goes out at once. Those that follow are grouped, into at most one notice in this time. */
 const PAUSE = sql`interval '1 hour'`;
-const TOPICS_AT_ONCE = 200;
 
 const IS_BELOW_KNOWN_PRICE = and(
   eq(alertedPrices.listingId, listings.id),
   eq(alertedPrices.currency, listings.currency),
   lt(priceNowSql, alertedPrices.priceMinor)
 );
+
+type Topic = Omit<typeof alertPauses.$inferSelect, 'endsAt'>;
+
+const isAmong = (topics: Topic[]) => sql`(user_id, sort, subject_id) in (
+  select * from jsonb_to_recordset(${JSON.stringify(topics)}::text::jsonb) as topic("userId" text, sort text, "subjectId" text))`;
 
 /** Starts a pause for some topics that have news and none under way. Of two processes that try the same topic, one gets it. */
 function claimTopics(db: Db) {
@@ -32,7 +36,7 @@ function claimTopics(db: Db) {
     .from(pendingAlerts)
     .where(notExists(pause))
     .orderBy(userId, sort, subjectId)
-    .limit(TOPICS_AT_ONCE);
+    .limit(NOTICES_AT_ONCE);
   return db.insert(alertPauses).select(due).onConflictDoNothing().returning();
 }
 
@@ -40,10 +44,8 @@ function claimTopics(db: Db) {
  * Removes the topics' pending alerts, and gives each topic's newest listing with their count. What has changed while they waited
  * holds: a sale, a block, a price that went back up, a removed search or a sort turned off.
  */
-function takeNews(db: Db, topics: (typeof alertPauses.$inferSelect)[]) {
-  const claimed = sql`select * from jsonb_to_recordset(${JSON.stringify(topics)}::text::jsonb) as topic("userId" text, sort text, "subjectId" text)`;
-  const isClaimed = sql`(${pendingAlerts.userId}, ${pendingAlerts.sort}, ${pendingAlerts.subjectId}) in (${claimed})`;
-  const taken = db.$with('taken').as(db.delete(pendingAlerts).where(isClaimed).returning());
+function takeNews(db: Db, topics: Topic[]) {
+  const taken = db.$with('taken').as(db.delete(pendingAlerts).where(isAmong(topics)).returning());
   const { userId, sort, subjectId } = taken;
   const has = (table: typeof follows | typeof alertedPrices | typeof mutedAlerts, condition?: SQL) =>
     sql`exists (select from ${table} where ${and(eq(table.userId, userId), condition)})`;
@@ -78,9 +80,7 @@ function eventOf(news: News): AlertEvent {
   return sort === 'shops' ? { type: 'alert.shop', shopId: subjectId, shopName, ...goods } : { type: 'alert.price', ...goods };
 }
 
-async function tell(ctx: Context, news: News): Promise<void> {
-  await notify(ctx, news.userId, eventOf(news));
-  if (news.sort !== 'prices') return;
+async function rememberPrices(ctx: Context, news: News): Promise<void> {
   await ctx.db
     .update(alertedPrices)
     .set({ priceMinor: priceNowSql })
@@ -94,12 +94,13 @@ export const sendDueAlerts = (ctx: Context): Promise<boolean> =>
     const topics = await claimTopics(tx.db);
     if (topics.length === 0) return false;
     const news = await takeNews(tx.db, topics);
-    for (const { userId, sort, subjectId } of topics) {
-      const own = news.find(row => row.userId === userId && row.sort === sort && row.subjectId === subjectId);
-      const isPause = and(eq(alertPauses.userId, userId), eq(alertPauses.sort, sort), eq(alertPauses.subjectId, subjectId));
-      // Where nothing was left to tell, the next alert is still the first.
-      await (own ? tell(tx, own) : tx.db.delete(alertPauses).where(isPause));
-    }
+    await notifyAll(
+      tx,
+      news.map(row => ({ userId: row.userId, event: eventOf(row) }))
+    );
+    for (const row of news) if (row.sort === 'prices') await rememberPrices(tx, row);
+    // Where nothing was left to tell, the next alert is still the first.
+    await tx.db.delete(alertPauses).where(and(isAmong(topics), not(isAmong(news))));
     return true;
   });
 

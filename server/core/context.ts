@@ -72,9 +72,9 @@ export function onceCommitted(ctx: Context, step: () => void): void {
 }
 
 /** Tells every process once the transaction has committed, and this one before its reply goes out. */
-export async function signal<T extends Topic>(ctx: Context, topic: T, detail: SignalTable[T]): Promise<void> {
-  await ctx.signals.tellOthers(ctx.db, topic, detail);
-  onceCommitted(ctx, () => ctx.signals.tellThisProcess(topic, detail));
+export async function signal<T extends Topic>(ctx: Context, topic: T, ...details: SignalTable[T][]): Promise<void> {
+  await ctx.signals.tellOthers(ctx.db, topic, details);
+  onceCommitted(ctx, () => details.forEach(detail => ctx.signals.tellThisProcess(topic, detail)));
 }
 
 const hmac = (key: string, parts: string[]): string => createHmac('sha256', key).update(parts.join('\0')).digest('base64url');

@@ -18,8 +18,8 @@ export type Topic = keyof SignalTable;
 export interface Signals {
   on<T extends Topic>(topic: T, hear: (detail: SignalTable[T]) => void): void;
   tellThisProcess<T extends Topic>(topic: T, detail: SignalTable[T]): void;
-  /** PostgreSQL delivers it when `db`'s transaction commits. */
-  tellOthers<T extends Topic>(db: Db, topic: T, detail: SignalTable[T]): Promise<void>;
+  /** PostgreSQL delivers them when `db`'s transaction commits. */
+  tellOthers<T extends Topic>(db: Db, topic: T, details: SignalTable[T][]): Promise<void>;
 }
 
 const CHANNEL = 'marketplace';
@@ -38,8 +38,10 @@ export async function openSignals(database: Database): Promise<Signals> {
   return {
     on: (topic, hear) => void emitter.on(topic, hear),
     tellThisProcess: (topic, detail) => void emitter.emit(topic, detail),
-    async tellOthers(db, topic, detail) {
-      if (database.listen) await db.execute(sql`select pg_notify(${CHANNEL}, ${JSON.stringify({ from: thisProcess, topic, detail })})`);
+    async tellOthers(db, topic, details) {
+      if (!database.listen) return;
+      const calls = details.map(detail => sql`pg_notify(${CHANNEL}, ${JSON.stringify({ from: thisProcess, topic, detail })})`);
+      await db.execute(sql`select ${sql.join(calls, sql`, `)}`);
     },
   };
 }

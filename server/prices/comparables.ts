@@ -1,9 +1,9 @@
 import type { ListingContent } from '@marketplace/contract/api/listingFields';
 import type { ListingCard } from '@marketplace/contract/api/listings';
+import { isAccessory } from '@marketplace/contract/catalogue/kinds';
 import { CATALOGUE, type CategoryId } from '@marketplace/contract/catalogue/table';
-import { titleAttributes } from '@marketplace/contract/catalogue/titleAttributes';
 import { titleModel } from '@marketplace/contract/catalogue/titleModel';
-import { readTitle } from '@marketplace/contract/catalogue/titleReading';
+import { withTitleRead } from '@marketplace/contract/catalogue/titleReading';
 import { stemsOf } from '@marketplace/contract/catalogue/words';
 import { nameKey } from '@marketplace/contract/text';
 import { inArray } from 'drizzle-orm';
@@ -16,19 +16,21 @@ export type Goods = Pick<ListingContent, 'title' | 'category' | 'kind' | 'brand'
 
 /** Prices drift, so only the newest are looked at. */
 const NEWEST = 150;
-/** Kinds that hold goods of every price. */
-const MIXED_KINDS = ['other', 'accessory'];
+
+/** Kinds such as "other" and "appliance" hold goods of every price. */
+const isMixed = (category: CategoryId, kind: string): boolean =>
+  ['other', 'part'].includes(kind) || CATALOGUE[category].kinds.some(({ parent }) => parent === kind);
 
 /** What sets a price, as the seller gave it or else as the title says. */
-function traitsOf(category: CategoryId, { title, kind, brand, attributes }: Omit<Goods, 'category' | 'condition'>) {
-  const read = readTitle(title);
-  const stated = { ...titleAttributes(category, title), ...attributes };
+function traitsOf(category: CategoryId, goods: Omit<Goods, 'category' | 'condition'>) {
+  const { title, kind, brand, maker, attributes: stated } = withTitleRead({ ...goods, category });
   const model = String(stated.model ?? title);
   // A list of sizes in stock does not change what one of them costs.
   const leading = CATALOGUE[category].attributes.filter(({ name, leading, type }) => leading && type !== 'choices' && name in stated);
   return {
-    kind: kind ?? (read.category === category ? read.kind : undefined),
-    brand: brand || read.brand,
+    kind: kind ?? undefined,
+    isAccessory: isAccessory(category, kind),
+    brand: brand || maker,
     model: titleModel(category, model) ?? titleModel(category, title) ?? (stated.model ? stemsOf(model).join(' ') : undefined),
     leading: Object.fromEntries(leading.map(({ name }) => [name, String(stated[name])])),
   };
@@ -40,7 +42,7 @@ const agree = (ours?: string, theirs?: string) => !ours || !theirs || nameKey(ou
 /** Sellers of one model often leave out its memory or brand, so only a stated difference sets two apart. */
 const isSameModel = (ours: Traits, theirs: Traits): boolean =>
   ours.model === theirs.model &&
-  (theirs.kind === undefined || !MIXED_KINDS.includes(theirs.kind)) &&
+  ours.isAccessory === theirs.isAccessory &&
   agree(ours.kind, theirs.kind) &&
   agree(ours.brand, theirs.brand) &&
   Object.entries(ours.leading).every(([name, value]) => agree(value, theirs.leading[name]));
@@ -51,7 +53,7 @@ function filtersFor(
   { condition }: Goods,
   { kind, brand, model, leading }: Traits
 ): Record<string, string> | undefined {
-  if (kind ? MIXED_KINDS.includes(kind) : !model) return undefined;
+  if (kind ? isMixed(category, kind) : !model) return undefined;
   const shared = { category, ...(condition && { condition }) };
   if (model) return { ...shared, q: model };
   const brandSetsPrice = CATALOGUE[category].attributes.some(({ name }) => name === 'model');
