@@ -95,3 +95,7 @@ export function convertedText(minor: number, currency: Currency, cdfPerUsd: numb
   const other = inOtherCurrency(minor, currency, cdfPerUsd);
   return `≈\u00A0${priceText(other < 1000 ? other : Math.round(other / 100) * 100, currency === 'USD' ? 'CDF' : 'USD', language)}`;
 }
+
+/** That figure for an amount in dollars only, and once the site has a rate. */
+export const francsText = (minor: number, currency: Currency, cdfPerUsd: number | undefined, language: Language): string | undefined =>
+  currency === 'USD' && minor && cdfPerUsd ? convertedText(minor, currency, cdfPerUsd, language) : undefined;

@@ -3,15 +3,19 @@ import type { Service } from '@marketplace/contract/api/services';
 import { EXPENSE_CATEGORIES } from '@marketplace/contract/business/bookkeeping';
 import { pricesOf } from '@marketplace/contract/business/serviceRules';
 import type { Language } from '@marketplace/contract/language';
-import { priceText } from '@marketplace/contract/money';
+import { francsText, priceText } from '@marketplace/contract/money';
 import { plainNumberText } from '@marketplace/contract/text';
 import { t } from 'i18next';
 
-export function servicePriceText(service: Service, language: Language): string {
+export function servicePriceText(service: Service, language: Language, cdfPerUsd?: number): string {
   const prices = pricesOf(service);
   if (!prices.length) return t('business.services.modes.quote');
-  const price = priceText(Math.min(...prices), service.currency, language);
-  return prices.length > 1 ? t('business.services.from', { price }) : price;
+  const lowest = Math.min(...prices);
+  const price = priceText(lowest, service.currency, language);
+  return joined(
+    prices.length > 1 ? t('business.services.from', { price }) : price,
+    francsText(lowest, service.currency, cdfPerUsd, language)
+  );
 }
 
 export const standingOf = ({ cancelled, status, paidMinor }: InvoiceSummary) =>

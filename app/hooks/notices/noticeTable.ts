@@ -1,6 +1,5 @@
 import type { NoticeEvent } from '@marketplace/contract/api/notices';
 import { actionOf, type ReportReason } from '@marketplace/contract/moderation/reporting';
-import { orderNumber } from '@marketplace/contract/orders/orderStates';
 import { mdiAlertOctagonOutline, mdiCalendarCheckOutline, mdiFlagCheckered, mdiShieldCheckOutline, mdiTagOutline } from '@mdi/js';
 import { t } from 'i18next';
 import type { Tone } from '../../utils/theme';
@@ -48,12 +47,7 @@ const NOTICES: Table = {
     tone: lifted ? 'success' : 'danger',
     opens: orderId ? ['Order', { id: orderId }] : ['ServiceRequest', { id: requestId }],
   }),
-  'shop.closed': ({ orderId }) => ({
-    text: t('orders.notice.shopClosed', { number: orderNumber(orderId) }),
-    icon: mdiAlertOctagonOutline,
-    tone: 'warning',
-    opens: ['Order', { id: orderId }],
-  }),
+  'shop.closed': orderNotice,
   'request.status': ({ requestId, title, kind, status, accountGone }) => ({
     text: t(`business.requests.notices.${status === 'open' ? kind : status}`, { title }),
     detail: accountGone && t('reports.accountGone'),

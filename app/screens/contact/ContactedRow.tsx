@@ -5,6 +5,7 @@ import { mdiClose } from '@mdi/js';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { IconButton } from '../../components/ui/IconButton';
+import { InFrancs } from '../../components/ui/InFrancs';
 import { Column, Row } from '../../components/ui/Layout';
 import { Panel } from '../../components/ui/Panel';
 import { Picture } from '../../components/ui/Picture';
@@ -35,6 +36,7 @@ export function ContactedRow({ entry, onRemove }: { entry: Contacted; onRemove: 
           <Column gap="xxs" grow>
             <AppText numberOfLines={2}>{withQuotesAttached(item.title)}</AppText>
             <AppText variant="strong">{priceText(priceNow(item).priceMinor, item.currency, language)}</AppText>
+            <InFrancs minor={priceNow(item).priceMinor} currency={item.currency} />
             <AppText variant="caption" colour="muted">
               {[shopName, t(`contact.last.${channel}`, { age: ageText(at) })].filter(Boolean).join(' · ')}
             </AppText>

@@ -51,14 +51,8 @@ export function Ledger() {
         onPress={() => exporting.mutate({ language, name: t('transfers.fileName') })}
       />
       <ChipRow>
-        {STATES.map((one, place) => (
-          <Chip
-            key={one}
-            label={t(`transfers.state.${one}`)}
-            count={place < 3 ? counts[one] : 0}
-            selected={one === state}
-            onPress={() => setState(one)}
-          />
+        {STATES.map(one => (
+          <Chip key={one} label={t(`transfers.state.${one}`)} count={counts[one]} selected={one === state} onPress={() => setState(one)} />
         ))}
       </ChipRow>
     </Column>

@@ -4,13 +4,13 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryView } from '../../components/ui/QueryView';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
-import { blockageText, totalsText } from '../../domain/orders/orderWords';
+import { blockageText } from '../../domain/orders/orderWords';
 import { useFreshCart } from '../../hooks/orders/useCart';
 import { useGo } from '../../hooks/useGo';
 import { useOnline } from '../../hooks/useOnline';
 import { useWords } from '../../hooks/useWords';
 import { CartGroups } from './CartGroups';
-import { AmountRow } from './Totals';
+import { CartTotal } from './Totals';
 
 export function CartScreen() {
   const { t, language } = useWords();
@@ -25,7 +25,7 @@ export function CartScreen() {
           {blockageText(query.data, language)}
         </AppText>
       ) : (
-        <AmountRow label={t('orders.total')} amount={totalsText(query.data.totals, language)} strong />
+        <CartTotal totals={query.data.totals} />
       )}
       <Button label={t('orders.cart.checkout')} disabled={isBlocked || !online || isChanging} onPress={() => go.to('Checkout')} />
     </>

@@ -8,7 +8,7 @@ import { Panel } from '../../components/ui/Panel';
 import { QueryView } from '../../components/ui/QueryView';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { SkeletonRows } from '../../components/ui/Skeleton';
-import { blockageText, totalsText } from '../../domain/orders/orderWords';
+import { blockageText } from '../../domain/orders/orderWords';
 import { useCheckoutForm } from '../../hooks/orders/useCheckoutForm';
 import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
@@ -16,7 +16,7 @@ import { problemText } from '../../utils/failure';
 import { CartGroups } from './CartGroups';
 import { MethodChoice } from './MethodChoice';
 import { OrderLimitNotice } from './OrderLimitNotice';
-import { AmountRow } from './Totals';
+import { CartTotal } from './Totals';
 
 export function CheckoutScreen() {
   const { t, language } = useWords();
@@ -32,7 +32,7 @@ export function CheckoutScreen() {
         <Button label={t('orders.checkout.backToCart')} onPress={() => go.to('Cart')} />
       ) : (
         <>
-          <AmountRow label={t('orders.total')} amount={totalsText(query.data.totals, language)} strong />
+          <CartTotal totals={query.data.totals} />
           <Button label={t('orders.checkout.place')} busy={form.isPlacing} disabled={!form.canPlace} onPress={form.place} />
         </>
       )}

@@ -3,6 +3,7 @@ import { priceText, type Currency } from '@marketplace/contract/money';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
+import { InFrancs } from '../../components/ui/InFrancs';
 import { Column, Row } from '../../components/ui/Layout';
 import { Picture } from '../../components/ui/Picture';
 import { Touchable } from '../../components/ui/Touchable';
@@ -39,6 +40,7 @@ export function LineSummary({ line, currency, trailing }: { line: CartLine | Ord
               </AppText>
             ) : null}
             <AppText variant="strong">{priceText(line.priceMinor * line.qty, currency, language)}</AppText>
+            <InFrancs minor={line.priceMinor * line.qty} currency={currency} />
           </Column>
         </Row>
       </Touchable>

@@ -1,6 +1,5 @@
 import type { Order, OrderLine } from '@marketplace/contract/api/orders';
 import { findCity } from '@marketplace/contract/cities';
-import { priceText } from '@marketplace/contract/money';
 import { orderNumber, type OrderSide } from '@marketplace/contract/orders/orderStates';
 import { phoneText } from '@marketplace/contract/phone';
 import { mdiAccountOutline, mdiFlag, mdiFlagOutline, mdiMapMarkerOutline, mdiPhoneOutline, mdiWalletOutline } from '@mdi/js';
@@ -31,7 +30,7 @@ import { LineReview } from './LineReview';
 import { LineSummary } from './LineSummary';
 import { OrderPills } from './OrderPills';
 import { Timeline } from './Timeline';
-import { AmountRow, Totals } from './Totals';
+import { PriceRow, Totals } from './Totals';
 import { OrderTransfer } from './transfers/OrderTransfer';
 
 /** Reports the listing as it was when bought, whatever has become of it since. */
@@ -73,12 +72,11 @@ function Particulars({ order }: { order: Order }) {
 }
 
 function Balance({ order }: { order: Order }) {
-  const { t, language } = useWords();
-  const amount = (minor: number) => priceText(minor, order.currency, language);
+  const { t } = useWords();
   return (
     <Column gap="sm">
-      <AmountRow label={t('orders.deposit')} amount={amount(order.depositMinor)} />
-      {order.status !== 'cancelled' && <AmountRow label={t('orders.leftToPay')} amount={amount(order.dueMinor)} strong />}
+      <PriceRow label={t('orders.deposit')} minor={order.depositMinor} currency={order.currency} />
+      {order.status !== 'cancelled' && <PriceRow label={t('orders.leftToPay')} minor={order.dueMinor} currency={order.currency} strong />}
     </Column>
   );
 }

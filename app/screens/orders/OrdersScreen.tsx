@@ -3,6 +3,7 @@ import { priceText } from '@marketplace/contract/money';
 import { ORDER_SIDES, orderNumber } from '@marketplace/contract/orders/orderStates';
 import { AppText } from '../../components/ui/AppText';
 import { ChipTabs } from '../../components/ui/ChipTabs';
+import { InFrancs } from '../../components/ui/InFrancs';
 import { Column, Row } from '../../components/ui/Layout';
 import { PagedList } from '../../components/ui/PagedList';
 import { Panel } from '../../components/ui/Panel';
@@ -40,6 +41,7 @@ function OrderEntry({ order }: { order: Order }) {
               })}
             </AppText>
             <AppText variant="strong">{priceText(order.totalMinor, order.currency, language)}</AppText>
+            <InFrancs minor={order.totalMinor} currency={order.currency} />
           </Column>
         </Row>
         <OrderPills order={order} />

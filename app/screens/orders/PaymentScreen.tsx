@@ -1,5 +1,4 @@
 import type { Order } from '@marketplace/contract/api/orders';
-import { priceText } from '@marketplace/contract/money';
 import { mdiAlertCircleOutline, mdiCellphoneCheck, mdiTimerSand, mdiWalletOutline } from '@mdi/js';
 import { TextField } from '../../components/forms/TextField';
 import { AppText } from '../../components/ui/AppText';
@@ -17,7 +16,7 @@ import { useOnline } from '../../hooks/useOnline';
 import { useServerInfo } from '../../hooks/useServerInfo';
 import { useWords } from '../../hooks/useWords';
 import { MethodChoice } from './MethodChoice';
-import { AmountRow } from './Totals';
+import { PriceRow } from './Totals';
 
 const STAGE_MARKS = {
   approve: { icon: mdiCellphoneCheck, tone: 'info' },
@@ -68,7 +67,7 @@ function OrderPayment({ order, title, walk }: { order: Order; title: string; wal
         </Column>
         {stage === 'approve' && <Spinner large />}
         {stage === 'slow' && failure && <Callout tone="danger" text={failure} />}
-        <AmountRow label={order.shopName} amount={priceText(order.totalMinor, order.currency, language)} strong />
+        <PriceRow label={order.shopName} minor={order.totalMinor} currency={order.currency} strong />
       </Panel>
       {(stage === 'failed' || stage === 'notStarted' || stage === 'ready') && (
         <Panel gap="xs">

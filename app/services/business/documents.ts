@@ -2,7 +2,7 @@ import type { Invoice, Issuer, LedgerPayment } from '@marketplace/contract/api/b
 import type { InvoiceLine } from '@marketplace/contract/business/bookkeeping';
 import { findCity } from '@marketplace/contract/cities';
 import type { Language } from '@marketplace/contract/language';
-import { priceText, type Currency } from '@marketplace/contract/money';
+import { francsText, priceText, type Currency } from '@marketplace/contract/money';
 import { orderNumber } from '@marketplace/contract/orders/orderStates';
 import { phoneText } from '@marketplace/contract/phone';
 import { markup } from '@marketplace/contract/site/markup';
@@ -93,14 +93,31 @@ const STYLE = markup`
   .sums { width: auto; min-width: 45%; margin: 10pt 0 24pt auto }
   .sums td { padding-top: 3pt; padding-bottom: 3pt }
   .strong { font-size: 13pt; font-weight: 700 }
+  td p { font-size: 8.5pt; font-weight: 400 }
   footer p { font-size: 8.5pt }
 `;
 
+/** The site's rate, and when this device last heard it. */
+interface Rate {
+  cdfPerUsd: number;
+  at: number;
+}
+
 /** A whole page that loads nothing, so that it prints offline and under the website's content security policy. */
-export function documentHtml({ issuer, party, itemised, annulment, ...printable }: PrintableDocument, language: Language): string {
-  const amount = (minor: number) => priceText(minor, printable.currency, language);
+export function documentHtml(
+  { issuer, party, itemised, annulment, ...printable }: PrintableDocument,
+  language: Language,
+  rate?: Rate
+): string {
+  const { currency } = printable;
   const quiet = (words?: string | null) => words && markup`<p class="quiet">${words}</p>`;
-  const figures = (tag: 'th' | 'td', ...cells: (string | number)[]) =>
+  const amount = (minor: number) =>
+    markup`${priceText(minor, currency, language)}${quiet(francsText(minor, currency, rate?.cdfPerUsd, language))}`;
+  const rateNote =
+    currency === 'USD' && rate
+      ? t('business.rateNote', { rate: priceText(Math.round(rate.cdfPerUsd * 100), 'CDF', language), date: dateText(rate.at) })
+      : null;
+  const figures = (tag: 'th' | 'td', ...cells: (string | number | ReturnType<typeof markup>)[]) =>
     cells.slice(itemised ? 0 : -1).map(cell => markup`<${tag} class="figure">${cell}</${tag}>`);
   const titles = figures('th', t('business.invoices.qty'), t('business.invoices.unitPrice'), t('business.amount'));
   const lines = printable.lines.map(
@@ -124,7 +141,7 @@ export function documentHtml({ issuer, party, itemised, annulment, ...printable 
         <p class="stamp figure">${printable.stamp}</p>
       </div>
       <table class="lines"><thead><tr><th>${t('business.invoices.label')}</th>${titles}</tr></thead><tbody>${lines}</tbody></table>
-      <footer><table class="sums">${sums}</table>${quiet(printable.footnote)}</footer>
+      <footer><table class="sums">${sums}</table>${quiet(rateNote)}${quiet(printable.footnote)}</footer>
     </body>
     </html>`.text;
 }

@@ -33,7 +33,9 @@ beforeEach(() => {
 });
 
 test(`${Platform.OS} shares the invoice, then its receipt, as A4 PDFs named by their numbers`, async () => {
+  await (await market.moderator()).put('/moderation/exchange-rate', { cdfPerUsd: 2000 });
   await openInvoice();
+  await screen.findAllByText(/^≈\s360,000\sFC$/);
   await press('Share PDF');
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
   expect(shareAsync.mock.lastCall).toEqual([
@@ -43,6 +45,7 @@ test(`${Platform.OS} shares the invoice, then its receipt, as A4 PDFs named by t
   expect(fs.readFileSync(new URL(shareAsync.mock.lastCall[0]))).toEqual(PDF);
   expect(printToFileAsync.mock.lastCall[0]).toMatchObject({ width: 595, height: 842 });
   for (const part of ['Chez Zoé &amp; Fils', '&lt;b&gt;Test&lt;/b&gt;', 'Pièce n° 60', '$180']) expect(lastHtml()).toContain(part);
+  expect(lastHtml()).toMatch(/\$180<p class="quiet">≈\s360,000\sFC.*rate on .*\d{4}: \$1 = 2,000\sFC/s);
 
   await press('Record payment');
   fireEvent.changeText(screen.getByLabelText('Amount'), '50');

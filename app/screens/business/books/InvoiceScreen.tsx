@@ -14,7 +14,7 @@ import { useWords } from '../../../hooks/useWords';
 import { useInvoiceQuery } from '../../../queries/invoices';
 import { dateText } from '../../../utils/time';
 import { ShopWarning } from '../../moderation/reports/BuyerWarning';
-import { AmountRow } from '../../orders/Totals';
+import { PriceRow } from '../../orders/Totals';
 import { Loaded } from '../FormParts';
 import { CancelInvoiceButton } from './Corrections';
 import { ExportButton } from './ExportButton';
@@ -56,13 +56,13 @@ function InvoiceDetails({ invoice }: { invoice: Invoice }) {
         {invoice.lines.map(({ label, qty, unitMinor }, index) => (
           <Column key={index} gap="none">
             <AppText>{label}</AppText>
-            <AmountRow label={`${qty} × ${amount(unitMinor)}`} amount={amount(qty * unitMinor)} />
+            <PriceRow label={`${qty} × ${amount(unitMinor)}`} minor={qty * unitMinor} currency={invoice.currency} />
           </Column>
         ))}
         <Divider />
-        <AmountRow label={t('business.invoices.total')} amount={amount(invoice.totalMinor)} />
-        <AmountRow label={t('business.invoices.paid')} amount={amount(invoice.paidMinor)} />
-        <AmountRow label={t('business.invoices.due')} amount={amount(invoice.dueMinor)} strong />
+        <PriceRow label={t('business.invoices.total')} minor={invoice.totalMinor} currency={invoice.currency} />
+        <PriceRow label={t('business.invoices.paid')} minor={invoice.paidMinor} currency={invoice.currency} />
+        <PriceRow label={t('business.invoices.due')} minor={invoice.dueMinor} currency={invoice.currency} strong />
       </Panel>
       {invoice.payments.length > 0 && (
         <Panel rows title={t('business.payments.receipts')}>

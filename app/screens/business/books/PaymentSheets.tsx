@@ -8,6 +8,7 @@ import { TextField } from '../../../components/forms/TextField';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
+import { InFrancs } from '../../../components/ui/InFrancs';
 import { Column } from '../../../components/ui/Layout';
 import { Sheet } from '../../../components/ui/Sheet';
 import { payerOf } from '../../../domain/business/businessWords';
@@ -16,7 +17,7 @@ import { useWords } from '../../../hooks/useWords';
 import { dateText } from '../../../utils/time';
 import { relabelled } from '../../../utils/typedAmount';
 import { ChipField } from '../../listings/selling/editor/ChipField';
-import { AmountRow } from '../../orders/Totals';
+import { AmountRow, PriceRow } from '../../orders/Totals';
 import { CurrencyChoice, EntrySheet } from '../FormParts';
 import { VoidSheet } from './Corrections';
 import { ExportButton } from './ExportButton';
@@ -82,13 +83,14 @@ function ReceiptDetails({ payment }: { payment: LedgerPayment }) {
     <Column gap="sm">
       {voidNote && <Callout tone="warning" title={t('business.payments.voided')} text={voidNote} />}
       <AppText variant="display">{priceText(payment.amountMinor, currency, language)}</AppText>
+      <InFrancs minor={payment.amountMinor} currency={currency} />
       {payment.note && <AppText>{payment.note}</AppText>}
       <AmountRow label={t('business.date')} amount={dateText(payment.at)} />
       <AmountRow label={t('business.payments.method')} amount={t(`business.payments.methods.${payment.method}`)} />
       {payer && <AmountRow label={t('business.payments.receivedFrom')} amount={payer} />}
       {invoiceNumber && <AmountRow label={t('business.invoices.one')} amount={invoiceNumber} />}
       {balanceMinor !== null && !payment.voided && (
-        <AmountRow label={t('business.payments.balance')} amount={priceText(balanceMinor, currency, language)} />
+        <PriceRow label={t('business.payments.balance')} minor={balanceMinor} currency={currency} />
       )}
     </Column>
   );

@@ -13,6 +13,7 @@ import { joined } from '../../../domain/business/businessWords';
 import { useConfirmedRemoval } from '../../../hooks/business/useConfirmedRemoval';
 import { useIsSuspended } from '../../../hooks/moderation/reports/useIsSuspended';
 import { useCallOtherSide } from '../../../hooks/orders/useCallOtherSide';
+import { useFrancs } from '../../../hooks/useFrancs';
 import { useGo, useScreenParams } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
 import { useCloseRequestMutation, useServiceRequestQuery } from '../../../queries/serviceRequests';
@@ -31,7 +32,8 @@ function RequestDetails({ request }: { request: ServiceRequest }) {
   const isSuspended = useIsSuspended() && side === 'seller';
   const client = useCallOtherSide(side === 'seller' ? request.phone : null);
   const closeLabel = t(`business.requests.close.${side}`);
-  const terms = joined(request.packageName, priceMinor !== null && priceText(priceMinor, request.currency, language));
+  const francs = useFrancs()(priceMinor ?? 0, request.currency);
+  const terms = joined(request.packageName, priceMinor !== null && priceText(priceMinor, request.currency, language), francs);
 
   const footer = invoiceId ? (
     <Button label={t('business.invoices.view')} onPress={() => go.to('Invoice', { id: invoiceId })} />

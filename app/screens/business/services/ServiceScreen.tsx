@@ -13,9 +13,11 @@ import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Panel } from '../../../components/ui/Panel';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
-import { servicePriceText } from '../../../domain/business/businessWords';
+import { joined, servicePriceText } from '../../../domain/business/businessWords';
 import { useUser } from '../../../hooks/accounts/useUser';
 import { useRequestForm } from '../../../hooks/business/useRequestForm';
+import { useExchangeRate } from '../../../hooks/search/useExchangeRate';
+import { useFrancs } from '../../../hooks/useFrancs';
 import { useGo, useScreenParams } from '../../../hooks/useGo';
 import { useNow } from '../../../hooks/useNow';
 import { useWords } from '../../../hooks/useWords';
@@ -32,13 +34,14 @@ const SLOT_MINUTES = Array.from({ length: 31 }, (_, index) => 6 * 60 + index * 3
 
 function About({ service }: { service: Service }) {
   const { language } = useWords();
+  const { cdfPerUsd } = useExchangeRate();
   return (
     <Panel gap="xs">
       <AppText variant="title" level={2}>
         {service.title}
       </AppText>
       <AppText variant="strong" colour="primary">
-        {servicePriceText(service, language)}
+        {servicePriceText(service, language, cdfPerUsd)}
       </AppText>
       {service.description ? <AppText>{service.description}</AppText> : null}
     </Panel>
@@ -47,6 +50,7 @@ function About({ service }: { service: Service }) {
 
 function BookingFields({ service, form }: { service: Service; form: ReturnType<typeof useRequestForm> }) {
   const { t, language } = useWords();
+  const francsOf = useFrancs();
   const now = useNow();
   const today = dayOf(now);
   const { day, minutes, packageName } = form.values;
@@ -63,7 +67,7 @@ function BookingFields({ service, form }: { service: Service; form: ReturnType<t
                 kind="radio"
                 flush
                 label={name}
-                hint={priceText(priceMinor, service.currency, language)}
+                hint={joined(priceText(priceMinor, service.currency, language), francsOf(priceMinor, service.currency))}
                 checked={name === packageName}
                 onChange={() => form.edit({ packageName: name })}
               />

@@ -5,6 +5,7 @@ import { Column } from '../../../components/ui/Layout';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Panel } from '../../../components/ui/Panel';
 import { servicePriceText } from '../../../domain/business/businessWords';
+import { useExchangeRate } from '../../../hooks/search/useExchangeRate';
 import { useGo } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
 import { useShopServicesQuery } from '../../../queries/shops';
@@ -14,6 +15,7 @@ const SHOWN_AT_FIRST = 3;
 /** On a shop's page, above its listings. Nothing for a shop without services. */
 export function ShopServices({ shopId }: { shopId: string }) {
   const { t, language } = useWords();
+  const { cdfPerUsd } = useExchangeRate();
   const go = useGo();
   const [showsAll, setShowsAll] = useState(false);
   const query = useShopServicesQuery(shopId);
@@ -28,7 +30,7 @@ export function ShopServices({ shopId }: { shopId: string }) {
           <ListRow
             key={service.id}
             title={service.title}
-            subtitle={servicePriceText(service, language)}
+            subtitle={servicePriceText(service, language, cdfPerUsd)}
             onPress={() => go.to('Service', { id: service.id })}
           />
         ))}

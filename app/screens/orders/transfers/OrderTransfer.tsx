@@ -7,6 +7,7 @@ import { phoneText } from '@marketplace/contract/phone';
 import { useState } from 'react';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
+import { InFrancs } from '../../../components/ui/InFrancs';
 import { Row } from '../../../components/ui/Layout';
 import { Panel } from '../../../components/ui/Panel';
 import { useRefundForm } from '../../../hooks/orders/useTransferForms';
@@ -62,6 +63,7 @@ export function OrderTransfer({ order, transfer }: { order: Order; transfer: Tra
   return (
     <Panel gap="sm">
       <TransferHeading title={t(`transfers.to.${transfer.payee}`)} transfer={transfer} />
+      <InFrancs minor={transfer.amountMinor} currency={transfer.currency} />
       {hint && (
         <AppText variant="small" colour="muted">
           {hint}

@@ -6,6 +6,7 @@ export const business = {
   amount: 'Amount',
   wholeNumber: 'Enter a whole number.',
   note: 'Note',
+  rateNote: 'Amounts are in dollars. Francs are a guide, at the site’s rate on {{date}}: $1 = {{rate}}.',
   reason: 'Reason',
   reasonHint: 'Printed on the document, and shown to the customer.',
   date: 'Date',

@@ -8,7 +8,6 @@ export const orders = {
     quantity: 'Quantity: {{count}}',
     onlyLeft: 'Only {{count}} left.',
     blocked: 'Fix or remove to continue: {{names}}',
-    inOtherSize: 'What is left of this item is already in your cart, in another size.',
     removed: 'Removed from cart',
     checkout: 'Checkout',
   },

@@ -9,6 +9,7 @@ export const business: Translation<typeof english> = {
   amount: 'Montant',
   wholeNumber: 'Saisissez un nombre entier.',
   note: 'Note',
+  rateNote: 'Les montants sont en dollars. Les francs sont indicatifs, au taux du site le {{date}} : 1 $ = {{rate}}.',
   reason: 'Motif',
   reasonHint: 'Imprimé sur le document, et visible par le client.',
   date: 'Date',

@@ -11,7 +11,6 @@ export const orders: Translation<typeof english> = {
     quantity: 'Quantité : {{count}}',
     onlyLeft: 'Il n’en reste que {{count}}.',
     blocked: 'À corriger ou à retirer pour continuer : {{names}}',
-    inOtherSize: 'Ce qui reste de cet article est déjà dans votre panier, dans une autre taille.',
     removed: 'Retiré du panier',
     checkout: 'Commander',
   },
