@@ -1,21 +1,22 @@
-import type { Cart } from '@marketplace/contract/api/orders';
+import type { Cart, CartLine } from '@marketplace/contract/api/orders';
 import { attributeOf } from '@marketplace/contract/catalogue/attributes';
 import { CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
+import { sizeContext } from '@marketplace/contract/catalogue/wording';
 import type { Language } from '@marketplace/contract/language';
 import { CURRENCY_IDS, priceText } from '@marketplace/contract/money';
 import { t } from 'i18next';
 
 /** A line keeps only its size's id, which names the same size in every category. */
-export function sizeText(sizeId: string | null, language: Language): string | undefined {
+export function sizeText({ size: sizeId, category }: Pick<CartLine, 'size' | 'category'>, language: Language): string | undefined {
   if (!sizeId) return undefined;
   const sizes = CATEGORY_IDS.map(category => attributeOf(category, 'sizes')).flatMap(one => (one?.type === 'choices' ? one.choices : []));
   const size = sizes.find(({ id }) => id === sizeId)?.label[language] ?? sizeId;
-  return sizeId === 'one_size' ? size : t('orders.size', { size });
+  return sizeId === 'one_size' ? size : t('orders.size', { size, context: sizeContext(category) });
 }
 
 /** Tells two sizes of one item apart, for a control's label. */
-export const lineName = (line: { title: string; size: string | null }, language: Language): string =>
-  [line.title, sizeText(line.size, language)].filter(Boolean).join(', ');
+export const lineName = (line: Pick<CartLine, 'title' | 'size' | 'category'>, language: Language): string =>
+  [line.title, sizeText(line, language)].filter(Boolean).join(', ');
 
 const LINES_NAMED = 3;
 

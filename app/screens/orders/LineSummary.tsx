@@ -23,7 +23,7 @@ export function LineSummary({ line, currency, trailing }: { line: CartLine | Ord
   const { t, language } = useWords();
   const go = useGo();
   const each = line.qty > 1 && `${line.qty} × ${priceText(line.priceMinor, currency, language)}`;
-  const details = [sizeText(line.size, language), each, line.deliveryMode === 'collection' && t('listings.delivery.collection')]
+  const details = [sizeText(line, language), each, line.deliveryMode === 'collection' && t('listings.delivery.collection')]
     .filter(Boolean)
     .join(' · ');
 

@@ -21,10 +21,12 @@ export async function submitSaved(api: ApiClient, draftStore: DraftStore, id: st
   return submitted;
 }
 
+function unlessGone(error: unknown): undefined {
+  if (!failedWith(error, 'not_found')) throw error;
+}
+
 export const deleteListing = (api: ApiClient, id: string): Promise<void> =>
-  api.call('DELETE /listings/:id', { params: { id } }).catch((error: unknown) => {
-    if (!failedWith(error, 'not_found')) throw error;
-  });
+  api.call('DELETE /listings/:id', { params: { id } }).catch(unlessGone);
 
 export async function deleteDraft(api: ApiClient, draftStore: DraftStore, id: string): Promise<void> {
   const draft = draftStore.get(id);
@@ -35,9 +37,17 @@ export async function deleteDraft(api: ApiClient, draftStore: DraftStore, id: st
   await draftStore.forget(id);
 }
 
+/** A row may have been submitted from another device since this one last heard. Deleting the row must not withdraw that listing. */
+async function deleteIfStillDraft(api: ApiClient, draftStore: DraftStore, id: string): Promise<void> {
+  const listing = draftStore.get(id)?.listing;
+  const copy = listing && (await api.call('GET /listings/:id/draft', { params: { id: listing.id } }).catch(unlessGone));
+  if (draftStore.get(id)?.queued !== 'deletion') return;
+  await (!listing || copy?.state === 'draft' ? deleteDraft(api, draftStore, id) : draftStore.forget(id));
+}
+
 /** Submits or deletes a draft, if it is queued for that. */
 export async function endAsQueued(api: ApiClient, draftStore: DraftStore, id: string, language: Language): Promise<void> {
-  if (draftStore.get(id)?.queued === 'deletion') return deleteDraft(api, draftStore, id);
+  if (draftStore.get(id)?.queued === 'deletion') return deleteIfStillDraft(api, draftStore, id);
   // The save that came before may have left before the seller's last edit.
   await saveToServer(api, draftStore, id);
   const draft = draftStore.get(id);

@@ -70,7 +70,9 @@ export function useMyListingsScreen() {
 
   const { items, unknownToServer } = useMemo(() => {
     const listed = (draft: Draft) => pages.items.some(listing => listing.id === draft.listing?.id);
-    const unpublished = Object.values(drafts).filter(draft => (draft.listing?.state ?? 'draft') === 'draft' && !isBlank(draft));
+    const unpublished = Object.values(drafts).filter(
+      draft => (draft.listing?.state ?? 'draft') === 'draft' && draft.queued !== 'deletion' && !isBlank(draft)
+    );
     const ahead = unpublished
       .filter(draft => !isSynced(draft) || (pages.isPaused && !listed(draft)))
       .sort((a, b) => b.editedAt - a.editedAt);

@@ -163,6 +163,17 @@ test('a row edited and submitted during a slow save is submitted with its last e
   expect(await onServer(seller)).toEqual([['Robe longue', 'pending', [201]]]);
 });
 
+test('deleting a row leaves alone the listing that another device has submitted from it', async () => {
+  const seller = await market.seller();
+  const app = await launch(seller);
+  await app.add(201);
+  await app.type(0, 'Robe').then(app.flush);
+  const [{ id, listing }] = app.rows();
+  await seller.post(`/listings/${listing.id}/submit`);
+  await app.batches.discard(id).then(app.flush);
+  expect([await onServer(seller), await readDrafts()]).toEqual([[['Robe', 'pending', [201]]], []]);
+});
+
 test('a submission that the server refuses comes back to its row, with the reason', async () => {
   const app = await launch(await market.seller());
   await app.add(201);

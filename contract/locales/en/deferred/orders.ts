@@ -12,6 +12,7 @@ export const orders = {
     checkout: 'Checkout',
   },
   size: 'Size {{size}}',
+  size_shoes: 'Size {{size}}',
   delivery: 'Delivery',
   noFee: { free: 'Free', collection: 'None: to be collected', unstated: 'To be agreed' },
   total: 'Total',

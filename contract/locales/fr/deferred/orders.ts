@@ -15,6 +15,7 @@ export const orders: Translation<typeof english> = {
     checkout: 'Commander',
   },
   size: 'Taille {{size}}',
+  size_shoes: 'Pointure {{size}}',
   delivery: 'Livraison',
   noFee: { free: 'Gratuite', collection: 'Aucune : à retirer', unstated: 'À convenir' },
   total: 'Total',

@@ -8,7 +8,7 @@ import { useDraftSync } from '../useDraftSync';
 export function useSharedTerms(rows: BatchDraft[]) {
   const lead = leadOf(rows)!;
   const draftSync = useDraftSync();
-  const editor = useDraftForm(lead.id);
+  const editor = useDraftForm(lead.id, true);
 
   const edit: DraftFormState['edit'] = async given => {
     const change = typeof given === 'function' ? given(lead.form) : given;

@@ -23,6 +23,7 @@ export function SharedTermsPanel({ rows, anchor }: { rows: BatchDraft[]; anchor:
   const [isPlaceOpen, setPlaceOpen] = useState(false);
   const close = () => setPlaceOpen(false);
   const { city, commune } = editor.fields;
+  const delivery = editor.blocking.deliveryFeeMinor ? t('selling.batch.noFee') : deliveryText(editor.fields, language);
 
   return (
     <Panel title={t('selling.batch.shared')} gap="xs">
@@ -36,7 +37,7 @@ export function SharedTermsPanel({ rows, anchor }: { rows: BatchDraft[]; anchor:
       <ListRow
         icon={mdiTruckOutline}
         title={t('selling.section.place')}
-        subtitle={[city && placeText(city, commune), deliveryText(editor.fields, language)].filter(Boolean).join(' · ')}
+        subtitle={[city && placeText(city, commune), delivery].filter(Boolean).join(' · ')}
         style={styles.flush}
         onPress={() => setPlaceOpen(true)}
       />
