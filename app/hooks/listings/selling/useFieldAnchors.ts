@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import type { ScrollView, View } from 'react-native';
 
 export type Anchor = (field: string) => (view: View | null) => void;
@@ -9,7 +9,7 @@ export function useFieldAnchors() {
   const content = useRef<View>(null);
   const views = useRef<Record<string, View | null>>({});
 
-  const anchor: Anchor = field => view => void (views.current[field] = view);
+  const anchor: Anchor = useCallback(field => view => void (views.current[field] = view), []);
 
   function reveal(fields: string[]) {
     let highest = Infinity;

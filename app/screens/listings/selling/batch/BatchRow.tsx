@@ -13,6 +13,7 @@ import { Column, Row } from '../../../../components/ui/Layout';
 import { Panel } from '../../../../components/ui/Panel';
 import type { DraftForm } from '../../../../domain/listings/draftTypes';
 import { useBatchRow } from '../../../../hooks/listings/selling/batch/useBatchRow';
+import type { Anchor } from '../../../../hooks/listings/selling/useFieldAnchors';
 import { useGo } from '../../../../hooks/useGo';
 import { useWords } from '../../../../hooks/useWords';
 import { SPACE } from '../../../../utils/theme';
@@ -26,6 +27,7 @@ interface Props {
   number: number;
   canJoin: boolean;
   isChecked: boolean;
+  anchor: Anchor;
   /** What a photo that is separated from this row starts from. */
   blank: DraftForm;
   /** Every row's title field, by number, so that the keyboard's Next key runs down the batch. */
@@ -34,7 +36,7 @@ interface Props {
 
 const NEXT_KEY = { enterKeyHint: 'next', submitBehavior: 'submit', blurOnSubmit: false } as const;
 
-export const BatchRow = memo(function BatchRow({ id, number, canJoin, isChecked, blank, titles }: Props) {
+export const BatchRow = memo(function BatchRow({ id, number, canJoin, isChecked, anchor, blank, titles }: Props) {
   const { t, language } = useWords();
   const go = useGo();
   const row = useBatchRow(id, isChecked);
@@ -45,7 +47,7 @@ export const BatchRow = memo(function BatchRow({ id, number, canJoin, isChecked,
 
   const details = [fields.brand, fields.category && leadingAttributesText(fields.category, fields.attributes, language)].filter(Boolean);
   return (
-    <View role="group" aria-label={t('selling.batch.row', { number })}>
+    <View ref={anchor(id)} role="group" aria-label={t('selling.batch.row', { number })}>
       {canJoin && (
         <Button label={t('selling.batch.join')} icon={mdiArrowCollapseUp} variant="plain" compact style={styles.join} onPress={row.join} />
       )}
@@ -97,7 +99,7 @@ export const BatchRow = memo(function BatchRow({ id, number, canJoin, isChecked,
                 onChange={row.setCategory}
               />
             )}
-            <AppText variant="caption" colour={errorAt('category') ? 'danger' : 'muted'} grow>
+            <AppText variant="caption" colour={errorAt('category') ? 'danger' : 'muted'} style={styles.details}>
               {errorAt('category') ?? details.join(' · ')}
             </AppText>
           </Row>
@@ -139,6 +141,7 @@ export const BatchRow = memo(function BatchRow({ id, number, canJoin, isChecked,
 const styles = StyleSheet.create({
   card: { padding: SPACE.sm },
   join: { alignSelf: 'flex-start', marginTop: -SPACE.sm },
+  details: { flexShrink: 1 },
   title: { flexGrow: 3, flexShrink: 1, flexBasis: 240 },
   price: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

@@ -64,9 +64,7 @@ function Batch({ id }: { id: string }) {
             </>
           )}
           {rows.map((row, index) => (
-            <View key={row.id} ref={anchor(row.id)}>
-              <BatchRow {...row} number={index + 1} blank={batch.blank} titles={titles} />
-            </View>
+            <BatchRow key={row.id} {...row} number={index + 1} blank={batch.blank} titles={titles} anchor={anchor} />
           ))}
           {(!isLoaded || counts.preparing > 0) && <SkeletonRows count={1} />}
           {!isEmpty && (
