@@ -26,6 +26,11 @@ test.beforeAll(async ({ market }) => {
 
 const tap = (within, name) => within.getByRole('button', { name }).click();
 const expectTitles = (page, titles) => expect.poll(() => titlesShown(page)).toEqual(titles);
+/** The exact matches, which the closest follow. */
+async function expectFirst(page, titles) {
+  await expect(page.getByRole('heading', { name: new RegExp(`^${titles.length} item`) })).toBeVisible();
+  await expect.poll(async () => (await titlesShown(page)).slice(0, titles.length)).toEqual(titles);
+}
 const queryOf = page => Object.fromEntries(new URL(page.url()).searchParams);
 
 test('Vlisco super wax, 6 yards, in Lemba, under 150,000 FC is a few taps away, and all in the address', async ({ openAs, market }) => {
@@ -40,7 +45,8 @@ test('Vlisco super wax, 6 yards, in Lemba, under 150,000 FC is a few taps away, 
   await tap(sheet, 'Lemba (2)');
   await sheet.getByRole('textbox', { name: 'Maximum' }).fill('150 000');
   await tap(sheet, 'Show 1 item');
-  await expectTitles(page, ['Pagne hirondelle']);
+  await expectTitles(page, ['Pagne hirondelle', 'Pagne de Gombe']);
+  await expect(shown(page, 'From Lemba, Kinshasa outwards.')).toBeVisible();
 
   expect(new URL(page.url()).pathname).toBe('/browse/wax');
   const place = { city: 'kinshasa', commune: 'lemba' };
@@ -56,19 +62,28 @@ test('Vlisco super wax, 6 yards, in Lemba, under 150,000 FC is a few taps away, 
     });
 
   const friend = await openAs(null, page.url());
-  await expectTitles(friend, ['Pagne hirondelle']);
+  await expectFirst(friend, ['Pagne hirondelle']);
   await tap(friend, /^Remove Up to 150,000/);
   await tap(friend, 'Remove Kinshasa');
   await expectTitles(friend, ['Pagne de Gombe', 'Pagne paon', 'Pagne hirondelle']);
   await expect.poll(() => queryOf(friend)).toEqual({ kind: 'super_wax', brand: 'Vlisco', 'attr.lengthYards': '6' });
 });
 
-test('a place and a price typed among the words become filters in one tap', async ({ page }) => {
+test('a place and a price typed among the words become chips, which can be removed', async ({ page }) => {
   await page.goto('/browse');
   await page.getByRole('searchbox').fill('Vlisco super wax, 6 yards, in Lemba, under 150 000 FC');
-  await tap(page, /^Filter by Kinshasa · Lemba · Up to 150,000.FC$/);
-  await expectTitles(page, ['Pagne hirondelle']);
+  await expectFirst(page, ['Pagne hirondelle']);
+  await tap(page, /^Remove Up to 150,000/);
+  await expectFirst(page, ['Pagne paon', 'Pagne hirondelle']);
   await expect(page.getByRole('searchbox')).toHaveValue('Vlisco super wax, 6 yards');
+  await expect(page.getByRole('button', { name: 'Remove Lemba' })).toBeVisible();
+});
+
+test('when nothing has every word, the closest follow “No items match”', async ({ page }) => {
+  await page.goto('/browse?q=samsung étanche');
+  await expectTitles(page, ['Samsung Galaxy']);
+  await expect(shown(page, 'No items match')).toBeVisible();
+  await expect(shown(page, 'They may lack “étanche”.')).toBeVisible();
 });
 
 test('a desktop filters from its sidebar, and sorts francs with dollars', async ({ openAs }) => {

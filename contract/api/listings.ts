@@ -32,6 +32,8 @@ export const listingCard = z.object({
   /** In a `varied` list: how many more of this shop's listings follow, and were left out. */
   moreFromShop: z.int().optional(),
   sold: z.literal(true).optional(),
+  /** In a loose search: it is only close to what was asked. */
+  approximate: z.literal(true).optional(),
 });
 export type ListingCard = z.output<typeof listingCard>;
 

@@ -11,6 +11,7 @@ export const cardPage = pageOf(listingCard);
 
 export const SORTS = ['relevance', 'newest', 'price_asc', 'price_desc', 'nearest'] as const;
 
+const flag = z.union([z.boolean(), z.stringbool()]);
 const bound = z.coerce.number<number>().pipe(minor);
 
 /** Also takes `attr.<name>` for each attribute of the category; several values, separated by commas, mean any of them. */
@@ -28,16 +29,24 @@ export const searchFilters = z
     maxPrice: bound,
     /** The unit of the price bounds, francs by default. It filters nothing. */
     currency,
-    discounted: z.union([z.boolean(), z.stringbool()]),
+    discounted: flag,
   })
   .partial();
 
 export const searchQuery = searchFilters.extend({
   ...pageQuery.shape,
   sort: z.enum(SORTS).optional(),
-  /** The city that `nearest` measures from. */
+  /** The buyer's city. `nearest` measures from it, and `relevance` puts it first among equally good matches. */
   near: city.optional(),
+  /** A commune of that city, for `nearest`. */
+  nearCommune: line(LIMITS.nameMax).optional(),
+  /** When too few listings match every word, the closest follow. */
+  loose: flag.optional(),
 });
+
+const place = z.object({ city: z.string(), commune: z.string().optional() });
+const spelledFilters = place.extend({ minPrice: z.int(), maxPrice: z.int(), currency }).partial().extend({ q: z.string() });
+export type SpelledFilters = z.output<typeof spelledFilters>;
 
 const facets = z.object({
   /** Null, with no options, when there are too many matches to count exactly. */
@@ -73,6 +82,12 @@ export const searchEndpoints = {
     reply: cardPage.extend({
       /** The words searched for, when the ones typed matched nothing. */
       correctedTo: z.string().optional(),
+      /** The place and prices among the words, which were applied as filters, and the words that were left. */
+      spelled: spelledFilters.optional(),
+      /** The words that an `approximate` card may lack. */
+      ignoredWords: z.array(z.string()).optional(),
+      /** The place asked for, when `approximate` cards go beyond it, nearest first. */
+      widenedFrom: place.optional(),
       /** Set when the query is the reference of the one listing given. */
       byReference: z.literal(true).optional(),
       /** The rate at which dollars were compared with francs, for a sort or a filter by price. */

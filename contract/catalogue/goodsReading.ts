@@ -2,8 +2,9 @@
 import { goodsOfKind, namesGoods, phrasesIn, type Phrase, type Sense } from './lexicon';
 import { rightSpelling, rightSpellingsNear } from './rightSpelling';
 import type { CategoryId } from './table';
-import { SOLD_WHEN_SECOND } from './vocabulary/families';
+import { QUANTITIES, SOLD_WHEN_SECOND } from './vocabulary/families';
 import { phrases } from './vocabulary/phrases';
+import { TALK } from './vocabulary/synonyms';
 import { stemsOf } from './words';
 
 export interface Parsed {
@@ -13,6 +14,7 @@ export interface Parsed {
 
 const MENDED_MIN_LETTERS = 7;
 const soldWhenSecond = new Set(phrases(SOLD_WHEN_SECOND).map(name => stemsOf(name).join(' ')));
+const leadIns = new Set(stemsOf(`${QUANTITIES}, ${TALK}`));
 /** What follows one of these is what the goods suit or come with. */
 const ASIDE = /^(?:pour|for|compatible|avec|with|san|free)$/;
 const THROWN_IN = /^(?:offerte?|inclu|incluse|fournie?|gratuite?|compri)$/;
@@ -21,7 +23,8 @@ const SETS = ['ensemble'];
 
 /** A title opens with its goods, so a slip there is worth mending: "Congelteur 200 L". */
 export function parseTitle(title: string): Parsed {
-  const words = stemsOf(title.replace(/\s\+(?= ?\p{L})|\+(?=\p{L})/gu, ' avec '));
+  // "1pc" is one piece, and "+ chargeur" is thrown in.
+  const words = stemsOf(title.replace(/(?<=\d)pc\b/gi, 'pcs').replace(/\s\+(?= ?\p{L})|\+(?=\p{L})/gu, ' avec '));
   const found = phrasesIn(words);
   const [first = '', ...rest] = words;
   if (found[0]?.start === 0 || first.length < MENDED_MIN_LETTERS || rightSpelling(first)) return { words, found };
@@ -39,17 +42,23 @@ export function goodsIn({ senses }: Phrase, category?: CategoryId): Sense[] {
 
 /** The phrases that could name the thing sold. */
 function candidates({ words, found }: Parsed): Phrase[] {
-  const isInPhrase = (at: number) => found.some(({ start, end }) => start < at && at < end);
+  const isInPhrase = (at: number) => found.some(({ start, end }) => start <= at && at < end);
   const aside = words.findIndex((word, at) => at > 0 && ASIDE.test(word) && words[at + 1] !== 'fil' && !isInPhrase(at));
   const named = found.filter(
     ({ senses, start, end }) => senses.some(namesGoods) && (aside < 0 || start < aside) && !THROWN_IN.test(words[end] ?? '')
   );
   const [first, second] = named;
-  const isMereSet = second && first?.senses.some(({ id }) => SETS.includes(id)) && !goodsIn(second).some(isClothOrClothes);
-  return isMereSet ? named.slice(1) : named;
+  if (!first) return [];
+  const [owner = '', link = ''] = [words[first.start - 2], words[first.start - 1]];
+  const isOfSomethingUnknown = /^de?$/.test(link) && /^\p{L}{4,}$/u.test(owner) && !leadIns.has(owner) && !isInPhrase(first.start - 2);
+  if (isOfSomethingUnknown) return [];
+  const isMereSet =
+    second && first.senses.some(({ id }) => SETS.includes(id)) && !named.slice(1).some(next => goodsIn(next).some(isClothOrClothes));
+  return isMereSet || (second && ASIDE.test(words[0] ?? '')) ? named.slice(1) : named;
 }
 
-const isClothOrClothes = ({ category }: Sense): boolean => category === 'fashion' || category === 'wax';
+const isClothOrClothes = ({ category, kind }: Sense): boolean =>
+  (category === 'fashion' && kind !== 'bag' && kind !== 'jewellery') || category === 'wax';
 
 /**
  * The phrases that name the thing sold, its main name first. In French that comes first and what follows describes it: "Housse de
@@ -57,8 +66,10 @@ const isClothOrClothes = ({ category }: Sense): boolean => category === 'fashion
  */
 export function soldIn(parsed: Parsed, category?: CategoryId): Phrase[] {
   const { words } = parsed;
-  // A perfume's name can be any word.
-  const named = candidates(parsed).filter(phrase => category !== 'perfume' || goodsIn(phrase, category)[0]?.category === category);
+  const all = candidates(parsed);
+  const own = all.filter(phrase => goodsIn(phrase, category)[0]?.category === category);
+  // A perfume's name can be any word, and a phone's title lists its radio, torch and screen.
+  const named = category === 'perfume' || (category === 'phones' && own.length > 0) ? own : all;
   const [first] = named;
   if (!first) return [];
   const kindsOf = (phrase: Phrase) => goodsIn(phrase, category).map(sense => `${sense.category} ${sense.kind}`);

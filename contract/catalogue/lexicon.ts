@@ -113,5 +113,8 @@ for (const { id, kind } of goods) {
 /** These goods, and those that they are a sort of: jeans are trousers. */
 export const withBroader = (id: string): string[] => [id, ...(broader.get(id) ?? [])];
 
+/** The goods that have this word in their name, such as "clé usb" for "usb". */
+export const goodsNamedWith = (word: string): string[] => [...broader.keys()].filter(id => id.split('-').includes(word));
+
 /** All that decides how a text is read, for the search index's version. */
 export const LEXICON = [[...senses], kindsNamed, [...broader]];

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
+import { BLANK_LISTING } from '../listings/listingRules';
+import { listingWords } from './listingWords';
 import { queryTerms, satisfies } from './query';
-import { indexWords } from './words';
 
-const finds = (query, title) => queryTerms(query).every(term => satisfies(new Set(indexWords(title)), term));
+const wordsOf = title => listingWords({ ...BLANK_LISTING, title }).all;
+const finds = (query, title) => queryTerms(query).every(term => satisfies(new Set(wordsOf(title)), term));
 
 test.each([
   ['levis', "Jean Levi's 501"],
@@ -40,10 +42,10 @@ test('any text is found by itself, in any case and either Unicode form', () => {
   );
 });
 
-test('words hold only letters and digits, so none is an operator', () => {
+test('words hold no quote, backslash or space, so none is an operator', () => {
   fc.assert(
     fc.property(fc.fullUnicodeString(), text =>
-      [...indexWords(text), ...queryTerms(text).flatMap(term => term.anyOf.flat())].every(word => /^[\p{L}\p{N}]+$/u.test(word))
+      [...wordsOf(text), ...queryTerms(text).flatMap(term => term.anyOf.flat())].every(word => /^[@~%#]?[\p{L}\p{N}.-]+$/u.test(word))
     ),
     { seed: 2, numRuns: 1000 }
   );
@@ -57,5 +59,5 @@ test.each([
   ['iphone-12', 'iPhone 13 128Go', false],
   ['tecno pop6', 'Tecno Pop 7 64Go', false],
 ])('read as unfinished, "%s" finding "%s" is %s', (query, title, isFound) => {
-  expect(queryTerms(query, { unfinished: true }).every(term => satisfies(new Set(indexWords(title)), term))).toBe(isFound);
+  expect(queryTerms(query, { unfinished: true }).every(term => satisfies(new Set(wordsOf(title)), term))).toBe(isFound);
 });

@@ -50,7 +50,7 @@ function memory(title: string): Found {
   return { storage, ram: named.find(isRam) ?? (storage ? sizes.find(isRam) : undefined) };
 }
 
-function audience(text: string): string | undefined {
+export function audience(text: string): string | undefined {
   const patterns = {
     children: /\b(enfants?|bebes?|fillettes?|garcons?|kids?)\b/,
     women: /\b(femmes?|dames?|wom[ae]n|ladies|her)\b/,
@@ -75,7 +75,7 @@ const MATERIALS = {
 };
 
 /** "taille M", "tailles 38, 40", "pointure 40 à 44". */
-function sizes(text: string, step: number): string[] | undefined {
+export function sizesIn(text: string, step: number): string[] | undefined {
   const list = /\b(?:tailles?|pointures?|sizes?) ?:? ?((?:(?:\d{2}|[34]xl|x{0,2}[sl]|m)\b(?:[ ,/-]|\b(?:et|a|au)\b)*)+)/.exec(text)?.[1];
   if (!list) return undefined;
   const [, from, to] = /^(\d{2}) ?(?:a|au|-) ?(\d{2})\W*$/.exec(list)?.map(Number) ?? [];
@@ -99,11 +99,16 @@ function comesWith(text: string): string[] | undefined {
 }
 
 const READERS: Record<CategoryId, (text: string) => Found> = {
-  fashion: text => ({ for: audience(text), sizes: sizes(text, 2), weightKg: measured(text, 'kg'), material: firstMatch(text, MATERIALS) }),
-  shoes: text => ({ for: audience(text), sizes: sizes(text, 1), material: firstMatch(text, MATERIALS) }),
+  fashion: text => ({
+    for: audience(text),
+    sizes: sizesIn(text, 2),
+    weightKg: measured(text, 'kg'),
+    material: firstMatch(text, MATERIALS),
+  }),
+  shoes: text => ({ for: audience(text), sizes: sizesIn(text, 1), material: firstMatch(text, MATERIALS) }),
   wax: text => ({
     lengthYards: figure(text, /(\d+(?:[.,]\d)?) ?(?:yards?|yds?)\b/) ?? ((figure(text, /\b(\d) pagnes?\b/) ?? 0) * 2 || undefined),
-    sizes: sizes(text, 2),
+    sizes: sizesIn(text, 2),
     for: audience(text),
     soldBy: firstMatch(text, { yard: /\b(au|par|le|per|by the) yard\b/, piece: /\b(la|par|per|by the) piece\b|piece (entiere|complete)/ }),
     origin: firstMatch(text, {

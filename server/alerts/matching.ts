@@ -4,17 +4,16 @@ import { queryTerms, satisfies } from '@marketplace/contract/catalogue/query';
 import type { Currency } from '@marketplace/contract/money';
 import { check } from '@marketplace/contract/validation';
 import { RequestError } from '../core/errors';
-import { chosen, priceRanges, readChoices } from '../search/filters';
 import { tagOf, type Clause } from '../search/indexing/tokens';
 import type { Selection } from '../search/planner/selection';
+import { selectionOf } from '../search/readings';
 
 /** What a saved search asks for. It refuses what `GET /search` would. */
 export function readSearch(query: string, cdfPerUsd?: number): Selection {
   const { value: filters, problems } = check(searchFilters, paramsOf(query));
   if (problems) throw new RequestError('invalid', { fields: problems });
-  const terms = queryTerms(filters.q ?? '');
-  if (filters.q && terms.length === 0) throw new RequestError('invalid', { fields: { q: 'invalid' } });
-  return { ...chosen(readChoices(filters), terms), discounted: filters.discounted, prices: priceRanges(filters, cdfPerUsd) };
+  if (filters.q && queryTerms(filters.q).length === 0) throw new RequestError('invalid', { fields: { q: 'invalid' } });
+  return selectionOf(filters, cdfPerUsd);
 }
 
 /** Nothing for a search whose kind or attribute has since left the catalogue. */

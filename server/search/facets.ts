@@ -6,11 +6,11 @@ import { preparedByShape, selectFields, opaqueParam } from '../db/prepared';
 import { listings } from '../db/tables/listings';
 import { isDiscountedSql } from '../listings/offers';
 import { chosen, priceRanges, readChoices, type Choices, type FilterQuery } from './filters';
-import { tagOf, type Clause } from './indexing/tokens';
+import { tagOf } from './indexing/tokens';
 import { inPriceBands, parametersOf, selectedSql, type SelectionShape } from './planner/selection';
 import { SORTING_SQL, recentRange } from './planner/sorting';
 import { statisticsOf, shareOf } from './planner/statistics';
-import { READERS } from './readings';
+import { readingsOf, type Reading } from './readings';
 import { cardByReference } from './results';
 
 /** Counting further would be slow, and a count of part of the matches would be wrong. */
@@ -60,15 +60,14 @@ function optionsIn({ counts }: Counts): Facets['options'] {
   return Object.fromEntries([...options].map(([filter, values]) => [filter, Object.fromEntries(values.values())]));
 }
 
-export async function countFacets(db: Db, viewerId: string | null, query: FilterQuery, cdfPerUsd?: number): Promise<Facets> {
-  const { q = '', discounted } = query;
-  const choices = readChoices(query);
-  if (await cardByReference(db, viewerId, q)) return { total: 1, options: {} };
-  const prices = priceRanges(query, cdfPerUsd);
+export async function countFacets(db: Db, viewerId: string | null, sent: FilterQuery, cdfPerUsd?: number): Promise<Facets> {
+  let choices = readChoices(sent);
+  if (await cardByReference(db, viewerId, sent.q ?? '')) return { total: 1, options: {} };
   const statistics = await statisticsOf(db);
   /** Null when there are too many to count. */
-  async function matching(some: Choices, words: Clause[]): Promise<Counts | null> {
-    const { match } = chosen(some, words);
+  async function matching(some: Choices, { query, resolved }: Reading): Promise<Counts | null> {
+    const [discounted, prices] = [query.discounted, priceRanges(query, cdfPerUsd)];
+    const { match } = chosen(some, resolved.terms);
     const { shape, values } = parametersOf(statistics, viewerId, { match, discounted, prices }, 'tokens');
     async function upTo(most: number, range?: object) {
       const [counted] = await readCounts(db, { ...shape, isRange: !!range }, { ...values, ...range, most });
@@ -79,14 +78,12 @@ export async function countFacets(db: Db, viewerId: string | null, query: Filter
   }
 
   // The same reading as the results: the first that finds something, else the words as typed.
-  let counted: (Counts & { words: Clause[] }) | undefined;
-  for (const read of READERS) {
-    const reading = await read(db, viewerId, q);
-    if (!reading) continue;
-    const words = reading.resolved.terms;
-    const counts = await matching(choices, words);
+  let counted: (Counts & { reading: Reading }) | undefined;
+  for await (const reading of readingsOf(db, viewerId, sent)) {
+    const read = readChoices(reading.query);
+    const counts = await matching(read, reading);
     if (!counts) return { total: null, options: {} };
-    if (!counted || counts.total > 0) counted = { ...counts, words };
+    if (!counted || counts.total > 0) [counted, choices] = [{ ...counts, reading }, read];
     if (counts.total > 0) break;
   }
   if (!counted) return { total: 0, options: {} };
@@ -95,7 +92,7 @@ export async function countFacets(db: Db, viewerId: string | null, query: Filter
   // A filter in use is counted without itself, since choosing another of its values replaces it.
   for (const filter of Object.keys(choices)) {
     const rest = Object.fromEntries(Object.entries(choices).filter(([name]) => name !== filter && !isWithin(name, filter)));
-    const others = await matching(rest, counted.words);
+    const others = await matching(rest, counted.reading);
     if (others) options[filter] = optionsIn(others)[filter] ?? {};
     else delete options[filter];
   }

@@ -1,4 +1,5 @@
 import type { Parsed } from '@marketplace/contract/api/index';
+import { CITIES, findCommune } from '@marketplace/contract/cities';
 import type { FieldProblem, FieldProblems } from '@marketplace/contract/errors';
 import { LIMITS } from '@marketplace/contract/limits';
 import { MAX_MINOR } from '@marketplace/contract/money';
@@ -68,3 +69,22 @@ export const chosen = (choices: Choices, words: Clause[] = []): Selection => ({
   match: [...words, ...clausesOf(choices)],
   indexed: { city: choices.city?.[0], category: choices.category?.[0], brand: choices.brand?.[0], colour: choices.colour?.[0] },
 });
+
+/** The listings that pass a query's filters and hold these words. */
+export const selectedBy = (query: FilterQuery, words: Clause[], cdfPerUsd?: number): Selection => ({
+  ...chosen(readChoices(query), words),
+  discounted: query.discounted,
+  prices: priceRanges(query, cdfPerUsd),
+});
+
+export const inCity = (selection: Selection, city: string): Selection => ({
+  ...selection,
+  match: [...selection.match, ...clausesOf({ city: [city] })],
+  indexed: { ...selection.indexed, city },
+});
+
+/** The place that a query is kept to. A commune may be given without its city. */
+export function placeOf({ city, commune = '' }: FilterQuery): { city: string; commune?: string } | undefined {
+  const cityId = city ?? (commune ? CITIES.find(({ id }) => findCommune(id, commune))?.id : undefined);
+  return cityId ? { city: cityId, commune: findCommune(cityId, commune)?.id } : undefined;
+}

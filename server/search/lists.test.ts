@@ -48,6 +48,7 @@ const stock = fc
       oldPriceMinor: discount === 'none' ? null : priceMinor * 2,
       discountEndsAt: { running: '2090-01-01T00:00:00Z', ended: '2020-01-01T00:00:00Z' }[discount] ?? null,
       publishedAt: new Date(TODAY - age * 2 * DAY_MS),
+      confirmedAt: age <= 15 || rare % 3 === 0 ? new Date() : null,
     };
   });
 
@@ -56,7 +57,14 @@ beforeAll(async () => {
   seller = await market.seller();
   const rows = stock.map(item => ({
     ...publishedColumns({ ...item, photos: [seller.photo] }),
-    ...{ id: item.id, publishedAt: item.publishedAt, shopId: seller.shop.id, state: 'live', publishedVersion: 1 },
+    ...{
+      id: item.id,
+      publishedAt: item.publishedAt,
+      confirmedAt: item.confirmedAt,
+      shopId: seller.shop.id,
+      state: 'live',
+      publishedVersion: 1,
+    },
   }));
   for (let i = 0; i < rows.length; i += 200) await market.ctx.db.insert(listings).values(rows.slice(i, i + 200));
   await rememberWords(market.ctx.db, stock);
@@ -85,6 +93,8 @@ const COMPARE = {
   price_asc: (a, b) => francs(a) - francs(b) || byId(a, b),
   price_desc: (a, b) => francs(b) - francs(a) || byId(b, a),
 };
+const merits = item => [item.category === 'phones', item.title === 'Itel', item.city === 'goma', !!item.confirmedAt].map(Number).join('');
+const bestItel = (a, b) => merits(b) - merits(a) || newest(a, b);
 const idsOf = (keep, compare) =>
   stock
     .filter(keep)
@@ -139,8 +149,8 @@ test.each([1, 1100, 50_000, 5_000_000])('lists and counts are the same when the 
       const count = stock.filter(keep).length;
       expect((await countFacets(db, null, searchQuery.parse(query), RATE)).total).toBe(count > 1000 ? null : count);
     }
-    const titlesFirst = (a, b) => (b.title === 'Itel') - (a.title === 'Itel') || newest(a, b);
-    expect(await idsFound({ q: 'itel' })).toEqual(idsOf(item => [item.title, item.brand].includes('Itel'), titlesFirst));
+    const isItel = item => [item.title, item.brand].includes('Itel');
+    expect(await idsFound({ q: 'itel', near: 'goma', limit: 30 })).toEqual(idsOf(isItel, bestItel));
     expect(await idsFound({ q: 'rariss' })).toEqual(idsOf(item => item.description === 'rarissime', newest));
     expect((await searchListings(db, null, searchQuery.parse({ q: 'rarsisime' }), RATE)).body.correctedTo).toBe('rarissime');
     throw undo;

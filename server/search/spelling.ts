@@ -1,5 +1,8 @@
+import { phrasesIn } from '@marketplace/contract/catalogue/lexicon';
 import { isVocabulary, queryTerms, satisfies, type Term } from '@marketplace/contract/catalogue/query';
-import { isCorrectable } from '@marketplace/contract/catalogue/typos';
+import { rightSpelling, rightSpellingsNear } from '@marketplace/contract/catalogue/rightSpelling';
+import { isCorrectable, oneTypoFrom } from '@marketplace/contract/catalogue/typos';
+import { stem } from '@marketplace/contract/catalogue/words';
 import { fold } from '@marketplace/contract/text';
 import { inArray } from 'drizzle-orm';
 import type { Db } from '../db/database';
@@ -24,15 +27,26 @@ export async function newestMatches(
 
 const isSuspect = (word: string): boolean => isCorrectable(word) && !isVocabulary(word);
 
-/** The words that may be slips: those no listing ever held; failing that, long ones, which a seller may once have mistyped too. */
+const isName = (word: string): boolean => phrasesIn([stem(word)]).some(({ senses }) => senses.some(({ role }) => role !== 'hint'));
+
+const lacksALetter = (word: string): boolean =>
+  word.length === KNOWN_SUSPECT_MIN_LETTERS - 1 &&
+  isCorrectable(word) &&
+  !isName(word) &&
+  oneTypoFrom(word).some(near => stem(near).length > word.length && rightSpelling(near));
+
+/**
+ * The words that may be slips: those no listing ever held; failing that, long ones, which a seller may once have mistyped too, or which
+ * are a letter short of a longer word, as "home" is of "homme".
+ */
 async function suspectsAmong(db: Db, viewerId: string | null, terms: Term[]): Promise<string[]> {
-  const words = terms.map(term => term.typed).filter(isSuspect);
-  if (words.length === 0) return [];
+  const words = terms.map(term => term.typed);
+  const doubtful = words.filter(word => (isSuspect(word) && word.length >= KNOWN_SUSPECT_MIN_LETTERS) || lacksALetter(word));
+  if (!words.some(isSuspect) && doubtful.length === 0) return [];
   const resolved = await resolveTerms(db, terms);
-  if (resolved.unknown.length > 0) return resolved.unknown.filter(isSuspect);
+  if (resolved.unknown.length > 0) return resolved.unknown.filter(word => isSuspect(word) || doubtful.includes(word));
   // If the words do find something, it is the filters that left nothing.
-  const isFound = (await newestMatches(db, viewerId, resolved, 1)).length > 0;
-  return isFound ? [] : words.filter(word => word.length >= KNOWN_SUSPECT_MIN_LETTERS);
+  return (await newestMatches(db, viewerId, resolved, 1)).length > 0 ? [] : doubtful;
 }
 
 export function commonestFirst(texts: string[]): string[] {
@@ -41,20 +55,49 @@ export function commonestFirst(texts: string[]): string[] {
   return [...counts].sort(([, a], [, b]) => b - a).map(([text]) => text);
 }
 
+/** One word or two that a typed one may stand for. */
+interface Candidate extends Clause {
+  spelling: string;
+}
+
+function candidateOf(word: string): Candidate {
+  const [first, second] = queryTerms(word.replaceAll('-', ''));
+  const anyOf = first && second ? [[first, second].map(({ typed }) => stem(typed))] : (first?.anyOf ?? []);
+  // Listings' words are stored without their accents.
+  const right = rightSpelling(fold(word));
+  return { anyOf, spelling: right && fold(right) !== right ? right : word };
+}
+
+/** The vocabulary's words come first, since they are surely spelt right. Listings tell whether they are usually plural. */
+async function candidatesFor(db: Db, typed: string): Promise<Candidate[]> {
+  const held = await nearWords(db, typed);
+  const right = rightSpellingsNear(typed, { loosely: held.length === 0 }).map(
+    word => held.find(other => stem(other) === stem(word)) ?? word
+  );
+  return [...new Set([...right, ...held])].map(candidateOf);
+}
+
+const isRight = (spelling: string): boolean => !!rightSpelling(fold(spelling).replaceAll('-', ''));
+
+/** A seller's own slip, such as "latutide", can find their listing but is not worth showing. */
+const isMisspelt = (spelling: string): boolean =>
+  !isRight(spelling) &&
+  (isVocabulary(spelling) || (spelling.length > KNOWN_SUSPECT_MIN_LETTERS && rightSpellingsNear(spelling, { loosely: false }).length > 0));
+
 /**
  * The query with its slips mended, if that finds something. Every near word is searched at once and the listings found choose among
  * them, so the rest of the query counts, and no word of a hidden listing is ever offered.
  */
-export async function correctedQuery(db: Db, viewerId: string | null, q: string): Promise<string | undefined> {
+export async function correctedQuery(
+  db: Db,
+  viewerId: string | null,
+  q: string
+): Promise<{ text: string; isSpeltRight: boolean } | undefined> {
   const terms = queryTerms(q);
-  const candidates = new Map<string, Term[]>();
+  const candidates = new Map<string, Candidate[]>();
   for (const typed of (await suspectsAmong(db, viewerId, terms)).slice(0, SUSPECTS_MAX)) {
-    const near = (await nearWords(db, typed, isVocabulary)).flatMap(word => queryTerms(word));
-    if (near.length > 0)
-      candidates.set(
-        typed,
-        near.map(({ prefix: _prefix, ...whole }) => whole)
-      );
+    const near = await candidatesFor(db, typed);
+    if (near.length > 0) candidates.set(typed, near);
   }
   if (candidates.size === 0) return undefined;
 
@@ -65,8 +108,13 @@ export async function correctedQuery(db: Db, viewerId: string | null, q: string)
   const readings = found.map(({ tokens }) => {
     const words = new Set(tokensIn(tokens));
     const typos = terms.filter(term => !satisfies(words, term));
-    const mended = new Map(typos.map(({ typed }) => [typed, candidates.get(typed)?.find(near => satisfies(words, near))?.typed]));
-    return fold(q).replace(/\p{L}+/gu, word => mended.get(word) ?? word);
+    const mended = new Map(
+      typos.map(({ typed }) => [typed, candidates.get(typed)?.find(near => satisfies(words, near))?.spelling ?? typed])
+    );
+    const text = q.toLowerCase().replace(/[\p{L}\p{M}]+/gu, word => mended.get(fold(word)) ?? word);
+    return { text, isSure: [...mended.values()].every(isRight), isSpeltRight: ![...mended.values()].some(isMisspelt) };
   });
-  return commonestFirst(readings)[0];
+  const sure = readings.filter(reading => reading.isSure);
+  const [best] = commonestFirst((sure.length > 0 ? sure : readings).map(({ text }) => text));
+  return readings.find(({ text }) => text === best);
 }

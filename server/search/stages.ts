@@ -9,7 +9,7 @@ import type { Selection } from './planner/selection';
 import { positionOf, type Sorting, type Position } from './planner/sorting';
 
 const figure = z.number().min(0).max(1e30);
-const cursorShape = z.tuple([z.int().min(0).max(9), figure, z.int().min(0).max(Date.UTC(3000)), id], figure);
+const cursorShape = z.tuple([z.int().min(0).max(99), figure, z.int().min(0).max(Date.UTC(3000)), id], figure);
 
 export interface ListCursor {
   stage: number;
@@ -24,10 +24,17 @@ export function readListCursor(cursor: string | undefined): ListCursor | undefin
   return { stage, position: [sortFigure, time, lastId], memo };
 }
 
+export interface Stage extends Selection {
+  /** If it is not the list's. */
+  sorting?: Sorting;
+  /** Its cards are marked as only close to what was asked. */
+  approximate?: true;
+}
+
 export interface StagedList {
   viewerId: string | null;
   /** Shown one after the other: my city then the rest, or title matches then the rest. No listing may be in two. */
-  stages: Selection[];
+  stages: (Stage | undefined)[];
   sorting: Sorting;
   from: ListCursor | undefined;
   limit: number;
@@ -43,15 +50,21 @@ export async function stagedPage(
 ): Promise<Page<ListingCard>> {
   const found: { stage: number; row: CardRow }[] = [];
   for (const [stage, selection] of stages.entries()) {
-    if (stage < (from?.stage ?? 0) || found.length > limit) continue;
+    if (!selection || stage < (from?.stage ?? 0) || found.length > limit) continue;
     const after = stage === from?.stage ? from.position : undefined;
-    const rows = await scanCards(db, { viewerId, selection, sorting, after, take: limit + 1 - found.length + (except ? 1 : 0) });
-    found.push(...rows.filter(row => row.id !== except).map(row => ({ stage: stage + Number(row.behind), row })));
+    const rows = await scanCards(db, {
+      viewerId,
+      selection,
+      sorting: selection.sorting ?? sorting,
+      after,
+      take: limit + 1 - found.length + (except ? 1 : 0),
+    });
+    found.push(...rows.filter(row => row.id !== except).map(row => ({ stage: stage + row.behind, row })));
   }
   return pageFrom(
     found,
     limit,
-    ({ stage, row }) => [stage, ...positionOf(sorting, row), ...memo],
-    ({ row }) => presentCard(row)
+    ({ stage, row }) => [stage, ...positionOf(stages[stage]?.sorting ?? sorting, row), ...memo],
+    ({ stage, row }) => ({ ...presentCard(row), approximate: stages[stage]?.approximate })
   );
 }

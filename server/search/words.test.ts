@@ -75,7 +75,8 @@ test.each([
   ['rboe rouge', 'robe rouge', 'Robe rouge'],
   ['saptau', 'sapatu', 'Adidas Samba'],
   ['holandai six', 'hollandais six', 'Hollandais six yards'],
-  ['fentaizie', undefined, undefined],
+  ['fentaizie', 'fantaisie', 'Bijoux fantaisie'],
+  ['fontizio', undefined, undefined],
   ['lattitudde', 'latitude', 'Dell Latitude 5420'],
 ])('"%s" is corrected to "%s"', async (q, correctedTo, title) => {
   const reply = await search(q);

@@ -1,15 +1,17 @@
 import type { Sent } from '@marketplace/contract/api/index';
 import type { CategoryId } from '@marketplace/contract/catalogue/table';
 import { useMemo } from 'react';
+import { closestHeading } from '../../domain/search/closestHeading';
 import { activeFilters, filterGroups } from '../../domain/search/filterGroups';
+import { withHeadingBefore } from '../../domain/search/gridEntries';
 import { changeFilters, readFilters, type FilterChanges } from '../../domain/search/searchFilters';
-import { spelledFilters } from '../../domain/search/spelledFilters';
 import { useFacetsQuery, useSearchQuery } from '../../queries/search';
 import { isInitialLoad } from '../isInitialLoad';
 import { useScreenParams } from '../useGo';
 import { useWords } from '../useWords';
 import { useSameRate } from './useExchangeRate';
 import { useMyCity } from './useMyCity';
+import { useMyCommune } from './useMyCommune';
 
 const NOTHING = { items: [], data: undefined };
 
@@ -18,19 +20,32 @@ const NOTHING = { items: [], data: undefined };
  * replace a newer one. On a category's page that category is `fixed`: it is not a filter to remove.
  */
 export function useResults(fixed?: CategoryId) {
-  const { language } = useWords();
+  const { t, language } = useWords();
   const [params, setParams] = useScreenParams('Search');
   const myCity = useMyCity().city;
-  const filters = useMemo(() => readFilters(params), [params]);
+  const typed = useMemo(() => readFilters(params), [params]);
 
-  const { sort: asked, near = myCity, ...narrowing } = filters;
-  const isPossible = asked === 'nearest' ? Boolean(near) : asked !== 'relevance' || Boolean(filters.q);
-  const sort = (isPossible ? asked : undefined) ?? (filters.q ? 'relevance' : 'newest');
+  const { sort: asked, near: linkedCity, ...narrowing } = typed;
+  const near = myCity ?? linkedCity;
+  const myCommune = useMyCommune(near);
+  const isPossible = asked === 'nearest' ? Boolean(near) : asked !== 'relevance' || Boolean(typed.q);
+  const sort = (isPossible ? asked : undefined) ?? (typed.q ? 'relevance' : 'newest');
   const query = narrowing as Sent<'GET /search/facets', 'query'>;
   const pages = useSearchQuery(
-    { ...query, sort, near: sort === 'nearest' ? near : undefined },
-    { persist: Boolean(fixed) && Object.keys(filters).length === 1 }
+    {
+      ...query,
+      sort,
+      near: sort === 'nearest' || sort === 'relevance' ? near : undefined,
+      nearCommune: sort === 'nearest' ? myCommune.commune : undefined,
+      loose: typed.q || typed.city ? true : undefined,
+    },
+    { persist: Boolean(fixed) && Object.keys(typed).length === 1 }
   );
+  const answer = pages.isPlaceholderData ? undefined : pages.firstPage;
+
+  // A place or a price that the server found among the words is shown as a filter, while the box keeps what was typed.
+  const spelled = answer?.spelled;
+  const filters = useMemo(() => (spelled ? readFilters({ ...typed, ...spelled, q: typed.q }) : typed), [typed, spelled]);
   const counted = useFacetsQuery(query);
 
   // Offline, the previous search's cards and counts are hidden, or they would be taken for this one's.
@@ -44,7 +59,8 @@ export function useResults(fixed?: CategoryId) {
 
   function change(changes: FilterChanges) {
     const cleared = Object.fromEntries(Object.keys(params).map(name => [name, undefined]));
-    setParams({ ...cleared, ...changeFilters(filters, changes) });
+    const before = 'q' in changes || !spelled ? typed : { ...filters, q: spelled.q };
+    setParams({ ...cleared, ...changeFilters(before, changes) });
   }
 
   /** Removes the filters and keeps the words, unless they are all there is to remove. */
@@ -56,29 +72,30 @@ export function useResults(fixed?: CategoryId) {
     );
   }
 
-  const spelled = useMemo(() => spelledFilters(filters.q), [filters.q]);
-  const proposal = spelled && {
-    labels: activeFilters(readFilters(spelled), language).map(({ label }) => label),
-    accept: () => change(spelled),
-  };
+  const firstClose = pages.items.findIndex(card => card.approximate);
+  const items = useMemo(
+    () => withHeadingBefore(pages.items, firstClose, closestHeading(t, pages.firstPage)),
+    [pages.items, firstClose, pages.firstPage, t]
+  );
 
-  const answer = pages.isPlaceholderData ? undefined : pages.firstPage;
   useSameRate(answer?.cdfPerUsd);
   return {
     filters,
     sort,
     myCity,
+    near,
+    myCommune,
     groups,
     active,
     total: facets?.total ?? undefined,
     /** The first counts, which decide what options there are, have not come yet. */
     isCounting: isInitialLoad(counted),
-    pages: { ...pages, hasNextPage: pages.hasNextPage && !pages.isPlaceholderData, ...(isUnanswered && NOTHING) },
+    pages: { ...pages, items, hasNextPage: pages.hasNextPage && !pages.isPlaceholderData, ...(isUnanswered && NOTHING) },
     isUpdating: pages.isPlaceholderData && !pages.isPaused,
     correctedTo: answer?.correctedTo,
     referenced: answer?.byReference ? answer.items[0] : undefined,
-    /** A place or a price among the words, offered as filters. */
-    proposal,
+    /** Every card is only close to what was asked. */
+    isOnlyClose: firstClose === 0 && !isUnanswered,
     change,
     clear,
   };

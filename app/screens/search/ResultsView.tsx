@@ -1,5 +1,5 @@
 import { SIDEBAR_WIDTH } from '@marketplace/contract/site/pageLayout';
-import { mdiMagnifyClose, mdiTuneVariant } from '@mdi/js';
+import { mdiMagnifyClose } from '@mdi/js';
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -36,16 +36,14 @@ interface Props {
 export function ResultsView({ results, intro, introduced = [], isSettling, onOpen }: Props) {
   const { t } = useWords();
   const { isDesktop } = useWidth();
-  const { filters, active, total, correctedTo, proposal } = results;
+  const { filters, active, total, correctedTo } = results;
   const grid = useRef<CardGridRef>(null);
   useScrollToTop(grid);
   const searchKey = JSON.stringify(filters);
   useEffect(() => grid.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
 
   const clear = { label: t(active.length > 0 ? 'search.filters.clear' : 'search.restart'), onPress: results.clear };
-  const accept = proposal && { label: t('search.asFilters', { filters: proposal.labels.join(' · ') }), onPress: proposal.accept };
-  const hint = t(accept ? 'search.asFiltersHint' : 'search.noMatchHint');
-  const noMatch = { icon: mdiMagnifyClose, title: t('search.noMatch'), hint, action: accept ?? clear };
+  const noMatch = { icon: mdiMagnifyClose, title: t('search.noMatch'), hint: t('search.noMatchHint'), action: clear };
   const isNarrowed = Boolean(filters.q) || active.length > 0;
 
   const header = (
@@ -67,9 +65,15 @@ export function ResultsView({ results, intro, introduced = [], isSettling, onOpe
           {!filters.q && <SaveSearchButton filters={filters} />}
         </ChipRow>
       )}
-      {accept && results.pages.items.length > 0 && <Button variant="tonal" icon={mdiTuneVariant} {...accept} style={styles.proposal} />}
+      {results.isOnlyClose && (
+        <View style={styles.noMatch}>
+          <Callout icon={noMatch.icon} title={noMatch.title}>
+            <Button variant="secondary" {...clear} style={styles.clear} />
+          </Callout>
+        </View>
+      )}
       {correctedTo && <Callout text={t('search.corrected', { typed: filters.q, used: correctedTo })} />}
-      {!isSettling && (
+      {!isSettling && !results.isOnlyClose && (
         <View aria-live="polite">
           <SectionHeading title={total === undefined ? t('search.results') : t('search.count', { count: total })}>
             {results.isUpdating && <Spinner />}
@@ -108,5 +112,6 @@ export function ResultsView({ results, intro, introduced = [], isSettling, onOpe
 const styles = StyleSheet.create({
   edgeToEdge: { marginHorizontal: -SPACE.md },
   header: { marginVertical: -SPACE.sm },
-  proposal: { marginTop: SPACE.sm },
+  noMatch: { marginVertical: SPACE.sm },
+  clear: { alignSelf: 'flex-start' },
 });

@@ -62,6 +62,7 @@ export const NARROWER_GOODS: Record<string, string> = {
   'sous-vêtement': 'lingerie, caleçon, slip, soutien-gorge',
   sac: 'sacoche, cartable',
   bijou: "collier, bracelet, bague, boucle d'oreille, chaînette, parure, pendentif, alliance",
+  montre: 'montre connectée',
   écouteur: 'casque',
   'disque dur': 'disque ssd',
   cartouche: 'toner',
@@ -82,6 +83,10 @@ export const NARROWER_GOODS: Record<string, string> = {
   rangement: 'sac de rangement, boîte de rangement, étagère, étagère à chaussures, armoire',
   outil: 'boîte à outils, perceuse, tournevis, scie, marteau, pince, meuleuse, fer à souder',
 };
+
+/** After one of these and "de", the goods are still the thing sold: "Lot de marmites", unlike "Loupe d'écran". */
+export const QUANTITIES = `lot, paire, kit, pack, paquet, set, jeu, ensemble, série, gamme, collection, arrivage, stock, déstockage, liquidation,
+  carton, douzaine, rouleau, bobine, dalle, recharge, pièce, pcs, sorte, type, genre, modèle, marque, confection`;
 
 /** These are the thing sold even when they come second, as in English: "laptop stand", "iPhone 13 coque". */
 export const SOLD_WHEN_SECOND = `cover, sleeve, case, holder, stand, bag, backpack, rack, headset, adapter, charger, cable, enclosure, mouse,

@@ -14,7 +14,7 @@ const market = serverForTests();
 async function showing(person, { id, title }) {
   const lists = ['/feed?city=goma', '/deals', `/search?q=${title}`, `/search?q=${title}z`, `/search?q=${id}`, '/search?category=wax'];
   const read = async () => [
-    ...(await Promise.all(lists.map(async path => (await person.get(path)).items.some(card => card.id === id)))),
+    ...(await Promise.all(lists.map(async path => (await person.get(path)).items.some(card => card.id === id && !card.sold)))),
     (await person.get(`/search/facets?q=${title}`)).total === 1,
     (await person.get(`/suggestions/search?q=${title}`)).items.length === 1,
   ];

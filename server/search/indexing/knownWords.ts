@@ -1,8 +1,10 @@
 import { listingWords, type Searchable } from '@marketplace/contract/catalogue/listingWords';
+import { isMarked } from '@marketplace/contract/catalogue/marks';
 import type { Term } from '@marketplace/contract/catalogue/query';
-import { oneTypoFrom } from '@marketplace/contract/catalogue/typos';
+import { soundOf } from '@marketplace/contract/catalogue/sounds';
+import { isCorrectable, oneTypoFrom } from '@marketplace/contract/catalogue/typos';
 import { piecesOf, stem } from '@marketplace/contract/catalogue/words';
-import { inArray, ne, sql } from 'drizzle-orm';
+import { eq, inArray, ne, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { preparedByShape, opaqueParam } from '../../db/prepared';
 import { knownWords } from '../../db/tables/listings';
@@ -18,15 +20,16 @@ export async function rememberWords(db: Db, published: Searchable[]): Promise<vo
     for (const word of listingWords(listing).all)
       words.set(word, { spelling: spellings.get(word) ?? word, uses: (words.get(word)?.uses ?? 0) + 1 });
   }
-  const rows = JSON.stringify([...words].map(([word, row]) => ({ stem: word, ...row })));
+  const rows = JSON.stringify([...words].map(([word, row]) => ({ stem: word, sound: isCorrectable(word) ? soundOf(word) : null, ...row })));
   // A word last counted under another version of the index starts afresh.
   const isOutdated = sql`${knownWords.indexVersion} <> excluded.index_version`;
   // In order, so that two approvals at once cannot deadlock.
   await db.execute(sql`
-    insert into ${knownWords} (stem, spelling, uses, index_version)
-    select stem, spelling, uses, ${SEARCH_INDEX_VERSION} from json_populate_recordset(null::${knownWords}, ${rows}::text::json) order by stem
+    insert into ${knownWords} (stem, spelling, sound, uses, index_version)
+    select stem, spelling, sound, uses, ${SEARCH_INDEX_VERSION} from json_populate_recordset(null::${knownWords}, ${rows}::text::json) order by stem
     on conflict (stem) do update set
       spelling = case when ${isOutdated} then excluded.spelling else ${knownWords.spelling} end,
+      sound = excluded.sound,
       uses = case when ${isOutdated} then 0 else ${knownWords.uses} end + excluded.uses,
       index_version = excluded.index_version
     where ${isOutdated} or ${knownWords.uses} < ${RARE_BELOW}`);
@@ -110,14 +113,28 @@ async function alikeWords(db: Db, word: string): Promise<string[]> {
     .from(knownWords)
     .where(sql`${isAlike} and abs(length(${knownWords.stem}) - ${word.length}) <= 2`)
     .orderBy(sql`${similarity} desc`, knownWords.stem)
-    .limit(3);
-  return rows.map(row => row.spelling);
+    .limit(6);
+  return rows.map(row => row.spelling).filter(spelling => !isMarked(spelling));
 }
 
-/** The words that `typed` may be a slip for. Trigrams alone would miss two swapped letters in a short word. */
-export async function nearWords(db: Db, typed: string, isAlsoKnown: (word: string) => boolean): Promise<string[]> {
-  const typos = [...new Set(oneTypoFrom(typed).map(stem))].filter(word => word !== stem(typed));
-  const known = await knownAmong(db, typos);
-  const near = typos.flatMap(word => known.get(word)?.spelling ?? (isAlsoKnown(word) ? word : []));
-  return near.length > 0 ? near.sort() : alikeWords(db, typed);
+/** "Bluetoothcasque" may be two words. */
+const halvesOf = (word: string): string[][] =>
+  [...word].flatMap((_, cut) => (cut >= 3 && word.length - cut >= 2 ? [[word.slice(0, cut), word.slice(cut)]] : []));
+
+/** What listings hold that `typed` may be a slip for, commonest first. Trigrams alone would miss two swapped letters in a short word. */
+export async function nearWords(db: Db, typed: string): Promise<string[]> {
+  const typos = [...new Set(oneTypoFrom(typed).map(stem))];
+  const known = await knownAmong(db, [...typos, ...halvesOf(typed).flat().map(stem)]);
+  const alike = await db
+    .select()
+    .from(knownWords)
+    .where(eq(knownWords.sound, soundOf(typed)))
+    .orderBy(knownWords.stem)
+    .limit(COMPLETIONS_MAX);
+  const words = [...alike, ...typos.flatMap(word => known.get(word) ?? [])]
+    .filter(row => row.stem !== stem(typed))
+    .sort((a, b) => b.uses - a.uses)
+    .map(row => row.spelling);
+  const pairs = halvesOf(typed).flatMap(halves => (halves.every(half => known.has(stem(half))) ? halves.join(' ') : []));
+  return [...new Set(words.length > 0 ? words : await alikeWords(db, typed)), ...pairs];
 }

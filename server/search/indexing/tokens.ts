@@ -1,9 +1,11 @@
 import { listingWords } from '@marketplace/contract/catalogue/listingWords';
 import type { Term } from '@marketplace/contract/catalogue/query';
+import { withTitleRead } from '@marketplace/contract/catalogue/titleReading';
 import { filterValuesOf, valueKey, type Filterable } from '@marketplace/contract/search/filters';
 
 // A listing's `tokens` column holds three kinds, so that one index answers words and filters together:
-// "robe" is a word found anywhere, "^robe" a word of the title, and "=city:goma" a filter value.
+// "robe" is a word found anywhere, "^robe" a word of the title, and "=city:goma" a filter value. Among its words are marks, such as
+// "@robe": see contract/catalogue/marks.ts.
 const TITLE_MARK = '^';
 
 export const tagOf = (filter: string, value: string): string => `=${filter}:${valueKey(filter, value)}`;
@@ -11,9 +13,9 @@ export const tagOf = (filter: string, value: string): string => `=${filter}:${va
 // Tokens hold no quote or backslash: their words are runs of letters and digits.
 const quoted = (token: string): string => `'${token}'`;
 
-export function tokenVector(listing: Filterable): string {
-  const { title, all } = listingWords(listing);
-  const tags = filterValuesOf(listing).map(([filter, value]) => tagOf(filter, value));
+export function tokenVector(listing: Filterable, read = withTitleRead(listing)): string {
+  const { title, all } = listingWords(listing, read);
+  const tags = filterValuesOf(read).map(([filter, value]) => tagOf(filter, value));
   return [...all, ...title.map(word => TITLE_MARK + word), ...tags].map(quoted).join(' ');
 }
 

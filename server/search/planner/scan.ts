@@ -1,7 +1,7 @@
 import type { Db } from '../../db/database';
 import { clausesOf } from '../filters';
 import { readRows, type Method, type ScannedRow } from './scanStatements';
-import { parametersOf, type Selection } from './selection';
+import { excludedBy, parametersOf, type Selection } from './selection';
 import { sortingValues, type Sorting, type Position } from './sorting';
 import { statisticsOf, shareOf, type Statistics } from './statistics';
 import { STRATEGIES, type Attempt } from './strategies';
@@ -18,14 +18,16 @@ export interface Scan {
 const FEW = 200;
 
 /** The share of all listings that the selection is likely to hold, before its prices narrow it. */
-function shareSelected(statistics: Statistics, { match, unless = [] }: Selection): number {
+function shareSelected(statistics: Statistics, selection: Selection): number {
+  const { match } = selection;
   const share = shareOf(statistics, match);
-  return unless.length > 0 ? Math.max(share - shareOf(statistics, [...match, ...unless]), share / 10) : share;
+  const shown = excludedBy(selection).map(clauses => shareOf(statistics, [...match, ...clauses]));
+  return Math.max(share - Math.max(0, ...shown), share / 10);
 }
 
 /** The share of all listings that the order's indexes pick out for the selection. Those by price hold only the category. */
-function shareIndexed(statistics: Statistics, { indexed = {} }: Selection, { by }: Sorting): number {
-  const held = Object.entries(by === 'newest' || by === 'nearest' ? indexed : { category: indexed.category });
+function shareIndexed(statistics: Statistics, { indexed = {} }: Selection, sorting: Sorting): number {
+  const held = Object.entries('cdfPerUsd' in sorting ? { category: indexed.category } : indexed);
   return shareOf(
     statistics,
     held.flatMap(([filter, value]) => (value ? clausesOf({ [filter]: [value] }) : []))

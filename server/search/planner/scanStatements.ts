@@ -3,7 +3,7 @@ import { preparedByShape, selectFields, opaqueParam } from '../../db/prepared';
 import { listings } from '../../db/tables/listings';
 import { shops } from '../../db/tables/shops';
 import { cardColumns, isListingShop, type CardRow } from '../../listings/cards';
-import { inPriceBands, matchedSql, selectedSql, visibleSql, type SelectionShape } from './selection';
+import { inPriceBands, isConfirmed, matchedSql, selectedSql, visibleSql, type SelectionShape } from './selection';
 import { SORTING_SQL, type Sorting } from './sorting';
 
 /**
@@ -15,9 +15,11 @@ type Shape = SelectionShape & { by: Sorting['by']; method: Method };
 
 const cardFields = { ...cardColumns, verified: sql`(select ${shops.verified} from ${shops} where ${isListingShop})` };
 
-/** `behind` is set on the rows that do not match the selection's `ahead`. */
-export type ScannedRow = CardRow & { behind: boolean };
-const isBehind = sql`not ${listings.tokens} @@ ${opaqueParam('ahead', 'tsquery')}`;
+/** `behind` counts the stages of the selection's `ahead` that come before the row's own. */
+export type ScannedRow = CardRow & { behind: number };
+const ahead = sql`(select ${opaqueParam('ahead', 'text[]')}::tsquery[])`;
+const firstMet = sql`(select min(rank)::int - 1 from unnest(${ahead}) with ordinality as tier (test, rank) where ${listings.tokens} @@ test)`;
+const behind = sql`2 * coalesce(${firstMet}, cardinality(${ahead})) + (not ${isConfirmed})::int`;
 
 // Each subquery takes the table's own name, so that the same conditions read either.
 function sortedRows({ by, method, ...shape }: Shape, orderBy: SQL): SQL {
@@ -36,10 +38,10 @@ function sortedRows({ by, method, ...shape }: Shape, orderBy: SQL): SQL {
 }
 
 export const readRows = preparedByShape((db, shape: Shape) => {
-  const orderBy = sql.join([...(shape.ahead ? [isBehind] : []), SORTING_SQL[shape.by].orderBy], sql`, `);
+  const orderBy = sql.join([...(shape.ahead ? [behind] : []), SORTING_SQL[shape.by].orderBy], sql`, `);
   return selectFields<ScannedRow>(
     db,
-    { ...cardFields, behind: shape.ahead ? isBehind : sql`false` },
+    { ...cardFields, behind: shape.ahead ? behind : sql`0` },
     sql`from (${sortedRows(shape, orderBy)} limit ${opaqueParam('take', 'int')}) as ${listings}`
   );
 });

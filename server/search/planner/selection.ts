@@ -4,6 +4,7 @@ import { and, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import { PRICE_BANDS, runsCovering } from '../../db/bands';
 import { opaqueParam } from '../../db/prepared';
 import { listings } from '../../db/tables/listings';
+import { LAST_CONFIRMED } from '../../listings/confirmation';
 import { isDiscountedSql, priceNowSql } from '../../listings/offers';
 import { visibleTo } from '../../listings/visibility';
 import { tsqueryOf, type Clause } from '../indexing/tokens';
@@ -18,17 +19,36 @@ export interface Selection {
   match: Clause[];
   /** What an earlier stage has shown. It is kept apart because a negation slows the index down. */
   unless?: Clause[];
+  /** The same for several stages. */
+  unlessAny?: Clause[][];
   /** Repeats the filters of `match` that the indexes by time hold. */
   indexed?: Partial<Record<IndexedFilter, string>>;
   discounted?: boolean;
   prices?: PriceRanges;
   /** Known to match few listings. */
   rare?: boolean;
-  /** From the start of a list of few: what meets these comes first, so that one statement reads two stages. */
-  ahead?: Clause[];
+  /** Only those that were, or were not, published or confirmed as still available since `confirmedSince`. */
+  confirmed?: boolean;
+  confirmedSince?: number;
+  /**
+   * From the start of a list of few, so that one statement reads many stages: what meets the first of these, then the second, and at
+   * last none. Each makes two stages, its confirmed listings and its others.
+   */
+  ahead?: Clause[][];
 }
 
-export type SelectionShape = Record<'viewer' | 'also' | IndexedFilter | Exclude<keyof Selection, 'rare' | 'indexed'>, boolean>;
+export const without = (selection: Selection, shown: Clause[][]): Selection => ({
+  ...selection,
+  unlessAny: [...(selection.unlessAny ?? []), ...shown],
+});
+
+export const excludedBy = ({ unless = [], unlessAny = [] }: Selection): Clause[][] =>
+  [unless, ...unlessAny].filter(clauses => clauses.length > 0);
+
+export type SelectionShape = Record<
+  'viewer' | 'also' | IndexedFilter | Exclude<keyof Selection, 'rare' | 'indexed' | 'confirmedSince' | 'unlessAny'>,
+  boolean
+>;
 
 // The index reads much of a common token's entries just to rule out a few rows. So a clause this many times commoner than the rarest one
 // is checked on the rows instead.
@@ -54,11 +74,12 @@ export type Access = 'ordered' | 'tokens';
 
 /** What decides the text of a selection's SQL, and that SQL's parameters. */
 export function parametersOf(statistics: Statistics, viewerId: string | null, selection: Selection, access: Access) {
-  const { discounted, prices } = selection;
+  const { discounted, prices, confirmed, confirmedSince = 0 } = selection;
   const { city, category, brand, colour } = (access === 'ordered' && selection.indexed) || {};
   const { match, also } =
     access === 'ordered' ? { match: tsqueryOf(selection.match), also: '' } : splitForIndex(statistics, selection.match);
-  const [unless, ahead] = [tsqueryOf(selection.unless), tsqueryOf(selection.ahead)];
+  const unless = excludedBy(selection).map(tsqueryOf).join('|');
+  const ahead = selection.ahead?.map(tsqueryOf);
   const [minCDF, maxCDF] = prices?.CDF ?? [];
   const [minUSD, maxUSD] = prices?.USD ?? [];
   const shape: SelectionShape = {
@@ -67,6 +88,7 @@ export function parametersOf(statistics: Statistics, viewerId: string | null, se
     also: !!also,
     unless: !!unless,
     ahead: !!ahead,
+    confirmed: confirmed !== undefined,
     city: !!city,
     category: !!category,
     brand: !!brand,
@@ -76,10 +98,12 @@ export function parametersOf(statistics: Statistics, viewerId: string | null, se
   };
   const [brandKey, bands] = [brand && nameKey(brand), prices && runsCovering(...bandsTouched(prices))];
   const values = { viewerId, match, also, unless, ahead, city, category, brandKey, colour, minCDF, maxCDF, minUSD, maxUSD, bands };
-  return { shape, values };
+  return { shape, values: { ...values, confirmed, confirmedSince: new Date(confirmedSince).toISOString() } };
 }
 
 const isLive = sql`${listings.state} = 'live'`;
+
+export const isConfirmed = sql`(${LAST_CONFIRMED} >= ${opaqueParam('confirmedSince', 'timestamptz')})`;
 
 /** The part of the selection that the ordered indexes hold. */
 export const indexedSql = (shape: Partial<SelectionShape>): SQL =>
@@ -109,6 +133,7 @@ export const matchedSql = (shape: SelectionShape): SQL =>
     // "is true" keeps it away from the index.
     shape.also ? sql`(${listings.tokens} @@ ${opaqueParam('also', 'tsquery')}) is true` : undefined,
     shape.unless ? sql`not ${listings.tokens} @@ ${opaqueParam('unless', 'tsquery')}` : undefined,
+    shape.confirmed ? sql`${isConfirmed} = ${opaqueParam('confirmed', 'boolean')}` : undefined,
     shape.discounted ? isDiscountedSql : undefined,
     shape.prices ? or(...CURRENCY_IDS.map(inPriceRange)) : undefined
   ) as SQL;

@@ -1,4 +1,5 @@
 import { CITIES, citiesByDistance, findCity } from '@marketplace/contract/cities';
+import { communesByDistance } from '@marketplace/contract/communeCentres';
 import { priceNow } from '@marketplace/contract/listings/pricing';
 import { CURRENCY_IDS } from '@marketplace/contract/money';
 import { and, sql, type SQL } from 'drizzle-orm';
@@ -12,9 +13,11 @@ import { indexedSql, type SelectionShape } from './selection';
 import { timeBack, type Statistics } from './statistics';
 
 type PriceSorting = { by: 'price_asc' | 'price_desc'; cdfPerUsd: number };
-export type Sorting = { by: 'newest' } | { by: 'nearest'; city: string } | PriceSorting;
+/** With `beyond`, the city itself is left out. */
+type PlaceSorting = { by: 'nearest'; city: string; beyond?: boolean } | { by: 'nearestCommune'; city: string; commune: string };
+export type Sorting = { by: 'newest' } | PlaceSorting | PriceSorting;
 
-/** Where a page ended: the sort's own figure (a city's rank, a price in francs), the time of publication, and the id. */
+/** Where a page ended: the sort's own figure (a place's rank, a price in francs), the time of publication, and the id. */
 export type Position = [figure: number, publishedAt: number, id: string];
 
 interface SortingSql {
@@ -29,7 +32,7 @@ interface SortingSql {
   inRange?: SQL;
 }
 
-const { id, publishedAt, city, currency, priceMinor, oldPriceMinor, discountEndsAt } = listings;
+const { id, publishedAt, city, commune, currency, priceMinor, oldPriceMinor, discountEndsAt } = listings;
 const window = opaqueParam('window', 'int');
 
 const rangeBands = opaqueParam('rangeBands', 'int[]');
@@ -45,22 +48,25 @@ const newest: SortingSql = {
   inRange: sql`${TIME_BANDS} && ${rangeBands}`,
 };
 
-const cities = sql`${opaqueParam('cities', 'text[]')}::text[]`;
+const places = sql`${opaqueParam('places', 'text[]')}::text[]`;
 const lastRank = opaqueParam('figure', 'int');
-const rank = sql`array_position(${cities}, ${city})`;
 
-const nearest: SortingSql = {
-  orderBy: sql`${rank}, ${byTime}`,
-  windowSizes: [20, 280],
-  after: sql`${rank} > ${lastRank} or ${rank} = ${lastRank} and ${isOlder}`,
-  window: shape => sql`
-    select ${listings}.* from unnest(${cities}) with ordinality as place (city, rank), lateral (
-      select * from ${listings} where ${indexedSql(shape)} and ${city} = place.city
-        and (${publishedAt}, ${id}) < (case when place.rank = ${lastRank} then ${opaqueParam('time', 'timestamptz')} else 'infinity' end, ${opaqueParam('id', 'text')})
-      order by ${byTime} limit ${window}
-    ) as ${listings}
-    where place.rank >= ${lastRank} order by place.rank limit ${window}`,
-};
+/** Place by place, and in each the newest first. */
+function byPlace(column: SQL): SortingSql {
+  const rank = sql`array_position(${places}, ${column})`;
+  return {
+    orderBy: sql`${rank}, ${byTime}`,
+    windowSizes: [20, 280],
+    after: sql`${rank} > ${lastRank} or ${rank} = ${lastRank} and ${isOlder}`,
+    window: shape => sql`
+      select ${listings}.* from unnest(${places}) with ordinality as place (name, rank), lateral (
+        select * from ${listings} where ${indexedSql(shape)} and ${column} = place.name
+          and (${publishedAt}, ${id}) < (case when place.rank = ${lastRank} then ${opaqueParam('time', 'timestamptz')} else 'infinity' end, ${opaqueParam('id', 'text')})
+        order by ${byTime} limit ${window}
+      ) as ${listings}
+      where place.rank >= ${lastRank} order by place.rank limit ${window}`,
+  };
+}
 
 const francs = sql`(${priceNowSql} * case ${currency} when 'USD' then ${opaqueParam('rate', 'float8')} else 1 end)`;
 
@@ -90,9 +96,21 @@ function byPrice(direction: 'asc' | 'desc'): SortingSql {
   };
 }
 
-export const SORTING_SQL: Record<Sorting['by'], SortingSql> = { newest, nearest, price_asc: byPrice('asc'), price_desc: byPrice('desc') };
+export const SORTING_SQL: Record<Sorting['by'], SortingSql> = {
+  newest,
+  nearest: byPlace(sql`${city}`),
+  nearestCommune: byPlace(sql`coalesce(${commune}, '')`),
+  price_asc: byPrice('asc'),
+  price_desc: byPrice('desc'),
+};
 
-const citiesFrom = (cityId: string): string[] => citiesByDistance(findCity(cityId) ?? { lat: 0, lon: 0 }).map(place => place.id);
+/** A listing that names no commune follows those of its city that do. */
+const placesFrom = (sorting: PlaceSorting): string[] =>
+  sorting.by === 'nearest'
+    ? citiesByDistance(findCity(sorting.city) ?? { lat: 0, lon: 0 })
+        .map(place => place.id)
+        .slice(sorting.beyond ? 1 : 0)
+    : [...communesByDistance(sorting.city, sorting.commune), ''];
 
 const ABOVE_ANY_PRICE = 1e30;
 const startOf = ({ by }: Sorting): number => (by === 'price_desc' ? ABOVE_ANY_PRICE : 0);
@@ -102,7 +120,7 @@ export function sortingValues(sorting: Sorting, position: Position | undefined):
   const [figure, time, lastId] = position ?? [startOf(sorting), 0, ''];
   const values = { figure, time: position ? new Date(time).toISOString() : 'infinity', id: lastId };
   if (sorting.by === 'newest') return values;
-  if (sorting.by === 'nearest') return { ...values, figure: Math.min(Math.floor(figure), CITIES.length), cities: citiesFrom(sorting.city) };
+  if ('city' in sorting) return { ...values, figure: Math.min(Math.floor(figure), CITIES.length), places: placesFrom(sorting) };
 
   const [cdf, usd] = [1, sorting.cdfPerUsd].map(rate => {
     const price = Math.min(figure / rate, Number.MAX_SAFE_INTEGER);
@@ -138,6 +156,6 @@ export function positionOf(sorting: Sorting, cardRow: CardRow): Position {
   const row = asPublished(cardRow);
   const time = row.publishedAt?.getTime() ?? 0;
   if (sorting.by === 'newest') return [0, time, row.id];
-  if (sorting.by === 'nearest') return [citiesFrom(sorting.city).indexOf(row.city) + 1, time, row.id];
+  if ('city' in sorting) return [placesFrom(sorting).indexOf(sorting.by === 'nearest' ? row.city : (row.commune ?? '')) + 1, time, row.id];
   return [priceNow(row).priceMinor * (row.currency === 'USD' ? sorting.cdfPerUsd : 1), time, row.id];
 }

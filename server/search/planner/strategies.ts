@@ -1,6 +1,6 @@
 // The ways to read a page of a list, cheapest first. Each gives the page, or nothing if it does not suit the list or came up short.
 // All give the start of the same list, so a full page from any of them is right.
-import { clausesOf } from '../filters';
+import { inCity } from '../filters';
 import type { Method, ScannedRow } from './scanStatements';
 import type { Selection } from './selection';
 import { SORTING_SQL, rangeUpTo, recentRange, type Position, type Sorting } from './sorting';
@@ -46,10 +46,8 @@ const gatherFew: Strategy = async ({ isFew, read }) => (isFew ? read('gather') :
 
 /** The nearest begin with the newest of one city, which are quicker to find. */
 const nearestCityFirst: Strategy = async ({ selection, sorting, after, take, readOther }) => {
-  if (sorting.by !== 'nearest' || (after && after[0] !== 1)) return undefined;
-  const { city } = sorting;
-  const inCity = { ...selection, match: [...selection.match, ...clausesOf({ city: [city] })], indexed: { ...selection.indexed, city } };
-  const rows = await readOther(inCity, { by: 'newest' });
+  if (sorting.by !== 'nearest' || sorting.beyond || (after && after[0] !== 1)) return undefined;
+  const rows = await readOther(inCity(selection, sorting.city), { by: 'newest' });
   return rows.length === take ? rows : undefined;
 };
 

@@ -32,8 +32,7 @@ export const search = {
   count_one: '{{count}} item',
   count_other: '{{count}} items',
   corrected: 'Nothing for “{{typed}}”. Showing results for “{{used}}”.',
-  asFilters: 'Filter by {{filters}}',
-  asFiltersHint: 'A place or a price works as a filter.',
+  closest: { title: 'Closest matches', without: 'They may lack “{{words}}”.', around: 'From {{place}} outwards.' },
   restart: 'Show all items',
   noMatch: 'No items match',
   noMatchHint: 'Try other words or fewer filters.',
@@ -65,6 +64,8 @@ export const search = {
     newest: 'Newest',
     price_asc: 'Lowest price',
     price_desc: 'Highest price',
+    myCommune: 'Choose my commune',
+    from: 'From {{place}}',
     nearest: 'Nearest',
   },
 };

@@ -35,8 +35,11 @@ export const search: Translation<typeof english> = {
   count_one: '{{count}} article',
   count_other: '{{count}} articles',
   corrected: 'Rien pour « {{typed}} ». Voici les résultats pour « {{used}} ».',
-  asFilters: 'Filtrer par {{filters}}',
-  asFiltersHint: 'Un lieu ou un prix se cherche avec un filtre.',
+  closest: {
+    title: 'Articles approchants',
+    without: 'Il peut leur manquer « {{words}} ».',
+    around: 'Autour de {{place}}, les plus proches d’abord.',
+  },
   restart: 'Voir tous les articles',
   noMatch: 'Aucun article ne correspond',
   noMatchHint: 'Essayez d’autres mots ou moins de filtres.',
@@ -68,6 +71,8 @@ export const search: Translation<typeof english> = {
     newest: 'Plus récents',
     price_asc: 'Prix croissant',
     price_desc: 'Prix décroissant',
+    myCommune: 'Choisir ma commune',
+    from: 'Depuis {{place}}',
     nearest: 'Plus proches',
   },
 };
