@@ -7,8 +7,7 @@ await install();
 const [website, ...tests] = await testTasks();
 await runInLanes([
   website,
-  // The bundles are made to catch an import that only the web accepts. Minifying them would double the time.
-  commandTask('phone bundles', 'npm', ['run', 'build:phones', '--workspace=app', '--', '--no-minify', '--max-workers=1']),
+  commandTask('phone builds', 'npm', ['run', 'check:phones']),
   ...tests,
   commandTask('lint', 'npm', ['run', 'lint']),
   commandTask('types', 'npm', ['run', 'typecheck']),

@@ -1,4 +1,4 @@
-// An Expo config plugin, for what no library's own plugin can set. tooling/prebuild.test.js checks its output.
+// An Expo config plugin, for what no library's own plugin can set. scripts/steps/prebuild.mjs checks its output.
 const fs = require('node:fs');
 const path = require('node:path');
 const { withFinalizedMod, withMainActivity, withMainApplication, withPlugins } = require('expo/config-plugins');
