@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
+import * as SecureStore from 'expo-secure-store';
 import { refreshTokenVault } from '../../repositories/refreshToken';
 import { personalValue } from '../../repositories/storedValue';
 import { serverForApp } from '../../testing/serverForApp';
@@ -125,4 +126,32 @@ test('a refresh that a sign-out overtakes does not sign the person in again', as
   app.network.aroundRefresh = send => send().finally(() => app.session.signOut());
   await expect(app.api.call('GET /me')).rejects.toMatchObject({ code: 'signed_out' });
   expect([app.state().user, await refreshTokenVault.read()]).toEqual([null, undefined]);
+});
+
+describe('a failing keystore', () => {
+  const fault = new Error('Could not decrypt the value');
+  afterEach(() => jest.restoreAllMocks());
+
+  test('signs nobody out if it recovers', async () => {
+    const person = await market.buyer();
+    const app = await restartedAs(person);
+    jest.spyOn(SecureStore, 'getItemAsync').mockRejectedValueOnce(fault);
+    expect((await app.api.call('GET /me')).id).toBe(person.id);
+  });
+
+  test('still lets its owner browse, sign in again with their drafts, and sign out', async () => {
+    const person = await market.buyer();
+    const app = await restartedAs(person);
+    await draft.write('half written');
+    for (const name of ['getItemAsync', 'setItemAsync', 'deleteItemAsync']) jest.spyOn(SecureStore, name).mockRejectedValue(fault);
+
+    expect(await app.api.call('GET /feed')).toMatchObject({ items: [] });
+    expect(app.state()).toEqual({ user: null, ended: 'expired' });
+    await app.signIn(person);
+    await app.session.accessToken(await app.session.accessToken());
+    expect([app.state().user.id, await draft.read()]).toEqual([person.id, 'half written']);
+
+    await app.session.signOut();
+    expect([app.state().user, await draft.read()]).toEqual([null, null]);
+  });
 });

@@ -5,6 +5,7 @@ import { CallFailure } from '../../utils/failure';
 import { serverUrl } from '../../utils/serverUrl';
 import { checkClock } from '../clock';
 import { methodOf, pathOf, type LooseInput } from './calls';
+import { withinLimits } from './deadline';
 
 const TIMEOUT_MS = 20_000;
 
@@ -34,17 +35,18 @@ function asFailure(error: unknown): unknown {
 export const httpTransport: Transport = async (call, input, accessToken) => {
   try {
     const sentAt = Date.now();
-    const { data, headers } = await axios.request({
-      method: methodOf(call),
-      url: serverUrl(pathOf(call, input.params)),
-      params: input.query,
-      data: input.body ?? (/^(GET|DELETE)/.test(call) ? undefined : {}),
-      headers: { Authorization: accessToken && `Bearer ${accessToken}`, 'Idempotency-Key': input.idempotencyKey },
-      signal: input.signal,
-      timeout: input.timeoutMs ?? TIMEOUT_MS,
-      transitional: { clarifyTimeoutError: true },
-      onUploadProgress: input.onProgress && (event => input.onProgress?.(event.progress ?? 0)),
-    });
+    const { data, headers } = await withinLimits({ timeout: input.timeoutMs ?? TIMEOUT_MS, signal: input.signal }, limits =>
+      axios.request({
+        ...limits,
+        method: methodOf(call),
+        url: serverUrl(pathOf(call, input.params)),
+        params: input.query,
+        data: input.body ?? (/^(GET|DELETE)/.test(call) ? undefined : {}),
+        headers: { Authorization: accessToken && `Bearer ${accessToken}`, 'Idempotency-Key': input.idempotencyKey },
+        transitional: { clarifyTimeoutError: true },
+        onUploadProgress: input.onProgress && (event => input.onProgress?.(event.progress ?? 0)),
+      })
+    );
     // An operator's "buy more data" page answers 200 to anything.
     if (typeof data === 'string' && data !== '' && !String(headers['content-type']).startsWith('text/csv'))
       throw new CallFailure('network');
