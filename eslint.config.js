@@ -157,11 +157,16 @@ module.exports = defineConfig([
   {
     files: ['app/**/*.tsx'],
     // A photo's drag handle is held, never pressed.
-    ignores: [...TESTS, 'app/components/ui/Touchable.tsx', 'app/screens/listings/selling/photos/PhotoTile.tsx'],
+    ignores: [...TESTS, 'app/components/ui/{Touchable,Overlay}.tsx', 'app/screens/listings/selling/photos/PhotoTile.tsx'],
     rules: {
       'no-restricted-imports': [
         'error',
         ...['react-native', 'react-native-gesture-handler'].map(name => ({ name, importNames: RAW_CONTROLS, message: USE_TOUCHABLE })),
+        {
+          name: 'react-native',
+          importNames: ['Modal'],
+          message: 'Use Sheet or Overlay: on iOS, one Modal after another can block the screen.',
+        },
       ],
       'no-restricted-syntax': [
         'error',

@@ -6,15 +6,14 @@ import { chosenLanguage, hasLaunched } from '../repositories/preferences';
 import { loadSignInProgress, signInProgress } from '../repositories/signInProgress';
 import type { AppServices } from '../services/appServices';
 import { restoreClock } from '../services/clock';
-import { watchDevice } from '../services/network/watchDevice';
 import { log } from '../utils/log';
 
 interface Launch {
   opensOnSignIn: boolean;
 }
 
-async function launch({ session }: AppServices): Promise<Launch> {
-  watchDevice();
+async function launch({ session, connection }: AppServices): Promise<Launch> {
+  connection.watch();
   const [language, launchedBefore] = await Promise.all([
     chosenLanguage.read(),
     hasLaunched.read(),

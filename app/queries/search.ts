@@ -1,19 +1,21 @@
 import type { Sent } from '@marketplace/contract/api/index';
 import { SHOPS_SHOWN } from '@marketplace/contract/site/pageLayout';
-import { keepPreviousData, type InfiniteData, type QueryClient } from '@tanstack/react-query';
+import { keepPreviousData, type InfiniteData } from '@tanstack/react-query';
 import { pagesKey } from '../services/api/queries';
+import type { AppServices } from '../services/appServices';
 import { useApiInfiniteQuery } from './useApiInfiniteQuery';
 import { useApiQuery, type Persistence } from './useApiQuery';
 
 export const useFeedQuery = (city: string | undefined, enabled: boolean) =>
   useApiInfiniteQuery('GET /feed', { query: { city, varied: true }, enabled, persist: true });
 
-/** Drops all but the first page, so that a refetch starts again from the top. */
-export function rewindFeed(queryClient: QueryClient, city: string | undefined): void {
-  queryClient.setQueryData<InfiniteData<unknown>>(
-    pagesKey('GET /feed', { query: { city, varied: true } }),
-    held => held && { pages: held.pages.slice(0, 1), pageParams: held.pageParams.slice(0, 1) }
-  );
+/** Replaces all the pages held by a new first one, but only once that has come. */
+export async function restartFeed({ api, queryClient }: AppServices, city: string | undefined): Promise<void> {
+  const input = { query: { city, varied: true } };
+  const queryKey = pagesKey('GET /feed', input);
+  const firstPage = await api.call('GET /feed', input);
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData<InfiniteData<unknown>>(queryKey, { pages: [firstPage], pageParams: [''] });
 }
 
 export const useDealsQuery = (query: Sent<'GET /deals', 'query'>, enabled: boolean) =>

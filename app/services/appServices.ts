@@ -7,11 +7,13 @@ import { createApiClient, type ApiClient } from './api/client';
 import { createQueryClient, underPaths } from './api/queries';
 import { followStaleness } from './api/staleness';
 import { httpTransport, type Transport } from './api/transport';
-import { createLocalPush, type PushService } from './notices/pushService';
+import { createConnection, type Connection } from './network/connection';
+import { askingToNotify, createLocalPush, type PushService } from './notices/pushService';
 import { createEventSocket, type EventSocket } from './notices/socket';
 
 export interface AppServices {
   api: ApiClient;
+  connection: Connection;
   session: Session;
   queryClient: QueryClient;
   queryStorage: QueryStorage;
@@ -22,10 +24,11 @@ export interface AppServices {
 }
 
 export function createAppServices(transport: Transport = httpTransport): AppServices {
-  const session = createSession(transport);
+  const connection = createConnection(transport);
+  const session = createSession(connection.transport);
   const queryClient = createQueryClient();
   const staleness = followStaleness(queryClient, () => reloadUser().catch(log.warn));
-  const api = createApiClient(staleness.watching(transport), session);
+  const api = createApiClient(askingToNotify(staleness.watching(connection.transport)), session);
 
   const reloadUser = async (): Promise<void> => session.updateUser(await api.call('GET /me'));
 
@@ -39,5 +42,19 @@ export function createAppServices(transport: Transport = httpTransport): AppServ
     await Promise.all([paths.includes('/me') && reloadUser().catch(log.warn), queryClient.invalidateQueries(underPaths(paths))]);
   }
 
-  return { api, session, queryClient, queryStorage: createQueryStorage(), socket, push: createLocalPush(socket), refresh };
+  return {
+    api,
+    connection,
+    session,
+    queryClient,
+    queryStorage: createQueryStorage(),
+    socket,
+    push: createLocalPush(socket, api, session),
+    refresh,
+  };
 }
+
+let shared: AppServices | undefined;
+
+/** The screens and the background task may run at once, and two sessions would each replace the other's refresh token. */
+export const sharedServices = (): AppServices => (shared ??= createAppServices());

@@ -30,10 +30,15 @@ jest.mock('expo-file-system', () => require('./phoneFiles'));
 // Loaded now, since it adds a hook that removes its folder.
 require('./phoneFiles');
 jest.mock('expo-sharing', () => require('./phoneSharing'));
+require('./phoneNotifications');
+jest.mock('react-native-notify-kit', () => require('./phoneNotifications'));
+jest.mock('expo-background-task', () => require('./phoneNotifications'));
+jest.mock('expo-task-manager', () => require('./phoneNotifications'));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn(() => false) }));
 
 const mockKeychain = new Map();
 jest.mock('expo-secure-store', () => ({
+  __esModule: true,
   getItemAsync: async key => mockKeychain.get(key) ?? null,
   setItemAsync: async (key, value) => void mockKeychain.set(key, value),
   deleteItemAsync: async key => void mockKeychain.delete(key),

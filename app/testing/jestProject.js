@@ -32,6 +32,7 @@ module.exports = platform => {
       // As Metro does: only its source has worklets that Babel can find.
       '^react-native-draggable-flatlist$': packageFile('react-native-draggable-flatlist', 'src/index.tsx'),
       '^\\.\\.?/(screens/)?screenFiles$': require.resolve('./screenFiles'),
+      '^its-fine$': require.resolve('its-fine'),
       '^ws$': require.resolve('ws'),
       '^react-native-gesture-handler/ReanimatedSwipeable$': packageFile(
         'react-native-gesture-handler',

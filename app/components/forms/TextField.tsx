@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { themedStyles, usePalette } from '../../hooks/useTheme';
+import { useTypedText } from '../../hooks/useTypedText';
 import { TOUCH_TARGET, TYPE } from '../../utils/theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -18,6 +19,7 @@ export function TextField({ label, hideLabel, optional, hint, error, style, icon
   const box = useFieldBox();
   const colours = usePalette();
   const [focused, setFocused] = useState(false);
+  const text = useTypedText(props);
 
   return (
     <FieldFrame {...{ label, hideLabel, optional, hint, error, style }}>
@@ -28,6 +30,7 @@ export function TextField({ label, hideLabel, optional, hint, error, style, icon
           aria-invalid={Boolean(error)}
           placeholderTextColor={colours.muted}
           {...props}
+          {...text}
           style={[styles.input, props.multiline && styles.multiline]}
           onFocus={event => {
             setFocused(true);

@@ -1,7 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useContext, useMemo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useCallback, useContext, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { FrameWidthContext } from '../../contexts/screenPlace';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useWords } from '../../hooks/useWords';
 import { failureText } from '../../utils/failure';
 import { CONTENT_WIDTH, SPACE, type Space } from '../../utils/theme';
@@ -44,7 +45,7 @@ const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 /** An endless list with pull to refresh and all its states. It fills a `ScreenFrame` that has `scrolls={false}`. */
 export function PagedList<Item>({ pages, renderItem, header, empty, skeleton, gap = 'sm', padding = 'md', ...props }: Props<Item>) {
   const { t } = useWords();
-  const [isPulled, setPulled] = useState(false);
+  const pull = usePullToRefresh(pages.refetch);
   const half = SPACE[gap] / 2;
   const cell = useMemo(() => ({ padding: half }), [half]);
   const renderCell = useCallback(
@@ -52,12 +53,6 @@ export function PagedList<Item>({ pages, renderItem, header, empty, skeleton, ga
     [renderItem, cell]
   );
   const content = { maxWidth: CONTENT_WIDTH[useContext(FrameWidthContext)], padding: Math.max(0, SPACE[padding] - half) };
-
-  async function pull() {
-    setPulled(true);
-    await pages.refetch();
-    setPulled(false);
-  }
 
   return (
     <FlashList
@@ -75,7 +70,7 @@ export function PagedList<Item>({ pages, renderItem, header, empty, skeleton, ga
       ListFooterComponent={<ListEnd pages={pages} />}
       onEndReached={() => pages.hasNextPage && !pages.isFetchingNextPage && !pages.isFetchNextPageError && pages.fetchNextPage()}
       onEndReachedThreshold={1.5}
-      refreshControl={<PullControl refreshing={isPulled && !pages.isPaused} onRefresh={pull} />}
+      refreshControl={<PullControl {...pull} />}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={DISMISS_KEYBOARD}
       maintainVisibleContentPosition={STAY_AT_TOP}

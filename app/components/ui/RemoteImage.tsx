@@ -1,5 +1,6 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ImageStyle, StyleProp } from 'react-native';
 import { useRestrictedPhoto } from '../../hooks/useRestrictedPhoto';
 
@@ -20,6 +21,7 @@ function RestrictedImage({ uri, ...props }: ImageProps & { uri: string }) {
 /** A picture from the server, kept on the device unless it was taken down. Size it with `style`. */
 export function RemoteImage({ uri, label = '', ...given }: RemoteImageProps) {
   const [failedUri, setFailedUri] = useState<string>();
+  useEffect(() => (failedUri ? onlineManager.subscribe(online => online && setFailedUri(undefined)) : undefined), [failedUri]);
   const props = { recyclingKey: uri, accessible: label !== '', accessibilityLabel: label, ...given };
   if (failedUri === uri) return <RestrictedImage uri={uri} {...props} />;
   return <Image source={uri} cachePolicy="memory-disk" onError={() => setFailedUri(uri)} {...props} />;

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { useState, type CSSProperties } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRestrictedPhoto } from '../../hooks/useRestrictedPhoto';
@@ -7,7 +8,8 @@ const FILL: CSSProperties = { position: 'absolute', width: '100%', height: '100%
 const FITS = { cover: { ...FILL, objectFit: 'cover' }, contain: { ...FILL, objectFit: 'contain' } } as const;
 
 // A browser never asks again for an image that failed, unless its address is set anew.
-window.addEventListener('online', () => {
+onlineManager.subscribe(online => {
+  if (!online) return;
   for (const image of document.querySelectorAll<HTMLImageElement>('img[hidden]')) Object.assign(image, { hidden: false, src: image.src });
 });
 
@@ -31,7 +33,7 @@ export function RemoteImage({ uri, label = '', contentFit = 'cover', loading = '
         src={uri}
         onError={({ currentTarget }) => {
           currentTarget.toggleAttribute('hidden', true);
-          if (navigator.onLine) setFailedUri(uri);
+          if (onlineManager.isOnline()) setFailedUri(uri);
         }}
         onLoad={() => setFailedUri(undefined)}
       />

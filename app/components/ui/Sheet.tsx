@@ -1,8 +1,9 @@
 import { mdiClose } from '@mdi/js';
-import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useContext, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenPlaceContext } from '../../contexts/screenPlace';
+import { ScrollLockContext } from '../../contexts/scrollLock';
 import { useSingleTap } from '../../hooks/useSingleTap';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWidth } from '../../hooks/useWidth';
@@ -11,6 +12,7 @@ import { CONTENT_WIDTH, RADIUS, SHADOW, SPACE } from '../../utils/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column } from './Layout';
+import { Overlay } from './Overlay';
 
 interface Props {
   visible: boolean;
@@ -42,7 +44,22 @@ function Scrim({ onPress }: { onPress: () => void }) {
   );
 }
 
-/** Rises from the bottom on a phone, and is a dialog on a wider screen. Escape, Android's Back and a tap outside close it. */
+function Body({ flush, children }: Pick<Props, 'flush' | 'children'>) {
+  const styles = useStyles();
+  const [isLocked, setLocked] = useState(false);
+  return (
+    <ScrollView
+      testID="sheet-body"
+      scrollEnabled={!isLocked}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={flush ? styles.flushBody : styles.body}
+    >
+      <ScrollLockContext value={setLocked}>{children}</ScrollLockContext>
+    </ScrollView>
+  );
+}
+
+/** Rises from the bottom on a phone, and is a dialog on a wider screen. Escape, Back and a tap outside close it. */
 export function Sheet({ visible, title, onClose, children, top, footer, flush, tall }: Props) {
   const styles = useStyles();
   const { t } = useWords();
@@ -53,7 +70,7 @@ export function Sheet({ visible, title, onClose, children, top, footer, flush, t
 
   const clearOfBars = { marginTop: insets.top + SPACE.lg, paddingBottom: isPhone ? insets.bottom : 0 };
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose} aria-label={title}>
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, !isPhone && styles.centred]}>
         <Scrim onPress={onClose} />
         <View style={[styles.sheet, !isPhone && styles.dialog, tall && styles.tall, clearOfBars]} onAccessibilityEscape={onClose}>
@@ -64,9 +81,7 @@ export function Sheet({ visible, title, onClose, children, top, footer, flush, t
             <IconButton icon={mdiClose} label={t('common.close')} colour="muted" onPress={onClose} />
           </View>
           {top && <View style={styles.top}>{top}</View>}
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={flush ? styles.flushBody : styles.body}>
-            {children}
-          </ScrollView>
+          <Body flush={flush}>{children}</Body>
           {footer && (
             <Column gap="sm" padding="md" style={styles.footer}>
               {footer}
@@ -74,7 +89,7 @@ export function Sheet({ visible, title, onClose, children, top, footer, flush, t
           )}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

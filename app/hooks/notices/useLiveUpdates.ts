@@ -10,7 +10,7 @@ import { useGo } from '../useGo';
 import { useOnline } from '../useOnline';
 import { meaningOf } from './noticeTable';
 
-/** While someone is signed in: holds the socket and shows pushes as toasts. */
+/** While someone is signed in: holds the socket and shows pushes as toasts or notifications. */
 export function useLiveUpdates(): void {
   const services = useServices();
   const { socket, push, queryClient } = services;
@@ -40,4 +40,8 @@ export function useLiveUpdates(): void {
       }),
     [push, go]
   );
+
+  useEffect(() => push.notifyWhenAway(meaningOf), [push]);
+  useEffect(() => push.onTap(event => go.to(...(meaningOf(event)?.opens ?? ['Notices']))), [push, go]);
+  useEffect(() => void push.setSignedIn(Boolean(userId)).catch(log.warn), [push, userId]);
 }

@@ -1,9 +1,10 @@
 import { placeText } from '@marketplace/contract/cities';
 import { priceNow } from '@marketplace/contract/listings/pricing';
+import type { RefetchOptions } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useServices } from '../../contexts/services';
 import { withFolds, withHeadingBefore } from '../../domain/search/gridEntries';
-import { rewindFeed, useDealsQuery, useFeedQuery } from '../../queries/search';
+import { restartFeed, useDealsQuery, useFeedQuery } from '../../queries/search';
 import { isInitialLoad } from '../isInitialLoad';
 import { useNow } from '../useNow';
 import { useWords } from '../useWords';
@@ -14,7 +15,7 @@ const DEALS_SHOWN = 10;
 
 export function useHomeScreen() {
   const { t } = useWords();
-  const { queryClient } = useServices();
+  const services = useServices();
   const now = useNow();
   const { city, isKnown } = useMyCity();
   const feed = useFeedQuery(city, isKnown);
@@ -29,9 +30,9 @@ export function useHomeScreen() {
   }, [cards, city, t]);
 
   /** Starts again from the first page, however far the person had scrolled. */
-  function refetch() {
-    rewindFeed(queryClient, city);
-    return Promise.all([feed.refetch(), deals.refetch()]);
+  function refetch(options?: RefetchOptions) {
+    const isLong = (feed.data?.pages.length ?? 0) > 1;
+    return Promise.all([isLong ? restartFeed(services, city) : feed.refetch(options), deals.refetch()]);
   }
 
   return {

@@ -1,7 +1,8 @@
 import type { Photo } from '@marketplace/contract/api/media';
 import { mdiClose } from '@mdi/js';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Overlay } from '../../components/ui/Overlay';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { SPACE } from '../../utils/theme';
@@ -29,7 +30,7 @@ export function PhotoViewer({ photos, current, onStep, onClose }: Props) {
   const clearOfBars = { marginTop: top, marginBottom: bottom };
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose} aria-label={label}>
+    <Overlay label={label} onClose={onClose}>
       <View style={styles.backdrop} onAccessibilityEscape={onClose}>
         <ZoomablePhoto photo={photo} onSwipe={direction => photos[current + direction] && onStep(current + direction)} fallback={picture}>
           {picture}
@@ -39,7 +40,7 @@ export function PhotoViewer({ photos, current, onStep, onClose }: Props) {
           <PhotoSteps current={current} total={photos.length} onStep={onStep} />
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,5 +1,5 @@
 import { covers } from '@marketplace/contract/stalePaths';
-import { QueryClient, type InfiniteData, type Query, type QueryFilters } from '@tanstack/react-query';
+import { onlineManager, QueryClient, type InfiniteData, type Query, type QueryFilters } from '@tanstack/react-query';
 import { CallFailure } from '../../utils/failure';
 import { pathOf, type LooseInput, type ReadCall } from './calls';
 
@@ -25,13 +25,18 @@ export const underPaths = (paths: readonly string[]): QueryFilters => ({
 export const isCheapToRefetch = (query: Pick<Query, 'state'>): boolean =>
   ((query.state.data as Partial<InfiniteData<unknown>> | null | undefined)?.pages?.length ?? 0) <= PAGES_WORTH_REFETCHING;
 
+function isWorthRetrying(failures: number, error: unknown): boolean {
+  if (!(error instanceof CallFailure && error.isPassing)) return false;
+  // Offline, the retry waits for the network. Online, a timeout has already kept the person waiting: show the retry button.
+  return !onlineManager.isOnline() || (failures < RETRIES && error.code !== 'timeout');
+}
+
 export const createQueryClient = (): QueryClient =>
   new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: FRESH_MS,
-        // A timeout has already kept the person waiting: show the retry button.
-        retry: (failures, error) => failures < RETRIES && error instanceof CallFailure && error.isPassing && error.code !== 'timeout',
+        retry: isWorthRetrying,
         refetchOnWindowFocus: isCheapToRefetch,
         refetchOnReconnect: isCheapToRefetch,
       },

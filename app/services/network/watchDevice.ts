@@ -1,12 +1,16 @@
 import NetInfo from '@react-native-community/netinfo';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-/** Tells React Query, and through it the app, when the device is online and when the app is in front. */
-export function watchDevice(): void {
+/** Tells whether the device has a network, until the function it returns is called. */
+export function watchLink(listener: (isLinked: boolean) => void): () => void {
   // By default NetInfo probes a Google address.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  onlineManager.setEventListener(setOnline => NetInfo.addEventListener(state => setOnline(state.isConnected !== false)));
+  return NetInfo.addEventListener(state => listener(state.isConnected !== false));
+}
+
+/** Tells React Query when the app is in front. */
+export function watchFocus(): void {
   focusManager.setEventListener(setFocused => {
     const subscription = AppState.addEventListener('change', state => setFocused(state === 'active'));
     return () => subscription.remove();

@@ -3,9 +3,10 @@ import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import * as Location from 'expo-location';
+import { RefreshControl } from 'react-native';
 import { newPhone } from '../../../../server/testing/people';
 import { openApp, setConnected } from '../../../testing/openApp';
-import { serverForApp } from '../../../testing/serverForApp';
+import { divertToPortal, serverForApp } from '../../../testing/serverForApp';
 
 jest.mock('expo-location', () => ({
   LocationAccuracy: { Low: 2 },
@@ -85,4 +86,21 @@ test('after a restart with no network, the feed, an opened listing and favourite
   await press('Back');
   await press('Favourites');
   expect(await screen.findByRole('link', { name: /^Robe de soirée, Sold/ })).toBeOnTheScreen();
+});
+
+test('a pull that fails keeps every page loaded, and one that works starts again from the first', async () => {
+  const seller = await market.seller();
+  await market.publish(seller, { title: 'Robe du jour' });
+  const { queryClient } = await openApp();
+  await screen.findByRole('link', { name: /^Robe du jour/ });
+  const feed = { queryKey: ['/feed'] };
+  queryClient.setQueriesData(feed, held => held && { pages: [...held.pages, { items: [] }], pageParams: ['', 'next'] });
+  const pageCount = () => queryClient.getQueriesData(feed)[0][1].pages.length;
+  const pull = () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
+
+  const { restore } = await divertToPortal();
+  await pull();
+  restore();
+  expect(pageCount()).toBe(2);
+  await waitFor(() => pull().then(() => expect(pageCount()).toBe(1)));
 });

@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
-import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
+import { useContext, useEffect, useRef, useState } from 'react';
+import { Platform, StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { AppText } from '../../../../components/ui/AppText';
 import { Chip, ChipRow } from '../../../../components/ui/Chip';
 import { Column } from '../../../../components/ui/Layout';
+import { ScrollLockContext } from '../../../../contexts/scrollLock';
 import type { DraftPhoto } from '../../../../domain/listings/draftTypes';
 import {
   centredFrame,
@@ -94,10 +95,13 @@ export function CropView({ photo, frame, onChange }: Props) {
 
 function Grip({ grip, frame, shown, onChange, style, ...props }: Omit<Props, 'photo'> & ViewProps & { grip: FrameGrip; shown: Size }) {
   const start = useRef({ frame, x: 0, y: 0 });
+  const lockScroll = useContext(ScrollLockContext);
+  useEffect(() => () => lockScroll(false), [lockScroll]);
 
   function begin({ nativeEvent }: GestureResponderEvent) {
     start.current = { frame, x: nativeEvent.pageX, y: nativeEvent.pageY };
-    // Keeps Android's scroll view from taking the gesture.
+    // iOS's scroll view yields to no responder inside it. Android's does, when told so by `true`.
+    lockScroll(Platform.OS === 'ios');
     return true;
   }
   function follow({ nativeEvent }: GestureResponderEvent) {
@@ -113,6 +117,8 @@ function Grip({ grip, frame, shown, onChange, style, ...props }: Omit<Props, 'ph
       onResponderTerminationRequest={() => false}
       onResponderGrant={begin}
       onResponderMove={follow}
+      onResponderRelease={() => lockScroll(false)}
+      onResponderTerminate={() => lockScroll(false)}
     />
   );
 }

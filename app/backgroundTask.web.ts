@@ -1,0 +1,2 @@
+/** Nothing wakes a closed website. */
+export function defineBackgroundTask(): void {}

@@ -1,0 +1,3 @@
+import { noNotifications } from './noNotifications';
+
+export const systemNotifications = () => noNotifications;
