@@ -80,6 +80,7 @@ module.exports = defineConfig([
   // Only Metro inlines environment variables.
   { ignores: ['app/**'], rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' } },
   { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
+  { files: ['app/browser/*.js'], languageOptions: { globals: globals.browser } },
   {
     files: TYPED,
     rules: {

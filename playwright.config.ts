@@ -15,6 +15,8 @@ export default defineConfig({
       // No journey can reach another machine. lan.test is this one, seen as a phone on the local network sees it.
       args: ['--host-resolver-rules=MAP lan.test 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
     },
+    // A worker's requests escape `page.route`. offline.spec.ts turns it on.
+    serviceWorkers: 'block',
     viewport: { width: 360, height: 740 },
     locale: 'en-GB',
     timezoneId: 'Africa/Kinshasa',

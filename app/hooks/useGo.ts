@@ -7,6 +7,7 @@ import {
   type StackActionType,
 } from '@react-navigation/native';
 import { useCallback, useContext, useMemo } from 'react';
+import { backInBrowser } from '../services/site/browserHistory';
 
 export const TAB_NAMES = ['Home', 'Search', 'Sell', 'Cart', 'Account'] as const;
 export type TabName = (typeof TAB_NAMES)[number];
@@ -39,7 +40,11 @@ export function useGo() {
       to: move(StackActions.push),
       /** Opens a screen in place of this one, so that Back skips it. From a tab, use `to`. */
       replace: move(StackActions.replace),
-      back: () => (root?.canGoBack() ? root.goBack() : toTab('Home')),
+      back() {
+        if (backInBrowser()) return;
+        if (root?.canGoBack()) root.goBack();
+        else toTab('Home');
+      },
       isAt(...[name, params]: Destination) {
         const current = root?.getCurrentRoute();
         return current?.name === name && JSON.stringify(current.params) === JSON.stringify(params);

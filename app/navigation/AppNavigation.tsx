@@ -11,9 +11,10 @@ import { useEffect, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { useScheme } from '../hooks/useTheme';
 import { useWords } from '../hooks/useWords';
+import { followHistory } from '../services/site/browserHistory';
 import { PALETTES } from '../utils/theme';
 import { AppFrame } from './AppFrame';
-import { createLinking, type RootParams } from './linking';
+import { createLinking, pathOf, stateOf, type RootParams } from './linking';
 import { STACK_ROUTES } from './routeLists';
 import { ScreenSlot } from './ScreenSlot';
 import { Tabs } from './Tabs';
@@ -36,9 +37,13 @@ function screenInFront({ routes, index }: NavigationState): string | undefined {
   return route?.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Home') : route?.name;
 }
 
+const linkProps = () =>
+  Platform.OS === 'web' ? { initialState: stateOf(location.pathname + location.search) } : { linking: createLinking() };
+
 export function AppNavigation({ opensOnSignIn }: { opensOnSignIn: boolean }) {
   const root = useNavigationContainerRef<RootParams>();
-  const [linking] = useState(createLinking);
+  const [links] = useState(linkProps);
+  useEffect(() => followHistory({ root, pathOf, stateOf }), [root]);
   const { language } = useWords();
   const scheme = useScheme();
 
@@ -61,7 +66,7 @@ export function AppNavigation({ opensOnSignIn }: { opensOnSignIn: boolean }) {
   }
 
   return (
-    <NavigationContainer ref={root} linking={linking} theme={theme} documentTitle={PAGE_TITLE} onReady={greet}>
+    <NavigationContainer ref={root} {...links} theme={theme} documentTitle={PAGE_TITLE} onReady={greet}>
       <Navigator
         screenOptions={SCREEN_OPTIONS}
         layout={({ state, children }) => <AppFrame currentScreen={screenInFront(state)}>{children}</AppFrame>}

@@ -8,6 +8,7 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { ScreenFrame } from '../components/ui/ScreenFrame';
 import { ScreenPlaceContext } from '../contexts/screenPlace';
 import { hasProfile, useUser } from '../hooks/accounts/useUser';
+import { useFocusReturn } from '../hooks/site/useFocusReturn';
 import { isTabName, useGo } from '../hooks/useGo';
 import { useWords } from '../hooks/useWords';
 import type { NamedRoute } from './routeLists';
@@ -23,6 +24,7 @@ export const COVERED =
 /** What surrounds every screen: its access rule, its error boundary, and hiding it while another is in front. */
 export function ScreenSlot({ route }: { route: NamedRoute }) {
   const focused = useIsFocused();
+  const focusReturn = useFocusReturn(focused);
   const isTab = isTabName(route.name);
   const place = useMemo(() => ({ focused, isTab }), [focused, isTab]);
   // The same element each time, so that a screen is not drawn again merely because another opens or closes.
@@ -34,7 +36,7 @@ export function ScreenSlot({ route }: { route: NamedRoute }) {
   if (!wasShown) return null;
 
   return (
-    <View style={[styles.slot, !focused && COVERED]}>
+    <View {...focusReturn} style={[styles.slot, !focused && COVERED]}>
       <ScreenPlaceContext value={place}>
         <CrashGuard>{screen}</CrashGuard>
       </ScreenPlaceContext>

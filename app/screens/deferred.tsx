@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { ErrorState } from '../components/ui/ErrorState';
 import { ScreenFrame } from '../components/ui/ScreenFrame';
 import { SkeletonRows } from '../components/ui/Skeleton';
+import { useReloadIfReplaced } from '../hooks/site/useReloadIfReplaced';
 import { useOnline } from '../hooks/useOnline';
 import { useWords } from '../hooks/useWords';
 import { loadDeferredWords } from '../locales';
@@ -52,6 +53,7 @@ export function deferredScreen(name: `${string}Screen`): () => ReactNode {
 function Downloading() {
   const { t } = useWords();
   const failed = useDownload(state => state.failed);
+  useReloadIfReplaced(failed);
   return (
     <ScreenFrame title={t('common.loading')}>
       {failed ? <ErrorState error={new CallFailure('network')} onRetry={loadDeferred} /> : <SkeletonRows />}

@@ -16,6 +16,7 @@ beforeAll(loadDeferred, 600_000);
 
 afterEach(() => {
   closers.forEach(close => close());
+  onlineManager.setEventListener(() => undefined);
   onlineManager.setOnline(true);
   focusManager.setFocused(undefined);
 });

@@ -9,7 +9,7 @@ import type { Context } from '../core/context';
 import { RequestError } from '../core/errors';
 import { originOf } from '../http/routes';
 import { headTags, type Preview } from './headTags';
-import { START_APP } from './startApp';
+import { CHECK_BROWSER, OLD_BROWSER_ID, START_APP } from './startApp';
 import { SERVER_PAGE_STYLE } from './style';
 
 /** Whom a page is drawn for. It is always a guest: the session is known only to the app. */
@@ -45,34 +45,37 @@ export interface SitePage {
 
 const SCRIPT_TAGS = /<script src=[^>]*><\/script>/g;
 
+function withHeldScripts(shell: string): string {
+  const scripts = `<template id="${APP_SCRIPTS_ID}">${shell.match(SCRIPT_TAGS)?.join('') ?? ''}</template>`;
+  return shell
+    .replace(SCRIPT_TAGS, '')
+    .replace('</body>', () => `${scripts}<script>${CHECK_BROWSER}</script><script>${START_APP}</script></body>`);
+}
+
 // Each `replace` is given a function, because in a replacement string a title's "$&" would be read as a pattern.
 function withRenderedPage(shell: string, ctx: Context, { language }: Reader, { rendered, forGuests }: SitePage): string {
-  const scripts = new Markup(shell.match(SCRIPT_TAGS)?.join('') ?? '');
   const view = markup`
     <div id="${SERVER_PAGE_ID}"${forGuests && markup` data-for-guests`}>
       ${rendered}${ctx.settings.demo && markup`<b class="demo">${translatorFor(language)('common.demo')}</b>`}
     </div>`;
-  const start = markup`<template id="${APP_SCRIPTS_ID}">${scripts}</template><script>${new Markup(START_APP)}</script>`;
-  return shell
-    .replace(SCRIPT_TAGS, '')
-    .replace('</head>', () => `<style>${SERVER_PAGE_STYLE}</style></head>`)
-    .replace('<body>', () => `<body>${view.text}`)
-    .replace('</body>', () => `${start.text}</body>`);
+  return shell.replace('</head>', () => `<style>${SERVER_PAGE_STYLE}</style></head>`).replace('<body>', () => `<body>${view.text}`);
 }
 
-const needsScript = ({ language }: Reader) => markup`
-  <noscript>
+const advice = ({ language }: Reader, cause: 'needsScript' | 'oldBrowser') => markup`
     <div style="max-width:420px;margin:auto;padding:24px;font:16px/24px sans-serif">
       <h1 style="font-size:20px">${PRODUCT_NAME}</h1>
-      <p>${translatorFor(language)('site.needsScript')}</p>
+      <p>${translatorFor(language)(`site.${cause}`)}</p>
       <a href="/" style="display:block;padding:12px 0">${translatorFor(language)('common.goHome')}</a>
-    </div>
-  </noscript>`;
+    </div>`;
+
+const needsScript = (reader: Reader) => markup`
+  <noscript>${advice(reader, 'needsScript')}</noscript>
+  <div id="${OLD_BROWSER_ID}" hidden>${advice(reader, 'oldBrowser')}</div>`;
 
 /** The website's index.html, with this page's tags and server-rendered page in it. */
 export async function sendPage(ctx: Context, reply: FastifyReply, page: SitePage): Promise<FastifyReply> {
   const reader = readerOf(ctx, reply.request);
-  const shell = await readFile(path.join(ctx.settings.webFolder, 'index.html'), 'utf8');
+  const shell = withHeldScripts(await readFile(path.join(ctx.settings.webFolder, 'index.html'), 'utf8'));
   const body = page.rendered
     ? withRenderedPage(shell, ctx, reader, page)
     : shell.replace('<body>', () => `<body>${needsScript(reader).text}`);

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { FastifyHelmetOptions } from '@fastify/helmet';
 import type { Settings } from '../core/context';
-import { START_APP } from './startApp';
+import { CHECK_BROWSER, START_APP } from './startApp';
 
 const SELF = "'self'";
 const NONE = "'none'";
@@ -16,7 +16,7 @@ export function securityHeaders({ publicUrl }: Settings): FastifyHelmetOptions {
       useDefaults: false,
       directives: {
         defaultSrc: [NONE],
-        scriptSrc: [SELF, `'sha256-${createHash('sha256').update(START_APP).digest('base64')}'`],
+        scriptSrc: [SELF, ...[CHECK_BROWSER, START_APP].map(script => `'sha256-${createHash('sha256').update(script).digest('base64')}'`)],
         // react-native-web and expo-image write their styles into the page, and take no nonce.
         styleSrc: [SELF, "'unsafe-inline'"],
         imgSrc: [SELF, ...ON_DEVICE],

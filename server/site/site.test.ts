@@ -200,7 +200,7 @@ test('the app’s script waits behind a server-rendered page, and comes precompr
   expect((await open('/')).body).toContain(`<template id="app-scripts"><script src="${BUNDLE}"`);
   for (const address of ['/my/orders', '/item/22222222/report', '/browse/wax?brand=Vlisco']) {
     const { status, body } = await open(address);
-    expect([status, body.includes('<template'), body.includes(BUNDLE)]).toEqual([200, false, true]);
+    expect([status, body.includes('id="server-page"'), body.includes(BUNDLE)]).toEqual([200, false, true]);
   }
   const { body, headers } = await market.guest.send('GET', BUNDLE, undefined, { 'accept-encoding': 'br' });
   expect([body, headers.get('cache-control')]).toEqual(['precompressed', 'public, max-age=31536000, immutable']);
@@ -208,7 +208,7 @@ test('the app’s script waits behind a server-rendered page, and comes precompr
 
 test('pages allow no script but the site’s own, and ask for https only where there is some', async () => {
   const { headers } = await open('/');
-  expect(headers.get('content-security-policy')).toMatch(/default-src 'none';script-src 'self' 'sha256-[^']+';/);
+  expect(headers.get('content-security-policy')).toMatch(/default-src 'none';script-src 'self'( 'sha256-[^']+'){2};/);
   expect(headers.get('content-security-policy')).not.toContain('upgrade-insecure-requests');
   expect(headers.get('strict-transport-security')).toBeNull();
 });

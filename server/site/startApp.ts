@@ -2,8 +2,13 @@ import { APP_SCRIPTS_ID, EARLY_TAP_KEY, SERVER_PAGE_ID, SIGNED_IN_KEY } from '@m
 
 const LONGEST_WAIT_MS = 2500;
 
+export const OLD_BROWSER_ID = 'old-browser';
+
+/** `?.` came with Chrome 80, and RelativeTimeFormat with Safari 14. It is a script of its own, since an older browser cannot parse it. */
+export const CHECK_BROWSER = 'self.runsApp=self.Intl?.RelativeTimeFormat';
+
 /**
- * The page's only inline script. It holds the app's download back until the first photos are in, since on 3G the two
+ * Starts the app in a browser that can run it, with polyfills if that lacks ES2023. It holds the app's download back until the first photos are in, since on 3G the two
  * would share the line. A list is dropped at once for someone signed in, if the server knew nothing of their city and blocks.
  * A tap on Call or WhatsApp is noted for Recently contacted. In ES5, so that it runs in any browser.
  */
@@ -12,14 +17,22 @@ export const START_APP = `(function () {
   function start() {
     if (started) return;
     started = true;
-    var photo = view.querySelector('[data-sharper]');
+    var photo = view && view.querySelector('[data-sharper]');
     if (photo) photo.src = photo.getAttribute('data-sharper');
+    if (!self.runsApp) return;
     [].forEach.call(document.getElementById('${APP_SCRIPTS_ID}').content.children, function (held) {
+      if (held.hasAttribute('data-polyfills') && [].toSorted) return;
       var script = document.createElement('script');
       script.src = held.getAttribute('src');
       script.async = false;
       document.body.appendChild(script);
     });
+  }
+  if (!view) {
+    var advice = document.getElementById('${OLD_BROWSER_ID}');
+    if (self.runsApp) advice.remove();
+    advice.hidden = false;
+    return start();
   }
   addEventListener('load', start);
   setTimeout(start, ${LONGEST_WAIT_MS});
@@ -27,7 +40,7 @@ export const START_APP = `(function () {
     var link = event.target.closest('a'), tap = link && link.pathname.match('^/item/(.+)/(call|whatsapp)$');
     if (tap) localStorage.setItem('${EARLY_TAP_KEY}', JSON.stringify({ ref: tap[1], channel: tap[2], at: Date.now() }));
   });
-  if (view.hasAttribute('data-for-guests') && localStorage.getItem('${SIGNED_IN_KEY}')) {
+  if (self.runsApp && view.hasAttribute('data-for-guests') && localStorage.getItem('${SIGNED_IN_KEY}')) {
     view.remove();
     start();
   }

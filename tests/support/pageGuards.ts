@@ -1,7 +1,9 @@
 import { SERVER_PAGE_ID } from '@marketplace/contract/site/serverPage';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 export const appTakesOver = (page: Page) => page.locator(`#${SERVER_PAGE_ID}`).waitFor({ state: 'detached' });
+
+const PLACE = `[location.origin, history.state?.screenAt, document.querySelectorAll('[aria-modal]').length, performance.timeOrigin].join()`;
 
 /**
  * Playwright takes any change of address for the end of a Back or a Forward, even the app's `replaceState` after the one
@@ -9,9 +11,9 @@ export const appTakesOver = (page: Page) => page.locator(`#${SERVER_PAGE_ID}`).w
  */
 function untilArrived(page: Page, move: Page['goBack']): Page['goBack'] {
   return async options => {
-    const left = await page.evaluate('navigation.currentEntry.key');
+    const left = await page.evaluate(PLACE);
     const response = await move(options);
-    await page.waitForFunction(key => window['navigation'].currentEntry.key !== key, left);
+    await expect.poll(() => page.evaluate(PLACE).catch(() => left), { intervals: [20] }).not.toBe(left);
     return response;
   };
 }

@@ -2,7 +2,9 @@ import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServices } from '../../contexts/services';
 import { adoptEarlyTap } from '../../services/contact/earlyTap';
+import { keepOfflineCopy } from '../../services/site/offlineCopy';
 import { replaceServerPage } from '../../services/site/serverPage';
+import { log } from '../../utils/log';
 
 /** On the website, takes over from the page that the server drew. */
 export function useServerPageReplacement(): void {
@@ -12,7 +14,7 @@ export function useServerPageReplacement(): void {
     if (isRestoring) return undefined;
     return replaceServerPage(
       () => queryClient.isFetching({ predicate: query => query.state.data === undefined }) > 0,
-      () => void adoptEarlyTap(api)
+      () => void Promise.all([adoptEarlyTap(api), keepOfflineCopy()]).catch(log.warn)
     );
   }, [api, queryClient, isRestoring]);
 }

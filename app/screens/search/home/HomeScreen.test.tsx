@@ -93,8 +93,12 @@ test('a pull that fails keeps every page loaded, and one that works starts again
   await market.publish(seller, { title: 'Robe du jour' });
   const { queryClient } = await openApp();
   await screen.findByRole('link', { name: /^Robe du jour/ });
-  const feed = { queryKey: ['/feed'] };
-  queryClient.setQueriesData(feed, held => held && { pages: [...held.pages, { items: [] }], pageParams: ['', 'next'] });
+  const feed = { queryKey: ['/feed'], type: 'active' };
+  queryClient.setQueriesData(feed, ({ pages: [first] }) => ({
+    pages: [first, { items: [{ ...first.items[0], id: 'older', title: 'Robe d’hier' }] }],
+    pageParams: ['', 'next'],
+  }));
+  await screen.findByRole('link', { name: /^Robe d’hier/ });
   const pageCount = () => queryClient.getQueriesData(feed)[0][1].pages.length;
   const pull = () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
 

@@ -1,5 +1,7 @@
 export const site = {
   needsScript: 'To sign in, report a listing or search, turn JavaScript on, or open this link in another browser.',
+  oldBrowser:
+    'This browser is too old to sign in, report a listing or search. Update it, or open this link in another. You can still browse and call sellers.',
   about: 'Buy and sell near you in the Congo: fashion, wax fabric, shoes, phones, computers, perfume and home items.',
   latest: 'New arrivals',
   aboutCategory: '{{category}}, latest listings in the Congo',

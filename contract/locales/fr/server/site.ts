@@ -3,6 +3,8 @@ import type { Translation } from '../../types';
 
 export const site: Translation<typeof english> = {
   needsScript: 'Pour vous connecter, signaler une annonce ou chercher, activez JavaScript, ou ouvrez ce lien dans un autre navigateur.',
+  oldBrowser:
+    'Ce navigateur est trop ancien pour se connecter, signaler une annonce ou chercher. Mettez-le à jour, ou ouvrez ce lien dans un autre. Vous pouvez toujours voir les annonces et appeler les vendeurs.',
   about: 'Achetez et vendez près de chez vous au Congo\u00A0: mode, wax, chaussures, téléphones, ordinateurs, parfums et maison.',
   latest: 'Nouveautés',
   aboutCategory: '{{category}}, annonces récentes au Congo',
