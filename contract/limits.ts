@@ -17,6 +17,8 @@ export const LIMITS = {
 
   nameMin: 2,
   nameMax: 60,
+  handleMin: 3,
+  handleMax: 30,
   noteMax: 1000,
   socketsPerUser: 20,
   devicesPerUser: 20,

@@ -18,10 +18,12 @@ test.each([
   '/browse/wax?brand=a.b',
   '/my/orders/abc.',
   '/favicon.ico',
+  '/s/chez-mado',
+  '/s/chez-m%C3%A9lanie',
 ])('%s is left as it is', path => expect(withoutTrailingText(path)).toBe(path));
 
 test('whatever follows a link, one pass removes it', () => {
-  const links = fc.constantFrom('/item/K7M2QX9B', 'item/K7M2QX9B', '/shop/a1b2c3d4e5f6');
+  const links = fc.constantFrom('/item/K7M2QX9B', 'item/K7M2QX9B', '/shop/a1b2c3d4e5f6', '/s/chez-mado-2');
   const rest = fc
     .tuple(fc.constantFrom(...'.,;:!)]}>*_~"\'»… %'), fc.fullUnicodeString())
     .map(parts => parts.join('').replace(/[?#]/g, ''));

@@ -10,10 +10,10 @@ import { FavouritesScreen } from '../screens/saved/FavouritesScreen';
 import { CategoryScreen } from '../screens/search/CategoryScreen';
 import { HomeScreen } from '../screens/search/home/HomeScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
-import { ShopScreen } from '../screens/shops/ShopScreen';
+import { ShopByHandleScreen, ShopScreen } from '../screens/shops/ShopScreen';
 
 export interface Route<Params = unknown> {
-  /** One of the website's own paths, which never collide with the API's: item/…, shop/…, browse…, sign-in, my/…, staff/… */
+  /** One of the website's own paths, which never collide with the API's: item/…, shop/…, s/…, browse…, sign-in, my/…, staff/… */
   path: string;
   screen: ComponentType;
   /** Anyone else is asked to sign in, at the same address. */
@@ -47,6 +47,7 @@ export const ROUTES = {
   Comparables: route<{ ref: string }>({ path: 'item/:ref/prices', screen: deferredScreen('ComparablesScreen') }),
   Shop: route<{ id: string }>({ path: 'shop/:id', screen: ShopScreen }),
   Alerts: route({ path: 'my/alerts', screen: deferredScreen('AlertsScreen'), needs: 'account' }),
+  ShopByHandle: route<{ handle: string }>({ path: 's/:handle', screen: ShopByHandleScreen }),
   Favourites: route<{ show?: string } | undefined>({ path: 'my/favourites', screen: FavouritesScreen, needs: 'account' }),
 
   /** The shared page on which a guest met the daily limit on numbers. */

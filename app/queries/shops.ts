@@ -9,6 +9,10 @@ import { useApiQuery, type Persistence } from './useApiQuery';
 export const useShopQuery = (id: string, options?: Persistence) =>
   useApiQuery('GET /shops/:id', { params: { id }, enabled: id !== '', ...options });
 
+/** A handle never passes to another shop. */
+export const useShopIdQuery = (handle: string) =>
+  useApiQuery('GET /shops/by-handle/:handle', { params: { handle }, persist: true, staleTime: Infinity });
+
 export const useShopListingsQuery = (id: string) => useApiInfiniteQuery('GET /shops/:id/listings', { params: { id }, persist: true });
 
 export const useShopSampleQuery = (id: string, limit: number) =>

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../language';
+import { LIMITS } from '../limits';
+import { tidyHandle } from '../shops/handles';
 import type { Endpoints } from './endpoint';
-import { byId, displayName } from './fields';
+import { byId, displayName, line, problem } from './fields';
 import { phone, phoneCode } from './phoneField';
 
 /** Holds no phone number: those come only from the contact calls. */
@@ -9,6 +11,10 @@ export const shop = z.object({
   id: z.string(),
   ownerId: z.string(),
   name: z.string(),
+  /** Its page is also at `/s/:handle`. Null only for a short while after an upgrade. */
+  handle: z.string().nullable(),
+  /** False while the handle is the proposed one, which its owner may replace once. */
+  handleChosen: z.boolean(),
   city: z.string(),
   avatarUrl: z.string().nullable(),
   verified: z.boolean(),
@@ -25,9 +31,17 @@ export const shop = z.object({
 });
 export type Shop = z.output<typeof shop>;
 
+const handle = line(LIMITS.queryMax, 1)
+  .overwrite(tidyHandle)
+  .regex(/^[a-z\d-]*$/, problem('handle_characters'))
+  .min(LIMITS.handleMin)
+  .max(LIMITS.handleMax)
+  .meta({ minLength: LIMITS.handleMin, maxLength: LIMITS.handleMax });
+
 /** A number other than the sign-in number comes with the code that was sent to it. */
 export const shopFields = z.object({
   name: displayName,
+  handle: handle.optional(),
   callPhone: phone.nullish(),
   callPhoneCode: phoneCode.optional(),
   whatsappPhone: phone.nullish(),
@@ -43,8 +57,14 @@ export const shopEndpoints = {
     reply: z.object({ phone: z.string(), expiresIn: z.int() }),
   },
   'GET /shops/:id': { summary: 'A shop’s public profile', access: 'public', params: byId, reply: shop },
+  'GET /shops/by-handle/:handle': {
+    summary: 'The id of the shop that has, or had, this handle',
+    access: 'public',
+    params: z.object({ handle: line(LIMITS.queryMax, 1) }),
+    reply: shop.pick({ id: true }),
+  },
   'PATCH /shops/:id': {
-    summary: 'Rename a shop or change its numbers; null removes one',
+    summary: 'Change a shop’s details; null removes a number. A handle can be chosen once',
     access: 'user',
     params: byId,
     body: shopFields.partial(),

@@ -1,6 +1,7 @@
 import { LIMITS } from '@marketplace/contract/limits';
 import { RequestError } from '../core/errors';
 import type { Area } from '../http/area';
+import { handleBackfill, shopIdAt } from './handles';
 import { countNumberGuesses, sendNumberCode, type Proof } from './numberCodes';
 import { findOwnShop, shopSeenBy } from './queries';
 import { changeShop, openShop } from './rules';
@@ -11,6 +12,9 @@ export const shopsArea: Area = {
     await linkReopenedShops(outside);
 
     route('GET /shops/:id', (ctx, { viewerId, params }) => shopSeenBy(ctx, viewerId, params.id));
+    route('GET /shops/by-handle/:handle', async (ctx, { viewerId, params }) =>
+      shopSeenBy(ctx, viewerId, await shopIdAt(ctx, params.handle))
+    );
 
     route(
       'POST /shops/number-code',
@@ -37,4 +41,5 @@ export const shopsArea: Area = {
       }
     );
   },
+  backfills: [handleBackfill],
 };

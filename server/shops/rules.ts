@@ -7,8 +7,9 @@ import { found, RequestError } from '../core/errors';
 import type { UserRow } from '../db/tables/accounts';
 import { shops, type ShopRow } from '../db/tables/shops';
 import { rememberDetails } from './formerDetails';
-import { refuseMisleadingName } from './names';
 import { nameWordsOf } from './nameSearch';
+import { chooseHandle, proposeHandle } from './handles';
+import { imitationCheck, refuseMisleadingName } from './names';
 import { redeemNumberCodes, type Proof, type ShopChange } from './numberCodes';
 import { refuseSuspended } from './queries';
 import { succeedClosedShops } from './succession';
@@ -25,6 +26,7 @@ export async function openShop(ctx: Context, user: UserRow, fields: Parsed<'POST
   await succeedClosedShops(ctx, shop, user.phone);
   await refuseSuspendedSignIn(ctx, user.phone);
   await refuseMisleadingName(ctx, user.id, name);
+  await (fields.handle ? chooseHandle(ctx, shop, fields.handle) : proposeHandle(ctx, shop, await imitationCheck(ctx)));
   await redeemNumberCodes(ctx, proofs);
   await announce(ctx, CHANGES.shopOpened(shop));
   return shop;
@@ -44,6 +46,7 @@ export const changeShop = (ctx: Context, user: UserRow, shopId: string, change: 
     refuseSuspended(shop);
     const { name = shop.name, callPhone, whatsappPhone } = change;
     if (name !== shop.name) await refuseMisleadingName(tx, user.id, name);
+    if (change.handle) await chooseHandle(tx, shop, change.handle);
     await redeemNumberCodes(tx, proofs);
     await rememberDetails(tx, shop, change);
     // The badge vouched for the old name.

@@ -1,6 +1,7 @@
+import type { Shop } from '@marketplace/contract/api/shops';
 import { priceNow, type Offer } from '@marketplace/contract/listings/pricing';
 import { priceText, type Currency } from '@marketplace/contract/money';
-import { listingPath, shopPath } from '@marketplace/contract/references';
+import { listingPath, ownShopPath } from '@marketplace/contract/references';
 import { setStringAsync } from 'expo-clipboard';
 import { showFailure, showToast } from '../../contexts/toasts';
 import { outsideApps } from '../../services/contact/outsideApps';
@@ -30,6 +31,6 @@ export function useShareLink() {
       const price = priceMinor ? ` · ${priceText(priceNow({ ...listing, priceMinor }).priceMinor, listing.currency, language)}` : '';
       share(listing.title + price, listingPath(listing.id)).catch(showFailure);
     },
-    shareShop: (shop: { id: string; name: string }): void => void share(shop.name, shopPath(shop.id)).catch(showFailure),
+    shareShop: (shop: Shop): void => void share(shop.name, ownShopPath(shop)).catch(showFailure),
   };
 }

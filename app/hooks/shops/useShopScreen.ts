@@ -2,10 +2,8 @@ import { useShopListingsQuery, useShopQuery, useShopServicesQuery } from '../../
 import { useUser } from '../accounts/useUser';
 import { isInitialLoad } from '../isInitialLoad';
 import { useExchangeRate } from '../search/useExchangeRate';
-import { useScreenParams } from '../useGo';
 
-export function useShopScreen() {
-  const [{ id }] = useScreenParams('Shop');
+export function useShopScreen(id: string) {
   const shop = useShopQuery(id, { persist: true });
   const listings = useShopListingsQuery(id);
   // Services go above the listings, which wait rather than be pushed down.

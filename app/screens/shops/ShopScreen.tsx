@@ -11,8 +11,10 @@ import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { WithSidebar } from '../../components/ui/WithSidebar';
 import { useShareLink } from '../../hooks/contact/useShareLink';
 import { useShopScreen } from '../../hooks/shops/useShopScreen';
+import { useScreenParams } from '../../hooks/useGo';
 import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../hooks/useWords';
+import { useShopIdQuery } from '../../queries/shops';
 import { SPACE } from '../../utils/theme';
 import { ShopServices } from '../business/services/ShopServices';
 import { ShopContact } from '../contact/ShopContact';
@@ -21,9 +23,26 @@ import { ReportButton } from '../moderation/reports/ReportButton';
 import { FollowButton, ShopProfile } from './ShopProfile';
 
 export function ShopScreen() {
+  const [{ id }] = useScreenParams('Shop');
+  return <ShopPage id={id} />;
+}
+
+export function ShopByHandleScreen() {
+  const { t } = useWords();
+  const [{ handle }] = useScreenParams('ShopByHandle');
+  const query = useShopIdQuery(handle);
+  if (query.data) return <ShopPage id={query.data.id} />;
+  return (
+    <ScreenFrame title={t('shops.page.title')} width="wide">
+      <QueryView query={query}>{() => null}</QueryView>
+    </ScreenFrame>
+  );
+}
+
+function ShopPage({ id }: { id: string }) {
   const { t } = useWords();
   const { isDesktop } = useWidth();
-  const { shop: query, listings, isOwn, isBlocked, isSettling } = useShopScreen();
+  const { shop: query, listings, isOwn, isBlocked, isSettling } = useShopScreen(id);
   const blocked = { icon: mdiAccountCancelOutline, title: t('shops.page.blocked'), hint: t('shops.page.blockedHint') };
 
   const about = (shop: Shop) => (

@@ -46,6 +46,7 @@ export const PEOPLE = {
   'POST /shops': [{ guest: 401, stranger: 409, moderator: 409, owner: 409 }, () => ({ body: { name: 'Chez Mado' } })],
   'POST /shops/number-code': [SIGNED_IN, () => ({ body: { phone: newPhone() } })],
   'GET /shops/:id': [ANYONE, aboutShop()],
+  'GET /shops/by-handle/:handle': [ANYONE, ({ owner }) => ({ params: [owner.shop.handle] })],
   'PATCH /shops/:id': [OWNER, aboutShop({ name: 'Chez Mado' })],
 
   'GET /me/saved': [SIGNED_IN, saved('favourites', 'partnersListing')],
