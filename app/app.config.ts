@@ -17,6 +17,14 @@ const PURPOSES = LOCALES[DEFAULT_LANGUAGE].permissions;
 // Phones hand a site's links to an app only over https.
 const linkHost = /^https:\/\/([^/:]+)/.exec(process.env.EXPO_PUBLIC_SERVER_URL ?? '')?.[1];
 
+// Android cannot exclude a path, so where /call and /whatsapp lie under a page, its id is matched by length. Those two are the
+// server's redirects, and must stay in the browser.
+const ID_LENGTHS: Record<string, number> = { '/item/': 8, '/shop/': 12 };
+const androidPatterns = phoneApp.linkPaths.flatMap(path => {
+  const idLength = ID_LENGTHS[path];
+  return idLength ? ['', '/report'].map(rest => path + '.'.repeat(idLength) + rest) : `${path}.*`;
+});
+
 const config: ExpoConfig = {
   name: 'Marché Congo',
   slug: 'marche-congo',
@@ -50,7 +58,7 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: phoneApp.linkPaths.map(pathPrefix => ({ scheme: 'https', host: linkHost, pathPrefix })),
+            data: androidPatterns.map(pathPattern => ({ scheme: 'https', host: linkHost, pathPattern })),
           },
         ]
       : undefined,

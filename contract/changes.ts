@@ -34,19 +34,20 @@ const CARDS = [...PATHS_IN_SCOPE.browse, '/me/favourites', '/me/saved', '/cart']
 /** Where a shop's profile shows, outside its own page. */
 const SHOP_PROFILES = ['/listings', '/me/listings', '/me/follows', '/search/shops', '/moderation'] as const;
 const WHOLE_CATALOGUE = [...SEARCH_PATHS, ...PATHS_IN_SCOPE.lookup];
-const OWN_GOODS = ['/me/listings', '/me/listing-defaults', '/me/stock', '/promotions'] as const;
+const INTEREST_SHOWN = ['/me/contacts', '/me/call-requests', '/me/visits'] as const;
+const OWN_GOODS = [...INTEREST_SHOWN, '/me/listings', '/me/listing-defaults', '/me/stock', '/promotions'] as const;
 
 /**
  * Each kind of change, and the API paths that it makes stale. The server announces a change once, and its reply cache, its other
- * processes and open apps follow. Counts of views and taps are not announced. server/checks/changes.test.ts finds what is missing.
+ * processes and open apps follow. Totals of views and taps are not announced. server/checks/changes.test.ts finds what is missing.
  */
 export const CHANGES = {
   profile: ({ userId }: OfUser) => ({
     [userId]: ['/me'],
-    [ANYONE]: [...SHOP_PROFILES, '/shops', '/me/blocks', '/orders', '/service-requests', '/me/refused-buyers'],
+    [ANYONE]: [...SHOP_PROFILES, '/shops', '/me/blocks', '/orders', '/service-requests', '/me/refused-buyers', '/me/call-requests'],
   }),
   accountDeleted: () => ({
-    [ANYONE]: [...SHOP_PROFILES, '/shops', '/orders', '/service-requests', '/me/refused-buyers', '/me/business'],
+    [ANYONE]: [...SHOP_PROFILES, '/shops', '/orders', '/service-requests', '/me/refused-buyers', '/me/business', '/me/call-requests'],
   }),
   notice: ({ userId }: OfUser) => ({ [userId]: ['/me/notices'] }),
 
@@ -94,7 +95,10 @@ export const CHANGES = {
   }),
   savedSearch: ({ userId }: OfUser) => ({ [userId]: ['/me/searches'] }),
   alertSettings: ({ userId }: OfUser) => ({ [userId]: ['/me/alerts'] }),
-  block: ({ userId }: OfUser) => ({ [userId]: ['/me', ...WHOLE_CATALOGUE] }),
+  block: ({ userId }: OfUser) => ({ [userId]: ['/me', ...WHOLE_CATALOGUE], [ANYONE]: ['/me/call-requests'] }),
+
+  tap: ({ ownerId }: OfShop) => ({ [ownerId]: ['/me/contacts', '/me/visits'] }),
+  callRequest: ({ ownerId }: OfShop) => ({ [ownerId]: ['/me/call-requests'] }),
 
   cart: ({ userId }: OfUser) => ({ [userId]: ['/cart'] }),
   order: ({ buyerId, sellerId }: OfDeal) => ({
@@ -105,7 +109,7 @@ export const CHANGES = {
     [ANYONE]: ['/cart', '/moderation/accounts'],
   }),
   review: ({ shopId }: { shopId: string }) => ({ [ANYONE]: [...SHOP_PROFILES, `/shops/${shopId}`] }),
-  refusedBuyer: ({ buyerId, sellerId }: OfDeal) => ({ [sellerId]: ['/me/refused-buyers'], [buyerId]: ['/cart'] }),
+  refusedBuyer: ({ buyerId, sellerId }: OfDeal) => ({ [sellerId]: ['/me/refused-buyers', '/me/call-requests'], [buyerId]: ['/cart'] }),
 
   service: ({ id: shopId, ownerId }: OfShop) => ({
     [ownerId]: ['/services', `/shops/${shopId}/services`],

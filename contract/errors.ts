@@ -84,6 +84,7 @@ export const FIELD_PROBLEMS = {
   name_holds_number: 'holds a phone number',
   name_reserved: 'could be taken for the marketplace, its staff or its badge',
   name_taken: 'could be taken for the name of a verified shop',
+  holds_number: 'holds a phone number',
   handle_characters: 'may hold only the letters a to z, digits and hyphens',
   handle_reserved: 'is reserved, or could be taken for the marketplace or its staff',
   handle_taken: 'is, or looks like, the address or verified name of another shop',

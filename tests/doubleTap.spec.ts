@@ -102,7 +102,8 @@ for (const height of [640, 740]) {
 
       await tapTwice(page.getByRole('tab', { name: 'Sell' }), 0);
       await field(page, 'Shop name').fill(`Chez Mado ${height}`);
-      await tapTwice(button(page, 'Open my shop'));
+      await tapTwice(button(page, 'Open my shop'), 0);
+      await tapTwice(button(page, 'Calls and WhatsApp'));
       await fillEssentials(page, 'Robe en double', { files: await pictureFiles(3) });
       await tapTwice(button(page, 'Photo 3'), 0);
       await tapTwice(button(page, 'Make cover'), 0);

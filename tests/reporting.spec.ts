@@ -186,6 +186,7 @@ test('a blocked shop’s listings leave feed and search on every device, and ret
 
   // With no list able to load again, only the purge of what is cached can hide the card.
   await page.route('**/feed*', route => route.abort());
+  await button(page, 'About').click();
   await button(page, 'Block seller').click();
   await expect(button(page, 'Unblock Chez Parapluie')).toBeVisible();
   await expect(shown(otherDevice, 'No items match')).toBeVisible();

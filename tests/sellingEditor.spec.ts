@@ -22,6 +22,7 @@ test('a guest signs in, opens a shop and reaches the editor without leaving Sell
   await setUpProfile(page, 'Maman Wax', 'Goma');
   await field(page, 'Shop name').fill('Chez Maman Wax');
   await button(page, 'Open my shop').click();
+  await button(page, 'Calls and WhatsApp').click();
   await expect(button(page, 'City, Goma')).toBeVisible();
   await expect(page).toHaveURL(/\/my\/sell$/);
 });
@@ -34,7 +35,8 @@ test('the news that the shop is open leaves Submit clear', async ({ market, open
     const [news, submitButton] = await Promise.all([toast.boundingBox(), button(page, 'Submit').boundingBox({ timeout: 1000 })]);
     expect(news.y + news.height).toBeLessThan(submitButton.y);
   }
-  const open = () => button(page, 'Open my shop').click();
+  await button(page, 'Open my shop').click();
+  const open = () => button(page, 'Calls only').click();
   await expectToast(page, 'Your shop is open', open, toast => expect(() => expectAboveSubmit(toast)).toPass({ timeout: 15_000 }));
 });
 

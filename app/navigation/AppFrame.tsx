@@ -6,6 +6,7 @@ import { OfflineBanner } from '../components/ui/OfflineBanner';
 import { ToastHost } from '../components/ui/ToastHost';
 import { useSessionEffects } from '../hooks/accounts/useSessionEffects';
 import { useUser } from '../hooks/accounts/useUser';
+import { useFreshTap } from '../hooks/contact/useFreshTap';
 import { useTapDelivery } from '../hooks/contact/useTapDelivery';
 import { useIncomingShares } from '../hooks/listings/selling/useIncomingShares';
 import { useHiddenListings } from '../hooks/moderation/reports/useHiddenListings';
@@ -15,7 +16,7 @@ import { useNextServerPage } from '../hooks/site/useNextServerPage';
 import { useServerPageReplacement } from '../hooks/site/useServerPageReplacement';
 import { themedStyles } from '../hooks/useTheme';
 import { useWidth } from '../hooks/useWidth';
-import { loadDeferred } from '../screens/deferred';
+import { deferredPart, loadDeferred } from '../screens/deferred';
 import { WaitingDrafts } from '../screens/listings/selling/WaitingDrafts';
 import { ReportHost } from '../screens/moderation/reports/ReportHost';
 import { TopBar } from './TopBar';
@@ -43,6 +44,13 @@ const Background = memo(function Background() {
   );
 });
 
+const TapBanner = deferredPart('TapBanner');
+
+const FreshTap = memo(function FreshTap() {
+  const { tap, dismiss } = useFreshTap();
+  return tap && <TapBanner tap={tap} onClose={dismiss} />;
+});
+
 /** What is there on every screen. */
 export function AppFrame({ currentScreen, children }: { currentScreen: string | undefined; children: ReactNode }) {
   const styles = useStyles();
@@ -61,6 +69,7 @@ export function AppFrame({ currentScreen, children }: { currentScreen: string | 
       <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
         <View style={styles.fill}>
           <OfflineBanner />
+          <FreshTap />
           {isDesktop && <TopBar currentScreen={currentScreen} />}
           <View role="main" style={styles.fill}>
             <WithListingPreview>{children}</WithListingPreview>

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { useUnreadCount } from '../hooks/notices/useNotices';
 import { useCartCount } from '../hooks/orders/useCart';
+import type { ShopFilters } from '../hooks/shops/useShopScreen';
 import { AccountScreen } from '../screens/accounts/AccountScreen';
 import { deferredScreen } from '../screens/deferred';
 import { ListingScreen } from '../screens/listings/ListingScreen';
@@ -45,9 +46,9 @@ export const ROUTES = {
   Category: route<Record<string, string | undefined> & { category: string }>({ path: 'browse/:category', screen: CategoryScreen }),
   Listing: route<{ ref: string }>({ path: 'item/:ref', screen: ListingScreen }),
   Comparables: route<{ ref: string }>({ path: 'item/:ref/prices', screen: deferredScreen('ComparablesScreen') }),
-  Shop: route<{ id: string }>({ path: 'shop/:id', screen: ShopScreen }),
   Alerts: route({ path: 'my/alerts', screen: deferredScreen('AlertsScreen'), needs: 'account' }),
-  ShopByHandle: route<{ handle: string }>({ path: 's/:handle', screen: ShopByHandleScreen }),
+  Shop: route<{ id: string } & ShopFilters>({ path: 'shop/:id', screen: ShopScreen }),
+  ShopByHandle: route<{ handle: string } & ShopFilters>({ path: 's/:handle', screen: ShopByHandleScreen }),
   Favourites: route<{ show?: string } | undefined>({ path: 'my/favourites', screen: FavouritesScreen, needs: 'account' }),
 
   /** The shared page on which a guest met the daily limit on numbers. */
@@ -63,6 +64,8 @@ export const ROUTES = {
   /** Without an id, the batch of "Many at once". */
   Batch: route<{ id?: string } | undefined>({ path: 'my/sell/many', screen: deferredScreen('BatchScreen'), needs: 'account' }),
   Contacted: route({ path: 'my/contacted', screen: deferredScreen('ContactedScreen') }),
+  Taps: route({ path: 'my/contacts', screen: deferredScreen('TapsScreen'), needs: 'account' }),
+  Visits: route({ path: 'my/visits', screen: deferredScreen('VisitsScreen'), needs: 'account' }),
   ShopSettings: route({ path: 'my/shop', screen: deferredScreen('ShopSettingsScreen'), needs: 'account' }),
   Notices: route({ path: 'my/notices', screen: deferredScreen('NoticesScreen'), needs: 'account' }),
 

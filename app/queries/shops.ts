@@ -1,3 +1,4 @@
+import type { Sent } from '@marketplace/contract/api/index';
 import { LIMITS } from '@marketplace/contract/limits';
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../contexts/services';
@@ -13,7 +14,10 @@ export const useShopQuery = (id: string, options?: Persistence) =>
 export const useShopIdQuery = (handle: string) =>
   useApiQuery('GET /shops/by-handle/:handle', { params: { handle }, persist: true, staleTime: Infinity });
 
-export const useShopListingsQuery = (id: string) => useApiInfiniteQuery('GET /shops/:id/listings', { params: { id }, persist: true });
+export const useShopListingsQuery = (id: string, query: Sent<'GET /shops/:id/listings', 'query'> = {}) =>
+  useApiInfiniteQuery('GET /shops/:id/listings', { params: { id }, query, persist: !query.q, keepPrevious: true });
+
+export const useShopCategoriesQuery = (id: string) => useApiQuery('GET /shops/:id/categories', { params: { id }, persist: true });
 
 export const useShopSampleQuery = (id: string, limit: number) =>
   useApiQuery('GET /shops/:id/listings', { params: { id }, query: { limit } });

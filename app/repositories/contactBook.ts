@@ -21,10 +21,8 @@ export interface Contacted {
   at: number;
 }
 
-export interface Tap {
-  listingId: string;
-  channel: Channel;
-}
+/** Those stored by release 0.1.0 have no time. */
+export type Tap = ({ listingId: string } | { shopId: string }) & { channel: Channel; at?: string };
 
 /** Each list has its newest entry first. */
 export interface ContactBook {

@@ -5,9 +5,12 @@ import type { ComponentType } from 'react';
 import { screenFiles } from './screenFiles';
 
 // Components that a screen of the first download shows later, through `deferredPart`.
+export { CallRequestSheet } from './contact/CallRequestSheet';
+export { TapBanner } from './contact/seller/TapBanner';
 export { DraftSender } from './listings/selling/DraftSender';
 export { ProofFields } from './moderation/reports/ProofFields';
 export { ZoomablePhoto } from './listings/ZoomablePhoto';
+export { NoNumberReminder } from './shops/NoNumberReminder';
 
 /** The screen that the file of the same name exports. */
 export function screenNamed(name: string): ComponentType {

@@ -63,6 +63,8 @@ export const noticeEvent = z.discriminatedUnion('type', [
     orderId: z.string().optional(),
     requestId: z.string().optional(),
   }),
+  /** Who asks is read from `GET /me/call-requests`, so that no notice keeps their number. */
+  z.object({ type: z.literal('call.requested'), listingId: z.string(), title: z.string() }),
   /** The seller of an order on its way has deleted their account. */
   aboutOrder.extend({ type: z.literal('shop.closed') }),
   z.object({

@@ -126,7 +126,12 @@ export const reportEndpoints = {
     reply: z.object({ warning: z.enum(WARNINGS).nullable() }),
   },
 
-  'GET /me/blocks': { summary: 'Blocked shops, latest first', access: 'user', query: pageQuery, reply: pageOf(blockedShop) },
+  'GET /me/blocks': {
+    summary: 'Blocked shops; with `listingId`, only the one that sells it',
+    access: 'user',
+    query: pageQuery.extend({ listingId: listingId.optional() }),
+    reply: pageOf(blockedShop),
+  },
   'PUT /me/blocks/:shopId': { summary: 'Block a shop, and stop following it', access: 'user', params: byShopId },
   'DELETE /me/blocks/:shopId': { summary: 'Unblock a shop', access: 'user', params: byShopId },
 

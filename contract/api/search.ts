@@ -118,8 +118,17 @@ export const searchEndpoints = {
     summary: 'A shop’s live and sold listings',
     access: 'public',
     params: byId,
-    query: pageQuery,
+    query: z
+      .object({ q: line(LIMITS.queryMax), category, kind: line(LIMITS.nameMax) })
+      .partial()
+      .extend(pageQuery.shape),
     reply: cardPage,
+  },
+  'GET /shops/:id/categories': {
+    summary: 'How many of a shop’s listings are of each kind, commonest first',
+    access: 'public',
+    params: byId,
+    reply: z.object({ items: z.array(z.object({ category, kind: z.string().nullable(), count: z.int() })) }),
   },
   'GET /exchange-rate': { summary: 'The rate used to compare francs with dollars', access: 'public', reply: exchangeRate },
   'PUT /moderation/exchange-rate': {

@@ -2,9 +2,22 @@ import { z } from 'zod';
 import { LANGUAGES } from '../language';
 import { LIMITS } from '../limits';
 import { tidyHandle } from '../shops/handles';
+import { WEEKDAYS } from '../shops/openingHours';
 import type { Endpoints } from './endpoint';
-import { byId, displayName, line, problem } from './fields';
+import { byId, displayName, line, paragraphs, problem } from './fields';
 import { phone, phoneCode } from './phoneField';
+
+const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+/** See `OpeningHours`. */
+const openingHours = z.object({
+  days: z
+    .array(z.int().min(1).max(7))
+    .min(1)
+    .max(7)
+    .overwrite(days => WEEKDAYS.filter(day => days.includes(day))),
+  opens: timeOfDay,
+  closes: timeOfDay,
+});
 
 /** Holds no phone number: those come only from the contact calls. */
 export const shop = z.object({
@@ -16,6 +29,12 @@ export const shop = z.object({
   /** False while the handle is the proposed one, which its owner may replace once. */
   handleChosen: z.boolean(),
   city: z.string(),
+  description: z.string(),
+  /** The market, street or stall. */
+  stall: z.string(),
+  hours: openingHours.nullable(),
+  /** The period within which its owner last used the app. Null if that is not known. */
+  lastActive: z.enum(['day', 'week', 'month', 'earlier']).nullable(),
   avatarUrl: z.string().nullable(),
   verified: z.boolean(),
   sample: z.boolean(),
@@ -42,6 +61,9 @@ const handle = line(LIMITS.queryMax, 1)
 export const shopFields = z.object({
   name: displayName,
   handle: handle.optional(),
+  description: paragraphs(LIMITS.shopDescriptionMax).optional(),
+  stall: line(LIMITS.stallMax).optional(),
+  hours: openingHours.nullish(),
   callPhone: phone.nullish(),
   callPhoneCode: phoneCode.optional(),
   whatsappPhone: phone.nullish(),

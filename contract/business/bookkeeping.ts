@@ -1,5 +1,6 @@
 import { serverNow } from '../clock';
 import type { Currency } from '../money';
+import { EAST_OFFSET_MS, WEST_OFFSET_MS } from '../timeZones';
 
 export const LEDGER_METHODS = ['cash', 'mobile_money'] as const;
 export type LedgerMethod = (typeof LEDGER_METHODS)[number];
@@ -24,7 +25,6 @@ export const invoiceNumber = numbered('INV');
 export const receiptNumber = numbered('REC');
 
 const HOUR_MS = 3_600_000;
-const [WEST_OFFSET_MS, EAST_OFFSET_MS] = [HOUR_MS, 2 * HOUR_MS];
 const dayNumber = (wallClock: number) => Math.floor(wallClock / (24 * HOUR_MS));
 
 /** Books are kept by the day, and a day begins in Lubumbashi (UTC+2) an hour before it does in Kinshasa (UTC+1). */

@@ -23,6 +23,8 @@ export interface MessageDetails {
   /** The website's address, without a final slash. */
   origin: string;
   question?: QuestionId;
+  /** What the buyer would pay, in the listing's currency. It takes the question's place. */
+  offerMinor?: number;
   /** As the buyer reads it, not its id. */
   size?: string;
   /** The name of the buyer's city. */
@@ -32,11 +34,20 @@ export interface MessageDetails {
 /** Half of a surrogate pair cannot be put in a link. */
 const quoted = (text: string): string => shorten(text.replace(/\p{Cs}/gu, '\uFFFD'), LIMITS.titleMax);
 
+function openingLine(currency: Currency, { language, question, offerMinor, city }: MessageDetails): string {
+  const t = translatorFor(language);
+  if (offerMinor) return t('contact.message.offer', { amount: priceText(offerMinor, currency, language) });
+  return question === 'delivery' && city
+    ? t('contact.message.deliveryTo', { city })
+    : t(`contact.message.opening.${question ?? 'interest'}`);
+}
+
 /** What the seller receives. The link comes last and alone, so that WhatsApp previews it. */
-export function listingMessage(listing: MessageListing, { language, origin, question, size, city }: MessageDetails): string {
+export function listingMessage(listing: MessageListing, details: MessageDetails): string {
+  const { language, origin, size } = details;
   const t = translatorFor(language);
   return [
-    question === 'delivery' && city ? t('contact.message.deliveryTo', { city }) : t(`contact.message.opening.${question ?? 'interest'}`),
+    openingLine(listing.currency, details),
     quoted(listing.title),
     priceText(priceNow(listing).priceMinor, listing.currency, language),
     ...(size ? [t('contact.message.size', { size, context: sizeContext(listing.category) })] : []),

@@ -8,6 +8,7 @@ import { RequestError } from '../core/errors';
 import { DAY, HOUR } from '../core/rateLimits';
 import { theRow } from '../db/database';
 import { sessions, users } from '../db/tables/accounts';
+import { noteActivity } from './activity';
 
 export const SESSION_SECONDS = 180 * DAY;
 const renewedExpiry = sql`now() + make_interval(secs => ${SESSION_SECONDS})`;
@@ -31,6 +32,7 @@ function readRefreshToken(ctx: Context, token = ''): { id: string; generation: n
 }
 
 async function tokensOf(ctx: Context, { id, userId, generation }: SessionRow): Promise<SessionTokens> {
+  await noteActivity(ctx, userId);
   return {
     userId,
     accessToken: await signAccessToken(ctx, { userId, sessionId: id }),

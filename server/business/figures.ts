@@ -3,6 +3,7 @@ import { and, eq, isNull, sql, sum, type SQL, type SQLWrapper } from 'drizzle-or
 import type { Context } from '../core/context';
 import { theRow } from '../db/database';
 import { payments, promotions, serviceRequests } from '../db/tables/business';
+import { dailyVisits } from '../db/tables/contact';
 import { listings } from '../db/tables/listings';
 import { orders } from '../db/tables/orders';
 import { isRunning } from '../listings/promotedOffers';
@@ -15,10 +16,19 @@ const counted = (condition: SQL) => sql`count(*) filter (where ${condition})`.ma
 
 const isStanding = sql`${orders.status} <> 'cancelled'`;
 
-/** Views and taps over all of a shop's listings, including withdrawn ones. */
+const tapsOnShopPage = (ctx: Context, shopId: string) =>
+  ctx.db
+    .select({ taps: added(sql`${dailyVisits.callTaps} + ${dailyVisits.whatsappTaps}`) })
+    .from(dailyVisits)
+    .where(and(eq(dailyVisits.shopId, shopId), sql`${dailyVisits.listingId} is null`));
+
+/** Views and taps over all of a shop's listings, including withdrawn ones, and the taps on its own page. */
 const attentionTo = (ctx: Context, shopId: string) =>
   ctx.db
-    .select({ views: added(listings.views), contactTaps: added(sql`${listings.callTaps} + ${listings.whatsappTaps}`) })
+    .select({
+      views: added(listings.views),
+      contactTaps: sql`${added(listings.callTaps)} + ${added(listings.whatsappTaps)} + ${tapsOnShopPage(ctx, shopId)}`.mapWith(Number),
+    })
     .from(listings)
     .where(eq(listings.shopId, shopId));
 

@@ -38,6 +38,22 @@ const refusal = (status, code) => ({ status, body: { code } });
     expect((await (await kannel.signIn(server.url, '+243810000001')).get('/me')).role).toBe('user');
   });
 
+  test('a shop shows a second number only with the code that the network delivered to it', async () => {
+    const [owner, second] = [await kannel.signIn(server.url), newPhone()];
+    await owner.patch('/me', { name: 'Vendeur test', city: 'kinshasa' });
+    const { id } = await owner.post('/shops', { name: 'Boutique test', callPhone: owner.phone });
+    const text = await kannel.textAfter(second, () => owner.post('/shops/number-code', { phone: `0${second.slice(4)}` }));
+    const [code] = text.match(/\d{6}/);
+    const confirm = whatsappPhoneCode => owner.send('PATCH', `/shops/${id}`, { whatsappPhone: second, whatsappPhoneCode });
+    const numbers = () => caller(server.url).get(`/shops/${id}/contact`);
+
+    expect(await confirm(code === '123456' ? '654321' : '123456')).toMatchObject(refusal(422, 'wrong_code'));
+    expect((await numbers()).whatsappPhone).toBeNull();
+    expect((await confirm(code)).status).toBe(200);
+    expect(await numbers()).toMatchObject({ callPhone: owner.phone, whatsappPhone: second });
+    expect(kannel.textsTo(owner.phone)).toHaveLength(1);
+  });
+
   test('texts go only to the allowed countries', async () => {
     expect(await askCode(server.url, '+33612345678')).toMatchObject(refusal(422, 'sms_country'));
     await kannel.signIn(server.url, '+32470123456');

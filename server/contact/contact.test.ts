@@ -109,7 +109,8 @@ describe('taps', () => {
     const rowsBefore = await market.ctx.db.$count(rateCounts);
     const devices = Array.from({ length: LIMITS.guestTapsPerAddressPerDay + 20 }, (_, n) => `device-${n}`);
     await Promise.all(devices.map(device => tap(market.guest, 'call', device)));
-    expect((await market.ctx.db.$count(rateCounts)) - rowsBefore).toBe(LIMITS.guestTapsPerAddressPerDay + 1);
+    // Each counted device, and two marks of the browser, for the day and for the quarter of an hour; then the address's count.
+    expect((await market.ctx.db.$count(rateCounts)) - rowsBefore).toBe(2 * (LIMITS.guestTapsPerAddressPerDay + 2) + 1);
     expect((await market.guest.send('GET', `/item/${id}/call`)).headers.get('location')).toBe(`tel:${seller.phone}`);
 
     await tap(buyer, 'call');

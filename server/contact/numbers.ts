@@ -35,7 +35,9 @@ async function spendOnShop(ctx: Context, { viewerId, address }: Visitor, shopId:
       if (await isFirstToday(tx, 'numbers', asker, shopId)) await (viewerId ? spendForAccount : spendForGuests)(tx, asker);
     });
   } catch (error) {
-    throw !viewerId && error instanceof RequestError ? new RequestError('contact_needs_account', error.reply) : error;
+    throw !viewerId && error instanceof RequestError
+      ? new RequestError('contact_needs_account', { retryAfter: error.reply.retryAfter })
+      : error;
   }
 }
 

@@ -44,6 +44,7 @@ const LIMIT_OF: Record<AccountWrite, DailyLimit | null> = {
 
   // These have limits in their own rules.
   'POST /media': null,
+  'PUT /listings/:id/call-request': null,
   'POST /devices': null,
   'POST /shops': null,
   'POST /shops/number-code': null,
@@ -58,6 +59,8 @@ const LIMIT_OF: Record<AccountWrite, DailyLimit | null> = {
 
   // These only change or remove what is there.
   'DELETE /me': null,
+  'DELETE /listings/:id/call-request': null,
+  'DELETE /me/call-requests/:id': null,
   'POST /me/notices/read': null,
   'DELETE /me/favourites/:listingId': null,
   'DELETE /me/follows/:shopId': null,

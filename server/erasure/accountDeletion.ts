@@ -8,6 +8,7 @@ import { signal, type Context } from '../core/context';
 import { phoneCodes, sessions, users, type UserRow } from '../db/tables/accounts';
 import { alertedPrices, alertPauses, mutedAlerts, pendingAlerts, savedSearches } from '../db/tables/alerts';
 import { serviceRequests } from '../db/tables/business';
+import { callRequests } from '../db/tables/contact';
 import { favourites } from '../db/tables/listings';
 import { devices, notices } from '../db/tables/notices';
 import { cartLines, orders, type OrderRow } from '../db/tables/orders';
@@ -55,7 +56,7 @@ async function forgetPerson(ctx: Context, { id, phone }: UserRow): Promise<void>
   for (const table of [pendingAlerts, alertPauses, savedSearches, alertedPrices, mutedAlerts]) {
     await db.delete(table).where(eq(table.userId, id));
   }
-  for (const table of [follows, blocks, contactedShops, favourites, cartLines, notices, devices, idempotencyKeys]) {
+  for (const table of [follows, blocks, contactedShops, callRequests, favourites, cartLines, notices, devices, idempotencyKeys]) {
     await db.delete(table).where(eq(table.userId, id));
   }
   await db.update(serviceRequests).set({ phone: null }).where(eq(serviceRequests.buyerId, id));
@@ -66,7 +67,7 @@ async function forgetPerson(ctx: Context, { id, phone }: UserRow): Promise<void>
   // Orders, reviews and reports point at the row. The number is free to start a new account.
   await db
     .update(users)
-    .set({ phone: deletedPhone(id), name: '', city: '', avatarKey: null, role: 'user' })
+    .set({ phone: deletedPhone(id), name: '', city: '', avatarKey: null, activeAt: null, role: 'user' })
     .where(eq(users.id, id));
 }
 

@@ -5,6 +5,7 @@ import { numberHash } from '../accounts/numberHashes';
 import { announce } from '../core/changes';
 import type { Context } from '../core/context';
 import { expenses, invoices, payments, promotions, services } from '../db/tables/business';
+import { callRequests, dailyVisits, taps } from '../db/tables/contact';
 import { listings, revisions } from '../db/tables/listings';
 import { orderLines, refusedBuyers } from '../db/tables/orders';
 import { cases } from '../db/tables/reports';
@@ -53,6 +54,7 @@ export async function closeShop(ctx: Context, shop: ShopRow, ownerPhone: string)
 
 /** Deletes all of a closed shop that nobody else has a part in or has seen: a cheated buyer may yet report what was published. */
 export async function emptyShop({ db }: Context, { id }: ShopRow): Promise<void> {
+  await db.update(shops).set({ description: '', stall: '', hours: null }).where(eq(shops.id, id));
   const isOfShop = eq(listings.shopId, id);
   const caseOfListing = db.select({ id: cases.id }).from(cases).where(eq(cases.targetId, listings.id));
   // A rejected listing stays as it was judged, for its case.
@@ -70,7 +72,8 @@ export async function emptyShop({ db }: Context, { id }: ShopRow): Promise<void>
     .where(and(eq(invoices.id, payments.invoiceId), isNotNull(invoices.buyerId)));
   await db.delete(payments).where(and(eq(payments.shopId, id), notExists(clientsInvoice)));
   await db.delete(invoices).where(and(eq(invoices.shopId, id), isNull(invoices.buyerId)));
-  for (const table of [expenses, promotions, follows, refusedBuyers]) await db.delete(table).where(eq(table.shopId, id));
+  for (const table of [expenses, promotions, follows, refusedBuyers, taps, dailyVisits, callRequests])
+    await db.delete(table).where(eq(table.shopId, id));
 }
 
 /** Ends the time in which a closed shop's buyers can report what it published. A case still open puts that off until it is decided. */

@@ -1,6 +1,6 @@
 import type { Area } from '../http/area';
 import { visitorOf } from '../http/visitors';
-import { countVisit } from '../listings/visits';
+import { countView } from '../listings/visits';
 import { addFavourite, favouriteCards, favouriteIds, removeFavourite, updatingFavourites } from './favourites';
 import { follow, followedIds, followedShops, unfollow } from './follows';
 
@@ -22,6 +22,6 @@ export const savedArea: Area = {
     route('PUT /me/follows/:shopId', (ctx, { user, params }) => follow(ctx, user.id, params.shopId));
     route('DELETE /me/follows/:shopId', (ctx, { user, params }) => unfollow(ctx, user.id, params.shopId));
 
-    route('POST /listings/:id/views', (ctx, call) => countVisit(ctx, visitorOf(call), call.params.id, 'views', call.body.deviceId));
+    route('POST /listings/:id/views', (ctx, call) => countView(ctx, { ...visitorOf(call), deviceId: call.body.deviceId }, call.params.id));
   },
 };

@@ -1,16 +1,9 @@
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { ListingCard } from '@marketplace/contract/api/listings';
-import { and, eq } from 'drizzle-orm';
 import type { Context } from '../core/context';
-import { pageByTime } from '../core/paging';
 import type { Db } from '../db/database';
-import { listings } from '../db/tables/listings';
-import { shops } from '../db/tables/shops';
-import { cardColumns, isListingShop, presentCard } from '../listings/cards';
 import { listingSeenBy } from '../listings/listingViews';
-import { visibleTo } from '../listings/visibility';
-import { shopSeenBy } from '../shops/queries';
 import { chosen, type Choices } from './filters';
 import type { Selection } from './planner/selection';
 import { readListCursor, stagedPage } from './stages';
@@ -37,18 +30,4 @@ export async function similarListings(ctx: Context, viewerId: string | null, id:
   );
   const stages = widening(shared.map((_, dropped) => Object.fromEntries(shared.slice(0, shared.length - dropped))));
   return stagedPage(ctx.db, { viewerId, stages, sorting: { by: 'newest' }, from: readListCursor(cursor), limit, except: id });
-}
-
-export async function shopListings(ctx: Context, viewerId: string | null, shopId: string, query: PageQuery): Cards {
-  const pager = pageByTime('newest', listings.publishedAt, listings.id, query);
-  const rows = await ctx.db
-    .select(cardColumns)
-    .from(listings)
-    .innerJoin(shops, isListingShop)
-    .where(and(eq(listings.shopId, shopId), visibleTo(viewerId, 'lookup'), pager.after))
-    .orderBy(...pager.order)
-    .limit(pager.take);
-  // An absent or suspended shop is a 404, not an empty shop.
-  if (rows.length === 0) await shopSeenBy(ctx, viewerId, shopId);
-  return pager.page(rows, row => [row.publishedAt, row.id], presentCard);
 }

@@ -8,11 +8,12 @@ import { completeQuery } from './completions';
 import { exchangeRateOf, setExchangeRate } from './exchangeRate';
 import { countFacets } from './facets';
 import { clausesOf } from './filters';
-import { cityFirst, shopListings, similarListings } from './lists';
+import { cityFirst, similarListings } from './lists';
 import { searchIndexRebuild } from './rebuild';
 import { searchListings } from './results';
 import { searchLimiter } from './searchLimiter';
 import { shopNamesRebuild, shopsByName } from './shopsByName';
+import { shopCategories, shopListings } from './shopGoods';
 
 export const searchArea: Area = {
   routes(route, _app, ctx) {
@@ -62,6 +63,7 @@ export const searchArea: Area = {
     }));
     route('GET /listings/:id/similar', (_ctx, { viewerId, params, query }) => similarListings(ctx, viewerId, params.id, query));
     route('GET /shops/:id/listings', (_ctx, { viewerId, params, query }) => shopListings(ctx, viewerId, params.id, query));
+    route('GET /shops/:id/categories', (_ctx, { viewerId, params }) => shopCategories(ctx, viewerId, params.id));
 
     route('GET /exchange-rate', async () => ({ cdfPerUsd: found(await rate()) }));
     route('PUT /moderation/exchange-rate', async (tx, { body }) => {

@@ -5,7 +5,7 @@ import { placeText } from '@marketplace/contract/cities';
 import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
 import { discountBadge, priceNow } from '@marketplace/contract/listings/pricing';
 import { inFrancs, priceText } from '@marketplace/contract/money';
-import { shopPath } from '@marketplace/contract/references';
+import { ownShopPath } from '@marketplace/contract/references';
 import { translatorFor } from '@marketplace/contract/translator';
 import type { Context } from '../core/context';
 import { found } from '../core/errors';
@@ -47,7 +47,7 @@ export function statusText(listing: Listing, { language, origin }: Audience, cdf
       : leadingAttributesText(category, attributes, language),
     shop: `${shop.name} · ${placeText(listing.city ?? shop.city)}`,
     reference: t('pictures.reference', { ref: listing.ref }),
-    address: withoutScheme(origin + shopPath(shop.id)),
+    address: withoutScheme(origin + ownShopPath(shop)),
   };
 }
 
@@ -65,7 +65,7 @@ export async function statusPictureOf(ctx: Context, ref: string, audience: Audie
 export async function posterOf(ctx: Context, shopId: string, { language, origin }: Audience): Promise<Picture> {
   const t = translatorFor(language);
   const shop = await shopSeenBy(ctx, null, shopId);
-  const link = origin + shopPath(shop.id);
+  const link = origin + ownShopPath(shop);
   const text = {
     shop: shop.name,
     place: placeText(shop.city),

@@ -66,7 +66,7 @@ test('it words the price, discount, sizes, shop, reference and address in the la
     details: 'Sizes: M, L',
     shop: 'Chez Zoé & Fils · Kinshasa',
     reference: `Ref. ${ref}`,
-    address: `example.cd/shop/${seller.shop.id}`,
+    address: 'example.cd/s/chez-zoe-fils',
   });
   const [french, english] = [await picture(`/item/${ref}/status.jpg`), await picture(`/item/${ref}/status.jpg?language=en`)];
   expect(french.bytes.equals(english.bytes)).toBe(false);
@@ -93,7 +93,7 @@ test('a poster’s code opens its shop, even from a small grey copy, and goes wi
     .toBuffer();
   const { data, info } = await sharp(copy).toColourspace('srgb').ensureAlpha().raw().toBuffer({ resolveWithObject: true });
   const link = jsQR(new Uint8ClampedArray(data), info.width, info.height).data;
-  expect(link).toBe(`${market.url}/shop/${seller.shop.id}`);
+  expect(link).toBe(`${market.url}/s/${seller.shop.handle}`);
   expect(await (await fetch(link)).text()).toContain(seller.shop.name);
   await seller.delete('/me');
   expect((await market.guest.send('GET', path)).status).toBe(404);

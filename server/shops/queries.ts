@@ -1,5 +1,6 @@
 import type { Shop } from '@marketplace/contract/api/shops';
 import { eq } from 'drizzle-orm';
+import { lastActive } from '../accounts/activity';
 import type { Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
 import { users } from '../db/tables/accounts';
@@ -7,12 +8,12 @@ import { shops, type ShopRow } from '../db/tables/shops';
 import { avatarUrlOf } from '../media/photos';
 
 /** Select these from `shops` joined to `users` on `isShopOwner`. */
-export const shopProfileColumns = { shop: shops, owner: { city: users.city, avatarKey: users.avatarKey } };
+export const shopProfileColumns = { shop: shops, owner: { city: users.city, avatarKey: users.avatarKey, activeAt: users.activeAt } };
 export const isShopOwner = eq(users.id, shops.ownerId);
 
 export interface ShopProfileRow {
   shop: ShopRow;
-  owner: { city: string; avatarKey: string | null };
+  owner: { city: string; avatarKey: string | null; activeAt: Date | null };
 }
 
 export const ratingOf = ({ ratingSum, ratingCount }: { ratingSum: number; ratingCount: number }) => ({
@@ -24,7 +25,13 @@ export const presentShop = ({ shop, owner }: ShopProfileRow): Shop => ({
   id: shop.id,
   ownerId: shop.ownerId,
   name: shop.name,
+  handle: shop.handle,
+  handleChosen: shop.handleChosen,
   city: owner.city,
+  description: shop.description,
+  stall: shop.stall,
+  hours: shop.hours,
+  lastActive: lastActive(owner.activeAt),
   avatarUrl: avatarUrlOf(owner.avatarKey),
   verified: shop.verified,
   sample: shop.sample,

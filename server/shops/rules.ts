@@ -11,6 +11,7 @@ import { nameWordsOf } from './nameSearch';
 import { chooseHandle, proposeHandle } from './handles';
 import { imitationCheck, refuseMisleadingName } from './names';
 import { redeemNumberCodes, type Proof, type ShopChange } from './numberCodes';
+import { describeShop } from './profile';
 import { refuseSuspended } from './queries';
 import { succeedClosedShops } from './succession';
 import { refuseSuspendedSignIn } from './suspendedNumbers';
@@ -27,6 +28,7 @@ export async function openShop(ctx: Context, user: UserRow, fields: Parsed<'POST
   await refuseSuspendedSignIn(ctx, user.phone);
   await refuseMisleadingName(ctx, user.id, name);
   await (fields.handle ? chooseHandle(ctx, shop, fields.handle) : proposeHandle(ctx, shop, await imitationCheck(ctx)));
+  await describeShop(ctx, shop.id, fields);
   await redeemNumberCodes(ctx, proofs);
   await announce(ctx, CHANGES.shopOpened(shop));
   return shop;
@@ -47,6 +49,7 @@ export const changeShop = (ctx: Context, user: UserRow, shopId: string, change: 
     const { name = shop.name, callPhone, whatsappPhone } = change;
     if (name !== shop.name) await refuseMisleadingName(tx, user.id, name);
     if (change.handle) await chooseHandle(tx, shop, change.handle);
+    await describeShop(tx, shopId, change);
     await redeemNumberCodes(tx, proofs);
     await rememberDetails(tx, shop, change);
     // The badge vouched for the old name.

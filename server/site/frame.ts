@@ -38,11 +38,13 @@ interface Frame {
   underBar?: Markup;
   content: Markup;
   footer?: Markup | false;
+  /** A desktop has the same in its sidebar. */
+  isFooterForPhones?: boolean;
 }
 
 /** The bars around a screen, where the app will draw its own. */
-export const frame = (language: Language, { isHome, bar, underBar, content, footer }: Frame): Markup => markup`
+export const frame = (language: Language, { isHome, bar, underBar, content, footer, isFooterForPhones }: Frame): Markup => markup`
   ${tabs(language, isHome)}
   <header><div class="wide">${!isHome && iconLink('/', translatorFor(language)('common.back'), mdiArrowLeft)}${bar}</div>${underBar}</header>
   <main>${content}</main>
-  ${footer && markup`<footer><div class="wide">${footer}</div></footer>`}`;
+  ${footer && markup`<footer${isFooterForPhones && markup` class="phone-only"`}><div class="wide">${footer}</div></footer>`}`;

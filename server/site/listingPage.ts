@@ -32,7 +32,7 @@ import { absence } from './absence';
 import { frame } from './frame';
 import { productData } from './headTags';
 import type { Reader, SitePage } from './page';
-import { chip, contactLinks, fact, icon, reportLink, safetyLine, wordedPrice, pageTextFor } from './parts';
+import { chip, contactBar, fact, icon, reportLink, wordedPrice, pageTextFor } from './parts';
 import { sellerLine } from './sellerLine';
 import { updatingPage } from './updatingPage';
 
@@ -125,7 +125,7 @@ async function publishedPage(ctx: Context, reader: Reader, typedRef: string): Pr
   const isSold = listing.state === 'sold';
   const price = wordedPrice(listing, isSold, pageText);
   const usual = isSold ? undefined : usualPriceIn(await priceGuideFor(ctx.db, listing, id));
-  const links = !isSold && contactLinks(listingPath(id), listing.shop, language);
+  const links = !isSold && contactBar(listingPath(id), listing.shop, language);
 
   const content = markup`
     <div class="item wide">
@@ -137,9 +137,7 @@ async function publishedPage(ctx: Context, reader: Reader, typedRef: string): Pr
     rendered: frame(language, {
       bar: markup`${trail(listing, language)}${reportLink(`${listingPath(id)}/report?version=${listing.version}`, t('reports.button.listing'))}`,
       content,
-      footer:
-        links &&
-        markup`<p class="reminder" aria-hidden="true">${listing.title} · ${price.text}</p><div class="reach">${safetyLine(language)}${links}</div>`,
+      footer: links && markup`<p class="reminder" aria-hidden="true">${listing.title} · ${price.text}</p>${links}`,
     }),
     preview: {
       title: `${listing.title} · ${isSold ? t('listings.sold') : price.text}`,

@@ -2,6 +2,7 @@ import type { Shop } from '@marketplace/contract/api/shops';
 import type { Language } from '@marketplace/contract/language';
 import { discountBadge, priceNow, type Offer } from '@marketplace/contract/listings/pricing';
 import { convertedText, priceText, type Currency } from '@marketplace/contract/money';
+import { closedText } from '@marketplace/contract/shops/openingHours';
 import { markup, type Markup } from '@marketplace/contract/site/markup';
 import { translatorFor } from '@marketplace/contract/translator';
 import { mdiAccount, mdiCheckDecagram, mdiFlagOutline, mdiPhone, mdiShieldCheckOutline, mdiWhatsapp } from '@mdi/js';
@@ -54,16 +55,21 @@ export const shopBadges = ({ verified, sample }: Shop, language: Language): Mark
     ${sample && markup`<b class="pill">${translatorFor(language)('shops.page.sample')}</b>`}
   </p>`;
 
-export const safetyLine = (language: Language): Markup =>
+const safetyLine = (language: Language): Markup =>
   markup`<p class="safety">${icon(mdiShieldCheckOutline)}${translatorFor(language)('contact.safety')}</p>`;
 
 /** `page` is the item's or the shop's path. The links are redirects, so that no number is in the page. */
-export const contactLinks = (page: string, { hasCallPhone, hasWhatsappPhone }: Shop, language: Language): Markup | false =>
-  (hasCallPhone || hasWhatsappPhone) &&
-  markup`<div class="buttons">
-    ${hasCallPhone && markup`<a class="button" rel="nofollow" href="${page}/call">${icon(mdiPhone)}${translatorFor(language)('contact.call')}</a>`}
+export function contactBar(page: string, shop: Shop, language: Language): Markup | false {
+  const { hasCallPhone, hasWhatsappPhone } = shop;
+  if (!hasCallPhone && !hasWhatsappPhone) return false;
+  const closed = closedText(shop, Date.now(), language);
+  const links = markup`<div class="buttons">
+    ${hasCallPhone && markup`<a class="button${Boolean(closed) && hasWhatsappPhone && ' tonal'}" rel="nofollow" href="${page}/call">${icon(mdiPhone)}${translatorFor(language)('contact.call')}</a>`}
     ${hasWhatsappPhone && markup`<a class="button green" rel="nofollow" href="${page}/whatsapp">${icon(mdiWhatsapp)}${translatorFor(language)('contact.whatsapp')}</a>`}
   </div>`;
+  if (!closed) return markup`<div class="reach">${safetyLine(language)}${links}</div>`;
+  return markup`<div class="reach shut"><div><b>${closed}</b>${safetyLine(language)}</div>${links}</div>`;
+}
 
 export const reportLink = (href: string, text: string): Markup =>
   markup`<a class="button report" rel="nofollow" href="${href}">${icon(mdiFlagOutline)}${text}</a>`;

@@ -6,6 +6,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../core/context';
 import type { Area } from '../http/area';
 import { comparablesPage } from './comparablesPage';
+import { shopIdAt } from '../shops/handles';
 import { crawlerRoutes } from './crawlerRoutes';
 import { listingPage } from './listingPage';
 import { categoryPage, homePage } from './listPages';
@@ -41,7 +42,8 @@ function pageRoutes(site: FastifyInstance, ctx: Context): void {
     listingPage(ctx, reader, params.id).catch((failure: unknown) => scamPage(ctx, reader, params.id, failure))
   );
   serve('/item/:id/prices', (reader, { params }) => comparablesPage(ctx, reader, params.id));
-  serve('/shop/:id', (reader, { params }) => shopPage(ctx, reader, params.id));
+  serve('/shop/:id', (reader, { params, query }) => shopPage(ctx, reader, params.id, query));
+  serve('/s/:id', async (reader, { params, query }) => shopPage(ctx, reader, await shopIdAt(ctx, params.id), query));
   for (const url of APP_PAGES) serve(url, async () => ({}));
 }
 

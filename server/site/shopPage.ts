@@ -1,62 +1,62 @@
 import { byId } from '@marketplace/contract/api/fields';
-import type { Shop } from '@marketplace/contract/api/shops';
-import { placeText } from '@marketplace/contract/cities';
-import { instantText } from '@marketplace/contract/formats';
-import type { Language } from '@marketplace/contract/language';
+import { API } from '@marketplace/contract/api/index';
 import { shopPath } from '@marketplace/contract/references';
-import { markup, type Markup } from '@marketplace/contract/site/markup';
+import { shopPlaceText } from '@marketplace/contract/shops/shopFacts';
+import { markup } from '@marketplace/contract/site/markup';
 import { translatorFor } from '@marketplace/contract/translator';
-import { mdiAccountMultipleOutline } from '@mdi/js';
 import type { Context } from '../core/context';
 import { found } from '../core/errors';
-import { shopListings } from '../search/lists';
+import { shopCategories, shopListings } from '../search/shopGoods';
 import { shopSeenBy } from '../shops/queries';
 import { absence } from './absence';
-import { cardList, FIRST_PAGE, heading } from './cardList';
+import { cardList, FIRST_PAGE } from './cardList';
 import { frame } from './frame';
 import { storeData } from './headTags';
 import type { Reader, SitePage } from './page';
-import { avatar, contactLinks, fact, reportLink, safetyLine, shopBadges, pageTextFor } from './parts';
+import { contactBar, reportLink, pageTextFor } from './parts';
+import { aboutShop, shopFinder, shopHeader } from './shopParts';
 
-/** The last block holds the place of Follow and Block, which need the app. */
-function profile(shop: Shop, language: Language): Markup {
-  const t = translatorFor(language);
-  const links = contactLinks(shopPath(shop.id), shop, language);
-  return markup`
-    <aside class="panel profile">
-      <div class="seller">
-        ${avatar(shop)}
-        <div>
-          <h1>${shop.name}</h1>
-          <p class="muted">${placeText(shop.city)}<br>${t('shops.page.joined', { date: instantText(shop.createdAt, 'month', language) })}</p>
-          ${shopBadges(shop, language)}
-        </div>
-      </div>
-      ${fact(mdiAccountMultipleOutline, t('shops.page.followers', { count: shop.followerCount }))}
-      ${absence(shop, language)}
-      ${links && markup`<div class="reach">${links}${safetyLine(language)}</div>`}
-      <div class="awaited"></div>
-    </aside>`;
-}
+const filters = API['GET /shops/:id/listings'].query.omit({ cursor: true, limit: true });
 
-export async function shopPage(ctx: Context, reader: Reader, typedId: string): Promise<SitePage> {
+export async function shopPage(ctx: Context, reader: Reader, typedId: string, query: object): Promise<SitePage> {
   const { language } = reader;
   const t = translatorFor(language);
   const { id } = found(byId.safeParse({ id: typedId }).data);
   const shop = await shopSeenBy(ctx, null, id);
   if (reader.hidden.includes(id)) return {};
-  const [{ items }, pageText] = await Promise.all([shopListings(ctx, null, id, FIRST_PAGE), pageTextFor(ctx, reader)]);
+  const wanted = { ...filters.safeParse(query).data, ...FIRST_PAGE };
+  const [{ items }, { items: counts }, pageText] = await Promise.all([
+    shopListings(ctx, null, id, wanted),
+    shopCategories(ctx, null, id),
+    pageTextFor(ctx, reader),
+  ]);
   const path = shopPath(id);
+  const bar = contactBar(path, shop, language);
+  const noMatch = markup`<div class="empty"><h2>${t('common.noChoice')}</h2><a class="button" href="?">${t('shops.page.showAll')}</a></div>`;
   const content = markup`
     <div class="list split by-shop wide">
-      ${profile(shop, language)}
-      <div>${heading(t('shops.page.listings'))}${cardList('grid', items, pageText)}</div>
+      ${shopHeader(shop, bar, language)}
+      <div>
+        ${absence(shop, language)}${shopFinder(counts, wanted, language)}
+        ${items.length === 0 && counts.length > 0 ? noMatch : cardList('grid', items, pageText)}
+        <section id="about" class="panel"><h2>${t('shops.page.about')}</h2>${aboutShop(shop, language)}</section>
+      </div>
     </div>`;
   return {
-    rendered: frame(language, { bar: reportLink(`${path}/report`, t('reports.button.shop')), content }),
+    rendered: frame(language, {
+      bar: reportLink(`${path}/report`, t('reports.button.shop')),
+      content,
+      footer: bar,
+      isFooterForPhones: true,
+    }),
     preview: {
       title: shop.name,
-      description: [shop.verified && t('listings.verified'), placeText(shop.city), ...items.slice(0, 5).map(({ title }) => title)]
+      description: [
+        shop.verified && t('listings.verified'),
+        shopPlaceText(shop),
+        shop.description,
+        ...items.slice(0, 5).map(({ title }) => title),
+      ]
         .filter(Boolean)
         .join(' · '),
       path,

@@ -114,14 +114,31 @@ const COMMON = `
   .deals { margin-bottom: 4px }
   .shortcuts h2 { display: none }
   .line small { flex: none; align-self: center; min-width: 50px; font-size: 14px }
-  .profile { gap: 16px; margin: 8px 0 4px }
-  .profile .fact { gap: 4px; font-weight: 600 }
-  .reach { display: grid; gap: 8px }
-  .awaited { height: 48px; border-radius: 8px; background: var(--sunken) }
+  .profile { display: grid; gap: 4px; margin-top: 8px }
   .profile h1 { font-size: 20px; line-height: 26px }
   .profile .seller { align-items: start; gap: 16px }
-  .profile .seller div { gap: 4px }
-  .profile .avatar, .empty .avatar { width: 72px; height: 72px }
+  .profile .seller .muted { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
+  .profile .about, .profile .reach { display: none }
+  .profile .clamp { -webkit-line-clamp: 1 }
+  .profile .buttons, .phone-only .buttons { padding-right: 56px }
+  .standing { display: flex; align-items: center; gap: 4px; height: 48px }
+  .standing p { flex: 1 }
+  .standing .button { flex: none; min-width: 0; padding: 9px; background: none; color: var(--primary) }
+  .awaited { width: 86px; height: 48px; border-radius: 8px; background: var(--sunken) }
+  .about { display: grid; gap: 8px }
+  #about { margin-top: 16px }
+  .finder { display: grid; gap: 4px; padding: 4px 0 8px }
+  .finder:empty { padding-top: 0 }
+  .finder form { display: flex; align-items: center; gap: 8px; height: 48px; padding: 0 12px; border: 1px solid var(--outline); border-radius: 8px; background: var(--surface); color: var(--muted) }
+  .finder form svg { width: 20px; height: 20px }
+  .finder input { flex: 1; height: 100%; padding: 0; border: 0; font-size: 16px; background: none; color: var(--text) }
+  .finder [aria-current] span { border-color: var(--primary) }
+  .finder [aria-current] span, .tonal { background: var(--primarySoft); color: var(--primary) }
+  .finder i { font-style: normal; font-weight: 400 }
+  .reach { display: grid; gap: 8px }
+  .shut { gap: 2px }
+  .shut b { display: block; text-align: center; font-size: 12px; line-height: 16px; font-weight: 600; color: var(--warning) }
+  .empty .avatar { width: 72px; height: 72px }
   .grid { display: grid; gap: 8px; grid-template-columns: repeat(var(--columns, 1), 1fr) }
   .strip { display: flex; gap: 8px; margin: 0 -16px; padding: 0 16px 4px; overflow-x: auto; scrollbar-width: none }
   .card { display: flex; flex-direction: column; overflow: hidden; border-radius: 12px; background: var(--surface); box-shadow: 0 1px 2px #1018280f }
@@ -172,7 +189,11 @@ const ON_DESKTOP = `
   .split { display: grid; grid-template-columns: calc(var(--side) - 20px) 1fr; column-gap: 20px; align-items: start }
   .shortcuts { display: grid; gap: 8px; margin-top: 8px; padding: 16px; border-radius: 12px; background: var(--surface) }
   .shortcuts h2 { display: block }
-  .by-shop .heading { margin-top: 8px }
+  .profile { gap: 8px; padding: 16px; border-radius: 12px; background: var(--surface) }
+  .profile .about, .profile .reach { display: grid }
+  .profile .clamp, .standing .button, #about, .phone-only { display: none }
+  .finder { padding-top: 8px }
+  .finder:empty { padding-top: 8px }
   .strip { overflow: hidden; margin: 0; padding: 0 0 4px }
   .strip .card { width: calc((100% + 8px) / var(--fitting) - 8px) }`;
 
@@ -200,5 +221,5 @@ export const SERVER_PAGE_STYLE = `
   ${VIEW}{position:fixed;top:0;right:0;bottom:0;left:0;z-index:1;display:flex;flex-direction:column;overflow-wrap:anywhere;
     font:14px/20px -apple-system,BlinkMacSystemFont,"Segoe UI",Roboto,Helvetica,Arial,sans-serif;background:var(--background);color:var(--text)}
   ${VIEW}~#root{visibility:hidden}
-  @media (scripting:none){${VIEW} .awaited{display:none}}
+  @media (scripting:none){${VIEW} .awaited{display:none}${VIEW} .reach .buttons{padding:0!important}}
   ${rules}`.replace(/\s*\n\s*|(?<=[:;,{]) | (?=})/g, '');

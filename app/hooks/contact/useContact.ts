@@ -3,13 +3,13 @@ import type { Listing, ListingCard } from '@marketplace/contract/api/listings';
 import type { Shop } from '@marketplace/contract/api/shops';
 import { findCity } from '@marketplace/contract/cities';
 import type { Channel } from '@marketplace/contract/contact/contactLinks';
-import { listingMessage, shopMessage, type QuestionId } from '@marketplace/contract/contact/contactMessage';
+import { listingMessage, shopMessage, type MessageDetails } from '@marketplace/contract/contact/contactMessage';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useServices } from '../../contexts/services';
 import { showFailure, showToast } from '../../contexts/toasts';
 import { listingTarget, shopTarget, type ContactTarget } from '../../services/contact/contactTarget';
-import { fetchNumbers } from '../../services/contact/numbers';
+import { fetchNumbers, recheckNumbers } from '../../services/contact/numbers';
 import { outsideApps } from '../../services/contact/outsideApps';
 import { recordTap } from '../../services/contact/taps';
 import { failedWith, failureText } from '../../utils/failure';
@@ -19,10 +19,12 @@ import { useWords } from '../useWords';
 import { useShopNumbers } from './useShopNumbers';
 import { useSiteOrigin } from './useSiteOrigin';
 
-type OpenSheet = { kind: 'numbers'; noDialer?: boolean; copied?: string } | { kind: 'sms'; question?: QuestionId };
+type Asked = Pick<MessageDetails, 'question' | 'offerMinor'>;
+type OpenSheet = { kind: 'numbers'; noDialer?: boolean; copied?: string } | { kind: 'sms'; asked?: Asked };
 
 /** Call, WhatsApp and the number, for one listing or shop. */
-export function useContact({ shopId, shopName = '', item, size, profile, closed }: ContactTarget) {
+export function useContact(target: ContactTarget) {
+  const { shopId, shopName = '', item, size, profile, closed } = target;
   const { api } = useServices();
   const { t, language } = useWords();
   const user = useUser();
@@ -36,16 +38,14 @@ export function useContact({ shopId, shopName = '', item, size, profile, closed 
   const canCall = isOpen && !isGone && profile?.hasCallPhone !== false && numbers?.callPhone !== null;
   const canWhatsapp = isOpen && !isGone && profile?.hasWhatsappPhone !== false && numbers?.whatsappPhone !== null;
 
-  function message(question?: QuestionId): string {
-    const details = { language, origin, question, size, city: findCity(user?.city ?? '')?.name };
+  function message(asked?: Asked): string {
+    const details = { language, origin, ...asked, size, city: findCity(user?.city ?? '')?.name };
     return item ? listingMessage(item, details) : shopMessage({ id: shopId, name: shopName }, details);
   }
 
-  /** Acts synchronously when the numbers are cached, which they are unless the screen has only just opened. */
   function withNumbers(purpose: Channel | 'numbers', act: (known: ShopNumbers) => unknown): void {
-    if (numbers) return void act(numbers);
     setWaitingFor(purpose);
-    fetchNumbers(api, shopId)
+    (numbers ? recheckNumbers(api, shopId, numbers) : fetchNumbers(api, shopId))
       .then(known => void act(known))
       .catch((error: unknown) => {
         if (!failedWith(error, 'contact_needs_account')) return showFailure(error);
@@ -61,7 +61,7 @@ export function useContact({ shopId, shopName = '', item, size, profile, closed 
       const phone = known[`${channel}Phone`];
       if (!phone) return showToast({ text: t('contact.numberRemoved') });
       const opening = open(phone);
-      if (item) void recordTap(api, { item, shopName, size, channel });
+      void recordTap(api, target, channel);
       if (!(await opening)) setSheet(otherwise);
     });
   }
@@ -75,13 +75,12 @@ export function useContact({ shopId, shopName = '', item, size, profile, closed 
     sheet,
     closeSheet: () => setSheet(undefined),
     call: () => reach('call', outsideApps.dial, { kind: 'numbers', noDialer: true }),
-    whatsapp: (question?: QuestionId) =>
-      reach('whatsapp', phone => outsideApps.whatsapp(phone, message(question)), { kind: 'sms', question }),
+    whatsapp: (asked?: Asked) => reach('whatsapp', phone => outsideApps.whatsapp(phone, message(asked)), { kind: 'sms', asked }),
     showNumbers: () => withNumbers('numbers', () => setSheet({ kind: 'numbers' })),
-    async sms(question?: QuestionId) {
+    async sms(asked?: Asked) {
       // A WhatsApp number may belong to a SIM that is no longer in a phone.
       const phone = numbers?.callPhone ?? numbers?.whatsappPhone;
-      setSheet(phone && (await outsideApps.sms(phone, message(question))) ? undefined : { kind: 'numbers' });
+      setSheet(phone && (await outsideApps.sms(phone, message(asked))) ? undefined : { kind: 'numbers' });
     },
     async copy(phone: string) {
       if (await setStringAsync(phone)) setSheet(open => open && { ...open, copied: phone });

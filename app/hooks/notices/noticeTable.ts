@@ -1,6 +1,6 @@
 import type { NoticeEvent } from '@marketplace/contract/api/notices';
 import { actionOf, type ReportReason } from '@marketplace/contract/moderation/reporting';
-import { mdiAlertOctagonOutline, mdiCalendarCheckOutline, mdiFlagCheckered, mdiShieldCheckOutline, mdiTagOutline } from '@mdi/js';
+import { mdiAlertOctagonOutline, mdiCalendarCheckOutline, mdiFlagCheckered, mdiPhone, mdiShieldCheckOutline, mdiTagOutline } from '@mdi/js';
 import { t } from 'i18next';
 import type { Tone } from '../../utils/theme';
 import { alertNotice } from '../alerts/alertNotice';
@@ -62,6 +62,7 @@ const NOTICES: Table = {
     tone: 'warning',
     opens: ['Invoice', { id: invoiceId }],
   }),
+  'call.requested': ({ title }) => ({ text: t('contact.callRequested', { title }), icon: mdiPhone, opens: ['Taps'] }),
   'report.decided': ({ title, outcome, targetType }) => ({
     text: t('reports.decided', { title, outcome: t(`reports.outcome.${actionOf(outcome, targetType)}`).toLowerCase() }),
     icon: mdiFlagCheckered,

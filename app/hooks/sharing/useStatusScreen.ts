@@ -1,5 +1,5 @@
 import { LIMITS } from '@marketplace/contract/limits';
-import { findReference, listingPath, shopPath, statusPicturePath } from '@marketplace/contract/references';
+import { findReference, listingPath, ownShopPath, statusPicturePath } from '@marketplace/contract/references';
 import { useState } from 'react';
 import { showToast } from '../../contexts/toasts';
 import { useOwnListingsQuery } from '../../queries/ownListings';
@@ -19,7 +19,7 @@ export function useStatusScreen() {
 
   const shop = pages.items[0]?.shop;
   const [only] = chosen.length === 1 ? chosen : [];
-  const caption = origin + (only ? listingPath(only) : shop ? shopPath(shop.id) : '');
+  const caption = origin + (only ? listingPath(only) : shop ? ownShopPath(shop) : '');
   const pictures = chosen.map(ref => ({ path: statusPicturePath(ref, language), name: `${ref}.jpg` }));
 
   function toggle(ref: string) {

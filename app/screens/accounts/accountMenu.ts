@@ -8,6 +8,7 @@ import {
   mdiFlagOutline,
   mdiGavel,
   mdiShieldCheckOutline,
+  mdiPhone,
   mdiPhoneOutgoingOutline,
   mdiStoreEditOutline,
   mdiPackageVariantClosed,
@@ -53,6 +54,7 @@ export const ACCOUNT_MENU: Record<(typeof MENU_SECTIONS)[number], MenuEntry[]> =
     // A seller's shop and business.
     { label: 'business.title', icon: mdiChartBoxOutline, opens: ['Business'], shownTo: 'seller' },
     { label: 'selling.mine.title', icon: mdiViewListOutline, opens: ['MyListings'], shownTo: 'seller' },
+    { label: 'contact.received', icon: mdiPhone, opens: ['Taps'], shownTo: 'seller' },
     { label: 'orders.sides.seller', icon: mdiTruckOutline, opens: ['Orders', { side: 'seller' }], shownTo: 'seller' },
     { label: 'shops.page.mine', icon: mdiStorefrontOutline, opens: user => ['Shop', { id: user?.shopId ?? '' }], shownTo: 'seller' },
     { label: 'sharing.title', icon: mdiWhatsapp, opens: ['Status'], shownTo: 'seller' },

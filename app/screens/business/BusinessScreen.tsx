@@ -23,6 +23,8 @@ import { useGo, type Destination } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
 import { useBusinessQuery } from '../../queries/ownShop';
 import { usePayoutsQuery } from '../../queries/transfers';
+import { WeekOfVisits } from '../contact/seller/WeekOfVisits';
+import { NoNumberReminder } from '../shops/NoNumberReminder';
 import { CurrencyTotals } from './CurrencyTotals';
 import { forSellers } from './forSellers';
 
@@ -68,7 +70,9 @@ export const BusinessScreen = forSellers(function Business() {
   const hasPayouts = Boolean(usePayoutsQuery().firstPage?.totals.length);
   return (
     <ScreenFrame title={t('business.title')}>
+      <NoNumberReminder />
       <QueryView query={query}>{figures => <Figures figures={figures} />}</QueryView>
+      <WeekOfVisits />
       <Panel rows>
         <ListRow
           icon={mdiTruckOutline}

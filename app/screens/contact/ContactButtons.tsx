@@ -11,18 +11,21 @@ interface Props {
   contact: Contact;
   /** For a list, where no one row has the screen's main action. */
   quiet?: boolean;
+  /** Outside opening hours a message is likelier to be answered than a call. */
+  favoursWhatsapp?: boolean;
   /** After the two buttons, in the same row. */
   children?: ReactNode;
 }
 
-export function ContactButtons({ contact, quiet, children }: Props) {
+export function ContactButtons({ contact, quiet, favoursWhatsapp, children }: Props) {
   const { t } = useWords();
+  const isCallSecond = favoursWhatsapp && contact.canWhatsapp;
   return (
     <Row wrap align="stretch">
       {contact.canCall && (
         <Button
           compact
-          variant={quiet ? 'tonal' : 'primary'}
+          variant={quiet || isCallSecond ? 'tonal' : 'primary'}
           icon={mdiPhone}
           label={t('contact.call')}
           busy={contact.waitingFor === 'call'}

@@ -22,8 +22,8 @@ export function ContactSheets({ contact }: { contact: Contact }) {
       <Sheet visible title={t('contact.noWhatsapp')} onClose={closeSheet}>
         <AppText colour="muted">{t('contact.noWhatsappHint')}</AppText>
         <Column gap="sm">
-          <Button icon={mdiMessageTextOutline} label={t('contact.sendSms')} onPress={() => contact.sms(sheet.question)} />
-          <Button variant="plain" icon={mdiWhatsapp} label={t('contact.retryWhatsapp')} onPress={() => contact.whatsapp(sheet.question)} />
+          <Button icon={mdiMessageTextOutline} label={t('contact.sendSms')} onPress={() => contact.sms(sheet.asked)} />
+          <Button variant="plain" icon={mdiWhatsapp} label={t('contact.retryWhatsapp')} onPress={() => contact.whatsapp(sheet.asked)} />
         </Column>
       </Sheet>
     );

@@ -14,7 +14,8 @@ import { NumberCodeSheet } from './NumberCodeSheet';
 
 const ICONS: Record<NumberField, string> = { callPhone: mdiPhone, whatsappPhone: mdiWhatsapp };
 
-export function ShopFields({ form, saveLabel }: { form: ShopFormState; saveLabel: string }) {
+/** What a shop needs in order to open. */
+export function ShopFields({ form }: { form: ShopFormState }) {
   const { t } = useWords();
   const { asking } = form.sms;
   return (
@@ -37,11 +38,18 @@ export function ShopFields({ form, saveLabel }: { form: ShopFormState; saveLabel
         {NUMBER_FIELDS.map(field => (
           <NumberChoice key={field} form={form} field={field} />
         ))}
-        {NUMBER_FIELDS.every(field => !form.values[field].shown) && <Callout text={t('shops.noNumbers')} />}
+        {form.showsNoNumber && <Callout text={t('shops.noNumbers')} />}
       </Panel>
-      {form.error && !asking && <Callout tone="danger" text={form.error} />}
-      <Button label={saveLabel} busy={form.isBusy || form.isSaved} onPress={form.save} />
       {asking && <NumberCodeSheet key={asking} form={form} phone={asking} />}
+    </>
+  );
+}
+
+export function SaveShopButton({ form, label }: { form: ShopFormState; label: string }) {
+  return (
+    <>
+      {form.error && !form.sms.asking && <Callout tone="danger" text={form.error} />}
+      <Button label={label} busy={form.isBusy || form.isSaved} onPress={form.save} />
     </>
   );
 }

@@ -6,7 +6,8 @@ import { Column, Row } from '../../components/ui/Layout';
 import { useUser } from '../../hooks/accounts/useUser';
 import { useShopForm } from '../../hooks/shops/useShopForm';
 import { useWords } from '../../hooks/useWords';
-import { ShopFields } from './ShopFields';
+import { ReachSheet } from './ReachSheet';
+import { SaveShopButton, ShopFields } from './ShopFields';
 
 /** Opens a shop. Show it, inside a `ScreenFrame`, for as long as the user has none. */
 export function ShopForm() {
@@ -30,7 +31,9 @@ function Opening({ user }: { user: User }) {
           </AppText>
         </Column>
       </Row>
-      <ShopFields form={form} saveLabel={t('shops.open')} />
+      <ShopFields form={form} />
+      <SaveShopButton form={form} label={t('shops.open')} />
+      <ReachSheet reach={form.reach} phone={user.phone} />
     </>
   );
 }

@@ -1,11 +1,12 @@
 import type { Shop } from '@marketplace/contract/api/shops';
 import { SIDEBAR_WIDTH } from '@marketplace/contract/site/pageLayout';
-import { mdiAccountCancelOutline, mdiShareVariantOutline } from '@mdi/js';
+import { mdiEyeOffOutline, mdiMagnify, mdiShareVariantOutline } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
+import { AwayNotice } from '../../components/listing/AwayNotice';
 import { CardGrid } from '../../components/listing/CardGrid';
-import { SectionHeading } from '../../components/listing/SectionHeading';
 import { IconButton } from '../../components/ui/IconButton';
-import { Column, Row } from '../../components/ui/Layout';
+import { Column } from '../../components/ui/Layout';
+import { Panel } from '../../components/ui/Panel';
 import { QueryView } from '../../components/ui/QueryView';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { WithSidebar } from '../../components/ui/WithSidebar';
@@ -15,12 +16,17 @@ import { useScreenParams } from '../../hooks/useGo';
 import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../hooks/useWords';
 import { useShopIdQuery } from '../../queries/shops';
-import { SPACE } from '../../utils/theme';
+import { failedWith } from '../../utils/failure';
 import { ShopServices } from '../business/services/ShopServices';
-import { ShopContact } from '../contact/ShopContact';
-import { BlockButton } from '../moderation/reports/BlockButton';
+import { ShopContactBar } from '../contact/ContactBar';
+import { deferredPart } from '../deferred';
 import { ReportButton } from '../moderation/reports/ReportButton';
-import { FollowButton, ShopProfile } from './ShopProfile';
+import { SuspensionNotice } from '../moderation/reports/SuspensionNotice';
+import { BlockedSeller } from './BlockedSeller';
+import { ShopFinder } from './ShopFinder';
+import { ShopHeader } from './ShopHeader';
+
+const NoNumberReminder = deferredPart('NoNumberReminder');
 
 export function ShopScreen() {
   const [{ id }] = useScreenParams('Shop');
@@ -42,42 +48,54 @@ export function ShopByHandleScreen() {
 function ShopPage({ id }: { id: string }) {
   const { t } = useWords();
   const { isDesktop } = useWidth();
-  const { shop: query, listings, isOwn, isBlocked, isSettling } = useShopScreen(id);
-  const blocked = { icon: mdiAccountCancelOutline, title: t('shops.page.blocked'), hint: t('shops.page.blockedHint') };
-
-  const about = (shop: Shop) => (
-    <ShopProfile shop={shop}>
-      {!isBlocked && <ShopContact shop={shop} />}
-      {!isOwn && (
-        <Row wrap justify="center">
-          {!isBlocked && <FollowButton shopId={shop.id} />}
-          <BlockButton shop={shop} />
-        </Row>
-      )}
-    </ShopProfile>
+  const { shop: query, listings, finder, isOwn, isBlocked, isSettling } = useShopScreen(id);
+  const known = failedWith(query.error, 'not_found') ? undefined : query.data;
+  const hasNumber = known?.hasCallPhone || known?.hasWhatsappPhone;
+  const noMatch = { icon: mdiMagnify, title: t('common.noChoice'), action: { label: t('shops.page.showAll'), onPress: finder.clear } };
+  const contactBar = known && hasNumber && !isOwn && !isBlocked && <ShopContactBar shop={known} />;
+  const header = (shop: Shop) => (
+    <ShopHeader shop={shop} isOwn={isOwn} isBlocked={isBlocked}>
+      {isDesktop && contactBar}
+    </ShopHeader>
   );
 
   return (
     <ScreenFrame
-      title={query.data?.name ?? t('shops.page.title')}
+      title={known?.name ?? t('shops.page.title')}
       width="wide"
       scrolls={false}
       bar={<View />}
-      actions={query.data && <ShopActions shop={query.data} />}
+      actions={known && <ShopActions shop={known} />}
+      footer={!isDesktop && contactBar}
     >
       <QueryView query={query}>
         {shop => (
-          <WithSidebar width={SIDEBAR_WIDTH.shop} sidebar={about(shop)}>
+          <WithSidebar width={SIDEBAR_WIDTH.shop} sidebar={<Panel>{header(shop)}</Panel>}>
             <CardGrid
               pages={listings}
               isHeldBack={isSettling}
               besideWidth={isDesktop ? SIDEBAR_WIDTH.shop : 0}
-              empty={isBlocked ? blocked : undefined}
+              empty={
+                isBlocked
+                  ? { icon: mdiEyeOffOutline, tone: 'neutral', title: t('shops.page.hidden') }
+                  : finder.isNarrowed
+                    ? noMatch
+                    : undefined
+              }
               header={
-                <Column gap="xs" style={styles.header}>
-                  {!isDesktop && about(shop)}
-                  {!isBlocked && <ShopServices shopId={shop.id} />}
-                  <SectionHeading title={t('shops.page.listings')} />
+                <Column gap="xs">
+                  {!isDesktop && header(shop)}
+                  <AwayNotice until={shop.awayUntil} />
+                  {shop.suspended && <SuspensionNotice />}
+                  {isOwn && !hasNumber && <NoNumberReminder />}
+                  {isBlocked ? (
+                    <BlockedSeller shop={shop} />
+                  ) : (
+                    <>
+                      <ShopFinder finder={finder} />
+                      {!finder.isNarrowed && <ShopServices shopId={shop.id} />}
+                    </>
+                  )}
                 </Column>
               }
             />
@@ -99,4 +117,4 @@ function ShopActions({ shop }: { shop: Shop }) {
   );
 }
 
-const styles = StyleSheet.create({ report: { flexShrink: 1 }, header: { marginBottom: -SPACE.sm } });
+const styles = StyleSheet.create({ report: { flexShrink: 1 } });

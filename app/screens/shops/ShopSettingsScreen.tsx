@@ -1,6 +1,7 @@
 import type { User } from '@marketplace/contract/api/accounts';
 import { useEffect } from 'react';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
+import { Callout } from '../../components/ui/Callout';
 import { QueryView } from '../../components/ui/QueryView';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { useUser } from '../../hooks/accounts/useUser';
@@ -8,8 +9,9 @@ import { useShopForm, type SavedShop } from '../../hooks/shops/useShopForm';
 import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
 import { useOwnShopQuery } from '../../queries/ownShop';
-import { ShopFields } from './ShopFields';
+import { SaveShopButton, ShopFields } from './ShopFields';
 import { ShopForm } from './ShopForm';
+import { ShopProfileFields } from './ShopProfileFields';
 
 export function ShopSettingsScreen() {
   const { t } = useWords();
@@ -37,7 +39,11 @@ function Editing({ user, saved }: { user: User; saved: SavedShop }) {
 
   return (
     <>
-      <ShopFields form={form} saveLabel={t('common.save')} />
+      <ShopFields form={form} />
+      <ShopProfileFields form={form} shop={saved.shop} />
+      {/* The field at fault may have scrolled out of sight. */}
+      {form.firstProblem && <Callout tone="warning" text={form.firstProblem} />}
+      <SaveShopButton form={form} label={t('common.save')} />
       <DiscardGuard active={form.hasChanges} />
     </>
   );

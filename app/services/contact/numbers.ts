@@ -1,8 +1,11 @@
 import type { ShopNumbers } from '@marketplace/contract/api/contact';
+import { onlineManager } from '@tanstack/react-query';
 import { changeContactBook, contactBook } from '../../repositories/contactBook';
 import { failedWith } from '../../utils/failure';
 import type { ApiClient } from '../api/client';
 
+// About one round trip on 3G, and short enough for a browser to still allow a new tab.
+const RECHECK_WAIT_MS = 600;
 const MAX_CACHED_SHOPS = 600;
 const RECHECK_SAVED_MS = 3 * 24 * 60 * 60 * 1000;
 
@@ -24,6 +27,17 @@ export async function fetchNumbers(api: ApiClient, shopId: string): Promise<Shop
     if (failedWith(error, 'not_found')) await remember(shopId);
     throw error;
   }
+}
+
+/** The seller may have changed a number since it was cached. With no quick answer, the cached ones are the best that there is. */
+export async function recheckNumbers(api: ApiClient, shopId: string, cached: ShopNumbers): Promise<ShopNumbers> {
+  if (!onlineManager.isOnline()) return cached;
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(cached), RECHECK_WAIT_MS);
+    fetchNumbers(api, shopId)
+      .then(resolve, (error: unknown) => (failedWith(error, 'not_found') ? reject(error) : resolve(cached)))
+      .finally(() => clearTimeout(timer));
+  });
 }
 
 const isFresh = (shopId: string) =>

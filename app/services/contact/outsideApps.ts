@@ -7,7 +7,8 @@ const system = () => (Platform.OS === 'ios' ? 'ios' : 'android');
 // Tried, not asked about first: since Android 11 `canOpenURL` denies apps that are there.
 const opens = (url: string): Promise<boolean> =>
   Linking.openURL(url).then(
-    () => true,
+    // iOS's simulator answers false for `tel:`, where a phone would reject.
+    (wasOpened: unknown) => wasOpened !== false,
     () => false
   );
 

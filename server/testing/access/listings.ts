@@ -14,6 +14,16 @@ const withNumbers = scene => async things => {
 };
 const searching = name => amidSecrets(() => ({ query: { [name]: PRIVATE.slice(0, 6) } }));
 
+async function tapped({ market, live }) {
+  const { id } = await live();
+  await market.guest.post(`/listings/${id}/taps`, { channel: 'call' });
+  return { shows: id };
+}
+async function callRequest({ owner, partner, live }) {
+  await (await partner()).put(`/listings/${(await live()).id}/call-request`);
+  return (await owner.get('/me/call-requests')).items[0];
+}
+
 export const CATALOGUE = {
   'POST /listings': [
     { ...OWNER, stranger: 422, moderator: 422 },
@@ -46,6 +56,7 @@ export const CATALOGUE = {
   'GET /listings/:id/comparables': [{ ...OWNER, guest: 404 }, about('draft')],
   'GET /suggestions/price': [SIGNED_IN, amidSecrets(() => ({ query: { title: 'Robe rouge', category: 'fashion', currency: 'CDF' } }))],
   'GET /shops/:id/listings': [ANYONE, amidSecrets(aboutShop())],
+  'GET /shops/:id/categories': [ANYONE, amidSecrets(aboutShop())],
   'GET /exchange-rate': [ANYONE, plain],
   'POST /listings/:id/views': [ANYONE, about('live')],
 
@@ -55,6 +66,13 @@ export const CATALOGUE = {
   'GET /listings/:id/contact': [ANYONE, about('live')],
   'GET /shops/:id/contact': [ANYONE, aboutShop()],
   'POST /listings/:id/taps': [ANYONE, withNumbers(about('live', { channel: 'call' }))],
+  'POST /shops/:id/taps': [ANYONE, withNumbers(aboutShop({ channel: 'call' }))],
+  'GET /me/contacts': [SIGNED_IN, tapped],
+  'GET /me/visits': [SIGNED_IN, tapped],
+  'PUT /listings/:id/call-request': [{ ...SIGNED_IN, owner: 403 }, withNumbers(about('live'))],
+  'DELETE /listings/:id/call-request': [SIGNED_IN, about('partnersListing')],
+  'GET /me/call-requests': [SIGNED_IN, withNumbers(async things => ({ shows: (await callRequest(things)).phone }))],
+  'DELETE /me/call-requests/:id': [OWNER, withNumbers(async things => ({ params: [(await callRequest(things)).id] }))],
   'GET /item/:ref/call': [ANYONE, withNumbers(about('live'))],
   'GET /item/:ref/whatsapp': [ANYONE, withNumbers(about('live'))],
   'GET /shop/:id/call': [ANYONE, withNumbers(aboutShop())],

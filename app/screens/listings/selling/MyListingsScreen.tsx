@@ -13,6 +13,7 @@ import { useGo } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
 import { FindListingField } from '../../business/goods/FindListingField';
 import { SuspensionNotice } from '../../moderation/reports/SuspensionNotice';
+import { NoNumberReminder } from '../../shops/NoNumberReminder';
 import { SelectableRow } from '../../upkeep/SelectableRow';
 import { SelectionBar } from '../../upkeep/SelectionBar';
 import { StallStatus } from '../../upkeep/StallStatus';
@@ -32,6 +33,7 @@ export function MyListingsScreen() {
   const header = (
     <Column gap="sm">
       {isSuspended ? <SuspensionNotice /> : total !== 0 && <StallStatus />}
+      <NoNumberReminder />
       {total !== 0 && <FindListingField {...search} />}
       <StateChips chips={[{ count: total }, ...chips]} chosen={state} onChoose={choose} />
     </Column>

@@ -5,11 +5,14 @@ import { useUser } from '../../../hooks/accounts/useUser';
 import { useBlocking } from '../../../hooks/moderation/reports/useBlocking';
 import { useWords } from '../../../hooks/useWords';
 
-type Props = { shop: { id: string; name: string } } & Pick<ComponentProps<typeof Button>, 'variant' | 'grow' | 'style'>;
+type Props = { shop: { id: string; name: string }; onBlocked?: () => void } & Pick<
+  ComponentProps<typeof Button>,
+  'variant' | 'grow' | 'style'
+>;
 
-export function BlockButton({ shop, variant = 'plain', ...look }: Props) {
+export function BlockButton({ shop, onBlocked, variant = 'plain', ...look }: Props) {
   const { t } = useWords();
-  const { blocked, busy, block, unblock } = useBlocking(shop.id);
+  const { blocked, busy, block, unblock } = useBlocking(shop.id, { onBlocked });
   if (useUser()?.shopId === shop.id) return null;
   return (
     <Button

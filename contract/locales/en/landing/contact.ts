@@ -15,6 +15,16 @@ export const contact = {
   retryWhatsapp: 'Try WhatsApp again',
   linkCopied: 'Link copied',
 
+  received: 'Calls and messages',
+  callMeBack: 'Call me back',
+  callRequested: 'A buyer asks you to call about “{{title}}”.',
+  offer: {
+    amount: 'Your offer',
+    asking: 'The seller asks {{price}}.',
+    above: 'That is more than the asking price of {{price}}.',
+    send: 'Send my offer',
+    without: 'Ask without an offer',
+  },
   recent: 'Recently contacted',
 
   call: 'Call',
@@ -29,6 +39,7 @@ export const contact = {
       last_price: 'Hello, what is your last price?',
       delivery: 'Hello, do you deliver to my city?',
     },
+    offer: 'Hello, I can offer {{amount}}. What is your last price?',
     deliveryTo: 'Hello, do you deliver to {{city}}?',
     size_shoes: 'Size: {{size}}',
     size: 'Size: {{size}}',

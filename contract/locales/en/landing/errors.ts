@@ -97,6 +97,7 @@ export const errors = {
     name_holds_number: 'Leave the phone number out of the name.',
     name_reserved: 'This could be taken for the marketplace, its staff or the verified badge. Choose another name, with no tick.',
     name_taken: 'A verified shop has this name, or one that looks like it. Choose another.',
+    holds_number: 'Leave the phone number out: buyers get it from Call and WhatsApp.',
     handle_characters: 'Use only the letters a to z, digits and hyphens.',
     handle_reserved: 'This address is reserved. Choose another.',
     handle_taken: 'Another shop has this address, or one that looks like it. Add your market or city.',

@@ -1,10 +1,16 @@
 export const shops = {
-  edit: 'Shop name and numbers',
+  edit: 'Shop details and numbers',
+  closed: {
+    today: 'Closed · opens at {{time}}',
+    tomorrow: 'Closed · opens tomorrow at {{time}}',
+    later: 'Closed · opens {{day}} at {{time}}',
+  },
 
   page: {
     title: 'Shop',
     blocked: 'You have blocked this seller',
     blockedHint: 'Unblock them to see their listings again.',
+    hidden: 'Listings hidden',
     mine: 'My shop page',
     sample: 'Sample shop',
     joined: 'Joined {{date}}',
@@ -16,6 +22,17 @@ export const shops = {
     noReviews: 'No reviews yet',
     follow: 'Follow',
     following: 'Following',
-    listings: 'Listings',
+    about: 'About',
+    hours: '{{hours}} ({{city}} time)',
+    active: {
+      day: 'Active in the last 24 hours',
+      week: 'Active in the last week',
+      month: 'Active in the last month',
+      earlier: 'Not active for over a month',
+    },
+    badge: 'Verified means that a moderator has checked this shop’s name. It is no guarantee of its goods.',
+    search: 'Search this shop',
+    all: 'All',
+    showAll: 'Show all listings',
   },
 };

@@ -16,4 +16,32 @@ export const shops: Translation<typeof english> = {
   noNumbers: 'Sans numéro, les acheteurs ne pourront que commander par le panier.',
   confirm: 'Confirmer le numéro',
   opened: 'Votre boutique est ouverte',
+  reach: {
+    question: 'Comment peut-on vous joindre\u00A0?',
+    consent:
+      'La plupart des acheteurs appellent ou écrivent avant d’acheter. Si vous l’acceptez, toute personne qui ouvre vos annonces peut voir le {{phone}}.',
+    both: 'Appels et WhatsApp',
+    callPhone: 'Appels seulement',
+    whatsappPhone: 'WhatsApp seulement',
+    neither: 'Aucun, commandes par le panier',
+  },
+  reminder: { title: 'Personne ne peut vous appeler ni vous écrire', add: 'Ajouter un numéro' },
+  address: {
+    label: 'Adresse web de la boutique',
+    canChange: 'Vous pouvez la changer une fois. L’ancienne mènera toujours ici.',
+    isFinal: 'Cette adresse est à vous pour de bon.',
+  },
+  profile: 'Ce que lisent les acheteurs',
+  description: 'Description',
+  descriptionHint: 'Ce que vous vendez, et comment vous livrez.',
+  stall: 'Marché ou étal',
+  stallHint: 'Par exemple\u00A0: marché Gambela, allée 4.',
+  hours: {
+    show: 'Afficher mes horaires',
+    hint: 'En dehors, les acheteurs sont orientés vers WhatsApp.',
+    days: 'Jours d’ouverture',
+    opens: 'Ouverture',
+    closes: 'Fermeture',
+    overnight: 'Vous fermez le lendemain.',
+  },
 };

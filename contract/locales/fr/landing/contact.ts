@@ -18,6 +18,16 @@ export const contact: Translation<typeof english> = {
   retryWhatsapp: 'Réessayer WhatsApp',
   linkCopied: 'Lien copié',
 
+  received: 'Appels et messages',
+  callMeBack: 'Rappelez-moi',
+  callRequested: 'Un acheteur demande à être rappelé pour «\u00A0{{title}}\u00A0».',
+  offer: {
+    amount: 'Votre offre',
+    asking: 'Le vendeur demande {{price}}.',
+    above: 'C’est plus que le prix demandé, {{price}}.',
+    send: 'Envoyer mon offre',
+    without: 'Demander sans faire d’offre',
+  },
   recent: 'Contactés récemment',
 
   call: 'Appeler',
@@ -32,6 +42,7 @@ export const contact: Translation<typeof english> = {
       last_price: 'Bonjour, quel est votre dernier prix ?',
       delivery: 'Bonjour, livrez-vous dans ma ville ?',
     },
+    offer: 'Bonjour, je vous propose {{amount}}. Quel est votre dernier prix ?',
     deliveryTo: 'Bonjour, livrez-vous à {{city}} ?',
     size_shoes: 'Pointure : {{size}}',
     size: 'Taille : {{size}}',

@@ -99,6 +99,7 @@ export const errors: Translation<typeof english> = {
     name_holds_number: 'Retirez le numéro de téléphone du nom.',
     name_reserved: 'Ce nom peut passer pour le marché, son équipe ou le badge vérifié. Choisissez-en un autre, sans coche.',
     name_taken: 'Une boutique vérifiée porte ce nom, ou un nom qui lui ressemble. Choisissez-en un autre.',
+    holds_number: 'Retirez le numéro\u00A0: les acheteurs l’obtiennent par Appeler et WhatsApp.',
     handle_characters: 'Utilisez seulement les lettres de a à z, des chiffres et des tirets.',
     handle_reserved: 'Cette adresse est réservée. Choisissez-en une autre.',
     handle_taken: 'Une autre boutique a cette adresse, ou une qui lui ressemble. Ajoutez votre marché ou votre ville.',

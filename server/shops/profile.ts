@@ -1,0 +1,16 @@
+import { eq } from 'drizzle-orm';
+import { phonesIn } from '../accounts/lookalikes';
+import type { Context } from '../core/context';
+import { refuseProblems } from '../core/errors';
+import { shops } from '../db/tables/shops';
+import type { ShopChange } from './numberCodes';
+
+const TEXTS = ['description', 'stall'] as const;
+
+/** What a shop says of itself. A number in it would be published without the code that proves whose it is. */
+export async function describeShop({ db }: Context, shopId: string, change: ShopChange): Promise<void> {
+  refuseProblems(Object.fromEntries(TEXTS.filter(field => phonesIn(change[field] ?? '').length).map(field => [field, 'holds_number'])));
+  const { description, stall, hours } = change;
+  if ([description, stall, hours].every(value => value === undefined)) return;
+  await db.update(shops).set({ description, stall, hours }).where(eq(shops.id, shopId));
+}
