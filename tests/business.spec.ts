@@ -51,10 +51,12 @@ test('a quote request is invoiced, exported, and paid in cash with a receipt num
   await button(buyer, 'Send request').click();
   await expect(shown(buyer, 'This is required.')).toBeVisible();
   await field(buyer, 'Message').fill('Pour le 14 février');
+  await field(buyer, 'Phone number').fill('099 123 4567');
   await button(buyer, 'Send request').click();
   await expect(shown(buyer, 'Pour le 14 février')).toBeVisible();
 
   await seller.getByRole('status').filter({ hasText: 'New quote request' }).getByRole('button', { name: 'Open' }).click();
+  await expect(button(seller, /^Call the client/)).toContainText('+243 991 234 567');
   await button(seller, 'Create invoice').click();
   await field(seller, 'Unit price, line 1').fill('250.000 FC');
   await button(seller, 'Add a line').click();
@@ -119,6 +121,7 @@ test('a guest books a package, and each side reads the time in its own zone', as
   await expect(shown(buyer, /^\w+ 15 .* 09:30$/)).toBeVisible();
 
   await button(seller, /^Tresses.* 10:30 Open$/).click();
+  expect((await owner.get('/service-requests?side=seller')).items).toMatchObject([{ phone: client.phone }]);
   await expectAccessible(seller);
   await button(seller, 'Create invoice').click();
   await expect(field(seller, 'Description, line 1')).toHaveValue('Tresses · Longues');

@@ -140,6 +140,9 @@ test('after two minutes without an answer, a retry resumes the same charge', asy
   await page.clock.install();
   // The stand-in is never slow, so the page keeps hearing the reply from before it answered.
   await page.route(`${market.url}/orders/${order.id}`, route => route.fulfill({ json: charging }));
+  await page.goto(`/my/orders/${order.id}`);
+  await button(page, 'Cancel order').click();
+  await expect(page.getByRole('dialog')).toContainText('the money may still go');
   await page.goto(`/my/orders/${order.id}/pay`);
   await expect(page.getByRole('heading', { name: 'Approve on your phone' })).toBeVisible();
   await page.clock.fastForward('02:01');
