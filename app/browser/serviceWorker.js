@@ -8,7 +8,7 @@ import { CacheFirst, NetworkOnly, StaleWhileRevalidate } from 'workbox-strategie
 
 // A page with nothing drawn in it, which is the same for everyone.
 const EMPTY_PAGE = '/sign-in?offline';
-const APP_ADDRESSES = [/^\/(\?|$)/, /^\/(browse|sign-in|my|staff)([/?]|$)/, /^\/(item|shop)\/[^/]+(\/(?!call|whatsapp)|$)/];
+const APP_ADDRESSES = [/^\/(\?|$)/, /^\/(browse|s|sign-in|my|staff)([/?]|$)/, /^\/(item|shop)\/[^/]+(\/(?!call|whatsapp)|$)/];
 const PAGE_TIMEOUT_SECONDS = 8;
 // The deferred module and its words, of this release and the one before, which a tab may still be running.
 const SCRIPTS_KEPT = 8;

@@ -7,9 +7,13 @@ import type { ShopChange } from './numberCodes';
 
 const TEXTS = ['description', 'stall'] as const;
 
+// "08:00-12:00, 14:00" has the digits of a mobile number.
+const TIME_OF_DAY = /\b[0-2]\d:[0-5]\d\b/g;
+const holdsNumber = (text: string): boolean => text.split(TIME_OF_DAY).some(part => phonesIn(part).length > 0);
+
 /** What a shop says of itself. A number in it would be published without the code that proves whose it is. */
 export async function describeShop({ db }: Context, shopId: string, change: ShopChange): Promise<void> {
-  refuseProblems(Object.fromEntries(TEXTS.filter(field => phonesIn(change[field] ?? '').length).map(field => [field, 'holds_number'])));
+  refuseProblems(Object.fromEntries(TEXTS.filter(field => holdsNumber(change[field] ?? '')).map(field => [field, 'holds_number'])));
   const { description, stall, hours } = change;
   if ([description, stall, hours].every(value => value === undefined)) return;
   await db.update(shops).set({ description, stall, hours }).where(eq(shops.id, shopId));
