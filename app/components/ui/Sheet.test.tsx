@@ -1,11 +1,15 @@
 import '../../locales';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createContext, Profiler, useContext, useState } from 'react';
 import { Modal, Platform, Text, TextInput } from 'react-native';
 import { Presentation } from '../../contexts/presentation';
+import { WHOLE_PICTURE } from '../../domain/media/photoGeometry';
+import { CropView } from '../../screens/listings/selling/photos/CropView';
 import { TextField } from '../forms/TextField';
 import { OverlayHost } from './Overlay';
 import { Sheet } from './Sheet';
+
+jest.mock('../../screens/listings/selling/photos/DraftPicture', () => ({ DraftPicture: () => null }));
 
 const wrapper = ({ children }) => (
   <Presentation>
@@ -72,4 +76,17 @@ test('a field in a sheet never goes back to the text before a key, and ends on w
   isTyping = false;
   expect(values).not.toContain('A');
   expect(values.at(-1)).toBe('AB');
+});
+
+test('a sheet does not scroll while the crop frame is dragged', () => {
+  const crop = <CropView photo={{ width: 400, height: 300 }} frame={WHOLE_PICTURE} onChange={() => {}} />;
+  render(<Open title="Crop">{crop}</Open>, { wrapper });
+  const corner = screen.getByTestId('crop-left-top', { includeHiddenElements: true });
+  const scrolls = () => screen.getByTestId('sheet-body').props.scrollEnabled;
+
+  // On Android it is this answer that holds the scroll view back.
+  act(() => expect(corner.props.onResponderGrant({ nativeEvent: { pageX: 0, pageY: 0 } })).toBe(true));
+  expect(scrolls()).toBe(Platform.OS === 'android');
+  act(() => corner.props.onResponderRelease());
+  expect(scrolls()).toBe(true);
 });
