@@ -24,7 +24,7 @@ const SETS = ['ensemble'];
 /** A title opens with its goods, so a slip there is worth mending: "Congelteur 200 L". */
 export function parseTitle(title: string): Parsed {
   // "1pc" is one piece, and "+ chargeur" is thrown in.
-  const words = stemsOf(title.replace(/(?<=\d)pc\b/gi, 'pcs').replace(/\s\+(?= ?\p{L})|\+(?=\p{L})/gu, ' avec '));
+  const words = stemsOf(title.replace(/(\d)pc\b/gi, '$1pcs').replace(/\s\+(?= ?\p{L})|\+(?=\p{L})/gu, ' avec '));
   const found = phrasesIn(words);
   const [first = '', ...rest] = words;
   if (found[0]?.start === 0 || first.length < MENDED_MIN_LETTERS || rightSpelling(first)) return { words, found };

@@ -1,6 +1,6 @@
 // In order. Capitals stand for sounds that French spells with several letters.
 const SOUNDS: [RegExp, string][] = [
-  [/(?<=...)[sx]+$/, ''],
+  [/(...)[sx]+$/, '$1'],
   [/ph/g, 'f'],
   [/s?ch|sh/g, 'C'],
   [/h/g, ''],
@@ -18,7 +18,7 @@ const SOUNDS: [RegExp, string][] = [
   [/o[nm](?![aeiouUnm])/g, 'O'],
   [/[ae]i|eu|i(?=rt)/g, 'e'],
   [/(.)\1+/g, '$1'],
-  [/(?<=[AIO])[td]$|(?<=..)e$/, ''],
+  [/([AIO])[td]$|(..)e$/, '$1$2'],
 ];
 
 /** Equal for folded words that a French speaker says alike, such as "parfin" and "parfum", or "djin" and "jean". */

@@ -21,28 +21,36 @@ const measured = (text: string, unit: string): number | undefined => figuresIn(p
 
 const GIGA = '(?:gigas?|g[ob])';
 const VIDEO_MEMORY =
-  /\b(?:nvidia|geforce|radeon|quadro|[rg]tx?|graphique|vram)\b[a-z ]{0,12}?(?:\d{3,4}(?: ?ti)? )?(?<!ram ?)[1-8] ?g[ob]?\b(?! ?(?:de )?ram)|\b\d{1,2} ?g[ob]? ?(?:dedie|vram|gddr)/g;
+  /\b(?:nvidia|geforce|radeon|quadro|[rg]tx?|graphique|vram)\b(?:(?!ram ?[1-8] ?g)[a-z ]){0,12}?(?:\d{3,4}(?: ?ti)? )?[1-8] ?g[ob]?\b(?! ?(?:de )?ram)|\b\d{1,2} ?g[ob]? ?(?:dedie|vram|gddr)/g;
 const RAM_SIZES = [1, 2, 3, 4, 6, 8, 12, 16, 18, 24, 32, 36, 48, 64];
 const STORAGE_SIZES = [8, 16, 32, 64, 120, 128, 160, 240, 250, 256, 320, 480, 500, 512, 750, 1000, 1024, 2000];
 
-const figures = (text: string, pattern: string): number[] =>
-  [...text.matchAll(new RegExp(pattern, 'g'))].flatMap(match => match.slice(1).filter(Boolean).map(Number));
+/** `notAfter` does the work of a lookbehind, which Safari lacks before 16.4. */
+function figures(text: string, source: string, notAfter = /[\d.,]/): number[] {
+  const pattern = new RegExp(source, 'g');
+  const found: number[] = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    if (notAfter.test(text.charAt(match.index - 1))) pattern.lastIndex = match.index + 1;
+    else found.push(...match.slice(1).filter(Boolean).map(Number));
+  }
+  return found;
+}
 
 /** Titles give memory as "128Go 8Go RAM", "RAM 8 / 256", "8+256GB" or "ssd 1 tera": of two sizes, the larger is the storage. */
 function memory(title: string): Found {
   // "(4+4)Go" is real memory plus borrowed storage.
   const text = title.replace(/[([](\d+) ?\+ ?\d+[)\]]/g, ' $1').replace(VIDEO_MEMORY, ' ');
-  const terabytes = figure(text, /(?<![\d.,])(\d) ?(?:t[ob]|tera)\b/);
+  const terabytes = figure(text, /(?:^|[^\d.,])(\d) ?(?:t[ob]|tera)\b/);
   const sizes = [
-    ...figures(text, `(?<![\\d.,])(\\d{1,4}) ?(?:${GIGA}|ssd|hdd|rom|ram)`),
-    ...figures(text, `(?<![\\d.,])(\\d{1,3}) ?[/+] ?(\\d{1,4})(?![\\d.,]| ?mp)`),
-    ...figures(text, '(?<![a-z])(?:ram|rom|ssd|hdd) ?(\\d{1,4})(?![\\d.,])'),
-    ...figures(text, '(?<![\\w.,])(64|128|256|512)(?:g|\\b)'),
+    ...figures(text, `(\\d{1,4}) ?(?:${GIGA}|ssd|hdd|rom|ram)`),
+    ...figures(text, `(\\d{1,3}) ?[/+] ?(\\d{1,4})(?![\\d.,]| ?mp)`),
+    ...figures(text, '(?:ram|rom|ssd|hdd) ?(\\d{1,4})(?![\\d.,])', /[a-z]/),
+    ...figures(text, '(64|128|256|512)(?:g|\\b)', /[\w.,]/),
   ];
   const largest = Math.max(0, ...sizes.filter(size => STORAGE_SIZES.includes(size)));
   const named = [
-    ...figures(text, `(?<![\\d.,])(\\d{1,2}) ?(?:${GIGA} ?(?:de )?|g ?)ram|(?<![\\d.,])(\\d{1,2})ram`),
-    ...figures(text, '(?<![a-z])ram ?:? ?(\\d{1,2})(?![\\d.,])'),
+    ...figures(text, `(\\d{1,2}) ?(?:${GIGA} ?(?:de )?|g ?)ram|(\\d{1,2})ram`),
+    ...figures(text, 'ram ?:? ?(\\d{1,2})(?![\\d.,])', /[a-z]/),
   ];
   const onlyRam = named.length > 0 && named.every(size => size === largest);
   const storage = terabytes ? terabytes * 1000 : largest > 0 && !onlyRam ? largest : undefined;
@@ -138,9 +146,9 @@ const READERS: Record<CategoryId, (text: string) => Found> = {
   computers: text => ({
     ...memory(text),
     processor: processor(text),
-    generation: figure(text, /(?<![\d.,a-z])(\d{1,2}) ?(?:th|nd|rd|i?eme|e? ?gen)/),
+    generation: figure(text, /(?:^|[^\d.,a-z])(\d{1,2}) ?(?:th|nd|rd|i?eme|e? ?gen)/),
     disk: firstMatch(text, { ssd: /ssd|nvme/, hdd: /hdd/ }),
-    screenInches: figure(text, /(?<![\d.,])(\d{2}(?:[.,]\d)?) ?(?:pouces?|inch|["”“]|''|’’)/),
+    screenInches: figure(text, /(?:^|[^\d.,])(\d{2}(?:[.,]\d)?) ?(?:pouces?|inch|["”“]|''|’’)/),
     keyboard: firstMatch(text, { azerty: /azerty/, qwerty: /qwerty/ }),
   }),
   perfume: text => ({

@@ -21,8 +21,8 @@ const FAMILY = /^(?:galaxy|redmi|poco|tab|z|nova|find|blade)$/;
 /** Spells out the trade's short forms. A title that opens with "13 Pro" or "XR" is an iPhone's. */
 const spelledOut = (title: string): string =>
   title
-    .replace(/promax|(?<=\d ?)pm\b/gi, ' pro max')
-    .replace(/(?<=\ds)plus|(?<=\bz)(?:fold|flip)/gi, ' $&')
+    .replace(/promax|(\d ?)pm\b/gi, '$1 pro max')
+    .replace(/\ds(?=plus)|\bz(?=fold|flip)/gi, '$& ')
     .replace(/\b(?:i ?phone?|a?ifone)(?![a-z])/gi, 'iphone')
     .replace(/\bmac book/gi, 'macbook')
     .replace(/^\W*(?=1[1-7] ?(?:pro|plus|mini|simple)|x[rs]\b)/i, 'iphone ');
@@ -62,5 +62,5 @@ export function modelName(title: string): string | undefined {
   return [...family, ...model]
     .map(capitalised)
     .join(' ')
-    .replace(/(?<=\b[A-Z]) (?=\d)|(?<=\d) (?=[A-Z]\b)/g, '');
+    .replace(/(\b[A-Z]) (?=\d)|(\d) (?=[A-Z]\b)/g, '$1$2');
 }

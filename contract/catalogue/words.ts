@@ -30,9 +30,9 @@ const plainText = (text: string): string =>
       /(?![a-z])[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Greek}]/gu,
       letter => LINGALA_LETTERS[letter] ?? withoutLookalikes(letter).toLowerCase()
     )
-    .replace(/(?<=[a-z])0(?=[a-z]{2})|(?<=[a-z]{4})0\b/g, 'o')
+    .replace(/([a-z])0(?=[a-z]{2})|([a-z]{4})0\b/g, '$1$2o')
     // "S21+" is a model, and "8+256" is not.
-    .replace(/(?<=(?:\b[a-z]|note ?)\d{1,2}|pro)(?:\+(?![\p{L}\p{N}])| \+$)/gu, ' plus');
+    .replace(/((?:\b[a-z]|note ?)\d{1,2}|pro)(?:\+(?![\p{L}\p{N}])| \+$)/gu, '$1 plus');
 
 /** Cuts a listing's text or a query into pieces. Nothing else survives, so no character is ever an operator. */
 export function piecesOf(text: string): Piece[] {
@@ -51,7 +51,7 @@ export function piecesOf(text: string): Piece[] {
 export const isNumber = (word: string): boolean => /^\p{N}/u.test(word);
 
 /** One form for singular and plural. It only ever cuts the end, so the start of a word is also the start of its stem. */
-export const stem = (word: string): string => word.replace(/(?<=\p{L}{3})[sx]+$/u, '');
+export const stem = (word: string): string => word.replace(/(\p{L}{3})[sx]+$/u, '$1');
 
 export const stemsOf = (text: string): string[] => piecesOf(text).map(piece => stem(piece.text));
 
