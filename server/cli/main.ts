@@ -3,6 +3,7 @@ import { OPERATORS, type Operator } from '@marketplace/contract/orders/payMethod
 import { Argument, program } from 'commander';
 import { parse, populate } from 'dotenv';
 import { version } from '../../package.json';
+import { Outage } from '../db/outages';
 import { SetupError } from '../db/setupError';
 import type { DemoOptions } from './demo';
 import type { PaymentTestOptions } from './paymentTest';
@@ -49,11 +50,15 @@ program
 program
   .command('restore <file>')
   .description('load a backup into an empty database and photo folder')
-  .action(async (file: string) => (await import('./backup')).runRestore(file));
+  .action(async (file: string) => (await import('./restore')).runRestore(file));
+program
+  .command('move-photos')
+  .description('copy the photos of MEDIA_DIR to the bucket at S3_URL; a second run copies only what is missing')
+  .action(async () => (await import('./movePhotos')).runMovePhotos());
 
 program.parseAsync().catch((error: NodeJS.ErrnoException) => {
   // The system's own refusals, such as a folder that cannot be written to, already name their cause.
-  const explainsItself = error instanceof SetupError || error.syscall;
+  const explainsItself = error instanceof SetupError || error instanceof Outage || error.syscall;
   if (!explainsItself) throw error;
   process.stderr.write(`${error.message}\n`, () => process.exit(1));
 });

@@ -4,6 +4,7 @@ import { claimDatabase } from '../db/purpose';
 import { initialSetting } from '../db/storedSettings';
 import { folderStore } from '../gateways/folderStore';
 import { kannelSms } from '../gateways/kannel';
+import { s3Store } from '../gateways/s3Store';
 import { claimPhotoStore } from '../media/storeOwner';
 import { buildServer, type Marketplace } from '../server';
 import { checkFormerSecret } from '../shops/formerSecret';
@@ -15,7 +16,7 @@ import { WEB_FOLDER } from './settings';
 export async function buildRealServer(settings: ServeSettings): Promise<Marketplace> {
   const database = await openPostgres(settings.DATABASE_URL);
   await claimDatabase(database.db, 'serve');
-  const photoStore = folderStore(settings.MEDIA_DIR);
+  const photoStore = settings.bucket ? s3Store(settings.bucket) : folderStore(settings.MEDIA_DIR as string);
   await claimPhotoStore(database.db, photoStore);
   await checkFormerSecret(database.db, photoStore, settings.SECRET);
   await initialSetting(database.db, 'cdfPerUsd', settings.CDF_PER_USD);

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { withConnection } from '../db/postgres';
 import { SetupError } from '../db/setupError';
 import { kannelObjection } from '../gateways/kannel';
+import { readBucketSettings, refuseUnfinishedCopy, tryBucket } from './bucketSettings';
 import { isSandbox, readMobileMoneySettings } from './mobileMoneySettings';
 import { isSecure, list } from './settingFields';
 import { count, logLevel, port, readSettings } from './settings';
@@ -32,6 +33,7 @@ const SERVE_SETTINGS = {
   MEDIA_DIR: z
     .string()
     .transform(folder => path.resolve(folder))
+    .optional()
     .describe('the folder for photos'),
   CDF_PER_USD: z.coerce
     .number()
@@ -77,7 +79,8 @@ const SERVE_SETTINGS = {
     .describe('how many processes to run, from 1 to 64'),
   LOG_LEVEL: logLevel('info'),
 };
-export type ServeSettings = z.output<z.ZodObject<typeof SERVE_SETTINGS>> & Omit<ReturnType<typeof readMobileMoneySettings>, 'problems'>;
+export type ServeSettings = z.output<z.ZodObject<typeof SERVE_SETTINGS>> &
+  Omit<ReturnType<typeof readMobileMoneySettings> & ReturnType<typeof readBucketSettings>, 'problems'>;
 
 async function tryFolder(folder: string): Promise<void> {
   try {
@@ -103,8 +106,12 @@ async function tryKannel({ KANNEL_URL: url, KANNEL_USER: username, KANNEL_PASSWO
 export async function checkServeSettings(env: NodeJS.ProcessEnv): Promise<ServeSettings> {
   const { values, problems } = readSettings(SERVE_SETTINGS, env);
   const { problems: paymentProblems, ...mobileMoney } = readMobileMoneySettings(env);
+  const { bucket, problems: bucketProblems } = readBucketSettings(env);
+  if (!values.MEDIA_DIR && !bucket && !bucketProblems.length)
+    problems.push('MEDIA_DIR is missing: the folder for photos, unless S3_URL is set');
   const sandboxes = OPERATORS.filter(operator => isSandbox(operator, mobileMoney.accounts));
   problems.push(
+    ...bucketProblems,
     ...paymentProblems,
     ...sandboxes.map(
       operator => `${operator.toUpperCase()}_URL is a sandbox, whose play money would pay real orders: it is only for payment-test`
@@ -113,8 +120,12 @@ export async function checkServeSettings(env: NodeJS.ProcessEnv): Promise<ServeS
   const note = (error: Error) => void problems.push(error.message);
   if (values.DATABASE_URL) await withConnection(values.DATABASE_URL, client => client.query('select 1')).catch(note);
   // A worker that replaces another must start whatever has become of the disk and the gateway.
-  if (cluster.isPrimary && values.MEDIA_DIR) await tryFolder(values.MEDIA_DIR).catch(note);
+  if (cluster.isPrimary && bucket)
+    await tryBucket(bucket)
+      .then(() => refuseUnfinishedCopy(bucket))
+      .catch(note);
+  else if (cluster.isPrimary && values.MEDIA_DIR) await tryFolder(values.MEDIA_DIR).catch(note);
   if (cluster.isPrimary) await tryKannel(values).catch(note);
   if (problems.length) throw new SetupError(['Cannot serve until these settings are put right:', ...problems].join('\n  '));
-  return { ...values, ...mobileMoney } as ServeSettings;
+  return { ...values, ...mobileMoney, bucket } as ServeSettings;
 }

@@ -4,6 +4,8 @@ import { z } from 'zod';
 import type { Db } from '../db/database';
 import { openPostgres } from '../db/postgres';
 import { SetupError } from '../db/setupError';
+import type { Bucket } from '../gateways/s3Store';
+import { readBucketSettings } from './bucketSettings';
 import { requireSettings } from './settings';
 
 export interface Storage {
@@ -11,6 +13,8 @@ export interface Storage {
   databaseUrl?: string;
   databaseFolder: string;
   mediaFolder: string;
+  /** With one, the photos are there and not in `mediaFolder`. */
+  bucket?: Bucket;
 }
 
 const optional = z.string().optional();
@@ -24,7 +28,10 @@ export function demoStorage(): Storage {
 export function configuredStorage(): Storage {
   const { MEDIA_DIR } = requireSettings({ MEDIA_DIR: optional });
   const storage = demoStorage();
-  return storage.databaseUrl && MEDIA_DIR ? { ...storage, mediaFolder: path.resolve(MEDIA_DIR) } : storage;
+  if (!storage.databaseUrl) return storage;
+  const { bucket, problems } = readBucketSettings(process.env);
+  if (problems.length) throw new SetupError(problems.join('\n'));
+  return { ...storage, bucket, mediaFolder: MEDIA_DIR ? path.resolve(MEDIA_DIR) : storage.mediaFolder };
 }
 
 export function requireData({ databaseUrl, databaseFolder }: Storage): void {

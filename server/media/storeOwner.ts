@@ -2,6 +2,7 @@ import { text } from 'node:stream/consumers';
 import { desc, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { theRow, type Db } from '../db/database';
+import { Outage } from '../db/outages';
 import { SetupError } from '../db/setupError';
 import { media } from '../db/tables/media';
 import type { FileStore } from '../gateways/fileStore';
@@ -24,7 +25,7 @@ const MISMATCHES = {
   noPhotos: `holds none of this database's photos. Check its path, and that its disk is mounted. If they are lost for good, make an empty file "${OWNER_FILE}" in it.`,
 };
 const mismatch = (kind: keyof typeof MISMATCHES) =>
-  new SetupError(`The photo folder (MEDIA_DIR, or media in DATA_DIR) ${MISMATCHES[kind]}`);
+  new SetupError(`The photo folder (MEDIA_DIR, S3_URL, or media in DATA_DIR) ${MISMATCHES[kind]}`);
 
 /**
  * Identifies a database by PostgreSQL's own identifiers. An id stored in a table would be copied with it, and a copy must count as another
@@ -46,7 +47,7 @@ async function ownerText(store: FileStore): Promise<string | undefined> {
 export async function requireOwner(db: Db, store: FileStore): Promise<Owner> {
   const owner = await ownerText(store)
     .then((written = '') => ownerFormat.parse(JSON.parse(written)))
-    .catch((error: NodeJS.ErrnoException) => (error.syscall ? Promise.reject(error) : undefined));
+    .catch((error: NodeJS.ErrnoException) => (error.syscall || error instanceof Outage ? Promise.reject(error) : undefined));
   if (owner?.database !== (await identityOf(db))) throw mismatch('owner');
   return owner;
 }
