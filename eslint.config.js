@@ -28,6 +28,7 @@ const SERVER_LAYERS = [
   'moderation',
   'upkeep',
   'erasure',
+  'overview',
   'site',
 ];
 const APP_LAYERS = ['utils', 'domain', 'repositories', 'services', 'contexts', 'queries', 'hooks', 'screens', 'navigation'];

@@ -49,6 +49,7 @@ export const CHANGES = {
   accountDeleted: () => ({
     [ANYONE]: [...SHOP_PROFILES, '/shops', '/orders', '/service-requests', '/me/refused-buyers', '/me/business', '/me/call-requests'],
   }),
+  secondFactor: ({ userId }: OfUser) => ({ [userId]: ['/me/second-factor', '/moderation'] }),
   notice: ({ userId }: OfUser) => ({ [userId]: ['/me/notices'] }),
 
   shopOpened: ({ ownerId }: OfShop) => ({

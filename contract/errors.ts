@@ -7,6 +7,7 @@ export const API_ERRORS = {
   malformed: [400, 'The request could not be read'],
   signed_out: [401, 'Sign in to continue'],
   forbidden: [403, 'This account is not allowed to do that'],
+  second_factor_needed: [403, 'Moderating needs the code of an authenticator app'],
   not_found: [404, 'Not found'],
   stale_version: [409, 'This was changed since that version was read'],
   wrong_state: [409, 'That cannot be done in the current state'],

@@ -140,6 +140,7 @@ export const LIMITS = {
   listingsPerBatch: 24,
   claimMinutes: 10,
   wordingTerms: 1000,
+  wrongAuthenticatorCodesPerDay: 10,
   evidenceDays: 90,
   listingsWithdrawnAtOnce: 500,
 } as const;

@@ -10,6 +10,7 @@ import { mediaArea } from './media/routes';
 import { moderationArea } from './moderation/routes';
 import { noticesArea } from './notices/routes';
 import { ordersArea } from './orders/routes';
+import { overviewArea } from './overview/routes';
 import { pricesArea } from './prices/routes';
 import { savedArea } from './saved/routes';
 import { screeningArea } from './screening/routes';
@@ -39,5 +40,6 @@ export const AREAS: Area[] = [
   screeningArea,
   moderationArea,
   erasureArea,
+  overviewArea,
   siteArea,
 ];

@@ -19,6 +19,7 @@ import { searchEndpoints } from './search';
 import { serviceEndpoints } from './services';
 import { sharingEndpoints } from './sharing';
 import { shopEndpoints } from './shops';
+import { staffEndpoints } from './staff';
 import { systemEndpoints } from './system';
 import { transferEndpoints } from './transfers';
 import { upkeepEndpoints } from './upkeep';
@@ -29,6 +30,7 @@ export const API = {
   ...noticeEndpoints,
   ...mediaEndpoints,
   ...accountEndpoints,
+  ...staffEndpoints,
   ...shopEndpoints,
   ...listingEndpoints,
   ...upkeepEndpoints,

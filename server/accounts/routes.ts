@@ -7,6 +7,7 @@ import { phoneCodes, sessions } from '../db/tables/accounts';
 import type { Area } from '../http/area';
 import { originOf } from '../http/routes';
 import { addressOf } from '../http/visitors';
+import { checkAuthenticatorCode, passSecondFactor } from './secondFactor';
 import { endSession, refreshSession, SESSION_SECONDS, type SessionTokens } from './sessions';
 import { sendSignInCode, signIn } from './signIn';
 import { changeProfile, presentUser } from './users';
@@ -51,6 +52,13 @@ export const accountsArea: Area = {
       await endSession(ctx, body.refreshToken ?? request.cookies[COOKIE]);
       reply.clearCookie(COOKIE, COOKIE_SCOPE);
     });
+
+    route('GET /me/second-factor', async (_ctx, { user }) => ({ state: user.secondFactor }));
+    route(
+      'POST /me/second-factor',
+      (ctx, { user }, _checked: void) => passSecondFactor(ctx, user),
+      (ctx, { user, body }) => checkAuthenticatorCode(ctx, user, body.code)
+    );
 
     route('GET /me', (ctx, { user }) => presentUser(ctx, user.id));
 

@@ -1,4 +1,5 @@
 import { transaction, type Context } from '../core/context';
+import { countToday } from '../core/dailyCounts';
 import { RequestError } from '../core/errors';
 import { refundRateLimit } from '../core/rateLimits';
 import { TextNotTaken } from '../gateways/sms';
@@ -25,10 +26,11 @@ export async function sendText<C extends Charge>(ctx: Context, text: Text, charg
   const charged = await transaction(ctx, charge);
   try {
     await ctx.sms.send(phone, words, lifeSeconds);
-    return charged;
   } catch (error) {
     ctx.log.error({ err: error }, 'text not sent');
     await refundRateLimit(ctx, ...charged.receiver, ...(error instanceof TextNotTaken ? charged.budget : []));
     throw new RequestError('sms_unavailable');
   }
+  await countToday(ctx, 'texts');
+  return charged;
 }

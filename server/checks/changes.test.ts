@@ -13,7 +13,8 @@ import { fillCart } from '../testing/shopping';
 import { serverForTests } from '../testing/testServer';
 
 // Calls come from the API table and their examples from the access table, so a new read or write is checked with no line here.
-const READS = Object.keys(API).filter(call => call.startsWith('GET ') && API[call].reply);
+// The overview counts nearly every write, and is read afresh whenever it is opened.
+const READS = Object.keys(API).filter(call => call.startsWith('GET ') && API[call].reply && call !== 'GET /overview');
 const WRITES = Object.keys(API).filter(call => !call.startsWith('GET '));
 const exampleOf = call => ACCESS[call][1];
 

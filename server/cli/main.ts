@@ -6,6 +6,7 @@ import { version } from '../../package.json';
 import { Outage } from '../db/outages';
 import { SetupError } from '../db/setupError';
 import type { DemoOptions } from './demo';
+import type { ModeratorAction } from './moderator';
 import type { PaymentTestOptions } from './paymentTest';
 import { say } from './progress';
 
@@ -26,10 +27,10 @@ program
   .action(async () => (await import('./serve')).runServe());
 program
   .command('moderator')
-  .description('give the moderator role to a phone number, or take it away')
-  .addArgument(new Argument('<action>').choices(['add', 'remove']))
+  .description('give the moderator role to a phone number, take it away, or issue the key for its authenticator app')
+  .addArgument(new Argument('<action>').choices(['add', 'remove', 'authenticator']))
   .argument('<phone...>')
-  .action(async (action: 'add' | 'remove', phoneParts: string[]) => {
+  .action(async (action: ModeratorAction, phoneParts: string[]) => {
     const [{ withDatabase }, { runModerator }] = await Promise.all([import('./storage'), import('./moderator')]);
     say(await withDatabase(db => runModerator(db, action, phoneParts.join(' '))));
   });

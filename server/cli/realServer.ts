@@ -1,4 +1,5 @@
 import { openLastingKeys } from '../core/lastingKeys';
+import { ownerIn } from '../core/owner';
 import { openPostgres } from '../db/postgres';
 import { claimDatabase } from '../db/purpose';
 import { initialSetting } from '../db/storedSettings';
@@ -35,6 +36,8 @@ export async function buildRealServer(settings: ServeSettings): Promise<Marketpl
       demo: false,
       secret: settings.SECRET,
       publicUrl: settings.PUBLIC_URL,
+      requiresSecondFactor: settings.SECOND_FACTOR === 'required',
+      owner: ownerIn(process.env),
       webFolder: WEB_FOLDER,
       androidCertificates: settings.ANDROID_CERTIFICATES,
       appleTeamId: settings.APPLE_TEAM_ID,

@@ -1,13 +1,18 @@
 import cluster from 'node:cluster';
 import { listenUntilStopped } from './listening';
+import { serveMetrics } from './metricsPort';
 import { superviseWorkers } from './processes';
 import { checkServeSettings } from './serveSettings';
 
 export async function runServe(): Promise<void> {
   const settings = await checkServeSettings(process.env);
-  if (cluster.isPrimary) return superviseWorkers(settings.WORKERS);
+  if (cluster.isPrimary) {
+    if (settings.METRICS_PORT) await serveMetrics(settings.METRICS_HOST, settings.METRICS_PORT);
+    return superviseWorkers(settings.WORKERS);
+  }
 
   const { buildRealServer } = await import('./realServer');
-  const { app } = await buildRealServer(settings);
+  const { app, ctx } = await buildRealServer(settings);
+  if (settings.METRICS_PORT) (await import('../overview/metrics')).collectMetrics(app, ctx);
   await listenUntilStopped(app, settings.HOST, settings.PORT);
 }

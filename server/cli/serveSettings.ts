@@ -71,6 +71,9 @@ const SERVE_SETTINGS = {
     .regex(/^[0-9A-Z]{10}$/)
     .optional()
     .describe("the ten characters of the iOS app's team id"),
+  SECOND_FACTOR: z.string().toLowerCase().pipe(z.enum(['optional', 'required'])).default('optional').describe('optional or required'),
+  METRICS_PORT: count.max(65_535).optional().describe('a port number for Prometheus, such as 9464'),
+  METRICS_HOST: z.string().default('127.0.0.1').describe('the address on which to serve metrics'),
   HOST: z.string().default('127.0.0.1').describe('the address to listen on'),
   PORT: port,
   WORKERS: count

@@ -1,4 +1,5 @@
 import { createSecretKey } from 'node:crypto';
+import type { SecondFactorState } from '@marketplace/contract/api/staff';
 import { eq } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
@@ -36,15 +37,30 @@ export async function readAccessToken(ctx: Context, token: string): Promise<Bear
 
 const readSessionUser = preparedByShape(db =>
   db
-    .select({ user: users })
+    .select({ user: users, passedSalt: sessions.authenticatorSalt })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.id, opaqueParam('sessionId', 'text')))
 );
 
-/** Read from the database each time, so that signing out or losing a role takes effect at once. */
-export async function signedInUser(ctx: Context, bearer: Bearer | null): Promise<UserRow> {
+export interface SignedInUser extends UserRow {
+  sessionId: string;
+  secondFactor: SecondFactorState;
+}
+
+function secondFactorOf({ settings }: Context, { role, authenticatorSalt }: UserRow, passedSalt: string | null): SecondFactorState {
+  if (role !== 'moderator') return 'passed';
+  if (authenticatorSalt) return authenticatorSalt === passedSalt ? 'passed' : 'code_needed';
+  return settings.requiresSecondFactor ? 'not_set_up' : 'passed';
+}
+
+/**
+ * Read from the database each time, so that signing out or losing a role takes effect at once. Until a session has passed its second
+ * factor, a moderator counts as any other user.
+ */
+export async function signedInUser(ctx: Context, bearer: Bearer | null): Promise<SignedInUser> {
   const [row] = bearer ? await readSessionUser(ctx.db, null, { sessionId: bearer.sessionId }) : [];
-  if (!row) throw new RequestError('signed_out');
-  return row.user;
+  if (!row || !bearer) throw new RequestError('signed_out');
+  const secondFactor = secondFactorOf(ctx, row.user, row.passedSalt);
+  return { ...row.user, role: secondFactor === 'passed' ? row.user.role : 'user', sessionId: bearer.sessionId, secondFactor };
 }

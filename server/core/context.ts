@@ -8,6 +8,7 @@ import type { MobileMoneyGateways } from '../gateways/mobileMoney/gateway';
 import type { SmsGateway } from '../gateways/sms';
 import { holdAccount } from './accountHold';
 import type { LastingKeys } from './lastingKeys';
+import type { Owner } from './owner';
 
 export interface Settings {
   demo: boolean;
@@ -21,6 +22,9 @@ export interface Settings {
   appleTeamId?: string;
   /** With it, Orange Money's callbacks are served. */
   orangeCallbackPassword?: string;
+  /** With it, a moderator who has no authenticator cannot moderate. */
+  requiresSecondFactor?: boolean;
+  owner?: Owner;
 }
 
 /** Work that goes on after the request or job that began it. It ends with the process, so the database must already know of it. */
@@ -80,7 +84,7 @@ export async function signal<T extends Topic>(ctx: Context, topic: T, ...details
 const hmac = (key: string, parts: string[]): string => createHmac('sha256', key).update(parts.join('\0')).digest('base64url');
 
 /** For what signs people in, and for counts that last a day at most: a change of SECRET forgets them. */
-export const keyedHash = ({ settings }: Context, ...parts: string[]): string => hmac(settings.secret, parts);
+export const keyedHash = ({ settings }: { settings: Pick<Settings, 'secret'> }, ...parts: string[]): string => hmac(settings.secret, parts);
 
 /** For whatever is kept longer. Store the first, and look for both. */
 export const lastingHashes = ({ lastingKeys: { current, former } }: Pick<Context, 'lastingKeys'>, ...parts: string[]): [string, string] => [

@@ -4,7 +4,7 @@ import { updatingListing } from '@marketplace/contract/api/listings';
 import { STALE_HEADER } from '@marketplace/contract/stalePaths';
 import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods } from 'fastify';
 import { z } from 'zod';
-import { readAccessToken, signedInUser } from '../core/accessTokens';
+import { readAccessToken, signedInUser, type SignedInUser } from '../core/accessTokens';
 import { staleForWriter } from '../core/changes';
 import { limiterByCaller } from '../core/concurrency';
 import { lastingHashes, transaction, type Context } from '../core/context';
@@ -20,7 +20,7 @@ export interface Incoming<C extends Call> {
   body: Parsed<C, 'body'>;
   /** Null for a guest. */
   viewerId: string | null;
-  user: Api[C]['access'] extends 'public' ? undefined : UserRow;
+  user: Api[C]['access'] extends 'public' ? undefined : SignedInUser;
   /** The request's Idempotency-Key, for a call that `takesKey`. */
   attempt?: Attempt;
   request: FastifyRequest;
@@ -72,7 +72,7 @@ function schemaOf({ summary, access, params, query, body, reply, creates, takesK
 
 interface Caller {
   viewerId: string | null;
-  user?: UserRow;
+  user?: SignedInUser;
 }
 
 async function identify(ctx: Context, request: FastifyRequest, access: Endpoint['access']): Promise<Caller> {
@@ -81,7 +81,7 @@ async function identify(ctx: Context, request: FastifyRequest, access: Endpoint[
   const bearer = token !== undefined && !request.url.startsWith('/auth/') ? await readAccessToken(ctx, token) : null;
   if (access === 'public') return { viewerId: bearer?.userId ?? null };
   const user = await signedInUser(ctx, bearer);
-  if (access === 'moderator' && user.role !== 'moderator') throw new RequestError('forbidden');
+  if (access === 'moderator' && user.role !== 'moderator') throw new RequestError(user.secondFactor === 'passed' ? 'forbidden' : 'second_factor_needed');
   return { viewerId: user.id, user };
 }
 

@@ -4,7 +4,7 @@ import { satisfies } from '@marketplace/contract/catalogue/query';
 import { ANYONE } from '@marketplace/contract/changes';
 import { isHidden } from '@marketplace/contract/listings/hiding';
 import { covers } from '@marketplace/contract/stalePaths';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../core/context';
 import type { Visitor } from '../../core/visitors';
@@ -21,9 +21,11 @@ export interface Answer {
   /** What a listing must meet to be able to change the reply. It may take in too many, never too few. */
   dependencies: Clause[];
   cards?: ListingCard[];
+  /** Called each time that the reply is sent, from the cache too. */
+  onSent?: (request: FastifyRequest) => void;
 }
 
-interface CachedReply {
+interface CachedReply extends Pick<Answer, 'onSent'> {
   path: string;
   packed: PackedReply;
   dependencies: Clause[];
@@ -42,6 +44,11 @@ type Kind = 'list' | 'summary';
 function keyFor(url: string, kind: Kind, { ids, serial }: Hidden, guests: CachedReply | undefined): string {
   const willDo = ids.length === 0 || (kind === 'list' && guests?.shown.every(card => !isHidden(ids, card)));
   return willDo ? url : `${serial} ${url}`;
+}
+
+function bytesToSend(reply: FastifyReply, { packed, onSent }: CachedReply): Buffer {
+  onSent?.(reply.request);
+  return unpackFor(reply, packed);
 }
 
 /**
@@ -79,8 +86,8 @@ export function replyCache(ctx: Context) {
     const [path = ''] = reply.request.url.split('?', 1);
     roots.add(path.split('/')[1]);
     const reading: Promise<CachedReply> = answer()
-      .then(({ body, dependencies, cards = [] }) => {
-        const entry = { path, packed: packReply(reply, body), dependencies, shown: cards.map(({ id, shopId }) => ({ id, shopId })) };
+      .then(({ body, dependencies, cards = [], onSent }) => {
+        const entry = { path, packed: packReply(reply, body), dependencies, onSent, shown: cards.map(({ id, shopId }) => ({ id, shopId })) };
         const endings = cards.flatMap(card => (card.discountEndsAt ? Date.parse(card.discountEndsAt) - Date.now() : []));
         if (inFlight.get(key) === reading) cache.set(key, entry, { ttl: Math.max(1, Math.min(TTL_MS, ...endings)) });
         return entry;
@@ -105,14 +112,14 @@ export function replyCache(ctx: Context) {
       const guests = kind === 'list' ? await read(url) : undefined;
       const key = keyFor(url, kind, hidden, guests);
       const entry = key === url && guests ? guests : await read(key);
-      return unpackFor(reply, entry.packed);
+      return bytesToSend(reply, entry);
     }
 
     function cachedReply(viewerId: string | null, reply: FastifyReply): Buffer | undefined {
       const { url } = reply.request;
       const hidden = hiddenFrom.ifKnown(viewerId);
       const entry = hidden && cache.get(keyFor(url, kind, hidden, cache.get(url)));
-      return entry && unpackFor(reply, entry.packed);
+      return entry && bytesToSend(reply, entry);
     }
     return Object.assign(handle, { cachedReply });
   };

@@ -5,10 +5,11 @@ import { LEDGER } from './ledger';
 import { CATALOGUE } from './listings';
 import { MODERATION } from './moderation';
 import { PEOPLE } from './people';
+import { STAFF } from './staff';
 import { TRADE } from './trade';
 
 /** For every call of the API: who may make it, and a valid example. rules.ts explains an entry. */
-export const ACCESS = { ...PEOPLE, ...CATALOGUE, ...ALERTS, ...TRADE, ...LEDGER, ...MODERATION };
+export const ACCESS = { ...PEOPLE, ...STAFF, ...CATALOGUE, ...ALERTS, ...TRADE, ...LEDGER, ...MODERATION };
 
 /** The document's operations, keyed as the table is. */
 export async function documentedCalls(market) {

@@ -17,3 +17,4 @@ export { shops } from './shops';
 export { signIn } from './signIn';
 export { upkeep } from './upkeep';
 export { transfers } from './transfers';
+export { staff } from './staff';

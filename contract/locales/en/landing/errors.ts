@@ -11,6 +11,7 @@ export const errors = {
     invalid: 'Some fields need correcting.',
     malformed: 'The request could not be read. Try again.',
     signed_out: 'Sign in to continue.',
+    second_factor_needed: 'Open Moderation and type your authenticator’s code.',
     forbidden: 'Your account is not allowed to do that.',
     not_found: 'This is no longer available.',
     stale_version: 'This has changed in the meantime. Check it and try again.',

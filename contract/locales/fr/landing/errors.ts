@@ -11,6 +11,7 @@ export const errors: Translation<typeof english> = {
     invalid: 'Certains champs sont à corriger.',
     malformed: 'La demande n’a pas pu être lue. Réessayez.',
     signed_out: 'Connectez-vous pour continuer.',
+    second_factor_needed: 'Ouvrez Modération et tapez votre code d’authentification.',
     forbidden: 'Votre compte ne permet pas cette action.',
     not_found: 'Ce contenu n’est plus disponible.',
     stale_version: 'Ce contenu a changé entre-temps. Vérifiez-le et réessayez.',
