@@ -8,7 +8,7 @@ const BLUE = '#1565C0';
 declare const __filename: string;
 
 // Expo compiles this file, but not the TypeScript that it imports.
-const { DEFAULT_LANGUAGE, LANGUAGES, LOCALES, inEachLanguage } = requireTypeScript(
+const { DEFAULT_LANGUAGE, LANGUAGES, LOCALES, PRODUCT_NAME, inEachLanguage } = requireTypeScript(
   '../contract/language.ts',
   __filename
 ) as typeof Languages;
@@ -26,7 +26,7 @@ const androidPatterns = phoneApp.linkPaths.flatMap(path => {
 });
 
 const config: ExpoConfig = {
-  name: 'Marché Congo',
+  name: PRODUCT_NAME,
   slug: 'marche-congo',
   version: '0.1.0',
   scheme: 'marchecongo',
@@ -63,7 +63,7 @@ const config: ExpoConfig = {
         ]
       : undefined,
   },
-  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
+  web: { bundler: 'metro', output: 'single' },
   plugins: [
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BLUE }],
     ['expo-localization', { supportedLocales: LANGUAGES }],

@@ -1,3 +1,4 @@
+import './services/site/loadSiteName';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { defineBackgroundTask } from './backgroundTask';

@@ -18,4 +18,5 @@ export function languageOf(tag: string | null | undefined): Language {
   return LANGUAGES.find(language => language === code) ?? DEFAULT_LANGUAGE;
 }
 
-export const PRODUCT_NAME = 'Marché Congo';
+/** The owner's setting. The entry points of the server and the app load it before anything else. */
+export const PRODUCT_NAME: string = process.env.SITE_NAME?.trim() || 'Marché Congo';

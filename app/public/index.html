@@ -5,6 +5,9 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
+    <link rel="icon" href="/brand/96.png" />
+    <link rel="apple-touch-icon" href="/brand/192.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <style>
       html,
       body,

@@ -33,6 +33,7 @@ export const buildServer = () =>
       target: 'node20.19',
       external: Object.keys(dependencies),
     });
+    await cp(inRoot('server/site/about'), inRoot(SERVER.output, 'about'), { recursive: true });
     await cp(inRoot('server/db/migrations'), inRoot(SERVER.output, 'migrations'), { recursive: true });
   });
 

@@ -10,7 +10,10 @@ afterEach(() => (market.ctx.settings.requiresSecondFactor = false));
 const issue = ({ phone }) => issueAuthenticator(market.ctx.db, market.ctx.settings.secret, phone);
 const give = async (person, code) => (await person.send('POST', '/me/second-factor', { code })).status;
 const standing = async person => [(await person.get('/me/second-factor')).state, (await person.send('GET', '/overview')).body.code];
-const [LOCKED, OPEN] = [['code_needed', 'second_factor_needed'], ['passed', undefined]];
+const [LOCKED, OPEN] = [
+  ['code_needed', 'second_factor_needed'],
+  ['passed', undefined],
+];
 
 async function newModerator() {
   const person = await market.buyer();

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { CHANGES } from '@marketplace/contract/changes';
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, eq } from 'drizzle-orm';
 import { Secret, TOTP } from 'otpauth';
@@ -43,7 +44,7 @@ export async function checkAuthenticatorCode(ctx: Context, { id, authenticatorSa
 
 export async function passSecondFactor(ctx: Context, { id, authenticatorSalt, sessionId }: SignedInUser): Promise<void> {
   await ctx.db.update(sessions).set({ authenticatorSalt }).where(eq(sessions.id, sessionId));
-  await announce(ctx, 'secondFactor', { userId: id });
+  await announce(ctx, CHANGES.secondFactor({ userId: id }));
   // This closes the session's sockets, which reconnect as a moderator's.
   await signal(ctx, 'signedOut', { sessionId });
 }

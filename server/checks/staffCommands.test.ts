@@ -10,7 +10,10 @@ afterAll(shop.clear);
 onPostgres('the owner requires a second factor, and issues a key that an authenticator app can use', async () => {
   const settings = { ...(await shop.serveSettings()), SECOND_FACTOR: 'required' };
   const phone = '+243817000111';
-  expect(await shop.run(['moderator', 'authenticator', phone], settings)).toEqual({ code: 1, output: expect.stringContaining('not a moderator') });
+  expect(await shop.run(['moderator', 'authenticator', phone], settings)).toEqual({
+    code: 1,
+    output: expect.stringContaining('not a moderator'),
+  });
   await shop.run(['moderator', 'add', phone], settings);
   const server = await shop.serve(settings);
   const moderator = await signInDirectly(server.url, settings, phone);
@@ -31,7 +34,8 @@ onPostgres('metrics add up every process, name no listing, and stay off the publ
   await eventually(async () => (await read()).includes('reply_seconds_count{method="GET",route="/listings/:id",status="404"} 4'));
 
   const metrics = await read();
-  for (const line of ['marketplace_database_up 1', 'marketplace_listings_waiting 0', 'process_resident_memory_bytes ']) expect(metrics).toContain(line);
+  for (const line of ['marketplace_database_up 1', 'marketplace_listings_waiting 0', 'process_resident_memory_bytes '])
+    expect(metrics).toContain(line);
   expect(metrics).not.toContain('K7M2P9QX');
   expect((await fetch(`${server.url}/metrics`)).status).toBe(404);
   expect((await server.stop()).code).toBe(0);

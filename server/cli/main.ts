@@ -1,7 +1,6 @@
-import { existsSync, readFileSync } from 'node:fs';
+import './loadEnvFile';
 import { OPERATORS, type Operator } from '@marketplace/contract/orders/payMethods';
 import { Argument, program } from 'commander';
-import { parse, populate } from 'dotenv';
 import { version } from '../../package.json';
 import { Outage } from '../db/outages';
 import { SetupError } from '../db/setupError';
@@ -9,9 +8,6 @@ import type { DemoOptions } from './demo';
 import type { ModeratorAction } from './moderator';
 import type { PaymentTestOptions } from './paymentTest';
 import { say } from './progress';
-
-// Node 20's own reader loses the setting that follows a line of spaces.
-if (existsSync('.env')) populate(process.env, parse(readFileSync('.env')));
 
 // Each command loads only its own code: `serve` never runs the demo's, nor the embedded database.
 program.name('marketplace').description('Settings come from the environment, or from .env in this folder.').version(version);

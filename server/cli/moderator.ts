@@ -17,7 +17,10 @@ async function newAuthenticator(db: Db, phone: string): Promise<string> {
   const { SECRET } = requireSettings({ SECRET: z.string().describe('the one that the server runs with') });
   const authenticator = await issueAuthenticator(db, SECRET, phone);
   if (!authenticator) throw notModerator(phone);
-  const code = await qrCodeText(Object.assign(authenticator, { issuer: PRODUCT_NAME, label: phone }).toString(), { type: 'terminal', small: true });
+  const code = await qrCodeText(Object.assign(authenticator, { issuer: PRODUCT_NAME, label: phone }).toString(), {
+    type: 'terminal',
+    small: true,
+  });
   return `${code}\nHave ${phoneText(phone)} scan this with an authenticator app, or type its key: ${authenticator.secret.base32}\nTheir earlier key, if any, no longer works.`;
 }
 

@@ -38,6 +38,8 @@ export async function buildRealServer(settings: ServeSettings): Promise<Marketpl
       publicUrl: settings.PUBLIC_URL,
       requiresSecondFactor: settings.SECOND_FACTOR === 'required',
       owner: ownerIn(process.env),
+      logoFile: settings.SITE_LOGO,
+      pagesFolder: settings.PAGES_DIR,
       webFolder: WEB_FOLDER,
       androidCertificates: settings.ANDROID_CERTIFICATES,
       appleTeamId: settings.APPLE_TEAM_ID,

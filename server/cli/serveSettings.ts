@@ -12,6 +12,7 @@ import { readBucketSettings, refuseUnfinishedCopy, tryBucket } from './bucketSet
 import { isSandbox, readMobileMoneySettings } from './mobileMoneySettings';
 import { isSecure, list } from './settingFields';
 import { count, logLevel, port, readSettings } from './settings';
+import { SITE_SETTINGS, tryLogo, tryPages } from './siteSettings';
 
 // Each process may open 11 connections, and PostgreSQL allows 100 unless told otherwise.
 const MOST_WORKERS_BY_DEFAULT = 8;
@@ -71,7 +72,13 @@ const SERVE_SETTINGS = {
     .regex(/^[0-9A-Z]{10}$/)
     .optional()
     .describe("the ten characters of the iOS app's team id"),
-  SECOND_FACTOR: z.string().toLowerCase().pipe(z.enum(['optional', 'required'])).default('optional').describe('optional or required'),
+  ...SITE_SETTINGS,
+  SECOND_FACTOR: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['optional', 'required']))
+    .default('optional')
+    .describe('optional or required'),
   METRICS_PORT: count.max(65_535).optional().describe('a port number for Prometheus, such as 9464'),
   METRICS_HOST: z.string().default('127.0.0.1').describe('the address on which to serve metrics'),
   HOST: z.string().default('127.0.0.1').describe('the address to listen on'),
@@ -128,6 +135,8 @@ export async function checkServeSettings(env: NodeJS.ProcessEnv): Promise<ServeS
       .then(() => refuseUnfinishedCopy(bucket))
       .catch(note);
   else if (cluster.isPrimary && values.MEDIA_DIR) await tryFolder(values.MEDIA_DIR).catch(note);
+  if (cluster.isPrimary && values.SITE_LOGO) await tryLogo(values.SITE_LOGO).catch(note);
+  if (cluster.isPrimary && values.PAGES_DIR) await tryPages(values.PAGES_DIR).catch(note);
   if (cluster.isPrimary) await tryKannel(values).catch(note);
   if (problems.length) throw new SetupError(['Cannot serve until these settings are put right:', ...problems].join('\n  '));
   return { ...values, ...mobileMoney, bucket } as ServeSettings;

@@ -25,6 +25,9 @@ export interface Settings {
   /** With it, a moderator who has no authenticator cannot moderate. */
   requiresSecondFactor?: boolean;
   owner?: Owner;
+  /** The owner's own, in place of the built-in ones. */
+  logoFile?: string;
+  pagesFolder?: string;
 }
 
 /** Work that goes on after the request or job that began it. It ends with the process, so the database must already know of it. */

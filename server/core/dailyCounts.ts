@@ -10,5 +10,8 @@ export async function countToday({ db }: Context, name: typeof dailyCounts.$infe
   await db
     .insert(dailyCounts)
     .values({ day: TODAY, name, subject, count: 1 })
-    .onConflictDoUpdate({ target: [dailyCounts.name, dailyCounts.day, dailyCounts.subject], set: { count: sql`${dailyCounts.count} + 1` } });
+    .onConflictDoUpdate({
+      target: [dailyCounts.name, dailyCounts.day, dailyCounts.subject],
+      set: { count: sql`${dailyCounts.count} + 1` },
+    });
 }

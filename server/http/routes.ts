@@ -81,7 +81,8 @@ async function identify(ctx: Context, request: FastifyRequest, access: Endpoint[
   const bearer = token !== undefined && !request.url.startsWith('/auth/') ? await readAccessToken(ctx, token) : null;
   if (access === 'public') return { viewerId: bearer?.userId ?? null };
   const user = await signedInUser(ctx, bearer);
-  if (access === 'moderator' && user.role !== 'moderator') throw new RequestError(user.secondFactor === 'passed' ? 'forbidden' : 'second_factor_needed');
+  if (access === 'moderator' && user.role !== 'moderator')
+    throw new RequestError(user.secondFactor === 'passed' ? 'forbidden' : 'second_factor_needed');
   return { viewerId: user.id, user };
 }
 

@@ -22,7 +22,12 @@ test('counts each day’s people, listings, contacts, orders, reports and texts,
   expect(['people', 'listings', 'contacts', 'orders', 'reports', 'texts'].map(total)).toEqual([3, 1, 1, 1, 1, 3]);
   expect(days.flatMap(({ waitMinutes }) => waitMinutes ?? [])).toEqual([90]);
   expect(days.find(({ day }) => day === new Date(+night + 3_600_000).toISOString().slice(0, 10)).counts.people).toBe(1);
-  expect(days.map(({ day }) => day)).toEqual(days.map(({ day }) => day).sort().reverse());
+  expect(days.map(({ day }) => day)).toEqual(
+    days
+      .map(({ day }) => day)
+      .sort()
+      .reverse()
+  );
   expect([days.length, missingSettings.includes('OWNER_NAME')]).toEqual([30, true]);
 });
 
@@ -31,8 +36,18 @@ test('lists the searches that found nothing, once for each address, and none tha
   const search = (query, address) => market.guest.get(`/search?${new URLSearchParams(query)}`, undefined, { 'x-forwarded-for': address });
   for (const q of ['robe', '081 234 56 78', 'zoe@example.cd']) await search({ q }, '192.0.2.1');
   await search({ q: 'robe', category: 'phones' }, '192.0.2.1');
-  for (const [q, host] of [['Tracteur ', 1], ['tracteur', 1], ['tracteur', 2], ['tracteur', 3], ['pirogue', 1]]) await search({ q }, `192.0.2.${host}`);
+  for (const [q, host] of [
+    ['Tracteur ', 1],
+    ['tracteur', 1],
+    ['tracteur', 2],
+    ['tracteur', 3],
+    ['pirogue', 1],
+  ])
+    await search({ q }, `192.0.2.${host}`);
 
   await eventually(async () => (await overview()).emptySearches.reduce((sum, { count }) => sum + count, 0) >= 4);
-  expect((await overview()).emptySearches).toEqual([{ words: 'tracteur', count: 3 }, { words: 'pirogue', count: 1 }]);
+  expect((await overview()).emptySearches).toEqual([
+    { words: 'tracteur', count: 3 },
+    { words: 'pirogue', count: 1 },
+  ]);
 });

@@ -13,5 +13,11 @@ export const overviewArea: Area = {
       missingSettings: missingOwnerSettings(settings.owner),
     }));
   },
-  jobs: [{ name: 'forget old daily counts', everySeconds: DAY, run: async ({ db }) => void (await db.delete(dailyCounts).where(not(IS_RECENT_COUNT))) }],
+  jobs: [
+    {
+      name: 'forget old daily counts',
+      everySeconds: DAY,
+      run: async ({ db }) => void (await db.delete(dailyCounts).where(not(IS_RECENT_COUNT))),
+    },
+  ],
 };

@@ -1,16 +1,9 @@
 import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
+import { logoPath } from '@marketplace/contract/site/brand';
 import { markup, type Markup } from '@marketplace/contract/site/markup';
 import { translatorFor } from '@marketplace/contract/translator';
-import {
-  mdiAccountOutline,
-  mdiArrowLeft,
-  mdiCartOutline,
-  mdiHome,
-  mdiHomeOutline,
-  mdiMagnify,
-  mdiPlusCircleOutline,
-  mdiStorefront,
-} from '@mdi/js';
+import { mdiAccountOutline, mdiArrowLeft, mdiCartOutline, mdiHome, mdiHomeOutline, mdiMagnify, mdiPlusCircleOutline } from '@mdi/js';
+import { aboutLinks } from './aboutLinks';
 import { icon, iconLink } from './parts';
 
 const TABS = [
@@ -21,7 +14,7 @@ const TABS = [
   ['Account', '/my/account', mdiAccountOutline],
 ] as const;
 
-export const brandMark = markup`<span class="mark">${icon(mdiStorefront)}</span>`;
+export const brandMark = markup`<img class="mark" src="${logoPath(96)}" alt="">`;
 
 function tabs(language: Language, isHome: boolean | undefined): Markup {
   const t = translatorFor(language);
@@ -46,5 +39,5 @@ interface Frame {
 export const frame = (language: Language, { isHome, bar, underBar, content, footer, isFooterForPhones }: Frame): Markup => markup`
   ${tabs(language, isHome)}
   <header><div class="wide">${!isHome && iconLink('/', translatorFor(language)('common.back'), mdiArrowLeft)}${bar}</div>${underBar}</header>
-  <main>${content}</main>
+  <main>${content}${aboutLinks(language)}</main>
   ${footer && markup`<footer${isFooterForPhones && markup` class="phone-only"`}><div class="wide">${footer}</div></footer>`}`;

@@ -5,6 +5,7 @@ import { CATALOGUE } from '@marketplace/contract/catalogue/table';
 import { findCity } from '@marketplace/contract/cities';
 import { LOCALES, PRODUCT_NAME, type Language } from '@marketplace/contract/language';
 import { listingPath, photoPath, shopPath } from '@marketplace/contract/references';
+import { logoPath } from '@marketplace/contract/site/brand';
 import { Markup, markup } from '@marketplace/contract/site/markup';
 import { shorten, tidyLine } from '@marketplace/contract/text';
 import { SHARE_EDGE } from '../media/pictures';
@@ -32,12 +33,8 @@ const dataScript = (data: object) =>
 
 export function headTags({ title, path, photoKey, type, structured, ...preview }: Preview, { language, origin }: Site): Markup {
   const description = shorten(tidyLine(preview.description), DESCRIPTION_MAX);
-  const image = photoKey && {
-    image: origin + photoPath(photoKey, 'share'),
-    'image:type': 'image/jpeg',
-    'image:width': SHARE_EDGE,
-    'image:height': SHARE_EDGE,
-  };
+  const [picture, format, edge] = photoKey ? [photoPath(photoKey, 'share'), 'jpeg', SHARE_EDGE] : [logoPath(512), 'png', 512];
+  const image = { image: origin + picture, 'image:type': `image/${format}`, 'image:width': edge, 'image:height': edge };
   const locale = LOCALES[language].formats.tag.replace('-', '_');
   const openGraph = { title, description, url: origin + path, type: type ?? 'website', site_name: PRODUCT_NAME, locale, ...image };
   return markup`

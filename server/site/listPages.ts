@@ -61,7 +61,7 @@ export async function homePage(ctx: Context, reader: Reader): Promise<SitePage> 
   return {
     forGuests: !lists,
     rendered: frame(language, { isHome: true, bar, content }),
-    preview: { title: PRODUCT_NAME, description: t('site.about'), path: '/', photoKey: cards[0]?.photo.key },
+    preview: { title: PRODUCT_NAME, description: t('site.about'), path: '/' },
   };
 }
 

@@ -84,5 +84,9 @@ export async function sendPage(ctx: Context, reply: FastifyReply, page: SitePage
     .status(page.status ?? 200)
     .type('text/html; charset=utf-8')
     .headers({ 'cache-control': 'no-cache', vary: 'accept-language, cookie', 'content-language': reader.language })
-    .send(body.replace(/<html lang="\w*"/, `<html lang="${reader.language}"`).replace(/<title>.*?<\/title>/, () => head.text));
+    .send(
+      body
+        .replace(/<html lang="\w*"/, `<html lang="${reader.language}"`)
+        .replace(/<title>.*?<\/title>/, () => markup`${head}<meta name="application-name" content="${PRODUCT_NAME}">`.text)
+    );
 }

@@ -7,6 +7,8 @@ import type { Context } from '../core/context';
 import type { Area } from '../http/area';
 import { comparablesPage } from './comparablesPage';
 import { shopIdAt } from '../shops/handles';
+import { aboutRoutes } from './aboutRoutes';
+import { brandRoutes } from './brandRoutes';
 import { crawlerRoutes } from './crawlerRoutes';
 import { listingPage } from './listingPage';
 import { categoryPage, homePage } from './listPages';
@@ -81,6 +83,8 @@ export const siteArea: Area = {
         if (meant !== url) return reply.redirect(meant, 301);
       });
       pageRoutes(site, ctx);
+      aboutRoutes(site, ctx);
+      brandRoutes(site, ctx);
       crawlerRoutes(site, ctx);
       await site.register(files => fileRoutes(files, ctx));
     });

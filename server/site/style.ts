@@ -2,6 +2,7 @@ import { DRAWING_SIZE, FIRST_LINE_TILES } from '@marketplace/contract/catalogue/
 import { COLUMN_STEPS, gridColumns, PHOTO_STAGE, SIDEBAR_WIDTH } from '@marketplace/contract/site/pageLayout';
 import { PALETTES, type Palette } from '@marketplace/contract/site/palette';
 import { SERVER_PAGE_ID } from '@marketplace/contract/site/serverPage';
+import { ABOUT_LINKS_STYLE } from './aboutLinks';
 
 const VIEW = `#${SERVER_PAGE_ID}`;
 const DESKTOP = 900;
@@ -28,7 +29,8 @@ const COMMON = `
   header .wide { display: flex; align-items: center; gap: 4px; min-height: 56px; padding: 4px }
   .title { flex: 1 }
   .round { display: grid; place-items: center; flex: none; width: 48px; height: 48px }
-  .mark { display: grid; place-items: center; width: 32px; height: 32px; border-radius: 8px; background: var(--primary); color: var(--onPrimary) }
+  ${ABOUT_LINKS_STYLE}
+  .mark { display: block; width: 32px; height: 32px; border-radius: 8px }
   .name { flex: none; display: flex; align-items: center; gap: 8px; margin: 0 4px 0 12px; font-size: 15px; line-height: 17px; color: var(--primary) }
   .name span:last-child { width: min-content; overflow-wrap: normal }
   .trail { display: none }

@@ -1,23 +1,11 @@
 import { PRODUCT_NAME } from '@marketplace/contract/language';
-import { mdiStorefront } from '@mdi/js';
-import { View } from 'react-native';
-import { themedStyles } from '../../hooks/useTheme';
+import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { BrandMark } from './BrandMark';
 import { Row } from './Layout';
-
-export function BrandMark({ size = 32 }: { size?: number }) {
-  const shape = { width: size, height: size, borderRadius: size / 4 };
-  return (
-    <View style={[useStyles().mark, shape]}>
-      <Icon path={mdiStorefront} size={size * 0.68} colour="onPrimary" />
-    </View>
-  );
-}
 
 /** The mark and the product's name. `stacked` puts one word on each line, to leave a phone's bar room for the search box. */
 export function Brand({ stacked }: { stacked?: boolean }) {
-  const styles = useStyles();
   return (
     <Row>
       <BrandMark />
@@ -28,7 +16,4 @@ export function Brand({ stacked }: { stacked?: boolean }) {
   );
 }
 
-const useStyles = themedStyles(colours => ({
-  stacked: { fontSize: 15, lineHeight: 17 },
-  mark: { alignItems: 'center', justifyContent: 'center', backgroundColor: colours.primary },
-}));
+const styles = StyleSheet.create({ stacked: { fontSize: 15, lineHeight: 17 } });

@@ -1,6 +1,7 @@
 import type { User } from '@marketplace/contract/api/accounts';
 import { placeText } from '@marketplace/contract/cities';
 import { mdiPencilOutline } from '@mdi/js';
+import { AboutLinks } from '../../components/ui/AboutLinks';
 import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
@@ -40,6 +41,7 @@ export function AccountScreen() {
           </Column>
         );
       })}
+      <AboutLinks />
     </ScreenFrame>
   );
 }

@@ -45,7 +45,8 @@ function DayTable({ days }: Pick<Figures, 'days'>) {
   const styles = useStyles();
   const { t, language } = useWords();
   const figures = (countOf: (name: (typeof DAY_FIGURES)[number]) => number) => DAY_FIGURES.map(name => numberText(countOf(name), language));
-  const wait = (minutes: number) => (minutes < 120 ? t('staff.minutes', { minutes }) : t('staff.hours', { hours: Math.round(minutes / 60) }));
+  const wait = (minutes: number) =>
+    minutes < 120 ? t('staff.minutes', { minutes }) : t('staff.hours', { hours: Math.round(minutes / 60) });
   const rows = [
     (['day', ...DAY_FIGURES, 'wait'] as const).map(name => t(`staff.column.${name}`)),
     [t('staff.total'), ...figures(name => days.reduce((sum, { counts }) => sum + counts[name], 0)), ''],
@@ -61,7 +62,12 @@ function DayTable({ days }: Pick<Figures, 'days'>) {
         {rows.map((cells, row) => (
           <View key={cells[0]} role="row" style={styles.row}>
             {cells.map((text, column) => (
-              <AppText key={column} role={row === 0 ? 'columnheader' : 'cell'} variant={row < 2 ? 'label' : 'small'} style={column === 0 ? styles.day : styles.figure}>
+              <AppText
+                key={column}
+                role={row === 0 ? 'columnheader' : 'cell'}
+                variant={row < 2 ? 'label' : 'small'}
+                style={column === 0 ? styles.day : styles.figure}
+              >
                 {text}
               </AppText>
             ))}

@@ -87,7 +87,13 @@ export function replyCache(ctx: Context) {
     roots.add(path.split('/')[1]);
     const reading: Promise<CachedReply> = answer()
       .then(({ body, dependencies, cards = [], onSent }) => {
-        const entry = { path, packed: packReply(reply, body), dependencies, onSent, shown: cards.map(({ id, shopId }) => ({ id, shopId })) };
+        const entry = {
+          path,
+          packed: packReply(reply, body),
+          dependencies,
+          onSent,
+          shown: cards.map(({ id, shopId }) => ({ id, shopId })),
+        };
         const endings = cards.flatMap(card => (card.discountEndsAt ? Date.parse(card.discountEndsAt) - Date.now() : []));
         if (inFlight.get(key) === reading) cache.set(key, entry, { ttl: Math.max(1, Math.min(TTL_MS, ...endings)) });
         return entry;

@@ -2,6 +2,7 @@ import { mdiLockOutline } from '@mdi/js';
 import { StyleSheet } from 'react-native';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { TextField } from '../../../components/forms/TextField';
+import { AboutLinks } from '../../../components/ui/AboutLinks';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
@@ -62,6 +63,12 @@ export function NumberStep({ signIn, plain }: { signIn: PhoneSignIn; plain: bool
           {t('signIn.privacy')}
         </AppText>
       </Row>
+      <Column gap="none">
+        <AppText variant="caption" colour="muted" centred>
+          {t('signIn.accepting')}
+        </AppText>
+        <AboutLinks pages={['terms', 'privacy']} />
+      </Column>
     </>
   );
 }

@@ -4,6 +4,7 @@ export const signIn = {
   countryCode: 'Country code',
   phone: 'Phone number',
   sendCode: 'Send code',
+  accepting: 'By signing in, you accept the terms of use.',
   browseFirst: 'Browse first',
   privacy: 'Your number stays private unless you choose to show it on your shop.',
   codeHeadline: 'Enter the code',

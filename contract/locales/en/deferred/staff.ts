@@ -1,6 +1,15 @@
 export const staff = {
   byDay: 'The last 30 days',
-  column: { day: 'Day', people: 'New people', listings: 'New listings', contacts: 'Contacts', orders: 'Orders', reports: 'Reports', texts: 'Texts sent', wait: 'Review wait' },
+  column: {
+    day: 'Day',
+    people: 'New people',
+    listings: 'New listings',
+    contacts: 'Contacts',
+    orders: 'Orders',
+    reports: 'Reports',
+    texts: 'Texts sent',
+    wait: 'Review wait',
+  },
   total: 'Total',
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',

@@ -7,6 +7,7 @@ export const signIn: Translation<typeof english> = {
   countryCode: 'Indicatif',
   phone: 'Numéro de téléphone',
   sendCode: 'Recevoir le code',
+  accepting: 'En vous connectant, vous acceptez les conditions d’utilisation.',
   browseFirst: 'Parcourir d’abord',
   privacy: 'Votre numéro reste privé, sauf si vous choisissez de l’afficher sur votre boutique.',
   codeHeadline: 'Saisissez le code',

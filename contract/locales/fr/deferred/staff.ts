@@ -3,7 +3,16 @@ import type { Translation } from '../../types';
 
 export const staff: Translation<typeof english> = {
   byDay: 'Les 30 derniers jours',
-  column: { day: 'Jour', people: 'Nouveaux comptes', listings: 'Nouvelles annonces', contacts: 'Contacts', orders: 'Commandes', reports: 'Signalés', texts: 'SMS envoyés', wait: 'Délai de vérification' },
+  column: {
+    day: 'Jour',
+    people: 'Nouveaux comptes',
+    listings: 'Nouvelles annonces',
+    contacts: 'Contacts',
+    orders: 'Commandes',
+    reports: 'Signalés',
+    texts: 'SMS envoyés',
+    wait: 'Délai de vérification',
+  },
   total: 'Total',
   minutes: '{{minutes}}\u00A0min',
   hours: '{{hours}}\u00A0h',

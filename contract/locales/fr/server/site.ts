@@ -6,6 +6,8 @@ export const site: Translation<typeof english> = {
   oldBrowser:
     'Ce navigateur est trop ancien pour se connecter, signaler une annonce ou chercher. Mettez-le à jour, ou ouvrez ce lien dans un autre. Vous pouvez toujours voir les annonces et appeler les vendeurs.',
   about: 'Achetez et vendez près de chez vous au Congo\u00A0: mode, wax, chaussures, téléphones, ordinateurs, parfums et maison.',
+  notGiven: '[à compléter]',
+  notLegalAdvice: 'Cette page est fournie avec le logiciel et décrit son fonctionnement. Ce n’est pas un avis juridique.',
   latest: 'Nouveautés',
   aboutCategory: '{{category}}, annonces récentes au Congo',
   confirmedOn: 'Disponibilité confirmée le {{date}}',

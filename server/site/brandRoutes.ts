@@ -1,0 +1,37 @@
+import path from 'node:path';
+import { DEFAULT_LANGUAGE, PRODUCT_NAME } from '@marketplace/contract/language';
+import { LOGO_SIZES, logoPath } from '@marketplace/contract/site/brand';
+import { PALETTES } from '@marketplace/contract/site/palette';
+import type { FastifyInstance } from 'fastify';
+import sharp from 'sharp';
+import type { Context } from '../core/context';
+
+const A_DAY = 'public, max-age=86400';
+
+const MANIFEST = {
+  name: PRODUCT_NAME,
+  lang: DEFAULT_LANGUAGE,
+  start_url: '/',
+  display: 'standalone',
+  background_color: PALETTES.light.background,
+  theme_color: PALETTES.light.primary,
+  icons: LOGO_SIZES.map(size => ({ src: logoPath(size), sizes: `${size}x${size}`, type: 'image/png' })),
+};
+
+/** Made here and not by the website's build, so that an owner's name and logo need no rebuild. */
+export function brandRoutes(site: FastifyInstance, { settings }: Context): void {
+  site.get('/manifest.webmanifest', async (_request, reply) =>
+    reply.type('application/manifest+json').header('cache-control', A_DAY).send(MANIFEST)
+  );
+  for (const size of LOGO_SIZES) {
+    let picture: Buffer | undefined;
+    site.get(logoPath(size), async (_request, reply) => {
+      picture ??= await sharp(settings.logoFile ?? path.join(settings.webFolder, 'logo.png'), { autoOrient: true })
+        .resize(size, size, { fit: 'contain', background: 'white' })
+        .flatten({ background: 'white' })
+        .png({ palette: true })
+        .toBuffer();
+      return reply.type('image/png').header('cache-control', A_DAY).send(picture);
+    });
+  }
+}
