@@ -1,3 +1,5 @@
+import type { Parsed, Reply } from '@marketplace/contract/api/index';
+import { searchFilters } from '@marketplace/contract/api/search';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../core/context';
 import { countToday } from '../core/dailyCounts';
@@ -8,6 +10,10 @@ const COUNTED_PER_HOUR = 1000;
 const LONGEST = 60;
 // An e-mail address, or enough digits to be a phone number.
 const NAMES_SOMEONE = /@|(\d\W*){8}/;
+
+/** Its words alone matched nothing: no filter is to blame. */
+export const foundNothing = ({ q, cursor, ...others }: Parsed<'GET /search', 'query'>, { items }: Reply<'GET /search'>): boolean =>
+  Boolean(q) && !cursor && items.every(card => card.approximate) && !Object.keys(others).some(name => name in searchFilters.shape);
 
 /** Counts the words of a search that found nothing, once an hour for an address. The address is never stored. */
 export function emptySearchCounter(ctx: Context): (address: string, typed: string) => void {

@@ -3,8 +3,10 @@ import { queryTerms } from '@marketplace/contract/catalogue/query';
 import { readTitle } from '@marketplace/contract/catalogue/titleReading';
 import { found } from '../core/errors';
 import type { Area } from '../http/area';
+import { addressOf } from '../http/visitors';
 import { ANY_LISTING, replyCache, type Answer } from './cache/replyCache';
 import { completeQuery } from './completions';
+import { emptySearchCounter, foundNothing } from './emptySearches';
 import { exchangeRateOf, setExchangeRate } from './exchangeRate';
 import { countFacets } from './facets';
 import { clausesOf } from './filters';
@@ -21,6 +23,7 @@ export const searchArea: Area = {
     const rate = exchangeRateOf(ctx);
     const cached = replyCache(ctx);
     const limited = searchLimiter();
+    const countEmpty = emptySearchCounter(ctx);
 
     async function cityPage(viewerId: string | null, query: PageQuery & { city?: string; discounted?: boolean }): Promise<Answer> {
       const body = await cityFirst(db, viewerId, query);
@@ -38,7 +41,8 @@ export const searchArea: Area = {
       'GET /search',
       cached('list', async (viewerId, query, asker) => {
         const { body, dependencies } = await limited(asker, query.q, async () => searchListings(db, viewerId, query, await rate()));
-        return { body, cards: body.items, dependencies };
+        const onSent: Answer['onSent'] = foundNothing(query, body) ? request => countEmpty(addressOf(request), query.q ?? '') : undefined;
+        return { body, cards: body.items, dependencies, onSent };
       })
     );
     route(

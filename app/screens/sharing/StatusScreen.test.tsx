@@ -8,7 +8,6 @@ import { openApp } from '../../testing/openApp';
 import { serverForApp } from '../../testing/serverForApp';
 
 jest.mock('react-native-share', () => ({ __esModule: true, default: { open: jest.fn(async () => ({ success: true })) } }));
-jest.mock('expo-sharing', () => ({ ...jest.requireActual('expo-sharing'), shareAsync: jest.fn() }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const market = serverForApp();

@@ -1,7 +1,3 @@
-const DOWNLOAD_MS = 60_000;
+import { saveFile } from '../site/saveFile';
 
-export async function saveCsv(text: string, name: string): Promise<void> {
-  const href = URL.createObjectURL(new Blob([text], { type: 'text/csv' }));
-  Object.assign(document.createElement('a'), { href, download: `${name}.csv` }).click();
-  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
-}
+export const saveCsv = async (text: string, name: string): Promise<void> => saveFile(new File([text], `${name}.csv`, { type: 'text/csv' }));
