@@ -7,13 +7,13 @@ import { BUILT_COMMAND, ROOT } from '../../server/testing/builtCommand';
 import { copyEmptyDatabase } from '../../server/testing/emptyDatabase';
 
 /** Runs `marketplace demo` on a free port with a data folder of its own. Payments are answered at once. */
-export async function startDemo({ samples = false } = {}) {
+export async function startDemo({ samples = false, settings = {} } = {}) {
   const folder = await mkdtemp(path.join(tmpdir(), 'marketplace-'));
   await copyEmptyDatabase(folder);
   const { DATABASE_URL, PUBLIC_URL, ...inherited } = process.env;
   const child = spawn(process.execPath, [...BUILT_COMMAND, 'demo', ...(samples ? [] : ['--empty'])], {
     cwd: ROOT,
-    env: { ...inherited, PORT: '0', DATA_DIR: folder, DEMO_PAYMENT_SECONDS: '0' },
+    env: { ...inherited, ...settings, PORT: '0', DATA_DIR: folder, DEMO_PAYMENT_SECONDS: '0' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

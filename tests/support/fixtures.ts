@@ -12,12 +12,12 @@ type OpenAs = (person: { phone: string } | null, path?: string, device?: Browser
 export const DESKTOP = { viewport: { width: 1280, height: 800 } };
 
 export const test = base.extend<{ openAs: OpenAs; refusedByPolicy: string[] }, { site: string; market: Market }>({
-  /** Test files that name the same site share a server. 'samples' has the sample shops; any other starts empty. */
+  /** Test files that name the same site share a server. 'samples' has the sample shops; any other starts empty, and 'renamed' has a name of its own. */
   site: ['shared', { scope: 'worker', option: true }],
 
   market: [
     async ({ site }, provide) => {
-      const demo = await startDemo({ samples: site === 'samples' });
+      const demo = await startDemo({ samples: site === 'samples', settings: site === 'renamed' ? { SITE_NAME: 'Zando Test' } : {} });
       await provide(peopleAt(demo.url));
       await demo.stop();
     },
