@@ -48,6 +48,7 @@ const LIMIT_OF: Record<AccountWrite, DailyLimit | null> = {
   'POST /devices': null,
   'POST /shops': null,
   'POST /shops/number-code': null,
+  'POST /me/second-factor': null,
   'PUT /me/favourites/:listingId': null,
   'PUT /me/follows/:shopId': null,
   'PUT /cart/:listingId': null,

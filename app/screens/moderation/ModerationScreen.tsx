@@ -15,7 +15,9 @@ import { DecisionLog } from './DecisionLog';
 import { TermList } from './flags/TermList';
 import { Ledger } from './Ledger';
 import { ListingQueue } from './ListingQueue';
+import { Overview } from './Overview';
 import { RateForm } from './RateForm';
+import { SecondFactorGate } from './SecondFactorGate';
 import { ShopDirectory } from './ShopDirectory';
 
 const SECTIONS = {
@@ -25,13 +27,24 @@ const SECTIONS = {
   shops: ShopDirectory,
   accounts: AccountDirectory,
   ledger: Ledger,
+  overview: Overview,
   log: DecisionLog,
   terms: TermList,
   rate: RateForm,
 } satisfies Record<string, ComponentType>;
 const SECTION_NAMES = Object.keys(SECTIONS) as (keyof typeof SECTIONS)[];
+/** On a phone, one of their items takes the whole screen. */
+const SECTIONS_WITH_ITEMS = ['listings', 'cases', 'shops', 'accounts'] as const;
 
 export function ModerationScreen() {
+  return (
+    <SecondFactorGate>
+      <Sections />
+    </SecondFactorGate>
+  );
+}
+
+function Sections() {
   const { t } = useWords();
   const { isDesktop } = useWidth();
   const [{ section: asked = 'listings', id }, setParams] = useScreenParams('Moderation');
@@ -41,18 +54,11 @@ export function ModerationScreen() {
   if (!section) return <NotFoundScreen />;
 
   const Section = SECTIONS[section];
-  const showsOneItem =
-    !isDesktop &&
-    id !== undefined &&
-    section !== 'ledger' &&
-    section !== 'prices' &&
-    section !== 'log' &&
-    section !== 'terms' &&
-    section !== 'rate';
+  const openItemOf = isDesktop || id === undefined ? undefined : SECTIONS_WITH_ITEMS.find(name => name === section);
   return (
-    <ScreenFrame title={showsOneItem ? t(`moderation.detail.${section}`) : t('moderation.title')} width="wide" scrolls={false}>
+    <ScreenFrame title={openItemOf ? t(`moderation.detail.${openItemOf}`) : t('moderation.title')} width="wide" scrolls={false}>
       <View style={styles.page}>
-        {!showsOneItem && (
+        {!openItemOf && (
           <ChipRow inset>
             {SECTION_NAMES.map(name => (
               <Chip

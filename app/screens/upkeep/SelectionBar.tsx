@@ -1,4 +1,4 @@
-import { mdiCheckCircleOutline, mdiPercentOutline, mdiTrashCanOutline } from '@mdi/js';
+import { mdiCheckCircleOutline, mdiPercentOutline, mdiTrashCanOutline, mdiWhatsapp } from '@mdi/js';
 import { useState } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -6,6 +6,7 @@ import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Column, Row } from '../../components/ui/Layout';
 import { useBulkRemoval } from '../../hooks/upkeep/useBulkRemoval';
 import type { Selection } from '../../hooks/upkeep/useSelection';
+import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
 import { failureText } from '../../utils/failure';
 import { ActionButton } from './ActionButton';
@@ -14,6 +15,7 @@ import { RepriceSheet } from './RepriceSheet';
 /** What a seller can do to the listings that they have ticked. */
 export function SelectionBar({ selection }: { selection: Selection }) {
   const { t } = useWords();
+  const go = useGo();
   const { ids, stop } = selection;
   const [isRepricing, setRepricing] = useState(false);
   const { asked, ask, change, confirm } = useBulkRemoval(ids, stop);
@@ -35,6 +37,12 @@ export function SelectionBar({ selection }: { selection: Selection }) {
           label={t('selling.mine.action.markSold')}
           disabled={disabled}
           onPress={() => ask('sold')}
+        />
+        <ActionButton
+          icon={mdiWhatsapp}
+          label={t('sharing.short')}
+          disabled={disabled}
+          onPress={() => go.to('Status', { refs: ids.join() })}
         />
         <ActionButton icon={mdiTrashCanOutline} label={t('common.delete')} danger disabled={disabled} onPress={() => ask('deleted')} />
       </Row>

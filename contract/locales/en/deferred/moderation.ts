@@ -6,6 +6,7 @@ export const moderation = {
     shops: 'Shops',
     accounts: 'Accounts',
     ledger: 'Ledger',
+    overview: 'Overview',
     log: 'Log',
     terms: 'Terms',
     rate: 'Exchange rate',

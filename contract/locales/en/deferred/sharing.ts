@@ -1,4 +1,5 @@
 export const sharing = {
+  short: 'Status',
   hint: 'Each item that you tick becomes a picture like this one, with its price and your address.',
   preview: 'Preview of a status picture',
   empty: 'Your listings show here once they are live.',

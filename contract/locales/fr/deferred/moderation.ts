@@ -9,6 +9,7 @@ export const moderation: Translation<typeof english> = {
     shops: 'Boutiques',
     accounts: 'Comptes',
     ledger: 'Registre',
+    overview: 'Vue d’ensemble',
     log: 'Journal',
     terms: 'Termes',
     rate: 'Taux de change',

@@ -2,6 +2,7 @@ import type { sharing as english } from '../../en/deferred/sharing';
 import type { Translation } from '../../types';
 
 export const sharing: Translation<typeof english> = {
+  short: 'Statut',
   hint: 'Chaque article coché devient une image comme celle-ci, avec son prix et votre adresse.',
   preview: 'Aperçu d’une image de statut',
   empty: 'Vos annonces s’affichent ici une fois en ligne.',
