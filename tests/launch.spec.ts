@@ -6,13 +6,10 @@ test('the built website takes the owner’s name, and sign-in leads to the terms
   const page = await openAs(null, '/sign-in');
   const [terms] = await Promise.all([page.context().waitForEvent('page'), page.getByRole('link', { name: 'Terms of use' }).click()]);
   await expect(page).toHaveTitle('Sign in · Zando Test');
-  await page.screenshot({ path: '/tmp/l1.png' }); // LOOK
   await expect(terms.getByText('Zando Test is run by')).toBeVisible();
-  await terms.screenshot({ path: '/tmp/l2.png' }); // LOOK
   await expectAccessible(terms);
   await terms.getByRole('link', { name: 'Zando Test' }).click();
   await expect(terms.getByRole('heading', { name: 'Zando Test' })).toBeVisible();
-  await terms.screenshot({ path: '/tmp/l3.png' }); // LOOK
 });
 
 test('staff see the day’s figures, what buyers did not find, and the settings that are missing', async ({ market, openAs }) => {
@@ -22,6 +19,5 @@ test('staff see the day’s figures, what buyers did not find, and the settings 
   await expect(page.getByRole('row').filter({ hasText: 'Total' }).getByRole('cell').nth(2)).toHaveText('1');
   await expect(shown(page, 'pirogue')).toBeVisible();
   await expect(page.getByText(/OWNER_NAME/)).toBeVisible();
-  await page.screenshot({ path: '/tmp/l4.png' }); // LOOK
   await expectAccessible(page);
 });
