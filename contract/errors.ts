@@ -100,6 +100,7 @@ export const FIELD_PROBLEMS = {
   unavailable: 'is no longer on sale',
   out_of_stock: 'is out of stock',
   size_gone: 'is no longer offered in this size',
+  counted_by_size: 'is the sum of the sizes: send sizeStock',
   price_changed: 'has a new price or delivery fee',
   not_offered: 'is not offered by this server',
 

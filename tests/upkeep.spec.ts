@@ -44,3 +44,40 @@ test('a seller searches their listings, marks those found as sold, and deletes o
   await button(page.getByRole('dialog'), 'Delete').click();
   await expect(button(page, 'All (2)')).toBeVisible();
 });
+
+test('a link says that its item is being updated, and recovers once a moderator approves the price', async ({ market, openAs }) => {
+  const seller = await market.seller({ name: 'Chez Bijou' });
+  const { id } = await market.publish(seller, { title: 'Jupe crayon', priceMinor: 2_000_000 });
+  await seller.patch(`/listings/${id}`, { priceMinor: 1_800_000 });
+  const buyer = await openAs(await market.buyer(), `/item/${id}`, { clock: true });
+  await expect(button(buyer, 'Visit Chez Bijou')).toBeVisible();
+
+  const desk = await openAs(await market.moderator(), '/staff/prices');
+  await desk.getByRole('checkbox', { name: /Jupe crayon.*20,000.*18,000/ }).click();
+  await expectAccessible(desk);
+  await button(desk, 'Approve (1)').click();
+  await expect(shown(desk, 'Jupe crayon')).toBeHidden();
+  await buyer.clock.fastForward(30_000);
+  await expect(buyer.getByRole('heading', { name: 'Jupe crayon' })).toBeVisible();
+});
+
+test('a seller counts each size in the editor and on the Stock screen, and buyers see the one that has run out', async ({
+  market,
+  openAs,
+}) => {
+  const seller = await market.seller();
+  const { id } = await market.draft(seller, { title: 'Derbies', category: 'shoes', attributes: { sizes: ['41', '42'] } });
+  const page = await openAs(seller, `/my/listings/${id}/edit`);
+  await page.getByRole('switch', { name: 'Count each shoe size' }).click();
+  await field(page, '41').fill('3');
+  await field(page, '42').fill('1');
+  await expect.poll(async () => (await seller.get(`/listings/${id}`)).sizeStock).toEqual({ 41: 3, 42: 1 });
+  await market.approve(await seller.post(`/listings/${id}/submit`));
+
+  await page.goto('/my/stock');
+  await button(page, /^Derbies/).click();
+  await field(page, '42').fill('0');
+  await button(page, 'Save').click();
+  await expect(shown(page, '42 × 0')).toBeVisible();
+  await expect(button(await openAs(null, `/item/${id}`), '42 · sold out')).toBeDisabled();
+});

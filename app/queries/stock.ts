@@ -6,3 +6,4 @@ export const useStockQuery = (query: Sent<'GET /me/stock', 'query'>) =>
   useApiInfiniteQuery('GET /me/stock', { query, keepPrevious: true, staleTime: 0 });
 
 export const useCountStockMutation = mutationHook('POST /me/stock/:id/counts');
+export const useCountSizesMutation = mutationHook('POST /me/stock/:id/size-counts');

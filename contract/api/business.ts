@@ -19,6 +19,7 @@ import {
   pageQuery,
   problem,
 } from './fields';
+import { bySize, category, sizeCounts, stockCount } from './listingFields';
 import { photo } from './media';
 
 const totals = z.partialRecord(currency, z.number());
@@ -144,6 +145,10 @@ const stockItem = z.object({
   photo,
   state: z.enum(LISTING_STATES),
   stock: z.int(),
+  sizeStock: sizeCounts.nullable(),
+  category: category.nullable(),
+  /** The ids of the sizes that can be counted. */
+  sizes: z.array(z.string()),
   /** What it costs now. */
   priceMinor: z.int(),
   currency,
@@ -153,6 +158,8 @@ export type StockItem = z.output<typeof stockItem>;
 
 /** `seenStock` is the count that was on screen. Only the difference is applied, so a sale made meanwhile stands. */
 export const stockCountFields = z.object({ stock: count, seenStock: z.int32().min(0) });
+/** The same for each size. Without `seenSizeStock`, the counts are taken as they are. */
+export const sizeCountFields = z.object({ sizeStock: bySize(stockCount), seenSizeStock: bySize(z.int32().min(0)).nullish() });
 
 export const promotionFields = z.object({
   percent: z.int().min(1).max(LIMITS.promotionPercentMax),
@@ -242,6 +249,14 @@ export const businessEndpoints = {
     params: byListingId,
     body: stockCountFields,
     reply: z.object({ stock: z.int(), state: z.enum(LISTING_STATES) }),
+    creates: true,
+  },
+  'POST /me/stock/:id/size-counts': {
+    summary: 'Count some or all of a listing’s sizes, without a review',
+    access,
+    params: byListingId,
+    body: sizeCountFields,
+    reply: z.object({ stock: z.int(), sizeStock: sizeCounts.nullable(), state: z.enum(LISTING_STATES) }),
     creates: true,
   },
 

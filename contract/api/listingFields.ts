@@ -4,13 +4,19 @@ import { CONDITION_IDS } from '../catalogue/conditions';
 import { CATEGORY_IDS } from '../catalogue/table';
 import { LIMITS } from '../limits';
 import { DELIVERY_MODES } from '../listings/delivery';
-import { city, currency, id, instant, line, minor, paragraphs } from './fields';
+import { city, currency, id, instant, line, minor, paragraphs, problem } from './fields';
 import { photo } from './media';
 
 export const category = z.enum(CATEGORY_IDS);
 export const condition = z.enum(CONDITION_IDS);
 export const colour = z.enum(COLOUR_IDS);
 export const deliveryMode = z.enum(DELIVERY_MODES);
+
+export const stockCount = z.int().min(0).max(LIMITS.stockMax);
+/** Keyed by a size's id or label. */
+export const bySize = (count: z.ZodInt | z.ZodInt32) =>
+  z.record(line(LIMITS.nameMax), count).refine(counts => Object.keys(counts).length <= 60, problem('too_many_items'));
+export const sizeCounts = z.record(z.string(), z.int());
 
 const typedValue = z.union([line(LIMITS.queryMax), z.number()]);
 
@@ -32,7 +38,9 @@ export const listingFields = z
     oldPriceMinor: minor.nullable(),
     discountEndsAt: instant.nullable(),
     negotiable: z.boolean(),
-    stock: z.int().min(0).max(LIMITS.stockMax),
+    stock: stockCount,
+    /** A count for each size, whose sum is then `stock`. Null goes back to one figure. */
+    sizeStock: bySize(stockCount).nullable(),
     city: city.nullable(),
     commune: line(LIMITS.nameMax).nullable(),
     deliveryMode,

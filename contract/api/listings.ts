@@ -5,7 +5,7 @@ import { LISTING_STATES } from '../listings/listingStates';
 import type { UpdatingListing } from '../listings/updating';
 import type { Endpoints } from './endpoint';
 import { byListingId, currency, line, pageOf, pageQuery, version } from './fields';
-import { attributes, category, colour, condition, listingContent, listingFields } from './listingFields';
+import { attributes, bySize, category, colour, condition, listingContent, listingFields, sizeCounts } from './listingFields';
 import { photo } from './media';
 import { shop } from './shops';
 
@@ -46,6 +46,8 @@ export const listing = listingContent.extend({
   state: listingState,
   photos: z.array(photo.extend({ order: z.int() })),
   stock: z.int(),
+  /** Null unless the seller counts each size. */
+  sizeStock: sizeCounts.nullable(),
   views: z.int(),
   ratingAvg: z.number(),
   ratingCount: z.int(),
@@ -67,6 +69,7 @@ export const listing = listingContent.extend({
   hasUnsubmittedChanges: z.boolean().optional(),
   /** For the owner only: what orders have taken from the stock and not given back. */
   unitsSold: z.int().optional(),
+  sizesSold: sizeCounts.optional(),
   /** For the owner only: it was sold before it was sent for correction, and approval will not put it on sale. */
   staysSold: z.boolean().optional(),
   /** In the working copy only: the running promotion, which applies to whatever price is approved. */
@@ -92,6 +95,8 @@ const change = listingFields.extend({
   version: version.optional(),
   /** The listing's `unitsSold` when `stock` was counted; by default, now. What sells after that is taken off the count. */
   unitsSold: z.int32().min(0).optional(),
+  /** The same, for `sizeStock`. */
+  sizesSold: bySize(z.int32()).optional(),
 });
 const atVersion = z.object({ version: version.optional() });
 const ownerCall = { access: 'user', params: byListingId, reply: listing } as const;

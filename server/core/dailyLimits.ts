@@ -26,6 +26,7 @@ const LIMIT_OF: Record<AccountWrite, DailyLimit | null> = {
   'POST /listings/:id/sold': 'stockChangesPerDay',
   'DELETE /listings/:id/sold': 'stockChangesPerDay',
   'POST /me/stock/:id/counts': 'stockChangesPerDay',
+  'POST /me/stock/:id/size-counts': 'stockChangesPerDay',
   'POST /me/listings/prices': 'bulkChangesPerDay',
   'POST /me/listings/sold': 'bulkChangesPerDay',
   'POST /me/listings/deletions': 'bulkChangesPerDay',

@@ -1,6 +1,7 @@
 import type { ListingCard } from '@marketplace/contract/api/listings';
 import { CATALOGUE, type CategoryId } from '@marketplace/contract/catalogue/table';
 import type { Attributes } from '@marketplace/contract/catalogue/types';
+import { withSizesLeft } from '@marketplace/contract/listings/stock';
 import { eq } from 'drizzle-orm';
 import { listings, type ListingRow } from '../db/tables/listings';
 import { shops } from '../db/tables/shops';
@@ -13,6 +14,7 @@ const { priceMinor, currency, oldPriceMinor, discountEndsAt } = listings;
 export const cardColumns = {
   ...{ id, publishedVersion, publishedAt, shopId, state, title, category, attributes, condition, city, commune, cover },
   ...{ priceMinor, currency, oldPriceMinor, discountEndsAt },
+  sizeStock: listings.sizeStock,
   verified: shops.verified,
 };
 export const isListingShop = eq(shops.id, listings.shopId);
@@ -44,7 +46,7 @@ export function presentCard(cardRow: CardRow): ListingCard {
     shopId: row.shopId,
     title: row.title,
     category: row.category,
-    attributes: leadingAmong(row.category, row.attributes),
+    attributes: leadingAmong(row.category, withSizesLeft(row.attributes, row.sizeStock)),
     condition: row.condition ?? undefined,
     priceMinor: offer.priceMinor,
     oldPriceMinor: offer.oldPriceMinor,

@@ -2,6 +2,7 @@ import type { ListingContent, ListingFields } from '@marketplace/contract/api/li
 import { CHANGES } from '@marketplace/contract/changes';
 import type { Language } from '@marketplace/contract/language';
 import { AMOUNT_FIELDS, BLANK_LISTING, copyTitle, settleListing } from '@marketplace/contract/listings/listingRules';
+import type { Sales } from '@marketplace/contract/listings/stock';
 import { REFERENCE_ALPHABET, REFERENCE_LENGTH } from '@marketplace/contract/references';
 import { eq, max } from 'drizzle-orm';
 import { announce } from '../core/changes';
@@ -12,11 +13,12 @@ import { listings, revisions } from '../db/tables/listings';
 import { ownPhotos } from '../media/photos';
 import { ownShop } from '../shops/queries';
 import { isRevision, lockOwnListing, revisionOf, stateAfter, stockWith, type LockedListing } from './listingRows';
+import { typedStock, withCountedSizes } from './typedStock';
 
-export type ListingChange = ListingFields & { version?: number; unitsSold?: number };
+export type ListingChange = ListingFields & Sales & { version?: number };
 
 async function withChange(ctx: Context, userId: string, base: ListingContent, change: ListingChange): Promise<ListingContent> {
-  const { photos, stock: _stock, version: _version, unitsSold: _unitsSold, ...wording } = change;
+  const { photos, stock: _stock, version: _version, unitsSold: _unitsSold, sizeStock, sizesSold: _sizesSold, ...wording } = change;
   const attached = photos
     ? await ownPhotos(
         ctx,
@@ -33,7 +35,7 @@ async function withChange(ctx: Context, userId: string, base: ListingContent, ch
   // A kind, attribute or commune left over from the former category or city is dropped; one sent now is refused.
   const isLeftOver = (path: string) => /^(kind|attributes|commune)/.test(path) && !(path.replace(/\..*/, '') in change);
   refuseProblems(Object.fromEntries(Object.entries(problems).filter(([path]) => !isLeftOver(path))));
-  return content;
+  return withCountedSizes(content, sizeStock);
 }
 
 async function insertWithNewReference(ctx: Context, shopId: string): Promise<string> {
@@ -48,7 +50,7 @@ export const createListing = (ctx: Context, userId: string, fields: ListingField
     const shop = await ownShop(tx, userId);
     const content = await withChange(tx, userId, BLANK_LISTING, fields);
     const listingId = await insertWithNewReference(tx, shop.id);
-    await tx.db.insert(revisions).values({ listingId, version: 1, content, stock: fields.stock });
+    await tx.db.insert(revisions).values({ listingId, version: 1, content, ...typedStock(fields, content, { stock: 1, sizeStock: null }) });
     await announce(tx, CHANGES.workingCopy({ id: listingId, shop }));
     return listingId;
   });
@@ -69,10 +71,12 @@ export const saveDraft = (ctx: Context, userId: string, id: string, change: List
     stateAfter(listing, 'autosave');
     refuseStale(change.version, listing.workingVersion);
     const working = await revisionOf(tx, id, listing.workingVersion);
+    const content = await withChange(tx, userId, working.content, change);
+    const count = typedStock(change, content, stockWith(listing, working));
     const next = {
       version: await nextVersion(tx, id),
-      content: await withChange(tx, userId, working.content, change),
-      ...(change.stock !== undefined && { stock: change.stock, unitsSold: change.unitsSold ?? listing.unitsSold }),
+      content,
+      ...(count && { ...count, unitsSold: change.unitsSold ?? listing.unitsSold, sizesSold: change.sizesSold ?? listing.sizesSold }),
     };
     if (working.submittedAt) await tx.db.insert(revisions).values({ listingId: id, ...next });
     else await tx.db.update(revisions).set(next).where(isRevision(id, working.version));
@@ -98,5 +102,12 @@ export const duplicateListing = (ctx: Context, userId: string, id: string, langu
     const { listing } = await lockOwnListing(tx, userId, id);
     const working = await revisionOf(tx, id, listing.workingVersion);
     const title = copyTitle(working.content.title, language);
-    return createListing(tx, userId, { ...working.content, title, colourGroup: null, stock: Math.max(stockWith(listing, working), 1) });
+    const { stock, sizeStock } = stockWith(listing, working);
+    return createListing(tx, userId, {
+      ...working.content,
+      title,
+      colourGroup: null,
+      stock: Math.max(stock, 1),
+      sizeStock: stock ? sizeStock : null,
+    });
   });

@@ -19,7 +19,7 @@ async function sendToReview(ctx: Context, locked: LockedListing): Promise<void> 
   // Nothing new to review: this is a repeat of a submission whose reply was lost.
   if (working.submittedAt && listing.state !== 'needs_fix') return;
 
-  const stock = stockWith(listing, working);
+  const { stock, sizeStock } = stockWith(listing, working);
   const isSold = staysSold(listing, stock);
   refuseProblems(submitProblems({ ...working.content, stock }, isSold));
   const priceOnly = await changesOnlyPrice(ctx, listing, working.content);
@@ -31,6 +31,7 @@ async function sendToReview(ctx: Context, locked: LockedListing): Promise<void> 
   await changeListing(ctx, locked, {
     state,
     stock,
+    sizeStock,
     submittedAt,
     queuedAt,
     priceOnly,

@@ -1,6 +1,6 @@
 import { CHANGES } from '@marketplace/contract/changes';
-import { LIMITS } from '@marketplace/contract/limits';
 import { isPublicState, listingStateAfter, type ListingAction, type ListingState } from '@marketplace/contract/listings/listingStates';
+import { fitToSizes, lessSales, stockOf, type Sales, type Stock } from '@marketplace/contract/listings/stock';
 import { and, eq } from 'drizzle-orm';
 import { announce } from '../core/changes';
 import type { Context } from '../core/context';
@@ -38,6 +38,8 @@ export function stateAfter({ state }: ListingRow, action: ListingAction): Listin
   return next;
 }
 
+const STOCK_COLUMNS = ['stock', 'sizeStock', 'unitsSold', 'sizesSold'];
+
 /** Writes the change and tells whoever shows this listing: public caches, the seller's devices, the moderators' queue. */
 export async function changeListing(ctx: Context, { listing, shop }: LockedListing, set: Partial<ListingRow>): Promise<LockedListing> {
   const changed = theRow(
@@ -52,7 +54,7 @@ export async function changeListing(ctx: Context, { listing, shop }: LockedListi
   await announce(ctx, CHANGES.ownListing(subject));
   if (states.includes('pending')) await announce(ctx, CHANGES.moderation());
   if (states.some(isPublicState)) {
-    const isOnlyStock = Object.keys(set).every(column => column === 'stock' || column === 'unitsSold');
+    const isOnlyStock = Object.keys(set).every(column => STOCK_COLUMNS.includes(column));
     if (isOnlyStock) await announce(ctx, CHANGES.stock(subject));
     else await announce(ctx, CHANGES.publishedListing(subject), tokensOfChange(listing.tokens, changed.tokens));
   }
@@ -66,9 +68,11 @@ export async function revisionOf(ctx: Context, listingId: string, version: numbe
 }
 
 /** The count typed into an unsubmitted revision less what has sold since, or else the listing's own. */
-export function stockWith(listing: Pick<ListingRow, 'stock' | 'unitsSold'>, revision: RevisionRow): number {
-  if (revision.submittedAt || revision.stock === null) return listing.stock;
-  return Math.min(Math.max(0, revision.stock - (listing.unitsSold - revision.unitsSold)), LIMITS.stockMax);
+export function stockWith(listing: Pick<ListingRow, keyof Stock | keyof Sales>, revision: RevisionRow): Stock {
+  const own = stockOf(listing);
+  if (revision.submittedAt) return own;
+  const { stock, sizeStock } = revision;
+  return fitToSizes(stock === null ? own : lessSales({ stock, sizeStock }, revision, listing), revision.content);
 }
 
 /** Correcting a sold listing does not put it on sale. Submitting one unasked does, as does new `stock` for one that ran out. */

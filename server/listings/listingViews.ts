@@ -52,6 +52,7 @@ export const ownedBy = (userId: string | SQLWrapper) => and(eq(shops.ownerId, us
 /** What the revision says, with the listing's stock and counts. */
 export function presentRevision(view: ListingView): Listing {
   const { listing, revision } = view;
+  const { stock, sizeStock } = stockWith(listing, revision);
   // Object.assign is used because in Node 20 each field added after a spread is slow.
   return Object.assign({}, revision.content, {
     photos: revision.content.photos.map((photo, order) => ({ ...photo, order })),
@@ -59,7 +60,8 @@ export function presentRevision(view: ListingView): Listing {
     ref: listing.id,
     version: revision.version,
     state: listing.state,
-    stock: stockWith(listing, revision),
+    stock,
+    sizeStock,
     views: listing.views,
     ...ratingOf(listing),
     shopId: listing.shopId,
@@ -76,7 +78,8 @@ const ownerFields = ({ listing, revision }: ListingView) => ({
   hasUnsubmittedChanges: listing.workingVersion > (listing.submittedVersion ?? Infinity),
   taps: { call: listing.callTaps, whatsapp: listing.whatsappTaps },
   unitsSold: listing.unitsSold,
-  staysSold: staysSold(listing, stockWith(listing, revision)),
+  sizesSold: listing.sizesSold,
+  staysSold: staysSold(listing, stockWith(listing, revision).stock),
 });
 
 /** A published listing carries today's price, which a promotion may have changed since its revision. */

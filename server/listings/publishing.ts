@@ -1,15 +1,16 @@
 import type { ListingContent } from '@marketplace/contract/api/listingFields';
+import type { SizeCounts } from '@marketplace/contract/listings/stock';
 import type { Context } from '../core/context';
 import { theRow } from '../db/database';
 import { revisions, type ListingRow } from '../db/tables/listings';
 import { rememberWords } from '../search/indexing/knownWords';
-import { searchColumns } from '../search/indexing/searchIndex';
 import { recordPublication, recordRepricing } from './events';
 import { changeListing, isRevision, stateAfter, type LockedListing } from './listingRows';
 import { offerOnApproval } from './promotedOffers';
+import { searchColumnsInStock } from './searchedSizes';
 
 /** The fields that lists and search read from the listing's own row. */
-export function publishedColumns(content: ListingContent) {
+export function publishedColumns(content: ListingContent, sizeStock: SizeCounts | null = null) {
   const { title, category, kind, attributes, condition, colour, priceMinor, currency, oldPriceMinor, deliveryFeeMinor, city, commune } =
     content;
   return {
@@ -19,7 +20,7 @@ export function publishedColumns(content: ListingContent) {
     deliveryMode: content.deliveryMode,
     discountEndsAt: content.discountEndsAt ? new Date(content.discountEndsAt) : null,
     cover: content.photos[0],
-    ...searchColumns(content),
+    ...searchColumnsInStock(content, sizeStock),
   } satisfies Partial<ListingRow>;
 }
 
@@ -35,7 +36,7 @@ export async function publishRevision(ctx: Context, locked: LockedListing, versi
   // A payment begun before the edit may have taken the last unit meanwhile.
   const soldOut = listing.stock < 1 && !listing.markedSold;
   return changeListing(ctx, locked, {
-    ...publishedColumns(content),
+    ...publishedColumns(content, listing.sizeStock),
     ...(await offerOnApproval(ctx, listing.id, content)),
     state: soldOut || listing.markedSold ? 'sold' : approvedState,
     soldOut,

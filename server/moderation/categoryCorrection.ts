@@ -1,6 +1,7 @@
 import { CATALOGUE, type CategoryId } from '@marketplace/contract/catalogue/table';
 import { languageOf } from '@marketplace/contract/language';
 import { settleListing } from '@marketplace/contract/listings/listingRules';
+import { fitToSizes } from '@marketplace/contract/listings/stock';
 import type { Context } from '../core/context';
 import { found } from '../core/errors';
 import { revisions } from '../db/tables/listings';
@@ -32,5 +33,5 @@ export async function correctCategory(
   const message = CATALOGUE[category].label[languageOf(shop.language)];
   const entry = { ...namedListing(listing, content), moderatorId, message, version, sellerTold: true };
   await tellSeller(ctx, shop, await logDecision(ctx, { ...entry, action: 'recategorise' }));
-  return changeListing(ctx, locked, { submittedVersion: version, workingVersion });
+  return changeListing(ctx, locked, { submittedVersion: version, workingVersion, ...fitToSizes(listing, content) });
 }

@@ -1,6 +1,7 @@
 import type { Cart, CartGroup, CartLine } from '@marketplace/contract/api/orders';
 import { offeredSizes } from '@marketplace/contract/catalogue/wording';
 import { priceNow } from '@marketplace/contract/listings/pricing';
+import { totalOf } from '@marketplace/contract/listings/stock';
 import { MAX_MINOR } from '@marketplace/contract/money';
 import { orderTotals } from '@marketplace/contract/orders/orderTotals';
 import { and, eq, ne } from 'drizzle-orm';
@@ -11,7 +12,7 @@ import { shops } from '../db/tables/shops';
 import { asPublished, isListingShop } from '../listings/cards';
 import { isUpdatingFor, shopOpenTo, visibleTo } from '../listings/visibility';
 import { shopsRefusing } from '../shops/refusedBuyers';
-import { heldUnitsSql } from './supply';
+import { HELD_UNITS } from './supply';
 
 export function termsOf(row: ListingRow): string {
   const listing = asPublished(row);
@@ -27,7 +28,7 @@ const selectCartRows = (ctx: Context, userId: string) =>
       shopName: shops.name,
       awayUntil: shops.awayUntil,
       updating: isUpdatingFor(userId).mapWith(Boolean),
-      held: heldUnitsSql(ctx),
+      held: HELD_UNITS,
       visible: visibleTo(userId, 'lookup').mapWith(Boolean),
     })
     .from(cartLines)
@@ -46,6 +47,15 @@ function problemOf({ line, listing, visible, awayUntil }: CartRow, maxQty: numbe
   return line.qty > maxQty ? 'out_of_stock' : undefined;
 }
 
+/** Where sizes share one figure and it falls short, earlier lines are served first, so that only the excess is flagged. */
+function freeUnits(row: CartRow, rows: CartRow[]): number {
+  const { line, listing, held } = row;
+  if (listing.sizeStock) return (listing.sizeStock[line.size] ?? 0) - (held[line.size] ?? 0);
+  const leftAfter = (others: CartRow[]) =>
+    others.reduce((left, other) => left - (other.listing.id === listing.id ? other.line.qty : 0), listing.stock - totalOf(held));
+  return Math.max(leftAfter(rows.filter(other => other !== row)), Math.min(line.qty, leftAfter(rows.slice(0, rows.indexOf(row)))));
+}
+
 const WHILE_UPDATING = {
   updating: true,
   title: '',
@@ -58,12 +68,11 @@ const WHILE_UPDATING = {
 } as const;
 
 function priceLine(row: CartRow, rows: CartRow[]) {
-  const { line, held } = row;
+  const { line } = row;
   const listing = asPublished(row.listing);
   const { priceMinor } = priceNow(listing);
-  const inOtherSizes = rows.reduce((sum, other) => sum + (other !== row && other.line.listingId === listing.id ? other.line.qty : 0), 0);
   // The cap on a line's amount keeps every total an exact integer.
-  const maxQty = Math.max(0, Math.min(listing.stock - held - inOtherSizes, Math.floor(MAX_MINOR[listing.currency] / priceMinor)));
+  const maxQty = Math.max(0, Math.min(freeUnits(row, rows), Math.floor(MAX_MINOR[listing.currency] / priceMinor)));
   return {
     listingId: listing.id,
     version: listing.publishedVersion,

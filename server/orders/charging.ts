@@ -17,16 +17,15 @@ import { forGateway, loggedCalls } from './chargeQueries';
 import { refuseLapsed } from './lapsing';
 import { changeOrder, lockOrder, lockOrderDemands, announceOrder, sideIn } from './orderRows';
 import { settleCharge } from './settling';
-import { freeUnits } from './supply';
+import { shortages } from './supply';
 
 type PayRequest = Parsed<'POST /orders/:id/pay', 'body'>;
 
 export async function refuseUnlessInStock(ctx: Context, order: OrderRow): Promise<void> {
   const demands = await lockOrderDemands(ctx, order.id);
-  const free = await freeUnits(ctx, demands, and(visibleTo(order.buyerId, 'lookup'), eq(listings.state, 'live')));
-  const short = demands.filter(({ listing, qty }) => free(listing.id) < qty);
+  const short = await shortages(ctx, demands, and(visibleTo(order.buyerId, 'lookup'), eq(listings.state, 'live')));
   if (short.length === 0) return;
-  const fields = Object.fromEntries(short.map(({ listing }) => [linePath({ listingId: listing.id }), 'out_of_stock'] as const));
+  const fields = Object.fromEntries(short.map(line => [linePath(line), 'out_of_stock'] as const));
   throw new RequestError('out_of_stock', { fields });
 }
 

@@ -7,7 +7,7 @@ import type { ChargeResult } from '../gateways/mobileMoney/gateway';
 import { shopOpenTo } from '../listings/visibility';
 import { notifySides, changeOrder, lockOrder, lockOrderDemands, announceOrder, withStatus, type LockedOrder } from './orderRows';
 import { reminderTime } from './reminders';
-import { freeUnits, takeStock } from './supply';
+import { shortages, takeStock } from './supply';
 
 export const CHARGE_LIFE_MS = 10 * 60_000;
 
@@ -21,8 +21,8 @@ const CAN_STILL_BE_SUPPLIED = and(
 async function tryTakingStock(ctx: Context, { order }: LockedOrder): Promise<boolean> {
   const demands = await lockOrderDemands(ctx, order.id);
   // A held order comes before other holds, which matters when the seller has lowered the count below what is held.
-  const free = await freeUnits(ctx, demands, CAN_STILL_BE_SUPPLIED, { despiteHolds: order.stockClaim === 'held' });
-  if (demands.some(({ listing, qty }) => free(listing.id) < qty)) return false;
+  const short = await shortages(ctx, demands, CAN_STILL_BE_SUPPLIED, { despiteHolds: order.stockClaim === 'held' });
+  if (short.length > 0) return false;
   await takeStock(ctx, demands);
   return true;
 }

@@ -5,8 +5,9 @@ import type { Backfill } from '../core/backfills';
 import { announce } from '../core/changes';
 import type { Db } from '../db/database';
 import { listings, revisions } from '../db/tables/listings';
+import { searchColumnsInStock } from '../listings/searchedSizes';
 import { forgetOutdatedWords, rememberWords } from './indexing/knownWords';
-import { SEARCH_INDEX_VERSION, searchColumns } from './indexing/searchIndex';
+import { SEARCH_INDEX_VERSION } from './indexing/searchIndex';
 
 const BATCH = 100;
 
@@ -45,14 +46,14 @@ export const searchIndexRebuild: Backfill = {
     // Locked first and read second, so that an edit approved meanwhile is never overwritten with the revision before it.
     await db.select({ id: listings.id }).from(listings).where(isInBatch).orderBy(listings.id).for('no key update');
     const published = await db
-      .select({ id: listings.id, content: revisions.content })
+      .select({ id: listings.id, content: revisions.content, sizeStock: listings.sizeStock })
       .from(listings)
       .innerJoin(revisions, and(eq(revisions.listingId, listings.id), eq(revisions.version, listings.publishedVersion)))
       .where(isInBatch);
     if (published.length === 0) return;
     await updateListings(
       db,
-      published.map(({ id, content }) => ({ id, ...searchColumns(content) }))
+      published.map(({ id, content, sizeStock }) => ({ id, ...searchColumnsInStock(content, sizeStock) }))
     );
     // Last, because approvals wait for the words that this locks.
     await rememberWords(

@@ -1,3 +1,4 @@
+import { countSizes } from '../business/stockCounts';
 import { HOUR } from '../core/rateLimits';
 import type { Area } from '../http/area';
 import { changeEach } from '../listings/bulkChanges';
@@ -26,6 +27,7 @@ export const upkeepArea: Area = {
     route('POST /me/listings/confirmations', (ctx, { user, body }) =>
       changeEach(ctx, body.ids, ownedBy(user.id), (tx, id) => confirmListing(tx, user.id, id))
     );
+    route('POST /me/stock/:id/size-counts', (ctx, { user, params, body }) => countSizes(ctx, user.id, params.id, body));
     route('PUT /me/absence', (ctx, { user, body }) => goAway(ctx, user.id, new Date(body.until)));
     route('DELETE /me/absence', (ctx, { user }) => comeBack(ctx, user.id));
 

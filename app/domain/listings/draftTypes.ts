@@ -27,6 +27,8 @@ export interface DraftForm extends Omit<ListingContent, 'photos' | 'priceMinor' 
   oldPrice: string;
   deliveryFee: string;
   stock: string;
+  /** By size, where the seller counts each. It then stands in for `stock`. */
+  sizeStock?: Record<string, string>;
   photos: DraftPhoto[];
   /** The currency in which each of these was typed, by default the form's. See `TypedAmount`. */
   typedIn?: Partial<Record<AmountName, Currency>>;
@@ -41,7 +43,7 @@ export type AmountName = 'price' | 'oldPrice' | 'deliveryFee';
 export type DraftFields = Required<ListingFields>;
 
 /** What the device last knew of the listing on the server. */
-export interface KnownListing extends Pick<Listing, 'unitsSold' | 'staysSold' | 'promotion'> {
+export interface KnownListing extends Pick<Listing, 'unitsSold' | 'sizesSold' | 'staysSold' | 'promotion'> {
   id: string;
   version: number;
   state: ListingState;

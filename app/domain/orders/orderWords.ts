@@ -16,7 +16,7 @@ export function sizeText({ size: sizeId, category }: Pick<CartLine, 'size' | 'ca
 
 /** Tells two sizes of one item apart, for a control's label. */
 export const lineName = (line: Pick<CartLine, 'title' | 'size' | 'category'>, language: Language): string =>
-  [line.title, sizeText(line, language)].filter(Boolean).join(', ');
+  [line.title || t('listings.updatingName'), sizeText(line, language)].filter(Boolean).join(', ');
 
 const LINES_NAMED = 3;
 

@@ -1,19 +1,8 @@
-import {
-  correctionFields,
-  expenseFields,
-  paymentFields,
-  stockCountFields,
-  type Invoice,
-  type LedgerPayment,
-  type StockItem,
-} from '@marketplace/contract/api/business';
+import { correctionFields, expenseFields, paymentFields, type Invoice, type LedgerPayment } from '@marketplace/contract/api/business';
 import type { LedgerMethod } from '@marketplace/contract/business/bookkeeping';
-import { showToast } from '../../contexts/toasts';
-import { readCount } from '../../domain/business/businessWords';
 import { useRecordExpenseMutation } from '../../queries/expenses';
 import { useCancelInvoiceMutation } from '../../queries/invoices';
 import { useRecordPaymentMutation, useVoidPaymentMutation } from '../../queries/payments';
-import { useCountStockMutation } from '../../queries/stock';
 import { dayOf, timeOnDay, type Day } from '../../utils/days';
 import { minorOf, NO_AMOUNT, typedAmount, type TypedAmount } from '../../utils/typedAmount';
 import { useGo } from '../useGo';
@@ -72,23 +61,4 @@ export function useExpenseForm() {
     send: body => write.mutate({ body }),
   });
   return { form, today };
-}
-
-/** `item` is the row as it was when the seller opened it, and must not follow later changes. */
-export function useStockEntry(item: StockItem, onRecorded: () => void) {
-  const { t } = useWords();
-  const write = useCountStockMutation({
-    showsOwnError: true,
-    onSuccess({ stock }) {
-      showToast({ text: t('business.stock.saved', { count: stock }), tone: 'success' });
-      onRecorded();
-    },
-  });
-  return useCheckedForm({
-    initial: { count: String(item.stock) },
-    schema: stockCountFields,
-    bodyOf: ({ count }) => ({ stock: readCount(count), seenStock: item.stock }),
-    write,
-    send: body => write.mutate({ params: { id: item.id }, body }),
-  });
 }

@@ -1,5 +1,5 @@
-import { offeredSizes } from '@marketplace/contract/catalogue/wording';
 import { isPublicState } from '@marketplace/contract/listings/listingStates';
+import { sizesLeftOf, sizesOf } from '@marketplace/contract/listings/stock';
 import { useDeferredValue, useEffect, useState } from 'react';
 import { useServices } from '../../contexts/services';
 import { countView, useListingQuery, useSimilarListingsQuery } from '../../queries/listings';
@@ -54,8 +54,9 @@ export function useListingScreen() {
   useViewCount(isPublic && !isOwn ? id : undefined);
 
   const [picked, pickSize] = useState<string>();
-  const sizes = listing?.category ? offeredSizes(listing.category, listing.attributes) : [];
-  const size = sizes.length === 1 ? sizes[0]?.id : sizes.find(choice => choice.id === picked)?.id;
+  const sizes = listing ? sizesOf(listing) : [];
+  const sizesLeft = listing ? sizesLeftOf(listing) : [];
+  const size = sizes.length === 1 ? sizes[0]?.id : sizesLeft.find(choice => choice.id === picked)?.id;
 
   return {
     id,
@@ -68,7 +69,7 @@ export function useListingScreen() {
     isOwn,
     isPublic,
     sizeLabel: sizes.find(choice => choice.id === size)?.label[language],
-    sizing: { sizes, size, pickSize },
+    sizing: { sizes, sizesLeft, size, pickSize },
   };
 }
 

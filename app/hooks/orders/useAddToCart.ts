@@ -1,5 +1,5 @@
 import type { Listing } from '@marketplace/contract/api/listings';
-import { offeredSizes } from '@marketplace/contract/catalogue/wording';
+import { sizesLeftOf, sizesOf } from '@marketplace/contract/listings/stock';
 import { useState } from 'react';
 import { showToast } from '../../contexts/toasts';
 import { cartLinesOf, useAddToCartMutation } from '../../queries/cart';
@@ -17,8 +17,9 @@ export function useAddToCart(listing: Listing, pickedSize: string | null | undef
   const lines = cartLinesOf(useCart().data);
   const [isAskingSize, setAskingSize] = useState(false);
 
-  const sizes = listing.category ? offeredSizes(listing.category, listing.attributes) : [];
-  const chosenSize = pickedSize ?? (sizes.length > 1 ? undefined : (sizes[0]?.id ?? null));
+  const sizes = sizesLeftOf(listing);
+  // The last of several sizes is still asked for, since it may not be the buyer's.
+  const chosenSize = pickedSize ?? (sizesOf(listing).length > 1 ? undefined : (sizes[0]?.id ?? null));
   const viewCart = () => go.to('Cart');
 
   const adding = useAddToCartMutation(listing.id, () =>

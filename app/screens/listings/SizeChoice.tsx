@@ -9,11 +9,13 @@ import { useWords } from '../../hooks/useWords';
 interface Props {
   category: CategoryId | null;
   sizes: Choice[];
+  /** Those that have not run out. */
+  sizesLeft: Choice[];
   size: string | undefined;
   pickSize: (size: string) => void;
 }
 
-export function SizeChoice({ category, sizes, size, pickSize }: Props) {
+export function SizeChoice({ category, sizes, sizesLeft, size, pickSize }: Props) {
   const { t, language } = useWords();
   if (sizes.length === 0) return null;
   const heading = t('listings.size', { context: sizeContext(category) });
@@ -21,9 +23,13 @@ export function SizeChoice({ category, sizes, size, pickSize }: Props) {
     <View role="group" aria-label={heading}>
       <AppText variant="label">{heading}</AppText>
       <ChipRow>
-        {sizes.map(({ id, label }) => (
-          <Chip key={id} label={label[language]} selected={id === size} onPress={() => pickSize(id)} />
-        ))}
+        {sizes.map(({ id, label }) =>
+          sizesLeft.some(left => left.id === id) ? (
+            <Chip key={id} label={label[language]} selected={id === size} onPress={() => pickSize(id)} />
+          ) : (
+            <Chip key={id} label={t('listings.sizeOut', { size: label[language] })} disabled />
+          )
+        )}
       </ChipRow>
     </View>
   );

@@ -204,6 +204,23 @@ test('keeping this device’s version in a conflict does not undo sales', async 
   expect(await app.submit(app.draft(id).id)).toMatchObject({ title: 'Ici', stock: 3 });
 });
 
+test('counts by size follow sales, through a lost reply too, and so does a form whose listing was counted by size elsewhere', async () => {
+  const [seller, buyer, faults] = [await market.seller(), await market.buyer(), []];
+  const { id } = await market.publish(seller, { attributes: { sizes: ['M', 'L'] } });
+  const app = await launch(seller, faults);
+  await app.open(id);
+  await seller.post(`/me/stock/${id}/size-counts`, { sizeStock: { M: 3, L: 2 } });
+  await app.open(id);
+  expect(app.draft(id).form.sizeStock).toEqual({ M: '3', L: '2' });
+
+  await app.type(id, { sizeStock: { M: '5', L: ' 2 ' } });
+  await placeOrder(buyer, [{ id, size: 'L' }]);
+  faults.push('reply');
+  await app.send(id);
+  await placeOrder(buyer, [{ id, size: 'M' }]);
+  expect(await app.submit(app.draft(id).id)).toMatchObject({ stock: 5, sizeStock: { M: 4, L: 1 } });
+});
+
 test('when the last unit sells just before Submit, the form learns of it', async () => {
   const { id, app, sell } = await editing();
   await app.type(id, { title: 'Robe bleue' });

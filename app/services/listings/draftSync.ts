@@ -1,6 +1,7 @@
 import type { Listing } from '@marketplace/contract/api/listings';
 import { serverNow } from '@marketplace/contract/clock';
 import type { Language } from '@marketplace/contract/language';
+import { stockOf } from '@marketplace/contract/listings/stock';
 import type { Draft, DraftForm } from '../../domain/listings/draftTypes';
 import { failedWith } from '../../utils/failure';
 import { log } from '../../utils/log';
@@ -60,7 +61,7 @@ export function createDraftSync(api: ApiClient, language: () => Language) {
     const { listing, sending, conflict } = draft;
     const synced = isSynced(draft);
     if (synced && copy.state !== 'draft' && draft.id === draftStore.store.getState().sellTabId) draftStore.clearSellTab('elsewhere');
-    if (synced && differingFields(fieldsOf(copy), { ...listing.saved, stock: copy.stock }).length > 0) return adopt(draft.id, copy);
+    if (synced && differingFields(fieldsOf(copy), { ...listing.saved, ...stockOf(copy) }).length > 0) return adopt(draft.id, copy);
     const isSameCopy = synced || (copy.version === listing.version && !sending && !conflict);
     // With changes on both sides, the version stays, so that the next save meets the other device's.
     return draftStore.change(draft.id, () =>
@@ -116,7 +117,7 @@ export function createDraftSync(api: ApiClient, language: () => Language) {
       if (!theirs || !listing) return;
       // Even with "mine", a count that the seller left alone gives way to the server's.
       const keepMine = (draft: Draft) => ({
-        ...caughtUp(draft, theirs, { ...fieldsOf(theirs), stock: listing.saved.stock }),
+        ...caughtUp(draft, theirs, { ...fieldsOf(theirs), ...stockOf(listing.saved) }),
         conflict: undefined,
       });
       if (choice === 'theirs') await adopt(id, theirs);

@@ -6,11 +6,11 @@ import { BLANK_LISTING, settleListing, submitProblems } from '@marketplace/contr
 import { readAmount, writeAmount } from '@marketplace/contract/money';
 import { check } from '@marketplace/contract/validation';
 import { hashKey } from '@tanstack/react-query';
-import { readCount } from '../../domain/business/businessWords';
 import type { AmountName, Draft, DraftFields, DraftForm, DraftPhoto } from '../../domain/listings/draftTypes';
 import { textIn, type TypedAmount } from '../../utils/typedAmount';
+import { lacksSizeCount, readStock, stockAsTyped } from './typedStock';
 
-const BLANK_FIELDS: DraftFields = { ...BLANK_LISTING, colourGroup: null, stock: 1 };
+const BLANK_FIELDS: DraftFields = { ...BLANK_LISTING, colourGroup: null, stock: 1, sizeStock: null };
 const FIELD_NAMES = Object.keys(BLANK_FIELDS) as (keyof DraftFields)[];
 
 /** The part of a listing that a draft sets. */
@@ -20,14 +20,14 @@ export const fieldsOf = (listing: Listing): DraftFields => ({
   photos: listing.photos.map(({ key }) => ({ key })),
 });
 
-function typedOut({ priceMinor, oldPriceMinor, deliveryFeeMinor, stock, ...rest }: DraftFields, language: Language): DraftForm {
+function typedOut({ priceMinor, oldPriceMinor, deliveryFeeMinor, stock, sizeStock, ...rest }: DraftFields, language: Language): DraftForm {
   const text = (minor: number | null) => (minor ? writeAmount(minor, language) : '');
   return {
     ...rest,
     price: text(priceMinor),
     oldPrice: text(oldPriceMinor),
     deliveryFee: text(deliveryFeeMinor),
-    stock: String(stock),
+    ...stockAsTyped({ stock, sizeStock }),
     photos: [],
   };
 }
@@ -90,7 +90,7 @@ function checkForm(form: DraftForm, staysSold?: boolean): FormReading {
     priceMinor: amount('price'),
     oldPriceMinor: amount('oldPrice'),
     deliveryFeeMinor: (isPaid && amount('deliveryFee')) || 0,
-    stock: readCount(form.stock) ?? 0,
+    ...readStock(form),
     photos: photos.flatMap(({ uploaded }) => (uploaded ? [{ key: uploaded.key }] : [])),
   };
 
@@ -102,6 +102,7 @@ function checkForm(form: DraftForm, staysSold?: boolean): FormReading {
   }
   const settled = settleListing(valid);
   const missing = submitProblems({ ...settled.content, photos }, staysSold);
+  if (lacksSizeCount(form)) missing.stock = 'required';
   if (isPaid && !typed.deliveryFeeMinor) missing.deliveryFeeMinor = 'required';
   return { fields: settled.content, problems: { ...settled.problems, ...problems }, missing };
 }

@@ -1,11 +1,12 @@
 import type { Listing } from '@marketplace/contract/api/listings';
-import { readCount } from '../../domain/business/businessWords';
+import { lessSales, stockOf } from '@marketplace/contract/listings/stock';
 import type { Draft, DraftFields, KnownListing } from '../../domain/listings/draftTypes';
 import { failedWith } from '../../utils/failure';
 import { randomKey } from '../../utils/randomKey';
 import type { ApiClient } from '../api/client';
 import type { DraftStore } from './draftStore';
 import { differingFields, fieldsOf, isBlank, readForm } from './form';
+import { isSameStock, stockAsTyped } from './typedStock';
 
 /** The parts of a listing that do not depend on its revision, such as its state and the moderator's note. */
 export const standingOf = ({ state, modNote = null, hasUnsubmittedChanges = false, staysSold, promotion }: Listing) => ({
@@ -21,19 +22,16 @@ export const knownListing = (copy: Listing, saved: DraftFields = fieldsOf(copy))
   id: copy.id,
   version: copy.version,
   unitsSold: copy.unitsSold,
+  sizesSold: copy.sizesSold,
   saved,
 });
 
-/** Adjusts a stock count for later sales: subtracts the units sold between the listing as `known` and its newer `copy`. */
-const lessSales = (count: number, known: KnownListing | undefined, { unitsSold = 0 }: Listing): number =>
-  Math.max(0, count - (unitsSold - (known?.unitsSold ?? unitsSold)));
-
 /** Records that the server's `copy` holds the `agreed` fields. Sales may have changed its stock, so the form's stock is adjusted too. */
 export function caughtUp({ form, listing }: Draft, copy: Listing, agreed: DraftFields): Partial<Draft> {
-  const typed = readCount(form.stock) ?? NaN;
-  const count = typed === agreed.stock ? copy.stock : lessSales(typed, listing, copy);
-  const hasMoved = !Number.isNaN(count) && count !== typed;
-  return { form: hasMoved ? { ...form, stock: String(count) } : form, listing: knownListing(copy, { ...agreed, stock: copy.stock }) };
+  const { fields: typed, problems } = readForm(form);
+  const count = isSameStock(typed, agreed) ? copy : lessSales(typed, listing ?? copy, copy);
+  const hasMoved = !problems.stock && !isSameStock(count, typed);
+  return { form: hasMoved ? { ...form, ...stockAsTyped(count) } : form, listing: knownListing(copy, { ...agreed, ...stockOf(copy) }) };
 }
 
 /** Unlinks a draft from its listing, so that its next save creates a new one. */
@@ -50,17 +48,24 @@ async function send(api: ApiClient, { listing, creationKey }: Draft, fields: Dra
 
   const params = { id: listing.id };
   // A count that the seller left alone is not sent, as it would undo the sales made meanwhile.
-  const stock = fields.stock === listing.saved.stock ? undefined : fields.stock;
+  const count = isSameStock(fields, listing.saved) ? undefined : stockOf(fields);
   try {
-    const body = { ...fields, stock, unitsSold: listing.unitsSold, version: listing.version };
+    const body = {
+      ...fields,
+      stock: count?.stock,
+      sizeStock: count?.sizeStock,
+      unitsSold: listing.unitsSold,
+      sizesSold: listing.sizesSold,
+      version: listing.version,
+    };
     return { copy: await api.call('PUT /listings/:id/draft', { params, body, refetchesNothing: true }), agreed: fields };
   } catch (error) {
     if (!failedWith(error, 'stale_version')) throw error;
   }
 
   const copy = await api.call('GET /listings/:id/draft', { params });
-  const countOf = (ours: DraftFields) => (stock === undefined ? copy.stock : lessSales(ours.stock, listing, copy));
-  const matches = (ours: DraftFields) => differingFields(fieldsOf(copy), { ...ours, stock: countOf(ours) }).length === 0;
+  const countOf = (ours: DraftFields) => (count ? lessSales(ours, listing, copy) : stockOf(copy));
+  const matches = (ours: DraftFields) => differingFields(fieldsOf(copy), { ...ours, ...countOf(ours) }).length === 0;
   // The server has a newer version. That is no conflict if it holds what we just sent (our reply was lost) or what we last saved.
   return { copy, agreed: [fields, listing.saved].find(matches) };
 }

@@ -33,6 +33,13 @@ export const UPKEEP = {
   ],
   'GET /moderation/standing-approval': [MODERATOR, plain],
   'PUT /moderation/standing-approval': [MODERATOR, () => ({ body: { percent: 1 } })],
+  'POST /me/stock/:id/size-counts': [
+    OWNER,
+    async ({ market, owner }) => ({
+      params: [(await market.publish(owner, { sizeStock: { M: 1, L: 1 } })).id],
+      body: { sizeStock: { M: 0 } },
+    }),
+  ],
   'POST /me/listings/sold': [SIGNED_IN, liveIds],
   'POST /me/listings/deletions': [SIGNED_IN, liveIds],
 };

@@ -1,7 +1,10 @@
 import type { StockItem } from '@marketplace/contract/api/business';
 import { isPublicState } from '@marketplace/contract/listings/listingStates';
+import { sizesOf } from '@marketplace/contract/listings/stock';
 import { priceText } from '@marketplace/contract/money';
 import { useState } from 'react';
+import { ChoiceRow } from '../../../components/forms/ChoiceRow';
+import { SizeCountFields } from '../../../components/forms/SizeCountFields';
 import { TextField } from '../../../components/forms/TextField';
 import { AppText } from '../../../components/ui/AppText';
 import { Column, Row } from '../../../components/ui/Layout';
@@ -10,7 +13,7 @@ import { Panel } from '../../../components/ui/Panel';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { StatusPill } from '../../../components/ui/StatusPill';
 import { Touchable } from '../../../components/ui/Touchable';
-import { useStockEntry } from '../../../hooks/business/useEntryForms';
+import { useStockEntry } from '../../../hooks/business/useStockEntry';
 import { useStockList } from '../../../hooks/business/useStockList';
 import { useWords } from '../../../hooks/useWords';
 import { LinePhoto } from '../../orders/LineSummary';
@@ -20,20 +23,38 @@ import { FindListingField } from './FindListingField';
 
 function CountEntry({ item, onClose }: { item: StockItem; onClose: () => void }) {
   const { t } = useWords();
-  const form = useStockEntry(item, onClose);
+  const { whole: form, bySize, sizes, isBySize, setBySize } = useStockEntry(item, onClose);
   return (
-    <EntrySheet form={form} title={item.title} onClose={onClose}>
-      <TextField
-        label={t('business.stock.count')}
-        hint={t('business.stock.countHint')}
-        inputMode="numeric"
-        autoFocus
-        selectTextOnFocus
-        value={form.values.count}
-        error={form.countErrorAt('stock')}
-        onChangeText={count => form.edit({ count })}
-        onSubmitEditing={() => form.isSending || form.submit()}
-      />
+    <EntrySheet form={isBySize ? bySize : form} title={item.title} onClose={onClose}>
+      {!item.sizeStock && sizes.length > 1 && (
+        <ChoiceRow
+          kind="switch"
+          flush
+          label={t(item.category === 'shoes' ? 'upkeep.sizes.byShoeSize' : 'upkeep.sizes.bySize')}
+          checked={isBySize}
+          onChange={setBySize}
+        />
+      )}
+      {isBySize ? (
+        <SizeCountFields
+          sizes={sizes}
+          counts={bySize.values}
+          onChange={bySize.edit}
+          error={Object.keys(bySize.problems).length ? t('upkeep.sizes.badCount') : undefined}
+        />
+      ) : (
+        <TextField
+          label={t('business.stock.count')}
+          hint={t('business.stock.countHint')}
+          inputMode="numeric"
+          autoFocus
+          selectTextOnFocus
+          value={form.values.count}
+          error={form.countErrorAt('stock')}
+          onChangeText={count => form.edit({ count })}
+          onSubmitEditing={() => form.isSending || form.submit()}
+        />
+      )}
     </EntrySheet>
   );
 }
@@ -42,6 +63,18 @@ function StockPill({ item: { stock, state } }: { item: StockItem }) {
   const { t } = useWords();
   if (stock === 0) return <StatusPill label={t('business.stock.out')} tone="danger" />;
   return <StatusPill label={t('business.stock.units', { count: stock })} tone={state === 'live' ? 'success' : 'neutral'} />;
+}
+
+function SizeCounts({ item: { category, sizes, sizeStock } }: { item: StockItem }) {
+  const { language } = useWords();
+  if (!sizeStock) return null;
+  return (
+    <Row wrap gap="xs">
+      {sizesOf({ category, attributes: { sizes } }).map(({ id, label }) => (
+        <StatusPill key={id} label={`${label[language]} × ${sizeStock[id]}`} tone={sizeStock[id] ? 'neutral' : 'danger'} />
+      ))}
+    </Row>
+  );
 }
 
 export const StockScreen = forSellers(function Stock() {
@@ -70,6 +103,7 @@ export const StockScreen = forSellers(function Stock() {
                     {!isPublicState(item.state) && <StatusPill label={t(`selling.state.${item.state}`)} tone="info" />}
                     <StockPill item={item} />
                   </Row>
+                  <SizeCounts item={item} />
                 </Column>
               </Row>
             </Panel>

@@ -30,9 +30,11 @@ export function MyListingsScreen() {
   const { toDelete, deletion } = actions;
   const isSuspended = useIsSuspended();
 
+  const selectButton = <Button label={t('upkeep.selection.start')} variant="tonal" compact onPress={selection.start} />;
   const header = (
     <Column gap="sm">
-      {isSuspended ? <SuspensionNotice /> : total !== 0 && <StallStatus />}
+      {isSuspended && <SuspensionNotice />}
+      {total !== 0 && !selection.isOn && (isSuspended ? selectButton : <StallStatus beside={selectButton} />)}
       <NoNumberReminder />
       {total !== 0 && <FindListingField {...search} />}
       <StateChips chips={[{ count: total }, ...chips]} chosen={state} onChoose={choose} />
@@ -45,17 +47,12 @@ export function MyListingsScreen() {
     action: { label: t('selling.title'), onPress: () => go.to('Sell') },
   };
   const noMatch = { icon: mdiMagnify, title: t('upkeep.noMatch'), hint: t('upkeep.noMatchHint') };
-  const selectButton = selection.isOn ? (
-    <Button label={t('common.cancel')} variant="plain" compact onPress={selection.stop} />
-  ) : (
-    Boolean(total) && <Button label={t('upkeep.selection.start')} variant="plain" compact onPress={selection.start} />
-  );
 
   return (
     <ScreenFrame
       title={t('selling.mine.title')}
       scrolls={false}
-      actions={selectButton}
+      actions={selection.isOn && <Button label={t('common.cancel')} variant="plain" compact onPress={selection.stop} />}
       footer={selection.isOn && <SelectionBar selection={selection} />}
     >
       <GestureHandlerRootView style={styles.fill}>

@@ -1,4 +1,5 @@
 export const listings = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
+  updatingName: 'Item being updated',
 };

@@ -59,6 +59,7 @@ export const selling = {
     discountEndsAt: 'Discount ends',
     negotiable: 'Price negotiable',
     stock: 'Stock',
+    sizeStock: 'Stock of each size',
     city: 'City',
     commune: 'Commune',
     deliveryMode: 'Delivery',

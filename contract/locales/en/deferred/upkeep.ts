@@ -76,4 +76,10 @@ export const upkeep = {
     bound: 'Largest change, up or down',
     boundHint: 'Counted from the last price that a moderator approved.',
   },
+  sizes: {
+    bySize: 'Count each size',
+    byShoeSize: 'Count each shoe size',
+    badCount: 'Enter a whole number for each, or 0 if none is left.',
+    noneLeft: 'At least one must be in stock.',
+  },
 };

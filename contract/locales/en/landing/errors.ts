@@ -114,6 +114,7 @@ export const errors = {
     unavailable: 'No longer on sale.',
     out_of_stock: 'Out of stock.',
     size_gone: 'No longer offered in this size.',
+    counted_by_size: 'This item is now counted by size. Open it again.',
     price_changed: 'The price or delivery fee has changed.',
     not_offered: 'This is not offered here.',
 

@@ -37,4 +37,5 @@ export const listings = {
   visitShop: 'Visit {{name}}',
   away: 'This shop is away until {{date}}. Orders reopen then.',
   confirmed: 'Availability confirmed {{age}}',
+  sizeOut: '{{size}} · sold out',
 };

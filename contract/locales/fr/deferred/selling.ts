@@ -63,6 +63,7 @@ export const selling: Translation<typeof english> = {
     discountEndsAt: 'Fin de la promo',
     negotiable: 'Prix à discuter',
     stock: 'Stock',
+    sizeStock: 'Stock par taille',
     city: 'Ville',
     commune: 'Commune',
     deliveryMode: 'Livraison',

@@ -47,7 +47,7 @@ export const upkeep: Translation<typeof english> = {
     skipped_other: '{{count}} restent inchangées : elles ne sont pas en vente, ou viennent d’être modifiées.',
   },
   absence: {
-    start: 'Mettre la boutique en pause',
+    start: 'Faire une pause',
     backOn: 'De retour le',
     effect:
       'Vos articles quittent l’accueil et la recherche, et ne peuvent plus être commandés. Leurs liens donnent la date, et ils reviennent tout seuls.',
@@ -79,5 +79,11 @@ export const upkeep: Translation<typeof english> = {
     enable: 'Approuver d’office les petits changements',
     bound: 'Écart maximal, à la hausse ou à la baisse',
     boundHint: 'Compté depuis le dernier prix approuvé par un modérateur.',
+  },
+  sizes: {
+    bySize: 'Stock par taille',
+    byShoeSize: 'Stock par pointure',
+    badCount: 'Tapez un nombre entier pour chacune, ou 0 s’il n’en reste plus.',
+    noneLeft: 'Il en faut au moins une en stock.',
   },
 };

@@ -116,6 +116,7 @@ export const errors: Translation<typeof english> = {
     unavailable: 'N’est plus en vente.',
     out_of_stock: 'Rupture de stock.',
     size_gone: 'N’est plus proposé dans cette taille.',
+    counted_by_size: 'Cet article est désormais compté par taille. Rouvrez-le.',
     price_changed: 'Le prix ou les frais de livraison ont changé.',
     not_offered: 'Ce choix n’est pas proposé ici.',
 

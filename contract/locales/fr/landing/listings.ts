@@ -45,4 +45,5 @@ export const listings: Translation<typeof english> = {
   visitShop: 'Voir {{name}}',
   away: 'Boutique en pause jusqu’au {{date}}. Les commandes reprendront ce jour-là.',
   confirmed: 'Disponibilité confirmée {{age}}',
+  sizeOut: '{{size}} · épuisé',
 };

@@ -3,13 +3,13 @@ import { discountBadge, priceNow } from '@marketplace/contract/listings/pricing'
 import { View } from 'react-native';
 import { ChoiceRow } from '../../../../components/forms/ChoiceRow';
 import { SelectField } from '../../../../components/forms/SelectField';
-import { TextField } from '../../../../components/forms/TextField';
 import { Panel } from '../../../../components/ui/Panel';
 import { buyersOffer } from '../../../../hooks/listings/selling/buyersOffer';
 import { useWords } from '../../../../hooks/useWords';
 import { dateTimeText } from '../../../../utils/time';
 import type { PanelProps } from './panelProps';
 import { PriceInput } from './PriceInput';
+import { StockField } from './StockField';
 
 const DISCOUNT_DAYS = [1, 3, 7, 30];
 const DAY_MS = 24 * 3600 * 1000;
@@ -17,7 +17,7 @@ const inDays = (days: number) => new Date(serverNow() + days * DAY_MS).toISOStri
 
 export function PricePanel(props: PanelProps) {
   const { t } = useWords();
-  const { form, fields, now, edit, typing } = props.editor;
+  const { form, fields, now, edit } = props.editor;
   const { priceMinor, oldPriceMinor, discountEndsAt } = fields;
   const offer = buyersOffer(props.editor)?.offer;
   const discount = offer && priceNow(offer, now).discount;
@@ -47,14 +47,7 @@ export function PricePanel(props: PanelProps) {
         />
       )}
       <View ref={props.anchor('stock')}>
-        <TextField
-          label={t('selling.field.stock')}
-          inputMode="numeric"
-          selectTextOnFocus
-          value={form.stock}
-          onChangeText={stock => edit({ stock })}
-          {...typing('stock')}
-        />
+        <StockField editor={props.editor} />
       </View>
     </Panel>
   );
