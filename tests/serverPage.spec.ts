@@ -168,3 +168,29 @@ test('a tap made before the app has loaded is in Recently contacted', async ({ p
   await page.goto('/my/contacted');
   await expect(shown(page, 'Robe pressée')).toBeVisible();
 });
+
+test('without JavaScript, a buyer searches, filters and turns the page', async ({ openAs }) => {
+  const page = await openAs(null, '/', { javaScriptEnabled: false });
+  await page.getByRole('searchbox').fill('wax');
+  await page.keyboard.press('Enter');
+  await page.getByRole('link', { name: 'Next page' }).click();
+  await page.locator('summary').click();
+  await page.getByRole('combobox', { name: 'City' }).selectOption('Kinshasa');
+  await page.getByRole('textbox', { name: 'Maximum price' }).fill('$100');
+  await page.getByRole('button', { name: 'Show results' }).click();
+  await expect(page.getByRole('link', { name: 'Up to $100' })).toBeVisible();
+  await expect(page.locator('.card').first()).toContainText('Kinshasa');
+  await expect(page.locator('.card').filter({ hasNotText: 'Kinshasa' })).toHaveCount(0);
+});
+
+test('words typed before the app has loaded are not lost to it', async ({ page }) => {
+  const takeOver = await openServerPage(page, '/');
+  await page.getByRole('searchbox').fill('tec');
+  const takenOver = takeOver();
+  await expect(page.locator('#root a[href^="/item/"]').first()).toBeAttached();
+  await page.keyboard.type('no', { delay: 300 });
+  await page.keyboard.press('Enter');
+  await page.waitForURL('/browse?q=tecno');
+  await takenOver;
+  await expect(page.getByRole('searchbox')).toHaveValue('tecno');
+});

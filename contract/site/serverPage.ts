@@ -4,6 +4,8 @@ import type { Channel } from '../contact/contactLinks';
 
 export const SERVER_PAGE_ID = 'server-page';
 export const APP_SCRIPTS_ID = 'app-scripts';
+/** An attribute on a list's later pages. The app could only show the first, so it leaves them in place. */
+export const LATER_PAGE_MARK = 'data-later-page';
 
 /** Where the app stores who is signed in. */
 export const SIGNED_IN_KEY = 'session.user';

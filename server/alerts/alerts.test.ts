@@ -46,7 +46,18 @@ test('a saved search is told of exactly the listings that search finds', async (
   const [seller, buyer] = await pair();
   await (await market.moderator()).put('/moderation/exchange-rate', { cdfPerUsd: 2000 });
   const queries = [
-    ...['', 'q=samsung', 'q=sams', 'q=galaxy a15', 'q=frigo', 'q=robes noires', 'q=t-shirt', 'q=introuvable', 'brand=SAMSUNG'],
+    ...[
+      '',
+      'q=samsung',
+      'q=sams',
+      'q=galaxy a15',
+      'q=frigo',
+      'q=robes noires',
+      'q=t-shirt',
+      'q=introuvable',
+      'q=samsung moins de 100$',
+      'brand=SAMSUNG',
+    ],
     ...['category=phones&attr.storage=64,128', 'maxPrice=10000&currency=USD', 'minPrice=30000000', 'discounted=true', 'condition=used'],
   ];
   const saved = [];

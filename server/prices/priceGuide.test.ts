@@ -84,3 +84,12 @@ test('goods without a model are compared by kind and leading attributes, across 
   await (await market.moderator()).put('/moderation/exchange-rate', { cdfPerUsd: 2250 });
   expect(await guideOf(own)).toMatchObject({ count: 5, typicalMinor: 4_500_000, currency: 'CDF' });
 });
+
+test('a fridge filed under appliances is compared with fridges alone, and a bare "appliance" with nothing', async () => {
+  const appliance = (title, dollars) => ({ title, category: 'home', kind: 'appliance', currency: 'USD', priceMinor: dollars * 100 });
+  const all = await sellers(5);
+  for (const seller of all)
+    for (const fields of [appliance('Frigo Hisense', 300), appliance('Ventilateur', 20)]) await market.publish(seller, fields);
+  expect(await guideOf(await market.publish(all[0], appliance('Réfrigérateur', 280)))).toMatchObject({ count: 5, typicalMinor: 30_000 });
+  expect(await guideOf(await market.publish(all[0], appliance('Très pratique', 280)))).toEqual({ count: 0 });
+});

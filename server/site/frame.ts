@@ -5,6 +5,7 @@ import { translatorFor } from '@marketplace/contract/translator';
 import { mdiAccountOutline, mdiArrowLeft, mdiCartOutline, mdiHome, mdiHomeOutline, mdiMagnify, mdiPlusCircleOutline } from '@mdi/js';
 import { aboutLinks } from './aboutLinks';
 import { icon, iconLink } from './parts';
+import { searchBox } from './searchForms';
 
 const TABS = [
   ['Home', '/', mdiHomeOutline],
@@ -16,17 +17,18 @@ const TABS = [
 
 export const brandMark = markup`<img class="mark" src="${logoPath(96)}" alt="">`;
 
-function tabs(language: Language, isHome: boolean | undefined): Markup {
+function tabs(language: Language, tab: Frame['tab']): Markup {
   const t = translatorFor(language);
   const links = TABS.map(([name, href, path]) => {
-    const isCurrent = isHome && name === 'Home';
-    return markup`<a href="${href}"${isCurrent && markup` aria-current="page"`}><i>${icon(isCurrent ? mdiHome : path)}</i>${t(`common.tabs.${name}`)}</a>`;
+    const isCurrent = name === tab;
+    return markup`<a href="${href}"${isCurrent && markup` aria-current="page"`}><i>${icon(isCurrent && name === 'Home' ? mdiHome : path)}</i>${t(`common.tabs.${name}`)}</a>`;
   });
-  return markup`<nav class="tabs${isHome && ' home'}"><div><a class="brand" href="/">${brandMark}${PRODUCT_NAME}</a>${links}</div></nav>`;
+  return markup`<nav class="tabs${tab && ' home'}"><div><a class="brand" href="/">${brandMark}${PRODUCT_NAME}</a>${!tab && searchBox(language)}${links}</div></nav>`;
 }
 
 interface Frame {
-  isHome?: boolean;
+  /** The tab that this screen is. Any other screen has a Back arrow. */
+  tab?: 'Home' | 'Search';
   bar?: Markup;
   underBar?: Markup;
   content: Markup;
@@ -36,8 +38,8 @@ interface Frame {
 }
 
 /** The bars around a screen, where the app will draw its own. */
-export const frame = (language: Language, { isHome, bar, underBar, content, footer, isFooterForPhones }: Frame): Markup => markup`
-  ${tabs(language, isHome)}
-  <header><div class="wide">${!isHome && iconLink('/', translatorFor(language)('common.back'), mdiArrowLeft)}${bar}</div>${underBar}</header>
+export const frame = (language: Language, { tab, bar, underBar, content, footer, isFooterForPhones }: Frame): Markup => markup`
+  ${tabs(language, tab)}
+  <header><div class="wide">${!tab && iconLink('/', translatorFor(language)('common.back'), mdiArrowLeft)}${bar}</div>${underBar}</header>
   <main>${content}${aboutLinks(language)}</main>
   ${footer && markup`<footer${isFooterForPhones && markup` class="phone-only"`}><div class="wide">${footer}</div></footer>`}`;

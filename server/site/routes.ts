@@ -1,26 +1,30 @@
 import path from 'node:path';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
+import { CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
 import { withoutTrailingText } from '@marketplace/contract/references';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../core/context';
+import { found } from '../core/errors';
 import type { Area } from '../http/area';
 import { shopIdAt } from '../shops/handles';
 import { aboutRoutes } from './aboutRoutes';
 import { brandRoutes } from './brandRoutes';
 import { comparablesPage } from './comparablesPage';
 import { crawlerRoutes } from './crawlerRoutes';
+import { guestCallsFor } from './guestCalls';
+import { homePage } from './homePage';
 import { listingPage } from './listingPage';
-import { categoryPage, homePage } from './listPages';
 import { missingPage } from './missingPage';
 import { isNotFound, readerOf, sendPage, wantsPage, type Reader, type SitePage } from './page';
 import { redirectRoutes } from './redirects';
+import { resultsPage } from './resultsPage';
 import { scamPage } from './scamPage';
 import { securityHeaders } from './securityHeaders';
 import { shopPage } from './shopPage';
 
 /** Addresses that only the app can draw. */
-const APP_PAGES = ['/browse', '/browse/*', '/item/:id/*', '/shop/:id/*', '/sign-in', '/my', '/my/*', '/staff', '/staff/*'];
+const APP_PAGES = ['/browse/*', '/item/:id/*', '/shop/:id/*', '/sign-in', '/my', '/my/*', '/staff', '/staff/*'];
 
 // Their names hold a hash of their content.
 const HASHED = /^(_expo|assets)[\\/]/;
@@ -39,7 +43,11 @@ function pageRoutes(site: FastifyInstance, ctx: Context): void {
     });
 
   serve('/', reader => homePage(ctx, reader));
-  serve('/browse/:id', (reader, { params, query }) => categoryPage(ctx, reader, params.id, query));
+  serve('/browse', (reader, request) => resultsPage(ctx, reader, guestCallsFor(request), request.query));
+  serve('/browse/:id', async (reader, request) => {
+    const category = found(CATEGORY_IDS.find(id => id === request.params.id));
+    return resultsPage(ctx, reader, guestCallsFor(request), request.query, category);
+  });
   serve('/item/:id', (reader, { params }) =>
     listingPage(ctx, reader, params.id).catch((failure: unknown) => scamPage(ctx, reader, params.id, failure))
   );

@@ -198,7 +198,7 @@ test('robots.txt keeps crawlers off the redirects', async () => {
 
 test('the app’s script waits behind a server-rendered page, and comes precompressed and cached for good', async () => {
   expect((await open('/')).body).toContain(`<template id="app-scripts"><script src="${BUNDLE}"`);
-  for (const address of ['/my/orders', '/item/22222222/report', '/browse/wax?brand=Vlisco']) {
+  for (const address of ['/my/orders', '/item/22222222/report']) {
     const { status, body } = await open(address);
     expect([status, body.includes('id="server-page"'), body.includes(BUNDLE)]).toEqual([200, false, true]);
   }

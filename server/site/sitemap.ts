@@ -6,6 +6,7 @@ import type { Db } from '../db/database';
 import { listings } from '../db/tables/listings';
 import { shops } from '../db/tables/shops';
 import { shopOpenTo, visibleTo } from '../listings/visibility';
+import { titledListPaths } from './titledLists';
 
 // References are random, so those that start alike make an even part that the primary key finds without counting or
 // skipping rows: one part for a small catalogue, then 27, then 729.
@@ -41,7 +42,10 @@ async function addressesOf(db: Db, origin: string, starts: string[], index: numb
     .select({ id: shops.id })
     .from(shops)
     .where(and(between(shops.id, from?.toLowerCase(), to?.toLowerCase()), shopOpenTo(null, shops.id)));
-  const paths = [...(index === 0 ? ['/', ...CATEGORY_IDS.map(categoryPath)] : []), ...openShops.map(({ id }) => shopPath(id))];
+  const paths = [
+    ...(index === 0 ? ['/', ...CATEGORY_IDS.map(categoryPath), ...(await titledListPaths(db))] : []),
+    ...openShops.map(({ id }) => shopPath(id)),
+  ];
   return markup`<urlset xmlns="${NAMESPACE}">
     ${paths.map(path => markup`<url><loc>${origin + path}</loc></url>`)}
     ${items.map(({ id, changedAt }) => markup`<url><loc>${origin + listingPath(id)}</loc><lastmod>${changedAt.toISOString().slice(0, 10)}</lastmod></url>`)}

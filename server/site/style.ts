@@ -34,7 +34,21 @@ const COMMON = `
   .name { flex: none; display: flex; align-items: center; gap: 8px; margin: 0 4px 0 12px; font-size: 15px; line-height: 17px; color: var(--primary) }
   .name span:last-child { width: min-content; overflow-wrap: normal }
   .trail { display: none }
-  .search { flex: 1; display: flex; align-items: center; gap: 8px; height: 48px; padding: 0 12px; border-radius: 12px; font-size: 16px; white-space: nowrap; overflow: hidden; background: var(--sunken); color: var(--muted) }
+  .search { flex: 1; display: flex; align-items: center; height: 48px; border-radius: 12px; background: var(--sunken) }
+  header .search:first-child { margin: 0 12px }
+  .search:focus-within { box-shadow: 0 0 0 1px var(--primary) }
+  .search input { flex: 1; width: 0; height: 100%; padding: 0 8px 0 0; border: 0; outline: 0; font: inherit; font-size: 16px; background: none; color: var(--text) }
+  .search ::placeholder { color: var(--muted) }
+  .search button { order: -1; display: grid; place-items: center; width: 44px; height: 48px; padding: 0; border: 0; background: none; color: var(--muted) }
+  .fields { display: grid; grid-template-columns: 1fr 1fr; align-items: end; gap: 8px; padding-bottom: 16px }
+  .fields div, .fields button { grid-column: 1 / 3 }
+  .fields div { display: flex; align-items: start; gap: 8px }
+  .fields label { flex: 1; display: grid; gap: 2px; font-weight: 600 }
+  .fields input, .fields select { width: 100%; height: 48px; padding: 0 8px; border: 1px solid var(--outline); border-radius: 8px; font: inherit; font-size: 16px; font-weight: 400; background: var(--surface); color: var(--text) }
+  .fields .tick { display: flex; align-items: center; gap: 12px }
+  .fields .tick input { flex: none; width: 24px }
+  .fields small { color: var(--danger) }
+  .fields button { border: 0; font: inherit; font-weight: 600 }
   .tabs { display: none; order: 1; background: var(--surface); border-top: 1px solid var(--border); padding-bottom: env(safe-area-inset-bottom) }
   .tabs.home { display: block; margin-top: auto }
   .tabs div { display: flex }
@@ -57,7 +71,13 @@ const COMMON = `
   .safety svg, .place svg, .pill svg { width: 16px; height: 16px }
   .chips { display: flex; flex-wrap: wrap; column-gap: 8px }
   .line { flex-wrap: nowrap; margin: 0 -16px; padding: 0 16px; overflow-x: auto; scrollbar-width: none }
-  .filters { padding: 0 16px }
+  .filters { max-height: 70vh; padding: 0 16px; overflow: auto }
+  .filters summary { display: flex }
+  .named { min-height: 48px }
+  .active .chip span { flex-direction: row-reverse; border-color: var(--primary); background: var(--primarySoft); color: var(--primary) }
+  .hint { margin: -8px 0 8px }
+  .by-filters .empty { padding: 16px }
+  .next { margin-top: 16px }
   .chip { flex: none; padding: 6px 0 }
   .chip span { display: flex; align-items: center; gap: 6px; height: 36px; padding: 0 14px; border: 1px solid var(--border); border-radius: 20px; font-weight: 600; background: var(--surface) }
   .chip svg, .place svg { color: var(--primary) }
@@ -114,7 +134,7 @@ const COMMON = `
   .tiles a:nth-child(-n+${FIRST_LINE_TILES}) { flex-basis: 30% }
   .tiles svg { width: ${DRAWING_SIZE}px; height: ${DRAWING_SIZE}px }
   .deals { margin-bottom: 4px }
-  .shortcuts h2 { display: none }
+  .shortcuts h2, .shortcuts .fields { display: none }
   .line small { flex: none; align-self: center; min-width: 50px; font-size: 14px }
   .profile { display: grid; gap: 4px; margin-top: 8px }
   .profile h1 { font-size: 20px; line-height: 26px }
@@ -190,7 +210,9 @@ const ON_DESKTOP = `
 
   .split { display: grid; grid-template-columns: calc(var(--side) - 20px) 1fr; column-gap: 20px; align-items: start }
   .shortcuts { display: grid; gap: 8px; margin-top: 8px; padding: 16px; border-radius: 12px; background: var(--surface) }
-  .shortcuts h2 { display: block }
+  .shortcuts h2, .shortcuts .fields { display: grid }
+  .shortcuts nav { display: none }
+  .tabs .search { margin: 0 12px }
   .profile { gap: 8px; padding: 16px; border-radius: 12px; background: var(--surface) }
   .profile .about, .profile .reach { display: grid }
   .profile .clamp, .standing .button, #about, .phone-only { display: none }

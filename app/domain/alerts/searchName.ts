@@ -1,8 +1,8 @@
 import { paramsOf } from '@marketplace/contract/alerts/savedQuery';
+import { activeFilters } from '@marketplace/contract/search/filterGroups';
+import { readFilters, type Filters } from '@marketplace/contract/search/searchFilters';
 import { t } from 'i18next';
 import { currentLanguage } from '../../locales';
-import { activeFilters } from '../search/filterGroups';
-import { readFilters, type Filters } from '../search/searchFilters';
 
 /** A saved search's words and filters, on one line. */
 export function searchName(query: string): string {

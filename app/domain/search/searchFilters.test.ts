@@ -1,9 +1,9 @@
 import { searchQuery } from '@marketplace/contract/api/search';
+import { activeFilters, filterGroups } from '@marketplace/contract/search/filterGroups';
+import { changeFilters, readFilters, toggled } from '@marketplace/contract/search/searchFilters';
 import fc from 'fast-check';
 import { readChoices } from '../../../server/search/filters';
 import '../../locales';
-import { activeFilters, filterGroups } from './filterGroups';
-import { changeFilters, readFilters, toggled } from './searchFilters';
 
 const LIKELY = {
   q: ['robe', ' a  b '],

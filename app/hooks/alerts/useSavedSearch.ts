@@ -1,7 +1,7 @@
 import { isSameSearch, savedQueryOf } from '@marketplace/contract/alerts/savedQuery';
 import type { SavedSearch } from '@marketplace/contract/api/alerts';
+import type { Filters } from '@marketplace/contract/search/searchFilters';
 import { showToast } from '../../contexts/toasts';
-import type { Filters } from '../../domain/search/searchFilters';
 import { useRemoveSearchMutation, useSavedSearchesQuery, useSaveSearchMutation } from '../../queries/alerts';
 import { useUser } from '../accounts/useUser';
 import { useWithAccount } from '../accounts/useWithAccount';

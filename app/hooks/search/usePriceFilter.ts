@@ -1,6 +1,6 @@
 import type { Currency } from '@marketplace/contract/money';
+import type { FilterChanges } from '@marketplace/contract/search/searchFilters';
 import { useState } from 'react';
-import type { FilterChanges } from '../../domain/search/searchFilters';
 import { minorIn, typedAmount, type TypedAmount } from '../../utils/typedAmount';
 import { useDebouncedCallback } from '../useDebouncedCallback';
 import { useWords } from '../useWords';

@@ -1,10 +1,10 @@
 import type { Sent } from '@marketplace/contract/api/index';
 import type { CategoryId } from '@marketplace/contract/catalogue/table';
+import { closestHeading } from '@marketplace/contract/search/closestHeading';
+import { activeFilters, filterGroups } from '@marketplace/contract/search/filterGroups';
+import { changeFilters, readFilters, type FilterChanges } from '@marketplace/contract/search/searchFilters';
 import { useMemo } from 'react';
-import { closestHeading } from '../../domain/search/closestHeading';
-import { activeFilters, filterGroups } from '../../domain/search/filterGroups';
 import { withHeadingBefore } from '../../domain/search/gridEntries';
-import { changeFilters, readFilters, type FilterChanges } from '../../domain/search/searchFilters';
 import { useFacetsQuery, useSearchQuery } from '../../queries/search';
 import { isInitialLoad } from '../isInitialLoad';
 import { useScreenParams } from '../useGo';

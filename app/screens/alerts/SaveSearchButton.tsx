@@ -1,6 +1,6 @@
+import type { Filters } from '@marketplace/contract/search/searchFilters';
 import { mdiBellCheckOutline, mdiBellOutline } from '@mdi/js';
 import { Chip } from '../../components/ui/Chip';
-import type { Filters } from '../../domain/search/searchFilters';
 import { useSavedSearch } from '../../hooks/alerts/useSavedSearch';
 import { useWords } from '../../hooks/useWords';
 

@@ -1,9 +1,10 @@
 import { CATALOGUE, CATEGORY_IDS, type CategoryId } from '@marketplace/contract/catalogue/table';
+import { listTitle } from '@marketplace/contract/search/listTitle';
+import { oneOf } from '@marketplace/contract/search/searchFilters';
 import { mdiMagnify } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/ui/IconButton';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
-import { oneOf } from '../../domain/search/searchFilters';
 import { useResults } from '../../hooks/search/useResults';
 import { askForSearchFocus } from '../../hooks/search/useSearchFocus';
 import { useGo, useScreenParams } from '../../hooks/useGo';
@@ -45,7 +46,7 @@ function CategoryPage({ category }: { category: CategoryId }) {
 
   return (
     <ScreenFrame
-      title={title}
+      title={listTitle(results.filters, language) ?? title}
       width="wide"
       scrolls={false}
       actions={!isCramped && <IconButton icon={mdiMagnify} label={t('search.within', { category: title })} onPress={searchWithin} />}

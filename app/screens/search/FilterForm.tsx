@@ -1,5 +1,6 @@
 import { placeText } from '@marketplace/contract/cities';
 import { LIMITS } from '@marketplace/contract/limits';
+import type { FilterGroup } from '@marketplace/contract/search/filterGroups';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
@@ -7,7 +8,6 @@ import { MyCitySheet } from '../../components/forms/MyCitySheet';
 import { TextField } from '../../components/forms/TextField';
 import { AppText } from '../../components/ui/AppText';
 import { Column } from '../../components/ui/Layout';
-import type { FilterGroup } from '../../domain/search/filterGroups';
 import type { Results } from '../../hooks/search/useResults';
 import { useInstantChoice } from '../../hooks/useInstantChoice';
 import { useWords } from '../../hooks/useWords';

@@ -1,14 +1,14 @@
 import { COLOUR_IDS } from '@marketplace/contract/catalogue/colours';
 import { CATEGORY_ICONS } from '@marketplace/contract/catalogue/icons';
 import { CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
+import type { FilterGroup } from '@marketplace/contract/search/filterGroups';
+import { oneOf, toggled } from '@marketplace/contract/search/searchFilters';
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ColourSwatch } from '../../components/listing/ColourSwatch';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Chip, ChipRow } from '../../components/ui/Chip';
-import type { FilterGroup } from '../../domain/search/filterGroups';
-import { oneOf, toggled } from '../../domain/search/searchFilters';
 import type { Results } from '../../hooks/search/useResults';
 import { useInstantChoice } from '../../hooks/useInstantChoice';
 import { useLatest } from '../../hooks/useLatest';

@@ -1,3 +1,4 @@
+import { listTitle } from '@marketplace/contract/search/listTitle';
 import { mdiHistory } from '@mdi/js';
 import { useCallback } from 'react';
 import { View } from 'react-native';
@@ -12,7 +13,7 @@ import { QueryBox } from './QueryBox';
 import { ResultsView } from './ResultsView';
 
 export function SearchScreen() {
-  const { t } = useWords();
+  const { t, language } = useWords();
   const results = useSearchScreen();
   const { recent, add, forget } = useRecentSearches();
   const { q } = results.filters;
@@ -34,7 +35,12 @@ export function SearchScreen() {
   );
 
   return (
-    <ScreenFrame title={q ?? t('common.tabs.Search')} width="wide" scrolls={false} bar={<QueryBox searched={q ?? ''} onSearch={search} />}>
+    <ScreenFrame
+      title={q ?? listTitle(results.filters, language) ?? t('common.tabs.Search')}
+      width="wide"
+      scrolls={false}
+      bar={<QueryBox searched={q ?? ''} onSearch={search} />}
+    >
       <ResultsView results={results} intro={intro} onOpen={keepSearch} />
     </ScreenFrame>
   );

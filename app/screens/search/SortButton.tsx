@@ -1,10 +1,10 @@
 import { findCity } from '@marketplace/contract/cities';
+import { SORT_IDS, type Sort } from '@marketplace/contract/search/searchFilters';
 import { mdiMapMarkerOutline, mdiSwapVertical } from '@mdi/js';
 import { useState } from 'react';
 import { MyCitySheet } from '../../components/forms/MyCitySheet';
 import { OptionSheet } from '../../components/forms/OptionSheet';
 import { Button } from '../../components/ui/Button';
-import { SORT_IDS, type Sort } from '../../domain/search/searchFilters';
 import type { Results } from '../../hooks/search/useResults';
 import { useWords } from '../../hooks/useWords';
 

@@ -1,4 +1,4 @@
-import { SERVER_PAGE_ID, HIDDEN_COOKIE, LISTS_COOKIE } from '@marketplace/contract/site/serverPage';
+import { SERVER_PAGE_ID, HIDDEN_COOKIE, LATER_PAGE_MARK, LISTS_COOKIE } from '@marketplace/contract/site/serverPage';
 
 const CHECK_EVERY_MS = 50;
 // A stalled request must not keep the app hidden.
@@ -22,6 +22,12 @@ const awaitsPhoto = () => [...document.querySelectorAll<HTMLImageElement>('#root
 // A screen may draw its data some time after it has come.
 const showsSkeleton = () => [...document.querySelectorAll('#root [role=progressbar]')].some(isOnScreen);
 
+/** Removing the view would lose what the person has typed or chosen in it. Its forms work without the app. */
+const isBeingFilledIn = (view: Element): boolean =>
+  view.querySelector('form:focus-within, details.filters[open]') !== null ||
+  [...view.querySelectorAll('input')].some(input => input.value !== input.defaultValue || input.checked !== input.defaultChecked) ||
+  [...view.querySelectorAll('option')].some(option => option.index > 0 && option.selected !== option.defaultSelected);
+
 /** Whoever scrolled the server-rendered page stays at that place. */
 function followScroll(view: Element): void {
   const top = view.querySelector('main')?.scrollTop;
@@ -38,10 +44,12 @@ function followScroll(view: Element): void {
 export function replaceServerPage(isLoading: () => boolean, onceGone: () => void): (() => void) | undefined {
   const view = document.getElementById(SERVER_PAGE_ID);
   if (!view) return void onceGone();
+  if (view.querySelector(`[${LATER_PAGE_MARK}]`)) return undefined;
   const giveUpAt = Date.now() + LONGEST_WAIT_MS;
   let wasReady = false;
 
   const timer = setInterval(() => {
+    if (isBeingFilledIn(view)) return;
     const isReady = !isLoading() && !showsSkeleton() && !awaitsPhoto() && !view.matches(':active');
     // Twice in a row, since a reply is drawn a moment after it arrives and may lead to another request.
     if ((isReady && wasReady) || Date.now() > giveUpAt) {

@@ -8,6 +8,7 @@ export const search = {
   moreFromShop_one: '{{count}} more from this shop',
   moreFromShop_other: '{{count}} more from this shop',
   shop: 'Shop',
+  inCity: '{{goods}} in {{city}}',
   emptyFeedHint: 'Be the first to sell something here.',
   sellSomething: 'Sell an item',
   explore: 'Browse items',

@@ -11,6 +11,7 @@ export const search: Translation<typeof english> = {
   moreFromShop_one: '{{count}} autre dans cette boutique',
   moreFromShop_other: '{{count}} autres dans cette boutique',
   shop: 'Boutique',
+  inCity: '{{goods}} à {{city}}',
   emptyFeedHint: 'Publiez la première annonce.',
   sellSomething: 'Vendre un article',
   explore: 'Voir les articles',

@@ -1,10 +1,9 @@
-import type { Reply } from '@marketplace/contract/api/index';
-import { placeText } from '@marketplace/contract/cities';
+import type { Reply } from '../api/index';
+import { placeText } from '../cities';
 import type { TFunction } from 'i18next';
-import type { GridHeading } from './gridEntries';
 
 /** Stands above the cards that are only close to the search, and says what was left out of it. */
-export function closestHeading(t: TFunction, { ignoredWords = [], widenedFrom }: Partial<Reply<'GET /search'>> = {}): GridHeading {
+export function closestHeading(t: TFunction, { ignoredWords = [], widenedFrom }: Partial<Reply<'GET /search'>> = {}) {
   const hints = [
     ignoredWords.length > 0 && t('search.closest.without', { words: ignoredWords.join(' ') }),
     widenedFrom && t('search.closest.around', { place: placeText(widenedFrom.city, widenedFrom.commune) }),

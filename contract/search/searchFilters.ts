@@ -1,12 +1,12 @@
-import type { SORTS } from '@marketplace/contract/api/search';
-import type { ColourId } from '@marketplace/contract/catalogue/colours';
-import type { ConditionId } from '@marketplace/contract/catalogue/conditions';
-import { CATEGORY_IDS, type CategoryId } from '@marketplace/contract/catalogue/table';
-import { findCity } from '@marketplace/contract/cities';
-import { LIMITS } from '@marketplace/contract/limits';
-import { CURRENCY_IDS, MAX_MINOR, type Currency } from '@marketplace/contract/money';
-import { filtersOf, isWithin, type Filter, type Scope } from '@marketplace/contract/search/filters';
-import { nameKey, tidyLine } from '@marketplace/contract/text';
+import type { SORTS } from '../api/search';
+import type { ColourId } from '../catalogue/colours';
+import type { ConditionId } from '../catalogue/conditions';
+import { CATEGORY_IDS, type CategoryId } from '../catalogue/table';
+import { findCity } from '../cities';
+import { LIMITS } from '../limits';
+import { CURRENCY_IDS, MAX_MINOR, type Currency } from '../money';
+import { filtersOf, isWithin, type Filter, type Scope } from './filters';
+import { nameKey, tidyLine } from '../text';
 
 export type Sort = (typeof SORTS)[number];
 export const SORT_IDS = ['relevance', 'newest', 'price_asc', 'price_desc', 'nearest'] as const satisfies readonly Sort[];

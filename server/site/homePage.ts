@@ -1,5 +1,3 @@
-import { searchQuery } from '@marketplace/contract/api/search';
-import { label as catalogueLabel } from '@marketplace/contract/catalogue/labels';
 import { CATEGORY_PICTURES } from '@marketplace/contract/catalogue/pictures';
 import { CATALOGUE, CATEGORY_IDS, type CategoryId } from '@marketplace/contract/catalogue/table';
 import { findCity } from '@marketplace/contract/cities';
@@ -8,15 +6,14 @@ import { categoryPath } from '@marketplace/contract/references';
 import { markup } from '@marketplace/contract/site/markup';
 import { LISTS } from '@marketplace/contract/site/serverPage';
 import { translatorFor } from '@marketplace/contract/translator';
-import { mdiFire, mdiHeartOutline, mdiMagnify, mdiTuneVariant } from '@mdi/js';
+import { mdiFire, mdiHeartOutline } from '@mdi/js';
 import type { Context } from '../core/context';
-import { found } from '../core/errors';
 import { cityFirst } from '../search/lists';
-import { searchListings } from '../search/results';
 import { cardList, FIRST_PAGE, heading, wantedBy } from './cardList';
 import { brandMark, frame } from './frame';
 import type { Reader, SitePage } from './page';
-import { chip, icon, iconLink, pageTextFor } from './parts';
+import { icon, iconLink, pageTextFor } from './parts';
+import { searchBox } from './searchForms';
 
 const DEALS_SHOWN = 10;
 const SCREENFUL = 5;
@@ -45,7 +42,7 @@ export async function homePage(ctx: Context, reader: Reader): Promise<SitePage> 
 
   const bar = markup`
     <h1 class="name">${brandMark}<span>${PRODUCT_NAME}</span></h1>
-    <a class="search" href="/browse">${icon(mdiMagnify)}${t('search.placeholder')}</a>
+    ${searchBox(language)}
     ${iconLink('/my/favourites', t('saved.title'), mdiHeartOutline)}`;
   const dealsHeading = heading(
     markup`${icon(mdiFire, 'deal')}${t('search.deals')}`,
@@ -60,47 +57,7 @@ export async function homePage(ctx: Context, reader: Reader): Promise<SitePage> 
     </div>`;
   return {
     forGuests: !lists,
-    rendered: frame(language, { isHome: true, bar, content }),
+    rendered: frame(language, { tab: 'Home', bar, content }),
     preview: { title: PRODUCT_NAME, description: t('site.about'), path: '/' },
-  };
-}
-
-const isFilter = (name: string) => name in searchQuery.shape || name.startsWith('attr.');
-
-export async function categoryPage(ctx: Context, reader: Reader, id: string, query: object): Promise<SitePage> {
-  const category = found(CATEGORY_IDS.find(known => known === id));
-  // Only the app can draw a narrowed list.
-  if (Object.keys(query).some(isFilter) || reader.lists === LISTS.none) return {};
-
-  const { language } = reader;
-  const t = translatorFor(language);
-  const { label, kinds, brands } = CATALOGUE[category];
-  const path = categoryPath(category);
-  const [{ body }, pageText] = await Promise.all([searchListings(ctx.db, null, { category, ...FIRST_PAGE }), pageTextFor(ctx, reader)]);
-  const cards = wantedBy(reader, body.items);
-  if (cards.length < Math.min(body.items.length, SCREENFUL)) return {};
-  const search = `/browse?category=${category}`;
-  const content = markup`
-    <div class="list split by-filters wide">
-      <aside class="shortcuts">
-        <h2>${t('search.filters.title')}</h2>
-        <nav class="chips line"><small>${catalogueLabel('filters', 'kind')[language]}</small>${kinds.map(kind => chip(`${path}?kind=${kind.id}`, kind.label[language]))}</nav>
-        <nav class="chips line"><small>${catalogueLabel('filters', 'brand')[language]}</small>${brands.map(brand => chip(`${path}?brand=${encodeURIComponent(brand)}`, brand))}</nav>
-      </aside>
-      <div>${heading(t('site.latest'))}${cardList('grid', cards, pageText)}</div>
-    </div>`;
-  return {
-    forGuests: !reader.lists,
-    rendered: frame(language, {
-      bar: markup`<h1 class="title">${label[language]}</h1>${iconLink(search, t('common.tabs.Search'), mdiMagnify)}`,
-      underBar: markup`<div class="chips filters">${chip(search, t('search.filters.title'), mdiTuneVariant)}</div>`,
-      content,
-    }),
-    preview: {
-      title: label[language],
-      description: t('site.aboutCategory', { category: label[language] }),
-      path,
-      photoKey: cards[0]?.photo.key,
-    },
   };
 }

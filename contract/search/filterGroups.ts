@@ -1,9 +1,9 @@
-import type { Facets } from '@marketplace/contract/api/search';
-import { attributesOf } from '@marketplace/contract/catalogue/kinds';
-import type { Language } from '@marketplace/contract/language';
-import { priceText } from '@marketplace/contract/money';
-import { ATTRIBUTE_PREFIX, filtersOf, type Filter } from '@marketplace/contract/search/filters';
 import { t } from 'i18next';
+import type { Facets } from '../api/search';
+import { attributesOf } from '../catalogue/kinds';
+import type { Language } from '../language';
+import { priceText } from '../money';
+import { ATTRIBUTE_PREFIX, filtersOf, type Filter } from './filters';
 import { isSameValue, toggled, valuesOf, type FilterChanges, type Filters } from './searchFilters';
 
 export interface FilterOption {
@@ -67,7 +67,7 @@ export interface ActiveFilter {
 function priceLabel({ minPrice, maxPrice, currency = 'CDF' }: Filters, language: Language): string | undefined {
   const [min, max] = [minPrice, maxPrice].map(bound => bound && priceText(Number(bound), currency, language));
   if (min && max) return `${min} – ${max}`;
-  return min ? t('search.filters.from', { price: min }) : max && t('search.filters.upTo', { price: max });
+  return min ? t('search.filters.from', { price: min, lng: language }) : max && t('search.filters.upTo', { price: max, lng: language });
 }
 
 /** One entry for each value in force, with the change that removes it. */
@@ -83,6 +83,8 @@ export function activeFilters(filters: Filters, language: Language): ActiveFilte
   return [
     ...values,
     ...(price ? [{ name: 'price', label: price, removal: { minPrice: undefined, maxPrice: undefined } }] : []),
-    ...(filters.discounted ? [{ name: 'discounted', label: t('search.filters.discounted'), removal: { discounted: undefined } }] : []),
+    ...(filters.discounted
+      ? [{ name: 'discounted', label: t('search.filters.discounted', { lng: language }), removal: { discounted: undefined } }]
+      : []),
   ];
 }
