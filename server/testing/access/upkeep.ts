@@ -1,4 +1,4 @@
-import { listing, MODERATOR, plain, SIGNED_IN } from './rules';
+import { listing, MODERATOR, OWNER, plain, SIGNED_IN } from './rules';
 
 // A change to several listings skips those of other people: server/upkeep/bulk.test.ts checks that.
 const liveIds = async things => ({ body: { ids: [(await things.live()).id] } });
