@@ -80,6 +80,9 @@ export const SAMPLE_POSTS: [post: string, title: string | undefined, terms: obje
 
   ['Robe wax du S au XXL 20$', 'Robe wax', usd(20, sizes('S M L XL XXL'))],
   ['Polo Lacoste dispo en M, L, XL et 2XL à 12$', 'Polo Lacoste', usd(12, sizes('M L XL XXL'))],
+  ['Bjr mes clientes\nSandales dame 37 38 39 40\n15$', 'Sandales dame', usd(15, sizes('37 38 39 40'))],
+  ['Mocassins homme\nP. 40 au 42\n30$', 'Mocassins homme', usd(30, sizes('40 41 42'))],
+  ['Jupe plissée 12$ T 38-42', 'Jupe plissée', usd(12, sizes('38 40 42'))],
   ['Jean slim\nTailles disponibles : 38 à 44\n15$', 'Jean slim', usd(15, sizes('38 40 42 44'))],
   ['Escarpins noirs du 37 au 40 - 22$', 'Escarpins noirs', usd(22, sizes('37 38 39 40'))],
   ['Boubou brodé taille unique 30$', 'Boubou brodé', usd(30, sizes('one_size'))],

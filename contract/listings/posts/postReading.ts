@@ -27,7 +27,7 @@ const NO_DELIVERY = wholeWords(
 );
 
 const PATTER = [
-  'bonjour|bonsoir|salut|coucou|mbote|hello|[àa] tou(?:te)?s|la famille|les amis|(?:mes )?ch[èe]re?s? cliente?s?|mesdames',
+  'bonjour|bjr|bonsoir|bsr|salut|slt|coucou|mbote|hello|[àa] tou(?:te)?s|la famille|les amis|(?:mes )?ch[èe]re?s? cliente?s?|mesdames',
   '(?:(?:nouvel(?:le)?s?|nouveaux?|gros|grand|new) )?(?:arrivages?|arrivals?|stock(?! limit))|(?:nouvelle|new) collection|nouveaut[ée]s?',
   '(?:(?:en|super|grande?s?|m[ée]ga) )?(?:promo(?:tion)?s?|soldes?|liquidation|d[ée]stockage)(?: (?:flash|du jour|du week-?end|totale?|sp[ée]ciale?))?',
   'offre sp[ée]ciale|vente flash|bonne affaire|bon plan|urgent|alerte|[àa] saisir|[àa] vendre|en vente|(?:je )?vends?|for sale',

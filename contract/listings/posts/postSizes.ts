@@ -12,12 +12,14 @@ const LABEL = `(?:${AVAILABLE} )?(?:en )?(?:tailles?|pointures?|sizes?|pts?|[pt]
 
 const LISTS = [
   wholeWords(`${LABEL}(${SIZE}(?:${BETWEEN}${SIZE}){0,32})`),
+  new RegExp(`^ ?[pt][. ]{1,2}([2-5]\\d(?:${BETWEEN}[3-5]\\d){1,32})(?![a-zà-ÿ\\d])`, 'im'),
   wholeWords('(taille unique|one size)'),
   new RegExp(`(?:^|[\\s(:,])(?:${AVAILABLE} )?(?:en |d[ue] )?(${LETTERS}(?:${BETWEEN}${LETTERS}){1,8})(?![a-zà-ÿ\\d])`, 'i'),
   wholeWords(`(?:${AVAILABLE} )?(?:du|${AVAILABLE} ?(?::|en)?) ([2-5]\\d(?:${BETWEEN}[3-5]\\d){1,32})`),
 ];
+const SHOE = '(?:3[5-9]|4[0-8])';
 /** Beside shoes, such numbers need no label. */
-const SHOE_SIZES = wholeWords(`(?:de )?((?:3[5-9]|4[0-8])(?:(?: ?[,/.–-] ?| (?:et|${UP_TO}) )(?:3[5-9]|4[0-8])){1,14})`);
+const SHOE_SIZES = wholeWords(`(?:de )?(${SHOE}(?:(?: ?[,/.–-] ?| (?:et|${UP_TO}) )${SHOE}){1,14}|${SHOE}(?: (?:et )?${SHOE}){2,14})`);
 
 const spelt = (size: string) => size.replace(/^2xl$/i, 'XXL').replace(/^xxxl$/i, '3XL');
 
