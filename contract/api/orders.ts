@@ -38,7 +38,7 @@ const itemLine = z.object({
 const cartLine = itemLine.extend({
   /** The most that this line can hold, given the stock and the listing's other sizes in the cart. */
   maxQty: z.int(),
-  /** Stops the checkout. Such a line is left out of the totals. */
+  /** Such a line is left out of the totals. It stops the checkout, unless it is updating or away and `expectedOrders` leaves it out. */
   problem: z.enum(['unavailable', 'out_of_stock', 'size_gone']).optional(),
   /** With `unavailable`: an edit awaits review. Until then the line has no title, photo or price. */
   updating: z.literal(true).optional(),

@@ -42,7 +42,7 @@ export const visibleTo = (viewerId: Viewer, scope: Scope): SQL =>
 /** It was on sale, and will be again once its edit is approved. The viewer may be told so, and shown nothing of it. */
 export const isUpdatingFor = (viewerId: Viewer): SQL =>
   and(
-    sql`${listings.state} = 'pending' and ${listings.submittedVersion} > coalesce(${listings.publishedVersion}, ${listings.submittedVersion}) and not ${listings.markedSold}`,
+    sql`${listings.state} in ('pending', 'needs_fix') and ${listings.submittedVersion} > coalesce(${listings.publishedVersion}, ${listings.submittedVersion}) and not ${listings.markedSold}`,
     isNull(listings.withdrawnAt),
     shopOpenTo(viewerId, listings.shopId)
   ) as SQL;

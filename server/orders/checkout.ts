@@ -4,7 +4,8 @@ import { CHANGES } from '@marketplace/contract/changes';
 import type { FieldProblem } from '@marketplace/contract/errors';
 import { CURRENCY_IDS } from '@marketplace/contract/money';
 import { payMethodsFor } from '@marketplace/contract/orders/payMethods';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { isWaiting, withoutWaiting } from '@marketplace/contract/orders/waitingLines';
+import { and, eq, isNotNull, notInArray } from 'drizzle-orm';
 import { announce } from '../core/changes';
 import type { Context } from '../core/context';
 import { RequestError, refuseProblems } from '../core/errors';
@@ -31,6 +32,12 @@ const totalsText = (groups: NonNullable<Checkout['expectedOrders']>): string =>
 const isAsExpected = ({ totals, groups }: Cart, { expectedTotals, expectedOrders }: Checkout): boolean =>
   (!expectedTotals || CURRENCY_IDS.every(currency => (expectedTotals[currency] ?? 0) === (totals[currency] ?? 0))) &&
   (!expectedOrders || totalsText(expectedOrders) === totalsText(groups));
+
+/** Waiting lines are left for later only if the buyer saw the orders without them. */
+function partToOrder(cart: Cart, checkout: Checkout): Cart {
+  const rest = withoutWaiting(cart);
+  return checkout.expectedOrders?.length && isAsExpected(rest, checkout) ? rest : cart;
+}
 
 function refuseUnlessAsSeen(cart: Cart, stored: CartLineRow[], checkout: Checkout): void {
   const lines = linesOf(cart);
@@ -75,17 +82,20 @@ export async function checkOut(ctx: Context, buyer: UserRow, checkout: Checkout)
   if (await ctx.db.$count(users, and(eq(users.id, buyerId), isNotNull(users.suspensionId)))) throw new RequestError('account_suspended');
   // Locked before pricing, so that neither stock nor price moves between the check and the order.
   await lockDemands(ctx, stored);
-  const cart = await cartOf(ctx, buyerId);
+  const whole = await cartOf(ctx, buyerId);
+  const cart = partToOrder(whole, checkout);
+  const waitingIds = linesOf(whole).flatMap(line => (isWaiting(line) ? line.listingId : []));
+  const wanted = stored.filter(line => !waitingIds.includes(line.listingId));
   const currencies = cart.groups.map(({ currency }) => currency);
   if (!payMethodsFor(payCurrenciesOf(ctx.mobileMoney), currencies).includes(checkout.payMethod))
     refuseProblems({ payMethod: 'not_offered' });
-  refuseUnlessAsSeen(cart, stored, checkout);
+  refuseUnlessAsSeen(cart, wanted, checkout);
   await countOrdered(ctx, buyer, linesOf(cart));
 
   if (checkout.payMethod === 'cod') await takeStock(ctx, await lockDemands(ctx, linesOf(cart)));
   const ids: string[] = [];
   for (const group of cart.groups) ids.push(await placeOrder(ctx, buyerId, group, checkout));
-  await ctx.db.delete(cartLines).where(eq(cartLines.userId, buyerId));
+  await ctx.db.delete(cartLines).where(and(eq(cartLines.userId, buyerId), notInArray(cartLines.listingId, waitingIds)));
   await announce(ctx, CHANGES.cart({ userId: buyerId }));
   return ids;
 }

@@ -1,3 +1,4 @@
+import { withoutWaiting } from '@marketplace/contract/orders/waitingLines';
 import { checkoutBody, fillCart } from '../testing/shopping';
 import { serverForTests } from '../testing/testServer';
 
@@ -29,6 +30,34 @@ test('while an edit waits, the link, the favourite and the cart line name only t
   expect((await buyer.get('/me/favourites')).items).toMatchObject([{ id }]);
   expect(await lineNow()).toMatchObject({ title: 'Robe plissée bleue', qty: 1 });
   expect(await lineNow()).not.toHaveProperty('problem');
+});
+
+test('an edit sent back for correction keeps its link, and a new listing sent back has none', async () => {
+  const [seller, moderator] = [await market.seller(), await market.moderator()];
+  const edit = await seller.patch(`/listings/${(await market.publish(seller)).id}`, { title: 'Robe jaune' });
+  const unseen = await market.submit(seller);
+  for (const { id, version } of [edit, unseen])
+    await moderator.post(`/moderation/listings/${id}/decision`, { decision: 'needs_fix', version, note: 'Photo floue' });
+  expect((await replyAt(market.guest, edit.id)).updating).toEqual({ id: edit.id, shopId: seller.shop.id, shopName: seller.shop.name });
+  expect(await replyAt(market.guest, unseen.id)).toEqual({ code: 'not_found', message: 'Not found' });
+});
+
+test('the rest of a cart is ordered once the buyer has seen it, and lines that are updating or away stay', async () => {
+  const [seller, traveller, buyer] = [await market.seller(), await market.seller(), await market.buyer()];
+  const [ready, edited, away] = [await market.publish(seller), await market.publish(seller), await market.publish(traveller)];
+  await fillCart(buyer, [ready, edited, away]);
+  const before = await buyer.get('/cart');
+  await seller.patch(`/listings/${edited.id}`, { title: 'Robe mauve' });
+  await traveller.put('/me/absence', { until: new Date(Date.now() + 5 * 86_400_000).toISOString() });
+
+  const refused = await buyer.send('POST', '/orders', checkoutBody({ expectedOrders: before.groups }));
+  expect(refused.body.fields).toEqual({ [`lines.${edited.id}`]: 'unavailable', [`lines.${away.id}`]: 'unavailable' });
+
+  const { groups } = withoutWaiting(await buyer.get('/cart'));
+  const { orders } = await buyer.post('/orders', checkoutBody({ expectedOrders: groups }));
+  expect(orders).toMatchObject([{ totalMinor: groups[0].totalMinor, lines: [{ listingId: ready.id }] }]);
+  expect((await buyer.get('/cart')).groups).toMatchObject([{ lines: [{ listingId: edited.id }] }, { lines: [{ listingId: away.id }] }]);
+  expect((await seller.get(`/listings/${edited.id}`)).stock).toBe(edited.stock);
 });
 
 test('nothing is promised of a listing that is new or deleted, or to someone who blocked its shop', async () => {

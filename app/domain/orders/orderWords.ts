@@ -4,6 +4,7 @@ import { CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
 import { sizeContext } from '@marketplace/contract/catalogue/wording';
 import type { Language } from '@marketplace/contract/language';
 import { CURRENCY_IDS, priceText } from '@marketplace/contract/money';
+import { withoutWaiting } from '@marketplace/contract/orders/waitingLines';
 import { t } from 'i18next';
 
 /** A line keeps only its size's id, which names the same size in every category. */
@@ -33,7 +34,7 @@ export const totalsText = (totals: Cart['totals'], language: Language): string =
   CURRENCY_IDS.flatMap(currency => (totals[currency] ? priceText(totals[currency], currency, language) : [])).join(' + ');
 
 /** Names the flagged lines, which may be out of sight. */
-export function blockageText({ groups }: Cart, language: Language): string {
-  const flagged = groups.flatMap(({ lines }) => lines.filter(line => line.problem));
-  return t('orders.cart.blocked', { names: lineNames(flagged, language) });
+export function blockageText(cart: Cart, language: Language): string {
+  const flagged = withoutWaiting(cart).groups.flatMap(({ lines }) => lines.filter(line => line.problem));
+  return flagged.length ? t('orders.cart.blocked', { names: lineNames(flagged, language) }) : t('orders.cart.allWaiting');
 }

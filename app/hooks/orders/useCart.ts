@@ -1,4 +1,5 @@
 import type { CartLine } from '@marketplace/contract/api/orders';
+import { withoutWaiting } from '@marketplace/contract/orders/waitingLines';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { showToast } from '../../contexts/toasts';
@@ -21,7 +22,9 @@ export function useFreshCart() {
     refetch
   );
   const isChanging = useIsCartChanging();
-  return { query, isChanging, isEmpty: lines.length === 0, isBlocked: lines.some(line => line.problem) };
+  const toOrder = query.data ? withoutWaiting(query.data).groups : [];
+  const isBlocked = toOrder.length === 0 || toOrder.some(group => group.lines.some(line => line.problem));
+  return { query, toOrder, isChanging, isEmpty: lines.length === 0, isBlocked };
 }
 
 export const useCartCount = (): number => cartLinesOf(useCart().data).reduce((count, line) => count + line.qty, 0);

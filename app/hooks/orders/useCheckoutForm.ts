@@ -29,7 +29,7 @@ export function useCheckoutForm() {
   useEffect(() => void deliveryDetails.read().then(stored => setTyped(current => current ?? stored)), []);
   const details = typed ?? { address: '', city: user?.city ?? '', phone: phoneText(user?.phone ?? '') };
   const [problems, setProblems] = useState<FieldProblems>({});
-  const currencies = cart.query.data?.groups.map(({ currency }) => currency) ?? [];
+  const currencies = cart.toOrder.map(({ currency }) => currency);
   const choice = useMethodChoice(currencies, details.paysCash ? '' : details.phone, 'cod');
 
   const placing = useCheckoutMutation();
@@ -64,7 +64,7 @@ export function useCheckoutForm() {
   }
 
   function place() {
-    const expectedOrders = cart.query.data?.groups.map(({ shopId, currency, totalMinor }) => ({ shopId, currency, totalMinor }));
+    const expectedOrders = cart.toOrder.map(({ shopId, currency, totalMinor }) => ({ shopId, currency, totalMinor }));
     const body = { ...details, payMethod: choice.method, expectedOrders };
     const found = check(checkoutFields, body).problems;
     setProblems(found ?? {});
@@ -72,8 +72,10 @@ export function useCheckoutForm() {
     else placing.mutate({ body }, { onSuccess: openPlaced });
   }
 
+  const isPlacing = placing.isPending || placing.isSuccess;
+  const hasEmptied = cart.toOrder.length === 0;
   // The cart has emptied although no reply came. The same request again gives the orders that it made.
-  const isUnanswered = cart.isEmpty && Boolean(placing.error?.isPassing);
+  const isUnanswered = hasEmptied && Boolean(placing.error?.isPassing);
   const askAgain = () => placing.variables && placing.mutate(placing.variables, { onSuccess: openPlaced });
   const hasAskedAgain = useRef(false);
   const askAgainOnce = useEffectEvent(() => {
@@ -86,7 +88,8 @@ export function useCheckoutForm() {
     ...cart,
     ...{ details, problems, edit, place, scrollRef, isOverLimit, isUnanswered, askAgain },
     methods: { ...choice, pick },
-    isPlacing: placing.isPending || placing.isSuccess,
+    isPlacing,
+    isEmpty: cart.isEmpty || isUnanswered || (hasEmptied && isPlacing),
     canPlace: online && !cart.isBlocked,
     failure: placing.error && !isOverLimit ? failureText(placing.error) : undefined,
   };

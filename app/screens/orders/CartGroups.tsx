@@ -1,4 +1,5 @@
 import type { CartGroup, CartLine } from '@marketplace/contract/api/orders';
+import { isWaiting } from '@marketplace/contract/orders/waitingLines';
 import { mdiMinus, mdiPlus, mdiTrashCanOutline } from '@mdi/js';
 import { AwayNotice } from '../../components/listing/AwayNotice';
 import { UpdatingNotice } from '../../components/listing/UpdatingNotice';
@@ -45,6 +46,7 @@ function LineControls({ line }: { line: CartLine }) {
 }
 
 function GroupLine({ line, group, editable }: { line: CartLine; group: CartGroup; editable?: boolean }) {
+  const { t } = useWords();
   return (
     <Column gap="sm">
       {line.updating ? (
@@ -54,6 +56,11 @@ function GroupLine({ line, group, editable }: { line: CartLine; group: CartGroup
           <LineSummary line={line} currency={group.currency} />
           <LineFlag line={line} />
         </>
+      )}
+      {isWaiting(line) && (
+        <AppText variant="small" colour="muted">
+          {t('orders.cart.waiting')}
+        </AppText>
       )}
       {editable && <LineControls line={line} />}
     </Column>

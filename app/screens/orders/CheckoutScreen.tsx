@@ -65,7 +65,7 @@ export function CheckoutScreen() {
             nothingToOrder
           ) : (
             <>
-              {form.isOverLimit && <OrderLimitNotice groups={groups} />}
+              {form.isOverLimit && <OrderLimitNotice groups={form.toOrder} />}
               <Panel title={t('orders.delivery')}>
                 <TextField
                   label={t('orders.checkout.address')}
@@ -90,7 +90,7 @@ export function CheckoutScreen() {
               <Panel title={t('orders.checkout.method')} gap="xs">
                 <MethodChoice {...form.methods} />
               </Panel>
-              {groups.length > 1 && <Callout text={t('orders.checkout.split', { count: groups.length })} />}
+              {form.toOrder.length > 1 && <Callout text={t('orders.checkout.split', { count: form.toOrder.length })} />}
               <CartGroups groups={groups} />
             </>
           )

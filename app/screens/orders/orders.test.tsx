@@ -27,6 +27,26 @@ test('checkout waits for a connection, keeps the address across a restart, and e
   expect((await seller.get('/orders?side=seller')).items).toMatchObject([{ address: DELIVERY.address, phone: buyer.phone }]);
 });
 
+test('an item that is being updated stays in the cart while the rest is ordered', async () => {
+  const [seller, other, buyer] = await Promise.all([market.seller(), market.seller(), market.buyer()]);
+  const [ready, edited] = [await market.publish(seller), await market.publish(other)];
+  await fillCart(buyer, [ready, edited]);
+  await other.patch(`/listings/${edited.id}`, { title: 'Robe mauve' });
+  const app = await openApp({ as: buyer, path: '/my/cart' });
+  await screen.findByText(/stays in your cart for later/);
+  await press('Checkout');
+  fireEvent.changeText(await screen.findByLabelText('Address'), DELIVERY.address);
+  await press(/^Cash on delivery/, 'radio');
+  await press('Place order');
+  await screen.findByText('Cash due');
+  expect((await buyer.get('/orders')).items).toMatchObject([{ lines: [{ listingId: ready.id }] }]);
+
+  app.close();
+  await openApp({ path: '/my/cart' });
+  await screen.findByText('Nothing here can be ordered until it is back.');
+  expect(screen.getByRole('button', { name: 'Checkout' })).toBeDisabled();
+});
+
 test('each side calls the other from the order', async () => {
   const [seller, buyer] = await Promise.all([market.seller(), market.buyer()]);
   const order = await placeOrder(buyer, [await market.publish(seller)]);

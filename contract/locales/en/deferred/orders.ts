@@ -7,6 +7,8 @@ export const orders = {
     more: 'One more: {{name}}',
     quantity: 'Quantity: {{count}}',
     onlyLeft: 'Only {{count}} left.',
+    waiting: 'Not in the total: it stays in your cart for later.',
+    allWaiting: 'Nothing here can be ordered until it is back.',
     blocked: 'Fix or remove to continue: {{names}}',
     removed: 'Removed from cart',
     checkout: 'Checkout',

@@ -10,6 +10,8 @@ export const orders: Translation<typeof english> = {
     more: 'Un de plus : {{name}}',
     quantity: 'Quantité : {{count}}',
     onlyLeft: 'Il n’en reste que {{count}}.',
+    waiting: 'Hors du total : il reste dans votre panier pour plus tard.',
+    allWaiting: 'Vous pourrez commander dès qu’un article sera de retour.',
     blocked: 'À corriger ou à retirer pour continuer : {{names}}',
     removed: 'Retiré du panier',
     checkout: 'Commander',
