@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { showToast } from '../../contexts/toasts';
 import { useSaveProfileMutation } from '../../queries/account';
 import { pickAvatar } from '../../services/media/pickAvatar';
-import { failureText, problemText } from '../../utils/failure';
+import { failedWith, failureText, problemText } from '../../utils/failure';
 import { useWords } from '../useWords';
 
 /** Name, city and avatar, for setting a profile up and for editing it. Nothing is sent until `save`. */
@@ -37,7 +37,8 @@ export function useProfileForm(user: User) {
   function save() {
     const found = check(profileChange, { name, city }).problems;
     setProblems(found ?? {});
-    if (!found && !saving.isPending) saving.mutate({ name, city, avatarUri });
+    if (found || saving.isPending) return;
+    saving.mutate({ name, city, avatarUri }, { onError: error => failedWith(error, 'invalid') && setProblems(error.fields) });
   }
 
   const isWrongLength = problems.name === 'too_short' || problems.name === 'too_long';
