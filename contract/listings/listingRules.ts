@@ -35,13 +35,13 @@ export const BLANK_LISTING: ListingContent = {
 /** All in the listing's one currency. */
 export const AMOUNT_FIELDS = ['priceMinor', 'oldPriceMinor', 'deliveryFeeMinor'] as const;
 
-type Wording = Omit<ListingContent, 'photos'>;
+type ContentWithoutPhotos = Omit<ListingContent, 'photos'>;
 
 /**
  * Brings a draft to its stored form. Values that don't fit its category, city or currency are named in `problems`;
  * a kind, attribute or commune among them is left out of `content`.
  */
-export function settleListing<Content extends Wording>(draft: Content): { content: Content; problems: FieldProblems } {
+export function settleListing<Content extends ContentWithoutPhotos>(draft: Content): { content: Content; problems: FieldProblems } {
   const { attributes, problems } = readAttributes(draft.category, draft.attributes);
   const kind = (draft.kind && draft.category && findChoice(CATALOGUE[draft.category].kinds, draft.kind)?.id) || null;
   if (draft.kind && !kind) problems.kind = 'not_in_category';
@@ -67,7 +67,7 @@ export function settleListing<Content extends Wording>(draft: Content): { conten
 }
 
 /** What still keeps a draft from being submitted. The correction of a listing that `staysSold` needs no stock. */
-export function submitProblems(draft: Wording & { photos: unknown[]; stock: number }, staysSold = false): FieldProblems {
+export function submitProblems(draft: ContentWithoutPhotos & { photos: unknown[]; stock: number }, staysSold = false): FieldProblems {
   const problems: FieldProblems = {};
   if (draft.photos.length === 0) problems.photos = 'required';
   if (characterCount(draft.title) < LIMITS.titleMin) problems.title = draft.title ? 'too_short' : 'required';

@@ -18,7 +18,7 @@ const IDS_REMEMBERED = 100;
 /** After these, a person waits for somebody's answer. */
 const AWAITS_NEWS: Call[] = ['POST /orders', 'POST /listings/:id/submit', 'POST /services', 'POST /service-requests'];
 
-type Wording = (event: NoticeEvent) => NoticeWords | undefined;
+type WordsOf = (event: NoticeEvent) => NoticeWords | undefined;
 
 export interface PushService {
   /** The token to give the server, or null where pushes are refused. */
@@ -27,9 +27,9 @@ export interface PushService {
   onMessage(callback: (event: NoticeEvent) => void): () => void;
   onTap(callback: (event: NoticeEvent) => void): () => void;
   /** Shows as notifications the notices that come while another app is in front. */
-  notifyWhenAway(wording: Wording): () => void;
+  notifyWhenAway(wordsOf: WordsOf): () => void;
   /** Fetches the unread notices, and shows those that this device has not. */
-  notifyUnread(wording: Wording): Promise<void>;
+  notifyUnread(wordsOf: WordsOf): Promise<void>;
   /** Starts or stops waking the closed app. Stopping also removes what is shown. */
   setSignedIn(isSignedIn: boolean): Promise<void>;
 }
@@ -68,20 +68,20 @@ export function createLocalPush(socket: EventSocket, api: ApiClient, session: Se
     onMessage: callback => socket.onEvent(event => 'noticeId' in event && callback(event)),
     onTap: system.onTap,
 
-    notifyWhenAway: wording =>
+    notifyWhenAway: wordsOf =>
       socket.onEvent(event => {
         if (!('noticeId' in event)) return;
-        showOnce({ id: event.noticeId, event }, focusManager.isFocused() ? undefined : wording(event), userId()).catch(log.warn);
+        showOnce({ id: event.noticeId, event }, focusManager.isFocused() ? undefined : wordsOf(event), userId()).catch(log.warn);
       }),
 
-    async notifyUnread(wording) {
+    async notifyUnread(wordsOf) {
       const ownerId = userId();
       if (!ownerId || !(await system.isAllowed())) return;
       // Most wakings find nothing new, and the newest notice is enough to tell.
       const [newest] = (await api.call('GET /me/notices', { query: { limit: 1 } })).items;
       if (!newest || newest.read) return;
       const { items } = await api.call('GET /me/notices');
-      for (const notice of items.filter(({ read }) => !read).reverse()) await showOnce(notice, wording(notice.event), ownerId);
+      for (const notice of items.filter(({ read }) => !read).reverse()) await showOnce(notice, wordsOf(notice.event), ownerId);
     },
 
     async setSignedIn(isSignedIn) {
