@@ -91,6 +91,7 @@ export const LIMITS = {
   savedSearches: 50,
   savedSearchMax: 2000,
   coloursShown: 24,
+  // Android's photo picker throws if asked for more.
   draftsPerBatch: 100,
   draftsPerDay: 500,
   submissionsPerDay: 3000,
