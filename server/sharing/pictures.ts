@@ -4,8 +4,10 @@ import { attributeRows, leadingAttributesText } from '@marketplace/contract/cata
 import { placeText } from '@marketplace/contract/cities';
 import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
 import { discountBadge, priceNow } from '@marketplace/contract/listings/pricing';
+import { withSizesLeft } from '@marketplace/contract/listings/stock';
 import { inFrancs, priceText } from '@marketplace/contract/money';
 import { ownShopPath } from '@marketplace/contract/references';
+import { shopPlaceText } from '@marketplace/contract/shops/shopFacts';
 import { translatorFor } from '@marketplace/contract/translator';
 import type { Context } from '../core/context';
 import { found } from '../core/errors';
@@ -31,7 +33,8 @@ const withoutScheme = (link: string) => link.replace(/^https?:\/\//, '');
 
 export function statusText(listing: Listing, { language, origin }: Audience, cdfPerUsd: number | undefined): StatusText {
   const t = translatorFor(language);
-  const { currency, attributes, shop } = listing;
+  const { currency, shop } = listing;
+  const attributes = withSizesLeft(listing.attributes, listing.sizeStock);
   const category = found(listing.category ?? undefined);
   const { priceMinor, discount } = priceNow({ ...listing, priceMinor: found(listing.priceMinor ?? undefined) });
   const sizes = attributeRows(category, attributes, language).find(({ attribute }) => attribute.name === 'sizes');
@@ -68,7 +71,7 @@ export async function posterOf(ctx: Context, shopId: string, { language, origin 
   const link = origin + ownShopPath(shop);
   const text = {
     shop: shop.name,
-    place: placeText(shop.city),
+    place: shopPlaceText(shop),
     invitation: t('pictures.scan'),
     link,
     orType: t('pictures.orType'),

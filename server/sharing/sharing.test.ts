@@ -74,6 +74,13 @@ test('it words the price, discount, sizes, shop, reference and address in the la
   expect((await picture(`/item/${ref}/status.jpg`)).bytes.equals(french.bytes)).toBe(false);
 });
 
+test('it leaves out the sizes that have run out', async () => {
+  const fields = { attributes: { sizes: ['S', 'M', 'L'] }, stock: undefined, sizeStock: { S: 1, M: 0, L: 2 } };
+  const { ref } = await market.publish(await market.seller(), fields);
+  const listing = await market.guest.get(`/listings/${ref}`);
+  expect(statusText(listing, { language: 'en', origin: market.url }, undefined).details).toBe('Sizes: S, L');
+});
+
 test('only a live listing has one, whoever asks', async () => {
   const seller = await market.seller();
   const sold = await market.publish(seller);
@@ -110,8 +117,15 @@ describe('text on a picture', () => {
     for (const text of ['W'.repeat(80), '🔥'.repeat(40), 'é '.repeat(40)]) expect(block(text).width).toBeLessThanOrEqual(300);
   });
 
+  test('keeps French punctuation and amounts with their words', () => {
+    expect(block('Robe de soirée en !!!!!!').lines).toEqual(['Robe de soirée', 'en !!!!!!']);
+    expect(block('Robe de soirée « Kin »').lines).toEqual(['Robe de soirée', '« Kin »']);
+    expect(block('Robe de soirée 25 000').lines).toEqual(['Robe de soirée', '25 000']);
+  });
+
   test('has plain letters for fancy ones, and emoji in colour', () => {
     expect(block('𝓡𝓸𝓫𝓮 ＷＡＸ').lines).toEqual(['Robe WAX']);
+    expect(block('꧁ⓦⓐⓧ 🅿️🆁🅾🅼🅾【ℝ𝕠𝕓𝕖】🅐🅩꧂', { maxWidth: 600 }).lines).toEqual(['wax PROMO Robe AZ']);
     block('🔥').draw(0, 0);
     expect(rowsWith(pen.getImageData(0, 0, 300, 100), (red, _green, blue) => red > 200 && blue < 100).length).toBeGreaterThan(20);
   });

@@ -23,12 +23,28 @@ const LINE_HEIGHT = 1.3;
 const segmenter = new Intl.Segmenter();
 const graphemesOf = (text: string) => Array.from(segmenter.segment(text), ({ segment }) => segment);
 
-// Traders type titles in 𝓯𝓪𝓷𝓬𝔂 mathematical or full-width letters, which the font lacks.
-const withPlainLetters = (text: string) => text.replace(/[\u{1D400}-\u{1D7FF}\u{FF01}-\u{FF5E}]/gu, letter => letter.normalize('NFKC'));
+// Traders type titles in 𝓯𝓪𝓷𝓬𝔂, circled, squared or full-width letters, between ornaments. The fonts lack these.
+const FANCY_LETTER = /[\u{1D400}-\u{1D7FF}\u{FF01}-\u{FF5E}\u{2460}-\u{24EA}\u{1F130}-\u{1F149}]\uFE0F?|(?=\p{L})[\u{2102}-\u{2134}]/gu;
+const WHITE_ON_BLACK_LETTER = /[\u{1F150}-\u{1F169}\u{1F170}-\u{1F189}]\uFE0F?/gu;
+const ORNAMENT = /[꧁꧂༺༻༒彡【】『』「」《》]/gu;
+
+// Unicode gives these no plain form. Their two alphabets start 32 apart.
+const capitalOf = (letter: string) => String.fromCharCode(65 + ((Number(letter.codePointAt(0)) - 0x1f150) % 32));
+
+const withPlainLetters = (text: string) =>
+  text
+    .replace(FANCY_LETTER, ([letter = '']) => letter.normalize('NFKC'))
+    .replace(WHITE_ON_BLACK_LETTER, capitalOf)
+    .replace(ORNAMENT, ' ')
+    .replace(/ +/g, ' ')
+    .trim();
+
+// After a space, except those that French puts inside « quotes », before ! ? : ; % and in 25 000.
+const BREAK = /(?<=[^«] )(?![»!?:;%]|(?<=\d )\d00\b)/;
 
 /** Breaks at spaces, and between letters only in a word that is wider than a line. */
 function wrap(text: string, fits: (line: string) => boolean): string[] {
-  const pieces = text.split(/(?<= )/).flatMap(word => (fits(word.trimEnd()) ? word : graphemesOf(word)));
+  const pieces = text.split(BREAK).flatMap(word => (fits(word.trimEnd()) ? word : graphemesOf(word)));
   const lines: string[] = [];
   for (const piece of pieces) {
     const last = lines.at(-1);
