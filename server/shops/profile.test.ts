@@ -29,7 +29,13 @@ test('unconfirmed numbers and impossible hours are refused', async () => {
     description: 'holds_number',
     stall: 'holds_number',
   });
-  for (const description of ['Pointures 38, 39, 40, 41, 42, 43', 'Pagnes à 25 000, 35 000, 80 000 FC', 'Ouvert 08:00-12:00, 14:00-18:00'])
+  expect(await problems({ description: 'Pagnes à 25 000, 080 234 56 75, Gombe' })).toEqual({ description: 'holds_number' });
+  for (const description of [
+    'Pointures 38, 39, 40, 41, 42, 43',
+    'Pagnes à 25 000, 30 000, 80 000, 90 000 FC',
+    'Tailles 80, 85, 90, 95, 100, 105',
+    'Ouvert 08:00-12:00, 14:00-18:00',
+  ])
     expect([description, await problems({ description })]).toEqual([description, undefined]);
   expect(await problems({ hours: { ...hours, days: [], opens: '25:00' } })).toEqual({ 'hours.days': 'required', 'hours.opens': 'invalid' });
 });
