@@ -15,6 +15,7 @@ import { ReadDecisionButton } from '../moderation/reports/ReadDecisionButton';
 import { ReportButton } from '../moderation/reports/ReportButton';
 import { AddToCartButton } from '../orders/AddToCartButton';
 import { ListingReviews } from '../orders/ListingReviews';
+import { StatusButton } from '../sharing/StatusButton';
 import { CategoryTrail } from './CategoryTrail';
 import { ColourChoice } from './ColourChoice';
 import { GoneListing } from './GoneListing';
@@ -78,6 +79,7 @@ export function ListingScreen() {
             )}
             {listing?.state === 'sold' && <Callout tone="neutral" text={t('listings.soldHint')} />}
             {listing?.state === 'live' && <AwayNotice until={listing.shop.awayUntil} />}
+            {isOwn && listing?.state === 'live' && isPublic && <StatusButton id={listing.id} />}
             {listing && <ColourChoice listing={listing} />}
             {listing?.state === 'live' && <SizeChoice {...sizing} category={listing.category} />}
             {listing && <AddToCartButton listing={listing} size={sizing.size} />}

@@ -42,3 +42,10 @@ test('Expo Go shares them one after the other', async () => {
   await press('Share 1 picture');
   await waitFor(() => expect(shareAsync.mock.calls.map(([uri]) => uri)).toEqual(files));
 });
+
+test('a seller’s own listing leads to its picture', async () => {
+  const seller = await market.seller();
+  await openApp({ as: seller, path: `/item/${(await market.publish(seller)).ref}` });
+  fireEvent.press(await screen.findByRole('button', { name: 'Share as a status' }));
+  expect(await screen.findByRole('button', { name: 'Share 1 picture', busy: false })).toBeEnabled();
+});
