@@ -120,7 +120,7 @@ test('the shop page reaches the seller about the shop', async ({ page, market })
   const opened = await watchOutsideLinks(page);
   await page.goto(`/shop/${shop.id}`);
   await button(page, 'WhatsApp').click();
-  const text = encodeURIComponent(`Hello, I saw your shop Wax & Co on Marché Congo.\n${market.url}/shop/${shop.id}`);
+  const text = encodeURIComponent(`Hello, I saw your shop Wax & Co on Marché Congo.\n${market.url}/s/${shop.handle}`);
   await expect.poll(() => opened).toEqual([`https://wa.me/${phone.slice(1)}?text=${text}`]);
 });
 

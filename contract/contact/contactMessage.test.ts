@@ -16,8 +16,8 @@ test('the message names the item, its price, the size, the reference and the lin
   expect(listingMessage(dress, { language: 'en', origin, question: 'delivery', city: 'Goma' })).toBe(
     'Hello, do you deliver to Goma?\nRobe wax\n25,000\u00A0FC\nRef. K7M2P9QX\nhttps://marche.example/item/K7M2P9QX'
   );
-  expect(shopMessage({ id: 's1', name: 'Chez A&B' }, { language: 'en', origin })).toBe(
-    'Hello, I saw your shop Chez A&B on Marché Congo.\nhttps://marche.example/shop/s1'
+  expect(shopMessage({ id: 's1', handle: 'chez-a-b', name: 'Chez A&B' }, { language: 'en', origin })).toBe(
+    'Hello, I saw your shop Chez A&B on Marché Congo.\nhttps://marche.example/s/chez-a-b'
   );
 });
 

@@ -4,7 +4,7 @@ import { PRODUCT_NAME, type Language } from '../language';
 import { LIMITS } from '../limits';
 import { priceNow, type Offer } from '../listings/pricing';
 import { priceText, type Currency } from '../money';
-import { listingPath, shopPath } from '../references';
+import { listingPath, ownShopPath } from '../references';
 import { shorten } from '../text';
 import { translatorFor } from '../translator';
 
@@ -56,7 +56,7 @@ export function listingMessage(listing: MessageListing, details: MessageDetails)
   ].join('\n');
 }
 
-export function shopMessage(shop: { id: string; name: string }, { language, origin }: MessageDetails): string {
+export function shopMessage(shop: { id: string; handle: string | null; name: string }, { language, origin }: MessageDetails): string {
   const opening = translatorFor(language)('contact.message.shop', { name: quoted(shop.name), product: PRODUCT_NAME });
-  return `${opening}\n${origin}${shopPath(shop.id)}`;
+  return `${opening}\n${origin}${ownShopPath(shop)}`;
 }

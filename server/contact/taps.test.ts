@@ -52,7 +52,8 @@ test('a buyer who calls again later is shown again and counted once, up to a lim
 test('taps on the shop’s page count, with and without the app', async () => {
   const { seller, buyer, shown, counted } = await listed();
   for (const person of [buyer, buyer, seller]) await person.post(`/shops/${seller.shop.id}/taps`, { channel: 'call' });
-  await market.guest.send('GET', `/shop/${seller.shop.id}/whatsapp`);
+  const { headers } = await market.guest.send('GET', `/shop/${seller.shop.id}/whatsapp`);
+  expect(headers.get('location')).toContain(encodeURIComponent(`/s/${seller.shop.handle}`));
   await market.guest.send('HEAD', `/shop/${seller.shop.id}/call`);
   expect(await shown()).toMatchObject([{ channel: 'whatsapp', listing: null }, { channel: 'call' }]);
   expect(await counted()).toBe(2);

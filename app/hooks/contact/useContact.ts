@@ -40,7 +40,7 @@ export function useContact(target: ContactTarget) {
 
   function message(asked?: Asked): string {
     const details = { language, origin, ...asked, size, city: findCity(user?.city ?? '')?.name };
-    return item ? listingMessage(item, details) : shopMessage({ id: shopId, name: shopName }, details);
+    return item ? listingMessage(item, details) : shopMessage({ id: shopId, handle: profile?.handle ?? null, name: shopName }, details);
   }
 
   function withNumbers(purpose: Channel | 'numbers', act: (known: ShopNumbers) => unknown): void {

@@ -121,6 +121,8 @@ test('a shop opens at its own address, shares it, and counts a tap', async () =>
   expect(shared()).toEqual([`${seller.shop.name}\n${market.url}/s/${seller.shop.handle}`]);
   await press('Call');
   await waitFor(async () => expect((await seller.get('/me/contacts')).items[0]).toMatchObject({ channel: 'call', listing: null }));
+  await press('WhatsApp');
+  await waitFor(() => expect(opened().at(-1)).toContain(encodeURIComponent(`${market.url}/s/${seller.shop.handle}`)));
 });
 
 test('an open listing dials the number that the seller has now, or the cached one if the network hangs', async () => {

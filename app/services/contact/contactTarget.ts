@@ -9,8 +9,8 @@ export interface ContactTarget {
   item?: ListingSnapshot;
   /** As the buyer reads it. */
   size?: string;
-  /** Which numbers the shop's profile says it has, so that the right buttons show before the numbers arrive. */
-  profile?: Pick<Shop, 'hasCallPhone' | 'hasWhatsappPhone'>;
+  /** The shop's address, and which numbers it has, so that the right buttons show before the numbers arrive. */
+  profile?: Pick<Shop, 'handle' | 'hasCallPhone' | 'hasWhatsappPhone'>;
   /** Sold, or not public. */
   closed?: boolean;
 }
