@@ -28,6 +28,7 @@ test.each([
   ['Bilɔkɔ ya Kitɔkɔ', /^biloko-ya-kitoko$/],
   ['Établissements la Grâce de Dieu et Fils', /^etablissements-la-grace-de$/],
   ['刚果商店', /^boutique-\d+$/],
+  ['Orange Bleue', /^orange-bleue$/],
   ['Orange Money', /^boutique-\d+$/],
 ])('a shop named %s is given an address', async (name, handle) => {
   const { shop } = await open(name);
@@ -54,7 +55,19 @@ test('look-alikes, reserved words and numbers are refused, and a refusal does no
   const seller = await open('Nouvelle venue');
   const refused = {
     handle_taken: ['wax-mimi', 'waxmimi', 'vvax-mimi', 'wax-rnim1', 'wax-mimi-officiel', 'kin-parfums'],
-    handle_reserved: ['admin', 'adm1n', 'marche-congo-kin', 'support', 'm-pesa', 'moderateur', 'api', 'mado-verifie'],
+    handle_reserved: [
+      'admin',
+      'adm1n',
+      'marche-congo-kin',
+      'support',
+      'm-pesa',
+      'moderateur',
+      'api',
+      'mado-verifie',
+      'mpesa-officiel',
+      'aide-vodacom-mpesa',
+      'airtel-rdc',
+    ],
     handle_characters: ['mаdо'],
     name_holds_number: ['mado-0812345678'],
     too_short: ['ab', '---'],

@@ -15,17 +15,19 @@ import { imitationCheck, type ImitationCheck } from './names';
 /** Equal for "chez-mado", "ChezMado" and "chez-rnad0". It is stored, so a test holds it still. */
 export const handleKey = (handle: string): string => lookalikeKey(tidyHandle(handle)).replace(/w/g, 'vv');
 
-/** Addresses that would pass for a page of the site, or for a company that handles people's money. */
-const RESERVED = new Set(
-  [
-    ...CATEGORY_IDS,
-    ...`aide help contact info api app www shop shops boutique boutiques item article browse search recherche compte account connexion login
-    sign-in settings securite security signaler report paiement payment remboursement refund livraison delivery promo promotions demo
-    marche market marketplace call appel whatsapp facebook mpesa vodacom orange orange-money airtel airtel-money africell afrimoney`.split(
-      /\s+/
-    ),
-  ].map(handleKey)
-);
+const keysOf = (words: string): string[] => words.split(/\s+/).map(handleKey);
+
+/** Addresses that would pass for a page of the site. */
+const PAGES = keysOf(`${CATEGORY_IDS.join(' ')} api app www shop shops boutique boutiques item article browse search recherche settings
+  signaler report livraison delivery promo promotions demo marche market marketplace call appel`);
+
+/** Alone or strung together, as in "aide-vodacom-mpesa", these would pass for whoever handles people's accounts and money. */
+const TRUSTED_WORDS = keysOf(`aide help contact info compte account connexion login sign-in securite security paiement payment remboursement
+  refund whatsapp facebook mpesa vodacom orange orange-money airtel airtel-money africell afrimoney`);
+const ONLY_TRUSTED_WORDS = new RegExp(`^(?:${TRUSTED_WORDS.join('|')})+(?:rdc|congo)?$`);
+
+const isReserved = (handle: string): boolean =>
+  PAGES.includes(handleKey(handle)) || [handle, ...imitationKeys(handle)].some(reading => ONLY_TRUSTED_WORDS.test(handleKey(reading)));
 
 const SUFFIX_DIGITS = 5;
 /** For a name that gives no usable address, such as one in another alphabet. */
@@ -33,7 +35,7 @@ const PLAIN_STEM = 'boutique';
 
 function wordingProblem(handle: string): FieldProblem | undefined {
   const problem = nameProblem(handle);
-  return problem === 'name_reserved' || RESERVED.has(handleKey(handle)) ? 'handle_reserved' : problem;
+  return problem === 'name_reserved' || isReserved(handle) ? 'handle_reserved' : problem;
 }
 
 /** Makes the handle this shop's for good. False if another shop has had it, a look-alike, or the same without a word like "officiel". */
