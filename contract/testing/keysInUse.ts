@@ -14,6 +14,7 @@ async function codeOf(modules: string[], { asWebsite = false } = {}): Promise<st
     format: 'esm',
     minifyWhitespace: true,
     logLevel: 'silent',
+    loader: { '.png': 'empty' },
     resolveExtensions: [...(asWebsite ? ['.web.tsx', '.web.ts'] : []), '.tsx', '.ts', '.js'],
     plugins: [
       {
