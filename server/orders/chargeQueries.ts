@@ -7,7 +7,7 @@ import { PENDING, type CallOptions, type Charge } from '../gateways/mobileMoney/
 import { CHARGE_LIFE_MS, settleCharge } from './settling';
 
 const ASKED_AT_ONCE = 50;
-/** How long an expired charge is still asked after, in case it succeeds late. */
+/** How long an expired or failed charge is still asked after, in case it succeeds late. */
 const LATE_WATCH_MS = 7 * 24 * HOUR * 1000;
 /** Anyone who knows a charge's reference can fake its callback, and must not flood the operator that way. */
 const CALLBACKS_HEEDED_PER_HOUR = 10;
@@ -25,10 +25,12 @@ export const loggedCalls = (ctx: Context, signal: AbortSignal, about: { operator
 
 const ageOf = ({ startedAt }: ChargeRow) => Date.now() - startedAt.getTime();
 
-/** At the operator's pace while the payer is waiting; after expiry at intervals that grow with the charge's age. */
+/** At the operator's pace while the payer is waiting; afterwards at intervals that grow with the charge's age. */
 function nextAskAt(ctx: Context, charge: ChargeRow): Date | null {
   if (charge.state === 'pending') return new Date(Date.now() + (ctx.mobileMoney[charge.operator]?.queryEveryMs ?? 0));
-  return charge.state === 'expired' && ageOf(charge) < LATE_WATCH_MS ? new Date(Date.now() + ageOf(charge) / 10) : null;
+  if (charge.state === 'paid' || ageOf(charge) >= LATE_WATCH_MS) return null;
+  // A failure is seldom taken back, but a single query could go unanswered and lose that money for good.
+  return new Date(Date.now() + (charge.state === 'failed' ? Math.max(ageOf(charge), CHARGE_LIFE_MS) : ageOf(charge) / 10));
 }
 
 async function queryCharge(ctx: Context, stopping: AbortSignal, charge: ChargeRow, order: OrderRow): Promise<void> {

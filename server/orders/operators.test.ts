@@ -176,16 +176,23 @@ test('M-Pesa’s own reply pays the order, with no query', async () => {
   expect(operator.count('status')).toBe(0);
 });
 
-test('a failure that the operator takes back is found by the one later query', async () => {
+test('a failure that the operator takes back is found later, even if a query goes unanswered', async () => {
   const { operator, start, until, expectPaidOnce } = await scene('airtel');
   const server = await start();
   const reference = await server.pay();
   const prompt = await operator.nextPrompt();
   await prompt.decline();
   await until(hasFailed, server);
+  async function skipToNextQuery() {
+    expect((await chargeRow(reference)).askAt.getTime()).toBeGreaterThan(Date.now());
+    await changeCharge(reference, { askAt: new Date() });
+  }
+  const asked = operator.count('status');
+  operator.spoil('status', [502, '<html>Bad gateway</html>']);
+  await skipToNextQuery();
+  await until(() => operator.count('status') > asked, server);
   await prompt.approve();
-  expect((await chargeRow(reference)).askAt.getTime()).toBeGreaterThan(Date.now());
-  await changeCharge(reference, { askAt: new Date() });
+  await skipToNextQuery();
   await expectPaidOnce(server);
 });
 

@@ -54,7 +54,7 @@ const ENDS_FROM: Record<ChargeEnd['outcome'], ChargeRow['state'][]> = {
 
 function recordOf(end: ChargeEnd, { totalMinor, currency }: OrderRow): Partial<ChargeRow> {
   if (end.outcome === 'expired') return { state: 'expired' };
-  // An operator may take a failure back, so it is asked once more.
+  // An operator may take a failure back, so it is asked again.
   if (end.outcome === 'failed') return { state: 'failed', askAt: new Date(Date.now() + CHARGE_LIFE_MS) };
   const taken = end.taken ?? { amountMinor: totalMinor, currency };
   return {
