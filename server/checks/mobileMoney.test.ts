@@ -19,7 +19,7 @@ test('serve refuses a sandbox, whose play money would pay real orders', async ()
   expect(await shop.run(['serve'], settings)).toEqual({ code: 1, output: expect.stringContaining('MPESA_URL is a sandbox') });
 });
 
-(canServe ? test : test.skip)('a process killed in the middle of two charges loses neither, and the logs hold no secret', async () => {
+(canServe ? test : test.skip)('a process killed during a charge with each operator loses none, and logs no secret', async () => {
   const kannel = await startKannel(shop);
   const operators = { mpesa: await simulate('mpesa'), airtel: await simulate('airtel'), orange: await simulate('orange') };
   const settings = { ...(await shop.serveSettings()), KANNEL_URL: kannel.KANNEL_URL, LOG_LEVEL: 'debug' };
@@ -34,21 +34,23 @@ test('serve refuses a sandbox, whose play money would pay real orders', async ()
   const item = await peopleAt(other.url).submit({ ...seller, photo: await seller.upload() }, { stock: 5 });
   await moderator.post(`/moderation/listings/${item.id}/decision`, { decision: 'approve', version: item.version });
 
-  // M-Pesa's session takes half a minute to start, so its charges are left to the tests that set the timings.
+  // M-Pesa comes last, since its session takes half a minute to start.
   const prompts = [];
-  for (const name of ['airtel', 'orange']) {
+  for (const name of ['airtel', 'orange', 'mpesa']) {
     const order = await placeOrder(buyer, [item], { payMethod: name });
     operators[name].spoil('charge', 'hang');
     operators[name].callbackUrl = `${other.url}/mobile-money/${name}`;
-    await caller(doomed.url, buyer.accessToken).post(`/orders/${order.id}/pay`, { operator: name });
+    const payAt = async ({ url }) => (await caller(url, buyer.accessToken).post(`/orders/${order.id}/pay`, { operator: name })).paymentRef;
+    const reference = await payAt(doomed);
+    expect(await payAt(other)).toBe(reference);
     prompts.push(await operators[name].nextPrompt());
   }
   process.kill(Number((await doomed.printed(/"pid":(\d+),[^\n]*listening/))[1]), 'SIGKILL');
   for (const prompt of prompts) await prompt.approve();
 
-  await eventually(async () => (await buyer.get('/orders')).items.every(order => order.payStatus === 'paid'), 'both payments');
-  expect((await moderator.get('/moderation/ledger')).totals).toMatchObject([{ collectedMinor: 5_000_000, heldMinor: 5_000_000 }]);
-  expect(Object.values(operators).map(operator => operator.count('charge'))).toEqual([0, 1, 1]);
+  await eventually(async () => (await buyer.get('/orders')).items.every(order => order.payStatus === 'paid'), 'the payments');
+  expect((await moderator.get('/moderation/ledger')).totals).toMatchObject([{ collectedMinor: 7_500_000, heldMinor: 7_500_000 }]);
+  expect(Object.values(operators).map(operator => operator.count('charge'))).toEqual([1, 1, 1]);
 
   const ends = await Promise.all([doomed.stop(), other.stop()]);
   const output = ends.map(end => end.output).join('');
