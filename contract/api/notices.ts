@@ -14,6 +14,8 @@ const orderSummary = z.object({
   shopName: z.string(),
   amountMinor: z.int(),
   currency,
+  /** Every line is collection only, so `shipped` means ready, and `delivered` handed over. */
+  collected: z.literal(true).optional(),
 });
 export type OrderSummary = z.output<typeof orderSummary>;
 

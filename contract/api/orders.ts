@@ -87,6 +87,7 @@ export const order = z.object({
   deliveryFeeMinor: z.int(),
   totalMinor: z.int(),
   currency,
+  /** Empty if every line is collection only. */
   address: z.string(),
   city: z.string(),
   phone: z.string(),
@@ -121,7 +122,8 @@ export const order = z.object({
 export type Order = z.output<typeof order>;
 
 export const checkoutFields = z.object({
-  address: paragraphs(LIMITS.addressMax, 1),
+  /** May be null if every line is collection only. */
+  address: paragraphs(LIMITS.addressMax, 1).nullable(),
   city,
   phone,
   payMethod,

@@ -19,5 +19,9 @@ export const deliveryText = ({ deliveryMode, deliveryFeeMinor, currency }: Deliv
 export function orderDeliveryMode(lines: { deliveryMode: DeliveryMode | null }[], deliveryFeeMinor: number): DeliveryMode {
   if (deliveryFeeMinor > 0) return 'paid';
   if (lines.length === 0 || lines.some(line => line.deliveryMode === 'unstated')) return 'unstated';
-  return lines.every(line => line.deliveryMode === 'collection') ? 'collection' : 'free';
+  return isCollected({ lines }) ? 'collection' : 'free';
 }
+
+/** An order, or a cart's group, of which nothing is delivered. */
+export const isCollected = ({ lines }: { lines: { deliveryMode: DeliveryMode | null }[] }): boolean =>
+  lines.length > 0 && lines.every(line => line.deliveryMode === 'collection');

@@ -2,6 +2,7 @@ import type { Parsed } from '@marketplace/contract/api/index';
 import type { Cart, CartGroup } from '@marketplace/contract/api/orders';
 import { CHANGES } from '@marketplace/contract/changes';
 import type { FieldProblem } from '@marketplace/contract/errors';
+import { isCollected } from '@marketplace/contract/listings/delivery';
 import { CURRENCY_IDS } from '@marketplace/contract/money';
 import { payMethodsFor } from '@marketplace/contract/orders/payMethods';
 import { isWaiting, withoutWaiting } from '@marketplace/contract/orders/waitingLines';
@@ -60,7 +61,8 @@ async function placeOrder(ctx: Context, buyerId: string, group: CartGroup, { add
     await ctx.db
       .insert(orders)
       .values({
-        ...{ buyerId, shopId, currency, deliveryFeeMinor, totalMinor, address, city, phone, payMethod, createdAt },
+        ...{ buyerId, shopId, currency, deliveryFeeMinor, totalMinor, city, phone, payMethod, createdAt },
+        address: address && !isCollected(group) ? address : '',
         lapsesAt: deadlineOf(payMethod, createdAt),
         history: [{ status: 'placed', at: createdAt.toISOString() }],
         ...(payMethod === 'cod'
@@ -90,6 +92,7 @@ export async function checkOut(ctx: Context, buyer: UserRow, checkout: Checkout)
   if (!payMethodsFor(payCurrenciesOf(ctx.mobileMoney), currencies).includes(checkout.payMethod))
     refuseProblems({ payMethod: 'not_offered' });
   refuseUnlessAsSeen(cart, wanted, checkout);
+  if (!checkout.address && !cart.groups.every(isCollected)) refuseProblems({ address: 'required' });
   await countOrdered(ctx, buyer, linesOf(cart));
 
   if (checkout.payMethod === 'cod') await takeStock(ctx, await lockDemands(ctx, linesOf(cart)));

@@ -1,5 +1,5 @@
 import { orderDeliveryMode } from '@marketplace/contract/listings/delivery';
-import { placeOrder } from '../testing/shopping';
+import { checkoutBody, fillCart, placeOrder } from '../testing/shopping';
 import { serverForTests } from '../testing/testServer';
 
 const market = serverForTests();
@@ -13,4 +13,16 @@ test.each([
   expect(await market.guest.get(`/item/${listing.id}`)).toContain(words);
   const { lines, deliveryFeeMinor } = await placeOrder(await market.buyer(), [listing]);
   expect(orderDeliveryMode(lines, deliveryFeeMinor)).toBe(mode);
+});
+
+test('an address is needed only for what is delivered, and given only to its seller', async () => {
+  const buyer = await market.buyer();
+  const collected = await market.publish(await market.seller(), { deliveryMode: 'collection', stock: 2 });
+  const checkOut = async address => (await buyer.send('POST', '/orders', checkoutBody({ address }))).body;
+  await fillCart(buyer, [collected]);
+  expect((await checkOut(null)).orders).toMatchObject([{ address: '' }]);
+
+  await fillCart(buyer, [collected, await market.publish(await market.seller())]);
+  expect((await checkOut(null)).fields).toEqual({ address: 'required' });
+  expect((await checkOut('Lemba')).orders.map(({ address }) => address).sort()).toEqual(['', 'Lemba']);
 });

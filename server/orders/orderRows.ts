@@ -1,5 +1,6 @@
 import type { OrderSummary } from '@marketplace/contract/api/notices';
 import { CHANGES } from '@marketplace/contract/changes';
+import { isCollected } from '@marketplace/contract/listings/delivery';
 import { ORDER_SIDES, wasNotDelivered, type OrderSide, type OrderStatus } from '@marketplace/contract/orders/orderStates';
 import { isRefundDue } from '@marketplace/contract/orders/transferStates';
 import { desc, eq, sql } from 'drizzle-orm';
@@ -63,13 +64,21 @@ export const announceOrder = (ctx: Context, { people }: LockedOrder): Promise<vo
 /** What a notice says of the order, so that it is recognised without its number. */
 export async function summarise(ctx: Context, { id, totalMinor, currency }: OrderRow): Promise<OrderSummary> {
   const lines = await ctx.db
-    .select({ title: orderLines.title, shopName: shops.name })
+    .select({ title: orderLines.title, shopName: shops.name, deliveryMode: orderLines.deliveryMode })
     .from(orderLines)
     .innerJoin(orders, eq(orders.id, orderLines.orderId))
     .innerJoin(shops, isOrderShop)
     .where(eq(orders.id, id))
     .orderBy(desc(orderLines.priceMinor), orderLines.title);
-  return { ...theRow(lines), otherLines: lines.length - 1, amountMinor: totalMinor, currency };
+  const { title, shopName } = theRow(lines);
+  return {
+    title,
+    shopName,
+    otherLines: lines.length - 1,
+    amountMinor: totalMinor,
+    currency,
+    collected: isCollected({ lines }) || undefined,
+  };
 }
 
 /** Sends a notice of the order as it now stands to the sides that did not make the change. */

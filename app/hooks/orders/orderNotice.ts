@@ -29,7 +29,7 @@ function summaryText({ title, otherLines, shopName, amountMinor, currency }: Ord
 export function orderNotice(event: OrderEvent) {
   const { type, orderId, summary } = event;
   const news = newsOf(event);
-  const sentence = t(`orders.notice.${news}`, { number: orderNumber(orderId) });
+  const sentence = t(`orders.notice.${news}`, { number: orderNumber(orderId), context: summary?.collected && 'collection' });
   return {
     text: summary ? `${sentence}\n${summaryText(summary)}` : sentence,
     detail: type === 'order.status' && event.status === 'cancelled' && event.refundDue ? t('orders.refundDue') : undefined,

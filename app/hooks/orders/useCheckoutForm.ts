@@ -1,11 +1,13 @@
 import { checkoutFields, type Order } from '@marketplace/contract/api/orders';
 import type { FieldProblems } from '@marketplace/contract/errors';
+import { isCollected } from '@marketplace/contract/listings/delivery';
 import type { PayMethod } from '@marketplace/contract/orders/payMethods';
 import { phoneText } from '@marketplace/contract/phone';
 import { check } from '@marketplace/contract/validation';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { showToast } from '../../contexts/toasts';
+import { handoverOf } from '../../domain/orders/handover';
 import { useCheckoutMutation } from '../../queries/orders';
 import { deliveryDetails, type DeliveryDetails } from '../../repositories/deliveryDetails';
 import { failedWith, failureText } from '../../utils/failure';
@@ -31,6 +33,8 @@ export function useCheckoutForm() {
   const [problems, setProblems] = useState<FieldProblems>({});
   const currencies = cart.toOrder.map(({ currency }) => currency);
   const choice = useMethodChoice(currencies, details.paysCash ? '' : details.phone, 'cod');
+  const ordered = { lines: cart.toOrder.flatMap(({ lines }) => lines) };
+  const needsAddress = !isCollected(ordered);
 
   const placing = useCheckoutMutation();
 
@@ -65,7 +69,7 @@ export function useCheckoutForm() {
 
   function place() {
     const expectedOrders = cart.toOrder.map(({ shopId, currency, totalMinor }) => ({ shopId, currency, totalMinor }));
-    const body = { ...details, payMethod: choice.method, expectedOrders };
+    const body = { ...details, address: needsAddress ? details.address : null, payMethod: choice.method, expectedOrders };
     const found = check(checkoutFields, body).problems;
     setProblems(found ?? {});
     if (found) scrollRef.current?.scrollTo({ y: 0 });
@@ -86,7 +90,8 @@ export function useCheckoutForm() {
 
   return {
     ...cart,
-    ...{ details, problems, edit, place, scrollRef, isOverLimit, isUnanswered, askAgain },
+    ...{ details, needsAddress, problems, edit, place, scrollRef, isOverLimit, isUnanswered, askAgain },
+    handover: handoverOf(ordered),
     methods: { ...choice, pick },
     isPlacing,
     isEmpty: cart.isEmpty || isUnanswered || (hasEmptied && isPlacing),

@@ -21,7 +21,7 @@ import { CartTotal } from './Totals';
 export function CheckoutScreen() {
   const { t, language } = useWords();
   const go = useGo();
-  const { query, details, problems, edit, scrollRef, ...form } = useCheckoutForm();
+  const { query, details, problems, edit, scrollRef, handover, ...form } = useCheckoutForm();
 
   const footer = query.data && !form.isEmpty && (
     <>
@@ -66,20 +66,22 @@ export function CheckoutScreen() {
           ) : (
             <>
               {form.isOverLimit && <OrderLimitNotice groups={form.toOrder} />}
-              <Panel title={t('orders.delivery')}>
-                <TextField
-                  label={t('orders.checkout.address')}
-                  hint={t('orders.checkout.addressHint')}
-                  autoComplete="street-address"
-                  multiline
-                  value={details.address}
-                  onChangeText={edit('address')}
-                  error={problemText(problems.address)}
-                />
+              <Panel title={t(form.needsAddress ? 'orders.delivery' : 'listings.delivery.collection')}>
+                {form.needsAddress && (
+                  <TextField
+                    label={t('orders.checkout.address')}
+                    hint={t('orders.checkout.addressHint')}
+                    autoComplete="street-address"
+                    multiline
+                    value={details.address}
+                    onChangeText={edit('address')}
+                    error={problemText(problems.address)}
+                  />
+                )}
                 <CityPicker value={details.city} onChange={edit('city')} error={problemText(problems.city)} />
                 <TextField
                   label={t('orders.checkout.phone')}
-                  hint={t(form.methods.method === 'cod' ? 'orders.checkout.phoneHint' : 'orders.checkout.payerHint')}
+                  hint={t(form.methods.method === 'cod' ? 'orders.checkout.phoneHint' : 'orders.checkout.payerHint', handover)}
                   inputMode="tel"
                   autoComplete="tel"
                   value={details.phone}
@@ -88,9 +90,9 @@ export function CheckoutScreen() {
                 />
               </Panel>
               <Panel title={t('orders.checkout.method')} gap="xs">
-                <MethodChoice {...form.methods} />
+                <MethodChoice {...form.methods} handover={handover} />
               </Panel>
-              {form.toOrder.length > 1 && <Callout text={t('orders.checkout.split', { count: form.toOrder.length })} />}
+              {form.toOrder.length > 1 && <Callout text={t('orders.checkout.split', { count: form.toOrder.length, ...handover })} />}
               <CartGroups groups={groups} />
             </>
           )

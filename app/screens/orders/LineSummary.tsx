@@ -8,6 +8,7 @@ import { Column, Row } from '../../components/ui/Layout';
 import { Picture } from '../../components/ui/Picture';
 import { Touchable } from '../../components/ui/Touchable';
 import { sizeText } from '../../domain/orders/orderWords';
+import { usePriceWithFrancs } from '../../hooks/orders/usePriceWithFrancs';
 import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
 import { RADIUS } from '../../utils/theme';
@@ -22,7 +23,8 @@ export function LinePhoto({ photo }: Pick<OrderLine, 'photo'>) {
 export function LineSummary({ line, currency, trailing }: { line: CartLine | OrderLine; currency: Currency; trailing?: ReactNode }) {
   const { t, language } = useWords();
   const go = useGo();
-  const each = line.qty > 1 && `${line.qty} × ${priceText(line.priceMinor, currency, language)}`;
+  const price = usePriceWithFrancs();
+  const each = line.qty > 1 && `${line.qty} × ${price(line.priceMinor, currency)}`;
   const details = [sizeText(line, language), each, line.deliveryMode === 'collection' && t('listings.delivery.collection')]
     .filter(Boolean)
     .join(' · ');

@@ -2,17 +2,19 @@ import type { PayMethod } from '@marketplace/contract/orders/payMethods';
 import { mdiCash, mdiCellphone } from '@mdi/js';
 import { View } from 'react-native';
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
+import type { Handover } from '../../domain/orders/handover';
 import { useWords } from '../../hooks/useWords';
 
 interface Props<Method> {
   offered: Method[];
   method: Method;
   pick: (method: Method) => void;
+  handover?: Handover;
 }
 
-export function MethodChoice<Method extends PayMethod>({ offered, method, pick }: Props<Method>) {
+export function MethodChoice<Method extends PayMethod>({ offered, method, pick, handover }: Props<Method>) {
   const { t } = useWords();
-  const nameOf = (one: PayMethod) => t(`orders.methods.${one}`);
+  const nameOf = (one: PayMethod) => t(`orders.methods.${one}`, { ...handover });
   return (
     <View role="radiogroup" aria-label={t('orders.checkout.method')}>
       {offered.map(one => (

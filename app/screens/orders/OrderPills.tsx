@@ -1,8 +1,9 @@
 import type { Order } from '@marketplace/contract/api/orders';
-import { priceText } from '@marketplace/contract/money';
 import type { OrderStatus, PayStatus } from '@marketplace/contract/orders/orderStates';
 import { Row } from '../../components/ui/Layout';
 import { StatusPill } from '../../components/ui/StatusPill';
+import { handoverOf } from '../../domain/orders/handover';
+import { usePriceWithFrancs } from '../../hooks/orders/usePriceWithFrancs';
 import { useWords } from '../../hooks/useWords';
 import type { Tone } from '../../utils/theme';
 
@@ -23,9 +24,10 @@ const PAY_TONES: Record<PayStatus, Tone> = {
 };
 
 function PayPill({ order: { payStatus, depositMinor, dueMinor, currency } }: { order: Order }) {
-  const { t, language } = useWords();
+  const { t } = useWords();
+  const price = usePriceWithFrancs();
   if (depositMinor && dueMinor)
-    return <StatusPill label={t('orders.cashLeft', { amount: priceText(dueMinor, currency, language) })} tone={PAY_TONES.cod_due} />;
+    return <StatusPill label={t('orders.cashLeft', { amount: price(dueMinor, currency) })} tone={PAY_TONES.cod_due} />;
   const standing = depositMinor ? 'paid' : payStatus;
   return <StatusPill label={t(`orders.payStatus.${standing}`)} tone={PAY_TONES[standing]} />;
 }
@@ -35,7 +37,7 @@ export function OrderPills({ order }: { order: Order }) {
   const { status, refundDue } = order;
   return (
     <Row wrap gap="xs">
-      <StatusPill label={t(`orders.status.${status}`)} tone={STATUS_TONES[status]} />
+      <StatusPill label={t(`orders.status.${status}`, handoverOf(order))} tone={STATUS_TONES[status]} />
       {status !== 'cancelled' && <PayPill order={order} />}
       {refundDue && <StatusPill label={t('orders.refundDue')} tone="warning" />}
       {order.warning && <StatusPill label={t(`reports.action.${order.shopSuspended ? 'suspend' : 'remove'}`)} tone="danger" />}

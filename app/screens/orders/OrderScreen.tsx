@@ -1,5 +1,6 @@
 import type { Order, OrderLine } from '@marketplace/contract/api/orders';
 import { findCity } from '@marketplace/contract/cities';
+import { isCollected } from '@marketplace/contract/listings/delivery';
 import { orderNumber, type OrderSide } from '@marketplace/contract/orders/orderStates';
 import { phoneText } from '@marketplace/contract/phone';
 import { mdiAccountOutline, mdiFlag, mdiFlagOutline, mdiMapMarkerOutline, mdiPhoneOutline, mdiWalletOutline } from '@mdi/js';
@@ -12,6 +13,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Panel } from '../../components/ui/Panel';
 import { QueryView } from '../../components/ui/QueryView';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { handoverOf } from '../../domain/orders/handover';
 import { lineKey, lineName } from '../../domain/orders/orderWords';
 import { useReportTarget } from '../../hooks/moderation/reports/useReportTarget';
 import { useCallOtherSide } from '../../hooks/orders/useCallOtherSide';
@@ -61,10 +63,14 @@ function Particulars({ order }: { order: Order }) {
         title={order.buyerName || t('accounts.formerUser')}
         subtitle={order.side === 'buyer' ? phoneText(order.phone) : null}
       />
-      <ListRow icon={mdiMapMarkerOutline} title={order.address} subtitle={findCity(order.city)?.name} />
+      {isCollected(order) ? (
+        <ListRow icon={mdiMapMarkerOutline} title={t('listings.delivery.collection')} subtitle={t('orders.collectionHint')} />
+      ) : (
+        <ListRow icon={mdiMapMarkerOutline} title={order.address} subtitle={findCity(order.city)?.name} />
+      )}
       <ListRow
         icon={mdiWalletOutline}
-        title={t(`orders.methods.${order.payMethod}`)}
+        title={t(`orders.methods.${order.payMethod}`, handoverOf(order))}
         subtitle={order.paymentRef && t('orders.payment.reference', { reference: order.paymentRef })}
       />
     </Panel>
@@ -96,7 +102,7 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
     order.transfers.filter(one => one.payee === payee).map(one => <OrderTransfer key={one.id} order={order} transfer={one} />);
   const payLabel = t(`orders.payment.${order.charging ? 'follow' : order.payStatus === 'failed' ? 'retry' : 'pay'}`);
   const isOnItsWay = side === 'seller' && order.status === 'shipped';
-  const cancelLabel = t(isOnItsWay ? 'orders.notDelivered' : 'orders.cancel');
+  const cancelLabel = t(isOnItsWay ? 'orders.notDelivered' : 'orders.cancel', handoverOf(order));
   const cancelHint = t(`orders.${cancelHintOf(order)}`);
 
   const warning = side === 'buyer' && order.warning;
@@ -105,7 +111,7 @@ function OrderDetails({ order, title }: { order: Order; title: string }) {
 
   const forward = advance ? (
     <Button
-      label={t(`orders.move.${advance}`)}
+      label={t(`orders.move.${advance}`, handoverOf(order))}
       variant={leadsToCancel ? 'secondary' : 'primary'}
       busy={moves.isMoving}
       disabled={!online}

@@ -10,6 +10,7 @@ import { Panel } from '../../components/ui/Panel';
 import { QueryView } from '../../components/ui/QueryView';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { Spinner } from '../../components/ui/Spinner';
+import { handoverOf } from '../../domain/orders/handover';
 import { lineNames } from '../../domain/orders/orderWords';
 import { useCharge, usePaymentWalk, type Walk } from '../../hooks/orders/useCharge';
 import { useOnline } from '../../hooks/useOnline';
@@ -79,7 +80,7 @@ function OrderPayment({ order, title, walk }: { order: Order; title: string; wal
             onChangeText={charge.editPhone}
             error={charge.phoneError}
           />
-          <MethodChoice {...methods} />
+          <MethodChoice {...methods} handover={handoverOf(order)} />
         </Panel>
       )}
       {isDemo && <Callout tone="neutral" text={t('orders.payment.demoHint')} />}

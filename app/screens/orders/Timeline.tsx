@@ -5,13 +5,15 @@ import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
 import { Column, Row } from '../../components/ui/Layout';
+import { handoverOf } from '../../domain/orders/handover';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { SPACE } from '../../utils/theme';
 import { dateTimeText } from '../../utils/time';
 
 /** The steps taken, with their times, then those still ahead. */
-export function Timeline({ order: { history, status: current } }: { order: Order }) {
+export function Timeline({ order }: { order: Order }) {
+  const { history, status: current } = order;
   const styles = useStyles();
   const { t } = useWords();
   const ahead = current === 'cancelled' ? [] : ORDER_STEPS.slice(history.length);
@@ -20,7 +22,7 @@ export function Timeline({ order: { history, status: current } }: { order: Order
   return (
     <View role="list" aria-label={t('orders.progress')}>
       {steps.map(({ status, at }, index) => {
-        const name = t(`orders.status.${status}`);
+        const name = t(`orders.status.${status}`, handoverOf(order));
         const next = steps[index + 1];
         const isCancelled = status === 'cancelled';
         return (

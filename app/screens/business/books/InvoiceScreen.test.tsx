@@ -36,6 +36,7 @@ test(`${Platform.OS} shares the invoice, then its receipt, as A4 PDFs named by t
   await (await market.moderator()).put('/moderation/exchange-rate', { cdfPerUsd: 2000 });
   await openInvoice();
   await screen.findAllByText(/^≈\s360,000\sFC$/);
+  expect(screen.getAllByText('2 × $1.50 (≈ 3,000 FC)')).toHaveLength(60);
   await press('Share PDF');
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
   expect(shareAsync.mock.lastCall).toEqual([
@@ -55,6 +56,7 @@ test(`${Platform.OS} shares the invoice, then its receipt, as A4 PDFs named by t
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(2));
   expect(shareAsync.mock.lastCall[0]).toMatch(/\/REC-0001\.pdf$/);
   expect(lastHtml()).toMatch(/Amount received.*\$50.*Still due.*\$130/);
+  await screen.findByText('$50 (≈ 100,000 FC)', { includeHiddenElements: true });
 });
 
 test('says so when the PDF cannot be made, and shares it at the next try', async () => {

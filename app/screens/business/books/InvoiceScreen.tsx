@@ -9,6 +9,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Panel } from '../../../components/ui/Panel';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { joined } from '../../../domain/business/businessWords';
+import { usePriceWithFrancs } from '../../../hooks/orders/usePriceWithFrancs';
 import { useGo, useScreenParams } from '../../../hooks/useGo';
 import { useWords } from '../../../hooks/useWords';
 import { useInvoiceQuery } from '../../../queries/invoices';
@@ -25,7 +26,10 @@ function InvoiceDetails({ invoice }: { invoice: Invoice }) {
   const { t, language } = useWords();
   const go = useGo();
   const [shown, show] = useState<PaymentShown>();
-  const amount = (minor: number) => priceText(minor, invoice.currency, language);
+  const price = usePriceWithFrancs();
+  // For a single unit, the franc figure is already under the line's total.
+  const unitPrice = (qty: number, minor: number) =>
+    qty === 1 ? priceText(minor, invoice.currency, language) : price(minor, invoice.currency);
   const isSeller = invoice.side === 'seller';
   const canRecord = isSeller && invoice.unreceiptedMinor > 0;
   const canReplace = isSeller && invoice.replaceable;
@@ -56,7 +60,7 @@ function InvoiceDetails({ invoice }: { invoice: Invoice }) {
         {invoice.lines.map(({ label, qty, unitMinor }, index) => (
           <Column key={index} gap="none">
             <AppText>{label}</AppText>
-            <PriceRow label={`${qty} × ${amount(unitMinor)}`} minor={qty * unitMinor} currency={invoice.currency} />
+            <PriceRow label={`${qty} × ${unitPrice(qty, unitMinor)}`} minor={qty * unitMinor} currency={invoice.currency} />
           </Column>
         ))}
         <Divider />
@@ -69,7 +73,7 @@ function InvoiceDetails({ invoice }: { invoice: Invoice }) {
           {invoice.payments.map(payment => (
             <ListRow
               key={payment.id}
-              title={amount(payment.amountMinor)}
+              title={price(payment.amountMinor, invoice.currency)}
               subtitle={joined(payment.receiptNo, t(`business.payments.methods.${payment.method}`), dateText(payment.at))}
               trailing={payment.voided ? <VoidPill /> : undefined}
               onPress={() => show(payment)}
