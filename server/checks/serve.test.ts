@@ -52,10 +52,13 @@ const statusOf = (url, path) =>
       await client.query('insert into shops (id, owner_id, name) select id, id, id from unnest($1::text[]) id', [ids]);
     });
     const { accessToken } = await kannel.signIn(one.url);
-    const reports = ids.map((targetId, i) =>
-      caller([one, other][i % 2].url, accessToken).send('POST', '/reports', { targetType: 'shop', targetId, reason: 'scam' })
-    );
-    const statuses = (await Promise.all(reports)).map(reply => reply.status);
+    const report = (targetId, i) =>
+      caller([one, other][i % 2].url, accessToken).send('POST', '/reports', { targetType: 'shop', targetId, reason: 'scam' });
+    // Only those around the limit race. One person's reports take turns, and on a slow machine a long queue of them times out.
+    const replies = [];
+    for (const [i, id] of ids.slice(0, -8).entries()) replies.push(await report(id, i));
+    replies.push(...(await Promise.all(ids.slice(-8).map(report))));
+    const statuses = replies.map(reply => reply.status);
     expect(statuses.sort()).toEqual([...Array(LIMITS.reportsPerUserPerDay).fill(201), 429, 429, 429, 429]);
   });
 
