@@ -6,15 +6,17 @@ import { loseReply } from './support/network';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
-test('an order whose reply is lost is placed once', async ({ market, openAs }) => {
+test('an order whose reply is lost is placed once, and opens by itself', async ({ market, openAs }) => {
   const [seller, buyer] = await Promise.all([market.seller(), market.buyer()]);
   await fillCart(buyer, [await market.publish(seller, { stock: 5 })]);
   const page = await openAs(buyer, '/my/checkout');
   await page.getByRole('textbox', { name: 'Address' }).fill(DELIVERY.address);
   await loseReply(page, `${market.url}/orders`);
   await button(page, 'Place order').dblclick();
-  await button(page, 'Orders').click();
-  await expect(page.getByRole('link', { name: /Robe rouge/ })).toHaveCount(1);
+  await expect(shown(page, 'Paid')).toBeVisible();
+  const { items } = await buyer.get('/orders');
+  expect(items).toHaveLength(1);
+  await expect(page).toHaveURL(`/my/orders/${items[0].id}`);
 });
 
 test('a declined charge whose reply was lost shows as declined, and Retry starts another', async ({ market, openAs }) => {
