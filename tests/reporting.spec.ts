@@ -63,12 +63,14 @@ test('lifting the finger from a long press does not pick the reason that has app
   const { buyer } = await scene(market, 'Sous le doigt');
   const page = await openAs(buyer, '/', { hasTouch: true, isMobile: true, viewport: { width: 360, height: 520 } });
   const { x, y, height } = await card(page, 'Sous le doigt').boundingBox();
+  const finger = { x: x + 40, y: y + height / 2 };
   await page.evaluate(() => addEventListener('click', () => (window['wasClicked'] = true), true));
   const device = await page.context().newCDPSession(page);
-  await device.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + 40, y: y + height - 40 }] });
+  await device.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [finger] });
   await page.getByRole('dialog').waitFor();
   await device.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await expect(reason(page, 'Other')).toBeEnabled();
+  expect(await page.evaluate(({ x, y }) => document.elementFromPoint(x, y).closest('[aria-modal] button') !== null, finger)).toBe(true);
   expect(await page.evaluate(() => window['wasClicked'])).toBeUndefined();
 
   await reason(page, 'Other').tap();
