@@ -16,6 +16,8 @@ export function findChoice(choices: Choice[], typed: string): Choice | undefined
 }
 
 const DIMENSIONS = /^(\d{1,4}(?:\.\d)?(?:x\d{1,4}(?:\.\d)?){0,2})(?:cm)?$/;
+/** No attribute has three decimals, so "12.000" is twelve thousand. */
+const GROUPED = /^[1-9]\d{0,2}(?:\.\d{3})+(?![\d.])/;
 
 /** Brings one attribute's value, as typed, to its stored form. */
 export function readAttribute(attribute: Attribute, typed: AttributeValue): Reading {
@@ -33,7 +35,8 @@ export function readAttribute(attribute: Attribute, typed: AttributeValue): Read
       return choice ? { value: choice.id } : { problem: 'unknown_value' };
     }
     case 'number': {
-      const [, figure, unit = ''] = /^(\d+(?:\.\d{1,2})?)(\D*)$/.exec(compact) ?? [];
+      const ungrouped = compact.replace(GROUPED, grouped => grouped.replace(/\./g, ''));
+      const [, figure, unit = ''] = /^(\d+(?:\.\d{1,2})?)(\D*)$/.exec(ungrouped) ?? [];
       const isOwnUnit = Object.values(attribute.unit).some(name => nameKey(name).startsWith(nameKey(unit)));
       if (!figure || !isOwnUnit) return { problem: 'invalid' };
       const value = Number(figure);
