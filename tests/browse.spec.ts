@@ -23,6 +23,17 @@ test('an item at 8,000 with an old price of 10,000 shows “−20%”, and one i
   await expect(card(page, 'Costume trois pièces')).toContainText(`$100≈ ${(cdfPerUsd * 100).toLocaleString('en')} FC`);
 });
 
+test('a narrow card shortens a long commune and keeps its city, with JavaScript or without', async ({ openAs, market }) => {
+  await market.publish(await market.seller(), { title: 'Tabouret sculpté', category: 'home', commune: 'mont-ngafula' });
+  const isCut = text => text.evaluate(({ scrollWidth, clientWidth }) => scrollWidth > clientWidth);
+  for (const javaScriptEnabled of [true, false]) {
+    const page = await openAs(null, '/browse?q=tabouret', { javaScriptEnabled, viewport: { width: 320, height: 640 } });
+    if (javaScriptEnabled) await expect(card(page, 'Tabouret sculpté')).toBeVisible();
+    await expect.poll(() => isCut(cards(page).getByText('Mont-Ngafula'))).toBe(true);
+    expect(await isCut(cards(page).getByText('Kinshasa'))).toBe(false);
+  }
+});
+
 test('a promotion ends on a cached card, with no network', async ({ page, market }) => {
   const discountEndsAt = new Date(Date.now() + 2.5 * 3_600_000).toISOString();
   await market.publish(await market.seller(), { title: 'Sac en raphia', priceMinor: 855_000, oldPriceMinor: 1_000_000, discountEndsAt });
