@@ -28,12 +28,12 @@ export const shopOpenTo = (viewerId: Viewer, shopId: SQLWrapper, scope: Scope = 
  * Who may see a listing, other than as its owner or a moderator. Every list and lookup goes through this. `browse` leaves
  * out sold listings too. For lists that are already in memory, `isHidden` is the twin of the part about blocks and reports.
  */
-export const visibleTo = (viewerId: Viewer, scope: Scope): SQL =>
+export const visibleTo = (viewerId: Viewer, scope: Scope, shopId: SQLWrapper = listings.shopId): SQL =>
   and(
     // Literals, so that the planner can match the partial indexes.
     scope === 'browse' ? sql`${listings.state} = 'live'` : sql`${listings.state} in ('live', 'sold')`,
     isNull(listings.withdrawnAt),
-    shopOpenTo(viewerId, listings.shopId, scope),
+    shopOpenTo(viewerId, shopId, scope),
     viewerId && scope === 'browse'
       ? none(sql`select from ${reports} where ${isOpenReportBy(viewerId)} and ${reports.targetId} = ${listings.id}`)
       : undefined

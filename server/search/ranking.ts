@@ -67,10 +67,11 @@ export async function rankedStages(db: Db, ranking: Ranking): Promise<(Stage | u
 
   for (const [i, tier] of selections.entries()) {
     const start = i * perTier;
-    if (start <= reached) continue;
+    if (start + perTier <= reached) continue;
     const size = await sizeOf(db, viewerId, tier);
-    // The page will most likely fill here.
+    // The page will most likely fill here, and learning that a later tier is empty would read every match.
     if (size === 'many') break;
+    if (start <= reached) continue;
     const sizeOfAll = i === 0 ? await sizeOf(db, viewerId, selection) : 'many';
     if (sizeOfAll !== 'many') return stages.map((_, at) => (at === 0 && sizeOfAll === 'few' ? atOnce(selection, tiers) : undefined));
     stages.fill(undefined, start, start + perTier);

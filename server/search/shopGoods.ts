@@ -13,7 +13,9 @@ import { visibleTo } from '../listings/visibility';
 import { shopSeenBy } from '../shops/queries';
 import { tsqueryOf } from './indexing/tokens';
 
-const shownIn = (shopId: string, viewerId: string | null) => and(eq(listings.shopId, shopId), visibleTo(viewerId, 'lookup'));
+/** Given the shop's id, PostgreSQL checks that shop once. Otherwise it reads every shop to list those that are shut. */
+const shownIn = (shopId: string, viewerId: string | null) =>
+  and(eq(listings.shopId, shopId), visibleTo(viewerId, 'lookup', sql`${shopId}`));
 
 /** The list follows the typing, so the last word may be unfinished. */
 function matching(q: string): SQL | undefined {

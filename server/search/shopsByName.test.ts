@@ -8,7 +8,8 @@ const namesFor = async (q, person = market.guest) =>
   (await person.get(`/search/shops?${new URLSearchParams({ q })}`)).items.map(shop => shop.name);
 
 beforeAll(async () => {
-  for (const name of ['Chez Maman Thérèse', 'Kin Mode', 'Kin Mode Enfants', 'Smartphones 243', 'L’Élégance']) await market.seller({ name });
+  for (const name of ['Chez Maman Thérèse', 'Kin Mode', 'Kin Mode Enfants', 'Smartphones 243', 'L’Élégance', 'Ets JB', 'TV 32 Plus'])
+    await market.seller({ name });
 });
 
 test.each([
@@ -18,6 +19,10 @@ test.each([
   ['smart phones', ['Smartphones 243']],
   ['eleg', ['L’Élégance']],
   ["l'elegence", ['L’Élégance']],
+  ['jb', ['Ets JB']],
+  ['chez J.B.', ['Ets JB']],
+  ['tv', ['TV 32 Plus']],
+  ['boutique tv32', ['TV 32 Plus']],
   ['art', []],
   ['%_.*(', []],
   ['', []],

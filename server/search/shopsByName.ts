@@ -1,5 +1,5 @@
 import type { Shop } from '@marketplace/contract/api/shops';
-import { and, desc, eq, gt, like, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, like, or, sql, type SQL } from 'drizzle-orm';
 import type { Backfill } from '../core/backfills';
 import type { Db } from '../db/database';
 import { users } from '../db/tables/accounts';
@@ -15,12 +15,26 @@ const SHORTEST = 2;
 const WORDS_MAX = 8;
 /** The share of their trigrams that a misspelt name has in common with the right one. */
 const ALIKE = 0.45;
+const TRIGRAM = 3;
+/** Thousands of shops may be called "… Mode", and ranking them all would slow every search. */
+const RANKED_MAX = 200;
 
 /** What the index `shops_by_name` holds, so that "KinMode" and "Kin Mode" are one name. */
 const joinedName = sql`replace(${shops.nameWords}, ' ', '')`;
 
 /** These letters stand at the start of one of the name's words, and may run on into the next. */
 const hasWord = (letters: string) => and(like(joinedName, `%${letters}%`), sql`${shops.nameWords} ~ ${`(^| )${[...letters].join(' ?')}`}`);
+
+/** The index finds fewer letters than a trigram only at an end of the name. */
+const hasIndexedWord = (letters: string) =>
+  and(hasWord(letters), letters.length < TRIGRAM ? or(like(joinedName, `${letters}%`), like(joinedName, `%${letters}`)) : undefined);
+
+/** Words that are all too short for the index, as in "tv 32", are looked for as one. */
+function hasWords(words: string[]): SQL | undefined {
+  if (words.some(word => word.length >= TRIGRAM)) return and(...words.map(hasWord));
+  const joined = words.join('');
+  return joined.length < SHORTEST ? undefined : hasIndexedWord(joined);
+}
 
 /** The exact name first, then verified shops, then the closest names. Misspellings are tried only if nothing else is found. */
 export async function shopsByName(db: Db, viewerId: string | null, q: string, limit: number): Promise<Shop[]> {
@@ -29,15 +43,21 @@ export async function shopsByName(db: Db, viewerId: string | null, q: string, li
   if (joined.length < SHORTEST) return [];
   const telling = words.filter(word => !SHOP_WORDS.has(word));
   const likeness = sql`similarity(${joinedName}, ${joined})`;
-  const asTyped = or(hasWord(joined), and(...telling.map(hasWord)));
+  const asTyped = or(hasIndexedWord(joined), hasWords(telling));
   const misspelt = sql`${joinedName} % ${joined} and ${likeness} >= ${ALIKE}`;
 
   for (const isNamed of [asTyped, misspelt]) {
+    const someIds = (also?: SQL) =>
+      sql`array${db
+        .select({ id: shops.id })
+        .from(shops)
+        .where(and(isNamed, also, shopOpenTo(viewerId, shops.id)))
+        .limit(RANKED_MAX)}`;
     const rows = await db
       .select(shopProfileColumns)
       .from(shops)
       .innerJoin(users, isShopOwner)
-      .where(and(isNamed, shopOpenTo(viewerId, shops.id)))
+      .where(sql`${shops.id} = any(${someIds(like(joinedName, joined))} || ${someIds(eq(shops.verified, true))} || ${someIds()})`)
       .orderBy(desc(eq(joinedName, joined)), desc(shops.verified), desc(likeness), desc(shops.followerCount), shops.id)
       .limit(limit);
     if (rows.length > 0) return rows.map(presentShop);

@@ -27,7 +27,7 @@ async function costOf(path, person = market.guest) {
   const cost = { isEmpty: true, rows: 0, buffers: 0 };
   for (let page = 0; page < PAGES; page++) {
     const { result, rows, buffers } = await withReads(market.ctx.db, () => person.get(url.pathname + url.search));
-    cost.isEmpty &&= (result.items?.length ?? result.total) === 0;
+    cost.isEmpty &&= (result.items?.length ?? result.total ?? result.count) === 0;
     cost.rows = Math.max(cost.rows, rows);
     cost.buffers = Math.max(cost.buffers, buffers);
     if (!result.nextCursor) break;
@@ -46,6 +46,8 @@ function expectWithin(cost, { rows, buffers, isEmpty = false }) {
 
 const ABOUT_A_PAGE = { rows: 120, buffers: 250 };
 const A_FEW_PAGES = { rows: 700, buffers: 700 };
+// Up to about 600 matches are ranked by fetching them all, however large the table.
+const RANKED_AT_ONCE = { rows: 3500, buffers: 3500 };
 
 const GROUPS = [
   {
@@ -57,6 +59,8 @@ const GROUPS = [
       '/feed?city=matadi',
       '/deals',
       '/deals?city=goma',
+      '/feed?varied=true',
+      '/feed?varied=true&city=matadi',
       `/shops/${LARGEST_SHOP}/listings`,
       '/search?category=phones',
       '/search?category=perfume&city=goma',
@@ -76,6 +80,7 @@ const GROUPS = [
       '/search?category=phones&maxPrice=5000&currency=USD',
       '/search?category=fashion&city=kinshasa&minPrice=2000000&maxPrice=5000000',
       '/search?category=home&discounted=true',
+      '/deals?varied=true&city=goma',
       '/search?sort=price_asc',
       '/search?sort=price_desc',
       '/search?category=phones&sort=price_asc',
@@ -90,8 +95,8 @@ const GROUPS = [
       '/search?q=robe&sort=newest',
       '/search?q=robe&city=goma',
       '/search?q=robe rouge',
-      '/search?q=samsung',
-      '/search?q=sam',
+      '/search?q=samsung&sort=newest',
+      '/search?q=sam&sort=newest',
       '/search?q=telephone samsung 128 go',
       '/search?q=frigo',
       // In many descriptions, and in no title.
@@ -101,22 +106,45 @@ const GROUPS = [
     ],
   },
   {
+    name: 'a few hundred matches, ranked',
+    budget: RANKED_AT_ONCE,
+    paths: ['/search?q=samsung', '/search?q=sam', '/search?q=samsnug', '/search?q=telephone&maxPrice=4000&currency=USD'],
+  },
+  {
+    name: 'thousands of matches, ranked for a city',
+    budget: { rows: 2500, buffers: 2000 },
+    paths: [
+      '/search?q=robe&near=kinshasa&loose=true',
+      '/search?q=robe&near=goma&loose=true',
+      '/search?q=telephone&near=kinshasa&loose=true',
+      '/search?q=chaussure&near=matadi&loose=true',
+      '/search?q=chargeur&near=kinshasa&loose=true',
+      '/search?q=laptop&near=kinshasa&loose=true',
+    ],
+  },
+  {
     name: 'slips, completions, similar listings and narrow ranges',
     budget: { rows: 2500, buffers: 2000 },
     paths: [
-      '/search?q=samsnug',
+      '/search?q=samsnug&sort=newest',
       '/suggestions/search?q=sa',
       '/suggestions/search?q=robe ro',
       `/listings/${referenceOf(7)}/similar`,
       '/search?q=robe&sort=nearest&near=goma',
       '/search?minPrice=100000&currency=USD',
-      '/search?q=telephone&maxPrice=4000&currency=USD',
+      '/search?q=telephone&maxPrice=4000&currency=USD&sort=newest',
     ],
   },
   {
     name: 'a common word sorted by price',
     budget: { rows: 7000, buffers: 5000 },
     paths: ['/search?q=telephone&sort=price_asc', '/search?q=robe&sort=price_desc'],
+  },
+  {
+    name: 'usual prices',
+    budget: { rows: 6500, buffers: 4500 },
+    // Trainers, basic phones, wax and dresses: the commonest goods.
+    paths: [1, 4, 6, 16].map(index => `/listings/${referenceOf(index)}/price-guide`),
   },
   {
     name: 'counts',
@@ -147,9 +175,44 @@ describe.each(GROUPS)('$name', ({ budget, paths }) => {
 onPostgres('someone who has blocked the largest shop still reads a few pages’ worth', async () => {
   const buyer = await market.buyer();
   await buyer.put(`/me/blocks/${LARGEST_SHOP}`);
-  for (const path of ['/feed?city=lubumbashi', '/search?q=chemise', '/search?category=shoes&sort=price_asc']) {
+  for (const path of ['/feed?city=lubumbashi', '/search?q=chemise&sort=newest', '/search?category=shoes&sort=price_asc']) {
     expectWithin(await costOf(path, buyer), A_FEW_PAGES);
   }
+  expectWithin(await costOf('/search?q=chemise', buyer), RANKED_AT_ONCE);
+});
+
+describe('among 20,000 shops', () => {
+  beforeAll(async () => {
+    if (!market.databaseUrl) return;
+    const database = await openPostgres(market.databaseUrl);
+    const fill = sql`
+      insert into users (id, phone, city) select 'owner' || n, '+24389' || (1000000 + n), 'kinshasa' from generate_series(1, 20000) as n;
+      insert into shops (id, owner_id, verified, name, name_words)
+        select 'shop' || n, 'owner' || n, n % 4 = 1, name, name from generate_series(1, 20000) as n, concat_ws(' ',
+          (array['boutique', 'chez', 'ets', 'maison', 'mama'])[1 + n % 5],
+          translate(left(md5(n::text), 7), '0123456789', 'aeioulmnrs'),
+          (array['mode', 'phone', 'wax'])[1 + n % 3]) as name;
+      update shops set name = 'Mode', name_words = 'mode' where id = 'shop20000';
+      analyze users, shops`;
+    await database.db.execute(fill).finally(() => database.close());
+  }, 600_000);
+
+  onPostgres.each([
+    ['boutique', false],
+    ['mode', false],
+    ['ma', false],
+    ['chez mama', false],
+    ['tv', true],
+    ['tv 32', true],
+    ['robe rouge', true],
+  ])('"%s" reads few of them', async (q, isEmpty) => {
+    expectWithin(await costOf(`/search/shops?q=${q}`), { rows: 3500, buffers: 4500, isEmpty });
+  });
+
+  onPostgres('the exact name still comes first, then verified shops', async () => {
+    const { items } = await market.guest.get('/search/shops?q=mode&limit=3');
+    expect(items).toMatchObject([{ name: 'Mode' }, { verified: true }, { verified: true }]);
+  });
 });
 
 // Last, because it spoils the database.
