@@ -12,6 +12,7 @@ import { MoneyAdvice } from './MoneyAdvice';
 export function ReportReceipt({ sheet, report }: { sheet: ReportSheetModel; report: OpenReport }) {
   const { t } = useWords();
   const { blocking } = sheet;
+  const hasDetails = report.note || report.paidMinor || report.paidPhone || report.screenshotKeys?.length;
   return (
     <>
       <Row gap="md" role="alert">
@@ -28,7 +29,7 @@ export function ReportReceipt({ sheet, report }: { sheet: ReportSheetModel; repo
       {sheet.followUpError && <Callout tone="danger" text={sheet.followUpError} />}
       <Column gap="sm">
         <Button
-          label={t(report.note ? 'reports.editDetails' : 'reports.addDetails')}
+          label={t(hasDetails ? 'reports.editDetails' : 'reports.addDetails')}
           icon={mdiPencilOutline}
           variant="tonal"
           onPress={() => sheet.setWriting(true)}

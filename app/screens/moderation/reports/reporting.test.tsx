@@ -54,3 +54,23 @@ test('a reporter still sees the photo of a removed listing, which the device doe
     expect(picture()).toMatchObject({ cachePolicy: 'none', source: expect.stringMatching(/^data:image\/webp;base64,UklGR/) })
   );
 });
+
+test('the link of a listing removed as a scam says so, and what to do after paying', async () => {
+  const listing = await market.publish(await market.seller(), { title: 'iPhone bradé' });
+  await (await market.buyer()).post('/reports', { targetType: 'listing', targetId: listing.id, reason: 'scam' });
+  await decideCase(listing, 'remove');
+  await openApp({ path: `/item/${listing.id}` });
+
+  expect(await screen.findByText('This item was removed as a scam')).toBeTruthy();
+  expect(screen.getByText(/Call your mobile money operator now/)).toBeTruthy();
+  expect(screen.queryByText('iPhone bradé')).toBeNull();
+});
+
+test('a report that carries a payment and no words shows that it has details', async () => {
+  const [listing, buyer] = [await market.publish(await market.seller(), { title: 'Tablette payée' }), await market.buyer()];
+  await buyer.post('/reports', { targetType: 'listing', targetId: listing.id, reason: 'scam', paidMinor: 5000, paidCurrency: 'USD' });
+  await openApp({ as: buyer, path: `/item/${listing.id}` });
+
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Reported' }))[0]);
+  expect(await screen.findByText('Edit details')).toBeTruthy();
+});
