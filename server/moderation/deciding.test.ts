@@ -120,12 +120,18 @@ test('a shop is found by number or reference, and its name and avatar are reset'
       [listing.id],
     ]);
   }
+  await market.approve(listing);
+  await seller.patch(`/shops/${seller.shop.id}`, { handle: 'tres-grossier' });
+  expect(idsOf((await market.guest.get('/search/shops?q=grossier')).items)).toEqual([seller.shop.id]);
   for (const part of ['name', 'avatar']) await moderator.post(`/moderation/shops/${seller.shop.id}/reset`, { part });
   expect(await market.guest.get(`/shops/${seller.shop.id}`)).toMatchObject({
     name: expect.stringMatching(/^Boutique \w+$/),
+    handle: expect.stringMatching(/^boutique-/),
     avatarUrl: null,
   });
+  expect((await market.guest.get('/search/shops?q=grossier')).items).toEqual([]);
   expect((await market.guest.send('GET', avatarUrl)).status).toBe(404);
+  expect((await seller.patch(`/shops/${seller.shop.id}`, { handle: 'chez-poli' })).handle).toBe('chez-poli');
 });
 
 test('the queue is filtered, and a batch approves only what is unflagged and as it was seen', async () => {

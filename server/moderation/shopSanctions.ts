@@ -7,6 +7,9 @@ import { transaction, type Context } from '../core/context';
 import { users } from '../db/tables/accounts';
 import { shops } from '../db/tables/shops';
 import { rememberDetails } from '../shops/formerDetails';
+import { proposeHandle } from '../shops/handles';
+import { imitationCheck } from '../shops/names';
+import { nameWordsOf } from '../shops/nameSearch';
 import type { ShopProfileRow } from '../shops/queries';
 import { warnBuyers } from './buyerWarnings';
 import { endTurn, lockCaseOf, refuseOwnShop } from './caseRows';
@@ -45,9 +48,14 @@ export const suspendUnreported = (outside: Context, moderatorId: string, shopId:
 const RESETS = {
   async name(ctx: Context, { shop }: ShopProfileRow) {
     const name = `Boutique ${shop.id.slice(0, 5).toUpperCase()}`;
-    if (name === shop.name) return false;
+    if (name === shop.name && !shop.handleChosen) return false;
     await rememberDetails(ctx, shop, { name });
-    await ctx.db.update(shops).set({ name, verified: false }).where(eq(shops.id, shop.id));
+    await ctx.db
+      .update(shops)
+      .set({ name, nameWords: nameWordsOf(name), handleChosen: false, verified: false })
+      .where(eq(shops.id, shop.id));
+    // Its address spells the name out, on its page and on every picture that it shares.
+    await proposeHandle(ctx, { ...shop, name }, await imitationCheck(ctx));
     await announce(ctx, CHANGES.shopDetails(shop));
     await announce(ctx, CHANGES.shopStanding());
     return true;

@@ -74,7 +74,7 @@ export const moderation = {
     remove_review: 'The review disappears and no longer counts in any rating. This can be reversed.',
     remove_service: 'The service disappears. Its bookings stay. This can be reversed.',
     mark_number: 'Anyone who checks this number is told of a scam. This can be reversed.',
-    reset_name: 'The shop gets a neutral name and loses any badge. The seller can choose another name.',
+    reset_name: 'The shop gets a neutral name and address, and loses any badge. The seller can choose others.',
     reset_avatar: 'The picture goes from the shop and its owner’s profile.',
     dismiss_all: 'All of this person’s open reports are dismissed. Other people’s stay open.',
     stop_reports: 'The person can send no more reports, even from a new account with this number. This can be reversed.',

@@ -78,7 +78,7 @@ export const moderation: Translation<typeof english> = {
     remove_review: 'L’avis disparaît et ne compte plus dans aucune note. Cette décision peut être annulée.',
     remove_service: 'Le service disparaît. Ses réservations restent. Cette décision peut être annulée.',
     mark_number: 'Quiconque vérifie ce numéro est prévenu d’une arnaque. Cette décision peut être annulée.',
-    reset_name: 'La boutique reçoit un nom neutre et perd son éventuel badge. Le vendeur peut choisir un autre nom.',
+    reset_name: 'La boutique reçoit un nom et une adresse neutres, et perd son éventuel badge. Le vendeur peut en choisir d’autres.',
     reset_avatar: 'La photo disparaît de la boutique et du profil de son propriétaire.',
     dismiss_all: 'Tous les signalements ouverts de cette personne sont classés. Ceux des autres restent ouverts.',
     stop_reports: 'La personne ne peut plus rien signaler, même avec un nouveau compte à ce numéro. Cette décision peut être annulée.',
