@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { testPicture } from '../server/testing/people';
 import { decide, report, reportAndDecide } from '../server/testing/reportScenes';
 import { advanceOrder, placeOrder } from '../server/testing/shopping';
 import { askQuote, invoiceBody, offerService } from '../server/testing/trading';
@@ -126,9 +127,13 @@ test('a moderator finds an account by its number, suspends it, reads its answer 
   await button(person, 'See the decision').click();
   await button(person, 'Answer').click();
   await sheet(person).getByRole('textbox').fill('Je revends ces articles');
+  const [chooser] = await Promise.all([person.waitForEvent('filechooser'), button(person, 'Add a photo').click()]);
+  await chooser.setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer: await testPicture() });
+  await expect(button(person, /^Remove.*Photo 1/)).toBeVisible();
   await button(person, 'Send answer').click();
 
   await expect(shown(staff, 'Je revends ces articles')).toBeVisible();
+  expect((await buyer.get('/me/decisions')).items).toMatchObject([{ answerPhotoKey: expect.any(String) }]);
   await expectAccessible(staff);
   await button(staff, 'Reverse').click();
   await staff.getByRole('textbox', { name: 'Note to the person' }).fill('Avec nos excuses');

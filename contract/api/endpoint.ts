@@ -11,6 +11,8 @@ export interface Endpoint {
   reply?: z.ZodType;
   /** Answers 201, and takes an Idempotency-Key. */
   creates?: true;
+  /** A suspended account is refused every other call that creates. This one's rules decide. */
+  whileSuspended?: true;
   /** Takes an Idempotency-Key too, though it answers 200. */
   takesKey?: true;
   /** The handler opens its own transactions and applies its own key, having work to do after a commit. */

@@ -13,7 +13,13 @@ export const photo = z.object({
 export type Photo = z.output<typeof photo>;
 
 export const mediaEndpoints = {
-  'POST /media': { summary: 'Upload a picture as the multipart field `file`', access: 'user', reply: photo, creates: true },
+  'POST /media': {
+    summary: 'Upload a picture as the multipart field `file`',
+    access: 'user',
+    reply: photo,
+    creates: true,
+    whileSuspended: true,
+  },
   'GET /media/:key/:size': {
     summary: 'A picture at one of its sizes; one that was taken down needs the token of someone who may still see it',
     access: 'public',

@@ -303,7 +303,7 @@ export const moderationEndpoints = {
     summary: 'Suspend an account, with its shop, and cancel its open orders; or uphold that after its answer',
     access,
     params: byId,
-    body: notes.extend({ reason: reportReason.optional() }),
+    body: grounds,
     reply: accountRecord,
   },
   'POST /moderation/accounts/:id/dismissal': {

@@ -126,7 +126,7 @@ export function routeMaker(app: FastifyInstance, ctx: Context): Route {
         const incoming = { viewerId, user, params, query, body, attempt, request, reply } as Incoming<typeof call>;
         const earlier = attempt && endpoint.creates && (await earlierReply(ctx, attempt));
         if (earlier) return earlier;
-        if (endpoint.creates && user?.suspensionId) throw new RequestError('account_suspended');
+        if (endpoint.creates && !endpoint.whileSuspended && user?.suspensionId) throw new RequestError('account_suspended');
         await countWrite(ctx, call, user);
 
         const writerId = viewerId && method !== 'GET' ? viewerId : undefined;

@@ -1,5 +1,5 @@
 import { LIMITS } from '@marketplace/contract/limits';
-import { and, eq, exists, isNotNull } from 'drizzle-orm';
+import { and, eq, exists, isNotNull, isNull } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { keyByNumber, spendDailyLimit } from '../core/dailyLimits';
 import { RequestError } from '../core/errors';
@@ -7,13 +7,21 @@ import { DAY, consumeRateLimit } from '../core/rateLimits';
 import type { UserRow } from '../db/tables/accounts';
 import { listings } from '../db/tables/listings';
 import { media } from '../db/tables/media';
+import { decisions } from '../db/tables/reports';
 import { shops } from '../db/tables/shops';
+
+/** A suspended account uploads only for its one answer. */
+async function refuseOnceAnswered({ db }: Context, suspensionId: string): Promise<void> {
+  const awaitsAnswer = await db.$count(decisions, and(eq(decisions.id, suspensionId), isNull(decisions.answer)));
+  if (!awaitsAnswer) throw new RequestError('account_suspended');
+}
 
 /**
  * Counts an upload before its bytes are read, and gives the key of that count.
  * Anyone can open a shop, so the full limit waits until a moderator has approved a listing.
  */
 export async function countUpload(ctx: Context, user: UserRow): Promise<string> {
+  if (user.suspensionId) await refuseOnceAnswered(ctx, user.suspensionId);
   const approved = ctx.db
     .select({ id: listings.id })
     .from(listings)
@@ -22,7 +30,7 @@ export async function countUpload(ctx: Context, user: UserRow): Promise<string> 
     .select({ hasApproved: exists(approved).mapWith(Boolean) })
     .from(shops)
     .where(eq(shops.ownerId, user.id));
-  if (!shop) {
+  if (!shop || user.suspensionId) {
     await spendDailyLimit(ctx, user, 'photosWithoutShopPerDay');
     return keyByNumber(ctx, 'photosWithoutShopPerDay', user);
   }

@@ -24,8 +24,8 @@ export async function storePhoto(ctx: Context, { files, ...facts }: Renditions):
 /** For a picture that the server drew itself. */
 export const writePhotoFiles = async (ctx: Context, drawing: Buffer): Promise<Photo> => storePhoto(ctx, await renderDrawing(drawing));
 
-export async function recordPhoto(ctx: Context, ownerId: string, photo: Photo): Promise<Photo> {
-  await ctx.db.insert(media).values({ ...photo, ownerId });
+export async function recordPhoto(ctx: Context, ownerId: string, photo: Photo, { confidential = false } = {}): Promise<Photo> {
+  await ctx.db.insert(media).values({ ...photo, ownerId, confidential });
   return photo;
 }
 

@@ -8,7 +8,7 @@ export const mediaArea: Area = {
   routes(route) {
     route(
       'POST /media',
-      (ctx, { user }, photo: Photo) => recordPhoto(ctx, user.id, photo),
+      (ctx, { user }, photo: Photo) => recordPhoto(ctx, user.id, photo, { confidential: user.suspensionId !== null }),
       (ctx, { user, request }) => receivePhoto(ctx, user, request)
     );
   },

@@ -1,5 +1,4 @@
-import type { Parsed } from '@marketplace/contract/api/index';
-import type { AccountRecord } from '@marketplace/contract/api/moderation';
+import type { AccountRecord, Grounds } from '@marketplace/contract/api/moderation';
 import { ORDER_SIDES } from '@marketplace/contract/orders/orderStates';
 import { and, eq, inArray, isNull, or } from 'drizzle-orm';
 import { numberHash } from '../accounts/numberHashes';
@@ -14,7 +13,7 @@ import type { DecisionRow } from '../db/tables/reports';
 import { cancelOrders } from '../orders/progress';
 import { findOwnShop } from '../shops/queries';
 import { accountRecordOf, namedAccount } from './accountRecords';
-import { logDecision, notesOf, type LogEntry } from './log';
+import { groundsOf, logDecision, type LogEntry } from './log';
 import { suspendAlongWith } from './sanctions';
 import { tellSeller } from './sellerDecisions';
 
@@ -45,20 +44,14 @@ async function endPurchases(ctx: Context, buyerId: string): Promise<void> {
   await cancelOrders(ctx, and(eq(orders.buyerId, buyerId), inArray(orders.status, ['placed', 'confirmed'])), ORDER_SIDES);
 }
 
-type Suspension = Parsed<'POST /moderation/accounts/:id/suspension', 'body'>;
-
 /** For an account that is suspended already, this upholds the decision against its answer. */
-export const suspendAccount = (
-  outside: Context,
-  moderatorId: string,
-  id: string,
-  { reason, ...notes }: Suspension
-): Promise<AccountRecord> =>
+export const suspendAccount = (outside: Context, moderatorId: string, id: string, written: Grounds): Promise<AccountRecord> =>
   transaction(outside, async ctx => {
     // Waits for a checkout under way, whose orders are then cancelled with the others.
     const user = await lockAccount(ctx, id);
     if (user.role === 'moderator') throw new RequestError('forbidden');
-    const entry = { ...notesOf(notes, 'suspend_account'), moderatorId, reason };
+    const shop = await findOwnShop(ctx, id);
+    const entry = { ...(await groundsOf(written, 'suspend_account', shop)), moderatorId };
 
     if (user.suspensionId) {
       const { answered } = await accountRecordOf(ctx, id);
@@ -69,7 +62,6 @@ export const suspendAccount = (
         .update(users)
         .set({ suspensionId: decision.id, numberHash: numberHash(ctx, user.phone) })
         .where(eq(users.id, id));
-      const shop = await findOwnShop(ctx, id);
       if (shop) await suspendAlongWith(ctx, decision, shop.id);
       await endPurchases(ctx, id);
     }

@@ -187,7 +187,6 @@ describe('suspending an account', () => {
       await again.send('POST', '/orders', checkoutBody()),
       await again.send('POST', '/shops', { name: 'Autre essai' }),
       await again.send('POST', '/reports', { targetType: 'listing', targetId: listing.id, reason: 'scam' }),
-      await again.sendPhoto(),
     ];
     expect(attempts.map(({ body }) => body.code)).toEqual(attempts.map(() => 'account_suspended'));
     expect((await again.get('/me')).suspended).toBe(true);
@@ -208,6 +207,29 @@ describe('suspending an account', () => {
     expect((await buyer.get('/me/decisions')).items).toMatchObject([{ action: 'uphold', note: 'Maintenu' }, { canAnswer: false }]);
     await reverse({ id });
     expect((await buyer.get('/me')).suspended).toBe(false);
+  });
+
+  test('lets it upload only for its answer, and only for moderators to see', async () => {
+    const [buyer, moderator] = [await market.buyer(), await market.moderator()];
+    const [{ id }] = (await suspend(buyer)).decisions;
+    const { key } = await buyer.upload();
+    const statusFor = async person => (await person.send('GET', `/media/${key}/full`)).status;
+    expect([await statusFor(market.guest), await statusFor(buyer), await statusFor(moderator)]).toEqual([404, 200, 200]);
+
+    await buyer.post(`/me/decisions/${id}/answer`, { answer: 'Voici le reçu', photoKey: key });
+    expect((await moderator.get(`/moderation/accounts/${buyer.id}`)).decisions).toMatchObject([{ answerPhotoKey: key }]);
+    expect((await buyer.sendPhoto()).body.code).toBe('account_suspended');
+    await reverse({ id });
+  });
+
+  test('for a scam warns whoever checks its shop’s number or follows its link', async () => {
+    const { seller, buyer, listing } = await trade();
+    const { decisions } = await (await market.moderator()).post(`/moderation/accounts/${seller.id}/suspension`, { readyNote: 'scam' });
+    const check = async () => (await buyer.post('/number-checks', { phone: seller.phone })).status;
+    expect(decisions).toMatchObject([{ reason: 'scam', message: 'La modération a conclu à une arnaque.' }]);
+    expect([await check(), await market.guest.get(`/listings/${listing.id}/warning`)]).toEqual(['scam', { warning: 'shop_scam' }]);
+    await reverse(decisions[0]);
+    expect(await check()).toBe('shop');
   });
 
   test('takes its shop with it, and never a moderator', async () => {

@@ -34,6 +34,8 @@ export interface Choice {
   effect?: 'dismissAnswered' | 'reverseAccount';
   /** For a sanction that upholds reports: the reason that they give, and the numbers that they say were paid. */
   upholds?: { reason: ReportReason; paidPhones: string[] };
+  /** For the suspension of an account, which takes its shop with it. */
+  suspendsShop?: boolean;
   decide: (written: Written) => void;
 }
 
@@ -143,9 +145,11 @@ export function useReversal({ id, action, shopId }: LoggedDecision): Deciding {
 const confirmLatest = ({ decisions: [latest] }: AccountRecord) => latest && confirm(latest.action, latest.title);
 
 export function useAccountDecision(record: AccountRecord): Deciding {
-  const { id, role, suspended, answered, openReports, reportingStopped } = record;
+  const { id, role, shopId, suspended, answered, openReports, reportingStopped } = record;
   const offer = (isOffered: boolean, action: ChoiceName, write: ReturnType<typeof useStopReportingMutation>): Deciding => ({
-    choices: isOffered ? [{ action, decide: body => write.mutate({ params: { id }, body }) }] : [],
+    choices: isOffered
+      ? [{ action, suspendsShop: action === 'suspend_account' && Boolean(shopId), decide: body => write.mutate({ params: { id }, body }) }]
+      : [],
     isAboutAccount: true,
     write,
   });

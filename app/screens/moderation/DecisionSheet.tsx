@@ -16,11 +16,15 @@ interface Props extends Pick<ComponentProps<typeof NoteSheet>, 'visible' | 'dang
 }
 
 /** Says what a decision does, and asks for its notes. */
-export function DecisionSheet({ choice: { action, effect, upholds, decide }, isAboutAccount, ...sheet }: Props) {
+export function DecisionSheet({
+  choice: { action, effect, upholds, suspendsShop = action === 'suspend', decide },
+  isAboutAccount,
+  ...sheet
+}: Props) {
   const { t } = useWords();
   const [readyNote, setReadyNote] = useState<ReadyNote>();
   const [ticked, setTicked] = useState<string[]>([]);
-  const offered = READY_NOTES_FOR[action];
+  const offered = READY_NOTES_FOR[suspendsShop ? 'suspend' : action];
   const isScam = ((readyNote && REASON_OF_NOTE[readyNote]) ?? upholds?.reason) === 'scam';
 
   function noteField(name: 'message' | 'privateNote') {
@@ -57,7 +61,7 @@ export function DecisionSheet({ choice: { action, effect, upholds, decide }, isA
         </ChipRow>
       )}
       {readyNote && <Callout tone="neutral" title={t('moderation.inTheirLanguage')} text={t(`readyNotes.${readyNote}.text`)} />}
-      {isScam && offered && (upholds || action === 'suspend') && <Callout tone="warning" text={t('moderation.asScam')} />}
+      {isScam && offered && (upholds || suspendsShop) && <Callout tone="warning" text={t('moderation.asScam')} />}
       {isScam &&
         upholds?.paidPhones.map(phone => (
           <ChoiceRow

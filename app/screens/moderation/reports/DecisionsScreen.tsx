@@ -4,7 +4,6 @@ import { Button } from '../../../components/ui/Button';
 import { PagedList } from '../../../components/ui/PagedList';
 import { Panel } from '../../../components/ui/Panel';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
-import { useUser } from '../../../hooks/accounts/useUser';
 import { useAnswer } from '../../../hooks/moderation/reports/useAnswer';
 import { useIsAttaching } from '../../../hooks/moderation/reports/useIsAttaching';
 import { useWords } from '../../../hooks/useWords';
@@ -37,7 +36,6 @@ function AnswerButton({ decision }: { decision: SellerDecision }) {
   const { t } = useWords();
   const { isAsking, setAsking, photoKeys, setPhotoKeys, write, send } = useAnswer(decision.id);
   const isAttaching = useIsAttaching();
-  const canUpload = !useUser()?.suspended;
   return (
     <>
       <Button label={t('reports.answer')} icon={mdiReplyOutline} variant="tonal" onPress={() => setAsking(true)} />
@@ -51,7 +49,7 @@ function AnswerButton({ decision }: { decision: SellerDecision }) {
         onConfirm={({ answer = '' }) => send(answer)}
         onClose={() => setAsking(false)}
       >
-        {canUpload && <Attachments keys={photoKeys} most={1} addLabel={t('reports.addPhoto')} onChange={setPhotoKeys} />}
+        <Attachments keys={photoKeys} most={1} addLabel={t('reports.addPhoto')} onChange={setPhotoKeys} />
       </NoteSheet>
     </>
   );
