@@ -12,7 +12,7 @@ const GOODS = [
   'Ordinateur portable HP',
   'Parfum Lattafa',
   'Matelas deux places',
-  'Ventilateur sur pied',
+  'Ventilateur sur pied, silencieux, à trois vitesses, avec minuterie et hauteur réglable',
 ];
 
 /**

@@ -1,5 +1,7 @@
 import type { ColourId } from '@marketplace/contract/catalogue/colours';
 import type { CategoryId } from '@marketplace/contract/catalogue/table';
+import { LIMITS } from '@marketplace/contract/limits';
+import { characterCount } from '@marketplace/contract/text';
 import type { DraftFields, DraftForm } from '../../../../domain/listings/draftTypes';
 import { blockedFields, retitled } from '../../../../services/listings/batch/rowForms';
 import { recoloured } from '../../../../services/listings/colourForms';
@@ -20,10 +22,11 @@ export function useBatchRow(id: string, isChecked: boolean) {
   const editor = useDraftForm(id, isChecked);
   const { draft, form } = editor;
 
-  /** A whole post, pasted into an empty row, fills it. */
+  /** A whole post, pasted into an empty row, fills it. Text too long for a title counts as one, even with no price. */
   function withTitle(before: DraftForm, text: string): Partial<DraftForm> {
     const post = !before.title && text.length > LONGEST_WORD ? postProposalFor(before, text, language)?.edit : undefined;
-    return post?.title && post.price ? post : retitled(before, text, draft?.batch?.keepsCategory);
+    const isPost = Boolean(post?.price) || characterCount(text) > LIMITS.titleMax;
+    return post?.title && isPost ? post : retitled(before, text, draft?.batch?.keepsCategory);
   }
 
   function problem(): string | undefined {
