@@ -36,6 +36,6 @@ export async function countOrdered(ctx: Context, buyer: UserRow, wanted: Units[]
   // Cancelling frees what is held but not this count, which also outlasts the account.
   const key = keyByNumber(ctx, `ordered in ${most.days} days`, buyer);
   await consumeRateLimit(ctx, key, most.inPeriod, most.days * DAY, { uses: listingsIn(wanted) }).catch((error: unknown) => {
-    throw error instanceof RequestError ? new RequestError('order_limit', error.reply) : error;
+    throw error instanceof RequestError ? new RequestError('order_limit', { retryAfter: error.reply.retryAfter }) : error;
   });
 }
