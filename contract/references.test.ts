@@ -20,6 +20,7 @@ test.each([
   '/favicon.ico',
   '/s/chez-mado',
   '/s/chez-m%C3%A9lanie',
+  '/item/K7M2QX9B/status.jpg?language=fr',
 ])('%s is left as it is', path => expect(withoutTrailingText(path)).toBe(path));
 
 test('whatever follows a link, one pass removes it', () => {

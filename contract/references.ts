@@ -20,9 +20,11 @@ export const categoryPath = (category: string): string => `/browse/${category}`;
 const LINK_THEN_TEXT = /^(\/?(?:item|shop|browse)\/[a-z\d]+(?:\/[a-z]+)?)\/?[^a-z\d/?#][^?#]*/i;
 // A handle has hyphens, and may be typed with accents. %C3 starts an escaped one.
 const HANDLE_THEN_TEXT = /^(\/?s\/(?:[a-z\dà-ÿ-]|%C3%[\dA-F]{2})+)\/?(?!%C3%[\dA-F]{2})[^a-z\dà-ÿ/?#-][^?#]*/i;
+const PICTURE = /^[^?#]*\/[a-z]+\.jpg(?:\?|$)/;
 
 /** A shared link's path without what followed it in the message: a full stop, a bracket, an emoji, or the next sentence. */
-export const withoutTrailingText = (path: string): string => path.replace(LINK_THEN_TEXT, '$1').replace(HANDLE_THEN_TEXT, '$1');
+export const withoutTrailingText = (path: string): string =>
+  PICTURE.test(path) ? path : path.replace(LINK_THEN_TEXT, '$1').replace(HANDLE_THEN_TEXT, '$1');
 
 export const PHOTO_SIZES = ['thumb', 'medium', 'full', 'share'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];

@@ -64,13 +64,14 @@ const withValue = (whole, [step, ...rest], value) =>
     : Object.assign(Array.isArray(whole) ? [...whole] : { ...whole }, { [step]: withValue(whole?.[step], rest, value) });
 
 /** What can never be right in that place. */
-function certainlyWrong({ path, types }) {
+function certainlyWrong(call, { path, types }) {
   const isNumber = types.includes('integer') || types.includes('number');
   if (path[1] === 'cursor') return ['%%%', writeCursor(['\0']), writeCursor([1e30, 'abc']), 'x'.repeat(401)];
   // Text that is no token means only that its sender is signed out.
   if (path[1] === 'refreshToken') return [['a list'], 1e30, 'x'.repeat(5000)];
   if (path[0] !== 'body') return isNumber ? ['1e30', 'abc', '\0'] : ['a\0b', 'x'.repeat(5000)];
-  return [types.includes('array') ? 'a list' : [['a list']], 1e30, 'a\0b', 'x'.repeat(5000)];
+  const tooLong = call === 'POST /suggestions/listing' ? LIMITS.postMax + 1 : 5000;
+  return [types.includes('array') ? 'a list' : [['a list']], 1e30, 'a\0b', 'x'.repeat(tooLong)];
 }
 
 test.each(Object.keys(ACCESS))('%s names what is wrong with bad input, and never fails on it', async call => {
@@ -91,7 +92,7 @@ test.each(Object.keys(ACCESS))('%s names what is wrong with bad input, and never
   }
 
   for (const place of places) {
-    for (const value of certainlyWrong(place)) {
+    for (const value of certainlyWrong(call, place)) {
       const { where, status, body } = await sendWith(place.path, value);
       const [part, field] = place.path;
       const named = part === 'params' || !field ? status >= 400 : status === 422 && body.message.includes(field);
