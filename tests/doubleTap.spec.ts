@@ -19,7 +19,8 @@ const GAP_MS = 300;
 const PAUSE_MS = 500;
 const DECLINED_PHONE = '+243810000099';
 // What the app sends in its own time.
-const BACKGROUND = /^\/(auth\/(refresh|sign-out)|devices|media|listings|listings\/\w+\/(views|draft)|me\/notices\/read)$/;
+const BACKGROUND =
+  /^\/(auth\/(refresh|sign-out)|devices|media|listings|listings\/\w+\/(views|draft)|me\/notices\/read|moderation\/claims)$/;
 
 const sheet = (page: Page) => page.getByRole('dialog');
 const nextFrames = (page: Page) => page.evaluate(() => new Promise(done => requestAnimationFrame(() => requestAnimationFrame(done))));
