@@ -33,7 +33,7 @@ interface OfInvoice {
 const CARDS = [...PATHS_IN_SCOPE.browse, '/me/favourites', '/me/saved', '/cart'] as const;
 /** Where a shop's profile shows, outside its own page. */
 const SHOP_PROFILES = ['/listings', '/me/listings', '/me/follows', '/search/shops', '/moderation'] as const;
-const WHOLE_CATALOGUE = [...SEARCH_PATHS, ...PATHS_IN_SCOPE.lookup];
+const WHOLE_CATALOGUE = [...SEARCH_PATHS, ...PRICE_PATHS, ...PATHS_IN_SCOPE.lookup];
 const INTEREST_SHOWN = ['/me/contacts', '/me/call-requests', '/me/visits'] as const;
 const OWN_GOODS = [...INTEREST_SHOWN, '/me/listings', '/me/listing-defaults', '/me/stock', '/promotions'] as const;
 
