@@ -18,9 +18,9 @@ let library: Library | undefined;
 export function canvasLibrary(): Library {
   if (library) return library;
   // eslint-disable-next-line @typescript-eslint/no-require-imports
-  library = require('@napi-rs/canvas') as Library;
-  for (const [name, file] of Object.entries(FONT_FILES)) library.GlobalFonts.registerFromPath(require.resolve(file), `Bundled${name}`);
-  return library;
+  const loaded = require('@napi-rs/canvas') as Library;
+  for (const [name, file] of Object.entries(FONT_FILES)) loaded.GlobalFonts.registerFromPath(require.resolve(file), `Bundled${name}`);
+  return (library = loaded);
 }
 
 /** The best JPEG that fits. Only a photo that is nearly all noise needs the lower qualities. */
