@@ -19,7 +19,8 @@ function ScreenWithAction() {
     </ScreenFrame>
   );
 }
-STACK_ROUTES.push({ name: 'WithAction', path: 'my/action', screen: ScreenWithAction });
+// It takes the place of a screen that guests may open.
+STACK_ROUTES.find(({ path }) => path === 'my/contacted').screen = ScreenWithAction;
 
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -31,7 +32,7 @@ async function signIn(phone) {
 }
 
 test('a guest’s action waits for sign-in and the profile, then runs once, back on its screen', async () => {
-  await openApp({ path: '/my/action' });
+  await openApp({ path: '/my/contacted' });
   await press('Act');
   await signIn(newPhone());
   await type('Display name', 'Client test');
@@ -46,7 +47,7 @@ test('a guest’s action waits for sign-in and the profile, then runs once, back
 
 test('an action is forgotten when the guest turns back', async () => {
   const { phone } = await market.buyer();
-  await openApp({ path: '/my/action' });
+  await openApp({ path: '/my/contacted' });
   await press('Act');
   await press('Browse first');
   await press('Back');
