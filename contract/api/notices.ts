@@ -29,6 +29,8 @@ const orderNews = aboutOrder.extend({
   refundDue: z.boolean(),
   /** Cancelled for not being confirmed or paid in time. */
   lapsed: z.literal(true).optional(),
+  /** The operator has not said how the charge ended. */
+  unanswered: z.literal(true).optional(),
   /** Cancelled after it was shipped. */
   notDelivered: z.literal(true).optional(),
   /** Received, since the buyer said nothing. */

@@ -99,6 +99,8 @@ export const order = z.object({
   payerPhone: z.string().nullable(),
   /** A charge awaits the payer's approval. */
   charging: z.boolean(),
+  /** `payStatus` is `failed` only because the operator has not answered. The charge may still succeed. */
+  unanswered: z.boolean(),
   invoiceId: z.string().nullable(),
   /** What the seller has recorded on the order's invoice, while the order itself is unpaid. */
   depositMinor: z.int(),

@@ -86,7 +86,8 @@ export async function notifySides(
   ctx: Context,
   locked: LockedOrder,
   type: 'order.status' | 'order.payment',
-  to: readonly OrderSide[]
+  to: readonly OrderSide[],
+  details: { unanswered?: true } = {}
 ): Promise<void> {
   const { id: orderId, status, payStatus, history, lapsed, receiptAssumed } = locked.order;
   const at = (type === 'order.status' && history.at(-1)?.at) || new Date().toISOString();
@@ -94,6 +95,7 @@ export async function notifySides(
   const news = {
     ...{ type, orderId, status, at, payStatus, refundDue },
     summary: await summarise(ctx, locked.order),
+    ...details,
     ...(lapsed && { lapsed }),
     ...(receiptAssumed && { receiptAssumed }),
     ...(wasNotDelivered(locked.order) && { notDelivered: true as const }),

@@ -24,6 +24,7 @@ const selectOrders = (ctx: Context) =>
       buyerName: users.name,
       buyerDeleted: ACCOUNT_DELETED,
       payerPhone: charges.phone,
+      chargeState: charges.state,
       invoiceId: invoices.id,
       receiptedMinor: invoices.receiptedMinor,
     })
@@ -54,7 +55,7 @@ async function presenter(ctx: Context, userId: string, views: OrderView[]): Prom
   const transfersOf = await transfersOfOrders(ctx, ids);
   const sideOf = ({ buyerId }: OrderRow) => (buyerId === userId ? 'buyer' : 'seller');
 
-  return ({ order, shop, buyerName, buyerDeleted, payerPhone, invoiceId, receiptedMinor }) => ({
+  return ({ order, shop, buyerName, buyerDeleted, payerPhone, chargeState, invoiceId, receiptedMinor }) => ({
     ...order,
     ...balanceOf(order, receiptedMinor ?? 0),
     invoiceId,
@@ -72,6 +73,7 @@ async function presenter(ctx: Context, userId: string, views: OrderView[]): Prom
     ),
     lines: lines.filter(({ line }) => line.orderId === order.id).map(({ line, review }) => ({ ...line, size: line.size || null, review })),
     charging: order.stockClaim === 'held',
+    unanswered: order.payStatus === 'failed' && chargeState === 'expired',
     ...refundsDue(order, transfersOf(order)),
     transfers: transfersSeenBy(sideOf(order), transfersOf(order)),
     lapsesAt: (order.status === 'placed' && !order.paidAt && order.lapsesAt?.toISOString()) || null,

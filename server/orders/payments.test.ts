@@ -76,11 +76,12 @@ test('past the hour’s charges, a buyer is told when to try again and nothing i
 test.each([
   ['failure', reference => gateway.answer(reference, 'failed')],
   ['expiry', reference => gateway.expire(reference)],
-])('%s releases the stock, and a retry holds it again or says that it has gone', async (_, end) => {
-  const { rival, item, pay, charge, current, rivalCanAdd } = await scene();
+])('%s releases the stock, and a retry holds it again or says that it has gone', async (how, end) => {
+  const { buyer, rival, item, pay, charge, current, rivalCanAdd } = await scene();
   const first = await charge();
   await end(first);
-  expect(await current()).toMatchObject({ status: 'placed', payStatus: 'failed', charging: false });
+  expect(await current()).toMatchObject({ status: 'placed', payStatus: 'failed', charging: false, unanswered: how === 'expiry' });
+  expect((await buyer.get('/me/notices')).items.some(({ event }) => event.unanswered)).toBe(how === 'expiry');
 
   const second = await charge({ phone: '0991234567', operator: 'airtel' });
   expect(second).not.toBe(first);

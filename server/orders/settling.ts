@@ -83,7 +83,6 @@ export const settleCharge = (ctx: Context, { orderId, reference }: ChargeRow, en
     // The hold of a charge that had already ended is long gone, and the order may have a newer one.
     const releasesHold = charge.state === 'pending' && awaitsPayment(order);
     if (!releasesHold && end.outcome !== 'paid') return announceOrder(tx, locked);
-    await notifySides(tx, await changeOrder(tx, locked, releasesHold ? { payStatus: 'failed', stockClaim: 'none' } : {}), 'order.payment', [
-      'buyer',
-    ]);
+    const changed = await changeOrder(tx, locked, releasesHold ? { payStatus: 'failed', stockClaim: 'none' } : {});
+    await notifySides(tx, changed, 'order.payment', ['buyer'], end.outcome === 'expired' ? { unanswered: true } : {});
   });

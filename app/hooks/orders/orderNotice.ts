@@ -10,11 +10,12 @@ import type { Destination } from '../useGo';
 type OrderEvent = Extract<NoticeEvent, { type: `order.${string}` | 'shop.closed' }>;
 
 const TITLE_SHOWN = 40;
-const BAD_NEWS = ['cancelled', 'unconfirmed', 'unpaid', 'notDelivered', 'failed', 'refund', 'missing', 'shopClosed'];
+const BAD_NEWS = ['cancelled', 'unconfirmed', 'unpaid', 'notDelivered', 'failed', 'unanswered', 'refund', 'missing', 'shopClosed'];
 
 function newsOf(event: OrderEvent) {
   if (event.type === 'shop.closed') return 'shopClosed';
   if (event.type === 'order.transfer') return event.state;
+  if (event.unanswered) return 'unanswered';
   const isCash = event.payStatus === 'cod_due';
   if (event.type === 'order.payment') return event.refundDue ? 'refund' : isCash ? 'cash' : event.payStatus === 'paid' ? 'paid' : 'failed';
   if (event.lapsed) return isCash ? 'unconfirmed' : 'unpaid';

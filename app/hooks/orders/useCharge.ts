@@ -112,6 +112,7 @@ export function useCharge(order: Order, walk: Walk) {
     if (isSettled || isUntried || paying.isPending || isPolling) return 'approve';
     if (order.charging) return 'slow';
     if (error) return error.code === 'out_of_stock' ? 'gone' : 'notStarted';
+    if (order.unanswered) return 'unanswered';
     return order.paymentRef ? 'failed' : 'ready';
   }
 

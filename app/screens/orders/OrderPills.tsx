@@ -23,9 +23,10 @@ const PAY_TONES: Record<PayStatus, Tone> = {
   cod_collected: 'success',
 };
 
-function PayPill({ order: { payStatus, depositMinor, dueMinor, currency } }: { order: Order }) {
+function PayPill({ order: { payStatus, unanswered, depositMinor, dueMinor, currency } }: { order: Order }) {
   const { t } = useWords();
   const price = usePriceWithFrancs();
+  if (unanswered) return <StatusPill label={t('orders.payment.unanswered')} tone="warning" />;
   if (depositMinor && dueMinor)
     return <StatusPill label={t('orders.cashLeft', { amount: price(dueMinor, currency) })} tone={PAY_TONES.cod_due} />;
   const standing = depositMinor ? 'paid' : payStatus;

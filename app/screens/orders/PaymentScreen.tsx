@@ -22,6 +22,7 @@ import { PriceRow } from './Totals';
 const STAGE_MARKS = {
   approve: { icon: mdiCellphoneCheck, tone: 'info' },
   slow: { icon: mdiTimerSand, tone: 'warning' },
+  unanswered: { icon: mdiTimerSand, tone: 'warning' },
   failed: { icon: mdiAlertCircleOutline, tone: 'danger' },
   notStarted: { icon: mdiAlertCircleOutline, tone: 'danger' },
   gone: { icon: mdiAlertCircleOutline, tone: 'warning' },
@@ -70,7 +71,7 @@ function OrderPayment({ order, title, walk }: { order: Order; title: string; wal
         {stage === 'slow' && failure && <Callout tone="danger" text={failure} />}
         <PriceRow label={order.shopName} minor={order.totalMinor} currency={order.currency} strong />
       </Panel>
-      {(stage === 'failed' || stage === 'notStarted' || stage === 'ready') && (
+      {(stage === 'failed' || stage === 'unanswered' || stage === 'notStarted' || stage === 'ready') && (
         <Panel gap="xs">
           <TextField
             label={t('orders.payment.payer')}

@@ -60,6 +60,9 @@ export const orders = {
     demoHint: 'Demo: no money moves. The payment succeeds after 5 seconds, and is declined for +243 810 000 099.',
     slow: 'No answer yet',
     slowHint: 'Your approval may still be on its way. Retrying keeps waiting, and does not charge you twice.',
+    unanswered: 'Payment not confirmed',
+    unansweredHint:
+      '{{operator}} has not answered. If the money has left your account, do not pay again: we keep asking, and will tell you.',
     failed: 'Payment failed',
     failedHint:
       'It was declined or not approved in time. Check your balance, or use another number. If the money has left your account, do not pay again: the operator may confirm it late.',

@@ -27,6 +27,7 @@ export const orders = {
     unconfirmed: 'Order {{number}} was cancelled: it was not confirmed in time.',
     unpaid: 'Order {{number}} was cancelled: it was not paid in time.',
     paid: 'Order {{number}} is paid.',
+    unanswered: 'The payment for order {{number}} is not confirmed yet.',
     failed: 'The payment for order {{number}} failed.',
     shopClosed: 'The seller of order {{number}} has deleted their account. Confirm receipt, or cancel it.',
     notDelivered: 'Order {{number}} was cancelled as not delivered.',

@@ -63,6 +63,9 @@ export const orders: Translation<typeof english> = {
     demoHint: 'Démo : aucun argent ne circule. Le paiement réussit après 5 secondes, et est refusé pour le +243 810 000 099.',
     slow: 'Pas encore de réponse',
     slowHint: 'Votre validation est peut-être en route. Réessayer prolonge l’attente, sans vous débiter deux fois.',
+    unanswered: 'Paiement non confirmé',
+    unansweredHint:
+      '{{operator}} n’a pas répondu. Si votre compte a été débité, ne payez pas à nouveau. Nous continuons à vérifier et vous préviendrons.',
     failed: 'Paiement échoué',
     failedHint:
       'Il a été refusé ou n’a pas été validé à temps. Vérifiez votre solde, ou utilisez un autre numéro. Si votre compte a été débité, ne payez pas à nouveau, car l’opérateur peut confirmer en retard.',

@@ -30,6 +30,7 @@ export const orders: Translation<typeof english> = {
     unconfirmed: 'La commande {{number}} a été annulée, faute de confirmation à temps.',
     unpaid: 'La commande {{number}} a été annulée, faute de paiement à temps.',
     paid: 'La commande {{number}} est payée.',
+    unanswered: 'Le paiement de la commande {{number}} n’est pas encore confirmé.',
     failed: 'Le paiement de la commande {{number}} a échoué.',
     shopClosed: 'Le vendeur de la commande {{number}} a supprimé son compte. Confirmez la réception, ou annulez-la.',
     notDelivered: 'La commande {{number}}, non livrée, a été annulée.',
