@@ -57,7 +57,8 @@ async function unpack(file: string, folder: string): Promise<void> {
   let done = 0;
   const source = createReadStream(file, { highWaterMark: MEGABYTE });
   source.on('data', () => showProgress('Unpacking, in MB', ++done, total));
-  await pipeline(source, tar.extract({ cwd: folder, strict: true, preserveOwner: false }));
+  // `sync`, or files would still be landing in the folder while it is removed after an error.
+  await pipeline(source, tar.extract({ cwd: folder, sync: true, strict: true, preserveOwner: false }));
 }
 
 export async function runRestore(file: string): Promise<void> {
