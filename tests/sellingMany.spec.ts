@@ -17,7 +17,8 @@ test('forty items go up within 100 taps and fields through drops and restarts, a
   test.slow();
   const [seller, goods] = await Promise.all([market.seller(), stallOf(40)]);
   const page = await openAs(seller, '/');
-  const dropped = await dropWrites(page, /\/(listings|media)/, 16);
+  // Repricing is spared, since a person retries it: upkeep.spec.ts loses its reply.
+  const dropped = await dropWrites(page, /\/(listings(?!\/prices)|media)/, 16);
   let taps = 0;
   const counted = action => action.then(() => taps++);
 
