@@ -23,6 +23,11 @@ export interface IntakeState {
 export const waitingIn = ({ choices }: IntakeState, batchId: string): number =>
   choices.reduce((count, choice) => count + (choice.batchId === batchId ? choice.photos.length : 0), 0);
 
+const SECOND_TRY_MS = 500;
+
+/** A page that is closing aborts its reads. The pause outlasts it, so that a good photo is not given up as unreadable. */
+const twice = (work: () => Promise<void>) => work().catch(() => new Promise(resolve => setTimeout(resolve, SECOND_TRY_MS)).then(work));
+
 /** Turns chosen photos into drafts, one at a time as a small phone's memory demands. A run that is cut short goes on at the next launch. */
 export function createIntake(draftStore: DraftStore, outbox: Outbox) {
   const store = createStore<IntakeState>(() => ({ choices: [], failures: [], leftOut: 0 }));
@@ -54,7 +59,9 @@ export function createIntake(draftStore: DraftStore, outbox: Outbox) {
     while (choice?.photos[0]) {
       const [chosen] = choice.photos;
       if (!draftStore.get(chosen.id))
-        await makeDraft(choice, chosen).catch((error: unknown) => store.setState(({ failures }) => ({ failures: [...failures, error] })));
+        await twice(makeDraft.bind(null, choice, chosen)).catch((error: unknown) =>
+          store.setState(({ failures }) => ({ failures: [...failures, error] }))
+        );
       [choice] = await update(choices => choices.map(one => ({ ...one, photos: one.photos.filter(({ id }) => id !== chosen.id) })));
       if (!closed) await chosenPhotoFiles.release(chosen);
     }
