@@ -5,7 +5,7 @@ import { placeText } from '@marketplace/contract/cities';
 import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
 import { discountBadge, priceNow } from '@marketplace/contract/listings/pricing';
 import { withSizesLeft } from '@marketplace/contract/listings/stock';
-import { inFrancs, priceText } from '@marketplace/contract/money';
+import { francsText, priceText } from '@marketplace/contract/money';
 import { ownShopPath } from '@marketplace/contract/references';
 import { shopPlaceText } from '@marketplace/contract/shops/shopFacts';
 import { translatorFor } from '@marketplace/contract/translator';
@@ -43,7 +43,7 @@ export function statusText(listing: Listing, { language, origin }: Audience, cdf
     discount: discount
       ? { oldPrice: priceText(discount.oldPriceMinor, currency, language), badge: discountBadge(discount.percent) }
       : undefined,
-    inFrancs: currency === 'USD' && cdfPerUsd ? `≈\u00A0${priceText(inFrancs(priceMinor, 'USD', cdfPerUsd), 'CDF', language)}` : undefined,
+    inFrancs: francsText(priceMinor, currency, cdfPerUsd, language),
     title: listing.title,
     details: sizes
       ? t('pictures.labelled', { label: sizes.label, text: sizes.text })
