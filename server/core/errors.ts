@@ -10,7 +10,8 @@ export class RequestError extends Error {
     const causes = Object.entries(fields ?? {}).map(([field, problem]) => `${field} ${FIELD_PROBLEMS[problem]}`);
     super(causes.length ? `${summary}: ${causes.join('; ')}` : summary);
     this.status = status;
-    this.reply = { code, message: this.message, fields, ...details };
+    // `details` may be another error's whole reply, whose code must not win.
+    this.reply = { ...details, code, message: this.message, fields };
   }
 }
 
