@@ -81,7 +81,14 @@ function DayTable({ days }: Pick<Figures, 'days'>) {
 const useStyles = themedStyles(colours => ({
   page: { gap: SPACE.md, padding: SPACE.md },
   fill: { flexGrow: 1 },
-  row: { flexDirection: 'row', alignItems: 'flex-end', paddingVertical: SPACE.xs, borderBottomWidth: 1, borderBottomColor: colours.border },
+  row: {
+    flexDirection: 'row',
+    gap: SPACE.sm,
+    alignItems: 'flex-end',
+    paddingVertical: SPACE.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colours.border,
+  },
   day: { width: 104 },
   figure: { width: 92, flexGrow: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));
