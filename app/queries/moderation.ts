@@ -1,5 +1,5 @@
 import type { Sent } from '@marketplace/contract/api/index';
-import type { PendingListing, QueueFilter } from '@marketplace/contract/api/moderation';
+import type { PendingListing, QueueFilter } from '@marketplace/contract/api/moderationFields';
 import { useApiInfiniteQuery } from './useApiInfiniteQuery';
 import { mutationHook } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';

@@ -1,6 +1,6 @@
 import type { Page } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
-import type { Account, AccountRecord } from '@marketplace/contract/api/moderation';
+import type { Account, AccountRecord } from '@marketplace/contract/api/moderationFields';
 import type { DecisionTarget } from '@marketplace/contract/api/reports';
 import { ORDER_NUMBER_LENGTH, type OrderStatus } from '@marketplace/contract/orders/orderStates';
 import { readPhone } from '@marketplace/contract/phone';

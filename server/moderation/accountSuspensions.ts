@@ -1,4 +1,4 @@
-import type { AccountRecord, Grounds } from '@marketplace/contract/api/moderation';
+import type { AccountRecord, Grounds } from '@marketplace/contract/api/moderationFields';
 import { ORDER_SIDES } from '@marketplace/contract/orders/orderStates';
 import { and, eq, inArray, isNull, or } from 'drizzle-orm';
 import { numberHash } from '../accounts/numberHashes';

@@ -1,6 +1,6 @@
 import { id, type Page, type PageQuery } from '@marketplace/contract/api/fields';
 import type { Parsed, Reply } from '@marketplace/contract/api/index';
-import type { CaseFile, CaseReport, CaseSummary } from '@marketplace/contract/api/moderation';
+import type { CaseFile, CaseReport, CaseSummary } from '@marketplace/contract/api/moderationFields';
 import { and, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../core/context';

@@ -1,4 +1,4 @@
-import type { Evidence } from '@marketplace/contract/api/moderation';
+import type { Evidence } from '@marketplace/contract/api/moderationFields';
 import type { DecisionTarget, NamedTarget, Target } from '@marketplace/contract/api/reports';
 import { LIMITS } from '@marketplace/contract/limits';
 import { photoPath } from '@marketplace/contract/references';

@@ -1,4 +1,4 @@
-import type { AccountRecord, Notes } from '@marketplace/contract/api/moderation';
+import type { AccountRecord, Notes } from '@marketplace/contract/api/moderationFields';
 import { and, eq } from 'drizzle-orm';
 import { transaction, type Context } from '../core/context';
 import { RequestError } from '../core/errors';

@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
-import type { Grounds, LoggedDecision, Notes } from '@marketplace/contract/api/moderation';
+import type { Grounds, LoggedDecision, Notes } from '@marketplace/contract/api/moderationFields';
 import { CHANGES } from '@marketplace/contract/changes';
 import { languageOf, LOCALES } from '@marketplace/contract/language';
 import { REASON_OF_NOTE } from '@marketplace/contract/moderation/readyNotes';

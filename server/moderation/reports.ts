@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Page, PageQuery } from '@marketplace/contract/api/fields';
 import type { Parsed, Reply } from '@marketplace/contract/api/index';
-import type { Evidence } from '@marketplace/contract/api/moderation';
+import type { Evidence } from '@marketplace/contract/api/moderationFields';
 import type { Report } from '@marketplace/contract/api/reports';
 import { CHANGES } from '@marketplace/contract/changes';
 import { LIMITS } from '@marketplace/contract/limits';

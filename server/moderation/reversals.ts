@@ -1,4 +1,4 @@
-import type { LoggedDecision, Notes } from '@marketplace/contract/api/moderation';
+import type { LoggedDecision, Notes } from '@marketplace/contract/api/moderationFields';
 import { isPublicState, type ListingState } from '@marketplace/contract/listings/listingStates';
 import { canReverse, isApproval, REVERSIBLE_ACTIONS } from '@marketplace/contract/moderation/reporting';
 import { and, eq, inArray, or } from 'drizzle-orm';

@@ -1,7 +1,7 @@
 import type { Page } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import type { ListingContent } from '@marketplace/contract/api/listingFields';
-import type { PendingListing, QueueFilter } from '@marketplace/contract/api/moderation';
+import type { PendingListing, QueueFilter } from '@marketplace/contract/api/moderationFields';
 import { LIMITS } from '@marketplace/contract/limits';
 import { and, count, eq, inArray, ne, not, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../core/context';

@@ -1,6 +1,6 @@
 import type { Page } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
-import type { ShopRecord } from '@marketplace/contract/api/moderation';
+import type { ShopRecord } from '@marketplace/contract/api/moderationFields';
 import type { Shop } from '@marketplace/contract/api/shops';
 import { CHANGES } from '@marketplace/contract/changes';
 import type { DecisionAction } from '@marketplace/contract/moderation/reporting';

@@ -1,5 +1,5 @@
 import type { Parsed } from '@marketplace/contract/api/index';
-import type { Grounds, ShopRecord } from '@marketplace/contract/api/moderation';
+import type { Grounds, ShopRecord } from '@marketplace/contract/api/moderationFields';
 import { CHANGES } from '@marketplace/contract/changes';
 import { eq } from 'drizzle-orm';
 import { announce } from '../core/changes';

@@ -1,4 +1,4 @@
-import type { Evidence } from '@marketplace/contract/api/moderation';
+import type { Evidence } from '@marketplace/contract/api/moderationFields';
 import type { NamedTarget, Target } from '@marketplace/contract/api/reports';
 import { phoneText, readPhone } from '@marketplace/contract/phone';
 import { eq } from 'drizzle-orm';

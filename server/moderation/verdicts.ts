@@ -1,5 +1,5 @@
 import type { Parsed } from '@marketplace/contract/api/index';
-import type { CaseFile } from '@marketplace/contract/api/moderation';
+import type { CaseFile } from '@marketplace/contract/api/moderationFields';
 import { CHANGES } from '@marketplace/contract/changes';
 import type { ListingState } from '@marketplace/contract/listings/listingStates';
 import { actionOf, isSanction, outcomesFor, type CaseOutcome, type DecisionAction } from '@marketplace/contract/moderation/reporting';

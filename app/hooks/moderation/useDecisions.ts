@@ -1,4 +1,11 @@
-import type { AccountRecord, CaseFile, Grounds, LoggedDecision, PendingListing, ShopRecord } from '@marketplace/contract/api/moderation';
+import type {
+  AccountRecord,
+  CaseFile,
+  Grounds,
+  LoggedDecision,
+  PendingListing,
+  ShopRecord,
+} from '@marketplace/contract/api/moderationFields';
 import type { Shop } from '@marketplace/contract/api/shops';
 import type { CategoryId } from '@marketplace/contract/catalogue/table';
 import {

@@ -1,4 +1,4 @@
-import type { Account, AccountRecord } from '@marketplace/contract/api/moderation';
+import type { Account, AccountRecord } from '@marketplace/contract/api/moderationFields';
 import { placeText } from '@marketplace/contract/cities';
 import { LIMITS } from '@marketplace/contract/limits';
 import { mdiAccountSearchOutline, mdiMagnify, mdiReplyOutline } from '@mdi/js';

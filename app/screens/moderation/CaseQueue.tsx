@@ -1,4 +1,4 @@
-import type { CaseFile, CaseSummary } from '@marketplace/contract/api/moderation';
+import type { CaseFile, CaseSummary } from '@marketplace/contract/api/moderationFields';
 import { mdiCheckAll, mdiReplyOutline } from '@mdi/js';
 import { useState } from 'react';
 import { Button } from '../../components/ui/Button';

@@ -1,4 +1,4 @@
-import type { CaseFile, CaseReport, Evidence } from '@marketplace/contract/api/moderation';
+import type { CaseFile, CaseReport, Evidence } from '@marketplace/contract/api/moderationFields';
 import { mdiEyeOutline } from '@mdi/js';
 import { Fragment, useState } from 'react';
 import { AppText } from '../../components/ui/AppText';

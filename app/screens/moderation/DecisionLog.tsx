@@ -1,4 +1,4 @@
-import type { LoggedDecision } from '@marketplace/contract/api/moderation';
+import type { LoggedDecision } from '@marketplace/contract/api/moderationFields';
 import { canReverse } from '@marketplace/contract/moderation/reporting';
 import { mdiHistory, mdiLockOutline } from '@mdi/js';
 import { Button } from '../../components/ui/Button';

@@ -1,4 +1,4 @@
-import type { PendingListing } from '@marketplace/contract/api/moderation';
+import type { PendingListing } from '@marketplace/contract/api/moderationFields';
 import type { CategoryId } from '@marketplace/contract/catalogue/table';
 import { photoPath } from '@marketplace/contract/references';
 import { mdiAlertOutline, mdiCheckAll } from '@mdi/js';

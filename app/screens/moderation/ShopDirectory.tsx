@@ -1,4 +1,4 @@
-import type { ShopRecord } from '@marketplace/contract/api/moderation';
+import type { ShopRecord } from '@marketplace/contract/api/moderationFields';
 import type { Shop } from '@marketplace/contract/api/shops';
 import { placeText } from '@marketplace/contract/cities';
 import { LIMITS } from '@marketplace/contract/limits';

@@ -1,6 +1,6 @@
 import type { ListingContent } from '@marketplace/contract/api/listingFields';
 import type { Photo } from '@marketplace/contract/api/media';
-import type { Evidence } from '@marketplace/contract/api/moderation';
+import type { Evidence } from '@marketplace/contract/api/moderationFields';
 import { COLOURS } from '@marketplace/contract/catalogue/colours';
 import { CONDITIONS } from '@marketplace/contract/catalogue/conditions';
 import { CATALOGUE } from '@marketplace/contract/catalogue/table';

@@ -1,4 +1,4 @@
-import type { Evidence } from '@marketplace/contract/api/moderation';
+import type { Evidence } from '@marketplace/contract/api/moderationFields';
 import type { ListingState } from '@marketplace/contract/listings/listingStates';
 import type {
   CaseOutcome,

@@ -1,4 +1,4 @@
-import type { PendingListing } from '@marketplace/contract/api/moderation';
+import type { PendingListing } from '@marketplace/contract/api/moderationFields';
 import type { Flag } from '@marketplace/contract/api/screening';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';

@@ -1,4 +1,4 @@
-import type { PendingListing } from '@marketplace/contract/api/moderation';
+import type { PendingListing } from '@marketplace/contract/api/moderationFields';
 import type { Flag } from '@marketplace/contract/api/screening';
 import { priceNow } from '@marketplace/contract/listings/pricing';
 import { priceText } from '@marketplace/contract/money';

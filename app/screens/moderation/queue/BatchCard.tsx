@@ -1,4 +1,4 @@
-import type { PendingListing } from '@marketplace/contract/api/moderation';
+import type { PendingListing } from '@marketplace/contract/api/moderationFields';
 import { View } from 'react-native';
 import { ChoiceRow } from '../../../components/forms/ChoiceRow';
 import { AppText } from '../../../components/ui/AppText';

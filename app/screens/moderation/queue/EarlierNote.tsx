@@ -1,4 +1,4 @@
-import type { PendingListing } from '@marketplace/contract/api/moderation';
+import type { PendingListing } from '@marketplace/contract/api/moderationFields';
 import { mdiHistory } from '@mdi/js';
 import { Callout } from '../../../components/ui/Callout';
 import { useWords } from '../../../hooks/useWords';
