@@ -4,6 +4,7 @@ import { browser } from './browser.mjs';
 import { LANES } from './lanes.mjs';
 import { inRoot, runLabelled, say } from './shell.mjs';
 import prepareTestData from './testData.mjs';
+import { readJestReport, readPlaywrightReport } from './testReports.mjs';
 
 /** A task with no tests to count. Its failure counts as one. */
 export const commandTask = (name, program, args) => ({
@@ -19,8 +20,8 @@ const countedTask = (name, start, read) => ({
     mkdirSync(path.dirname(report), { recursive: true });
     rmSync(report, { force: true });
     const succeeded = await start(report);
-    const { passed, failed } = existsSync(report) ? read(JSON.parse(readFileSync(report, 'utf8'))) : { passed: 0, failed: 1 };
-    return { passed, failed: succeeded ? failed : Math.max(failed, 1) };
+    const results = existsSync(report) ? read(JSON.parse(readFileSync(report, 'utf8'))) : { passed: 0, failed: 1 };
+    return succeeded ? results : { ...results, failed: Math.max(results.failed, 1) };
   },
 });
 
@@ -33,7 +34,7 @@ const jestTask = (name, args, TEST_DATABASE_URL) =>
   countedTask(
     name,
     report => runLabelled(name, 'jest', [...ONE_WORKER, '--json', `--outputFile=${report}`, ...args], { TEST_DATABASE_URL, NODE_OPTIONS }),
-    results => ({ passed: results.numPassedTests, failed: results.numFailedTests + results.numRuntimeErrorTestSuites })
+    readJestReport
   );
 
 const journeyTask = (name, shard, env, website) =>
@@ -43,7 +44,7 @@ const journeyTask = (name, shard, env, website) =>
       const args = ['test', '--workers=1', `--shard=${shard}`, '--reporter=list,json', `--output=test-results/${Number.parseInt(shard)}`];
       return !(await website()).failed && runLabelled(name, 'playwright', args, { ...env, PLAYWRIGHT_JSON_OUTPUT_FILE: report });
     },
-    ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected + stats.flaky })
+    readPlaywrightReport
   );
 
 const SHARDS = Array.from({ length: LANES }, (_, index) => `${index + 1}/${LANES}`);
