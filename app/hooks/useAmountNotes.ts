@@ -1,4 +1,4 @@
-import { inOtherCurrency, otherCurrency, priceText, type Currency } from '@marketplace/contract/money';
+import { convertedText, otherCurrency, priceText, type Currency } from '@marketplace/contract/money';
 import { minorOf, type TypedAmount } from '../utils/typedAmount';
 import { useExchangeRate } from './search/useExchangeRate';
 import { useWords } from './useWords';
@@ -8,8 +8,7 @@ export function useAmountNotes() {
   const { t, language } = useWords();
   const { cdfPerUsd } = useExchangeRate();
 
-  const converted = (minor: number, currency: Currency) =>
-    cdfPerUsd ? `≈\u00A0${priceText(inOtherCurrency(minor, currency, cdfPerUsd), otherCurrency(currency), language)}` : undefined;
+  const converted = (minor: number, currency: Currency) => (cdfPerUsd ? convertedText(minor, currency, cdfPerUsd, language) : undefined);
 
   /** "5,000 FC (≈ $1.75)" */
   function inBoth(minor: number, currency: Currency): string {

@@ -1,9 +1,12 @@
+import { WEST_OFFSET_MS } from '@marketplace/contract/timeZones';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { dailyCounts } from '../db/tables/system';
 import type { Context } from './context';
 
-/** The market's days are Kinshasa's, which is one hour ahead of UTC all year. */
-export const marketDay = (instant: SQLWrapper): SQL => sql`((${instant} + interval '1 hour') at time zone 'UTC')::date`;
+const KINSHASA_OFFSET = sql.raw(`interval '${WEST_OFFSET_MS} milliseconds'`);
+
+/** The market's days are Kinshasa's. */
+export const marketDay = (instant: SQLWrapper): SQL => sql`((${instant} + ${KINSHASA_OFFSET}) at time zone 'UTC')::date`;
 export const TODAY = marketDay(sql`now()`);
 
 export async function countToday({ db }: Context, name: typeof dailyCounts.$inferInsert.name, subject = ''): Promise<void> {

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { isRunningInExpoGo } from 'expo';
 import { setStringAsync } from 'expo-clipboard';
 import { shareAsync } from 'expo-sharing';
-import { Platform, TurboModuleRegistry } from 'react-native';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { openApp } from '../../testing/openApp';
 import { serverForApp } from '../../testing/serverForApp';
@@ -12,11 +13,10 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 
 const market = serverForApp();
 const press = async name => fireEvent.press(await screen.findByRole('button', { name, busy: false }));
-const { get } = TurboModuleRegistry;
 
 async function openWithTwo({ inExpoGo }) {
   jest.clearAllMocks();
-  jest.spyOn(TurboModuleRegistry, 'get').mockImplementation(name => (name === 'RNShare' ? (inExpoGo ? null : {}) : get(name)));
+  isRunningInExpoGo.mockReturnValue(inExpoGo);
   const seller = await market.seller();
   const [first, second, draft] = [await market.publish(seller), await market.publish(seller), await market.draft(seller)];
   await openApp({ as: seller, path: `/my/status?refs=${first.ref},${second.ref},${draft.ref}` });

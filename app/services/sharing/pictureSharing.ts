@@ -1,7 +1,8 @@
 import { LIMITS } from '@marketplace/contract/limits';
+import { isRunningInExpoGo } from 'expo';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform, TurboModuleRegistry } from 'react-native';
+import { Platform } from 'react-native';
 import type { PictureFile, PictureSharing } from './pictureSharingTypes';
 
 /** The file stays in the cache after sharing, as the other app may read it later. */
@@ -25,7 +26,7 @@ const inExpoGo: PictureSharing = {
 };
 
 export function pictureSharing(): PictureSharing {
-  if (!TurboModuleRegistry.get('RNShare')) return inExpoGo;
+  if (isRunningInExpoGo()) return inExpoGo;
   // Given pictures and text, WhatsApp for iOS keeps only the text.
   const carriesCaption = Platform.OS === 'android';
   return {
