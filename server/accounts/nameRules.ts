@@ -6,9 +6,6 @@ import { lookalikeKey, phonesIn, readingsOf, withoutInvisible } from './lookalik
 
 const keysOf = (list: string): string[] => list.split(', ').map(lookalikeKey);
 
-/** No name may hold these. */
-const RESERVED = keysOf(`${PRODUCT_NAME}, modérateur, modératrice, modération, moderator, vérifié, vérifiée, verified`);
-
 /** These claim authority but have honest uses ("Support TV Goma"): they neither make a name alone, nor set it apart from another. */
 const CLAIMS = keysOf(
   'officielle, officiel, official, certifiée, certifié, certified, support, assistance, helpdesk, service clientèle, service clients, ' +
@@ -21,9 +18,17 @@ const TICKS = /[✅✓✔☑🗸🗹√]/u;
 
 const coreOf = (words: string[]): string => words.join('').replace(CLAIMS_AT_ENDS, '');
 
+const withoutLinks = (reading: string[]): string[] => reading.filter(word => !LINKING_WORDS.includes(word));
+
+/** No name may hold these. The owner's choice is reduced as the names checked against it are. */
+const RESERVED = [
+  ...readingsOf(PRODUCT_NAME).map(reading => coreOf(withoutLinks(reading))),
+  ...keysOf('modérateur, modératrice, modération, moderator, vérifié, vérifiée, verified'),
+].filter(Boolean);
+
 /** Whole words only, so that "Supermarché Congolais" is free, but however they are spaced. */
 function holdsReserved(reading: string[]): boolean {
-  const words = reading.filter(word => !LINKING_WORDS.includes(word));
+  const words = withoutLinks(reading);
   const runs = words.flatMap((_first, start) => words.slice(start).map((_last, extra) => words.slice(start, start + extra + 1)));
   return runs.some(run => RESERVED.includes(coreOf(run))) || (words.length > 0 && coreOf(words) === '');
 }

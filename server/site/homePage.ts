@@ -2,6 +2,7 @@ import { CATEGORY_PICTURES } from '@marketplace/contract/catalogue/pictures';
 import { CATALOGUE, CATEGORY_IDS, type CategoryId } from '@marketplace/contract/catalogue/table';
 import { findCity } from '@marketplace/contract/cities';
 import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
+import { stackedName } from '@marketplace/contract/site/brand';
 import { categoryPath } from '@marketplace/contract/references';
 import { markup } from '@marketplace/contract/site/markup';
 import { LISTS } from '@marketplace/contract/site/serverPage';
@@ -41,7 +42,7 @@ export async function homePage(ctx: Context, reader: Reader): Promise<SitePage> 
   if (listed < (city ? SCREENFUL : Math.min(feed.items.length, SCREENFUL))) return {};
 
   const bar = markup`
-    <h1 class="name">${brandMark}<span>${PRODUCT_NAME}</span></h1>
+    <h1 class="name">${brandMark}<span>${stackedName(PRODUCT_NAME)}</span></h1>
     ${searchBox(language)}
     ${iconLink('/my/favourites', t('saved.title'), mdiHeartOutline)}`;
   const dealsHeading = heading(

@@ -32,7 +32,7 @@ const COMMON = `
   ${ABOUT_LINKS_STYLE}
   .mark { display: block; width: 32px; height: 32px; border-radius: 8px }
   .name { flex: none; display: flex; align-items: center; gap: 8px; margin: 0 4px 0 12px; font-size: 15px; line-height: 17px; color: var(--primary) }
-  .name span:last-child { width: min-content; overflow-wrap: normal }
+  .name span:last-child { white-space: pre }
   .trail { display: none }
   .search { flex: 1; display: flex; align-items: center; height: 48px; border-radius: 12px; background: var(--sunken) }
   header .search:first-child { margin: 0 12px }

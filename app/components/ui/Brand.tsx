@@ -1,16 +1,17 @@
 import { PRODUCT_NAME } from '@marketplace/contract/language';
+import { stackedName } from '@marketplace/contract/site/brand';
 import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 import { BrandMark } from './BrandMark';
 import { Row } from './Layout';
 
-/** The mark and the product's name. `stacked` puts one word on each line, to leave a phone's bar room for the search box. */
+/** The mark and the product's name. */
 export function Brand({ stacked }: { stacked?: boolean }) {
   return (
     <Row>
       <BrandMark />
       <AppText variant="title" colour="primary" maxFontSizeMultiplier={1.3} style={stacked && styles.stacked}>
-        {stacked ? PRODUCT_NAME.replace(' ', '\n') : PRODUCT_NAME}
+        {stacked ? stackedName(PRODUCT_NAME) : PRODUCT_NAME}
       </AppText>
     </Row>
   );
