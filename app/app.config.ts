@@ -27,9 +27,9 @@ const androidPatterns = phoneApp.linkPaths.flatMap(path => {
 
 const config: ExpoConfig = {
   name: PRODUCT_NAME,
-  slug: 'marche-congo',
+  slug: phoneApp.scheme,
   version: '0.1.0',
-  scheme: 'marchecongo',
+  scheme: phoneApp.scheme,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   locales: inEachLanguage(language => ({ ios: LOCALES[language].permissions })),

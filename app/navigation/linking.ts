@@ -1,3 +1,4 @@
+import phoneApp from '@marketplace/contract/phoneApp.json';
 import { withoutTrailingText } from '@marketplace/contract/references';
 import {
   findFocusedRoute,
@@ -36,7 +37,7 @@ export function pathOf(state: NavigationState): string {
 }
 
 export const createLinking = (): LinkingOptions<RootParams> => ({
-  prefixes: ['marchecongo://', serverUrl()],
+  prefixes: [`${phoneApp.scheme}://`, serverUrl()],
   // expo-sharing announces a share with this link, which names no screen.
   filter: url => !url.includes('://expo-sharing'),
   config,
