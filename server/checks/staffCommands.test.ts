@@ -26,6 +26,21 @@ onPostgres('the owner requires a second factor, and issues a key that an authent
   await server.stop();
 });
 
+onPostgres('the owner deletes the account of someone who cannot sign in, once told whose it is', async () => {
+  const settings = await shop.serveSettings();
+  const server = await shop.serve(settings);
+  const person = await signInDirectly(server.url, settings, '+243817000222');
+  await person.patch('/me', { name: 'Mado' });
+  const run = (...flags) => shop.run(['delete-account', '081', '700', '0222', ...flags], settings);
+
+  expect(await run()).toEqual({ code: 1, output: expect.stringMatching(/Mado.*--yes/) });
+  expect((await person.send('GET', '/me')).status).toBe(200);
+  expect(await run('--yes')).toEqual({ code: 0, output: expect.stringContaining('Deleted') });
+  expect((await person.send('GET', '/me')).status).toBe(401);
+  expect(await run('--yes')).toEqual({ code: 1, output: expect.stringContaining('has no account') });
+  await server.stop();
+});
+
 onPostgres('metrics add up every process, name no listing, and stay off the public port', async () => {
   const port = await freePort();
   const server = await shop.serve({ ...(await shop.serveSettings()), WORKERS: '2', METRICS_PORT: String(port) });

@@ -31,6 +31,13 @@ program
     say(await withDatabase(db => runModerator(db, action, phoneParts.join(' '))));
   });
 program
+  .command('delete-account <phone...>')
+  .description('delete the account of someone who asks for it and can no longer sign in')
+  .option('--yes', 'do it; without this, only say whose account it is')
+  .action(async (phoneParts: string[], options: { yes?: boolean }) =>
+    (await import('./deleteAccount')).runDeleteAccount(phoneParts.join(' '), options)
+  );
+program
   .command('payment-test')
   .description("make one small mobile money charge with your merchant settings, and explain the operator's replies")
   .addArgument(new Argument('<operator>').choices(OPERATORS))
