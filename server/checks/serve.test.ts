@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { rm, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { LIMITS } from '@marketplace/contract/limits';
 import { WebSocket } from 'ws';
@@ -108,12 +109,15 @@ const statusOf = (url, path) =>
     expect((await caller(one.url, person.accessToken).get('/me')).name).toBe('Mado');
   });
 
-  test('a worker that dies is replaced', async () => {
+  test('a worker that dies is replaced, with the settings that the server started with', async () => {
     const server = await shop.serve(settings);
     const [, worker] = await server.printed(/"pid":(\d+),[^\n]*listening/);
+    await writeFile(`${shop.folder}/.env`, 'SITE_NAME=Edited since');
     process.kill(Number(worker), 'SIGKILL');
-    await server.printed(/will be replaced.*listening at/s);
-    expect(await statusOf([...server.output().matchAll(/listening at ([^"]+)/g)].at(-1)[1], '/health')).toBe(200);
+    await server.printed(/will be replaced.*listening at/s).finally(() => rm(`${shop.folder}/.env`));
+    const [, url] = [...server.output().matchAll(/listening at ([^"]+)/g)].at(-1);
+    expect(await statusOf(url, '/health')).toBe(200);
+    expect(await (await fetch(`${url}/manifest.webmanifest`)).text()).not.toContain('Edited since');
   });
 
   test('while PostgreSQL is away calls get 503, and then all recovers, each time', async () => {
