@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Client } from 'minio';
+import { photoFile } from '../media/photoFiles';
 import { eventually, freePort, workshop } from '../testing/commandLine';
 import { caller } from '../testing/people';
 import { signInDirectly } from '../testing/signInDirectly';
@@ -82,6 +83,8 @@ jest.setTimeout(240_000);
 
   test('after move-photos, two servers that share no folder serve each other’s photos', async () => {
     expect(await shop.run(['move-photos'], settings)).toEqual({ code: 0, output: expect.stringContaining('photo files: 4 of 4') });
+    await client.putObject('photos', photoFile(photo.key, 'full'), 'caught half written');
+    expect(await shop.run(['move-photos'], settings)).toEqual({ code: 0, output: expect.stringContaining('photo files: 1 of 1') });
     expect(await shop.run(['move-photos'], settings)).toEqual({ code: 0, output: expect.not.stringContaining('photo files') });
     await rm(settings.MEDIA_DIR, { recursive: true });
     delete settings.MEDIA_DIR;

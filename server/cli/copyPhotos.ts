@@ -5,10 +5,11 @@ import { showProgress } from './progress';
 
 const AT_ONCE = 16;
 
-export async function namesIn(store: FileStore): Promise<Set<string>> {
-  const names = new Set<string>();
-  for await (const files of store.list()) files.forEach(({ name }) => names.add(name));
-  return names;
+/** Each photo file's length, by name. */
+export async function lengthsIn(store: FileStore): Promise<Map<string, number>> {
+  const lengths = new Map<string, number>();
+  for await (const files of store.list()) files.forEach(({ name, length }) => lengths.set(name, length));
+  return lengths;
 }
 
 /** A file that was deleted since it was listed is skipped. */
@@ -17,10 +18,10 @@ export async function copyFile(from: FileStore, to: FileStore, name: string): Pr
   if (file) await to.write(name, await buffer(file.body));
 }
 
-/** Copies those that `to` lacks, so that a second run carries on from the first. */
+/** A second run carries on from the first, and copies again any file that was still being written then. */
 export async function copyPhotos(from: FileStore, to: FileStore, label: string): Promise<void> {
-  const [wanted, present] = await Promise.all([namesIn(from), namesIn(to)]);
-  const missing = [...wanted].filter(name => !present.has(name));
+  const [wanted, present] = await Promise.all([lengthsIn(from), lengthsIn(to)]);
+  const missing = [...wanted.keys()].filter(name => present.get(name) !== wanted.get(name));
   let done = 0;
   await Readable.from(missing).forEach(
     async (name: string) => {

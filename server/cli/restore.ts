@@ -9,7 +9,7 @@ import { s3Store, type Bucket } from '../gateways/s3Store';
 import { OWNER_FILE } from '../media/storeOwner';
 import { entriesOf, inScratchFolder, MEGABYTE, PHOTOS } from './backupFiles';
 import { tryBucket, UNFINISHED_FILE } from './bucketSettings';
-import { copyPhotos, namesIn } from './copyPhotos';
+import { copyPhotos, lengthsIn } from './copyPhotos';
 import { dumperFor } from './databaseDumps';
 import { say, showProgress } from './progress';
 import { configuredStorage } from './storage';
@@ -39,7 +39,7 @@ async function emptyBucket(bucket: Bucket): Promise<Destination> {
   await tryBucket(bucket);
   const store = s3Store(bucket);
   const isResumed = await store.read(UNFINISHED_FILE);
-  if ((await store.read(OWNER_FILE)) || (!isResumed && (await namesIn(store)).size > 0)) throw notEmpty(bucket.url.href);
+  if ((await store.read(OWNER_FILE)) || (!isResumed && (await lengthsIn(store)).size > 0)) throw notEmpty(bucket.url.href);
   return {
     workFolder: process.cwd(),
     // The photos go first: if the network fails, the database is still empty and the command can be run again.

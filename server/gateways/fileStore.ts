@@ -19,5 +19,5 @@ export interface FileStore {
   /** A file that is not there is no error. */
   remove(name: string): Promise<void>;
   /** Every file whose name has two parts, as a photo's has, some at a time. */
-  list(): AsyncIterable<{ name: string; writtenAt: Date }[]>;
+  list(): AsyncIterable<{ name: string; length: number; writtenAt: Date }[]>;
 }

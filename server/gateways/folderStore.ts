@@ -11,7 +11,7 @@ async function filesIn(root: string, folder: string) {
   for (const entry of await readdir(path.join(root, folder))) {
     // Absent if it was deleted since the folder was read.
     const facts = await stat(path.join(root, folder, entry)).catch(unlessAbsent);
-    if (facts?.isFile()) files.push({ name: `${folder}/${entry}`, writtenAt: facts.mtime });
+    if (facts?.isFile()) files.push({ name: `${folder}/${entry}`, length: facts.size, writtenAt: facts.mtime });
   }
   return files;
 }

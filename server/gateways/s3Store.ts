@@ -44,9 +44,13 @@ export function s3Store({ url, ...credentials }: Bucket): FileStore {
     remove: name => client.removeObject(bucket, name).catch(asOutage),
     async *list() {
       const files = [];
-      for await (const { name, lastModified } of client.listObjectsV2(bucket, '', true) as AsyncIterable<BucketItem>) {
-        if (name?.split('/').length === 2 && lastModified) files.push({ name, writtenAt: lastModified });
-        if (files.length === LISTED_AT_ONCE) yield files.splice(0);
+      try {
+        for await (const { name, size, lastModified } of client.listObjectsV2(bucket, '', true) as AsyncIterable<BucketItem>) {
+          if (name?.split('/').length === 2 && lastModified) files.push({ name, length: size, writtenAt: lastModified });
+          if (files.length === LISTED_AT_ONCE) yield files.splice(0);
+        }
+      } catch (error) {
+        asOutage(error as Error);
       }
       yield files;
     },
