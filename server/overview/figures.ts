@@ -43,13 +43,20 @@ export async function recentDays(db: Db): Promise<Overview['days']> {
   }));
 }
 
-export function commonEmptySearches(db: Db): Promise<Overview['emptySearches']> {
+const SEARCHES_READ = 300;
+const SEARCHES_SHOWN = 30;
+
+export async function commonEmptySearches(db: Db): Promise<Overview['emptySearches']> {
   const count = sum(dailyCounts.count).mapWith(Number);
-  return db
+  const searches = await db
     .select({ words: dailyCounts.subject, count })
     .from(dailyCounts)
     .where(and(eq(dailyCounts.name, 'emptySearches'), IS_RECENT_COUNT))
     .groupBy(dailyCounts.subject)
     .orderBy(desc(count), dailyCounts.subject)
-    .limit(30);
+    .limit(SEARCHES_READ);
+  // The app searches as people type, so "pirogue" brings "pir" and "pirog" with it.
+  const isUnfinished = (one: (typeof searches)[number]) =>
+    searches.some(other => other !== one && other.words.startsWith(one.words) && other.count >= one.count);
+  return searches.filter(one => !isUnfinished(one)).slice(0, SEARCHES_SHOWN);
 }

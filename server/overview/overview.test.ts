@@ -31,7 +31,7 @@ test('counts each day’s people, listings, contacts, orders, reports and texts,
   expect([days.length, missingSettings.includes('OWNER_NAME')]).toEqual([30, true]);
 });
 
-test('lists the searches that found nothing, once for each address, and none that holds a number or that a filter emptied', async () => {
+test('lists the searches that found nothing, once for each address, and none that is half typed, holds a number or that a filter emptied', async () => {
   await market.publish(await market.seller(), { title: 'Robe verte' });
   const search = (query, address) => market.guest.get(`/search?${new URLSearchParams(query)}`, undefined, { 'x-forwarded-for': address });
   for (const q of ['robe', '081 234 56 78', 'zoe@example.cd']) await search({ q }, '192.0.2.1');
@@ -41,11 +41,13 @@ test('lists the searches that found nothing, once for each address, and none tha
     ['tracteur', 1],
     ['tracteur', 2],
     ['tracteur', 3],
+    ['pirog', 1],
     ['pirogue', 1],
   ])
     await search({ q }, `192.0.2.${host}`);
 
-  await eventually(async () => (await overview()).emptySearches.reduce((sum, { count }) => sum + count, 0) >= 4);
+  const counted = sql`select sum(count)::int as total from daily_counts where name = 'emptySearches'`;
+  await eventually(async () => (await market.ctx.db.execute(counted)).rows[0].total >= 5);
   expect((await overview()).emptySearches).toEqual([
     { words: 'tracteur', count: 3 },
     { words: 'pirogue', count: 1 },
