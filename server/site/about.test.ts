@@ -28,14 +28,19 @@ test.each(LANGUAGES)('Home leads to every page in %s, with no script, unfilled s
 onPostgres('an installed server takes the owner’s name, logo, details and pages from .env', async () => {
   const settings = await shop.serveSettings();
   await mkdir(`${shop.folder}/pages/fr`, { recursive: true });
-  await writeFile(`${shop.folder}/pages/fr/terms.md`, '\uFEFF# Nos règles\r\n\r\n{{ SITE_NAME }} <script>');
+  await writeFile(
+    `${shop.folder}/pages/fr/terms.md`,
+    '\uFEFF# Nos règles\r\n\r\n{{ SITE_NAME }} <script>\n\n[{{CONTACT_EMAIL}}](mailto:{{CONTACT_EMAIL}} "{{CONTACT_PHONE}}")'
+  );
   await sharp({ create: { width: 300, height: 300, channels: 3, background: 'red' } }).toFile(`${shop.folder}/logo.png`);
   await writeFile(`${shop.folder}/.env`, 'SITE_NAME=Zando & Co\nSITE_LOGO=logo.png\nPAGES_DIR=pages\nOWNER_NAME=<b>Sample</b> *SARL*\n');
-  const server = await shop.serve(settings);
+  const server = await shop.serve({ ...settings, CONTACT_EMAIL: 'aide@market.example', CONTACT_PHONE: '081 234 5678' });
   const read = async address => (await fetch(server.url + address)).text();
 
   const terms = await read('/about/fr/terms');
   expect(terms).toContain('<h1>Nos règles</h1>\n<p>Zando &amp; Co &lt;script&gt;</p>');
+  expect(terms).toContain('<p><a href="mailto:aide@market.example" title="081 234 5678">aide@market.example</a></p>');
+  expect(await read('/about/en/help')).toMatch(/href="mailto:aide@market.example".*<a href="tel:\+243812345678">081 234 5678</);
   expect(terms).not.toContain('avis juridique');
   expect(await read('/about/en/terms')).toContain('Zando &amp; Co is run by &lt;b&gt;Sample&lt;/b&gt; *SARL*.');
   expect(JSON.parse(await read('/manifest.webmanifest')).name).toBe('Zando & Co');

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { languageOf, LANGUAGES, PRODUCT_NAME, type Language } from '@marketplace/contract/language';
+import { readPhone } from '@marketplace/contract/phone';
 import { ABOUT_PAGES, aboutPath, type AboutPage } from '@marketplace/contract/site/aboutPages';
 import { logoPath } from '@marketplace/contract/site/brand';
 import { Markup, markup } from '@marketplace/contract/site/markup';
@@ -15,7 +16,10 @@ import { ABOUT_LINKS_STYLE, aboutLinks } from './aboutLinks';
 
 // The build copies this folder beside the bundle.
 const BUILT_IN = path.join(__dirname, 'about');
-const SETTING = new RegExp(`\\{\\{\\s*(SITE_NAME|${OWNER_SETTINGS.join('|')})\\s*\\}\\}`, 'g');
+const NAME = `(SITE_NAME|${OWNER_SETTINGS.join('|')})`;
+// Markdown encodes the braces in a link's address.
+const SETTING = new RegExp(`\\{\\{\\s*${NAME}\\s*\\}\\}|%7B%7B${NAME}%7D%7D`, 'g');
+const LINK_OR_TAG = /(<a .*?<\/a>|<[^>]*>)/s;
 const markdown = new MarkdownIt();
 
 const colours = ({ surface, text, muted, primary }: Palette) =>
@@ -27,15 +31,30 @@ const STYLE = `
   header img { margin-right: 8px; border-radius: 8px } ul, ol { padding-left: 24px }
   ${ABOUT_LINKS_STYLE} ${colours(PALETTES.light)} @media (prefers-color-scheme: dark) { ${colours(PALETTES.dark)} }`;
 
+/** On a phone, help is then one tap away. */
+function linked(name: string, value: string): Markup {
+  const phone = name === 'CONTACT_PHONE' && readPhone(value);
+  const address = phone ? `tel:${phone}` : name === 'CONTACT_EMAIL' && `mailto:${value}`;
+  return address ? markup`<a href="${address}">${value}</a>` : markup`${value}`;
+}
+
+function withSettings(html: string, values: Partial<Record<string, string>>, notGiven: string): string {
+  const fill = (part: string) =>
+    part.replace(SETTING, (_whole, inText: string | undefined, inAddress: string) => {
+      const name = inText ?? inAddress;
+      const value = values[name];
+      return (value && !part.startsWith('<') ? linked(name, value) : markup`${value || notGiven}`).text;
+    });
+  return html.split(LINK_OR_TAG).map(fill).join('');
+}
+
 /** The owner's file if there is one, and else ours. It is read each time, so an edit shows at once. */
 async function aboutPage({ pagesFolder, owner }: Settings, page: AboutPage, language: Language): Promise<string> {
   const t = translatorFor(language);
   const fileIn = (folder: string) => path.join(folder, language, `${page}.md`);
   const folder = pagesFolder && existsSync(fileIn(pagesFolder)) ? pagesFolder : BUILT_IN;
-  const values: Partial<Record<string, string>> = { ...owner, SITE_NAME: PRODUCT_NAME };
-  const content = markdown
-    .render(new TextDecoder().decode(await readFile(fileIn(folder))))
-    .replace(SETTING, (_whole, name: string) => markup`${values[name] || t('site.notGiven')}`.text);
+  const html = markdown.render(new TextDecoder().decode(await readFile(fileIn(folder))));
+  const content = withSettings(html, { ...owner, SITE_NAME: PRODUCT_NAME }, t('site.notGiven'));
   return markup`<!doctype html>
     <html lang="${language}">
       <meta charset="utf-8">

@@ -1,12 +1,14 @@
 import type { Listing } from '@marketplace/contract/api/listings';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { CardStrip } from '../../components/listing/CardStrip';
 import { SectionHeading } from '../../components/listing/SectionHeading';
+import { AboutLinks } from '../../components/ui/AboutLinks';
 import { Button } from '../../components/ui/Button';
 import { useRelatedCards } from '../../hooks/listings/useListingScreen';
 import { useGo } from '../../hooks/useGo';
 import { useWords } from '../../hooks/useWords';
 
+/** The end of a listing's page: other goods, and on the website its footer. */
 export function RelatedListings({ listing: { id, shopId } }: { listing: Listing }) {
   const { t } = useWords();
   const go = useGo();
@@ -27,6 +29,7 @@ export function RelatedListings({ listing: { id, shopId } }: { listing: Listing 
           <CardStrip cards={similar} />
         </View>
       )}
+      {Platform.OS === 'web' && <AboutLinks />}
     </>
   );
 }
