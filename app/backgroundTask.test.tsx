@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { placeOrder } from '../server/testing/shopping';
 import { defineBackgroundTask } from './backgroundTask';
 import { switchLanguage } from './locales';
 import { chosenLanguage } from './repositories/preferences';
@@ -40,6 +41,15 @@ test('a closed app shows each unread notice once, in the chosen language, and a 
   await openApp();
   expect(await screen.findByRole('heading', { name: 'My listings' })).toBeOnTheScreen();
   expect(screen.getAllByRole('heading', { name: 'My listings', includeHiddenElements: true })).toHaveLength(1);
+});
+
+test('a closed app gives an amount in dollars in francs too', async () => {
+  const { seller, app } = await openAsSeller();
+  app.close();
+  await (await market.moderator()).put('/moderation/exchange-rate', { cdfPerUsd: 2000 });
+  await placeOrder(await market.buyer(), [await market.publish(seller, { currency: 'USD', priceMinor: 1000 })]);
+  await wake();
+  expect(bodies()).toContainEqual(expect.stringMatching(/\$10 \(≈\s20,000\sFC\)/));
 });
 
 test('a notice is a toast in front and a notification behind another app, and signing out removes it', async () => {

@@ -99,3 +99,9 @@ export function convertedText(minor: number, currency: Currency, cdfPerUsd: numb
 /** That figure for an amount in dollars only, and once the site has a rate. */
 export const francsText = (minor: number, currency: Currency, cdfPerUsd: number | undefined, language: Language): string | undefined =>
   currency === 'USD' && minor && cdfPerUsd ? convertedText(minor, currency, cdfPerUsd, language) : undefined;
+
+/** "$10 (≈ 28,000 FC)": a price that a buyer reads within a line of text. */
+export function priceWithFrancs(minor: number, currency: Currency, cdfPerUsd: number | undefined, language: Language): string {
+  const francs = francsText(minor, currency, cdfPerUsd, language);
+  return priceText(minor, currency, language) + (francs ? ` (${francs})` : '');
+}

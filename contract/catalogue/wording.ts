@@ -1,6 +1,6 @@
 import { decimalText } from '../formats';
 import { LOCALES, type Language } from '../language';
-import { SMALLEST_MINOR, priceText, type Currency } from '../money';
+import { SMALLEST_MINOR, priceWithFrancs, type Currency } from '../money';
 import { attributeOf } from './attributes';
 import { CATALOGUE, type CategoryId } from './table';
 import type { Attribute, Attributes, AttributeValue, Choice } from './types';
@@ -78,12 +78,13 @@ export function offeredSizes(category: CategoryId, attributes: Attributes): Choi
 export function unitPriceText(
   item: { category: CategoryId; attributes: Attributes; currency: Currency },
   priceMinor: number,
-  language: Language
+  language: Language,
+  cdfPerUsd?: number
 ): string | null {
   const { unitPrice } = CATALOGUE[item.category];
   const amount = unitPrice && item.attributes[unitPrice.attribute];
   if (!unitPrice || typeof amount !== 'number') return null;
   const step = SMALLEST_MINOR[item.currency];
   const minor = Math.round((priceMinor * unitPrice.quantity) / amount / step) * step;
-  return `${priceText(minor, item.currency, language)} ${unitPrice.label[language]}`;
+  return `${priceWithFrancs(minor, item.currency, cdfPerUsd, language)} ${unitPrice.label[language]}`;
 }

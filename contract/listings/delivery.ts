@@ -1,5 +1,5 @@
 import type { Language } from '../language';
-import { priceText, type Currency } from '../money';
+import { priceWithFrancs, type Currency } from '../money';
 import { translatorFor } from '../translator';
 
 /** `unstated` until the seller chooses, so that nothing is promised in their name. */
@@ -12,8 +12,8 @@ interface Delivery {
   currency: Currency;
 }
 
-export const deliveryText = ({ deliveryMode, deliveryFeeMinor, currency }: Delivery, language: Language): string =>
-  translatorFor(language)(`listings.delivery.${deliveryMode}`, { fee: priceText(deliveryFeeMinor, currency, language) });
+export const deliveryText = ({ deliveryMode, deliveryFeeMinor, currency }: Delivery, language: Language, cdfPerUsd?: number): string =>
+  translatorFor(language)(`listings.delivery.${deliveryMode}`, { fee: priceWithFrancs(deliveryFeeMinor, currency, cdfPerUsd, language) });
 
 /** For lines that make one order. One that is collected changes nothing for those that are delivered. */
 export function orderDeliveryMode(lines: { deliveryMode: DeliveryMode | null }[], deliveryFeeMinor: number): DeliveryMode {

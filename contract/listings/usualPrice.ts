@@ -1,6 +1,6 @@
 import type { PriceGuide, UsualPrice } from '../api/prices';
 import type { Language } from '../language';
-import { priceText } from '../money';
+import { inFrancs, priceText, type Currency } from '../money';
 
 /** The usual price, if the guide has one. */
 export function usualPriceIn({ count, lowMinor, typicalMinor, highMinor, currency }: PriceGuide): UsualPrice | undefined {
@@ -13,5 +13,11 @@ export function farFromUsual(priceMinor: number, { lowMinor, typicalMinor, highM
   return priceMinor >= typicalMinor * 4 && priceMinor >= highMinor * 3 ? 'above' : undefined;
 }
 
-export const rangeText = ({ lowMinor, highMinor, currency }: UsualPrice, language: Language): string =>
-  [...new Set([lowMinor, highMinor])].map(minor => priceText(minor, currency, language)).join('\u00A0– ');
+/** Given a rate, a range in dollars is followed by the same in francs. */
+export function rangeText({ lowMinor, highMinor, currency }: UsualPrice, language: Language, cdfPerUsd?: number): string {
+  const ends = [...new Set([lowMinor, highMinor])];
+  const range = (amounts: number[], unit: Currency) => amounts.map(minor => priceText(minor, unit, language)).join('\u00A0– ');
+  if (currency === 'CDF' || !cdfPerUsd) return range(ends, currency);
+  const francs = ends.map(minor => inFrancs(minor, currency, cdfPerUsd));
+  return `${range(ends, currency)} (≈\u00A0${range(francs, 'CDF')})`;
+}

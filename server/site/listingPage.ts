@@ -32,7 +32,7 @@ import { absence } from './absence';
 import { frame } from './frame';
 import { productData } from './headTags';
 import type { Reader, SitePage } from './page';
-import { chip, contactBar, fact, icon, reportLink, wordedPrice, pageTextFor } from './parts';
+import { chip, contactBar, fact, icon, reportLink, wordedPrice, pageTextFor, type PageText } from './parts';
 import { sellerLine } from './sellerLine';
 import { updatingPage } from './updatingPage';
 
@@ -57,18 +57,19 @@ function trail(listing: Listing, language: Language): Markup {
   return markup`<nav class="trail" aria-label="${t('listings.trail')}"><a href="/">${t('common.tabs.Home')}</a>${steps}</nav>`;
 }
 
-function usualPriceLink(ref: string, usual: UsualPrice, language: Language): Markup {
+function usualPriceLink(ref: string, usual: UsualPrice, { language, cdfPerUsd }: PageText): Markup {
   const t = translatorFor(language);
   return markup`
     <a class="fact note usual" rel="nofollow" href="${comparablesPath(ref)}">
-      ${icon(mdiScaleBalance)}<span><b>${t('prices.usual', { range: rangeText(usual, language) })}</b>${t('prices.compare', { count: usual.count })}</span>
+      ${icon(mdiScaleBalance)}<span><b>${t('prices.usual', { range: rangeText(usual, language, cdfPerUsd) })}</b>${t('prices.compare', { count: usual.count })}</span>
     </a>`;
 }
 
-function offer(listing: Published, price: ReturnType<typeof wordedPrice>, usual: UsualPrice | undefined, language: Language): Markup {
+function offer(listing: Published, price: ReturnType<typeof wordedPrice>, usual: UsualPrice | undefined, pageText: PageText): Markup {
+  const { language, cdfPerUsd } = pageText;
   const t = translatorFor(language);
   const isSuspect = usual && farFromUsual(listing.priceMinor, usual) === 'below';
-  const hints = [price.converted, unitPriceText(listing, listing.priceMinor, language)].filter(Boolean).join(' · ');
+  const hints = [price.converted, unitPriceText(listing, listing.priceMinor, language, cdfPerUsd)].filter(Boolean).join(' · ');
   const pills = [
     listing.condition && markup`<b class="pill${listing.condition !== 'used' && ' good'}">${CONDITIONS[listing.condition][language]}</b>`,
     listing.negotiable && markup`<b class="pill info">${t('listings.negotiable')}</b>`,
@@ -89,9 +90,9 @@ function offer(listing: Published, price: ReturnType<typeof wordedPrice>, usual:
       ${fact(mdiMapMarkerOutline, placeText(listing.city, listing.commune))}
       ${sellerLine(listing.shop, language)}
       ${isSuspect && fact(mdiAlertCircleOutline, t('prices.caution'), 'note wary')}
-      ${fact(mdiTruckOutline, deliveryText(listing, language), listing.deliveryMode === 'free' ? 'free' : '')}
+      ${fact(mdiTruckOutline, deliveryText(listing, language, cdfPerUsd), listing.deliveryMode === 'free' ? 'free' : '')}
       ${listing.state === 'live' && listing.confirmedAt && fact(mdiCheck, t('site.confirmedOn', { date: instantText(listing.confirmedAt, 'date', language) }))}
-      ${usual && usualPriceLink(listing.ref, usual, language)}
+      ${usual && usualPriceLink(listing.ref, usual, pageText)}
       ${colours && markup`<nav class="chips" aria-label="${t('listings.colours')}">${colours}</nav>`}
     </section>`;
 }
@@ -130,17 +131,17 @@ async function publishedPage(ctx: Context, reader: Reader, typedRef: string): Pr
   const content = markup`
     <div class="item wide">
       ${photos(listing)}
-      <div class="side">${offer(listing, price, usual, language)}<div class="stack">${seller(listing, language)}</div></div>
+      <div class="side">${offer(listing, price, usual, pageText)}<div class="stack">${seller(listing, language)}</div></div>
       <div class="stack">${details(listing, language)}</div>
     </div>`;
   return {
     rendered: frame(language, {
       bar: markup`${trail(listing, language)}${reportLink(`${listingPath(id)}/report?version=${listing.version}`, t('reports.button.listing'))}`,
       content,
-      footer: links && markup`<p class="reminder" aria-hidden="true">${listing.title} · ${price.text}</p>${links}`,
+      footer: links && markup`<p class="reminder" aria-hidden="true">${listing.title} · ${price.withFrancs}</p>${links}`,
     }),
     preview: {
-      title: `${listing.title} · ${isSold ? t('listings.sold') : price.text}`,
+      title: `${listing.title} · ${isSold ? t('listings.sold') : price.withFrancs}`,
       description: [
         listing.condition && CONDITIONS[listing.condition][language],
         placeText(listing.city, listing.commune),

@@ -1,7 +1,7 @@
 import type { Shop } from '@marketplace/contract/api/shops';
 import type { Language } from '@marketplace/contract/language';
 import { discountBadge, priceNow, type Offer } from '@marketplace/contract/listings/pricing';
-import { convertedText, priceText, type Currency } from '@marketplace/contract/money';
+import { convertedText, priceText, priceWithFrancs, type Currency } from '@marketplace/contract/money';
 import { closedText } from '@marketplace/contract/shops/openingHours';
 import { markup, type Markup } from '@marketplace/contract/site/markup';
 import { translatorFor } from '@marketplace/contract/translator';
@@ -36,6 +36,7 @@ export function wordedPrice(offer: Offer & { currency: Currency }, isSold: boole
   const deal = discount && !isSold ? discount : undefined;
   return {
     text: priceText(priceMinor, offer.currency, language),
+    withFrancs: priceWithFrancs(priceMinor, offer.currency, cdfPerUsd, language),
     ink: isSold ? 'muted' : deal ? 'deal' : '',
     old: deal && markup`<s>${priceText(deal.oldPriceMinor, offer.currency, language)}</s>`,
     tag: isSold

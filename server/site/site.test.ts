@@ -97,7 +97,7 @@ describe('a shared item', () => {
     const item = await market.publish(seller, fields);
     const { body } = await open(`/item/${item.ref}`);
     expect(openGraph(body, 'url')).toBe(`${market.url}/item/${item.ref}`);
-    expect(openGraph(body, 'title')).toBe('Robe rouge · 12,50\u00A0$');
+    expect(openGraph(body, 'title')).toBe('Robe rouge · 12,50\u00A0$ (≈\u00A035\u00A0625\u00A0FC)');
 
     const image = Buffer.from(await (await fetch(openGraph(body, 'image'))).arrayBuffer());
     expect(await sharp(image).metadata()).toMatchObject({ format: 'jpeg', width: Number(openGraph(body, 'image:width')) });

@@ -1,5 +1,5 @@
 import type { AlertEvent } from '@marketplace/contract/api/alerts';
-import { priceText } from '@marketplace/contract/money';
+import { priceWithFrancs } from '@marketplace/contract/money';
 import { mdiHeartOutline, mdiMagnify, mdiStorefrontOutline } from '@mdi/js';
 import { t } from 'i18next';
 import { newestOf, searchName } from '../../domain/alerts/searchName';
@@ -27,8 +27,8 @@ function topicOf(event: AlertEvent): { text: string; icon: string; list: Destina
 }
 
 /** An alert about one listing opens it, and one about several opens their list. */
-export function alertNotice(event: AlertEvent) {
+export function alertNotice(event: AlertEvent, cdfPerUsd?: number) {
   const { list, ...topic } = topicOf(event);
   const opens: Destination = event.count === 1 ? ['Listing', { ref: event.listingId }] : list;
-  return { ...topic, opens, detail: `${event.title} · ${priceText(event.priceMinor, event.currency, currentLanguage())}` };
+  return { ...topic, opens, detail: `${event.title} · ${priceWithFrancs(event.priceMinor, event.currency, cdfPerUsd, currentLanguage())}` };
 }

@@ -1,10 +1,11 @@
 import type { Shop } from '@marketplace/contract/api/shops';
 import { priceNow, type Offer } from '@marketplace/contract/listings/pricing';
-import { priceText, type Currency } from '@marketplace/contract/money';
+import type { Currency } from '@marketplace/contract/money';
 import { listingPath, ownShopPath } from '@marketplace/contract/references';
 import { setStringAsync } from 'expo-clipboard';
 import { showFailure, showToast } from '../../contexts/toasts';
 import { outsideApps } from '../../services/contact/outsideApps';
+import { usePriceWithFrancs } from '../usePriceWithFrancs';
 import { useWords } from '../useWords';
 import { useSiteOrigin } from './useSiteOrigin';
 
@@ -17,7 +18,8 @@ interface SharedListing extends Omit<Offer, 'priceMinor'> {
 
 /** The system's share sheet, or a copied link where there is none. */
 export function useShareLink() {
-  const { t, language } = useWords();
+  const { t } = useWords();
+  const priced = usePriceWithFrancs();
   const origin = useSiteOrigin();
 
   async function share(title: string, path: string) {
@@ -28,7 +30,7 @@ export function useShareLink() {
 
   return {
     shareListing({ priceMinor, ...listing }: SharedListing): void {
-      const price = priceMinor ? ` · ${priceText(priceNow({ ...listing, priceMinor }).priceMinor, listing.currency, language)}` : '';
+      const price = priceMinor ? ` · ${priced(priceNow({ ...listing, priceMinor }).priceMinor, listing.currency)}` : '';
       share(listing.title + price, listingPath(listing.id)).catch(showFailure);
     },
     shareShop: (shop: Shop): void => void share(shop.name, ownShopPath(shop)).catch(showFailure),

@@ -19,7 +19,8 @@ export interface NoticeMeaning {
   offer?: { label: string; opens: Destination };
 }
 
-type Table = { [Type in NoticeEvent['type']]: (event: Extract<NoticeEvent, { type: Type }>) => NoticeMeaning };
+type Wording<Event> = (event: Event, cdfPerUsd?: number) => NoticeMeaning;
+type Table = { [Type in NoticeEvent['type']]: Wording<Extract<NoticeEvent, { type: Type }>> };
 
 const reasonAndNote = (reason: ReportReason | undefined, note: string | null) =>
   [reason && t('reports.because', { reason: t(`reports.reason.${reason}`) }), note].filter(Boolean).join('\n');
@@ -84,5 +85,5 @@ const NOTICES: Table = {
 };
 
 /** Nothing for a kind of event that a newer server sends and this build does not know. */
-export const meaningOf = (event: NoticeEvent): NoticeMeaning | undefined =>
-  (NOTICES[event.type] as ((event: NoticeEvent) => NoticeMeaning) | undefined)?.(event);
+export const meaningOf = (event: NoticeEvent, cdfPerUsd?: number): NoticeMeaning | undefined =>
+  (NOTICES[event.type] as Wording<NoticeEvent> | undefined)?.(event, cdfPerUsd);

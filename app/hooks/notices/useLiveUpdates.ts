@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { useEffect, useRef } from 'react';
 import { useServices } from '../../contexts/services';
 import { showToast } from '../../contexts/toasts';
+import { cachedRate } from '../../queries/exchangeRate';
 import { refetchNotices, registerDevice } from '../../queries/notices';
 import { isCheapToRefetch } from '../../services/api/queries';
 import { log } from '../../utils/log';
@@ -32,16 +33,16 @@ export function useLiveUpdates(): void {
   useEffect(
     () =>
       push.onMessage(event => {
-        const meaning = meaningOf(event);
+        const meaning = meaningOf(event, cachedRate(services));
         if (!meaning) return;
         const { text, opens = ['Notices'], offer } = meaning;
         const steps = [{ label: t('common.open'), opens }, ...(offer ? [offer] : [])].filter(step => !go.isAt(...step.opens));
         showToast({ text, actions: steps.map(step => ({ label: step.label, onPress: () => go.to(...step.opens) })) });
       }),
-    [push, go]
+    [push, go, services]
   );
 
-  useEffect(() => push.notifyWhenAway(meaningOf), [push]);
+  useEffect(() => push.notifyWhenAway(event => meaningOf(event, cachedRate(services))), [push, services]);
   useEffect(() => push.onTap(event => go.to(...(meaningOf(event)?.opens ?? ['Notices']))), [push, go]);
   useEffect(() => void push.setSignedIn(Boolean(userId)).catch(log.warn), [push, userId]);
 }

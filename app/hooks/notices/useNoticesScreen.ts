@@ -1,12 +1,14 @@
 import { useContext, useEffect, useState } from 'react';
 import { ScreenPlaceContext } from '../../contexts/screenPlace';
 import { useMarkReadMutation } from '../../queries/notices';
+import { useExchangeRate } from '../search/useExchangeRate';
 import { meaningOf } from './noticeTable';
 import { useNotices } from './useNotices';
 
 /** Seeing the list marks it read; what was unread stays marked as new until the screen is left. */
 export function useNoticesScreen() {
   const pages = useNotices();
+  const { cdfPerUsd } = useExchangeRate();
   const { focused } = useContext(ScreenPlaceContext);
   const { mutate: markRead } = useMarkReadMutation({ showsOwnError: true });
 
@@ -20,7 +22,7 @@ export function useNoticesScreen() {
   }, [focused, newestUnreadId, markRead]);
 
   const items = pages.items.flatMap(({ id, event, createdAt }) => {
-    const meaning = meaningOf(event);
+    const meaning = meaningOf(event, cdfPerUsd);
     return meaning ? { ...meaning, id, createdAt, isNew: newIds.includes(id) } : [];
   });
   return { ...pages, items };

@@ -1,6 +1,6 @@
 import type { NoticeEvent, OrderSummary } from '@marketplace/contract/api/notices';
 import { languageOf } from '@marketplace/contract/language';
-import { priceText } from '@marketplace/contract/money';
+import { priceWithFrancs } from '@marketplace/contract/money';
 import { orderNumber } from '@marketplace/contract/orders/orderStates';
 import { shorten } from '@marketplace/contract/text';
 import { mdiCashMultiple, mdiPackageVariantClosed } from '@mdi/js';
@@ -22,17 +22,17 @@ function newsOf(event: OrderEvent) {
   return event.notDelivered ? 'notDelivered' : event.receiptAssumed ? 'receiptAssumed' : event.status;
 }
 
-function summaryText({ title, otherLines, shopName, amountMinor, currency }: OrderSummary): string {
+function summaryText({ title, otherLines, shopName, amountMinor, currency }: OrderSummary, cdfPerUsd?: number): string {
   const items = shorten(title, TITLE_SHOWN) + (otherLines ? ` +${otherLines}` : '');
-  return [items, shopName, priceText(amountMinor, currency, languageOf(i18next.language))].join(' · ');
+  return [items, shopName, priceWithFrancs(amountMinor, currency, cdfPerUsd, languageOf(i18next.language))].join(' · ');
 }
 
-export function orderNotice(event: OrderEvent) {
+export function orderNotice(event: OrderEvent, cdfPerUsd?: number) {
   const { type, orderId, summary } = event;
   const news = newsOf(event);
   const sentence = t(`orders.notice.${news}`, { number: orderNumber(orderId), context: summary?.collected && 'collection' });
   return {
-    text: summary ? `${sentence}\n${summaryText(summary)}` : sentence,
+    text: summary ? `${sentence}\n${summaryText(summary, cdfPerUsd)}` : sentence,
     detail: type === 'order.status' && event.status === 'cancelled' && event.refundDue ? t('orders.refundDue') : undefined,
     icon: type === 'order.payment' || type === 'order.transfer' ? mdiCashMultiple : mdiPackageVariantClosed,
     tone: BAD_NEWS.includes(news) ? ('warning' as const) : ('info' as const),

@@ -9,6 +9,7 @@ import { Chip, ChipRow } from '../../components/ui/Chip';
 import { Column } from '../../components/ui/Layout';
 import { Sheet } from '../../components/ui/Sheet';
 import { suggestedOffers } from '../../domain/contact/suggestedOffers';
+import { usePriceWithFrancs } from '../../hooks/usePriceWithFrancs';
 import { useWords } from '../../hooks/useWords';
 import { problemText } from '../../utils/failure';
 import { minorIn, typedAmount, type TypedAmount } from '../../utils/typedAmount';
@@ -26,7 +27,7 @@ export function OfferSheet({ listing, onSend, onClose }: Props) {
   const [amount, setAmount] = useState<TypedAmount>({ text: '', currency });
   const [wasTried, setTried] = useState(false);
   const { priceMinor } = priceNow({ ...listing, priceMinor: listing.priceMinor ?? 0 });
-  const price = priceText(priceMinor, currency, language);
+  const price = usePriceWithFrancs()(priceMinor, currency);
   const offer = minorIn(amount, currency);
   // More than the price is a zero too many.
   const error = !offer ? problemText('required') : offer > priceMinor ? t('contact.offer.above', { price }) : undefined;

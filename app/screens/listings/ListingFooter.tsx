@@ -2,6 +2,7 @@ import type { Listing, ListingCard } from '@marketplace/contract/api/listings';
 import { AppText } from '../../components/ui/AppText';
 import { Column, Row } from '../../components/ui/Layout';
 import { useShownPrice } from '../../hooks/listings/useShownPrice';
+import { usePriceWithFrancs } from '../../hooks/usePriceWithFrancs';
 import { useWidth } from '../../hooks/useWidth';
 import { ContactBar } from '../contact/ContactBar';
 import { useStageSize } from './PhotoStage';
@@ -10,12 +11,13 @@ import { useStageSize } from './PhotoStage';
 export function ListingFooter({ listing, size }: { listing: Listing | ListingCard; size?: string }) {
   const { isDesktop } = useWidth();
   const stageWidth = { width: useStageSize().width };
-  const price = useShownPrice({ ...listing, priceMinor: listing.priceMinor ?? 0 });
+  const { minor } = useShownPrice({ ...listing, priceMinor: listing.priceMinor ?? 0 });
+  const price = usePriceWithFrancs()(minor, listing.currency);
   const bar = <ContactBar listing={listing} size={size} />;
   if (!isDesktop) return bar;
   return (
     <Row gap="lg">
-      <AppText aria-hidden variant="strong" style={stageWidth}>{`${listing.title} · ${price.text}`}</AppText>
+      <AppText aria-hidden variant="strong" style={stageWidth}>{`${listing.title} · ${price}`}</AppText>
       <Column grow>{bar}</Column>
     </Row>
   );

@@ -5,6 +5,7 @@ import { PhotoTag } from '../../components/listing/PhotoTag';
 import { AppText } from '../../components/ui/AppText';
 import { Column, Row } from '../../components/ui/Layout';
 import type { ShownPrice } from '../../hooks/listings/useShownPrice';
+import { useExchangeRate } from '../../hooks/search/useExchangeRate';
 import { useWords } from '../../hooks/useWords';
 
 interface Props {
@@ -15,8 +16,9 @@ interface Props {
 
 export function ListingHeadline({ listing, price, isSold }: Props) {
   const { t, language } = useWords();
+  const { cdfPerUsd } = useExchangeRate();
   const discount = isSold ? undefined : price.discount;
-  const perUnit = listing.category && unitPriceText({ ...listing, category: listing.category }, price.minor, language);
+  const perUnit = listing.category && unitPriceText({ ...listing, category: listing.category }, price.minor, language, cdfPerUsd);
   const hints = [price.minor > 0 && price.converted, perUnit].filter(Boolean).join(' · ');
 
   return (

@@ -20,6 +20,7 @@ import { Column, Row } from '../../components/ui/Layout';
 import { StatusPill } from '../../components/ui/StatusPill';
 import { useShownPrice } from '../../hooks/listings/useShownPrice';
 import { useUsualPrice } from '../../hooks/prices/useUsualPrice';
+import { useExchangeRate } from '../../hooks/search/useExchangeRate';
 import { useWords } from '../../hooks/useWords';
 import type { Tint } from '../../utils/theme';
 import { ageText, dateText } from '../../utils/time';
@@ -83,12 +84,13 @@ export function ListingSummary({ listing }: { listing: Listing | ListingCard }) 
 
 function Terms({ listing: { state, stock, deliveryMode, deliveryFeeMinor, currency, publishedAt, confirmedAt } }: { listing: Listing }) {
   const { t, language } = useWords();
+  const { cdfPerUsd } = useExchangeRate();
   return (
     <>
       <Fact
         icon={mdiTruckOutline}
         colour={deliveryMode === 'free' ? 'success' : 'muted'}
-        text={deliveryText({ deliveryMode, deliveryFeeMinor, currency }, language)}
+        text={deliveryText({ deliveryMode, deliveryFeeMinor, currency }, language, cdfPerUsd)}
       />
       {state === 'live' && stock > 1 && <Fact icon={mdiPackageVariantClosed} text={t('listings.inStock', { count: stock })} />}
       {publishedAt && <Fact icon={mdiClockOutline} text={t('listings.posted', { age: ageText(publishedAt) })} />}

@@ -8,8 +8,8 @@ import { Column, Row } from '../../components/ui/Layout';
 import { Picture } from '../../components/ui/Picture';
 import { Touchable } from '../../components/ui/Touchable';
 import { sizeText } from '../../domain/orders/orderWords';
-import { usePriceWithFrancs } from '../../hooks/orders/usePriceWithFrancs';
 import { useGo } from '../../hooks/useGo';
+import { usePriceWithFrancs } from '../../hooks/usePriceWithFrancs';
 import { useWords } from '../../hooks/useWords';
 import { RADIUS } from '../../utils/theme';
 

@@ -3,7 +3,7 @@ import type { OrderStatus, PayStatus } from '@marketplace/contract/orders/orderS
 import { Row } from '../../components/ui/Layout';
 import { StatusPill } from '../../components/ui/StatusPill';
 import { handoverOf } from '../../domain/orders/handover';
-import { usePriceWithFrancs } from '../../hooks/orders/usePriceWithFrancs';
+import { usePriceWithFrancs } from '../../hooks/usePriceWithFrancs';
 import { useWords } from '../../hooks/useWords';
 import type { Tone } from '../../utils/theme';
 

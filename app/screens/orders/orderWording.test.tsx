@@ -31,14 +31,19 @@ test('an order that is collected asks for no address, and is never said to be sh
   await screen.findByText(/is ready to collect/);
 });
 
-test('an order in dollars gives its unit price and the cash left to pay in francs too', async () => {
+test('an order in dollars gives its unit price, the cash left to pay and its notices in francs too', async () => {
   const [seller, buyer, moderator] = await Promise.all([market.seller(), market.buyer(), market.moderator()]);
   await moderator.put('/moderation/exchange-rate', { cdfPerUsd: 2000 });
   const item = await market.publish(seller, { currency: 'USD', priceMinor: 1000, stock: 3 });
   const order = await placeOrder(buyer, [{ ...item, qty: 3 }]);
   const invoice = await seller.post('/invoices', invoiceBody(3000, { orderId: order.id, currency: 'USD' }));
   await seller.post('/payments', { invoiceId: invoice.id, amountMinor: 500, currency: 'USD', method: 'cash' });
-  await openApp({ as: buyer, path: `/my/orders/${order.id}` });
+  const app = await openApp({ as: buyer, path: `/my/orders/${order.id}` });
   await screen.findByText('Cash due: $25 (≈ 50,000 FC)');
   expect(screen.getByText(/3 × \$10 \(≈ 20,000 FC\)/)).toBeOnTheScreen();
+  app.close();
+
+  await seller.patch(`/orders/${order.id}/status`, { status: 'confirmed' });
+  await openApp({ as: buyer, path: '/my/notices' });
+  await screen.findByText(/\$30 \(≈ 60,000 FC\)/);
 });

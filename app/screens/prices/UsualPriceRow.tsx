@@ -6,6 +6,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
 import { Column } from '../../components/ui/Layout';
 import { Touchable } from '../../components/ui/Touchable';
+import { useExchangeRate } from '../../hooks/search/useExchangeRate';
 import { useGo } from '../../hooks/useGo';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
@@ -16,12 +17,13 @@ import { RADIUS, SPACE } from '../../utils/theme';
 export function UsualPriceRow({ listingId, usual }: { listingId: string; usual: UsualPrice }) {
   const styles = useStyles();
   const { t, language } = useWords();
+  const { cdfPerUsd } = useExchangeRate();
   const go = useGo();
   return (
     <Touchable {...linkTo(comparablesPath(listingId), () => go.to('Comparables', { ref: listingId }))} style={styles.row}>
       <Icon path={mdiScaleBalance} size={20} colour="muted" />
       <Column gap="xxs" grow>
-        <AppText variant="label">{t('prices.usual', { range: rangeText(usual, language) })}</AppText>
+        <AppText variant="label">{t('prices.usual', { range: rangeText(usual, language, cdfPerUsd) })}</AppText>
         <AppText variant="small" colour="primary">
           {t('prices.compare', { count: usual.count })}
         </AppText>

@@ -28,8 +28,8 @@ export interface PushService {
   onTap(callback: (event: NoticeEvent) => void): () => void;
   /** Shows as notifications the notices that come while another app is in front. */
   notifyWhenAway(wordsOf: WordsOf): () => void;
-  /** Fetches the unread notices, and shows those that this device has not. */
-  notifyUnread(wordsOf: WordsOf): Promise<void>;
+  /** Fetches the unread notices, and shows those that this device has not. `loadWords` runs only if there are some. */
+  notifyUnread(loadWords: () => Promise<WordsOf>): Promise<void>;
   /** Starts or stops waking the closed app. Stopping also removes what is shown. */
   setSignedIn(isSignedIn: boolean): Promise<void>;
 }
@@ -74,13 +74,13 @@ export function createLocalPush(socket: EventSocket, api: ApiClient, session: Se
         showOnce({ id: event.noticeId, event }, focusManager.isFocused() ? undefined : wordsOf(event), userId()).catch(log.warn);
       }),
 
-    async notifyUnread(wordsOf) {
+    async notifyUnread(loadWords) {
       const ownerId = userId();
       if (!ownerId || !(await system.isAllowed())) return;
       // Most wakings find nothing new, and the newest notice is enough to tell.
       const [newest] = (await api.call('GET /me/notices', { query: { limit: 1 } })).items;
       if (!newest || newest.read) return;
-      const { items } = await api.call('GET /me/notices');
+      const [{ items }, wordsOf] = await Promise.all([api.call('GET /me/notices'), loadWords()]);
       for (const notice of items.filter(({ read }) => !read).reverse()) await showOnce(notice, wordsOf(notice.event), ownerId);
     },
 
