@@ -1,4 +1,5 @@
 import { randomText } from '../db/columns';
+import { inGsmAlphabet } from './gsmAlphabet';
 import { TextNotTaken, type SmsGateway } from './sms';
 
 const TIMEOUT_MS = 8000;
@@ -34,7 +35,7 @@ export function kannelSms(account: KannelAccount, budget: SmsGateway['budget']):
     newCode: digits => randomText('0123456789', digits),
     async send(to, text, lifeSeconds) {
       const validity = String(Math.ceil(lifeSeconds / 60));
-      const response = await callSendsms(account, { to, text, charset: 'UTF-8', validity }).catch((error: Error) => {
+      const response = await callSendsms(account, { to, text: inGsmAlphabet(text), charset: 'UTF-8', validity }).catch((error: Error) => {
         const refused = (error.cause as NodeJS.ErrnoException | undefined)?.code === 'ECONNREFUSED';
         throw refused ? new TextNotTaken('Kannel refused the connection') : error;
       });

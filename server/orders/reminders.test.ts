@@ -32,7 +32,7 @@ test('a seller who has not seen an order after 15 minutes gets one short text', 
   const { id } = await order();
   await buyer.get(`/orders/${id}`);
   expect(await textsAfter(10)).toEqual([]);
-  const text = `Marché Congo: nouvelle commande ${id.slice(0, 6)}, 25 000 FC, à confirmer. https://marche.example/my/orders/${id}`;
+  const text = `Marché Congo: nouvelle commande ${id.slice(0, 6)}, 25\u00A0000\u00A0FC, à confirmer. https://marche.example/my/orders/${id}`;
   expect(await textsAfter(5)).toEqual([text]);
   expect(await textsAfter(60)).toEqual([text]);
 });

@@ -43,7 +43,7 @@ async function chargeText(ctx: Context, phone: string): Promise<Charge> {
   throw new RequestError('sms_unavailable');
 }
 
-/** It names no item, since a title may hold any character, and plain spaces keep the amount within the GSM alphabet. */
+/** It names no item, since a title may hold any character. */
 function wordsFor({ settings: { publicUrl } }: Context, { id, totalMinor, currency }: OrderRow): string {
   const facts = {
     product: PRODUCT_NAME,
@@ -51,7 +51,7 @@ function wordsFor({ settings: { publicUrl } }: Context, { id, totalMinor, curren
     amount: priceText(totalMinor, currency, DEFAULT_LANGUAGE),
     link: publicUrl ? new URL(`/my/orders/${id}`, publicUrl).href : '',
   };
-  return translatorFor(DEFAULT_LANGUAGE)('sms.unseenOrder', facts).replace(/\s/g, ' ').trim();
+  return translatorFor(DEFAULT_LANGUAGE)('sms.unseenOrder', facts).trim();
 }
 
 async function remind(ctx: Context, order: OrderRow): Promise<void> {
