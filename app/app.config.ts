@@ -3,7 +3,8 @@ import { require as requireTypeScript } from 'tsx/cjs/api';
 import type * as Languages from '../contract/language';
 import phoneApp from '../contract/phoneApp.json';
 
-const BLUE = '#1565C0';
+// Our mark is white on blue. An owner's logo lies on white, as it does on the website.
+const BEHIND_LOGO = process.env.SITE_LOGO ? '#FFFFFF' : '#1565C0';
 
 declare const __filename: string;
 
@@ -42,7 +43,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: phoneApp.id,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', monochromeImage: './assets/monochrome-icon.png', backgroundColor: BLUE },
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BEHIND_LOGO,
+    },
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       // Finding the city needs no more than a coarse position.
@@ -65,7 +70,7 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single' },
   plugins: [
-    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BLUE }],
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BEHIND_LOGO }],
     ['expo-localization', { supportedLocales: LANGUAGES }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { inRoot, mustRun } from './shell.mjs';
 
 const { id } = JSON.parse(readFileSync(inRoot('contract/phoneApp.json'), 'utf8'));
+const OWNER = { SITE_NAME: 'Zando Été', SITE_LOGO: 'logo.png' };
 const matches = (text, pattern) => [...text.matchAll(pattern)].map(([, found]) => found).sort();
 
 function checkAndroid(main) {
@@ -18,6 +19,8 @@ function checkAndroid(main) {
     'WRITE_EXTERNAL_STORAGE',
   ]);
   assert.deepEqual(matches(manifest, /action\.(SEND\w*)/g), ['SEND', 'SEND_MULTIPLE']);
+  assert.ok(read('res/values/strings.xml').includes(`>${OWNER.SITE_NAME}<`), "the app lacks its owner's name");
+  assert.match(read('res/values/colors.xml'), /"iconBackground">#FFFFFF/);
   assert.match(manifest, /host="market.example" android:pathPattern="\/item\//);
   assert.match(read('java', ...id.split('.'), 'MainApplication.kt'), /configureNetwork\(this\)\s+loadReactNative/);
   assert.equal(matches(read('java', ...id.split('.'), 'MainActivity.kt'), /(prepareShare)[^}]*super\./g).length, 2);
@@ -45,7 +48,7 @@ export function checkPrebuild() {
       cpSync(inRoot('app', entry), path.join(app, entry), { recursive: true });
     for (const folder of ['node_modules', 'contract']) symlinkSync(inRoot(folder), path.join(copy, folder), 'junction');
     const env = { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_SERVER_URL: 'https://market.example' };
-    mustRun('expo', ['prebuild', '--no-install'], { cwd: app, env });
+    mustRun('expo', ['prebuild', '--no-install'], { cwd: app, env: { ...env, ...OWNER } });
     checkAndroid(path.join(app, 'android/app/src/main'));
     // Expo generates no iOS project on Windows.
     if (process.platform !== 'win32') checkIos(path.join(app, 'ios'));
