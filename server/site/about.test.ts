@@ -35,6 +35,7 @@ onPostgres('an installed server takes the owner’s name, logo, details and page
   await sharp({ create: { width: 300, height: 300, channels: 3, background: 'red' } }).toFile(`${shop.folder}/logo.png`);
   await writeFile(`${shop.folder}/.env`, 'SITE_NAME=Zando & Co\nSITE_LOGO=logo.png\nPAGES_DIR=pages\nOWNER_NAME=<b>Sample</b> *SARL*\n');
   const server = await shop.serve({ ...settings, CONTACT_EMAIL: 'aide@market.example', CONTACT_PHONE: '081 234 5678' });
+  await server.printed(/until these are set: OWNER_ADDRESS, OWNER_REGISTRATION, HOSTED_BY/);
   const read = async address => (await fetch(server.url + address)).text();
 
   const terms = await read('/about/fr/terms');
