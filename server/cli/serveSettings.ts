@@ -24,7 +24,7 @@ const publicUrl = z
   .refine(isSecure)
   .transform(url => url.origin);
 
-const SERVE_SETTINGS = {
+export const SERVE_SETTINGS = {
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//)
