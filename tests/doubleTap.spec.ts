@@ -37,7 +37,8 @@ async function doubleTapper(page: Page, pointer: 'finger' | 'mouse' = 'finger') 
   let last;
   page.on('request', request => {
     const { pathname } = new URL(request.url());
-    if (request.resourceType() !== 'image') underWay.add(request);
+    // Scripts keep coming in the background. A screen that waits for its own says "Loading".
+    if (!['image', 'script'].includes(request.resourceType())) underWay.add(request);
     if (request.method() !== 'GET' && !BACKGROUND.test(pathname)) sent.push(`${request.method()} ${pathname}`);
   });
   page.on('requestfinished', request => underWay.delete(request));
@@ -57,9 +58,15 @@ async function doubleTapper(page: Page, pointer: 'finger' | 'mouse' = 'finger') 
     }
   }
 
+  async function awaited() {
+    const screens = await page.getByRole('heading', { name: 'Loading' }).count();
+    await nextFrames(page);
+    return screens + underWay.size;
+  }
+
   async function settled() {
     await nextFrames(page);
-    await expect.poll(() => nextFrames(page).then(() => underWay.size), { intervals: [20] }).toBe(0);
+    await expect.poll(awaited, { intervals: [20] }).toBe(0);
     // A sheet gets its role only once it has faded in.
     return { url: page.url(), sheets: await page.locator('[aria-modal]').count(), sent: [...sent] };
   }

@@ -16,7 +16,8 @@ test('after one visit the website opens with no network, and its worker keeps no
   const page = await openAs(seller, '/', { serviceWorkers: 'allow' });
   await page.getByRole('tab', { name: 'Sell' }).click();
   await field(page, 'Title').fill('Brouillon gardé');
-  await expect.poll(async () => (await cachedPaths(page)).filter(path => path.endsWith('.js'))).toHaveLength(3);
+  const downloads = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => new URL(name).pathname));
+  await expect.poll(() => cachedPaths(page)).toEqual(expect.arrayContaining(downloads.filter(path => path.startsWith('/assets/'))));
   await expect.poll(() => page.evaluate(() => localStorage.queries)).toMatch(/^(?=.*\/feed)(?=.*\/me\/favourites)/);
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(other.phone);
 
@@ -29,7 +30,7 @@ test('after one visit the website opens with no network, and its worker keeps no
     expect(await (await page.goto(path)).text()).not.toContain('Robe sans réseau');
     await expect(card(page, 'Robe sans réseau')).toBeVisible();
   }
-  expect((await cachedPaths(page)).filter(path => !/^\/(_expo|brand)\//.test(path))).toEqual(['/sign-in']);
+  expect((await cachedPaths(page)).filter(path => !/^\/(assets|brand)\//.test(path))).toEqual(['/sign-in']);
 });
 
 test('a connection that is there but dead shows the banner, and the screen recovers by itself', async ({ page, market }) => {
@@ -45,8 +46,8 @@ test('a connection that is there but dead shows the banner, and the screen recov
 
 test('a tab left open over a release reloads when it needs code that is gone', async ({ page }) => {
   await page.goto('/');
-  await page.route('**/_expo/**', route => route.fulfill({ status: 404 }));
-  await page.route('**/sign-in', route => page.unroute('**/_expo/**').then(() => route.continue()));
+  await page.route('**/assets/**', route => route.fulfill({ status: 404 }));
+  await page.route('**/sign-in', route => page.unroute('**/assets/**').then(() => route.continue()));
   await page.getByRole('tab', { name: 'Account' }).click();
   await Promise.all([page.waitForEvent('load'), page.getByRole('button', { name: 'Sign in' }).click()]);
   await expect(page.getByRole('textbox', { name: 'Phone number' })).toBeVisible();

@@ -6,7 +6,7 @@ import { expectToast } from './support/toasts';
 
 test.use({ site: 'samples' });
 
-const BUNDLES = '**/_expo/static/js/**';
+const BUNDLES = '**/assets/**';
 
 /** Opens the server's view and holds the app back until `takeOver` is called. */
 async function openServerPage(page, path) {

@@ -99,7 +99,7 @@ test('a notice arrives at once, and one missed offline is there on reconnecting'
 
 test('screens that failed to download can be retried', async ({ page }) => {
   let attempts = 0;
-  await page.route('**/deferredModule-*', route => (++attempts === 1 ? route.abort() : route.continue()));
+  await page.route('**/assets/part-*', route => (++attempts === 1 ? route.abort() : route.continue()));
   await page.goto('/my/settings');
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();

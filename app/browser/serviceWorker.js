@@ -1,4 +1,4 @@
-/* global FIRST_SCRIPTS, POLYFILLS, RELEASE */
+/* global FIRST_SCRIPTS, POLYFILLS, RELEASE, SCRIPT_COUNT */
 // Keeps the app's code, so that the website opens with no network. It stores no API reply, photo or server-rendered page.
 import { clientsClaim } from 'workbox-core';
 import { ExpirationPlugin } from 'workbox-expiration';
@@ -10,8 +10,8 @@ import { CacheFirst, NetworkOnly, StaleWhileRevalidate } from 'workbox-strategie
 const EMPTY_PAGE = '/sign-in?offline';
 const APP_ADDRESSES = [/^\/(\?|$)/, /^\/(browse|s|sign-in|my|staff)([/?]|$)/, /^\/(item|shop)\/[^/]+(\/(?!call|whatsapp)|$)/];
 const PAGE_TIMEOUT_SECONDS = 8;
-// The deferred module and its words, of this release and the one before, which a tab may still be running.
-const SCRIPTS_KEPT = 8;
+// Those of this release and the one before, which a tab may still be running.
+const SCRIPTS_KEPT = 2 * SCRIPT_COUNT;
 
 const pages = new NetworkOnly({
   networkTimeoutSeconds: PAGE_TIMEOUT_SECONDS,
@@ -25,7 +25,7 @@ precacheAndRoute([
 ]);
 registerRoute(new NavigationRoute(pages, { allowlist: APP_ADDRESSES }));
 registerRoute(
-  ({ url }) => url.pathname.startsWith('/_expo/'),
+  ({ url }) => url.pathname.startsWith('/assets/'),
   new CacheFirst({ cacheName: 'scripts', plugins: [new ExpirationPlugin({ maxEntries: SCRIPTS_KEPT })] })
 );
 registerRoute(({ url }) => url.pathname.startsWith('/brand/'), new StaleWhileRevalidate({ cacheName: 'brand' }));

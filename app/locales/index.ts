@@ -15,11 +15,14 @@ declare module 'i18next' {
 
 export const currentLanguage = (): Language => languageOf(i18next.language);
 
+const hasDeferredWords = new Set<Language>();
 let needsDeferredWords = false;
 let latestSwitch = 0;
 
 async function addDeferredWords(language: Language): Promise<void> {
+  if (hasDeferredWords.has(language)) return;
   i18next.addResourceBundle(language, 'translation', await LOCALES[language].deferred(), true);
+  hasDeferredWords.add(language);
 }
 
 /** On the website these are a download of their own, in the reader's language alone. */

@@ -1,11 +1,10 @@
-import { memo, useEffect, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { DemoMark } from '../components/ui/DemoMark';
 import { OfflineBanner } from '../components/ui/OfflineBanner';
 import { ToastHost } from '../components/ui/ToastHost';
 import { useSessionEffects } from '../hooks/accounts/useSessionEffects';
-import { useUser } from '../hooks/accounts/useUser';
 import { useFreshTap } from '../hooks/contact/useFreshTap';
 import { useTapDelivery } from '../hooks/contact/useTapDelivery';
 import { useIncomingShares } from '../hooks/listings/selling/useIncomingShares';
@@ -16,14 +15,12 @@ import { useNextServerPage } from '../hooks/site/useNextServerPage';
 import { useServerPageReplacement } from '../hooks/site/useServerPageReplacement';
 import { themedStyles } from '../hooks/useTheme';
 import { useWidth } from '../hooks/useWidth';
-import { deferredPart, loadDeferred } from '../screens/deferred';
+import { deferredPart } from '../screens/deferred';
 import { WaitingDrafts } from '../screens/listings/selling/WaitingDrafts';
 import { ReportHost } from '../screens/moderation/reports/ReportHost';
 import { TopBar } from './TopBar';
+import { usePrefetch } from './usePrefetch';
 import { WithListingPreview } from './WithListingPreview';
-
-// Long enough for the first screen's photos to have the network to themselves.
-const PREFETCH_AFTER_MS = 3000;
 
 /** What runs for as long as the app does. Apart from the frame, which is drawn again at every change of screen. */
 const Background = memo(function Background() {
@@ -44,7 +41,7 @@ const Background = memo(function Background() {
   );
 });
 
-const TapBanner = deferredPart('TapBanner');
+const TapBanner = deferredPart(() => import('../screens/contact/seller/TapBanner'), 'TapBanner');
 
 const FreshTap = memo(function FreshTap() {
   const { tap, dismiss } = useFreshTap();
@@ -55,14 +52,7 @@ const FreshTap = memo(function FreshTap() {
 export function AppFrame({ currentScreen, children }: { currentScreen: string | undefined; children: ReactNode }) {
   const styles = useStyles();
   const { isDesktop } = useWidth();
-
-  // Mobile data is expensive, so the deferred module is not prefetched for a guest who only browses and calls.
-  const willNeedMore = useUser() !== null || currentScreen === 'Account';
-  useEffect(() => {
-    if (!willNeedMore) return;
-    const timer = setTimeout(loadDeferred, PREFETCH_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [willNeedMore]);
+  usePrefetch(currentScreen);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.app}>

@@ -6,7 +6,6 @@ import {
   useNavigationContainerRef,
   type NavigationState,
 } from '@react-navigation/native';
-import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { useScheme } from '../hooks/useTheme';
@@ -15,17 +14,14 @@ import { followHistory } from '../services/site/browserHistory';
 import { PALETTES } from '../utils/theme';
 import { AppFrame } from './AppFrame';
 import { createLinking, pathOf, stateOf, type RootParams } from './linking';
+import { Stack } from './navigators';
 import { STACK_ROUTES } from './routeLists';
 import { ScreenSlot } from './ScreenSlot';
 import { Tabs } from './Tabs';
 
-const { Navigator, Screen } = createNativeStackNavigator();
+const { Navigator, Screen } = Stack;
 
-// On the website an opaque screen removes the ones beneath from the layout, and their lists lose their place.
-const SCREEN_OPTIONS: NativeStackNavigationOptions = {
-  headerShown: false,
-  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
-};
+const SCREEN_OPTIONS = { headerShown: false };
 
 const PAGE_TITLE = {
   formatter: (options?: { title?: string }) =>

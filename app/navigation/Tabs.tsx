@@ -1,4 +1,4 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { Platform, View } from 'react-native';
 import type { TabName } from '../hooks/useGo';
@@ -7,17 +7,17 @@ import { useLatest } from '../hooks/useLatest';
 import { themedStyles } from '../hooks/useTheme';
 import { useWidth } from '../hooks/useWidth';
 import { useWords } from '../hooks/useWords';
+import { BottomTabs } from './navigators';
 import { TAB_ROUTES } from './routeLists';
 import { OUT_OF_REACH, ScreenSlot } from './ScreenSlot';
 import { TabButton } from './TabButton';
 
-const { Navigator, Screen } = createBottomTabNavigator();
+const { Navigator, Screen } = BottomTabs;
 
 export function Tabs() {
   return (
     <Navigator
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
-      detachInactiveScreens={Platform.OS !== 'web'}
       screenOptions={{ headerShown: false }}
       tabBar={props => <BottomBar {...props} />}
     >

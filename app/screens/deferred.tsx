@@ -1,4 +1,4 @@
-import { createElement, useEffect, type ComponentProps, type ComponentType, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { create } from 'zustand';
 import { ErrorState } from '../components/ui/ErrorState';
 import { ScreenFrame } from '../components/ui/ScreenFrame';
@@ -10,53 +10,87 @@ import { loadDeferredWords } from '../locales';
 import { CallFailure } from '../utils/failure';
 import { log } from '../utils/log';
 
-type Deferred = typeof import('./deferredModule');
+export interface Deferred {
+  /** Downloads it, unless that is done. Gives false if that fails. */
+  load(): Promise<boolean>;
+}
+
+interface Wait {
+  failed: boolean;
+  onRetry(): void;
+}
+
+// It grows as downloaded code declares parts of its own.
+const declared: Deferred[] = [];
+
+/** One at a time, so that the network has room for what the person is doing. It stops at a failure. */
+export async function loadAllDeferred(except: unknown[] = []): Promise<void> {
+  for (const one of declared) if (!except.includes(one) && !(await one.load())) return;
+}
 
 // Not React.lazy, which remembers a failed download for good.
-const useDownload = create<{ loaded?: Deferred; failed: boolean }>(() => ({ failed: false }));
+function deferred<Props extends object>(download: () => Promise<ComponentType<Props>>, Waiting?: ComponentType<Wait>) {
+  const useDownload = create<{ Loaded?: ComponentType<Props> }>(() => ({}));
 
-export async function loadDeferred(): Promise<void> {
-  if (useDownload.getState().loaded) return;
-  useDownload.setState({ failed: false });
-  try {
-    const [loaded] = await Promise.all([import('./deferredModule'), loadDeferredWords()]);
-    useDownload.setState({ loaded });
-  } catch (error) {
-    log.warn(error);
-    useDownload.setState({ failed: true });
+  async function load(): Promise<boolean> {
+    if (useDownload.getState().Loaded) return true;
+    try {
+      const [Loaded] = await Promise.all([download(), loadDeferredWords()]);
+      useDownload.setState({ Loaded });
+      return true;
+    } catch (error) {
+      log.warn(error);
+      return false;
+    }
   }
-}
 
-function useDeferred(): Deferred | undefined {
-  const online = useOnline();
-  useEffect(() => void loadDeferred(), [online]);
-  return useDownload(state => state.loaded);
-}
+  function Awaited({ fallback }: { fallback?: ReactNode }): ReactNode {
+    const [failed, setFailed] = useState(false);
+    const online = useOnline();
+    const attempt = useCallback(() => load().then(isLoaded => setFailed(!isLoaded)), []);
+    useEffect(() => void attempt(), [attempt, online]);
 
-/** A component of the deferred module, for use in any screen. It draws its `fallback` prop until the module is there. */
-export function deferredPart<Name extends Exclude<keyof Deferred, 'screenNamed'>>(name: Name) {
-  return function DeferredPart({ fallback, ...props }: ComponentProps<Deferred[Name]> & { fallback?: ReactNode }): ReactNode {
-    const Part = useDeferred()?.[name] as ComponentType<object> | undefined;
-    return Part ? <Part {...props} /> : fallback;
-  };
-}
-
-/** A screen that is left out of the website's first download. `name` is both its export and its file, anywhere under screens/. */
-export function deferredScreen(name: `${string}Screen`): () => ReactNode {
-  function DeferredScreen() {
-    const screen = useDeferred()?.screenNamed(name);
-    return screen ? createElement(screen) : <Downloading />;
+    function retry() {
+      setFailed(false);
+      void attempt();
+    }
+    return Waiting ? <Waiting failed={failed} onRetry={retry} /> : fallback;
   }
-  return Object.assign(DeferredScreen, { deferredName: name });
+
+  function DeferredComponent({ fallback, ...props }: Props & { fallback?: ReactNode }): ReactNode {
+    const { Loaded } = useDownload();
+    return Loaded ? <Loaded {...(props as Props)} /> : <Awaited fallback={fallback} />;
+  }
+
+  const component = Object.assign(DeferredComponent, { load });
+  declared.push(component);
+  return component;
 }
 
-function Downloading() {
-  const { t } = useWords();
-  const failed = useDownload(state => state.failed);
+/** A component that is downloaded when it is first drawn. Until then it draws `Waiting`, or else its `fallback` prop. */
+export function deferredPart<Module, Name extends keyof Module>(
+  download: () => Promise<Module>,
+  name: Name,
+  Waiting?: ComponentType<Wait>
+) {
+  type Props = Module[Name] extends ComponentType<infer Own> ? Own & object : never;
+  return deferred(async () => (await download())[name] as ComponentType<Props>, Waiting);
+}
+
+/** A screen that is left out of the website's first download. */
+export const deferredScreen = <Module,>(download: () => Promise<Module>, name: keyof Module) =>
+  deferred(async () => (await download())[name] as ComponentType, DownloadingScreen);
+
+export function Downloading({ failed, onRetry }: Wait) {
   useReloadIfReplaced(failed);
+  return failed ? <ErrorState error={new CallFailure('network')} onRetry={onRetry} /> : <SkeletonRows />;
+}
+
+function DownloadingScreen(wait: Wait) {
+  const { t } = useWords();
   return (
     <ScreenFrame title={t('common.loading')}>
-      {failed ? <ErrorState error={new CallFailure('network')} onRetry={loadDeferred} /> : <SkeletonRows />}
+      <Downloading {...wait} />
     </ScreenFrame>
   );
 }

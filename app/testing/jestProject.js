@@ -31,7 +31,6 @@ module.exports = platform => {
       '^(react-native-(?:reanimated|worklets))$': '<rootDir>/node_modules/$1/src/index.ts',
       // As Metro does: only its source has worklets that Babel can find.
       '^react-native-draggable-flatlist$': packageFile('react-native-draggable-flatlist', 'src/index.tsx'),
-      '^\\.\\.?/(screens/)?screenFiles$': require.resolve('./screenFiles'),
       '^its-fine$': require.resolve('its-fine'),
       '^ws$': require.resolve('ws'),
       '^react-native-gesture-handler/ReanimatedSwipeable$': packageFile(

@@ -5,14 +5,14 @@ import { AppState, DeviceEventEmitter, Linking } from 'react-native';
 import { App } from '../App';
 import { hideToast } from '../contexts/toasts';
 import { hasLaunched } from '../repositories/preferences';
-import { loadDeferred } from '../screens/deferred';
+import { loadAllDeferred } from '../screens/deferred';
 import { createAppServices } from '../services/appServices';
 import { serverUrl } from '../utils/serverUrl';
 
 const closers = new Set<() => void>();
 
-// With an empty cache, Babel needs longer for this module than a test is given.
-beforeAll(loadDeferred, 600_000);
+// With an empty cache, Babel needs longer for the deferred screens than a test is given.
+beforeAll(() => loadAllDeferred(), 600_000);
 
 afterEach(() => {
   closers.forEach(close => close());

@@ -28,7 +28,7 @@ export interface Locale {
   landing: Translation<typeof landing>;
   /** What only the deferred screens say. An area may have keys both here and in `landing`. */
   deferred: () => Promise<Translation<typeof deferred>>;
-  /** Left out of the app by its metro.config.js, as `permissions` is. */
+  /** Left out of the app by its bundlers, as `permissions` is. */
   server: Translation<typeof server>;
   /** Why the phone app asks for each permission. */
   permissions: Translation<typeof permissions>;

@@ -1,11 +1,10 @@
-import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
 
 const ROOT = path.resolve(__dirname, '../..');
 
-/** The project's code that these modules reach without an `import()`, less what nothing calls. */
-async function codeOf(modules: string[], { asWebsite = false } = {}): Promise<string> {
+/** The project's code that these modules reach, less what nothing calls. */
+async function codeOf(modules: string[], { asWebsite = false, withDeferred = false } = {}): Promise<string> {
   const isOwn = (name: string) => /^(\.|@marketplace\/)/.test(name);
   const { outputFiles } = await build({
     stdin: { contents: modules.map((file, i) => `export * as m${i} from './${file}';`).join('\n'), resolveDir: ROOT },
@@ -20,7 +19,9 @@ async function codeOf(modules: string[], { asWebsite = false } = {}): Promise<st
       {
         name: 'own code',
         setup: ({ onResolve }) =>
-          onResolve({ filter: /./ }, ({ path: name, kind }) => (kind === 'dynamic-import' || !isOwn(name) ? { external: true } : null)),
+          onResolve({ filter: /./ }, ({ path: name, kind }) =>
+            (kind === 'dynamic-import' && !withDeferred) || !isOwn(name) ? { external: true } : null
+          ),
       },
     ],
   });
@@ -35,16 +36,14 @@ function keysIn(code: string): (key: string) => boolean {
   return key => anyOfThem.test(key);
 }
 
-const onEveryPlatform = async (modules: string[]) => (await codeOf(modules)) + (await codeOf(modules, { asWebsite: true }));
+const appCode = async (options: { withDeferred: boolean }) =>
+  (await codeOf(['app/index'], options)) + (await codeOf(['app/index'], { ...options, asWebsite: true }));
 
 /** Whether each part of the product can ask for a key. */
 export async function keysInUse() {
-  const screens = readdirSync(path.join(ROOT, 'app/screens'), { recursive: true, encoding: 'utf8' })
-    .filter(file => file.endsWith('Screen.tsx'))
-    .map(file => `app/screens/${file.replaceAll(path.sep, '/')}`);
   return {
-    byFirstScreens: keysIn(await onEveryPlatform(['app/index'])),
-    byApp: keysIn(await onEveryPlatform(['app/index', 'app/screens/deferredModule', ...screens])),
+    byFirstScreens: keysIn(await appCode({ withDeferred: false })),
+    byApp: keysIn(await appCode({ withDeferred: true })),
     byServer: keysIn(await codeOf(['server/server'])),
   };
 }

@@ -1,9 +1,11 @@
 import { createHash } from 'node:crypto';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { giveUp, inRoot } from './shell.mjs';
 
-const OLDEST_BROWSERS = { chrome: '80', safari: '14' };
+// Imported late, since this file is loaded before the packages are installed.
+const appConfig = () => import('../../app/rspack.config.mjs');
 
 // What those browsers lack, and neither the compiler nor app/browser/polyfills.js makes up for. The first is a regular expression's lookbehind.
 const TOO_NEW =
@@ -13,6 +15,7 @@ const hashOf = text => createHash('md5').update(text).digest('hex');
 
 async function bundle(entry, constants = {}) {
   const { build } = await import('esbuild');
+  const { OLDEST_BROWSERS } = await appConfig();
   const define = Object.fromEntries(Object.entries(constants).map(([name, value]) => [name, JSON.stringify(value)]));
   const { outputFiles } = await build({
     target: Object.entries(OLDEST_BROWSERS).map(browser => browser.join('')),
@@ -25,34 +28,39 @@ async function bundle(entry, constants = {}) {
   return outputFiles[0].text;
 }
 
-// Not esbuild, whose output is 10 KB heavier once compressed.
-async function lowerSyntax(file) {
-  const { transform } = await import('@swc/core');
-  const { code } = await transform(await readFile(file, 'utf8'), {
-    isModule: false,
-    minify: true,
-    env: { targets: OLDEST_BROWSERS, bugfixes: true },
-    jsc: { assumptions: { setPublicClassFields: true }, minify: { compress: false, mangle: false } },
-  });
-  const found = TOO_NEW.exec(code);
-  if (found) giveUp(`Chrome 80 or Safari 14 cannot run "${found[0]}", in: ${code.slice(Math.max(0, found.index - 80), found.index + 80)}`);
-  await writeFile(file, code);
+/** Gives the addresses of the first download's scripts. */
+async function bundleApp(folder) {
+  const { rspack } = await import('@rspack/core');
+  const { default: config } = await appConfig();
+  const stats = await promisify(rspack)({ ...config, output: { ...config.output, path: folder } });
+  if (stats.hasErrors() || stats.hasWarnings()) giveUp(stats.toString('errors-warnings'));
+  return stats.compilation.entrypoints
+    .get('app')
+    .getFiles()
+    .map(file => `/${file}`);
 }
 
-/** Fits Expo's export to the oldest browsers supported, and adds the service worker. */
-export async function finishScripts(folder) {
-  const inSite = name => path.join(folder, name);
-  const page = await readFile(inSite('index.html'), 'utf8');
-  const FIRST_SCRIPTS = [...page.matchAll(/<script src="([^"]+)"/g)].map(([, address]) => address);
-  for (const name of await readdir(folder, { recursive: true })) if (name.endsWith('.js')) await lowerSyntax(inSite(name));
+function refuseTooNew(code) {
+  const found = TOO_NEW.exec(code);
+  if (found) giveUp(`Chrome 80 or Safari 14 cannot run "${found[0]}", in: ${code.slice(Math.max(0, found.index - 80), found.index + 80)}`);
+}
+
+/** Fills the folder with the app, its polyfills, its service worker and the page that starts them. */
+export async function writeWebsite(folder) {
+  const inSite = (...names) => path.join(folder, ...names);
+  const FIRST_SCRIPTS = await bundleApp(folder);
+  const scripts = (await readdir(inSite('assets'))).filter(name => name.endsWith('.js'));
+  for (const name of scripts) refuseTooNew(await readFile(inSite('assets', name), 'utf8'));
 
   const polyfills = await bundle('polyfills.js');
-  const POLYFILLS = `/_expo/static/js/web/polyfills-${hashOf(polyfills)}.js`;
+  const POLYFILLS = `/assets/polyfills-${hashOf(polyfills)}.js`;
   await writeFile(inSite(POLYFILLS), polyfills);
-  await writeFile(inSite('index.html'), page.replace('<script src=', `<script src="${POLYFILLS}" data-polyfills></script>$&`));
 
-  await writeFile(
-    inSite('service-worker.js'),
-    await bundle('serviceWorker.js', { FIRST_SCRIPTS, POLYFILLS, RELEASE: hashOf(page + POLYFILLS) })
-  );
+  await cp(inRoot('app/public'), folder, { recursive: true });
+  const tags = [`<script src="${POLYFILLS}" data-polyfills></script>`, ...FIRST_SCRIPTS.map(script => `<script src="${script}"></script>`)];
+  const page = (await readFile(inSite('index.html'), 'utf8')).replace('</body>', `${tags.join('')}$&`);
+  await writeFile(inSite('index.html'), page);
+
+  const constants = { FIRST_SCRIPTS, POLYFILLS, SCRIPT_COUNT: scripts.length, RELEASE: hashOf(page) };
+  await writeFile(inSite('service-worker.js'), await bundle('serviceWorker.js', constants));
 }

@@ -1,14 +1,14 @@
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
-import { finishScripts } from './browserScripts.mjs';
-import { inRoot, mustRun } from './shell.mjs';
+import { writeWebsite } from './browserScripts.mjs';
+import { inRoot } from './shell.mjs';
 import { whenStale } from './staleness.mjs';
 
 const COMMON_INPUTS = ['contract', 'package.json', 'package-lock.json', 'scripts/steps/build.mjs'];
 const SERVER = { label: 'Building the server', inputs: ['server', ...COMMON_INPUTS], output: 'dist/server' };
 const WEBSITE = {
-  label: 'Building the website (a minute or two the first time)',
+  label: 'Building the website',
   inputs: ['app', 'scripts/steps/browserScripts.mjs', ...COMMON_INPUTS],
   output: 'dist/web',
 };
@@ -49,9 +49,7 @@ async function finishFile(file) {
 
 export const buildWebsite = () =>
   whenStale(WEBSITE, async () => {
-    const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' };
-    mustRun('expo', ['export', '--platform', 'web', '--output-dir', `../${WEBSITE.output}`], { cwd: inRoot('app'), env });
-    await finishScripts(inRoot(WEBSITE.output));
+    await writeWebsite(inRoot(WEBSITE.output));
     const files = await readdir(inRoot(WEBSITE.output), { recursive: true });
     await Promise.all(
       files.filter(file => /\.(js|css|html|json|svg|ico)$/.test(file)).map(file => finishFile(inRoot(WEBSITE.output, file)))

@@ -27,7 +27,7 @@ import { shopPage } from './shopPage';
 const APP_PAGES = ['/browse/*', '/item/:id/*', '/shop/:id/*', '/sign-in', '/my', '/my/*', '/staff', '/staff/*'];
 
 // Their names hold a hash of their content.
-const HASHED = /^(_expo|assets)[\\/]/;
+const HASHED = /^assets[\\/]/;
 
 type PageRequest = FastifyRequest<{ Params: { id: string }; Querystring: Record<string, unknown> }>;
 

@@ -15,7 +15,7 @@ const { TEST_DATABASE_URL, TEST_DATABASE_TEMPLATE } = process.env;
 /** Races need real connections: the embedded database has only one. */
 export const onPostgres = TEST_DATABASE_URL ? test : test.skip;
 
-export const WEBSITE_BUNDLE = '/_expo/static/js/web/index-0123abcd.js';
+export const WEBSITE_BUNDLE = '/assets/app-0123abcd.js';
 
 /** index.html as the build leaves it, without waiting for a build. */
 const websiteShell = async () =>

@@ -10,7 +10,7 @@ const MAX_SCALE = 5;
 const STEP = 2.25;
 const SWIPE_DISTANCE = 60;
 
-/** Zooming and panning of a photo that fills the window. It needs reanimated, so only the deferred module may import it. */
+/** Zooming and panning of a photo that fills the window. It needs reanimated, so only a deferred part may import it. */
 export function usePhotoZoom(photo: Photo, onSwipe: (direction: 1 | -1) => void) {
   const { width, height } = useWindowDimensions();
   const view = useSharedValue(WHOLE);

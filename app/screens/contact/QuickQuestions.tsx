@@ -14,7 +14,7 @@ import type { ListingContactProps } from './ContactBar';
 import { ContactSheets } from './ContactSheets';
 import { OfferSheet } from './OfferSheet';
 
-const CallRequestSheet = deferredPart('CallRequestSheet');
+const CallRequestSheet = deferredPart(() => import('./CallRequestSheet'), 'CallRequestSheet');
 
 /** Ready questions for WhatsApp, and the other ways to reach the seller. */
 export function QuickQuestions({ listing, size }: ListingContactProps & { listing: Listing }) {

@@ -10,7 +10,7 @@ import { deferredPart } from '../deferred';
 import { OverPhotoButton, PhotoSteps } from './PhotoSteps';
 import { WholePhoto } from './WholePhoto';
 
-const ZoomablePhoto = deferredPart('ZoomablePhoto');
+const ZoomablePhoto = deferredPart(() => import('./ZoomablePhoto'), 'ZoomablePhoto');
 
 interface Props {
   photos: Photo[];

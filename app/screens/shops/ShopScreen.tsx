@@ -26,7 +26,7 @@ import { BlockedSeller } from './BlockedSeller';
 import { ShopFinder } from './ShopFinder';
 import { ShopHeader } from './ShopHeader';
 
-const NoNumberReminder = deferredPart('NoNumberReminder');
+const NoNumberReminder = deferredPart(() => import('./NoNumberReminder'), 'NoNumberReminder');
 
 export function ShopScreen() {
   const [{ id }] = useScreenParams('Shop');

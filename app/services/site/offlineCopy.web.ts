@@ -1,4 +1,4 @@
-const KEPT = /\/(_expo|brand)\//;
+const KEPT = /\/(assets|brand)\//;
 
 /** Starts app/browser/serviceWorker.js. Browsers allow one only over https, and on the machine that serves the site. */
 export async function keepOfflineCopy(): Promise<void> {
@@ -17,6 +17,6 @@ export async function keepOfflineCopy(): Promise<void> {
 
 /** A tab left open over a release asks for scripts that the server no longer has. Drafts are on the device, so a reload loses none. */
 export async function reloadIfReplaced(): Promise<void> {
-  const own = [...document.scripts].findLast(({ src }) => KEPT.test(src));
+  const own = [...document.scripts].find(({ src }) => src.includes('/assets/app-'));
   if (own && (await fetch(own.src, { method: 'HEAD', cache: 'no-store' })).status === 404) location.reload();
 }

@@ -1,21 +1,20 @@
-import type { User } from '@marketplace/contract/api/accounts';
+import { useEffect } from 'react';
 import { Brand } from '../../../components/ui/Brand';
-import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { usePhoneSignIn } from '../../../hooks/accounts/usePhoneSignIn';
-import { useProfileForm } from '../../../hooks/accounts/useProfileForm';
 import { useReturnAfterSignIn } from '../../../hooks/accounts/useReturnAfterSignIn';
 import { hasProfile, useUser } from '../../../hooks/accounts/useUser';
 import { useWaitingReports } from '../../../hooks/moderation/reports/useWaitingReports';
 import { useScreenParams } from '../../../hooks/useGo';
 import { useWidth } from '../../../hooks/useWidth';
 import { useWords } from '../../../hooks/useWords';
-import { ProfileFields } from '../ProfileFields';
+import { deferredPart, Downloading } from '../../deferred';
 import { CodeStep } from './CodeStep';
 import { NumberStep } from './NumberStep';
-import { StepHeading } from './StepHeading';
 import { WaitingReports } from './WaitingReports';
+
+const ProfileStep = deferredPart(() => import('./ProfileStep'), 'ProfileStep', Downloading);
 
 /** Number, code and, on a first sign-in, profile: one screen, so that one step back returns to where the person was. */
 export function SignInScreen() {
@@ -26,6 +25,8 @@ export function SignInScreen() {
   const [{ item, shop }] = useScreenParams('SignIn');
   const waiting = useWaitingReports();
   useReturnAfterSignIn();
+  // While the number is typed.
+  useEffect(() => void ProfileStep.load(), []);
 
   function step() {
     if (user) return hasProfile(user) ? null : <ProfileStep user={user} />;
@@ -48,17 +49,5 @@ export function SignInScreen() {
       <WaitingReports {...waiting} />
       {step()}
     </ScreenFrame>
-  );
-}
-
-function ProfileStep({ user }: { user: User }) {
-  const { t } = useWords();
-  const form = useProfileForm(user);
-  return (
-    <>
-      <StepHeading headline={t('signIn.profileHeadline')} intro={t('signIn.profileIntro')} />
-      <ProfileFields form={form} />
-      <Button label={t('common.continue')} busy={form.isSaving} onPress={form.save} />
-    </>
   );
 }

@@ -7,7 +7,7 @@ import type { ReportSheetModel } from '../../../hooks/moderation/reports/useRepo
 import { useWords } from '../../../hooks/useWords';
 import { deferredPart } from '../../deferred';
 
-const ProofFields = deferredPart('ProofFields');
+const ProofFields = deferredPart(() => import('./ProofFields'), 'ProofFields');
 
 export function ReportDetails({ sheet }: { sheet: ReportSheetModel }) {
   const { t } = useWords();

@@ -1,10 +1,4 @@
 export const selling = {
-  title: 'Sell an item',
-  intro: {
-    headline: 'Sell it in under a minute',
-    hint: 'Add a photo, a title and a price. Buyers near you call or write on WhatsApp. It is free.',
-    start: 'Start selling',
-  },
   startAnother: 'New listing',
   keptAsDraft: 'Kept in your drafts',
   submit: 'Submit',

@@ -2,12 +2,6 @@ import type { selling as english } from '../../en/deferred/selling';
 import type { Translation } from '../../types';
 
 export const selling: Translation<typeof english> = {
-  title: 'Vendre un article',
-  intro: {
-    headline: 'Vendez en moins d’une minute',
-    hint: 'Une photo, un titre, un prix. Les acheteurs près de chez vous appellent ou écrivent sur WhatsApp. C’est gratuit.',
-    start: 'Commencer à vendre',
-  },
   startAnother: 'Nouvelle annonce',
   keptAsDraft: 'Gardée dans vos brouillons',
   submit: 'Publier',
