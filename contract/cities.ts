@@ -35,8 +35,13 @@ const cityBySpelling = new Map(CITIES.flatMap(city => [city.id, ...spellings(cit
 /** By id, name or alias, however typed. */
 export const findCity = (typed: string): City | undefined => cityBySpelling.get(typed) ?? cityBySpelling.get(nameKey(typed));
 
-export const findCommune = (cityId: string, typed: string): Commune | undefined =>
-  findCity(cityId)?.communes.find(commune => commune.id === typed || nameKey(commune.name) === nameKey(typed));
+const communeKeys = new Map(CITIES.flatMap(city => city.communes.map(commune => [commune, nameKey(commune.name)] as const)));
+
+export function findCommune(cityId: string, typed: string): Commune | undefined {
+  const communes = findCity(cityId)?.communes ?? [];
+  const key = communes.length > 0 && nameKey(typed);
+  return communes.find(commune => commune.id === typed || communeKeys.get(commune) === key);
+}
 
 export const citiesMatching = (typed: string): City[] =>
   CITIES.filter(city => spellings(city).some(spelling => spelling.includes(nameKey(typed))));

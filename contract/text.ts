@@ -1,12 +1,17 @@
 const LIGATURES: Record<string, string> = { œ: 'oe', æ: 'ae', ß: 'ss', ø: 'o' };
 
+/** Most words are, and need none of Unicode's slow tables. */
+export const isAscii = (text: string): boolean => !/[^ -~]/.test(text);
+
 /** Lower case without accents, ligatures, styled letters or invisible marks, for comparing what people type. */
 export const fold = (text: string): string =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\p{M}\p{Cf}]/gu, '')
-    .replace(/[œæßø]/g, letter => LIGATURES[letter] ?? letter);
+  isAscii(text)
+    ? text.toLowerCase()
+    : text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(/[\p{M}\p{Cf}]/gu, '')
+        .replace(/[œæßø]/g, letter => LIGATURES[letter] ?? letter);
 
 /** A name reduced to its letters and digits: "Mbuji Mayi" and "MBUJI-MAYI " give the same key. */
 export const nameKey = (text: string): string => fold(text).replace(/[^\p{L}\p{N}]+/gu, '');

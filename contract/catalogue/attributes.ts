@@ -12,7 +12,10 @@ export const attributeOf = (category: CategoryId, name: string): Attribute | und
 /** By id or by label in any language, however typed. */
 export function findChoice(choices: Choice[], typed: string): Choice | undefined {
   const key = nameKey(typed);
-  return choices.find(({ id, label }) => [id, ...Object.values(label)].some(name => nameKey(name) === key));
+  return (
+    choices.find(({ id }) => id === typed) ??
+    choices.find(({ id, label }) => [id, ...Object.values(label)].some(name => nameKey(name) === key))
+  );
 }
 
 const DIMENSIONS = /^(\d{1,4}(?:\.\d)?(?:x\d{1,4}(?:\.\d)?){0,2})(?:cm)?$/;

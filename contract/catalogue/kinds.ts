@@ -6,7 +6,7 @@ type KindId = string | null | undefined;
 /** The kinds under which a listing of this kind is found. */
 export function kindAndParent(category: CategoryId, kind: KindId): string[] {
   const parent = CATALOGUE[category].kinds.find(({ id }) => id === kind)?.parent;
-  return [kind ?? [], parent ?? []].flat();
+  return [kind, parent].filter(id => typeof id === 'string');
 }
 
 export const isAccessory = (category: CategoryId, kind: KindId): boolean => kindAndParent(category, kind).includes('accessory');

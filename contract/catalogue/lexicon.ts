@@ -71,6 +71,7 @@ for (const category of CATEGORY_IDS) {
 for (const colour of COLOUR_IDS) define(phrases(COLOUR_WORDS[colour]), { role: 'colour', colour });
 
 const openings = new Set([...senses.keys()].map(key => key.split(' ')[0]));
+const endings = new Set([...senses.keys()].map(key => key.slice(key.lastIndexOf(' ') + 1)));
 
 /** The phrases among these stems, in order, taking the longest at each place. */
 export function phrasesIn(words: string[]): Phrase[] {
@@ -79,7 +80,8 @@ export function phrasesIn(words: string[]): Phrase[] {
   for (let start = 0; start < words.length; start++) {
     if (!openings.has(words[start]) && shapes[start] !== '#') continue;
     for (let end = Math.min(start + PHRASE_MAX, words.length); end > start; end--) {
-      if (LINKS.has(words[end - 1] ?? '')) continue;
+      const last = words[end - 1] ?? '';
+      if (LINKS.has(last) || (!endings.has(last) && shapes[end - 1] !== '#')) continue;
       const meaning = senses.get(keyOf(words.slice(start, end))) ?? senses.get(keyOf(shapes.slice(start, end)));
       if (!meaning) continue;
       found.push({ start, end, senses: meaning });
@@ -113,8 +115,11 @@ for (const { id, kind } of goods) {
 /** These goods, and those that they are a sort of: jeans are trousers. */
 export const withBroader = (id: string): string[] => [id, ...(broader.get(id) ?? [])];
 
+const byWord = new Map<string, string[]>();
+for (const id of broader.keys()) for (const word of new Set(id.split('-'))) byWord.set(word, [...(byWord.get(word) ?? []), id]);
+
 /** The goods that have this word in their name, such as "clé usb" for "usb". */
-export const goodsNamedWith = (word: string): string[] => [...broader.keys()].filter(id => id.split('-').includes(word));
+export const goodsNamedWith = (word: string): string[] => byWord.get(word) ?? [];
 
 /** All that decides how a text is read, for the search index's version. */
 export const LEXICON = [[...senses], kindsNamed, [...broader]];

@@ -38,20 +38,19 @@ function textWords(text: string, category: CategoryId | null): string[] {
   ];
 }
 
+const wordsOfLabels = new Map<string, string[]>();
+
 /**
  * A label is found only whole, as one joined word, so that "Dress shoes" is no dress and "Part or accessory" is not gold ("or").
  * One with a figure is the same in any language.
  */
-const labelWords = (label: string): string[] =>
-  /\d/.test(label)
-    ? textWords(label, null)
-    : label.split(/,| (?:et|ou|and|or) /).map(name =>
-        stem(
-          piecesOf(name)
-            .map(({ text }) => text)
-            .join('')
-        )
-      );
+function labelWords(label: string): string[] {
+  if (/\d/.test(label)) return textWords(label, null);
+  const joined = (name: string) => piecesOf(name).reduce((word, { text }) => word + text, '');
+  const words = wordsOfLabels.get(label) ?? label.split(/,| (?:et|ou|and|or) /).map(name => stem(joined(name)));
+  wordsOfLabels.set(label, words);
+  return words;
+}
 
 /** What the catalogue says about a listing, in every language. */
 function catalogueWords({ category, kind, goods, attributes, condition, colour }: Read): string[] {

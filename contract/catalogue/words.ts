@@ -1,5 +1,5 @@
 import { remove as withoutLookalikes } from 'confusables';
-import { fold } from '../text';
+import { fold, isAscii } from '../text';
 
 /** What stands between a piece and the one before it. `touching` is the seam in "iPhone13", and `point` the one in "1,5". */
 export type Seam = 'apart' | 'touching' | 'hyphen' | 'apostrophe' | 'point';
@@ -14,6 +14,7 @@ export interface Piece {
 const PIECE_MAX = 40;
 
 function seamOf(gap: string, isInNumber: boolean): Seam {
+  if (gap === ' ') return 'apart';
   if (isInNumber && /^[.,]$/.test(gap)) return 'point';
   if (gap === '') return 'touching';
   if (gap === "'") return 'apostrophe';
@@ -22,14 +23,18 @@ function seamOf(gap: string, isInNumber: boolean): Seam {
 
 const LINGALA_LETTERS: Record<string, string> = { ɛ: 'e', ɔ: 'o', ŋ: 'n' };
 
-const plainText = (text: string): string =>
+const plainLetters = (text: string): string =>
   // Before folding, which would turn "™" into letters and "´" into a space.
-  fold(text.replace(/[’‘ʼ´`]/g, "'").replace(/[™℠]/g, ' '))
+  fold(text.replace(/[’‘ʼ´]/g, "'").replace(/[™℠]/g, ' '))
     .toLowerCase()
     .replace(
       /(?![a-z])[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Greek}]/gu,
       letter => LINGALA_LETTERS[letter] ?? withoutLookalikes(letter).toLowerCase()
-    )
+    );
+
+const plainText = (text: string): string =>
+  (isAscii(text) ? fold(text) : plainLetters(text))
+    .replaceAll('`', "'")
     .replace(/([a-z])0(?=[a-z]{2})|([a-z]{4})0\b/g, '$1$2o')
     // "S21+" is a model, and "8+256" is not.
     .replace(/((?:\b[a-z]|note ?)\d{1,2}|pro)(?:\+(?![\p{L}\p{N}])| \+$)/gu, '$1 plus');
@@ -39,7 +44,8 @@ export function piecesOf(text: string): Piece[] {
   const plain = plainText(text);
   const pieces: Piece[] = [];
   let end = 0;
-  for (const { 0: run, index } of plain.matchAll(/\p{L}+|\p{N}+/gu)) {
+  for (const run of plain.match(/\p{L}+|\p{N}+/gu) ?? []) {
+    const index = plain.indexOf(run, end);
     const text = run.length > PIECE_MAX ? [...run].slice(0, PIECE_MAX).join('') : run;
     const isInNumber = isNumber(text) && isNumber(pieces.at(-1)?.text ?? '');
     pieces.push({ text, seam: end === 0 ? 'apart' : seamOf(plain.slice(end, index), isInNumber) });
@@ -51,7 +57,7 @@ export function piecesOf(text: string): Piece[] {
 export const isNumber = (word: string): boolean => /^\p{N}/u.test(word);
 
 /** One form for singular and plural. It only ever cuts the end, so the start of a word is also the start of its stem. */
-export const stem = (word: string): string => word.replace(/(\p{L}{3})[sx]+$/u, '$1');
+export const stem = (word: string): string => (word.endsWith('s') || word.endsWith('x') ? word.replace(/(\p{L}{3})[sx]+$/u, '$1') : word);
 
 export const stemsOf = (text: string): string[] => piecesOf(text).map(piece => stem(piece.text));
 
