@@ -8,8 +8,8 @@ import { PRODUCT_NAME } from '@marketplace/contract/language';
 import { LIMITS } from '@marketplace/contract/limits';
 import { check } from '@marketplace/contract/validation';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { version } from '../../package.json';
 import { RequestError } from '../core/errors';
 import { drainOnClose } from './draining';
@@ -25,6 +25,12 @@ function readPart(schema: z.ZodType, part: string | undefined, input: object | n
   return { error: part === 'params' ? new RequestError('not_found') : new RequestError('invalid', { fields: problems }) };
 }
 
+/** A compiled schema runs several times faster, but compiling them all would slow the start. */
+function compiledOnUse(schema: z.ZodType): () => z.ZodType {
+  let compiled: z.ZodType | undefined;
+  return () => (compiled ??= z.compile(schema));
+}
+
 /** Fastify with its plugins, speaking the contract's schemas and errors. It has no routes yet. */
 export async function createFramework(logLevel: string, trustedProxies: string[] = []): Promise<FastifyInstance> {
   const app = Fastify({
@@ -37,12 +43,15 @@ export async function createFramework(logLevel: string, trustedProxies: string[]
     // A request that arrives on an open connection during a stop is served like the others under way.
     return503OnClosing: false,
   });
-  app.setValidatorCompiler<z.ZodType>(
-    ({ schema, httpPart }) =>
-      input =>
-        readPart(schema, httpPart, input)
-  );
-  app.setSerializerCompiler(serializerCompiler);
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => {
+    const compiled = compiledOnUse(schema);
+    return input => readPart(compiled(), httpPart, input);
+  });
+  // Parsing leaves out any field that the schema does not name.
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiled = compiledOnUse(schema);
+    return body => JSON.stringify(compiled().parse(body));
+  });
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => {
     throw new RequestError('not_found');
