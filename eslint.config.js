@@ -120,7 +120,7 @@ module.exports = defineConfig([
   },
   {
     files: serverFoldersAbove('http').map(folder => `${folder}/**`),
-    ignores: [...TESTS, 'server/*/routes.ts', 'server/search/cache/replyCache.ts', 'server/site/**'],
+    ignores: [...TESTS, 'server/*/routes.ts', 'server/search/cache/**', 'server/site/**'],
     rules: {
       'no-restricted-imports': ['error', { patterns: [{ group: ['**/http/*'], message: 'Only routes use http/. Rules use core/.' }] }],
     },

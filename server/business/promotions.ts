@@ -14,6 +14,7 @@ import { listings, revisions } from '../db/tables/listings';
 import { shops, type ShopRow } from '../db/tables/shops';
 import { recordRepricing } from '../listings/events';
 import { isPromotionOfListing, isRunning, ownOffer, underPromotion, type OfferColumns } from '../listings/promotedOffers';
+import { tokensOfChange } from '../search/indexing/tokens';
 import { ownShop, refuseSuspended } from '../shops/queries';
 import { lockBooks, shopHolding } from './books';
 
@@ -45,15 +46,16 @@ async function lockPublished(ctx: Context, shopId: string, ids: string[] | SQLWr
 
 /** One statement for all the listings, where `changeListing` would take several for each. Their state is untouched. */
 async function writeOffers(ctx: Context, shop: ShopRow, offers: (OfferColumns & { id: string })[]): Promise<void> {
-  await ctx.db
+  const changed = await ctx.db
     .update(listings)
     .set({ priceMinor: sql`offer."priceMinor"`, oldPriceMinor: sql`offer."oldPriceMinor"`, discountEndsAt: sql`offer."discountEndsAt"` })
     .from(
       sql`jsonb_to_recordset(${JSON.stringify(offers)}::jsonb)
         as offer(id text, "priceMinor" bigint, "oldPriceMinor" bigint, "discountEndsAt" timestamptz)`
     )
-    .where(and(eq(listings.shopId, shop.id), sql`${listings.id} = offer.id`));
-  await announce(ctx, CHANGES.promotion(shop));
+    .where(and(eq(listings.shopId, shop.id), sql`${listings.id} = offer.id`))
+    .returning({ tokens: listings.tokens });
+  await announce(ctx, CHANGES.promotion(shop), tokensOfChange(...changed.map(row => row.tokens)));
 }
 
 const presentPromotion = (promotion: PromotionRow, titles: string[]): Promotion => ({

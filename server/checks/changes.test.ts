@@ -99,7 +99,7 @@ test.each([...WRITES.map(call => [call, 'its example', exampleOf(call)]), ...OTH
     announced = [];
     const request = await scene(freshThings());
     const before = announced.length ? await readAll() : firstReplies;
-    const cached = probes.filter(({ path }) => covers(SEARCH_PATHS, path));
+    const cached = probes.filter(({ path }) => covers(SEARCH_PATHS, path) || /^\/listings\/\w+$/.test(path));
     await Promise.all(cached.map(probe => read(probe)));
 
     announced = [];

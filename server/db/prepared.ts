@@ -34,29 +34,40 @@ export const opaqueParam = (name: string, type: string): SQL => sql`(select ${sq
 
 const dialect = new PgDialect({ casing: 'snake_case' });
 
-/**
- * `select <fields> <rest>`, for `preparedByShape`. Unlike Drizzle's builder it can read from any subquery. Each row travels as one JSON
- * value, which either driver decodes in less than half the time that it takes over separate fields.
- */
-export function selectFields<Row>(db: Db, fields: Record<keyof Row, Column | SQL>, rest: SQL) {
+/** Several fields as one JSON array, which either driver decodes in less than half the time that it takes over separate fields. */
+function packing<Row>(fields: Record<keyof Row, Column | SQL>) {
   const entries = Object.entries<Column | SQL>(fields);
-  const list = sql.join(
-    entries.map(([name, field]) => sql`${field} as ${sql.identifier(name)}`),
-    sql`, `
-  );
-  const dates = entries.flatMap(([name, field]) => ('dataType' in field && field.dataType === 'date' ? name : []));
-  const query = dialect.sqlToQuery(sql`select to_json(selected) as row from (select ${list} ${rest}) as selected`);
+  const columns = entries.map(([name, field]) => ({ name, isDate: 'dataType' in field && field.dataType === 'date' }));
+  // V8 makes a slow dictionary of an object that gets this many fields one by one.
+  const blank: Record<string, unknown> = { ...Object.fromEntries(entries.map(([name]) => [name, null])) };
+  return {
+    array: sql`json_build_array(${sql.join(
+      entries.map(([, field]) => field),
+      sql`, `
+    )})`,
+    unpack(values: unknown[]): Row {
+      const row = { ...blank };
+      columns.forEach(({ name, isDate }, i) => (row[name] = isDate && values[i] ? new Date(values[i] as string) : values[i]));
+      return row as Row;
+    },
+  };
+}
+
+/** Stands for a group of fields in a `select` with a join, and gives the same object sooner. */
+export function packed<Row>(fields: Record<keyof Row, Column>): SQL<Row> {
+  const { array, unpack } = packing<Row>(fields);
+  return array.mapWith(unpack) as SQL<Row>;
+}
+
+/** `select <fields> <rest>`, for `preparedByShape`. Unlike Drizzle's builder it can read from any subquery. */
+export function selectFields<Row>(db: Db, fields: Record<keyof Row, Column | SQL>, rest: SQL) {
+  const { array, unpack } = packing<Row>(fields);
+  const query = dialect.sqlToQuery(sql`select ${array} as row ${rest}`);
   return {
     prepare(statementName: string): Statement<Row[]> {
-      type Config = PreparedQueryConfig & { execute: { rows: { row: Record<string, unknown> }[] } };
+      type Config = PreparedQueryConfig & { execute: { rows: { row: unknown[] }[] } };
       const statement = db._.session.prepareQuery<Config>(query, undefined, statementName, false);
-      return {
-        async execute(values) {
-          const { rows } = await statement.execute(values);
-          for (const { row } of rows) for (const name of dates) row[name] &&= new Date(row[name] as string);
-          return rows.map(({ row }) => row as Row);
-        },
-      };
+      return { execute: async values => (await statement.execute(values)).rows.map(({ row }) => unpack(row)) };
     },
   };
 }

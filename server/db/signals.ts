@@ -9,6 +9,8 @@ export interface SignalTable {
   notice: { userId: string; event: SocketEvent };
   /** Sent by `announce`. */
   change: { stale: Staleness; tokens?: string[] };
+  /** Words that no listing held before, or null if they are too many to send. */
+  newWords: string[] | null;
   signedOut: { sessionId: string };
   /** Signals from other processes may have been missed. */
   gap: null;

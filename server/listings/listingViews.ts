@@ -3,7 +3,7 @@ import { isPublicState } from '@marketplace/contract/listings/listingStates';
 import { and, eq, getTableColumns, isNull, or, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
-import { preparedByShape, opaqueParam } from '../db/prepared';
+import { opaqueParam, packed, preparedByShape } from '../db/prepared';
 import { users } from '../db/tables/accounts';
 import { listings, revisions, type ListingRow, type RevisionRow } from '../db/tables/listings';
 import { shops } from '../db/tables/shops';
@@ -38,10 +38,18 @@ export interface ListingView extends ShopProfileRow {
   headsColourGroup: boolean;
 }
 
+const viewColumns = {
+  listing: packed<ListingView['listing']>(ownColumns),
+  revision: packed<RevisionRow>(getTableColumns(revisions)),
+  shop: packed<ListingView['shop']>(getTableColumns(shopProfileColumns.shop)),
+  owner: packed<ListingView['owner']>(shopProfileColumns.owner),
+  headsColourGroup: HEADS_COLOUR_GROUP,
+};
+
 /** Listings with their shop and one revision each. Add the `where`. */
 export const selectListingViews = (ctx: Pick<Context, 'db'>, version: SQLWrapper = versionInForce) =>
   ctx.db
-    .select({ listing: ownColumns, revision: revisions, headsColourGroup: HEADS_COLOUR_GROUP, ...shopProfileColumns })
+    .select(viewColumns)
     .from(listings)
     .innerJoin(revisions, and(eq(revisions.listingId, listings.id), eq(revisions.version, version)))
     .innerJoin(shops, isListingShop)

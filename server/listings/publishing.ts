@@ -3,7 +3,7 @@ import type { SizeCounts } from '@marketplace/contract/listings/stock';
 import type { Context } from '../core/context';
 import { theRow } from '../db/database';
 import { revisions, type ListingRow } from '../db/tables/listings';
-import { rememberWords } from '../search/indexing/knownWords';
+import { learnWords } from '../search/indexing/knownWords';
 import { recordPublication, recordRepricing } from './events';
 import { changeListing, isRevision, stateAfter, type LockedListing } from './listingRows';
 import { offerOnApproval } from './promotedOffers';
@@ -32,7 +32,7 @@ export async function publishRevision(ctx: Context, locked: LockedListing, versi
   const { content } = theRow(await ctx.db.update(revisions).set({ approvedAt: now }).where(isRevision(listing.id, version)).returning());
   await (listing.publishedAt ? recordRepricing(ctx, [listing.id]) : recordPublication(ctx, listing.id));
   // A price brings no new word, and locking the words of many listings in one transaction could deadlock.
-  if (!listing.priceOnly) await rememberWords(ctx.db, [content]);
+  if (!listing.priceOnly) await learnWords(ctx, [content]);
   // A payment begun before the edit may have taken the last unit meanwhile.
   const soldOut = listing.stock < 1 && !listing.markedSold;
   return changeListing(ctx, locked, {

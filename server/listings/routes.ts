@@ -14,7 +14,7 @@ async function listingAfter(ctx: Context, userId: string, id: string, change: Pr
 
 export const listingsArea: Area = {
   routes(route) {
-    route('GET /listings/:id', (ctx, { viewerId, params }) => listingSeenBy(ctx, viewerId, params.id));
+    // GET /listings/:id is served with the other cached replies, in search/routes.ts.
     route('GET /me/listings', (ctx, { user, query }) => ownListings(ctx, user.id, query));
     route('GET /me/listing-defaults', (ctx, { user }) => listingDefaultsOf(ctx, user));
     route('POST /suggestions/listing', async (_ctx, { body }) => readPost(body.text));

@@ -1,7 +1,8 @@
+import { ANYONE } from '@marketplace/contract/changes';
 import { LIMITS } from '@marketplace/contract/limits';
 import { dayIn } from '@marketplace/contract/timeZones';
 import { and, eq, sql } from 'drizzle-orm';
-import { keyedHash, transaction, type Context } from '../core/context';
+import { keyedHash, signal, transaction, type Context } from '../core/context';
 import { found, RequestError } from '../core/errors';
 import { DAY, consumeRateLimit } from '../core/rateLimits';
 import { isFirstVisit, type CountedVisitor } from '../core/visitors';
@@ -46,13 +47,23 @@ function spendGuestVisit(ctx: Context, visit: Visit): Promise<void> {
   return consumeRateLimit(ctx, `visits:${keyedHash(ctx, visit.visitor.address, subjectOf(visit))}`, max, DAY);
 }
 
-async function addToCounts({ db }: Context, { shop, listingId, counter, at }: Visit): Promise<void> {
-  if (listingId)
-    await db
-      .update(listings)
-      .set({ [counter]: sql`${listings[counter]} + 1` })
-      .where(eq(listings.id, listingId));
-  await db
+/** A cached listing's count of views may be half a minute behind, which would be noticed while it is this small. */
+const VIEWS_SHOWN_AT_ONCE = 10;
+
+async function addToListing(ctx: Context, id: string, counter: Visit['counter']): Promise<void> {
+  const [counted] = await ctx.db
+    .update(listings)
+    .set({ [counter]: sql`${listings[counter]} + 1` })
+    .where(eq(listings.id, id))
+    .returning({ views: listings.views });
+  // Not `announce`, after which the viewer's app would fetch the listing again.
+  if (counter === 'views' && counted && counted.views <= VIEWS_SHOWN_AT_ONCE)
+    await signal(ctx, 'change', { stale: { [ANYONE]: [`/listings/${id}`] } });
+}
+
+async function addToCounts(ctx: Context, { shop, listingId, counter, at }: Visit): Promise<void> {
+  if (listingId) await addToListing(ctx, listingId, counter);
+  await ctx.db
     .insert(dailyVisits)
     .values({ shopId: shop.id, day: dayIn(shop.city, at.getTime()), listingId, [counter]: 1 })
     .onConflictDoUpdate({

@@ -6,7 +6,7 @@ import { piecesOf } from '@marketplace/contract/catalogue/words';
 import type { Db } from '../db/database';
 import { clausesOf, placeOf, selectedBy, type FilterQuery } from './filters';
 import { resolveTerms } from './indexing/knownWords';
-import type { Clause } from './indexing/tokens';
+import { tsqueryOf, type Clause } from './indexing/tokens';
 import { scanCards } from './planner/scan';
 import { without, type Selection } from './planner/selection';
 import { anyMark, nearestStages } from './ranking';
@@ -58,20 +58,32 @@ function demandsOf(text: string, terms: Term[]): Demand[] {
 
 const isPossible = ({ clauses }: Demand): boolean => clauses.every(({ anyOf, prefix }) => anyOf.length > 0 || prefix);
 
-/** Keeps each demand in turn if something still matches, then gives up the last ones kept until there are enough. */
-async function choose(demands: Demand[], count: (kept: Demand[]) => Promise<number>): Promise<Choice> {
+/** How many listings meet these demands, up to `ENOUGH`. */
+type Count = (some: Demand[]) => Promise<number>;
+
+const bitsOf = (some: Demand[], demands: Demand[]): number => some.reduce((bits, demand) => bits + 2 ** demands.indexOf(demand), 0);
+
+/** Keeps each demand in turn if something still matches. */
+async function keptAmong(demands: Demand[], count: Count): Promise<Demand[]> {
+  const possible = demands.slice(0, DEMANDS_MAX).filter(isPossible);
+  // Most often they can all be kept, which one search shows.
+  if (possible[0]?.mayStandAlone && (await count(possible)) > 0) return possible;
   const kept: Demand[] = [];
-  const counts: number[] = [];
-  for (const demand of demands.slice(0, DEMANDS_MAX)) {
-    const found = isPossible(demand) && (kept.length > 0 || demand.mayStandAlone) ? await count([...kept, demand]) : 0;
-    if (found === 0) continue;
-    kept.push(demand);
-    counts.push(found);
-  }
+  for (const demand of possible) if ((kept.length > 0 || demand.mayStandAlone) && (await count([...kept, demand])) > 0) kept.push(demand);
+  return kept;
+}
+
+/** Gives up the last demands kept until there are enough listings, or as many as there can be. */
+async function choose(demands: Demand[], count: Count): Promise<Choice> {
+  const kept = await keptAmong(demands, count);
   // A sofa's cover is not close to a sofa.
-  const floor = kept[1]?.terms.length === 0 ? 1 : 0;
-  const least = counts.findLastIndex(found => found >= (counts[floor] ?? 0)) + 1;
-  return [kept.reduce((bits, demand) => bits + 2 ** demands.indexOf(demand), 0), least];
+  const fewest = kept[1]?.terms.length === 0 ? 2 : 1;
+  let [least, most] = [0, 0];
+  for (let length = kept.length; length >= fewest && most < ENOUGH; length--) {
+    const found = await count(kept.slice(0, length));
+    if (found > most) [least, most] = [length, found];
+  }
+  return [bitsOf(kept, demands), least];
 }
 
 /** The typed words that hold these terms. */
@@ -99,15 +111,24 @@ export async function findClosest(db: Db, { viewerId, query, text, cdfPerUsd, ex
       ),
       opposite ? [clausesOf({ 'attr.for': [opposite] })] : []
     );
-  const count = async (some: Demand[]) =>
-    (await scanCards(db, { viewerId, selection: meeting(some), sorting: { by: 'newest' }, take: ENOUGH })).length;
+  // The first demand is never given up, so if the matches ask no more, nothing else is close.
+  if (exact && tsqueryOf(meeting(demands.slice(0, 1)).match) === tsqueryOf(exact)) return undefined;
+
+  const counts = new Map<number, number>();
+  async function count(some: Demand[]) {
+    const read = () => scanCards(db, { viewerId, selection: meeting(some), sorting: { by: 'newest' }, take: ENOUGH });
+    const found = counts.get(bitsOf(some, demands)) ?? (await read()).length;
+    counts.set(bitsOf(some, demands), found);
+    return found;
+  }
+  const stepOf = (some: Demand[]): Selection => ({ rare: (counts.get(bitsOf(some, demands)) ?? ENOUGH) < ENOUGH, ...meeting(some) });
 
   const choice = first.choice ?? (await choose(demands, count));
   const kept = demands.filter((demand, i) => choice[0] & (2 ** i) && isPossible(demand));
   const required = kept.slice(0, choice[1]);
   if (text ? required.length === 0 : !place) return undefined;
 
-  const steps = Array.from({ length: kept.length - required.length + 1 }, (_, dropped) => meeting(kept.slice(0, kept.length - dropped)));
+  const steps = Array.from({ length: kept.length - required.length + 1 }, (_, dropped) => stepOf(kept.slice(0, kept.length - dropped)));
   const stages = steps
     .map((step, i) => without(step, [exact ?? [], steps[i - 1]?.match ?? []]))
     .flatMap(step => (place ? nearestStages(step, place.city, place.commune) : step));

@@ -1,5 +1,5 @@
-import { isSmallWord, queryTerms } from '@marketplace/contract/catalogue/query';
-import { piecesOf } from '@marketplace/contract/catalogue/words';
+import { isSmallWord, queryTerms, type Term } from '@marketplace/contract/catalogue/query';
+import { piecesOf, stem } from '@marketplace/contract/catalogue/words';
 import { fold, nameKey } from '@marketplace/contract/text';
 import type { Db } from '../db/database';
 import { resolveTerms } from './indexing/knownWords';
@@ -31,12 +31,20 @@ export async function completeQuery(db: Db, viewerId: string | null, q: string):
   const terms = queryTerms(q, { unfinished: true });
   if (!start || terms.length === 0) return [];
 
-  const resolved = await resolveTerms(db, terms);
-  const rows = await newestMatches(db, viewerId, resolved, TITLES_READ, inTitle(resolved.terms));
+  async function titled(some: Term[], take: number) {
+    const resolved = await resolveTerms(db, some);
+    return newestMatches(db, viewerId, resolved, take, inTitle(resolved.terms));
+  }
+  // A title that says "noir" matches "black", but cannot finish it.
+  const rows = await titled(
+    terms.map(term => (term.prefix ? { ...term, anyOf: [[stem(term.prefix)]] } : term)),
+    TITLES_READ
+  );
   const spellings = new Map<string, string>();
   for (const ending of commonestFirst(rows.flatMap(row => continuations(row.title ?? '', start)))) {
     const completion = [...typed.filter(word => !ending.split(' ').includes(word)), ending].join(' ');
     if (!spellings.has(nameKey(completion))) spellings.set(nameKey(completion), completion);
   }
+  if (spellings.size === 0 && terms.at(-1)?.prefix && (await titled(terms, 1)).length > 0) return [wordsOf(q).join(' ')];
   return [...spellings.values()].slice(0, SHOWN_MAX);
 }

@@ -3,7 +3,7 @@ import { CITIES, findCommune } from '@marketplace/contract/cities';
 import type { FieldProblem, FieldProblems } from '@marketplace/contract/errors';
 import { LIMITS } from '@marketplace/contract/limits';
 import { MAX_MINOR } from '@marketplace/contract/money';
-import { ATTRIBUTE_PREFIX, filtersOf, type Filter, type Scope } from '@marketplace/contract/search/filters';
+import { ATTRIBUTE_PREFIX, FILTERS, filtersOf, type Filter, type Scope } from '@marketplace/contract/search/filters';
 import { refuseProblems } from '../core/errors';
 import { tagOf, type Clause } from './indexing/tokens';
 import type { PriceRanges } from './planner/priceRanges';
@@ -37,12 +37,12 @@ function readValues(filters: Filter[], sent: unknown, scope: Scope): string[] | 
 
 /** Refuses a kind, commune or attribute that no listing could have, which would otherwise look like an empty catalogue. */
 export function readChoices(query: FilterQuery): Choices {
-  const declared = filtersOf(query.category);
   const choices: Choices = {};
   const problems: FieldProblems = {};
   for (const [name, sent] of Object.entries(query)) {
-    const filters = declared.filter(filter => filter.name === name);
-    if (sent === undefined || (filters.length === 0 && !name.startsWith(ATTRIBUTE_PREFIX))) continue;
+    const isAttribute = name.startsWith(ATTRIBUTE_PREFIX);
+    const filters = (isAttribute ? filtersOf(query.category) : FILTERS).filter(filter => filter.name === name);
+    if (sent === undefined || (filters.length === 0 && !isAttribute)) continue;
     const result = readValues(filters, sent, query);
     if (typeof result === 'string') problems[name] = result;
     else if (result.length > 0) choices[name] = result;

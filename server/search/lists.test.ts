@@ -1,5 +1,6 @@
 import { searchQuery } from '@marketplace/contract/api/search';
 import { CITIES, citiesByDistance, findCity } from '@marketplace/contract/cities';
+import { communesByDistance } from '@marketplace/contract/communeCentres';
 import { BLANK_LISTING } from '@marketplace/contract/listings/listingRules';
 import { priceNow } from '@marketplace/contract/listings/pricing';
 import { sql } from 'drizzle-orm';
@@ -17,6 +18,7 @@ const DAY_MS = 24 * 3600 * 1000;
 const TODAY = Math.floor(Date.now() / DAY_MS) * DAY_MS;
 const RATE = 2500;
 const PLACES = ['kinshasa', 'goma', 'bukavu', 'matadi'];
+const COMMUNES = ['gombe', 'gombe', 'lemba', 'ngaba', 'nsele', 'limete', null];
 
 // More listings than the first window holds, with many ties in time and price, so that every way of reading a list is used.
 const stock = fc
@@ -42,6 +44,7 @@ const stock = fc
       ...BLANK_LISTING,
       ...fields,
       id: `ITEM${String(i).padStart(4, '0')}`,
+      commune: fields.city === 'kinshasa' ? COMMUNES[i % COMMUNES.length] : null,
       description: rare === 0 ? 'rarissime' : rare < 8 ? 'occasionnel' : '',
       attributes: { storage },
       priceMinor,
@@ -93,6 +96,8 @@ const COMPARE = {
   price_asc: (a, b) => francs(a) - francs(b) || byId(a, b),
   price_desc: (a, b) => francs(b) - francs(a) || byId(b, a),
 };
+const fromLemba = [...communesByDistance('kinshasa', 'lemba'), null];
+const nearestLemba = (a, b) => fromLemba.indexOf(a.commune) - fromLemba.indexOf(b.commune) || newest(a, b);
 const merits = item => [item.category === 'phones', item.title === 'Itel', item.city === 'goma', !!item.confirmedAt].map(Number).join('');
 const bestItel = (a, b) => merits(b) - merits(a) || newest(a, b);
 const idsOf = (keep, compare) =>
@@ -151,6 +156,10 @@ test.each([1, 1100, 50_000, 5_000_000])('lists and counts are the same when the 
     }
     const isItel = item => [item.title, item.brand].includes('Itel');
     expect(await idsFound({ q: 'itel', near: 'goma', limit: 30 })).toEqual(idsOf(isItel, bestItel));
+    const isRedItel = item => isItel(item) && item.colour === 'red';
+    expect(await idsFound({ q: 'itel', colour: 'red', near: 'goma', limit: 7 })).toEqual(idsOf(isRedItel, bestItel));
+    const aroundLemba = { q: 'nokia', city: 'kinshasa', sort: 'nearest', nearCommune: 'lemba', limit: 9 };
+    expect(await idsFound(aroundLemba)).toEqual(idsOf(item => item.title === 'Nokia' && item.city === 'kinshasa', nearestLemba));
     expect(await idsFound({ q: 'rariss' })).toEqual(idsOf(item => item.description === 'rarissime', newest));
     expect((await searchListings(db, null, searchQuery.parse({ q: 'rarsisime' }), RATE)).body.correctedTo).toBe('rarissime');
     throw undo;

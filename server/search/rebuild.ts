@@ -6,7 +6,7 @@ import { announce } from '../core/changes';
 import type { Db } from '../db/database';
 import { listings, revisions } from '../db/tables/listings';
 import { searchColumnsInStock } from '../listings/searchedSizes';
-import { forgetOutdatedWords, rememberWords } from './indexing/knownWords';
+import { forgetOutdatedWords, learnWords } from './indexing/knownWords';
 import { SEARCH_INDEX_VERSION } from './indexing/searchIndex';
 
 const BATCH = 100;
@@ -38,7 +38,8 @@ export const searchIndexRebuild: Backfill = {
       .orderBy(listings.id)
       .limit(BATCH),
 
-  async write({ db }, rows) {
+  async write(ctx, rows) {
+    const { db } = ctx;
     const isInBatch = inArray(
       listings.id,
       rows.map(row => row.id)
@@ -51,15 +52,12 @@ export const searchIndexRebuild: Backfill = {
       .innerJoin(revisions, and(eq(revisions.listingId, listings.id), eq(revisions.version, listings.publishedVersion)))
       .where(isInBatch);
     if (published.length === 0) return;
-    await updateListings(
-      db,
-      published.map(({ id, content, sizeStock }) => ({ id, ...searchColumnsInStock(content, sizeStock) }))
-    );
+    const derived = published.map(({ id, content, sizeStock }) => ({ id, ...searchColumnsInStock(content, sizeStock) }));
+    await updateListings(db, derived);
+    // A size that has run out is not among the tokens, and must be known when it comes back.
+    const worded = published.map(({ content, sizeStock }, i) => ({ ...content, tokens: sizeStock ? undefined : derived[i]?.tokens }));
     // Last, because approvals wait for the words that this locks.
-    await rememberWords(
-      db,
-      published.map(({ content }) => content)
-    );
+    await learnWords(ctx, worded);
   },
 
   async finish(ctx) {

@@ -14,13 +14,12 @@ import { ENOUGH, findClosest, type Choice, type Closest } from './closest';
 import { placeOf, selectedBy } from './filters';
 import type { Clause } from './indexing/tokens';
 import type { Sorting } from './planner/sorting';
-import { nearestStages, rankedStages, tiersOf } from './ranking';
+import { nearestStages, tiersOf } from './ranking';
 import { readingsOf, withSpelledFilters, type Asked, type Reading } from './readings';
 import { readListCursor, stagedPage, type ListCursor, type Stage } from './stages';
 
 type SearchQuery = Parsed<'GET /search', 'query'>;
 type Body = Reply<'GET /search'>;
-type Stages = (Stage | undefined)[];
 
 const CAPITAL = 'kinshasa';
 // With no rate set, dollars sort after every price in francs.
@@ -70,19 +69,18 @@ function searchOf(db: Db, viewerId: string | null, sent: SearchQuery, rateNow?: 
   return from ? { ...search, from, reading, choice: from.memo.length > 3 ? [kept, least] : undefined } : search;
 }
 
-async function exactStages(search: Search, { query, text, resolved }: Reading): Promise<Stages> {
-  const { db, viewerId, sent, cdfPerUsd, confirmedSince, nearCommune, from } = search;
+function exactStages(search: Search, { query, text, resolved }: Reading): Stage[] {
+  const { sent, cdfPerUsd, confirmedSince, nearCommune } = search;
   const { sort = 'relevance', near } = sent;
   const selection = { ...selectedBy(query, resolved.terms, cdfPerUsd), rare: resolved.rare };
   const city = placeOf(query)?.city;
   const start = near ?? CAPITAL;
   if (sort === 'nearest' && (!city || (city === start && nearCommune))) return nearestStages(selection, start, nearCommune);
   if (sort !== 'relevance' || resolved.terms.length === 0) return [selection];
-  const tiers = tiersOf(text, resolved.terms);
-  return rankedStages(db, { viewerId, selection, tiers, near: city ? undefined : near, confirmedSince, reached: from?.stage });
+  return [{ sorting: { by: 'merit', tiers: tiersOf(text, resolved.terms), near: city ? undefined : near, confirmedSince }, ...selection }];
 }
 
-async function pageOf(search: Search, asked: Asked & Partial<Reading>, stages: Stages, closest?: Closest): Promise<Body> {
+async function pageOf(search: Search, asked: Asked & Partial<Reading>, stages: Stage[], closest?: Closest): Promise<Body> {
   const { db, viewerId, sent, from, cdfPerUsd, confirmedSince } = search;
   const { query, spelled, correctedTo, number = NO_READING } = asked;
   const { sort, limit } = sent;
@@ -95,9 +93,9 @@ async function pageOf(search: Search, asked: Asked & Partial<Reading>, stages: S
 }
 
 /** The first reading that finds something. A later page of a loose search may be past all that its reading found. */
-async function exactMatches(search: Search): Promise<{ reading: Reading; stages: Stages; body: Body } | undefined> {
+async function exactMatches(search: Search): Promise<{ reading: Reading; stages: Stage[]; body: Body } | undefined> {
   for await (const reading of readingsOf(search.db, search.viewerId, search.sent, search.reading)) {
-    const stages = await exactStages(search, reading);
+    const stages = exactStages(search, reading);
     const body = await pageOf(search, reading, search.choice ? [] : stages);
     if (body.items.length > 0 || search.from) return { reading, stages, body };
   }

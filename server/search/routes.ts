@@ -4,12 +4,15 @@ import { readTitle } from '@marketplace/contract/catalogue/titleReading';
 import { found } from '../core/errors';
 import type { Area } from '../http/area';
 import { addressOf } from '../http/visitors';
-import { ANY_LISTING, replyCache, type Answer } from './cache/replyCache';
+import { cachedListing } from './cache/cachedListing';
+import { ANY_LISTING, cachedLists, type Answer } from './cache/cachedLists';
+import { hiddenIds } from './cache/hiddenIds';
 import { completeQuery } from './completions';
 import { emptySearchCounter, foundNothing } from './emptySearches';
 import { exchangeRateOf, setExchangeRate } from './exchangeRate';
 import { countFacets } from './facets';
 import { clausesOf } from './filters';
+import { keepWordLookups } from './indexing/wordLookups';
 import { cityFirst, similarListings } from './lists';
 import { searchIndexRebuild } from './rebuild';
 import { searchListings } from './results';
@@ -21,9 +24,13 @@ export const searchArea: Area = {
   routes(route, _app, ctx) {
     const { db } = ctx;
     const rate = exchangeRateOf(ctx);
-    const cached = replyCache(ctx);
+    const hiddenFrom = hiddenIds(ctx);
+    const cached = cachedLists(ctx, hiddenFrom);
     const limited = searchLimiter();
     const countEmpty = emptySearchCounter(ctx);
+    keepWordLookups(ctx);
+
+    route('GET /listings/:id', cachedListing(ctx, hiddenFrom));
 
     async function cityPage(viewerId: string | null, query: PageQuery & { city?: string; discounted?: boolean }): Promise<Answer> {
       const body = await cityFirst(db, viewerId, query);

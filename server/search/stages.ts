@@ -3,10 +3,10 @@ import type { ListingCard } from '@marketplace/contract/api/listings';
 import { z } from 'zod';
 import { pageFrom, readCursor } from '../core/paging';
 import type { Db } from '../db/database';
-import { presentCard, type CardRow } from '../listings/cards';
+import { presentCard } from '../listings/cards';
 import { scanCards } from './planner/scan';
 import type { Selection } from './planner/selection';
-import { positionOf, type Sorting, type Position } from './planner/sorting';
+import { positionOf, type Position, type ScannedRow, type Sorting } from './planner/sorting';
 
 const figure = z.number().min(0).max(1e30);
 const cursorShape = z.tuple([z.int().min(0).max(99), figure, z.int().min(0).max(Date.UTC(3000)), id], figure);
@@ -29,12 +29,14 @@ export interface Stage extends Selection {
   sorting?: Sorting;
   /** Its cards are marked as only close to what was asked. */
   approximate?: true;
+  /** Set once it has been read from start to end, so that a request that needs it twice reads it once. */
+  whole?: ScannedRow[];
 }
 
 export interface StagedList {
   viewerId: string | null;
-  /** Shown one after the other: my city then the rest, or title matches then the rest. No listing may be in two. */
-  stages: (Stage | undefined)[];
+  /** Shown one after the other: my city then the rest, or the matches then the closest. No listing may be in two. */
+  stages: Stage[];
   sorting: Sorting;
   from: ListCursor | undefined;
   limit: number;
@@ -48,23 +50,19 @@ export async function stagedPage(
   db: Db,
   { viewerId, stages, sorting, from, limit, memo = [], except }: StagedList
 ): Promise<Page<ListingCard>> {
-  const found: { stage: number; row: CardRow }[] = [];
+  const found: { stage: number; row: ScannedRow }[] = [];
   for (const [stage, selection] of stages.entries()) {
-    if (!selection || stage < (from?.stage ?? 0) || found.length > limit) continue;
+    if (stage < (from?.stage ?? 0) || found.length > limit) continue;
     const after = stage === from?.stage ? from.position : undefined;
-    const rows = await scanCards(db, {
-      viewerId,
-      selection,
-      sorting: selection.sorting ?? sorting,
-      after,
-      take: limit + 1 - found.length + (except ? 1 : 0),
-    });
-    found.push(...rows.filter(row => row.id !== except).map(row => ({ stage: stage + row.behind, row })));
+    const take = limit + 1 - found.length + (except ? 1 : 0);
+    const rows = selection.whole ?? (await scanCards(db, { viewerId, selection, sorting: selection.sorting ?? sorting, after, take }));
+    if (!after && rows.length < take) selection.whole = rows;
+    found.push(...rows.filter(row => row.id !== except).map(row => ({ stage, row })));
   }
   return pageFrom(
     found,
     limit,
     ({ stage, row }) => [stage, ...positionOf(stages[stage]?.sorting ?? sorting, row), ...memo],
-    ({ stage, row }) => ({ ...presentCard(row), approximate: stages[stage]?.approximate })
+    ({ stage, row }) => Object.assign(presentCard(row), { approximate: stages[stage]?.approximate })
   );
 }

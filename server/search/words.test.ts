@@ -137,6 +137,21 @@ test('completions finish the word and offer the next', async () => {
   expect(await completions('')).toEqual([]);
 });
 
+test('a word that titles only say another way is offered as it is', async () => {
+  await market.publish(seller, { title: 'Ceinture noire' });
+  expect(await completions('black')).toEqual(['black']);
+  await market.publish(seller, { title: 'Blackview robuste', category: 'phones' });
+  await market.publish(seller, { title: 'Casquette noire' });
+  expect(await completions('black')).toEqual(['blackview', 'blackview robuste']);
+});
+
+test('a new word is found at once by the start of it that found other words before', async () => {
+  await market.publish(seller, { title: 'Kwangola' });
+  expect(await titles('kwang')).toEqual(['Kwangola']);
+  await market.publish(seller, { title: 'Kwangezi' });
+  expect(await titles('kwang')).toEqual(['Kwangezi', 'Kwangola']);
+});
+
 test('the second half of a joined word completes to the whole', async () => {
   await market.publish(seller, { title: 'Lunettes Ray-Ban dorées' });
   expect(await completions('ban')).toEqual(['ray-ban', 'ray-ban dorées']);

@@ -49,3 +49,5 @@ export function hiddenIds({ db, signals }: Context) {
     },
   };
 }
+
+export type HiddenIds = ReturnType<typeof hiddenIds>;

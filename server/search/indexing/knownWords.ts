@@ -5,26 +5,32 @@ import { soundOf } from '@marketplace/contract/catalogue/sounds';
 import { isCorrectable, oneTypoFrom } from '@marketplace/contract/catalogue/typos';
 import { piecesOf, stem } from '@marketplace/contract/catalogue/words';
 import { eq, inArray, ne, sql } from 'drizzle-orm';
+import { signal, type Context } from '../../core/context';
 import type { Db } from '../../db/database';
-import { preparedByShape, opaqueParam } from '../../db/prepared';
 import { knownWords } from '../../db/tables/listings';
 import { SEARCH_INDEX_VERSION } from './searchIndex';
+import { fitsInSignal, wordsIn } from './tokens';
+import { COMPLETIONS_MAX, knownAmong, usesAmong } from './wordLookups';
 
 /** Uses are counted no further: all that matters is whether every match can be fetched cheaply. */
 const RARE_BELOW = 500;
 
-export async function rememberWords(db: Db, published: Searchable[]): Promise<void> {
+/** With its `tokens` if they are at hand, since reading a listing is most of the work. */
+type Published = Searchable & { tokens?: string };
+
+/** Gives the words that are new. While a server runs, use `learnWords`. */
+export async function rememberWords(db: Db, published: Published[]): Promise<string[]> {
   const words = new Map<string, { spelling: string; uses: number }>();
   for (const listing of published) {
     const spellings = new Map(piecesOf(`${listing.description} ${listing.brand} ${listing.title}`).map(({ text }) => [stem(text), text]));
-    for (const word of listingWords(listing).all)
+    for (const word of listing.tokens ? wordsIn(listing.tokens) : listingWords(listing).all)
       words.set(word, { spelling: spellings.get(word) ?? word, uses: (words.get(word)?.uses ?? 0) + 1 });
   }
   const rows = JSON.stringify([...words].map(([word, row]) => ({ stem: word, sound: isCorrectable(word) ? soundOf(word) : null, ...row })));
   // A word last counted under another version of the index starts afresh.
   const isOutdated = sql`${knownWords.indexVersion} <> excluded.index_version`;
   // In order, so that two approvals at once cannot deadlock.
-  await db.execute(sql`
+  const written = await db.execute<{ stem: string; inserted: boolean }>(sql`
     insert into ${knownWords} (stem, spelling, sound, uses, index_version)
     select stem, spelling, sound, uses, ${SEARCH_INDEX_VERSION} from json_populate_recordset(null::${knownWords}, ${rows}::text::json) order by stem
     on conflict (stem) do update set
@@ -32,7 +38,15 @@ export async function rememberWords(db: Db, published: Searchable[]): Promise<vo
       sound = excluded.sound,
       uses = case when ${isOutdated} then 0 else ${knownWords.uses} end + excluded.uses,
       index_version = excluded.index_version
-    where ${isOutdated} or ${knownWords.uses} < ${RARE_BELOW}`);
+    where ${isOutdated} or ${knownWords.uses} < ${RARE_BELOW}
+    returning stem, xmax = 0 as inserted`);
+  return written.rows.flatMap(row => (row.inserted ? row.stem : []));
+}
+
+/** Remembers these listings' words, and tells every process of the new ones. */
+export async function learnWords(ctx: Context, published: Published[]): Promise<void> {
+  const added = await rememberWords(ctx.db, published);
+  if (added.length > 0) await signal(ctx, 'newWords', fitsInSignal(added) ? added : null);
 }
 
 /** Ends a rebuild by dropping the words that no listing gave again. A locked word is one that an approval is giving now. */
@@ -43,27 +57,6 @@ export async function forgetOutdatedWords(db: Db): Promise<void> {
     .where(ne(knownWords.indexVersion, SEARCH_INDEX_VERSION))
     .for('update', { skipLocked: true });
   await db.delete(knownWords).where(inArray(knownWords.stem, outdated));
-}
-
-const COMPLETIONS_MAX = 32;
-
-const lookUp = preparedByShape(db => {
-  const prefix = opaqueParam('prefix', 'text');
-  const starting = db
-    .select()
-    .from(knownWords)
-    .where(sql`${knownWords.stem} ~>=~ ${prefix} and ${knownWords.stem} ~<~ (${prefix} || chr(1114111))`)
-    .limit(sql.placeholder('most'));
-  return db
-    .select()
-    .from(knownWords)
-    .where(sql`${knownWords.stem} = any(${opaqueParam('stems', 'text[]')}::text[])`)
-    .unionAll(starting);
-});
-
-async function knownAmong(db: Db, stems: string[], prefix?: string) {
-  const rows = await lookUp(db, null, { stems, prefix: prefix ?? null, most: COMPLETIONS_MAX + 1 });
-  return new Map(rows.map(row => [row.stem, row]));
 }
 
 export interface ResolvedTerms {
@@ -77,7 +70,7 @@ export interface ResolvedTerms {
 
 export async function resolveTerms(db: Db, typed: Term[]): Promise<ResolvedTerms> {
   if (typed.length === 0) return { terms: [], unknown: [], rare: false };
-  const known = await knownAmong(
+  const known = await usesAmong(
     db,
     typed.flatMap(term => term.anyOf.flat()),
     typed.find(term => term.prefix)?.prefix
@@ -92,7 +85,7 @@ export async function resolveTerms(db: Db, typed: Term[]): Promise<ResolvedTerms
       : { ...term, anyOf: [...others, ...whole.map(word => [word])] };
   });
   const usesOf = ({ anyOf, prefix }: Term) =>
-    prefix ? Infinity : anyOf.reduce((sum, words) => sum + Math.min(...words.map(word => known.get(word)?.uses ?? 0)), 0);
+    prefix ? Infinity : anyOf.reduce((sum, words) => sum + Math.min(...words.map(word => known.get(word) ?? 0)), 0);
   return {
     terms,
     unknown: terms.filter(term => usesOf(term) === 0).map(term => term.typed),

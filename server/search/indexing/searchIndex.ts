@@ -37,13 +37,11 @@ const PROBE: Filterable = {
   commune: 'gombe',
 };
 
-const rulesHash = hash('sha1', JSON.stringify([CATALOGUE, COLOURS, CONDITIONS, CITIES, FILTERS, LEXICON, searchColumns(PROBE)])).slice(
-  0,
-  8
-);
+const RULES = [CATALOGUE, COLOURS, CONDITIONS, CITIES, FILTERS, LEXICON, searchColumns(PROBE)];
+export const SEARCH_RULES_HASH = hash('sha1', JSON.stringify(RULES)).slice(0, 8);
 
 /**
  * Derived, so that nobody can forget to raise it: every release rebuilds the index. Between releases, so does a change to the
  * catalogue's labels, to its vocabulary or to what the probe is indexed under.
  */
-export const SEARCH_INDEX_VERSION = `${release}+${rulesHash}`;
+export const SEARCH_INDEX_VERSION = `${release}+${SEARCH_RULES_HASH}`;

@@ -27,14 +27,8 @@ export interface Selection {
   prices?: PriceRanges;
   /** Known to match few listings. */
   rare?: boolean;
-  /** Only those that were, or were not, published or confirmed as still available since `confirmedSince`. */
-  confirmed?: boolean;
-  confirmedSince?: number;
-  /**
-   * From the start of a list of few, so that one statement reads many stages: what meets the first of these, then the second, and at
-   * last none. Each makes two stages, its confirmed listings and its others.
-   */
-  ahead?: Clause[][];
+  /** Only those that were, or were not, published or confirmed as still available since that time. */
+  confirmed?: { is: boolean; since: number };
 }
 
 export const without = (selection: Selection, shown: Clause[][]): Selection => ({
@@ -42,11 +36,15 @@ export const without = (selection: Selection, shown: Clause[][]): Selection => (
   unlessAny: [...(selection.unlessAny ?? []), ...shown],
 });
 
+/** The indexes by time hold all that it asks. */
+export const isAllIndexed = ({ match, indexed = {}, prices }: Selection): boolean =>
+  !prices && match.length === Object.values(indexed).filter(Boolean).length;
+
 export const excludedBy = ({ unless = [], unlessAny = [] }: Selection): Clause[][] =>
   [unless, ...unlessAny].filter(clauses => clauses.length > 0);
 
 export type SelectionShape = Record<
-  'viewer' | 'also' | IndexedFilter | Exclude<keyof Selection, 'rare' | 'indexed' | 'confirmedSince' | 'unlessAny'>,
+  'viewer' | 'also' | IndexedFilter | Exclude<keyof Selection, 'rare' | 'indexed' | 'unlessAny'>,
   boolean
 >;
 
@@ -74,12 +72,11 @@ export type Access = 'ordered' | 'tokens';
 
 /** What decides the text of a selection's SQL, and that SQL's parameters. */
 export function parametersOf(statistics: Statistics, viewerId: string | null, selection: Selection, access: Access) {
-  const { discounted, prices, confirmed, confirmedSince = 0 } = selection;
+  const { discounted, prices, confirmed } = selection;
   const { city, category, brand, colour } = (access === 'ordered' && selection.indexed) || {};
   const { match, also } =
     access === 'ordered' ? { match: tsqueryOf(selection.match), also: '' } : splitForIndex(statistics, selection.match);
   const unless = excludedBy(selection).map(tsqueryOf).join('|');
-  const ahead = selection.ahead?.map(tsqueryOf);
   const [minCDF, maxCDF] = prices?.CDF ?? [];
   const [minUSD, maxUSD] = prices?.USD ?? [];
   const shape: SelectionShape = {
@@ -87,8 +84,7 @@ export function parametersOf(statistics: Statistics, viewerId: string | null, se
     match: !!match,
     also: !!also,
     unless: !!unless,
-    ahead: !!ahead,
-    confirmed: confirmed !== undefined,
+    confirmed: !!confirmed,
     city: !!city,
     category: !!category,
     brand: !!brand,
@@ -97,8 +93,11 @@ export function parametersOf(statistics: Statistics, viewerId: string | null, se
     prices: !!prices,
   };
   const [brandKey, bands] = [brand && nameKey(brand), prices && runsCovering(...bandsTouched(prices))];
-  const values = { viewerId, match, also, unless, ahead, city, category, brandKey, colour, minCDF, maxCDF, minUSD, maxUSD, bands };
-  return { shape, values: { ...values, confirmed, confirmedSince: new Date(confirmedSince).toISOString() } };
+  const values = { viewerId, match, also, unless, city, category, brandKey, colour, minCDF, maxCDF, minUSD, maxUSD, bands };
+  return {
+    shape,
+    values: Object.assign(values, confirmed && { confirmed: confirmed.is, confirmedSince: new Date(confirmed.since).toISOString() }),
+  };
 }
 
 const isLive = sql`${listings.state} = 'live'`;

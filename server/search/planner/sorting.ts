@@ -1,4 +1,4 @@
-import { CITIES, citiesByDistance, findCity } from '@marketplace/contract/cities';
+import { citiesByDistance, findCity } from '@marketplace/contract/cities';
 import { communesByDistance } from '@marketplace/contract/communeCentres';
 import { priceNow } from '@marketplace/contract/listings/pricing';
 import { CURRENCY_IDS } from '@marketplace/contract/money';
@@ -8,6 +8,7 @@ import { opaqueParam } from '../../db/prepared';
 import { listings } from '../../db/tables/listings';
 import { asPublished, type CardRow } from '../../listings/cards';
 import { priceNowSql } from '../../listings/offers';
+import { meritValues, type MeritSorting } from './merit';
 import { bandsTouched, type PriceRanges } from './priceRanges';
 import { indexedSql, type SelectionShape } from './selection';
 import { timeBack, type Statistics } from './statistics';
@@ -15,17 +16,20 @@ import { timeBack, type Statistics } from './statistics';
 type PriceSorting = { by: 'price_asc' | 'price_desc'; cdfPerUsd: number };
 /** With `beyond`, the city itself is left out. */
 type PlaceSorting = { by: 'nearest'; city: string; beyond?: boolean } | { by: 'nearestCommune'; city: string; commune: string };
-export type Sorting = { by: 'newest' } | PlaceSorting | PriceSorting;
+export type Sorting = { by: 'newest' } | MeritSorting | PlaceSorting | PriceSorting;
 
-/** Where a page ended: the sort's own figure (a place's rank, a price in francs), the time of publication, and the id. */
+/** A card's row, with its rank if the list is sorted by merit. */
+export type ScannedRow = CardRow & { merit: number };
+
+/** Where a page ended: the sort's own figure (a rank by merit or place, a price in francs), the time of publication, and the id. */
 export type Position = [figure: number, publishedAt: number, id: string];
 
 interface SortingSql {
   orderBy: SQL;
-  /** The first `window` rows past the position among those that ordered indexes can pick out. */
-  window(shape: SelectionShape): SQL;
+  /** The first `window` rows past the position among those that ordered indexes can pick out, if any holds this order. */
+  window?(shape: SelectionShape): SQL;
   /** For each row wanted: how many the first window holds, and the most that any window is worth. */
-  windowSizes: [first: number, most: number];
+  windowSizes?: [first: number, most: number];
   /** Holds for rows past the position. */
   after: SQL;
   /** Holds for a first range of the order past the position, in a form that the token index can use. */
@@ -51,13 +55,17 @@ const newest: SortingSql = {
 const places = sql`${opaqueParam('places', 'text[]')}::text[]`;
 const lastRank = opaqueParam('figure', 'int');
 
+const byRank = (rank: SQL): SortingSql => ({
+  orderBy: sql`${rank}, ${byTime}`,
+  after: sql`${rank} > ${lastRank} or ${rank} = ${lastRank} and ${isOlder}`,
+});
+
 /** Place by place, and in each the newest first. */
 function byPlace(column: SQL): SortingSql {
   const rank = sql`array_position(${places}, ${column})`;
   return {
-    orderBy: sql`${rank}, ${byTime}`,
-    windowSizes: [20, 280],
-    after: sql`${rank} > ${lastRank} or ${rank} = ${lastRank} and ${isOlder}`,
+    ...byRank(rank),
+    windowSizes: [2, 20],
     window: shape => sql`
       select ${listings}.* from unnest(${places}) with ordinality as place (name, rank), lateral (
         select * from ${listings} where ${indexedSql(shape)} and ${column} = place.name
@@ -98,6 +106,7 @@ function byPrice(direction: 'asc' | 'desc'): SortingSql {
 
 export const SORTING_SQL: Record<Sorting['by'], SortingSql> = {
   newest,
+  merit: byRank(sql`merit`),
   nearest: byPlace(sql`${city}`),
   nearestCommune: byPlace(sql`coalesce(${commune}, '')`),
   price_asc: byPrice('asc'),
@@ -105,13 +114,14 @@ export const SORTING_SQL: Record<Sorting['by'], SortingSql> = {
 };
 
 /** A listing that names no commune follows those of its city that do. */
-const placesFrom = (sorting: PlaceSorting): string[] =>
+export const placesFrom = (sorting: PlaceSorting): string[] =>
   sorting.by === 'nearest'
     ? citiesByDistance(findCity(sorting.city) ?? { lat: 0, lon: 0 })
         .map(place => place.id)
         .slice(sorting.beyond ? 1 : 0)
     : [...communesByDistance(sorting.city, sorting.commune), ''];
 
+const ABOVE_ANY_RANK = 1000;
 const ABOVE_ANY_PRICE = 1e30;
 const startOf = ({ by }: Sorting): number => (by === 'price_desc' ? ABOVE_ANY_PRICE : 0);
 
@@ -120,7 +130,9 @@ export function sortingValues(sorting: Sorting, position: Position | undefined):
   const [figure, time, lastId] = position ?? [startOf(sorting), 0, ''];
   const values = { figure, time: position ? new Date(time).toISOString() : 'infinity', id: lastId };
   if (sorting.by === 'newest') return values;
-  if ('city' in sorting) return { ...values, figure: Math.min(Math.floor(figure), CITIES.length), places: placesFrom(sorting) };
+  const rank = { figure: Math.min(Math.floor(figure), ABOVE_ANY_RANK) };
+  if (sorting.by === 'merit') return Object.assign(values, rank, meritValues(sorting));
+  if ('city' in sorting) return Object.assign(values, rank, { places: placesFrom(sorting) });
 
   const [cdf, usd] = [1, sorting.cdfPerUsd].map(rate => {
     const price = Math.min(figure / rate, Number.MAX_SAFE_INTEGER);
@@ -145,17 +157,18 @@ export function recentRange(statistics: Statistics, position: Position | undefin
 }
 
 /** The same for a sort by price: as far as the price of `last`. */
-export function rangeUpTo(sorting: PriceSorting, position: Position | undefined, last: CardRow) {
+export function rangeUpTo(sorting: PriceSorting, position: Position | undefined, last: ScannedRow) {
   const [start, [rangeEnd]] = [position?.[0] ?? startOf(sorting), positionOf(sorting, last)];
   const [low, high] = [Math.min(start, rangeEnd), Math.max(start, rangeEnd)];
   const prices: PriceRanges = { CDF: [low, high], USD: [low / sorting.cdfPerUsd, high / sorting.cdfPerUsd] };
   return { rangeEnd, rangeBands: runsCovering(...bandsTouched(prices)) };
 }
 
-export function positionOf(sorting: Sorting, cardRow: CardRow): Position {
+export function positionOf(sorting: Sorting, cardRow: ScannedRow): Position {
   const row = asPublished(cardRow);
   const time = row.publishedAt?.getTime() ?? 0;
   if (sorting.by === 'newest') return [0, time, row.id];
+  if (sorting.by === 'merit') return [row.merit, time, row.id];
   if ('city' in sorting) return [placesFrom(sorting).indexOf(sorting.by === 'nearest' ? row.city : (row.commune ?? '')) + 1, time, row.id];
   return [priceNow(row).priceMinor * (row.currency === 'USD' ? sorting.cdfPerUsd : 1), time, row.id];
 }

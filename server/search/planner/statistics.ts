@@ -1,12 +1,14 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { tagOf, type Clause } from '../indexing/tokens';
+import { narrowed, tagOf, type Clause } from '../indexing/tokens';
 
 /** What PostgreSQL's last ANALYZE saw. It chooses how a list is read, and never what the list holds. */
 export interface Statistics {
   listings: number;
   /** The share of listings that hold each of the commonest tokens. */
   shares: Map<string, number>;
+  /** The same entries, by their first two characters. */
+  byStart: Map<string, [token: string, share: number][]>;
   /** The share supposed for any other token. */
   otherShare: number;
   /** Times of publication that part the listings into equal lots, oldest first. */
@@ -15,7 +17,7 @@ export interface Statistics {
 
 const RENEW_MS = 60_000;
 // Before any ANALYZE, everything is taken for common: that way of reading is never very slow.
-const UNKNOWN: Statistics = { listings: Infinity, shares: new Map(), otherShare: 1, times: [] };
+const UNKNOWN: Statistics = { listings: Infinity, shares: new Map(), byStart: new Map(), otherShare: 1, times: [] };
 
 async function readStatistics(db: Db): Promise<Statistics> {
   const ofColumn = (column: string) => sql`
@@ -26,9 +28,13 @@ async function readStatistics(db: Db): Promise<Statistics> {
       to_json(most_common_elems) as tokens, to_json(most_common_elem_freqs) as shares ${ofColumn('tokens')}`);
   const [row] = rows;
   if (!row?.tokens) return UNKNOWN;
+  const shares = new Map(row.tokens.map((token, i) => [token, row.shares[i] ?? 0]));
+  const byStart: Statistics['byStart'] = new Map(row.tokens.map(token => [token.slice(0, 2), []]));
+  for (const entry of shares) byStart.get(entry[0].slice(0, 2))?.push(entry);
   return {
     listings: row.listings,
-    shares: new Map(row.tokens.map((token, i) => [token, row.shares[i] ?? 0])),
+    shares,
+    byStart,
     otherShare: Math.min(...row.shares) / 4,
     times: (row.times ?? []).map(time => Date.parse(time)),
   };
@@ -53,7 +59,9 @@ const BEYOND_THE_COMMONEST = 0.25;
 
 export function shareOfOne(statistics: Statistics, { anyOf, prefix }: Clause): number {
   const shares = anyOf.map(tokens => together(tokens.map(token => statistics.shares.get(token) ?? 0)));
-  if (prefix) for (const [token, share] of statistics.shares) if (token.startsWith(prefix)) shares.push(share);
+  if (prefix)
+    for (const [token, share] of prefix.length < 2 ? statistics.shares : (statistics.byStart.get(prefix.slice(0, 2)) ?? []))
+      if (token.startsWith(prefix)) shares.push(share);
   const [commonest, sum] = [Math.max(0, ...shares), shares.reduce((all, share) => all + share, 0)];
   return Math.min(1, commonest + (sum - commonest) * BEYOND_THE_COMMONEST || statistics.otherShare);
 }
@@ -64,9 +72,26 @@ const isNeutral = ({ anyOf }: Clause): boolean => NEUTRAL_TAGS.some(start => any
 
 /** The share of listings likely to meet every clause. */
 export function shareOf(statistics: Statistics, clauses: Clause[]): number {
-  const related = together(clauses.flatMap(clause => (isNeutral(clause) ? [] : shareOfOne(statistics, clause))));
-  return clauses.filter(isNeutral).reduce((all, clause) => all * shareOfOne(statistics, clause), related);
+  const related: number[] = [];
+  let [neutral, ceiling] = [1, 1];
+  for (const clause of clauses) {
+    const share = shareOfOne(statistics, clause);
+    if (clause.isImplied) ceiling = Math.min(ceiling, share);
+    else if (isNeutral(clause)) neutral *= share;
+    else related.push(share);
+  }
+  return Math.min(ceiling, together(related)) * neutral;
 }
+
+/** The same, less those that meet all the clauses of any one of `excluded`. */
+export function shareSelected(statistics: Statistics, match: Clause[], excluded: Clause[][]): number {
+  const share = shareOf(statistics, match);
+  const shown = excluded.map(clauses => shareOf(statistics, narrowed(match, clauses)));
+  return Math.max(share - Math.max(0, ...shown), share / 10);
+}
+
+/** The statistics know each token, but not how often two meet: "robe samsung" has no match. */
+export const isGuess = (clauses: Clause[]): boolean => clauses.filter(clause => !isNeutral(clause)).length > 1;
 
 /** How far back from `until` one must go to pass this share of the listings. There is no such time if too few are older. */
 export function timeBack({ times }: Statistics, until: number, share: number): number | undefined {

@@ -1,30 +1,39 @@
 // The ways to read a page of a list, cheapest first. Each gives the page, or nothing if it does not suit the list or came up short.
 // All give the start of the same list, so a full page from any of them is right.
-import { inCity } from '../filters';
-import type { Method, ScannedRow } from './scanStatements';
-import type { Selection } from './selection';
-import { SORTING_SQL, rangeUpTo, recentRange, type Position, type Sorting } from './sorting';
-import type { Statistics } from './statistics';
+import { clausesOf, inCity } from '../filters';
+import { meritParts } from './merit';
+import type { Method, ReadRow } from './scanStatements';
+import { isAllIndexed, type Selection } from './selection';
+import { SORTING_SQL, placesFrom, rangeUpTo, recentRange, type Position, type ScannedRow, type Sorting } from './sorting';
+import { isGuess, shareOf, type Statistics } from './statistics';
 
-export interface Attempt {
-  statistics: Statistics;
+export interface Scan {
+  viewerId: string | null;
   selection: Selection;
   sorting: Sorting;
   after?: Position;
   take: number;
+}
+
+export interface Attempt extends Omit<Scan, 'viewerId'> {
+  statistics: Statistics;
   /** The share of all listings that the selection is thought to hold. A walk that comes up short lowers it. */
   share: number;
   /** The share of all listings in the ordered index that a walk would read. */
   shareWalked: number;
-  /** The selection is thought to hold so few listings that sorting them all is quickest. */
-  isFew: boolean;
-  read: (method: Method, parameters?: object) => Promise<ScannedRow[]>;
-  /** Reads another list for the same viewer, from the same position. */
-  readOther: (selection: Selection, sorting: Sorting) => Promise<ScannedRow[]>;
+  read: (method: Method, parameters?: object) => Promise<ReadRow[]>;
+  /** Another list for the same viewer. */
+  other: (changes: Partial<Scan>) => Attempt;
 }
 
 type Strategy = (attempt: Attempt) => Promise<ScannedRow[] | undefined>;
 
+// Sorting this many rows costs about what one more statement would.
+const FEW = 200;
+// Up to this many matches, one statement that ranks them all is quicker than one for each rank.
+const RANKED_AT_ONCE = 500;
+// How many times too high a guess may be.
+const GUESS_ERROR = 50;
 // An ordered index this short is walked to its end, so that a short page needs no second look.
 const SHORT_INDEX = 2000;
 // Estimates are rough, so a window or a range is chosen to hold this many times the rows wanted.
@@ -41,20 +50,87 @@ const walkShortIndex: Strategy = async ({ statistics, selection, sorting, share,
   return isMostOfIndex && shareWalked * statistics.listings <= SHORT_INDEX ? read('walk', { window: null }) : undefined;
 };
 
-/** A rare word: its matches are fetched from the token index and sorted. */
-const gatherFew: Strategy = async ({ isFew, read }) => (isFew ? read('gather') : undefined);
+/** The few pink Skechers, from the nearest city on: the token index is slow to find the little that common tokens share. */
+const walkEveryCity: Strategy = async ({ statistics, selection, sorting, share, read }) =>
+  sorting.by === 'nearest' && isAllIndexed(selection) && share * statistics.listings <= FEW ? read('walk', { window: null }) : undefined;
 
-/** The nearest begin with the newest of one city, which are quicker to find. */
-const nearestCityFirst: Strategy = async ({ selection, sorting, after, take, readOther }) => {
-  if (sorting.by !== 'nearest' || sorting.beyond || (after && after[0] !== 1)) return undefined;
-  const rows = await readOther(inCity(selection, sorting.city), { by: 'newest' });
-  return rows.length === take ? rows : undefined;
+/** A rare word: its matches are fetched from the token index and sorted. */
+const gatherFew: Strategy = async ({ statistics, selection, share, read }) =>
+  selection.rare || share * statistics.listings <= FEW ? read('gather') : undefined;
+
+/** Matches that may be few after all are ranked at once, unless there turn out to be too many. */
+const gatherIfFew: Strategy = async ({ statistics, selection, share, read }) => {
+  const isUnsure = selection.prices || selection.discounted || isGuess(selection.match);
+  const expected = share * statistics.listings;
+  if (Number.isFinite(expected) && expected > RANKED_AT_ONCE * (isUnsure ? GUESS_ERROR : 1)) return undefined;
+  const rows = await read('gatherSome', { most: RANKED_AT_ONCE });
+  return rows[0]?.gathered === RANKED_AT_ONCE ? undefined : rows;
+};
+
+const rankedFrom = (first: number, rows: ScannedRow[]) => rows.map(row => Object.assign(row, { merit: first + row.merit }));
+
+/** The best matches of a common word: those of the first tier in the buyer's city nearly always fill the page. */
+const partByPart: Strategy = async attempt => {
+  const { statistics, selection, sorting, after, take, other } = attempt;
+  const parts = sorting.by === 'merit' ? meritParts(selection, sorting, after?.[0] ?? 0) : undefined;
+  if (!parts) return undefined;
+  const rows: ScannedRow[] = [];
+  let mayBeFew = true;
+  for (const [i, { first, ...list }] of parts.entries()) {
+    const part = other({ ...list, after: after && i === 0 ? [after[0] - first, after[1], after[2]] : undefined, take: take - rows.length });
+    if (mayBeFew && (i > 0 || part.share * statistics.listings < take)) {
+      const all = await gatherIfFew(attempt);
+      if (all) return all;
+      mayBeFew = false;
+    }
+    if (rows.push(...rankedFrom(first, await readPage(part))) === take) break;
+  }
+  return rows;
+};
+
+/** One such part is its confirmed listings, newest first, and then its others. */
+const confirmedFirst: Strategy = async ({ selection, sorting, after, take, other }) => {
+  if (sorting.by !== 'merit') return undefined;
+  const merit = after?.[0] ?? 0;
+  const confirmed = { is: merit === 0, since: sorting.confirmedSince };
+  const rows = await readQuickly(other({ selection: { confirmed, ...selection }, sorting: { by: 'newest' } }));
+  return rows?.length === take ? rankedFrom(merit, rows) : undefined;
+};
+
+/** A word's nearest matches. A large place is a list of its own, newest first, and small ones are fetched together. */
+const placeByPlace: Strategy = async ({ statistics, selection, sorting, after, take, share, other }) => {
+  if (!('city' in sorting) || isAllIndexed(selection) || !Number.isFinite(statistics.listings)) return undefined;
+  const filter = sorting.by === 'nearest' ? 'city' : 'commune';
+  const shareAround = filter === 'city' ? 1 : shareOf(statistics, clausesOf({ city: [sorting.city] }));
+  const expectedIn = (place: string) => (share * statistics.listings * shareOf(statistics, clausesOf({ [filter]: [place] }))) / shareAround;
+  const places = placesFrom(sorting)
+    .slice(after ? Math.max(0, after[0] - 1) : 0)
+    .filter(Boolean);
+  const rows: ScannedRow[] = [];
+  for (let wanted = MARGIN * take, from = after; places[0] && rows.length < take; wanted *= MARGIN, from = undefined) {
+    const group: string[] = [];
+    for (let expected = 0; places[0] && expected < wanted; group.push(...places.splice(0, 1))) {
+      const more = expectedIn(places[0]);
+      if (group.length > 0 && more > Math.max(FEW, wanted)) break;
+      expected += more;
+    }
+    const [only = '', ...others] = group;
+    const within = { ...selection, match: [...selection.match, ...clausesOf({ [filter]: group })] };
+    const part = {
+      after: from,
+      take: take - rows.length,
+      selection: filter === 'city' && others.length === 0 ? inCity(selection, only) : within,
+    };
+    rows.push(...(await (others.length > 0 ? other(part).read('gather') : readPage(other({ sorting: { by: 'newest' }, ...part })))));
+  }
+  // No token finds the listings that name no commune.
+  return filter === 'city' || rows.length === take ? rows : undefined;
 };
 
 /** A common word: the list's first rows are tested one by one, in a window that grows if too few of them match. */
 const walkWindows: Strategy = async attempt => {
   const { sorting, take, shareWalked, read } = attempt;
-  const [perRow, mostPerRow] = SORTING_SQL[sorting.by].windowSizes;
+  const [perRow, mostPerRow] = SORTING_SQL[sorting.by].windowSizes ?? [0, 0];
   if (attempt.share * mostPerRow < shareWalked * WORTH_A_WALK) return undefined;
   for (let window = perRow * take; window <= mostPerRow * take;) {
     const rows = await read('walk', { window });
@@ -82,11 +158,32 @@ const gatherRecentDays: Strategy = async ({ statistics, sorting, after, take, sh
 const gatherUpToSampledPrice: Strategy = async ({ statistics, sorting, after, take, share, read }) => {
   if (!('cdfPerUsd' in sorting) || share * statistics.listings <= WORTH_A_SAMPLE) return undefined;
   const sample = await read('sample', SAMPLE);
-  // In a large catalogue each sampled row stands for hundreds, so the second is nearly always far enough.
-  for (const last of [sample[1], sample[SAMPLE.take - 1]]) {
+  // In a large catalogue each sampled row stands for hundreds, so the first or second is nearly always far enough.
+  const pagesPerRow = statistics.listings / SAMPLE.window / take;
+  for (const last of [sample[pagesPerRow > 10 ? 0 : 1], sample[SAMPLE.take - 1]]) {
     const rows = last ? await read('gatherRange', rangeUpTo(sorting, after, last)) : [];
     if (rows.length === take) return rows;
   }
 };
 
-export const STRATEGIES = [walkShortIndex, gatherFew, nearestCityFirst, walkWindows, gatherRecentDays, gatherUpToSampledPrice];
+const STRATEGIES = [
+  walkShortIndex,
+  walkEveryCity,
+  gatherFew,
+  partByPart,
+  confirmedFirst,
+  placeByPlace,
+  walkWindows,
+  gatherRecentDays,
+  gatherUpToSampledPrice,
+];
+
+const readQuickly: Strategy = async attempt => {
+  for (const strategy of STRATEGIES) {
+    const rows = await strategy(attempt);
+    if (rows) return rows;
+  }
+};
+
+/** If no quicker way gives the page, every match is sorted. */
+export const readPage = async (attempt: Attempt): Promise<ScannedRow[]> => (await readQuickly(attempt)) ?? attempt.read('gather');
