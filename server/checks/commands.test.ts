@@ -43,7 +43,7 @@ test('serve has no default for what matters, and names it all at once', async ()
   );
 });
 
-test('.env is read as editors save it, and the environment comes first', async () => {
+test('.env is read as editors save it, the environment comes first, and a value cut at a # is named', async () => {
   const elsewhere = workshop();
   shop.atEnd(elsewhere.clear);
   const lines = [
@@ -52,11 +52,15 @@ test('.env is read as editors save it, and the environment comes first', async (
     'KANNEL_PASSWORD = "a#b c" ',
     '\t',
     '  # a comment',
-    'PUBLIC_URL=https://market.example',
+    'PUBLIC_URL=https://market.example # a comment',
+    'OWNER_ADDRESS=Office #4, Goma',
+    'HOSTED_BY=hunter2#',
     'CDF_PER_USD=0',
   ];
   await writeFile(path.join(elsewhere.folder, '.env'), lines.join('\r\n'));
-  expect(settingsNamed(await elsewhere.run(['serve'], { CDF_PER_USD: '2900' })).join(' ')).toBe('DATABASE_URL KANNEL_URL MEDIA_DIR SECRET');
+  const refused = await elsewhere.run(['serve'], { CDF_PER_USD: '2900' });
+  expect(settingsNamed(refused).join(' ')).toBe('DATABASE_URL KANNEL_URL MEDIA_DIR SECRET');
+  expect(refused.output.match(/\w+(?= ends at its #)/g)).toEqual(['OWNER_ADDRESS', 'HOSTED_BY']);
 });
 
 test('serve names every wrong setting, and quotes no secret', async () => {
