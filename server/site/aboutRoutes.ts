@@ -29,6 +29,7 @@ const STYLE = `
   a { color: var(--primary) } h1 { font-size: 26px; line-height: 32px } h2 { margin-top: 28px; font-size: 20px } li { margin: 8px 0 }
   header a { display: flex; align-items: center; min-height: 48px; font-size: 20px; font-weight: 700; text-decoration: none }
   header img { margin-right: 8px; border-radius: 8px } ul, ol { padding-left: 24px }
+  main img { max-width: 100% } table, pre { display: block; overflow-x: auto } th, td { padding: 4px 16px 4px 0; text-align: left; vertical-align: top }
   ${ABOUT_LINKS_STYLE} ${colours(PALETTES.light)} @media (prefers-color-scheme: dark) { ${colours(PALETTES.dark)} }`;
 
 /** On a phone, help is then one tap away. */
