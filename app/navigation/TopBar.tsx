@@ -1,4 +1,5 @@
 import { PRODUCT_NAME } from '@marketplace/contract/language';
+import { isLongName } from '@marketplace/contract/site/brand';
 import { View } from 'react-native';
 import { Brand } from '../components/ui/Brand';
 import { Row } from '../components/ui/Layout';
@@ -22,7 +23,7 @@ export function TopBar({ currentScreen }: { currentScreen: string | undefined })
     <View role="banner" style={styles.bar}>
       <Row justify="space-between" style={styles.content}>
         <Touchable role="link" aria-label={PRODUCT_NAME} onPress={() => go.to('Home')} style={styles.brand}>
-          <Brand />
+          <Brand stacked={isLongName(PRODUCT_NAME)} />
         </Touchable>
         <View style={styles.search}>{currentScreen && !HAVE_OWN_SEARCH.includes(currentScreen) && <SearchInvitation />}</View>
         <Row gap="xs" role="tablist" aria-label={t('common.mainMenu')}>

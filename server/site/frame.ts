@@ -1,5 +1,5 @@
 import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
-import { logoPath } from '@marketplace/contract/site/brand';
+import { isLongName, logoPath, stackedName } from '@marketplace/contract/site/brand';
 import { markup, type Markup } from '@marketplace/contract/site/markup';
 import { translatorFor } from '@marketplace/contract/translator';
 import { mdiAccountOutline, mdiArrowLeft, mdiCartOutline, mdiHome, mdiHomeOutline, mdiMagnify, mdiPlusCircleOutline } from '@mdi/js';
@@ -16,6 +16,8 @@ const TABS = [
 ] as const;
 
 export const brandMark = markup`<img class="mark" src="${logoPath(96)}" alt="">`;
+export const stackedBrand = markup`<span class="stacked">${stackedName(PRODUCT_NAME)}</span>`;
+const desktopBrand = isLongName(PRODUCT_NAME) ? stackedBrand : PRODUCT_NAME;
 
 function tabs(language: Language, tab: Frame['tab']): Markup {
   const t = translatorFor(language);
@@ -23,7 +25,7 @@ function tabs(language: Language, tab: Frame['tab']): Markup {
     const isCurrent = name === tab;
     return markup`<a href="${href}"${isCurrent && markup` aria-current="page"`}><i>${icon(isCurrent && name === 'Home' ? mdiHome : path)}</i>${t(`common.tabs.${name}`)}</a>`;
   });
-  return markup`<nav class="tabs${tab && ' home'}"><div><a class="brand" href="/">${brandMark}${PRODUCT_NAME}</a>${!tab && searchBox(language)}${links}</div></nav>`;
+  return markup`<nav class="tabs${tab && ' home'}"><div><a class="brand" href="/">${brandMark}${desktopBrand}</a>${!tab && searchBox(language)}${links}</div></nav>`;
 }
 
 interface Frame {

@@ -2,7 +2,6 @@ import { CATEGORY_PICTURES } from '@marketplace/contract/catalogue/pictures';
 import { CATALOGUE, CATEGORY_IDS, type CategoryId } from '@marketplace/contract/catalogue/table';
 import { findCity } from '@marketplace/contract/cities';
 import { PRODUCT_NAME, type Language } from '@marketplace/contract/language';
-import { stackedName } from '@marketplace/contract/site/brand';
 import { categoryPath } from '@marketplace/contract/references';
 import { markup } from '@marketplace/contract/site/markup';
 import { LISTS } from '@marketplace/contract/site/serverPage';
@@ -11,7 +10,7 @@ import { mdiFire, mdiHeartOutline } from '@mdi/js';
 import type { Context } from '../core/context';
 import { cityFirst } from '../search/lists';
 import { cardList, FIRST_PAGE, heading, wantedBy } from './cardList';
-import { brandMark, frame } from './frame';
+import { brandMark, frame, stackedBrand } from './frame';
 import type { Reader, SitePage } from './page';
 import { icon, iconLink, pageTextFor } from './parts';
 import { searchBox } from './searchForms';
@@ -42,7 +41,7 @@ export async function homePage(ctx: Context, reader: Reader): Promise<SitePage> 
   if (listed < (city ? SCREENFUL : Math.min(feed.items.length, SCREENFUL))) return {};
 
   const bar = markup`
-    <h1 class="name">${brandMark}<span>${stackedName(PRODUCT_NAME)}</span></h1>
+    <h1 class="name">${brandMark}${stackedBrand}</h1>
     ${searchBox(language)}
     ${iconLink('/my/favourites', t('saved.title'), mdiHeartOutline)}`;
   const dealsHeading = heading(

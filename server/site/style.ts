@@ -31,8 +31,8 @@ const COMMON = `
   .round { display: grid; place-items: center; flex: none; width: 48px; height: 48px }
   ${ABOUT_LINKS_STYLE}
   .mark { display: block; width: 32px; height: 32px; border-radius: 8px }
-  .name { flex: none; display: flex; align-items: center; gap: 8px; margin: 0 4px 0 12px; font-size: 15px; line-height: 17px; color: var(--primary) }
-  .name span:last-child { white-space: pre }
+  .name { flex: none; display: flex; align-items: center; gap: 8px; margin: 0 4px 0 12px; color: var(--primary) }
+  .stacked { font-size: 15px; line-height: 17px; white-space: pre }
   .trail { display: none }
   .search { flex: 1; display: flex; align-items: center; height: 48px; border-radius: 12px; background: var(--sunken) }
   header .search:first-child { margin: 0 12px }

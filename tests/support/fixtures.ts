@@ -17,7 +17,10 @@ export const test = base.extend<{ openAs: OpenAs; refusedByPolicy: string[] }, {
 
   market: [
     async ({ site }, provide) => {
-      const demo = await startDemo({ samples: site === 'samples', settings: site === 'renamed' ? { SITE_NAME: 'Zando Test' } : {} });
+      const demo = await startDemo({
+        samples: site === 'samples',
+        settings: site === 'renamed' ? { SITE_NAME: 'Grand Zando Test du Lac' } : {},
+      });
       await provide(peopleAt(demo.url));
       await demo.stop();
     },
