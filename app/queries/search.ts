@@ -3,7 +3,7 @@ import { SHOPS_SHOWN } from '@marketplace/contract/site/pageLayout';
 import { keepPreviousData, type InfiniteData } from '@tanstack/react-query';
 import { pagesKey } from '../services/api/queries';
 import type { AppServices } from '../services/appServices';
-import { useApiInfiniteQuery } from './useApiInfiniteQuery';
+import { pagesQuery, useApiInfiniteQuery } from './useApiInfiniteQuery';
 import { useApiQuery, type Persistence } from './useApiQuery';
 
 export const useFeedQuery = (city: string | undefined, enabled: boolean) =>
@@ -23,6 +23,9 @@ export const useDealsQuery = (query: Sent<'GET /deals', 'query'>, enabled: boole
 
 export const useSearchQuery = (query: Sent<'GET /search', 'query'>, { persist }: Persistence) =>
   useApiInfiniteQuery('GET /search', { query, keepPrevious: true, persist });
+
+export const prefetchSearch = ({ api, queryClient }: AppServices, query: Sent<'GET /search', 'query'>): void =>
+  void queryClient.prefetchInfiniteQuery(pagesQuery(api, 'GET /search', { query }));
 
 export const useFacetsQuery = (query: Sent<'GET /search/facets', 'query'>) =>
   useApiQuery('GET /search/facets', { query, placeholderData: keepPreviousData });

@@ -1,9 +1,16 @@
 import type { Page } from '@marketplace/contract/api/fields';
 import type { Reply } from '@marketplace/contract/api/index';
-import { keepPreviousData, useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useServices } from '../contexts/services';
 import type { CallInput, ItemOf, LastArgument, LooseInput, PagedCall } from '../services/api/calls';
+import type { ApiClient } from '../services/api/client';
 import { pagesKey } from '../services/api/queries';
 import { persistence, type Persistence } from './useApiQuery';
 
@@ -20,6 +27,14 @@ export type Pages<Item, PageReply = unknown> = UseInfiniteQueryResult<InfiniteDa
   firstPage: PageReply | undefined;
 };
 
+export const pagesQuery = <C extends PagedCall>(api: ApiClient, call: C, { params, query }: LooseInput) =>
+  infiniteQueryOptions({
+    queryKey: pagesKey(call, { params, query }),
+    queryFn: ({ pageParam, signal }) => api.send(call, { params, query: { ...(query as object), cursor: pageParam || undefined }, signal }),
+    initialPageParam: '',
+    getNextPageParam: page => (page as Page<unknown>).nextCursor,
+  });
+
 /** A `{ items, nextCursor }` call, page after page. */
 export function useApiInfiniteQuery<C extends PagedCall>(
   call: C,
@@ -28,10 +43,7 @@ export function useApiInfiniteQuery<C extends PagedCall>(
   const { api } = useServices();
   const { params, query, body, persist, keepPrevious, ...options } = (given ?? {}) as LooseInput & Options;
   const result = useInfiniteQuery({
-    queryKey: pagesKey(call, { params, query }),
-    queryFn: ({ pageParam, signal }) => api.send(call, { params, query: { ...(query as object), cursor: pageParam || undefined }, signal }),
-    initialPageParam: '',
-    getNextPageParam: page => (page as Page<unknown>).nextCursor,
+    ...pagesQuery(api, call, { params, query }),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...persistence(persist),
     ...options,

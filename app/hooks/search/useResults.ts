@@ -2,10 +2,11 @@ import type { Sent } from '@marketplace/contract/api/index';
 import type { CategoryId } from '@marketplace/contract/catalogue/table';
 import { closestHeading } from '@marketplace/contract/search/closestHeading';
 import { activeFilters, filterGroups } from '@marketplace/contract/search/filterGroups';
-import { changeFilters, readFilters, type FilterChanges } from '@marketplace/contract/search/searchFilters';
+import { changeFilters, readFilters, type FilterChanges, type Filters } from '@marketplace/contract/search/searchFilters';
 import { useMemo } from 'react';
+import { useServices } from '../../contexts/services';
 import { withHeadingBefore } from '../../domain/search/gridEntries';
-import { useFacetsQuery, useSearchQuery } from '../../queries/search';
+import { prefetchSearch, useFacetsQuery, useSearchQuery } from '../../queries/search';
 import { isInitialLoad } from '../isInitialLoad';
 import { useScreenParams } from '../useGo';
 import { useWords } from '../useWords';
@@ -15,38 +16,42 @@ import { useMyCommune } from './useMyCommune';
 
 const NOTHING = { items: [], data: undefined };
 
+const narrowingOf = ({ sort, near, ...narrowing }: Filters) => narrowing as Sent<'GET /search/facets', 'query'>;
+
+function searchOf(filters: Filters, near: string | undefined, commune: string | undefined) {
+  const { sort: asked, q, city } = filters;
+  const isPossible = asked === 'nearest' ? Boolean(near) : asked !== 'relevance' || Boolean(q);
+  const sort = (isPossible ? asked : undefined) ?? (q ? 'relevance' : 'newest');
+  return {
+    ...narrowingOf(filters),
+    sort,
+    near: sort === 'nearest' || sort === 'relevance' ? near : undefined,
+    nearCommune: sort === 'nearest' ? commune : undefined,
+    loose: q || city ? true : undefined,
+  };
+}
+
 /**
  * The search that this screen's address describes. Each set of filters has its own cache entry, so a slow reply can never
  * replace a newer one. On a category's page that category is `fixed`: it is not a filter to remove.
  */
 export function useResults(fixed?: CategoryId) {
   const { t, language } = useWords();
+  const services = useServices();
   const [params, setParams] = useScreenParams('Search');
   const myCity = useMyCity().city;
   const typed = useMemo(() => readFilters(params), [params]);
 
-  const { sort: asked, near: linkedCity, ...narrowing } = typed;
-  const near = myCity ?? linkedCity;
+  const near = myCity ?? typed.near;
   const myCommune = useMyCommune(near);
-  const isPossible = asked === 'nearest' ? Boolean(near) : asked !== 'relevance' || Boolean(typed.q);
-  const sort = (isPossible ? asked : undefined) ?? (typed.q ? 'relevance' : 'newest');
-  const query = narrowing as Sent<'GET /search/facets', 'query'>;
-  const pages = useSearchQuery(
-    {
-      ...query,
-      sort,
-      near: sort === 'nearest' || sort === 'relevance' ? near : undefined,
-      nearCommune: sort === 'nearest' ? myCommune.commune : undefined,
-      loose: typed.q || typed.city ? true : undefined,
-    },
-    { persist: Boolean(fixed) && Object.keys(typed).length === 1 }
-  );
+  const search = searchOf(typed, near, myCommune.commune);
+  const pages = useSearchQuery(search, { persist: Boolean(fixed) && Object.keys(typed).length === 1 });
   const answer = pages.isPlaceholderData ? undefined : pages.firstPage;
 
   // A place or a price that the server found among the words is shown as a filter, while the box keeps what was typed.
   const spelled = answer?.spelled;
   const filters = useMemo(() => (spelled ? readFilters({ ...typed, ...spelled, q: typed.q }) : typed), [typed, spelled]);
-  const counted = useFacetsQuery(query);
+  const counted = useFacetsQuery(narrowingOf(typed));
 
   // Offline, the previous search's cards and counts are hidden, or they would be taken for this one's.
   const facets = counted.isPlaceholderData && counted.isPaused ? undefined : counted.data;
@@ -57,10 +62,11 @@ export function useResults(fixed?: CategoryId) {
   );
   const active = activeFilters(filters, language).filter(filter => !fixed || filter.name !== 'category');
 
+  const changed = (changes: FilterChanges) => changeFilters('q' in changes || !spelled ? typed : { ...filters, q: spelled.q }, changes);
+
   function change(changes: FilterChanges) {
     const cleared = Object.fromEntries(Object.keys(params).map(name => [name, undefined]));
-    const before = 'q' in changes || !spelled ? typed : { ...filters, q: spelled.q };
-    setParams({ ...cleared, ...changeFilters(before, changes) });
+    setParams({ ...cleared, ...changed(changes) });
   }
 
   /** Removes the filters and keeps the words, unless they are all there is to remove. */
@@ -81,7 +87,7 @@ export function useResults(fixed?: CategoryId) {
   useSameRate(answer?.cdfPerUsd);
   return {
     filters,
-    sort,
+    sort: search.sort,
     myCity,
     near,
     myCommune,
@@ -97,6 +103,8 @@ export function useResults(fixed?: CategoryId) {
     /** Every card is only close to what was asked. */
     isOnlyClose: firstClose === 0 && !isUnanswered,
     change,
+    /** Asks for the cards of a change about to be made, so that they travel while the screen is drawn again. */
+    prefetch: (changes: FilterChanges) => prefetchSearch(services, searchOf(changed(changes), near, myCommune.commune)),
     clear,
   };
 }

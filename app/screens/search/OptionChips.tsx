@@ -25,10 +25,10 @@ interface Props {
   whole?: boolean;
 }
 
-type ChipProps = FilterGroup['options'][number] & { name: string; onToggle: (value: string) => void };
+type ChipProps = FilterGroup['options'][number] & { name: string; onTap: (value: string) => void; onToggle: (value: string) => void };
 
 // Memoised, so that a tap re-renders one chip and not all of them.
-const OptionChip = memo(function OptionChip({ name, value, selected, onToggle, ...option }: ChipProps) {
+const OptionChip = memo(function OptionChip({ name, value, selected, onTap, onToggle, ...option }: ChipProps) {
   const [isOn, choose] = useInstantChoice(selected, () => onToggle(value));
   const colour = name === 'colour' ? oneOf(COLOUR_IDS, value) : undefined;
   const category = name === 'category' ? oneOf(CATEGORY_IDS, value) : undefined;
@@ -38,7 +38,10 @@ const OptionChip = memo(function OptionChip({ name, value, selected, onToggle, .
       icon={category && CATEGORY_ICONS[category]}
       leading={colour && <ColourSwatch colour={colour} />}
       selected={isOn}
-      onPress={() => choose(!isOn)}
+      onPress={() => {
+        onTap(value);
+        choose(!isOn);
+      }}
     />
   );
 });
@@ -48,6 +51,7 @@ export function OptionChips({ group: { name, label, options }, results, scrolls,
   const [isUnfolded, setUnfolded] = useState(false);
   const showsAll = whole || isUnfolded || options.length <= SHOWN_AT_FIRST + 1;
   const shown = options.filter((option, index) => showsAll || index < SHOWN_AT_FIRST || option.selected);
+  const prefetch = useLatest((value: string) => results.prefetch(toggled(results.filters, name, value)));
   const toggle = useLatest((value: string) => results.change(toggled(results.filters, name, value)));
 
   return (
@@ -58,7 +62,7 @@ export function OptionChips({ group: { name, label, options }, results, scrolls,
         </AppText>
       )}
       {shown.map(option => (
-        <OptionChip key={option.value} name={name} {...option} onToggle={toggle} />
+        <OptionChip key={option.value} name={name} {...option} onTap={prefetch} onToggle={toggle} />
       ))}
       {shown.length < options.length && (
         <Button
