@@ -72,7 +72,7 @@ async function signedInState(market: Market, phone: string) {
 export const shown = (page: Page, text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 export async function expectAccessible(page: Page) {
-  // A sheet that is still fading in has too little contrast.
+  // Whatever is still fading in has too little contrast.
   await page.evaluate(() =>
     Promise.allSettled(document.getAnimations().flatMap(a => (a.effect.getTiming().iterations === 1 ? a.finished : [])))
   );
