@@ -3,6 +3,7 @@ import type { ChosenPhoto } from '../domain/listings/batchTypes';
 
 // Not the cache folder, where pickers leave their files and which the system empties when it is short of room.
 const folder = () => new Directory(Paths.document, 'draft-photos');
+// Whatever its format, which decoders tell from the bytes: drafts of release 0.1.0 have files of this name.
 const fileOf = (id: string) => new File(folder(), `${id}.jpg`);
 
 function deleteIfThere(entry: File | Directory) {

@@ -17,7 +17,8 @@ export const draftPhotoFiles = {
   },
   async uriOf(id: string): Promise<string | null> {
     const bytes = addresses.has(id) ? undefined : await get<ArrayBuffer>(id, files);
-    if (bytes && !addresses.has(id)) addresses.set(id, URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' })));
+    // With no type: it is a WebP or a JPEG, which a browser tells from the bytes.
+    if (bytes && !addresses.has(id)) addresses.set(id, URL.createObjectURL(new Blob([bytes])));
     return addresses.get(id) ?? null;
   },
   async remove(id: string): Promise<void> {

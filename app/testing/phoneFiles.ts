@@ -50,16 +50,10 @@ export class File extends Entry {
   copy(to) {
     return fs.promises.copyFile(this.path, to.path);
   }
-  /** A picture that exists only by its name (see phonePictures.ts) begins as a JPEG does. */
-  open() {
-    const bytes = this.exists ? fs.readFileSync(this.path) : Buffer.from('ffd8ff', 'hex');
-    return { readBytes: length => bytes.subarray(0, length), close() {} };
-  }
   move(to) {
     return fs.promises.rename(this.path, to.path);
   }
 }
 
-export const FileMode = { ReadOnly: 'r' };
 export const Paths = { document: new Directory(root, 'document'), cache: new Directory(root, 'cache') };
 Paths.cache.create();

@@ -26,10 +26,11 @@ function manipulate(uri) {
   async function renderAsync() {
     const shaped = () => steps.reduce((so, step) => step(so), load(uri));
     const { width, height } = steps.length ? (await shaped().raw().toBuffer({ resolveWithObject: true })).info : await load(uri).metadata();
-    async function saveAsync({ format }) {
+    async function saveAsync({ format, compress }) {
       const file = new File(Paths.cache, `${randomUUID()}.${format}`);
-      // Like Android's, this JPEG encoder drops transparency and leaves black.
-      await shaped().toFile(file.path);
+      await shaped()
+        .toFormat(format, { quality: Math.round(100 * compress) })
+        .toFile(file.path);
       return { uri: file.uri, width, height };
     }
     return { width, height, saveAsync, release: releasable() };

@@ -4,20 +4,23 @@ import { appendFile, open } from 'node:fs/promises';
 import path from 'node:path';
 import type { ErrorCode } from '@marketplace/contract/errors';
 import { LIMITS } from '@marketplace/contract/limits';
-import { HEAD_BYTES, isHeic, isJpeg, JPEG_END_MARKER } from '@marketplace/contract/media/pictureFormats';
+import { isHeic, isJpeg, JPEG_END_MARKER } from '@marketplace/contract/media/pictureFormats';
 import sharp from 'sharp';
 import { RequestError } from '../core/errors';
 import { Outage } from '../db/outages';
+import { plainWebpEdge } from './plainWebp';
 import { uprightPixels, type Decoding, type Pixels } from './uprightPixels';
 
 // The build puts it beside the bundle.
 const DECODER = path.join(__dirname, 'decoderProcess.js');
+// Enough to see past a WebP's colour profile.
+const HEAD_BYTES = 4096;
 
 export interface Upload {
   file: string;
   isJpeg: boolean;
   mostPixels: number;
-  /** A baseline JPEG, which is decoded a few lines at a time: whatever its size, it needs some 25 MB. Cameras and the app make these. */
+  /** Sure to need little memory: a baseline JPEG, as cameras make, or a plain WebP no larger than those that the app makes. */
   isLight: boolean;
 }
 
@@ -32,10 +35,12 @@ async function headOf(file: string): Promise<Buffer> {
   return (await handle.read(Buffer.alloc(HEAD_BYTES)).finally(() => handle.close())).buffer;
 }
 
-/** Reads no header but a JPEG's: a PNG's alone can hold a gigabyte of compressed text. */
+/** Gives the decoder no header but a JPEG's: a PNG's alone can hold a gigabyte of compressed text. */
 export async function inspect(file: string): Promise<Upload> {
   const head = await headOf(file);
   if (isHeic(head)) throw new RequestError('photo_heic');
+  const edge = plainWebpEdge(head);
+  if (edge && edge <= LIMITS.photoLongEdge) return { file, isJpeg: false, isLight: true, mostPixels: LIMITS.photoLongEdge ** 2 };
   if (!isJpeg(head)) {
     const isAvif = head.toString('latin1', 4, 8) === 'ftyp';
     return { file, isJpeg: false, isLight: false, mostPixels: isAvif ? LIMITS.avifPixels : LIMITS.photoPixels };

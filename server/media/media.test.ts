@@ -3,6 +3,7 @@ import { PHOTO_SIZES } from '@marketplace/contract/references';
 import sharp from 'sharp';
 import { testPicture } from '../testing/people';
 import { serverForTests } from '../testing/testServer';
+import { plainWebpEdge } from './plainWebp';
 
 const market = serverForTests();
 let seller;
@@ -45,11 +46,11 @@ test.each([
   ]);
 });
 
-test('no size keeps the position or any other tag', async () => {
+test.each(['jpeg', 'webp'] as const)('no size keeps the position or any other tag of a %s', async format => {
   const tagged = await plain(400, 300)
     .withExif({ IFD0: { Make: 'Tecno' }, IFD3: { GPSLatitudeRef: 'S', GPSLatitude: '4/1 19/1 30/1' } })
     .withXmp('<x:xmpmeta xmlns:x="adobe:ns:meta/">Tecno</x:xmpmeta>')
-    .jpeg()
+    .toFormat(format)
     .toBuffer();
   expect(tagged.includes('Tecno')).toBe(true);
   const { key } = await seller.upload(tagged);
@@ -58,6 +59,17 @@ test('no size keeps the position or any other tag', async () => {
     const { exif, xmp, iptc } = await sharp(bytes).metadata();
     expect([exif, xmp, iptc, bytes.includes('Tecno')]).toEqual([undefined, undefined, undefined, false]);
   }
+});
+
+test('no size keeps bytes hidden inside or after the frame of a WebP like the app’s', async () => {
+  const hidden = Buffer.from('Tecno!');
+  const sent = Buffer.concat([await plain(400, 300).removeAlpha().webp().toBuffer(), hidden, hidden]);
+  // The lengths of the file and of its frame, which now take in the first of the two.
+  for (const at of [4, 16]) sent.writeUInt32LE(sent.readUInt32LE(at) + hidden.length, at);
+  expect(plainWebpEdge(sent)).toBe(400);
+
+  const { key } = await seller.upload(sent);
+  for (const size of PHOTO_SIZES) expect((await download(key, size)).includes(hidden)).toBe(false);
 });
 
 test.each([
@@ -114,6 +126,17 @@ test.each([
       half(
         await sharp(await testPicture({ seed: 1 }))
           .png()
+          .toBuffer()
+      ),
+    415,
+    'photo_damaged',
+  ],
+  [
+    'half a WebP',
+    async () =>
+      half(
+        await sharp(await testPicture({ seed: 1 }))
+          .webp()
           .toBuffer()
       ),
     415,

@@ -10,10 +10,11 @@ export const SHARE_EDGE = 600;
 const within = (edge: number) => ({ width: edge, height: edge, fit: 'inside', withoutEnlargement: true }) as const;
 
 const RENDITIONS: Record<PhotoSize, (picture: Sharp) => Sharp> = {
-  // Cards crop their picture, so it is the short edge that must be long enough.
-  thumb: picture => picture.resize({ ...within(360), fit: 'outside' }).webp({ quality: 54, effort: 3 }),
+  // Cards crop their picture, so it is the short edge that must be long enough: on a 720 px screen, a card takes 320.
+  thumb: picture => picture.resize({ ...within(320), fit: 'outside' }).webp({ quality: 56, effort: 5 }),
   medium: picture => picture.resize(within(800)).webp({ quality: 68, effort: 2 }),
-  full: picture => picture.webp({ quality: 75, effort: 1 }),
+  // Well above the quality that the app sends, so that encoding it again loses little.
+  full: picture => picture.webp({ quality: 82, effort: 1 }),
   // WhatsApp previews only a JPEG at least 300 px wide and under 300 KB.
   share: picture => picture.resize(SHARE_EDGE, SHARE_EDGE, { fit: 'contain', background: 'white' }).jpeg({ quality: 72 }),
 };

@@ -47,10 +47,14 @@ export function centredFrame(ratio: number, { width, height }: Size): CropFrame 
   return { left, top, right: 1 - left, bottom: 1 - top };
 }
 
-/** The part of a picture to keep, and the size to give it before any turn. */
+// A picture that is small already is shown enlarged, or is being compressed once more. See docs/adr/photos-as-webp.md.
+const WEBP_QUALITY = { shrunk: 0.6, small: 0.8 };
+
+/** The part of a picture to keep, the size to give it before any turn, and the quality of its WebP. */
 export function cutOf(picture: Size, { crop = WHOLE_PICTURE, squareEdge }: Shaping) {
   const part = pixelsIn(squareEdge ? centredFrame(1, picture) : crop, picture);
-  return { part, size: uploadSize(part, squareEdge) };
+  const size = uploadSize(part, squareEdge);
+  return { part, size, quality: size.width < part.width ? WEBP_QUALITY.shrunk : WEBP_QUALITY.small };
 }
 
 export type FrameGrip = 'whole' | readonly ['left' | 'right', 'top' | 'bottom'];

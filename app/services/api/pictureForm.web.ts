@@ -1,5 +1,5 @@
 export async function pictureForm(uri: string): Promise<FormData> {
   const form = new FormData();
-  form.append('file', await (await fetch(uri)).blob(), 'photo.jpg');
+  form.append('file', await (await fetch(uri)).blob(), 'photo');
   return form;
 }

@@ -19,8 +19,8 @@ export interface DraftStoreState {
   storageFailed: boolean;
   /** By draft: why the last attempt to send it failed. */
   sendErrors: Record<string, unknown>;
-  /** The photo being sent. */
-  upload: { photoId: string; share: number } | null;
+  /** By photo that is being sent: how much of it has left, from 0 to 1. */
+  uploads: Record<string, number | undefined>;
 }
 
 /** The drafts on this device. Every change shows at once and is written at once; its promise waits for the write. A browser's tabs share them. */
@@ -46,7 +46,7 @@ export function createDraftStore(): DraftStore {
     sellTabEndedElsewhere: false,
     storageFailed: false,
     sendErrors: {},
-    upload: null,
+    uploads: {},
   }));
   const get = (id: string) => store.getState().drafts[id];
   const forgotten = new Set<string>();

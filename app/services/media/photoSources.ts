@@ -5,5 +5,3 @@ export type Picked = string[] | 'denied';
 
 /** The longest that a person is taken to stay in the camera. */
 export const CAMERA_VISIT_MS = 30 * 60 * 1000;
-
-export const JPEG_QUALITY = 0.8;

@@ -1,5 +1,8 @@
 import fs from 'node:fs';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import sharp from 'sharp';
+import { SAMPLE_GOODS } from '../../../server/demo/goods';
+import { drawPhoto } from '../../../server/demo/pictures';
 import { cornerAndMiddle, transparentLogo } from '../../../server/testing/logo';
 import { File, Paths } from '../../testing/phoneFiles';
 import { phoneMemory } from '../../testing/phonePictures';
@@ -35,6 +38,17 @@ test('an avatar is the middle square of a picture that is decoded once and relea
 
   await expect(preparePhoto('file:///picker/notes.txt')).rejects.toMatchObject({ code: 'not_a_picture' });
   expect(phoneMemory.held).toBe(0);
+});
+
+test('a camera picture leaves as a WebP of 1600 px, in under 60% of the bytes of a JPEG', async () => {
+  const shot = new File(Paths.cache, 'shot.jpg');
+  await sharp(await drawPhoto(SAMPLE_GOODS.fashion[0].subject, 'Robe'))
+    .resize(3000, 4000)
+    .toFile(shot.path);
+  const sent = fs.readFileSync(new File((await preparePhoto(shot.uri)).uri).path);
+  const jpeg = await sharp(shot.path).resize(1200, 1600).jpeg({ quality: 80 }).toBuffer();
+  expect(await sharp(sent).metadata()).toMatchObject({ format: 'webp', width: 1200, height: 1600 });
+  expect(sent.length).toBeLessThan(0.6 * jpeg.length);
 });
 
 test('a transparent logo ends up on white: as an avatar, as a photo, and once turned', async () => {

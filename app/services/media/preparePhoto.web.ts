@@ -1,7 +1,12 @@
 import { HEAD_BYTES, isHeic, isJpeg, JPEG_END_MARKER } from '@marketplace/contract/media/pictureFormats';
 import { cutOf, type Shaping, type Size } from '../../domain/media/photoGeometry';
 import { CallFailure } from '../../utils/failure';
-import { JPEG_QUALITY } from './photoSources';
+
+const JPEG_QUALITY = 0.8;
+
+/** Safari reads WebP, but asked to write one it gives a PNG. */
+const writesWebp = () =>
+  Object.assign(document.createElement('canvas'), { width: 1, height: 1 }).toDataURL('image/webp').startsWith('data:image/webp');
 
 /** Detects a truncated JPEG: decoders fill the missing end with mid grey. Which corner that is depends on the picture's orientation. */
 function isCutShort(picture: ImageBitmap): boolean {
@@ -33,7 +38,7 @@ async function decode(uri: string): Promise<ImageBitmap> {
 /** Not expo-image-manipulator, which in a browser resamples in JavaScript on the main thread and leaves transparency black. */
 export async function preparePhoto(uri: string, shaping: Shaping = {}): Promise<Size & { uri: string }> {
   const picture = await decode(uri);
-  const { part, size: cut } = cutOf(picture, shaping);
+  const { part, size: cut, quality } = cutOf(picture, shaping);
   const { width, height } = cut;
   const size = shaping.quarterTurn ? { width: height, height: width } : { width, height };
   const canvas = Object.assign(document.createElement('canvas'), size);
@@ -43,7 +48,8 @@ export async function preparePhoto(uri: string, shaping: Shaping = {}): Promise<
   pen.drawImage(picture, part.originX, part.originY, part.width, part.height, 0, 0, width, height);
   picture.close();
 
-  const jpeg = await new Promise<Blob | null>(resolve => canvas.toBlob(resolve, 'image/jpeg', JPEG_QUALITY));
-  if (!jpeg) throw new CallFailure('not_a_picture', 415);
-  return { uri: URL.createObjectURL(jpeg), ...size };
+  const format: [string, number] = writesWebp() ? ['image/webp', quality] : ['image/jpeg', JPEG_QUALITY];
+  const file = await new Promise<Blob | null>(resolve => canvas.toBlob(resolve, ...format));
+  if (!file) throw new CallFailure('not_a_picture', 415);
+  return { uri: URL.createObjectURL(file), ...size };
 }

@@ -41,7 +41,7 @@ async function openSell(seller = undefined) {
   return { kill: () => [draftSync.close(), close()] };
 }
 
-test('a HEIC from the gallery is uploaded as a JPEG of 1600 px, and kept outside the cache folder', async () => {
+test('a HEIC from the gallery is uploaded as a WebP of 1600 px, and kept outside the cache folder', async () => {
   const seller = await market.seller();
   await openSell(seller);
   phone.launchImageLibraryAsync.mockResolvedValue(chosen('IMG-3024x4032.HEIC', 'small-640x480.png'));
@@ -57,7 +57,7 @@ test('a HEIC from the gallery is uploaded as a JPEG of 1600 px, and kept outside
   ];
   await waitFor(async () => expect(await onServer(seller)).toMatchObject([{ photos: sizes }]));
   const [{ form }] = await readDrafts();
-  expect(fs.readFileSync(`${Paths.document.path}/draft-photos/${form.photos[0].id}.jpg`).toString('hex', 0, 2)).toBe('ffd8');
+  expect(fs.readFileSync(`${Paths.document.path}/draft-photos/${form.photos[0].id}.jpg`).toString('latin1', 8, 12)).toBe('WEBP');
   expect(fs.readdirSync(Paths.cache.path)).toEqual([]);
 });
 

@@ -13,7 +13,7 @@ import { DraftPicture } from '../photos/DraftPicture';
 /** A row that waits its turn to be submitted. */
 export function SendingRow({ editor: { draft, form }, onTakeBack }: { editor: DraftFormState; onTakeBack: () => void }) {
   const { t } = useWords();
-  const isUploading = useDraftStore(({ upload }) => form.photos.some(photo => photo.id === upload?.photoId));
+  const isUploading = useDraftStore(({ uploads }) => form.photos.some(photo => uploads[photo.id] !== undefined));
   const hasLeft = draft?.queued === 'confirmation';
   const isMoving = isUploading || hasLeft;
   const [cover] = form.photos;

@@ -28,7 +28,7 @@ interface Props {
 export function PhotoTile({ photo, index, isLifted, onDrag, onOpen }: Props) {
   const styles = useStyles();
   const { t } = useWords();
-  const share = useDraftStore(({ upload }) => (upload?.photoId === photo.id ? upload.share : undefined));
+  const share = useDraftStore(({ uploads }) => uploads[photo.id]);
   const status = photo.refusal ? 'refused' : photo.uploaded ? undefined : share === undefined ? 'waiting' : 'sending';
   const name = [
     t('selling.photos.numbered', { number: index + 1 }),
