@@ -113,8 +113,7 @@ const attributeFilter = (attribute: Attribute): Filter => ({
 
 const attributeFilters = new Map(CATEGORY_IDS.map(id => [id, CATALOGUE[id].attributes.map(attributeFilter)]));
 
-/** The filters of a category, in the order of the sheet. With no category, those of every one, so an attribute's name may repeat. */
-export function filtersOf(category: CategoryId | undefined): Filter[] {
+function inSheetOrder(category: CategoryId | undefined): Filter[] {
   const attributes = categoriesIn({ category }).flatMap(id => attributeFilters.get(id) ?? []);
   const afterKind = FILTERS.findIndex(({ name }) => name === 'kind') + 1;
   return [
@@ -124,6 +123,12 @@ export function filtersOf(category: CategoryId | undefined): Filter[] {
     ...attributes.filter(({ leading }) => !leading),
   ];
 }
+
+const filtersByCategory: Partial<Record<CategoryId | 'all', Filter[]>> = {};
+
+/** The filters of a category, in the order of the sheet. With no category, those of every one, so an attribute's name may repeat. */
+export const filtersOf = (category: CategoryId | undefined): readonly Filter[] =>
+  (filtersByCategory[category ?? 'all'] ??= inSheetOrder(category));
 
 /** Whether choosing another value of `changed` drops the filter called `name`. */
 export const isWithin = (name: string, changed: string): boolean =>

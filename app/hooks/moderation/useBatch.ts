@@ -1,6 +1,6 @@
 import { LIMITS } from '@marketplace/contract/limits';
 import { t } from 'i18next';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { showToast } from '../../contexts/toasts';
 import { useApproveTogetherMutation, useClaimBatchMutation } from '../../queries/moderation';
 import { useQueueFilter } from './useQueueFilter';
@@ -36,7 +36,7 @@ export function useBatch() {
     isApproving: approving.isPending,
     approve: () => (items.length ? approving.mutate({ body: { items } }) : loadNext()),
     isAside: (id: string) => asideIds.includes(id),
-    toggle: (id: string) => setAsideIds(ids => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id])),
-    drop: (id: string) => setDecidedIds(ids => [...ids, id]),
+    toggle: useCallback((id: string) => setAsideIds(ids => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id])), []),
+    drop: useCallback((id: string) => setDecidedIds(ids => [...ids, id]), []),
   };
 }

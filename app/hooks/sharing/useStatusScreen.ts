@@ -5,6 +5,7 @@ import { showToast } from '../../contexts/toasts';
 import { useOwnListingsQuery } from '../../queries/ownListings';
 import { useSiteOrigin } from '../contact/useSiteOrigin';
 import { useScreenParams } from '../useGo';
+import { useLatest } from '../useLatest';
 import { useWords } from '../useWords';
 import { usePictureSharing } from './usePictureSharing';
 
@@ -31,7 +32,7 @@ export function useStatusScreen() {
   return {
     pages,
     chosen,
-    toggle,
+    toggle: useLatest(toggle),
     chooseLatest: () => setChosen(pages.items.slice(0, max).map(({ ref }) => ref)),
     clear: () => setChosen([]),
     latestCount: Math.min(max, pages.items.length),

@@ -1,8 +1,10 @@
 import { readPercent, repriced } from '@marketplace/contract/listings/repricing';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useOwnPricesQuery, useRepriceMutation } from '../../queries/upkeep';
 import { useFirstFresh } from '../business/useFirstFresh';
 import { showOutcome } from './showOutcome';
+
+export type PriceRows = NonNullable<ReturnType<typeof useRepricing>['preview']['data']>;
 
 export function useRepricing(ids: string[], onDone: () => void) {
   // The first reply is kept. After a save whose reply was lost, a fresh one would show the new prices, and a retry would move them again.
@@ -11,7 +13,10 @@ export function useRepricing(ids: string[], onDone: () => void) {
   const [sign, setSign] = useState<1 | -1>(1);
   const [typed, setTyped] = useState('');
   const size = readPercent(typed)?.size;
-  const rows = query.data?.items.map(before => ({ before, after: size ? repriced(before, sign * size) : undefined }));
+  const rows = useMemo(
+    () => query.data?.items.map(before => ({ before, after: size ? repriced(before, sign * size) : undefined })),
+    [query.data, sign, size]
+  );
   const items = rows?.flatMap(({ before: { id, version }, after }) => (after ? { id, version, ...after } : [])) ?? [];
 
   const saving = useRepriceMutation({

@@ -3,6 +3,7 @@ import { LIMITS } from '@marketplace/contract/limits';
 import { useState } from 'react';
 import { showToast } from '../../contexts/toasts';
 import { useOwnListingIdsLookup } from '../../queries/upkeep';
+import { useLatest } from '../useLatest';
 import { useWords } from '../useWords';
 
 export type Selection = ReturnType<typeof useSelection>;
@@ -25,7 +26,7 @@ export function useSelection(filter: Sent<'GET /me/listings/ids', 'query'>) {
     isOn: ticked !== undefined,
     start: () => setTicked([]),
     stop: () => setTicked(undefined),
-    toggle: (id: string) => (ids.includes(id) ? setTicked(ids.filter(other => other !== id)) : add([id])),
+    toggle: useLatest((id: string) => (ids.includes(id) ? setTicked(ids.filter(other => other !== id)) : add([id]))),
     /** All that the list would show if it were scrolled to its end. */
     addAll: () => lookup.mutate(filter, { onSuccess: found => add(found.ids, found.hasMore) }),
     isAddingAll: lookup.isPending,

@@ -2,7 +2,7 @@ import type { PendingListing } from '@marketplace/contract/api/moderationFields'
 import type { CategoryId } from '@marketplace/contract/catalogue/table';
 import { photoPath } from '@marketplace/contract/references';
 import { mdiAlertOutline, mdiCheckAll } from '@mdi/js';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Callout } from '../../components/ui/Callout';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Row } from '../../components/ui/Layout';
@@ -51,7 +51,7 @@ function OneByOne({ onShowGrid }: { onShowGrid: () => void }) {
   );
 }
 
-function PendingHeading({ listing }: { listing: PendingListing }) {
+const PendingHeading = memo(function PendingHeading({ listing }: { listing: PendingListing }) {
   const { t } = useWords();
   const span = spanText(useNow() - Date.parse(listing.submittedAt));
   const [cover] = listing.photos;
@@ -67,7 +67,7 @@ function PendingHeading({ listing }: { listing: PendingListing }) {
       {!listing.screened && <StatusPill label={t('flags.checking')} />}
     </TargetHeading>
   );
-}
+});
 
 function PendingDetail({ id, onDone, listed }: DetailProps & { listed?: PendingListing }) {
   const { t } = useWords();

@@ -1,6 +1,7 @@
 import type { Listing } from '@marketplace/contract/api/listings';
 import { statusPicturePath } from '@marketplace/contract/references';
 import { mdiCheckboxBlankOutline, mdiCheckboxMarked, mdiQrcode, mdiTagOutline } from '@mdi/js';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -51,20 +52,27 @@ export function StatusScreen() {
         header={header}
         numColumns={isDesktop ? 5 : 3}
         empty={{ icon: mdiTagOutline, title: t('common.noItems'), hint: t('sharing.empty') }}
-        renderItem={listing => <Choice listing={listing} checked={chosen.includes(listing.ref)} onPress={() => toggle(listing.ref)} />}
+        renderItem={listing => <Choice listing={listing} checked={chosen.includes(listing.ref)} onToggle={toggle} />}
       />
     </ScreenFrame>
   );
 }
 
-function Choice({ listing: { title, photos }, checked, onPress }: { listing: Listing; checked: boolean; onPress: () => void }) {
+interface ChoiceProps {
+  listing: Listing;
+  checked: boolean;
+  onToggle: (ref: string) => void;
+}
+
+const Choice = memo(function Choice({ listing, checked, onToggle }: ChoiceProps) {
+  const { title, photos } = listing;
   const styles = useStyles();
   return (
     <Touchable
       role="checkbox"
       aria-checked={checked}
       aria-label={title}
-      onPress={onPress}
+      onPress={() => onToggle(listing.ref)}
       style={[styles.choice, checked && styles.checked]}
     >
       {photos[0] && <Picture photo={photos[0]} size="thumb" style={styles.photo} />}
@@ -76,7 +84,7 @@ function Choice({ listing: { title, photos }, checked, onPress }: { listing: Lis
       </AppText>
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles(colours => ({
   preview: { width: 126, height: 224, borderRadius: RADIUS.md, backgroundColor: colours.sunken },

@@ -1,4 +1,5 @@
 import { REPRICE_PERCENT_MAX } from '@marketplace/contract/listings/repricing';
+import { memo, useDeferredValue } from 'react';
 import { TextField } from '../../components/forms/TextField';
 import { PriceChange } from '../../components/listing/PriceChange';
 import { AppText } from '../../components/ui/AppText';
@@ -8,11 +9,33 @@ import { Chip, ChipRow } from '../../components/ui/Chip';
 import { Column } from '../../components/ui/Layout';
 import { QueryView } from '../../components/ui/QueryView';
 import { Sheet } from '../../components/ui/Sheet';
-import { useRepricing } from '../../hooks/upkeep/useRepricing';
+import { useRepricing, type PriceRows } from '../../hooks/upkeep/useRepricing';
 import { useWords } from '../../hooks/useWords';
 import { failureText } from '../../utils/failure';
 
 const USUAL_PERCENTS = [5, 10, 15, 20];
+const ROWS_IN_SIGHT = 8;
+
+const Changes = memo(function Changes({ rows, from, to }: { rows: PriceRows; from?: number; to?: number }) {
+  return rows.slice(from, to).map(({ before, after }) => (
+    <Column key={before.id} gap="none">
+      <AppText variant="small" numberOfLines={1}>
+        {before.title}
+      </AppText>
+      <PriceChange from={before.priceMinor} to={after?.priceMinor} currency={before.currency} />
+    </Column>
+  ));
+});
+
+/** The rows in sight follow each key at once, and the hundreds beneath them when there is time. */
+function Preview({ rows }: { rows: PriceRows }) {
+  return (
+    <>
+      <Changes rows={rows} to={ROWS_IN_SIGHT} />
+      <Changes rows={useDeferredValue(rows, [])} from={ROWS_IN_SIGHT} />
+    </>
+  );
+}
 
 export function RepriceSheet({ ids, onDone, onClose }: { ids: string[]; onDone: () => void; onClose: () => void }) {
   const { t } = useWords();
@@ -63,14 +86,7 @@ export function RepriceSheet({ ids, onDone, onClose }: { ids: string[]; onDone: 
         {rows => (
           <>
             {rows.length < ids.length && <Callout text={t('upkeep.reprice.leftOut', { count: ids.length - rows.length })} />}
-            {rows.map(({ before, after }) => (
-              <Column key={before.id} gap="none">
-                <AppText variant="small" numberOfLines={1}>
-                  {before.title}
-                </AppText>
-                <PriceChange from={before.priceMinor} to={after?.priceMinor} currency={before.currency} />
-              </Column>
-            ))}
+            <Preview rows={rows} />
           </>
         )}
       </QueryView>

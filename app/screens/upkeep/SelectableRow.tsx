@@ -1,26 +1,31 @@
 import { mdiCheckboxBlankOutline, mdiCheckboxMarked } from '@mdi/js';
+import { memo } from 'react';
 import { Icon } from '../../components/ui/Icon';
 import { Column } from '../../components/ui/Layout';
 import { Touchable } from '../../components/ui/Touchable';
 import type { OwnListingEntry } from '../../hooks/listings/selling/useMyListingsScreen';
-import type { Selection } from '../../hooks/upkeep/useSelection';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { RADIUS, SHADOW } from '../../utils/theme';
 import { OwnListingSummary } from '../listings/selling/OwnListingSummary';
 
-export function SelectableRow({ entry, selection }: { entry: OwnListingEntry; selection: Selection }) {
+interface Props {
+  entry: OwnListingEntry;
+  checked: boolean;
+  onToggle: (listingId: string) => void;
+}
+
+export const SelectableRow = memo(function SelectableRow({ entry, checked, onToggle }: Props) {
   const styles = useStyles();
   const { t } = useWords();
   const { listingId = '' } = entry;
-  const checked = selection.ids.includes(listingId);
   return (
     <Touchable
       role="checkbox"
       aria-checked={checked}
       aria-label={entry.title || t('selling.mine.untitled')}
       disabled={!listingId}
-      onPress={() => selection.toggle(listingId)}
+      onPress={() => onToggle(listingId)}
       style={[styles.row, checked && styles.checked]}
     >
       <Icon path={checked ? mdiCheckboxMarked : mdiCheckboxBlankOutline} colour={checked ? 'primary' : 'outline'} />
@@ -29,7 +34,7 @@ export function SelectableRow({ entry, selection }: { entry: OwnListingEntry; se
       </Column>
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles(colours => ({
   row: {

@@ -1,64 +1,43 @@
 import { isPublicState } from '@marketplace/contract/listings/listingStates';
-import { mdiCheckCircleOutline, mdiContentCopy, mdiPencilOutline, mdiRestore, mdiShareVariantOutline } from '@mdi/js';
 import { useMutation } from '@tanstack/react-query';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState } from 'react';
 import { useDuplicateMutation } from '../../../queries/ownListings';
 import { log } from '../../../utils/log';
 import { useShareLink } from '../../contact/useShareLink';
-import { useIsSuspended } from '../../moderation/reports/useIsSuspended';
 import { useGo } from '../../useGo';
+import { useLatest } from '../../useLatest';
 import { useWords } from '../../useWords';
 import { useDraftSync } from './useDraftSync';
 import type { OwnListingEntry } from './useMyListingsScreen';
 import { useSoldMarking } from './useSoldMarking';
 
-export interface ListingAction {
-  name: 'edit' | 'duplicate' | 'share' | 'markSold' | 'relist';
-  icon: string;
-  run: () => void;
-}
+export type ListingAction = 'edit' | 'duplicate' | 'share' | 'markSold' | 'relist';
+export type ActOnListing = (action: ListingAction | 'open' | 'delete', entry: OwnListingEntry) => void;
 
-export type ListingActions = ReturnType<typeof useListingActions>;
+/** What a seller can do to a line of My listings. The swipe and the buttons both show this list. */
+export function actionsFor({ state, listing }: OwnListingEntry, isSuspended: boolean): ListingAction[] {
+  if (state === 'removed') return [];
+  // A draft, or a listing of a suspended shop, can only be edited, since buyers cannot see it.
+  if (!listing || isSuspended) return ['edit'];
+  if (!isPublicState(state)) return ['edit', 'duplicate'];
+  if (state === 'live') return ['edit', 'duplicate', 'share', 'markSold'];
+  // With no stock left there is nothing to put back: the seller edits the quantity.
+  return listing.stock > 0 ? ['edit', 'duplicate', 'share', 'relist'] : ['edit', 'duplicate', 'share'];
+}
 
 export const feelSwipe = (): void => void impactAsync(ImpactFeedbackStyle.Light).catch(log.warn);
 
-/** What a seller can do to a line of My listings. The swipe and the buttons both show this list. */
 export function useListingActions() {
   const draftSync = useDraftSync();
   const go = useGo();
   const { language } = useWords();
   const { shareListing } = useShareLink();
-  const isSuspended = useIsSuspended();
   const [toDelete, setToDelete] = useState<OwnListingEntry>();
 
   const { markSold, relist } = useSoldMarking();
   const duplicate = useDuplicateMutation({ onSuccess: ({ id }) => go.to('EditListing', { id }) });
   const deletion = useMutation({ mutationFn: draftSync.remove, onSuccess: () => setToDelete(undefined) });
-
-  function actionsFor({ id, state, listing }: OwnListingEntry): ListingAction[] {
-    if (state === 'removed') return [];
-    const params = { id };
-    const edit: ListingAction = { name: 'edit', icon: mdiPencilOutline, run: () => go.to('EditListing', params) };
-    // A draft, or a listing of a suspended shop, can only be edited, since buyers cannot see it.
-    if (!listing || isSuspended) return [edit];
-    const copy: ListingAction = {
-      name: 'duplicate',
-      icon: mdiContentCopy,
-      run: () => duplicate.isPending || duplicate.mutate({ params, body: { language } }),
-    };
-    if (!isPublicState(state)) return [edit, copy];
-    const share: ListingAction = { name: 'share', icon: mdiShareVariantOutline, run: () => shareListing(listing) };
-    if (state === 'live')
-      return [edit, copy, share, { name: 'markSold', icon: mdiCheckCircleOutline, run: () => markSold.mutate({ params }) }];
-    // With no stock left there is nothing to put back: the seller edits the quantity.
-    return [
-      edit,
-      copy,
-      share,
-      ...(listing.stock > 0 ? [{ name: 'relist' as const, icon: mdiRestore, run: () => relist.mutate({ params }) }] : []),
-    ];
-  }
 
   function open({ id, state }: OwnListingEntry) {
     if (state === 'removed') go.to('Decisions');
@@ -71,5 +50,19 @@ export function useListingActions() {
     setToDelete(item);
   }
 
-  return { actionsFor, open, toDelete, askToDelete, deletion };
+  const act: ActOnListing = useLatest((action, entry) => {
+    const params = { id: entry.id };
+    const actions = {
+      open: () => open(entry),
+      edit: () => go.to('EditListing', params),
+      duplicate: () => duplicate.isPending || duplicate.mutate({ params, body: { language } }),
+      share: () => entry.listing && shareListing(entry.listing),
+      markSold: () => markSold.mutate({ params }),
+      relist: () => relist.mutate({ params }),
+      delete: () => askToDelete(entry),
+    };
+    void actions[action]();
+  });
+
+  return { act, toDelete, askToDelete, deletion };
 }

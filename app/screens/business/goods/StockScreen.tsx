@@ -2,7 +2,7 @@ import type { StockItem } from '@marketplace/contract/api/business';
 import { isPublicState } from '@marketplace/contract/listings/listingStates';
 import { sizesOf } from '@marketplace/contract/listings/stock';
 import { priceText } from '@marketplace/contract/money';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ChoiceRow } from '../../../components/forms/ChoiceRow';
 import { SizeCountFields } from '../../../components/forms/SizeCountFields';
 import { TextField } from '../../../components/forms/TextField';
@@ -77,8 +77,32 @@ function SizeCounts({ item: { category, sizes, sizeStock } }: { item: StockItem 
   );
 }
 
-export const StockScreen = forSellers(function Stock() {
+const StockRow = memo(function StockRow({ item, onPress }: { item: StockItem; onPress: (item: StockItem) => void }) {
   const { t, language } = useWords();
+  return (
+    <Touchable onPress={() => onPress(item)}>
+      <Panel>
+        <Row gap="md">
+          <LinePhoto photo={item.photo} />
+          <Column gap="xs" grow>
+            <AppText numberOfLines={2}>{item.title}</AppText>
+            <Row justify="space-between" wrap>
+              <AppText variant="small" colour="muted">
+                {item.state === 'sold' && item.stock > 0 ? t('business.stock.sold') : priceText(item.priceMinor, item.currency, language)}
+              </AppText>
+              {!isPublicState(item.state) && <StatusPill label={t(`selling.state.${item.state}`)} tone="info" />}
+              <StockPill item={item} />
+            </Row>
+            <SizeCounts item={item} />
+          </Column>
+        </Row>
+      </Panel>
+    </Touchable>
+  );
+});
+
+export const StockScreen = forSellers(function Stock() {
+  const { t } = useWords();
   const { pages, ...search } = useStockList();
   const [counted, setCounted] = useState<StockItem>();
   return (
@@ -87,28 +111,7 @@ export const StockScreen = forSellers(function Stock() {
         pages={pages}
         header={<FindListingField {...search} />}
         empty={search.typed ? { title: t('common.noChoice') } : { title: t('common.noItems'), hint: t('business.stock.noneHint') }}
-        renderItem={item => (
-          <Touchable onPress={() => setCounted(item)}>
-            <Panel>
-              <Row gap="md">
-                <LinePhoto photo={item.photo} />
-                <Column gap="xs" grow>
-                  <AppText numberOfLines={2}>{item.title}</AppText>
-                  <Row justify="space-between" wrap>
-                    <AppText variant="small" colour="muted">
-                      {item.state === 'sold' && item.stock > 0
-                        ? t('business.stock.sold')
-                        : priceText(item.priceMinor, item.currency, language)}
-                    </AppText>
-                    {!isPublicState(item.state) && <StatusPill label={t(`selling.state.${item.state}`)} tone="info" />}
-                    <StockPill item={item} />
-                  </Row>
-                  <SizeCounts item={item} />
-                </Column>
-              </Row>
-            </Panel>
-          </Touchable>
-        )}
+        renderItem={item => <StockRow item={item} onPress={setCounted} />}
       />
       {counted && <CountEntry item={counted} onClose={() => setCounted(undefined)} />}
     </ScreenFrame>

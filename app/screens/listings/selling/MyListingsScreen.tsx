@@ -1,4 +1,5 @@
 import { mdiMagnify, mdiTagOutline } from '@mdi/js';
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button } from '../../../components/ui/Button';
@@ -26,6 +27,8 @@ export function MyListingsScreen() {
   const go = useGo();
   const { state, q, search, choose, pages, total, chips } = useMyListingsScreen();
   const selection = useSelection({ state, q });
+  // The bar answers the tap, and the rows follow.
+  const showsTicks = useDeferredValue(selection.isOn);
   const actions = useListingActions();
   const { toDelete, deletion } = actions;
   const isSuspended = useIsSuspended();
@@ -61,7 +64,11 @@ export function MyListingsScreen() {
           header={header}
           empty={q ? noMatch : empty}
           renderItem={entry =>
-            selection.isOn ? <SelectableRow entry={entry} selection={selection} /> : <OwnListingRow entry={entry} actions={actions} />
+            showsTicks ? (
+              <SelectableRow entry={entry} checked={selection.ids.includes(entry.listingId ?? '')} onToggle={selection.toggle} />
+            ) : (
+              <OwnListingRow entry={entry} onAct={actions.act} />
+            )
           }
         />
       </GestureHandlerRootView>

@@ -1,5 +1,5 @@
-import { mdiTrashCanOutline } from '@mdi/js';
-import { useRef, useState } from 'react';
+import { mdiCheckCircleOutline, mdiContentCopy, mdiPencilOutline, mdiRestore, mdiShareVariantOutline, mdiTrashCanOutline } from '@mdi/js';
+import { memo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '../../../components/ui/AppText';
@@ -7,8 +7,9 @@ import { Callout } from '../../../components/ui/Callout';
 import { Icon } from '../../../components/ui/Icon';
 import { Divider, Row } from '../../../components/ui/Layout';
 import { Touchable } from '../../../components/ui/Touchable';
-import { feelSwipe, type ListingAction, type ListingActions } from '../../../hooks/listings/selling/useListingActions';
+import { actionsFor, feelSwipe, type ActOnListing, type ListingAction } from '../../../hooks/listings/selling/useListingActions';
 import type { OwnListingEntry } from '../../../hooks/listings/selling/useMyListingsScreen';
+import { useIsSuspended } from '../../../hooks/moderation/reports/useIsSuspended';
 import { themedStyles } from '../../../hooks/useTheme';
 import { useWords } from '../../../hooks/useWords';
 import { RADIUS, SHADOW, SPACE } from '../../../utils/theme';
@@ -16,20 +17,28 @@ import { ReadDecisionButton } from '../../moderation/reports/ReadDecisionButton'
 import { ActionButton } from '../../upkeep/ActionButton';
 import { OwnListingSummary } from './OwnListingSummary';
 
-export function OwnListingRow({ entry, actions }: { entry: OwnListingEntry; actions: ListingActions }) {
+const ICONS: Record<ListingAction, string> = {
+  edit: mdiPencilOutline,
+  duplicate: mdiContentCopy,
+  share: mdiShareVariantOutline,
+  markSold: mdiCheckCircleOutline,
+  relist: mdiRestore,
+};
+
+export const OwnListingRow = memo(function OwnListingRow({ entry, onAct }: { entry: OwnListingEntry; onAct: ActOnListing }) {
   const styles = useStyles();
   const { t } = useWords();
   const swipeable = useRef<SwipeableMethods>(null);
   // A mouse that ends its drag on the row also clicks it.
   const [swipedId, setSwipedId] = useState<string>();
-  const available = actions.actionsFor(entry);
+  const available = actionsFor(entry, useIsSuspended());
   const named = (action: string) => t('selling.mine.named', { action, title: entry.title || t('selling.mine.untitled') });
   const note = entry.listing?.modNote;
   const isRemoved = entry.listing?.state === 'removed';
 
   function run(action: ListingAction) {
     swipeable.current?.close();
-    action.run();
+    onAct(action, entry);
   }
 
   // Screen readers have the buttons below the row.
@@ -37,15 +46,15 @@ export function OwnListingRow({ entry, actions }: { entry: OwnListingEntry; acti
     <Row aria-hidden gap="none" align="stretch">
       {available.map(action => (
         <Touchable
-          key={action.name}
+          key={action}
           tabIndex={-1}
-          testID={`swipe-${action.name}`}
+          testID={`swipe-${action}`}
           onPress={() => run(action)}
-          style={[styles.swiped, action.name === 'markSold' && styles.sold]}
+          style={[styles.swiped, action === 'markSold' && styles.sold]}
         >
-          <Icon path={action.icon} colour={action.name === 'markSold' ? 'onSuccess' : 'onPrimary'} />
-          <AppText variant="tag" colour={action.name === 'markSold' ? 'onSuccess' : 'onPrimary'} centred maxFontSizeMultiplier={1.2}>
-            {t(`selling.mine.action.${action.name}`)}
+          <Icon path={ICONS[action]} colour={action === 'markSold' ? 'onSuccess' : 'onPrimary'} />
+          <AppText variant="tag" colour={action === 'markSold' ? 'onSuccess' : 'onPrimary'} centred maxFontSizeMultiplier={1.2}>
+            {t(`selling.mine.action.${action}`)}
           </AppText>
         </Touchable>
       ))}
@@ -65,7 +74,7 @@ export function OwnListingRow({ entry, actions }: { entry: OwnListingEntry; acti
         onSwipeableClose={() => setSwipedId(undefined)}
       >
         <View style={styles.face}>
-          <Touchable onPress={() => swipedId === entry.id || actions.open(entry)}>
+          <Touchable onPress={() => swipedId === entry.id || onAct('open', entry)}>
             <OwnListingSummary entry={entry} />
           </Touchable>
         </View>
@@ -80,20 +89,20 @@ export function OwnListingRow({ entry, actions }: { entry: OwnListingEntry; acti
       <Divider />
       <Row wrap gap="none" align="stretch" style={styles.buttons}>
         {available.map(action => {
-          const label = t(`selling.mine.action.${action.name}`);
-          return <ActionButton key={action.name} icon={action.icon} label={label} aria-label={named(label)} onPress={() => run(action)} />;
+          const label = t(`selling.mine.action.${action}`);
+          return <ActionButton key={action} icon={ICONS[action]} label={label} aria-label={named(label)} onPress={() => run(action)} />;
         })}
         <ActionButton
           icon={mdiTrashCanOutline}
           label={t('common.delete')}
           aria-label={named(t('common.delete'))}
           danger
-          onPress={() => actions.askToDelete(entry)}
+          onPress={() => onAct('delete', entry)}
         />
       </Row>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(colours => ({
   card: { borderRadius: RADIUS.lg, overflow: 'hidden', backgroundColor: colours.surface, boxShadow: SHADOW.panel },

@@ -1,4 +1,5 @@
 import type { PendingListing } from '@marketplace/contract/api/moderationFields';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { ChoiceRow } from '../../../components/forms/ChoiceRow';
 import { AppText } from '../../../components/ui/AppText';
@@ -17,17 +18,17 @@ import { EarlierNote } from './EarlierNote';
 interface Props {
   listing: PendingListing;
   isAside: boolean;
-  onToggle: () => void;
-  onDecided: () => void;
+  onToggle: (id: string) => void;
+  onDecided: (id: string) => void;
 }
 
 const LEADING_FACTS = ['title', 'price', 'description'];
 
 /** Shows every photo and every word, since the listing is approved from here. */
-export function BatchCard({ listing, isAside, onToggle, onDecided }: Props) {
+export const BatchCard = memo(function BatchCard({ listing, isAside, onToggle, onDecided }: Props) {
   const styles = useStyles();
   const { t, language } = useWords();
-  const deciding = useListingDecision(listing, onDecided);
+  const deciding = useListingDecision(listing, () => onDecided(listing.id));
   const [cover, ...others] = listing.photos;
   const facts = listingFacts(listing, language);
   const details = facts.flatMap(({ id, label, text }) =>
@@ -43,7 +44,7 @@ export function BatchCard({ listing, isAside, onToggle, onDecided }: Props) {
           label={listing.title}
           hint={facts.find(({ id }) => id === 'price')?.text}
           checked={!isAside}
-          onChange={onToggle}
+          onChange={() => onToggle(listing.id)}
         />
         {others.length > 0 && <PhotoStrip photos={others} small />}
         {listing.published && <StatusPill label={t('moderation.edited')} tone="info" />}
@@ -56,7 +57,7 @@ export function BatchCard({ listing, isAside, onToggle, onDecided }: Props) {
       </Column>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(colours => ({
   card: {

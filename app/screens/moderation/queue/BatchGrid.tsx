@@ -51,12 +51,7 @@ export function BatchGrid({ onLeave }: { onLeave: () => void }) {
       <View style={styles.grid}>
         {listings.map(listing => (
           <View key={listing.id} style={[styles.cell, cell]}>
-            <BatchCard
-              listing={listing}
-              isAside={batch.isAside(listing.id)}
-              onToggle={() => batch.toggle(listing.id)}
-              onDecided={() => batch.drop(listing.id)}
-            />
+            <BatchCard listing={listing} isAside={batch.isAside(listing.id)} onToggle={batch.toggle} onDecided={batch.drop} />
           </View>
         ))}
       </View>
