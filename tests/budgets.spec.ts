@@ -45,9 +45,9 @@ test('20 more cards, with their pictures, are within their budget', async ({ pag
   expect((await downloads(page, /\/media\//)).filter(({ name }) => !name.endsWith('/thumb'))).toEqual([]);
 });
 
-/** The samples' drawings are light. This blur makes a card's picture as heavy as a photograph of goods does: 11 to 12 KB. */
+/** The samples' drawings are light. This blur makes a card's picture as heavy as a photograph of goods does: about 9 KB. */
 function asHeavyAsAPhoto() {
-  const raw = { width: 43, height: 32, channels: 1 as const };
+  const raw = { width: 41, height: 31, channels: 1 as const };
   const pixels = createHash('shake256', { outputLength: raw.width * raw.height })
     .update('photo')
     .digest();

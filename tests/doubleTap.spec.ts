@@ -67,7 +67,7 @@ async function doubleTapper(page: Page, pointer: 'finger' | 'mouse' = 'finger') 
   async function settled() {
     await nextFrames(page);
     await expect.poll(awaited, { intervals: [20] }).toBe(0);
-    // A sheet gets its role only once it has faded in.
+    // Only the sheet in front has the role of a dialog.
     return { url: page.url(), sheets: await page.locator('[aria-modal]').count(), sent: [...sent] };
   }
 
