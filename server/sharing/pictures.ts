@@ -13,9 +13,10 @@ import type { Context } from '../core/context';
 import { found } from '../core/errors';
 import { readSetting } from '../db/storedSettings';
 import { listingSeenBy } from '../listings/listingViews';
+import { drawLogo } from '../media/logo';
 import { photoFile } from '../media/photoFiles';
 import { shopSeenBy } from '../shops/queries';
-import { drawPoster } from './poster';
+import { drawPoster, LOGO_SIZE } from './poster';
 import { drawStatusPicture, type StatusText } from './statusPicture';
 
 export interface Audience {
@@ -78,5 +79,5 @@ export async function posterOf(ctx: Context, shopId: string, { language, origin 
     address: withoutScheme(link),
     brand: PRODUCT_NAME,
   };
-  return { content: text, draw: () => drawPoster(text) };
+  return { content: text, draw: async () => drawPoster(text, await drawLogo(ctx, LOGO_SIZE)) };
 }

@@ -18,6 +18,8 @@ export interface PosterText {
 // A4 at 150 dots an inch.
 const [WIDTH, HEIGHT] = [1240, 1754];
 const CODE_SIZE = 760;
+export const LOGO_SIZE = 72;
+const LOGO_GAP = 20;
 const COLOURS = PALETTES.light;
 
 function drawCode(pen: SKRSContext2D, link: string, top: number): void {
@@ -32,8 +34,9 @@ function drawCode(pen: SKRSContext2D, link: string, top: number): void {
 }
 
 /** Dark on white, since it is printed by the page on black-and-white copiers. */
-export function drawPoster(text: PosterText): Promise<Buffer> {
-  const canvas = canvasLibrary().createCanvas(WIDTH, HEIGHT);
+export async function drawPoster(text: PosterText, logo: Buffer): Promise<Buffer> {
+  const { createCanvas, loadImage } = canvasLibrary();
+  const canvas = createCanvas(WIDTH, HEIGHT);
   const pen = canvas.getContext('2d');
   const centred = (words: string, style: Pick<TextStyle, 'size'> & Partial<TextStyle>) =>
     textBlock(pen, words, { colour: COLOURS.text, maxWidth: WIDTH - 220, align: 'center', ...style });
@@ -52,6 +55,8 @@ export function drawPoster(text: PosterText): Promise<Buffer> {
   drawCode(pen, text.link, 610);
   centred(text.orType, { size: 36, colour: COLOURS.muted }).draw(WIDTH / 2, 1430);
   centred(text.address, { size: 64, minSize: 20, bold: true, colour: COLOURS.primary }).draw(WIDTH / 2, 1484);
-  centred(text.brand, { size: 36, bold: true, colour: COLOURS.muted }).draw(WIDTH / 2, 1614);
+  const brand = centred(text.brand, { size: 36, bold: true, colour: COLOURS.muted });
+  pen.drawImage(await loadImage(logo), (WIDTH - LOGO_SIZE - LOGO_GAP - brand.width) / 2, 1598);
+  brand.draw((WIDTH + LOGO_SIZE + LOGO_GAP) / 2, 1598 + (LOGO_SIZE - brand.height) / 2);
   return jpegUnder(canvas, 300_000);
 }

@@ -106,6 +106,13 @@ test('a poster’s code opens its shop, even from a small grey copy, and goes wi
   expect((await market.guest.send('GET', path)).status).toBe(404);
 });
 
+test('a poster carries the site’s logo beside its name', async () => {
+  const poster = await picture(`/shop/${(await market.seller()).shop.id}/poster.jpg`);
+  const rows = rowsWith(poster, (red, green, blue) => red > 200 && green < 60 && blue < 60);
+  expect(rows.length).toBeGreaterThan(60);
+  expect(Math.min(...rows)).toBeGreaterThan(0.9 * poster.height);
+});
+
 describe('text on a picture', () => {
   const pen = canvasLibrary().createCanvas(300, 100).getContext('2d');
   const block = (text, style = {}) => textBlock(pen, text, { size: 30, colour: 'black', maxWidth: 300, maxLines: 2, ...style });

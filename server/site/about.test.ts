@@ -3,6 +3,7 @@ import { LANGUAGES } from '@marketplace/contract/language';
 import { ABOUT_PAGES, aboutPath } from '@marketplace/contract/site/aboutPages';
 import sharp from 'sharp';
 import { workshop } from '../testing/commandLine';
+import { writeRedLogo } from '../testing/logo';
 import { onPostgres, serverForTests } from '../testing/testServer';
 
 jest.setTimeout(120_000);
@@ -32,7 +33,7 @@ onPostgres('an installed server takes the owner’s name, logo, details and page
     `${shop.folder}/pages/fr/terms.md`,
     '\uFEFF# Nos règles\r\n\r\n{{ SITE_NAME }} <script>\n\n[{{CONTACT_EMAIL}}](mailto:{{CONTACT_EMAIL}} "{{CONTACT_PHONE}}")'
   );
-  await sharp({ create: { width: 300, height: 300, channels: 3, background: 'red' } }).toFile(`${shop.folder}/logo.png`);
+  await writeRedLogo(`${shop.folder}/logo.png`);
   await writeFile(`${shop.folder}/.env`, 'SITE_NAME=Zando & Co\nSITE_LOGO=logo.png\nPAGES_DIR=pages\nOWNER_NAME=<b>Sample</b> *SARL*\n');
   const server = await shop.serve({ ...settings, CONTACT_EMAIL: 'aide@market.example', CONTACT_PHONE: '081 234 5678' });
   await server.printed(/until these are set: OWNER_ADDRESS, OWNER_REGISTRATION, HOSTED_BY/);

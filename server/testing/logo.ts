@@ -2,6 +2,9 @@ import { get } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
 
+/** In a colour that nothing else on a poster or a page has. */
+export const writeRedLogo = file => sharp({ create: { width: 300, height: 300, channels: 3, background: 'red' } }).toFile(file);
+
 /** A PNG of 600 by 400: a black square on nothing. */
 export const transparentLogo = () =>
   sharp({ create: { width: 200, height: 200, channels: 4, background: 'black' } })

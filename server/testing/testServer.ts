@@ -7,6 +7,7 @@ import { openEmbedded } from '../db/embedded';
 import { openPostgres } from '../db/postgres';
 import { buildDemoServer } from '../demo/demoServer';
 import { emptySnapshot } from './emptyDatabase';
+import { writeRedLogo } from './logo';
 import { peopleAt } from './people';
 import { scratchPostgres } from './scratchPostgres';
 
@@ -28,6 +29,7 @@ const websiteShell = async () =>
 export async function startTestServer() {
   const folder = await mkdtemp(path.join(tmpdir(), 'marketplace-'));
   await writeFile(path.join(folder, 'index.html'), await websiteShell());
+  await writeRedLogo(path.join(folder, 'logo.png'));
   const postgres = TEST_DATABASE_URL ? await scratchPostgres(`template ${TEST_DATABASE_TEMPLATE}`) : undefined;
   const database = await (postgres ? openPostgres(postgres.url) : openEmbedded(await emptySnapshot()));
   const folders = { mediaFolder: path.join(folder, 'media'), webFolder: folder };
