@@ -1,11 +1,11 @@
-import { mdiBellOutline } from '@mdi/js';
+import { mdiBellOutline, mdiCircle } from '@mdi/js';
 import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
 import { IconDisc } from '../../components/ui/IconDisc';
 import { ListRow } from '../../components/ui/ListRow';
 import { PagedList } from '../../components/ui/PagedList';
 import { Panel } from '../../components/ui/Panel';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
-import { StatusPill } from '../../components/ui/StatusPill';
 import { useNoticesScreen } from '../../hooks/notices/useNoticesScreen';
 import { useGo } from '../../hooks/useGo';
 import { useNow } from '../../hooks/useNow';
@@ -28,8 +28,8 @@ export function NoticesScreen() {
             <ListRow
               leading={<IconDisc icon={icon} tone={tone} />}
               title={text}
-              subtitle={[detail, ageText(createdAt, now)].filter(Boolean).join('\n')}
-              trailing={isNew && <StatusPill tone="info" label={t('notices.unread')} />}
+              subtitle={[detail, (isNew ? `${t('notices.unread')} · ` : '') + ageText(createdAt, now)].filter(Boolean).join('\n')}
+              trailing={isNew && <Icon path={mdiCircle} size={12} colour="primary" />}
               chevron={false}
               onPress={opens && (() => go.to(...opens))}
             />
