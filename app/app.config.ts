@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { require as requireTypeScript } from 'tsx/cjs/api';
 import type * as Languages from '../contract/language';
 import phoneApp from '../contract/phoneApp.json';
+import { version } from './package.json';
 
 // Our mark is white on blue. An owner's logo lies on white, as it does on the website.
 const BEHIND_LOGO = process.env.SITE_LOGO ? '#FFFFFF' : '#1565C0';
@@ -29,7 +30,7 @@ const androidPatterns = phoneApp.linkPaths.flatMap(path => {
 const config: ExpoConfig = {
   name: PRODUCT_NAME,
   slug: phoneApp.scheme,
-  version: '0.1.0',
+  version,
   scheme: phoneApp.scheme,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',

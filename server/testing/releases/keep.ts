@@ -3,10 +3,11 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { version } from '../../../package.json';
 import { entries } from '../../db/migrations/meta/_journal.json';
-import { workshop } from '../commandLine';
+import { eventually, workshop } from '../commandLine';
 import { inAWeek, INVOICE, PAYMENT, thingsOf } from '../ownedThings';
 import { peopleAt, testPicture } from '../people';
-import { receiveOrder } from '../shopping';
+import { reportAndDecide } from '../reportScenes';
+import { placeOrder, receiveOrder } from '../shopping';
 import { everyRow, withStorage } from '../storedData';
 
 async function setScene(market) {
@@ -24,11 +25,37 @@ async function setScene(market) {
   return { sellerPhone: owner.phone, buyerPhone: partner.phone };
 }
 
+/** A stall with stock by size, a sale paid by mobile money, a buyer's alerts, and a scammer who has left. */
+async function setStallScene(market) {
+  const trader = await market.seller({ name: 'Souliers de Lemba', hours: { days: [1, 2, 3], opens: '08:00', closes: '18:00' } });
+  const shoes = await market.publish(trader, {
+    title: 'Derbies',
+    category: 'shoes',
+    attributes: { sizes: ['41', '42'] },
+    sizeStock: { 41: 3, 42: 1 },
+    stock: 4,
+  });
+  const shopper = await market.buyer();
+  const order = await placeOrder(shopper, [{ ...shoes, size: '41' }], { payMethod: 'mpesa' });
+  await shopper.post(`/orders/${order.id}/pay`, { operator: 'mpesa' });
+  await eventually(async () => (await shopper.get(`/orders/${order.id}`)).payStatus === 'paid');
+  await receiveOrder(trader, shopper, order);
+  await shopper.post('/me/searches', { query: 'q=frigo' });
+  await shopper.patch('/me/alerts', { prices: false });
+  await (await market.moderator()).post('/moderation/terms', { text: 'produit miracle' });
+
+  const scammer = await market.seller({ name: 'Bons Prix' });
+  await reportAndDecide(market, scammer.shop, 'suspend');
+  await scammer.delete('/me');
+  return { traderPhone: trader.phone, shopperPhone: shopper.phone, scammerPhone: scammer.phone };
+}
+
 async function keepRelease() {
   const shop = workshop();
-  const settings = { DATA_DIR: path.join(shop.folder, 'data') };
+  const settings = { DATA_DIR: path.join(shop.folder, 'data'), DEMO_PAYMENT_SECONDS: '0' };
   const demo = await shop.demo(settings);
-  const phones = await setScene(peopleAt(demo.url));
+  const market = peopleAt(demo.url);
+  const phones = { ...(await setScene(market)), ...(await setStallScene(market)) };
   await demo.stop();
 
   const photos = {};
@@ -38,7 +65,7 @@ async function keepRelease() {
   }
   const embeddedVersion = (await readFile(path.join(settings.DATA_DIR, 'database/PG_VERSION'), 'utf8')).trim();
   const tables = await withStorage(settings, everyRow);
-  // No secret goes into the repository: the demo makes itself another.
+  // The secret that signs people in stays out of the repository: the demo makes itself another.
   tables.stored_settings = tables.stored_settings.filter(row => !row.includes('demoSecret'));
   const file = path.join(__dirname, `${version}.json`);
   await writeFile(file, `${JSON.stringify({ migrations: entries.length, embeddedVersion, ...phones, tables, photos }, null, 2)}\n`);
