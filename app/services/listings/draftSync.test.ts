@@ -5,6 +5,7 @@ import { testPicture } from '../../../server/testing/people';
 import { placeOrder } from '../../../server/testing/shopping';
 import { draftPhotoFiles } from '../../repositories/draftPhotoFiles';
 import { readDrafts } from '../../repositories/drafts';
+import batchRow from '../../testing/batchDraftFormat1.json';
 import format1 from '../../testing/draftFormat1.json';
 import { File, Paths } from '../../testing/phoneFiles';
 import { serverForApp } from '../../testing/serverForApp';
@@ -91,6 +92,21 @@ test('a draft stored by the first release still opens and can be submitted', asy
     photos: [{ width: 320, height: 400 }],
   });
   expect([await readDrafts(), await draftPhotoFiles.uriOf(form.photos[0].id)]).toEqual([[], null]);
+});
+
+test('a batch’s row stored by release 0.2.0 keeps its place and can be submitted', async () => {
+  const { id, form } = batchRow.draft;
+  await AsyncStorage.setItem(`draft.${id}`, JSON.stringify(batchRow));
+  await keepPhoto(form.photos[0].id, await testPicture());
+  const app = await launch(await market.seller());
+  expect(app.draft(id).batch).toMatchObject({ id: 'stall', position: 1 });
+  expect(await app.submit(id)).toMatchObject({
+    state: 'pending',
+    title: form.title,
+    priceMinor: 12_000,
+    currency: 'USD',
+    deliveryFeeMinor: 200,
+  });
 });
 
 test('a damaged draft, or one from a later release, is left alone and hides no other', async () => {
