@@ -88,10 +88,10 @@ export const termsIn = (terms: Term[], { start, end }: Span): Term[] => terms.fi
 /** Talk, labels and small words go, unless they are all there is. Inside a name, such as "La vie est belle", nothing is talk. */
 function meaningful(all: Term[], words: string[], found: Phrase[]): Term[] {
   const named = found.filter(({ senses }) => senses.some(({ role }) => role !== 'hint')).flatMap(phrase => termsIn(all, phrase));
-  const said = words.flatMap((_, start) =>
-    talk.flatMap(phrase =>
-      phrase.every((word, i) => words[start + i] === word) ? termsIn(all, { start, end: start + phrase.length }) : []
-    )
+  const said = words.flatMap((first, start) =>
+    talk
+      .filter(phrase => phrase[0] === first && phrase.every((word, i) => words[start + i] === word))
+      .flatMap(phrase => termsIn(all, { start, end: start + phrase.length }))
   );
   const large = all.filter(term => !smallWords.has(term.typed) || isSize(words, term));
   return [large.filter(term => named.includes(term) || !said.includes(term)), large].find(terms => terms.length > 0) ?? all;

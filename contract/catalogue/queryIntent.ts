@@ -47,7 +47,7 @@ export function intentOf(text: string): Intent {
   const namesMaker = parsed.found.some(phrase => hasRole(phrase, 'brand') && phrase.senses.some(isDevice));
   const wantsDevice = sold ? named.some(isDevice) : namesMaker || !!modelName(text);
   const model = wantsDevice ? titleModel('phones', text) : undefined;
-  const { ram } = titleAttributes('computers', text);
+  const ram = /\p{N}/u.test(text) ? titleAttributes('computers', text).ram : undefined;
   // Titles often leave a product line out, or name it second.
   const marks = named.map(sense =>
     sense.role === 'line' && isDevice(sense) && sense.kind !== 'earphones' ? DEVICE_MARK : isMark(sense.id)
