@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { and, arrayOverlaps, inArray, sql } from 'drizzle-orm';
+import { and, inArray, sql } from 'drizzle-orm';
 import { transaction, type Context } from '../core/context';
 import type { Db } from '../db/database';
 import { readSetting } from '../db/storedSettings';
@@ -54,11 +54,13 @@ async function toSavedSearches(db: Db, events: ListingEvent[]): Promise<void> {
   const candidates = await candidatesOf(db, events);
   if (candidates.length === 0) return;
   const cdfPerUsd = await readSetting(db, 'cdfPerUsd');
+  const heldKeys = [...new Set(candidates.flatMap(({ keys }) => [...keys]))];
   // Many people save the same search, which is then read and tried once.
   const searches = await db
     .select({ query: savedSearches.query, keys: savedSearches.keys, ids: sql<string[]>`jsonb_agg(${savedSearches.id})` })
     .from(savedSearches)
-    .where(arrayOverlaps(savedSearches.keys, [...new Set(candidates.flatMap(({ keys }) => [...keys]))]))
+    // The subquery hides the keys from the planner, which for so many would leave the index and compare each with every search.
+    .where(sql`${savedSearches.keys} && (select ${sql.param(heldKeys, savedSearches.keys)}::text[])`)
     .groupBy(savedSearches.query, savedSearches.keys);
 
   for (let start = 0; start < searches.length; start += SEARCHES_AT_ONCE) {

@@ -3,7 +3,7 @@ import type { Page } from '@marketplace/contract/api/fields';
 import type { Parsed } from '@marketplace/contract/api/index';
 import { priceNow } from '@marketplace/contract/listings/pricing';
 import { sizesOf, stockBySize, withinStockLimits } from '@marketplace/contract/listings/stock';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { found, refuseProblems, RequestError } from '../core/errors';
 import { pageByTime } from '../core/paging';
@@ -28,6 +28,13 @@ export async function stockOf(ctx: Context, userId: string, query: Parsed<'GET /
     isNull(listings.withdrawnAt),
     pager.after
   );
+  // The page is picked before the joins, or the planner would join the whole shop and then sort it.
+  const onPage = ctx.db
+    .select({ id })
+    .from(listings)
+    .where(and(isListed, query.q ? titleHolds(await ctx.db.select({ id, title }).from(listings).where(isListed), query.q) : undefined))
+    .orderBy(...pager.order)
+    .limit(pager.take);
   const rows = await ctx.db
     .select({
       id,
@@ -48,9 +55,8 @@ export async function stockOf(ctx: Context, userId: string, query: Parsed<'GET /
     .innerJoin(revisions, and(eq(revisions.listingId, id), eq(revisions.version, listings.submittedVersion)))
     .leftJoin(promotedListings, eq(promotedListings.listingId, id))
     .leftJoin(promotions, and(isPromotionOfListing, isRunning()))
-    .where(and(isListed, query.q ? titleHolds(await ctx.db.select({ id, title }).from(listings).where(isListed), query.q) : undefined))
-    .orderBy(...pager.order)
-    .limit(pager.take);
+    .where(inArray(id, onPage))
+    .orderBy(...pager.order);
   return pager.page(
     rows.map(asPublished),
     row => [row.publishedAt, row.id],

@@ -1,4 +1,4 @@
-import { and, desc, eq, exists, gt, isNotNull, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, exists, gt, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import { CHANGES } from '@marketplace/contract/changes';
 import type { Backfill } from '../core/backfills';
 import { announce } from '../core/changes';
@@ -24,6 +24,14 @@ async function listingMarks({ db }: Context, which: SQL) {
   return [...new Map(marks.map(row => [row.listingId + row.mark, row])).values()];
 }
 
+type Mark = typeof sanctionMarks.$inferInsert;
+
+/** As one JSON parameter, since a shop has thousands. */
+const insertMarks = ({ db }: Context, cause: Mark['cause'], rows: Omit<Mark, 'cause'>[]) =>
+  db.execute(sql`
+    insert into ${sanctionMarks} (cause, mark, shop_id, listing_id)
+    select ${cause}::text, * from jsonb_to_recordset(${JSON.stringify(rows)}::text::jsonb) as marks(mark text, "shopId" text, "listingId" text)`);
+
 export async function forgetSuspension({ db }: Context, shopId: string): Promise<void> {
   await db.delete(sanctionMarks).where(and(eq(sanctionMarks.shopId, shopId), eq(sanctionMarks.cause, 'suspension')));
 }
@@ -40,13 +48,13 @@ export async function rememberSuspension(ctx: Context, { id: shopId, name }: { i
   const names = [...new Set([{ name }, ...former].flatMap(details => nameMarks(details.name)))].map(mark => ({ shopId, mark }));
   const rows = [...names, ...(await listingMarks(ctx, eq(listings.shopId, shopId)))];
   await forgetSuspension(ctx, shopId);
-  if (rows.length) await ctx.db.insert(sanctionMarks).values(rows.map(row => ({ ...row, cause: 'suspension' as const })));
+  await insertMarks(ctx, 'suspension', rows);
 }
 
 export async function rememberRemoval(ctx: Context, listing: { id: string; shopId: string }): Promise<void> {
   const rows = await listingMarks(ctx, eq(listings.id, listing.id));
   await forgetRemoval(ctx, listing);
-  if (rows.length) await ctx.db.insert(sanctionMarks).values(rows.map(row => ({ ...row, cause: 'removal' as const })));
+  await insertMarks(ctx, 'removal', rows);
 }
 
 const BATCH = 5;

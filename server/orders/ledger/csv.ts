@@ -12,6 +12,8 @@ const asText = (text: string | null) => (text && /^\d[\d\s.,:/%e+-]*$/i.test(tex
 
 export function ledgerCsv(entries: LedgerEntry[], language: Language): string {
   const t = translatorFor(language);
+  // Looking a word up for each row would be most of the work.
+  const [payees, states] = [t('ledgerFile.payee', { returnObjects: true }), t('ledgerFile.state', { returnObjects: true })];
   const cells = {
     collectedAt: entry => minuteOf(entry.collectedAt),
     operator: entry => entry.operator,
@@ -22,9 +24,9 @@ export function ledgerCsv(entries: LedgerEntry[], language: Language): string {
     buyer: entry => asText(entry.buyerName),
     amount: entry => decimalText((entry.amountMinor / 100).toFixed(2), language),
     currency: entry => entry.currency,
-    payee: entry => t(`ledgerFile.payee.${entry.payee}`),
+    payee: entry => payees[entry.payee],
     phone: entry => entry.phone,
-    state: entry => t(`ledgerFile.state.${entry.state}`),
+    state: entry => states[entry.state],
     sentAt: entry => minuteOf(entry.sentAt),
     reference: entry => asText(entry.reference),
     recordedBy: entry => asText(entry.recordedBy),
