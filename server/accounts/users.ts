@@ -50,5 +50,5 @@ export async function changeProfile(ctx: Context, userId: string, change: Parsed
   refuseMisleadingName(theRow(await ctx.db.select().from(users).where(eq(users.id, userId))), change.name);
   if (change.avatarKey) await ownPhotos(ctx, userId, [change.avatarKey], 'avatarKey');
   await ctx.db.update(users).set(change).where(eq(users.id, userId));
-  await announce(ctx, CHANGES.profile({ userId }));
+  await announce(ctx, CHANGES.profile({ userId }), { sellerId: userId });
 }

@@ -55,7 +55,7 @@ async function writeOffers(ctx: Context, shop: ShopRow, offers: (OfferColumns & 
     )
     .where(and(eq(listings.shopId, shop.id), sql`${listings.id} = offer.id`))
     .returning({ tokens: listings.tokens });
-  await announce(ctx, CHANGES.promotion(shop), tokensOfChange(...changed.map(row => row.tokens)));
+  await announce(ctx, CHANGES.promotion(shop), { tokens: tokensOfChange(...changed.map(row => row.tokens)) });
 }
 
 const presentPromotion = (promotion: PromotionRow, titles: string[]): Promotion => ({

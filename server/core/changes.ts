@@ -1,14 +1,12 @@
 import { ANYONE, MODERATORS, type Staleness } from '@marketplace/contract/changes';
 import { covers } from '@marketplace/contract/stalePaths';
+import type { Reach } from '../db/signals';
 import type { UserRow } from '../db/tables/accounts';
 import { onceCommitted, signal, type Context } from './context';
 
-/**
- * Announces an entry of `CHANGES` once the transaction has committed. A change to one listing gives the search `tokens` that it had
- * or has, which spares the cached lists that could not hold it.
- */
-export async function announce(ctx: Context, stale: Staleness, tokens?: string[]): Promise<void> {
-  await signal(ctx, 'change', { stale, tokens });
+/** Announces an entry of `CHANGES` once the transaction has committed. */
+export async function announce(ctx: Context, stale: Staleness, reach?: Reach): Promise<void> {
+  await signal(ctx, 'change', { stale, ...reach });
   onceCommitted(ctx, () => ctx.onChange?.(stale));
 }
 

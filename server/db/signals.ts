@@ -5,10 +5,18 @@ import { sql } from 'drizzle-orm';
 import { newId } from './columns';
 import type { Database, Db } from './database';
 
+/** How far a change goes, where that spares cached replies under its paths. */
+export interface Reach {
+  /** The search tokens that its listings had or have. No list that could not hold them changes. */
+  tokens?: string[];
+  /** No listing changes but this person's. */
+  sellerId?: string;
+}
+
 export interface SignalTable {
   notice: { userId: string; event: SocketEvent };
   /** Sent by `announce`. */
-  change: { stale: Staleness; tokens?: string[] };
+  change: { stale: Staleness } & Reach;
   /** Words that no listing held before, or null if they are too many to send. */
   newWords: string[] | null;
   signedOut: { sessionId: string };

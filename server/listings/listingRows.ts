@@ -56,7 +56,7 @@ export async function changeListing(ctx: Context, { listing, shop }: LockedListi
   if (states.some(isPublicState)) {
     const isOnlyStock = Object.keys(set).every(column => STOCK_COLUMNS.includes(column));
     if (isOnlyStock) await announce(ctx, CHANGES.stock(subject));
-    else await announce(ctx, CHANGES.publishedListing(subject), tokensOfChange(listing.tokens, changed.tokens));
+    else await announce(ctx, CHANGES.publishedListing(subject), { tokens: tokensOfChange(listing.tokens, changed.tokens) });
   }
   return { listing: changed, shop };
 }

@@ -8,7 +8,7 @@ import { ownShop } from '../shops/queries';
 const setAbsence = (ctx: Context, among: SQL | undefined, awayUntil: Date | null): Promise<void> =>
   transaction(ctx, async tx => {
     const changed = await tx.db.update(shops).set({ awayUntil }).where(among).returning({ id: shops.id, ownerId: shops.ownerId });
-    for (const shop of changed) await announce(tx, CHANGES.absence(shop));
+    for (const shop of changed) await announce(tx, CHANGES.absence(shop), { sellerId: shop.ownerId });
   });
 
 export const goAway = async (ctx: Context, userId: string, until: Date): Promise<void> =>

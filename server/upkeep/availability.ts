@@ -48,7 +48,7 @@ export async function confirmListing(ctx: Context, userId: string, id: string): 
   const { listing, shop } = await lockOwnListing(ctx, userId, id);
   if (listing.state !== 'live') throw new RequestError('wrong_state');
   await ctx.db.update(listings).set({ confirmedAt: new Date() }).where(eq(listings.id, id));
-  await announce(ctx, CHANGES.confirmation({ id, shop }), tokensOfChange(listing.tokens, null));
+  await announce(ctx, CHANGES.confirmation({ id, shop }), { tokens: tokensOfChange(listing.tokens) });
 }
 
 /** A seller is asked at most once a period, and never again about the same listings alone. */

@@ -56,3 +56,15 @@ test('a kept listing shows its first view, its sale and its shop’s suspension 
   await (await market.moderator()).post(`/moderation/shops/${seller.shop.id}/suspension`, { reason: 'scam', note: 'Arnaque' });
   expect([(await open(market.guest, listing)).status, (await open(buyer, listing)).status]).toEqual([404, 404]);
 });
+
+test('a seller’s move or absence drops their listings, and nobody else’s', async () => {
+  const seller = await market.seller();
+  const [own, other] = [await market.publish(seller), await market.publish(await market.seller())];
+  await Promise.all([open(market.guest, own), open(market.guest, other)]);
+  await seller.patch('/me', { city: 'matadi' });
+  expect((await open(market.guest, own)).body.shop.city).toBe('matadi');
+  const until = new Date(Date.now() + 86_400_000).toISOString();
+  await seller.put('/me/absence', { until });
+  expect((await open(market.guest, own)).body.shop.awayUntil).toBe(until);
+  expect(isKept(await market.guest.send('GET', `/listings/${other.id}`))).toBe(true);
+});

@@ -2,6 +2,7 @@ import { covers } from '@marketplace/contract/stalePaths';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../../core/context';
 import { RequestError } from '../../core/errors';
+import type { Reach } from '../../db/signals';
 import { unpackFor } from '../../http/packedReplies';
 import type { Handler, Incoming } from '../../http/routes';
 import { listingSeenBy } from '../../listings/listingViews';
@@ -20,7 +21,8 @@ const idsIn = (paths: readonly string[], pattern: RegExp) => paths.flatMap(path 
  * A listing's reply shows its shop and its other colours, so it goes with whatever changes that shop. A change that names all listings
  * and one shop, such as a follow, concerns only the listings of that shop.
  */
-function outdatedBy(paths: readonly string[]) {
+function outdatedBy(paths: readonly string[], { sellerId }: Reach) {
+  if (sellerId) return ({ ownerId }: About) => ownerId === sellerId;
   const [ids, shopIds] = [idsIn(paths, /^\/listings\/([^:/]+)$/), idsIn(paths, /^\/shops\/([^:/]+)$/)];
   if (covers(paths, '/shops/any') || (covers(paths, '/listings/any') && shopIds.length === 0)) return () => true;
   return ids.length + shopIds.length > 0 ? ({ id, shopId }: About) => ids.includes(id) || shopIds.includes(shopId) : undefined;
@@ -31,7 +33,7 @@ const suits = ({ shopId, ownerId }: About, viewerId: string | null, { ids }: Hid
 
 /** Serves one listing. Only what a guest sees is ever kept. */
 export function cachedListing(ctx: Context, hiddenFrom: HiddenIds): Handler<'GET /listings/:id'> {
-  const cache = replyCache<About>(ctx, { maxBytes: 12 * 1024 * 1024, bytesBesideBody: 1500, outdatedBy });
+  const cache = replyCache<About>(ctx, { maxBytes: 16 * 1024 * 1024, bytesBesideBody: 1000, outdatedBy });
 
   async function readAsGuest(id: string) {
     const body = await listingSeenBy(ctx, null, id);

@@ -45,9 +45,9 @@ function keyFor(url: string, kind: Kind, { ids, serial }: Hidden, guests: Kept<A
 export function cachedLists(ctx: Context, hiddenFrom: HiddenIds) {
   const pathsHeld = new Set<string>();
   const cache = replyCache<About>(ctx, {
-    maxBytes: 40 * 1024 * 1024,
+    maxBytes: 28 * 1024 * 1024,
     bytesBesideBody: 4500,
-    outdatedBy(paths, tokens) {
+    outdatedBy(paths, { tokens }) {
       const named = [...pathsHeld].filter(path => covers(paths, path));
       if (named.length === 0) return undefined;
       const changed = tokens && new Set(tokens);

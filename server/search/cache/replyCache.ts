@@ -2,6 +2,7 @@ import { ANYONE } from '@marketplace/contract/changes';
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../core/context';
+import type { Reach } from '../../db/signals';
 import { packReply, unpackFor, type PackedReply } from '../../http/packedReplies';
 
 /** The Cache-Status header (RFC 9211) of a reply that was already there. */
@@ -27,7 +28,7 @@ interface Policy<About> {
   maxBytes: number;
   bytesBesideBody: number;
   /** The test of the replies that a change outdates, or nothing if it concerns none. */
-  outdatedBy(paths: readonly string[], tokens?: string[]): ((about: About) => boolean) | undefined;
+  outdatedBy(paths: readonly string[], reach: Reach): ((about: About) => boolean) | undefined;
 }
 
 /** Keeps replies, ready to send, until a change makes them stale for anyone. */
@@ -40,8 +41,8 @@ export function replyCache<About>({ signals }: Context, { maxBytes, bytesBesideB
   // A reply that was being read when something changed is neither kept nor shared with later requests.
   const inFlight = new Map<string, Promise<Kept<About>>>();
 
-  signals.on('change', ({ stale, tokens }) => {
-    const isOutdated = outdatedBy(stale[ANYONE] ?? [], tokens);
+  signals.on('change', ({ stale, ...reach }) => {
+    const isOutdated = outdatedBy(stale[ANYONE] ?? [], reach);
     if (!isOutdated) return;
     inFlight.clear();
     const outdated: string[] = [];
