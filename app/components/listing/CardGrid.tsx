@@ -24,6 +24,8 @@ interface Props extends CardEvents {
   besideWidth?: number;
   /** Keeps the skeleton up while the content above the cards is still loading, so that it cannot push them down. */
   isHeldBack?: boolean;
+  /** How far beyond the screen cards are drawn. */
+  drawDistance?: number;
   ref?: Ref<CardGridRef>;
 }
 

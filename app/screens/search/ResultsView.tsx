@@ -32,6 +32,9 @@ interface Props {
   onOpen?: () => void;
 }
 
+// FlashList's own on a phone, and half of it in a browser: each filter replaces all the cards drawn, and taps wait meanwhile.
+const DRAW_DISTANCE = 250;
+
 /** Filters and their cards, for Search and for a category's page. */
 export function ResultsView({ results, intro, introduced = [], isSettling, onOpen }: Props) {
   const { t } = useWords();
@@ -100,6 +103,7 @@ export function ResultsView({ results, intro, introduced = [], isSettling, onOpe
           pages={results.pages}
           isHeldBack={isSettling}
           besideWidth={isDesktop ? SIDEBAR_WIDTH.filters : 0}
+          drawDistance={DRAW_DISTANCE}
           header={header}
           empty={isNarrowed ? noMatch : undefined}
           onOpen={onOpen}
