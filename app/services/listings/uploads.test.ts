@@ -16,7 +16,12 @@ async function sendThree() {
   const calls = {};
   const upload = (id, { onProgress }) =>
     new Promise((resolve, reject) => {
-      calls[id] = { leave: () => onProgress(1), answer: () => resolve({ key: id }), fail: () => reject(new CallFailure('network')) };
+      calls[id] = {
+        begin: () => onProgress(0.3),
+        leave: () => onProgress(0.8),
+        answer: () => resolve({ key: id }),
+        fail: () => reject(new CallFailure('network')),
+      };
     });
   const ended = jest.fn();
   uploadPhotos({ upload }, draftStore, 'd').then(ended, ended);
@@ -30,8 +35,9 @@ async function sendThree() {
   return { step, ended, keys: () => draftStore.get('d').form.photos.map(photo => photo.uploaded?.key) };
 }
 
-test('a photo starts once the one before has left, and at most two are on their way', async () => {
+test('a photo starts once the one before has mostly left, and at most two are on their way', async () => {
   const { step, ended, keys } = await sendThree();
+  expect(await step('a', 'begin')).toBe('a');
   expect([await step('a', 'leave'), await step('b', 'leave'), await step('a', 'answer')]).toEqual(['ab', 'ab', 'abc']);
   await step('c', 'answer');
   expect(ended).not.toHaveBeenCalled();

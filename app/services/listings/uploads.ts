@@ -6,6 +6,8 @@ import type { ApiClient } from '../api/client';
 import type { DraftStore } from './draftStore';
 
 const FILE_REFUSED = [413, 415];
+// The rest leaves in the time that a slow phone takes to start the next photo.
+const MOSTLY_LEFT = 0.7;
 
 async function upload(api: ApiClient, draftStore: DraftStore, photo: DraftPhoto, onLeft: () => void): Promise<Partial<DraftPhoto>> {
   const uri = await draftPhotoFiles.uriOf(photo.id);
@@ -13,7 +15,7 @@ async function upload(api: ApiClient, draftStore: DraftStore, photo: DraftPhoto,
   const show = (share?: number) => draftStore.store.setState(({ uploads }) => ({ uploads: { ...uploads, [photo.id]: share } }));
   function onProgress(share: number) {
     show(share);
-    if (share === 1) onLeft();
+    if (share >= MOSTLY_LEFT) onLeft();
   }
   show(0);
   try {
@@ -28,7 +30,7 @@ async function upload(api: ApiClient, draftStore: DraftStore, photo: DraftPhoto,
 
 interface Sending {
   photoId: string;
-  /** Its last byte has left. */
+  /** Most of it has left. */
   left: Promise<void>;
   /** The server's answer is in the draft. */
   answered: Promise<void>;
@@ -46,8 +48,8 @@ function startSending(api: ApiClient, draftStore: DraftStore, id: string, photo:
 }
 
 /**
- * In turn and cover first: on a weak uplink, many at once would all time out. The next photo starts while the one before awaits its
- * answer, so that the line is never idle.
+ * In turn and cover first: on a weak uplink, many at once would all time out. The next photo starts as the one before ends, so
+ * that the line is never idle.
  */
 export async function uploadPhotos(api: ApiClient, draftStore: DraftStore, id: string, before?: Sending): Promise<void> {
   const next = draftStore.get(id)?.form.photos.find(photo => !photo.uploaded && !photo.refusal && photo.id !== before?.photoId);
