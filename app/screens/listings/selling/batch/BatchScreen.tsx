@@ -1,6 +1,6 @@
 import { LIMITS } from '@marketplace/contract/limits';
 import { mdiImageMultipleOutline, mdiImagePlusOutline } from '@mdi/js';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 import { AppText } from '../../../../components/ui/AppText';
 import { Button } from '../../../../components/ui/Button';
@@ -21,6 +21,8 @@ import { BatchRow } from './BatchRow';
 import { DoubtSheet } from './DoubtSheet';
 import { SharedTermsPanel } from './SharedTermsPanel';
 
+const ROWS_IN_SIGHT = 5;
+
 /** Many drafts on one screen, submitted together. */
 export function BatchScreen() {
   const [{ id = STALL_BATCH }] = useScreenParams('Batch');
@@ -34,6 +36,8 @@ function Batch({ id }: { id: string }) {
   const batch = useBatchScreen(id, reveal);
   const [titles] = useState(() => new Map<number, TextInput | null>());
   const { rows, open, counts, isLoaded } = batch;
+  // A hundred rows take a slow phone seconds to draw, so the screen opens with the first few.
+  const drawn = rows.slice(0, useDeferredValue(Infinity, ROWS_IN_SIGHT));
   const isEmpty = rows.length + counts.preparing === 0;
 
   return (
@@ -63,7 +67,7 @@ function Batch({ id }: { id: string }) {
               </AppText>
             </>
           )}
-          {rows.map((row, index) => (
+          {drawn.map((row, index) => (
             <BatchRow key={row.id} {...row} number={index + 1} blank={batch.blank} titles={titles} anchor={anchor} />
           ))}
           {(!isLoaded || counts.preparing > 0) && <SkeletonRows count={1} />}
