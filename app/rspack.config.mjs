@@ -37,7 +37,7 @@ export default {
   mode: 'production',
   context: inApp(),
   target: ['web', 'es2020'],
-  entry: { app: './index.ts' },
+  entry: { app: './browser/start.js' },
   output: {
     publicPath: '/',
     filename: 'assets/[name]-[contenthash].js',
@@ -67,10 +67,12 @@ export default {
       { test: /\.ts$/, use: compile({ syntax: 'typescript' }) },
       { test: /\.tsx$/, use: compile({ syntax: 'typescript', tsx: true }) },
       { test: /\.png$/, type: 'asset/resource', generator: { filename: 'assets/[contenthash][ext]' } },
-      // Animated comes with two lists that nothing here animates.
+      // axios sends with XMLHttpRequest wherever there is one.
+      { include: /axios.lib.adapters/, resolve: { alias: { './fetch.js': false } } },
+      // Animated comes with two lists and an image that nothing here animates.
       {
         include: /react-native-web/,
-        resolve: { alias: { './components/AnimatedFlatList': false, './components/AnimatedSectionList': false } },
+        resolve: { alias: Object.fromEntries(['FlatList', 'SectionList', 'Image'].map(name => [`./components/Animated${name}`, false])) },
       },
       // A language's folder also holds what only the server says, and what only app.config.ts reads.
       { include: inApp('../contract/locales'), resolve: { alias: { './server': false, './permissions': false } } },

@@ -1,5 +1,6 @@
 import { LISTS_COOKIE } from '@marketplace/contract/site/serverPage';
 import { DESKTOP, expect, expectAccessible, shown, test } from './support/fixtures';
+import { holdBack } from './support/network';
 import { watchOutsideLinks } from './support/outsideLinks';
 import { appTakesOver } from './support/pageGuards';
 import { expectToast } from './support/toasts';
@@ -95,6 +96,20 @@ test('the app’s script is not asked for until the first photo is in', async ({
   await page.goto(`/item/${id}`);
   expect(events.indexOf('photo')).toBe(0);
   expect(events).toContain('script');
+});
+
+test('a guest’s app starts with the replies that the page was drawn from', async ({ page, market }) => {
+  const [{ id, title }] = (await market.guest.get('/feed')).items;
+  const asked = [];
+  page.on('request', request => asked.push(new URL(request.url()).pathname));
+  for (const path of ['/', '/browse/wax', '/browse?q=robe']) {
+    await page.goto(path);
+    await expect(page.locator('a[href^="/item/"]').first()).toBeVisible();
+  }
+  await holdBack(page, `**/listings/${id}`);
+  await page.goto(`/item/${id}`);
+  await expect(shown(page, title).first()).toBeVisible();
+  expect(asked.filter(path => /^\/(feed|deals|search|exchange-rate)$|price-guide/.test(path))).toEqual([]);
 });
 
 test.describe('someone signed in', () => {

@@ -2,8 +2,9 @@ import { Platform } from 'react-native';
 import type { AppServices } from '../services/appServices';
 import { useApiInfiniteQuery } from './useApiInfiniteQuery';
 import { mutationHook } from './useApiMutation';
+import { EXTRA } from './useApiQuery';
 
-export const useNoticesQuery = (enabled: boolean) => useApiInfiniteQuery('GET /me/notices', { enabled });
+export const useNoticesQuery = (enabled: boolean) => useApiInfiniteQuery('GET /me/notices', { enabled, meta: EXTRA });
 
 export const useMarkReadMutation = mutationHook('POST /me/notices/read');
 

@@ -5,7 +5,7 @@ import { useServices } from '../contexts/services';
 import { replyKey } from '../services/api/queries';
 import { fetchNumbers } from '../services/contact/numbers';
 import { useApiInfiniteQuery } from './useApiInfiniteQuery';
-import { useApiQuery, type Persistence } from './useApiQuery';
+import { EXTRA, useApiQuery, type Persistence } from './useApiQuery';
 
 export const useShopQuery = (id: string, options?: Persistence) =>
   useApiQuery('GET /shops/:id', { params: { id }, enabled: id !== '', ...options });
@@ -20,7 +20,7 @@ export const useShopListingsQuery = (id: string, query: Sent<'GET /shops/:id/lis
 export const useShopCategoriesQuery = (id: string) => useApiQuery('GET /shops/:id/categories', { params: { id }, persist: true });
 
 export const useShopSampleQuery = (id: string, limit: number) =>
-  useApiQuery('GET /shops/:id/listings', { params: { id }, query: { limit } });
+  useApiQuery('GET /shops/:id/listings', { params: { id }, query: { limit }, meta: EXTRA });
 
 /** All of them, for the shop's page. */
 export const useShopServicesQuery = (id: string) =>

@@ -5,6 +5,7 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
+  type QueryMeta,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -17,6 +18,7 @@ import { persistence, type Persistence } from './useApiQuery';
 interface Options extends Persistence {
   enabled?: boolean;
   staleTime?: number;
+  meta?: QueryMeta;
   /** Shows the earlier list while one with other input loads. */
   keepPrevious?: boolean;
 }

@@ -12,6 +12,9 @@ export interface Persistence {
 
 export const persistence = (persist: boolean | undefined) => (persist ? { meta: { persist }, gcTime: OFFLINE_LIFE_MS } : {});
 
+/** A query's `meta`, for what a screen is usable without. The website takes over from the server's page without waiting for it. */
+export const EXTRA = { isExtra: true };
+
 export type QueryOptions<C extends ReadCall> = Persistence & Omit<UseQueryOptions<Reply<C>>, 'queryKey' | 'queryFn'>;
 
 /** One GET, with React Query's options beside the call's input: `useApiQuery('GET /shops/:id', { params: { id }, enabled })`. */

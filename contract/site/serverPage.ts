@@ -1,11 +1,21 @@
 // Names and cookies shared by a server-rendered page and the app that replaces it.
 
+import type { Call } from '../api/index';
 import type { Channel } from '../contact/contactLinks';
 
 export const SERVER_PAGE_ID = 'server-page';
 export const APP_SCRIPTS_ID = 'app-scripts';
 /** An attribute on a list's later pages. The app could only show the first, so it leaves them in place. */
 export const LATER_PAGE_MARK = 'data-later-page';
+
+/** A JSON list of the API replies that a guest's page was drawn from. The app starts with them, and so saves a round trip. */
+export const PAGE_REPLIES_ID = 'page-replies';
+
+export interface PageReply {
+  call: Extract<Call, `GET ${string}`>;
+  input: { params?: unknown; query?: unknown };
+  reply: object;
+}
 
 /** Where the app stores who is signed in. */
 export const SIGNED_IN_KEY = 'session.user';

@@ -14,7 +14,7 @@ import { icon, wordedPrice, type PageText } from './parts';
 
 export const FIRST_PAGE = { limit: LIMITS.pageDefault };
 
-// What a phone shows without scrolling. The app's download waits for these photos, and the others wait to be reached.
+// What a phone shows without scrolling. The other photos wait to be reached.
 const FIRST_PHOTOS = { grid: 2, strip: 3 };
 
 export const wantedBy = ({ hidden }: Reader, cards: ListingCard[]): ListingCard[] => cards.filter(card => !isHidden(hidden, card));

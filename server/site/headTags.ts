@@ -28,8 +28,10 @@ interface Site {
 }
 
 // Inside a script element entities are not read, so it is "<" that must not appear.
+export const scriptJson = (data: object) => new Markup(JSON.stringify(data).replaceAll('<', '\\u003c'));
+
 const dataScript = (data: object) =>
-  markup`<script type="application/ld+json">${new Markup(JSON.stringify({ '@context': 'https://schema.org', ...data }).replaceAll('<', '\\u003c'))}</script>`;
+  markup`<script type="application/ld+json">${scriptJson({ '@context': 'https://schema.org', ...data })}</script>`;
 
 export function headTags({ title, path, photoKey, type, structured, ...preview }: Preview, { language, origin }: Site): Markup {
   const description = shorten(tidyLine(preview.description), DESCRIPTION_MAX);

@@ -12,6 +12,7 @@ import { cityFirst } from '../search/lists';
 import { cardList, FIRST_PAGE, heading, wantedBy } from './cardList';
 import { brandMark, frame, stackedBrand } from './frame';
 import type { Reader, SitePage } from './page';
+import { pageReply, rateReplies } from './pageReplies';
 import { icon, iconLink, pageTextFor } from './parts';
 import { searchBox } from './searchForms';
 
@@ -57,6 +58,11 @@ export async function homePage(ctx: Context, reader: Reader): Promise<SitePage> 
     </div>`;
   return {
     forGuests: !lists,
+    replies: [
+      pageReply('GET /feed', { query: { city, varied: true } }, feed),
+      pageReply('GET /deals', { query: { city, varied: true, limit: DEALS_SHOWN } }, discounted),
+      ...rateReplies(pageText),
+    ],
     rendered: frame(language, { tab: 'Home', bar, content }),
     preview: { title: PRODUCT_NAME, description: t('site.about'), path: '/' },
   };

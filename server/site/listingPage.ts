@@ -32,6 +32,7 @@ import { absence } from './absence';
 import { frame } from './frame';
 import { productData } from './headTags';
 import type { Reader, SitePage } from './page';
+import { pageReply, rateReplies } from './pageReplies';
 import { chip, contactBar, fact, icon, reportLink, wordedPrice, pageTextFor, type PageText } from './parts';
 import { sellerLine } from './sellerLine';
 import { updatingPage } from './updatingPage';
@@ -125,7 +126,8 @@ async function publishedPage(ctx: Context, reader: Reader, typedRef: string): Pr
   if (reader.hidden.includes(listing.shop.id)) return {};
   const isSold = listing.state === 'sold';
   const price = wordedPrice(listing, isSold, pageText);
-  const usual = isSold ? undefined : usualPriceIn(await priceGuideFor(ctx.db, listing, id));
+  const guide = isSold ? undefined : await priceGuideFor(ctx.db, listing, id);
+  const usual = guide && usualPriceIn(guide);
   const links = !isSold && contactBar(listingPath(id), listing.shop, language);
 
   const content = markup`
@@ -140,6 +142,11 @@ async function publishedPage(ctx: Context, reader: Reader, typedRef: string): Pr
       content,
       footer: links && markup`<p class="reminder" aria-hidden="true">${listing.title} · ${price.withFrancs}</p>${links}`,
     }),
+    replies: [
+      pageReply('GET /listings/:id', { params: { id } }, listing),
+      ...(guide ? [pageReply('GET /listings/:id/price-guide', { params: { id } }, guide)] : []),
+      ...rateReplies(pageText),
+    ],
     preview: {
       title: `${listing.title} · ${isSold ? t('listings.sold') : price.withFrancs}`,
       description: [

@@ -2,13 +2,21 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { languageOf, PRODUCT_NAME, type Language } from '@marketplace/contract/language';
 import { Markup, markup } from '@marketplace/contract/site/markup';
-import { APP_SCRIPTS_ID, SERVER_PAGE_ID, HIDDEN_COOKIE, HIDDEN_SEPARATOR, LISTS_COOKIE } from '@marketplace/contract/site/serverPage';
+import {
+  APP_SCRIPTS_ID,
+  SERVER_PAGE_ID,
+  HIDDEN_COOKIE,
+  HIDDEN_SEPARATOR,
+  LISTS_COOKIE,
+  PAGE_REPLIES_ID,
+  type PageReply,
+} from '@marketplace/contract/site/serverPage';
 import { translatorFor } from '@marketplace/contract/translator';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../core/context';
 import { RequestError } from '../core/errors';
 import { originOf } from '../http/routes';
-import { headTags, type Preview } from './headTags';
+import { headTags, scriptJson, type Preview } from './headTags';
 import { CHECK_BROWSER, OLD_BROWSER_ID, START_APP } from './startApp';
 import { SERVER_PAGE_STYLE } from './style';
 
@@ -41,6 +49,8 @@ export interface SitePage {
   rendered?: Markup;
   /** Someone signed in might be shown other listings. */
   forGuests?: boolean;
+  /** What `rendered` was drawn from, for the app to start with. */
+  replies?: PageReply[];
 }
 
 const SCRIPT_TAGS = /<script src=[^>]*><\/script>/g;
@@ -53,12 +63,25 @@ function withHeldScripts(shell: string): string {
 }
 
 // Each `replace` is given a function, because in a replacement string a title's "$&" would be read as a pattern.
-function withRenderedPage(shell: string, ctx: Context, { language }: Reader, { rendered, forGuests }: SitePage): string {
+function withRenderedPage(
+  shell: string,
+  ctx: Context,
+  { language, lists, hidden }: Reader,
+  { rendered, forGuests, replies }: SitePage
+): string {
   const view = markup`
     <div id="${SERVER_PAGE_ID}"${forGuests && markup` data-for-guests`}>
       ${rendered}${ctx.settings.demo && markup`<b class="demo">${translatorFor(language)('common.demo')}</b>`}
     </div>`;
-  return shell.replace('</head>', () => `<style>${SERVER_PAGE_STYLE}</style></head>`).replace('<body>', () => `<body>${view.text}`);
+  // With either cookie, the app has been here before and keeps replies of its own.
+  const data =
+    replies &&
+    !lists &&
+    hidden.length === 0 &&
+    markup`<script type="application/json" id="${PAGE_REPLIES_ID}">${scriptJson(replies)}</script>`;
+  return shell
+    .replace('</head>', () => `<style>${SERVER_PAGE_STYLE}</style></head>`)
+    .replace('<body>', () => markup`<body>${view}${data}`.text);
 }
 
 const advice = ({ language }: Reader, cause: 'needsScript' | 'oldBrowser') => markup`

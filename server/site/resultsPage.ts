@@ -11,6 +11,7 @@ import { activeFilters } from '@marketplace/contract/search/filterGroups';
 import { FILTERS } from '@marketplace/contract/search/filters';
 import { listPath, listTitle } from '@marketplace/contract/search/listTitle';
 import { changeFilters, readFilters, type FilterChanges, type Filters } from '@marketplace/contract/search/searchFilters';
+import { narrowingOf, searchOf } from '@marketplace/contract/search/searchQuery';
 import { markup, type Markup } from '@marketplace/contract/site/markup';
 import { SHOPS_SHOWN } from '@marketplace/contract/site/pageLayout';
 import { LATER_PAGE_MARK, LISTS } from '@marketplace/contract/site/serverPage';
@@ -22,6 +23,7 @@ import { frame } from './frame';
 import type { GuestCall } from './guestCalls';
 import type { Preview } from './headTags';
 import type { Reader, SitePage } from './page';
+import { pageReply, rateReplies } from './pageReplies';
 import { chip, icon, iconLink, pageTextFor, type PageText } from './parts';
 import { filterForm, readForm, searchBox } from './searchForms';
 
@@ -75,9 +77,12 @@ export async function resultsPage(
   const typed = form.filters;
   const { q } = typed;
   const cursor = typeof query.cursor === 'string' && query.cursor;
-  const [reply, named, pageText] = await Promise.all([
-    call('/search', { ...typed, loose: String(Boolean(q ?? typed.city)), ...(cursor && { cursor }) }),
-    q && !cursor ? call('/search/shops', { q, limit: String(SHOPS_SHOWN) }) : undefined,
+  const search = searchOf(typed, typed.near);
+  const [reply, named, counts, pageText] = await Promise.all([
+    call('/search', { ...search, ...(cursor && { cursor }) }),
+    q && !cursor ? call('/search/shops', { q, limit: SHOPS_SHOWN }) : undefined,
+    // The app shows a category's cards only once it has these.
+    category && !cursor ? call('/search/facets', narrowingOf(typed)) : undefined,
     pageTextFor(ctx, reader),
   ]);
   // A link to a later page may have been cut short.
@@ -122,6 +127,13 @@ export async function resultsPage(
     </details>`;
   return {
     forGuests: !reader.lists,
+    replies: cursor
+      ? undefined
+      : [
+          pageReply('GET /search', { query: search }, reply),
+          ...(counts ? [pageReply('GET /search/facets', { query: narrowingOf(typed) }, counts)] : []),
+          ...rateReplies(pageText),
+        ],
     rendered: frame(language, { tab: category ? undefined : 'Search', bar, underBar, content }),
     preview: cursor ? undefined : previewOf(typed, found, language),
   };

@@ -8,8 +8,8 @@ export const OLD_BROWSER_ID = 'old-browser';
 export const CHECK_BROWSER = 'self.runsApp=self.Intl?.RelativeTimeFormat';
 
 /**
- * Starts the app in a browser that can run it, with polyfills if that lacks ES2023. It holds the app's download back until the first photos are in, since on 3G the two
- * would share the line. A list is dropped at once for someone signed in, if the server knew nothing of their city and blocks.
+ * Starts the app in a browser that can run it, with polyfills if that lacks ES2023. It holds the app's download back until a first photo is in, since on 3G the two
+ * would share the line. The other photos come while the request travels. A list is dropped at once for someone signed in, if the server knew nothing of their city and blocks.
  * A tap on Call or WhatsApp is noted for Recently contacted. In ES5, so that it runs in any browser.
  */
 export const START_APP = `(function () {
@@ -34,6 +34,7 @@ export const START_APP = `(function () {
     advice.hidden = false;
     return start();
   }
+  view.addEventListener('load', function (event) { if (event.target.tagName === 'IMG') requestAnimationFrame(start); }, true);
   addEventListener('load', start);
   setTimeout(start, ${LONGEST_WAIT_MS});
   view.addEventListener('click', function (event) {

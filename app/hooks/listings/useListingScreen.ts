@@ -46,8 +46,8 @@ export function useListingScreen() {
   const updating = error?.reply?.updating;
   useRefetchWhileUpdating(Boolean(updating), query.refetch);
   const isGone = failedWith(error, 'not_found', 'invalid');
-  // The first frame draws only the card's data, which is quicker, even when the whole listing is cached.
-  const drawn = useDeferredValue(query.data ?? null, null);
+  // After a tap on a card, the first frame draws only its data, which is quicker, even when the whole listing is cached.
+  const drawn = useDeferredValue(query.data ?? null, card ? null : undefined);
   const listing = !isGone && drawn?.id === id ? drawn : undefined;
   const isOwn = Boolean(user?.shopId) && user?.shopId === (listing ?? card)?.shopId;
   const isPublic = listing ? isPublicState(listing.state) && !listing.shop.suspended : false;

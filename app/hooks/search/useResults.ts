@@ -1,8 +1,8 @@
-import type { Sent } from '@marketplace/contract/api/index';
 import type { CategoryId } from '@marketplace/contract/catalogue/table';
 import { closestHeading } from '@marketplace/contract/search/closestHeading';
 import { activeFilters, filterGroups } from '@marketplace/contract/search/filterGroups';
-import { changeFilters, readFilters, type FilterChanges, type Filters } from '@marketplace/contract/search/searchFilters';
+import { changeFilters, readFilters, type FilterChanges } from '@marketplace/contract/search/searchFilters';
+import { narrowingOf, searchOf } from '@marketplace/contract/search/searchQuery';
 import { useMemo } from 'react';
 import { useServices } from '../../contexts/services';
 import { withHeadingBefore } from '../../domain/search/gridEntries';
@@ -15,21 +15,6 @@ import { useMyCity } from './useMyCity';
 import { useMyCommune } from './useMyCommune';
 
 const NOTHING = { items: [], data: undefined };
-
-const narrowingOf = ({ sort, near, ...narrowing }: Filters) => narrowing as Sent<'GET /search/facets', 'query'>;
-
-function searchOf(filters: Filters, near: string | undefined, commune: string | undefined) {
-  const { sort: asked, q, city } = filters;
-  const isPossible = asked === 'nearest' ? Boolean(near) : asked !== 'relevance' || Boolean(q);
-  const sort = (isPossible ? asked : undefined) ?? (q ? 'relevance' : 'newest');
-  return {
-    ...narrowingOf(filters),
-    sort,
-    near: sort === 'nearest' || sort === 'relevance' ? near : undefined,
-    nearCommune: sort === 'nearest' ? commune : undefined,
-    loose: q || city ? true : undefined,
-  };
-}
 
 /**
  * The search that this screen's address describes. Each set of filters has its own cache entry, so a slow reply can never

@@ -1,4 +1,4 @@
-import { useIsRestoring } from '@tanstack/react-query';
+import type { Query } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServices } from '../../contexts/services';
 import { adoptEarlyTap } from '../../services/contact/earlyTap';
@@ -6,15 +6,17 @@ import { keepOfflineCopy } from '../../services/site/offlineCopy';
 import { replaceServerPage } from '../../services/site/serverPage';
 import { log } from '../../utils/log';
 
+const isAwaited = ({ state, meta }: Query) => state.data === undefined && !meta?.isExtra;
+
 /** On the website, takes over from the page that the server drew. */
 export function useServerPageReplacement(): void {
   const { api, queryClient } = useServices();
-  const isRestoring = useIsRestoring();
-  useEffect(() => {
-    if (isRestoring) return undefined;
-    return replaceServerPage(
-      () => queryClient.isFetching({ predicate: query => query.state.data === undefined }) > 0,
-      () => void Promise.all([adoptEarlyTap(api), keepOfflineCopy()]).catch(log.warn)
-    );
-  }, [api, queryClient, isRestoring]);
+  useEffect(
+    () =>
+      replaceServerPage(
+        () => queryClient.isFetching({ predicate: isAwaited }) > 0,
+        () => void Promise.all([adoptEarlyTap(api), keepOfflineCopy()]).catch(log.warn)
+      ),
+    [api, queryClient]
+  );
 }

@@ -1,3 +1,4 @@
+import type { PageReply } from '@marketplace/contract/site/serverPage';
 import { covers } from '@marketplace/contract/stalePaths';
 import { onlineManager, QueryClient, type InfiniteData, type Query, type QueryFilters } from '@tanstack/react-query';
 import { CallFailure } from '../../utils/failure';
@@ -16,6 +17,14 @@ const PAGES_WORTH_REFETCHING = 3;
 /** Keys start with the concrete path, so that the server can name what is stale. */
 export const replyKey = (call: ReadCall, input: LooseInput = {}) => [pathOf(call, input.params), input.query ?? {}, 'reply'] as const;
 export const pagesKey = (call: ReadCall, input: LooseInput = {}) => [pathOf(call, input.params), input.query ?? {}, 'pages'] as const;
+
+/** Keeps replies that came another way, for a screen that reads them whole or as a list's first page. */
+export function keepReplies(queryClient: QueryClient, replies: PageReply[]): void {
+  for (const { call, input, reply } of replies) {
+    queryClient.setQueryData(replyKey(call, input), reply);
+    if ('nextCursor' in reply) queryClient.setQueryData(pagesKey(call, input), { pages: [reply], pageParams: [''] });
+  }
+}
 
 export const underPaths = (paths: readonly string[]): QueryFilters => ({
   predicate: ({ queryKey: [path] }) => covers(paths, String(path)),

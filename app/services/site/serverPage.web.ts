@@ -1,6 +1,14 @@
-import { SERVER_PAGE_ID, HIDDEN_COOKIE, LATER_PAGE_MARK, LISTS_COOKIE } from '@marketplace/contract/site/serverPage';
+import {
+  SERVER_PAGE_ID,
+  HIDDEN_COOKIE,
+  LATER_PAGE_MARK,
+  LISTS_COOKIE,
+  PAGE_REPLIES_ID,
+  SIGNED_IN_KEY,
+  type PageReply,
+} from '@marketplace/contract/site/serverPage';
 
-const CHECK_EVERY_MS = 50;
+const CHECK_EVERY_MS = 20;
 // A stalled request must not keep the app hidden.
 const LONGEST_WAIT_MS = 5000;
 
@@ -10,6 +18,13 @@ const YEAR_S = 365 * 24 * 3600;
 export function prepareNextServerPage(lists: string, hidden: string): void {
   for (const [name, value] of Object.entries({ [LISTS_COOKIE]: lists, [HIDDEN_COOKIE]: hidden }))
     document.cookie = `${name}=${value}; path=/; max-age=${value ? YEAR_S : 0}; samesite=lax`;
+}
+
+/** They were made for a guest. Back and Forward show the browser's copy of a page, however old. */
+export function pageReplies(): PageReply[] {
+  const [navigation] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
+  if (localStorage.getItem(SIGNED_IN_KEY) || !navigation || navigation.type === 'back_forward') return [];
+  return JSON.parse(document.getElementById(PAGE_REPLIES_ID)?.textContent ?? '[]');
 }
 
 const isOnScreen = (element: Element): boolean => {

@@ -1,5 +1,4 @@
 import { hiddenIdsOf } from '@marketplace/contract/listings/hiding';
-import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useServices } from '../../../contexts/services';
 import { dropHidden, refillLongSearches } from '../../../services/moderation/cachedLists';
@@ -9,7 +8,6 @@ import { useOpenReports } from './useReportTarget';
 /** Takes what this person has blocked or reported, on any device, out of the lists already held, without waiting for a refetch. */
 export function useHiddenListings(): void {
   const { queryClient } = useServices();
-  const isRestoring = useIsRestoring();
   const blockedIds = useUser()?.blockedIds ?? [];
   const reports = useOpenReports() ?? [];
   // As text, so that the effect runs only when the ids change.
@@ -17,10 +15,9 @@ export function useHiddenListings(): void {
   const hiddenBefore = useRef<string[]>([]);
 
   useEffect(() => {
-    if (isRestoring) return;
     const hidden = { browse: browse.split(',').filter(Boolean), lookup: lookup.split(',').filter(Boolean) };
     dropHidden(queryClient, hidden);
     if (hiddenBefore.current.some(id => !hidden.browse.includes(id))) refillLongSearches(queryClient);
     hiddenBefore.current = hidden.browse;
-  }, [browse, lookup, isRestoring, queryClient]);
+  }, [browse, lookup, queryClient]);
 }

@@ -1,6 +1,7 @@
 import { CATEGORY_PICTURES, FIRST_LINE_TILES } from '@marketplace/contract/catalogue/pictures';
 import { CATALOGUE, CATEGORY_IDS } from '@marketplace/contract/catalogue/table';
 import { categoryPath } from '@marketplace/contract/references';
+import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Drawing } from '../../../components/ui/Drawing';
@@ -13,7 +14,7 @@ import { useWords } from '../../../hooks/useWords';
 import { linkTo } from '../../../utils/linkTo';
 import { RADIUS, SHADOW, SPACE } from '../../../utils/theme';
 
-export function CategoryTiles() {
+export const CategoryTiles = memo(function CategoryTiles() {
   const styles = useStyles();
   const { t, language } = useWords();
   const go = useGo();
@@ -40,7 +41,7 @@ export function CategoryTiles() {
       ))}
     </Row>
   );
-}
+});
 
 const useStyles = themedStyles(colours => ({
   tile: {
