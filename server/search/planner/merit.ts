@@ -51,7 +51,7 @@ export function meritParts(selection: Selection, { tiers, near, confirmedSince }
     .flatMap((clauses, i) => {
       const tier = without({ ...selection, match: narrowed(selection.match, clauses) }, tiers.slice(0, i));
       const places = near ? [inCity(tier, near), without(tier, [clausesOf({ city: [near] })])] : [tier];
-      return places.map((place, at) => ({ first: i * PER_TIER + at * PER_PLACE, selection: place, sorting }));
+      return places.map((place, at) => ({ tier: i, first: i * PER_TIER + at * PER_PLACE, selection: place, sorting }));
     })
     .filter(({ first }) => first + PER_PLACE > reached);
 }

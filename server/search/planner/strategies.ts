@@ -32,8 +32,8 @@ type Strategy = (attempt: Attempt) => Promise<ScannedRow[] | undefined>;
 const FEW = 200;
 // Up to this many matches, one statement that ranks them all is quicker than one for each rank.
 const RANKED_AT_ONCE = 500;
-// How many times too high a guess may be.
-const GUESS_ERROR = 50;
+// How many times too high a guess often is, and may be once a whole tier has come up short.
+const GUESS_ERROR = { usual: 4, worst: 50 };
 // An ordered index this short is walked to its end, so that a short page needs no second look.
 const SHORT_INDEX = 2000;
 // Estimates are rough, so a window or a range is chosen to hold this many times the rows wanted.
@@ -51,18 +51,24 @@ const walkShortIndex: Strategy = async ({ statistics, selection, sorting, share,
 };
 
 /** The few pink Skechers, from the nearest city on: the token index is slow to find the little that common tokens share. */
-const walkEveryCity: Strategy = async ({ statistics, selection, sorting, share, read }) =>
-  sorting.by === 'nearest' && isAllIndexed(selection) && share * statistics.listings <= FEW ? read('walk', { window: null }) : undefined;
+const walkEveryCity: Strategy = async ({ statistics, selection, sorting, take, share, read }) => {
+  if (sorting.by !== 'nearest' || !isAllIndexed(selection) || share * statistics.listings > FEW) return undefined;
+  const rows = await read('walk', { window: Math.ceil(MARGIN * take) });
+  return rows.length === take ? rows : read('walk', { window: null });
+};
 
 /** A rare word: its matches are fetched from the token index and sorted. */
 const gatherFew: Strategy = async ({ statistics, selection, share, read }) =>
   selection.rare || share * statistics.listings <= FEW ? read('gather') : undefined;
 
-/** Matches that may be few after all are ranked at once, unless there turn out to be too many. */
-const gatherIfFew: Strategy = async ({ statistics, selection, share, read }) => {
+function mayBeFew({ statistics, selection, share }: Attempt, error: number): boolean {
   const isUnsure = selection.prices || selection.discounted || isGuess(selection.match);
   const expected = share * statistics.listings;
-  if (Number.isFinite(expected) && expected > RANKED_AT_ONCE * (isUnsure ? GUESS_ERROR : 1)) return undefined;
+  return !Number.isFinite(expected) || expected <= RANKED_AT_ONCE * (isUnsure ? error : 1);
+}
+
+/** All the matches are ranked at once, unless there turn out to be too many. */
+const gatherIfFew: Strategy = async ({ read }) => {
   const rows = await read('gatherSome', { most: RANKED_AT_ONCE });
   return rows[0]?.gathered === RANKED_AT_ONCE ? undefined : rows;
 };
@@ -75,13 +81,17 @@ const partByPart: Strategy = async attempt => {
   const parts = sorting.by === 'merit' ? meritParts(selection, sorting, after?.[0] ?? 0) : undefined;
   if (!parts) return undefined;
   const rows: ScannedRow[] = [];
-  let mayBeFew = true;
-  for (const [i, { first, ...list }] of parts.entries()) {
+  let hasGathered = false;
+  for (const [i, { first, tier, ...list }] of parts.entries()) {
     const part = other({ ...list, after: after && i === 0 ? [after[0] - first, after[1], after[2]] : undefined, take: take - rows.length });
-    if (mayBeFew && (i > 0 || part.share * statistics.listings < take)) {
+    const isWorthGathering =
+      i === 0
+        ? part.share * statistics.listings < take && mayBeFew(attempt, GUESS_ERROR.usual)
+        : tier !== parts[0]?.tier && mayBeFew(attempt, GUESS_ERROR.worst);
+    if (isWorthGathering && !hasGathered) {
       const all = await gatherIfFew(attempt);
       if (all) return all;
-      mayBeFew = false;
+      hasGathered = true;
     }
     if (rows.push(...rankedFrom(first, await readPage(part))) === take) break;
   }
