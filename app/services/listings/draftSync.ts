@@ -90,7 +90,7 @@ export function createDraftSync(api: ApiClient, language: () => Language) {
     async open(id: string): Promise<void> {
       await started;
       await outbox
-        .inTurn(() => takeFromServer(id))
+        .inTurn(find(id)?.id ?? id, () => takeFromServer(id))
         .catch(async (error: unknown) => {
           const draft = find(id);
           if (draft && isSynced(draft) && failedWith(error, 'not_found')) await draftStore.forget(draft.id, 'elsewhere');
@@ -101,7 +101,7 @@ export function createDraftSync(api: ApiClient, language: () => Language) {
     /** Waits for the photos. The draft leaves the device only once the server has confirmed. */
     async submit(id: string): Promise<Listing> {
       await outbox.send(id);
-      return outbox.inTurn(async () => {
+      return outbox.inTurn(id, async () => {
         try {
           return await submitSaved(api, draftStore, id, language());
         } catch (error) {
@@ -127,7 +127,7 @@ export function createDraftSync(api: ApiClient, language: () => Language) {
 
     /** Goes back to what was last submitted. */
     discardChanges: (id: string) =>
-      outbox.inTurn(async () => {
+      outbox.inTurn(id, async () => {
         const listingId = draftStore.get(id)?.listing?.id;
         if (!listingId) return;
         const copy = await api.call('DELETE /listings/:id/draft', { params: { id: listingId } });
@@ -137,7 +137,7 @@ export function createDraftSync(api: ApiClient, language: () => Language) {
 
     /** Deletes a draft or withdraws a listing, here and on the server. */
     remove: (id: string) =>
-      outbox.inTurn(async () => {
+      outbox.inTurn(find(id)?.id ?? id, async () => {
         const held = find(id);
         await (held ? deleteDraft(api, draftStore, held.id) : deleteListing(api, id));
       }),

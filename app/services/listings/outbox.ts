@@ -2,6 +2,7 @@ import type { Language } from '@marketplace/contract/language';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 import { oneTabAtATime } from '../../repositories/otherTabs';
+import { withTabLease } from '../../repositories/tabLease';
 import { createQueue } from '../../utils/createQueue';
 import { CallFailure } from '../../utils/failure';
 import type { ApiClient } from '../api/client';
@@ -14,8 +15,8 @@ export const AUTOSAVE_MS = 2000;
 const LONGEST_RETRY_MS = 60_000;
 
 export interface Outbox {
-  /** Runs after the calls already under way, so that no two of them work on one version of a draft. */
-  inTurn<Result>(task: () => Promise<Result>): Promise<Result>;
+  /** Runs after the calls already under way, in any tab, so that no two of them work on one version of that draft. */
+  inTurn<Result>(id: string, task: () => Promise<Result>): Promise<Result>;
   /** Sends a draft's fields and photos, then does what it is queued for. It rejects with what went wrong, and tries again later by itself. */
   send(id: string): Promise<void>;
   /** Sends every draft that waits, unless the device is offline. */
@@ -40,7 +41,10 @@ export function createOutbox(api: ApiClient, draftStore: DraftStore, language: (
     retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
   }
 
-  async function send(id: string): Promise<void> {
+  // Two tabs sending one draft would each overwrite the other's record of its save, and then take that save for another device's.
+  const send = (id: string) => withTabLease(`draft ${id}`, () => sendFromThisTab(id));
+
+  async function sendFromThisTab(id: string): Promise<void> {
     // Named, so that on a dead network each new attempt does not add a whole batch to the queues.
     const save = () => inTurn(() => saveToServer(api, draftStore, id), `save ${id}`);
     try {
@@ -74,7 +78,7 @@ export function createOutbox(api: ApiClient, draftStore: DraftStore, language: (
   const subscriptions = [onlineManager.subscribe(sendAll), focusManager.subscribe(sendAll)];
 
   return {
-    inTurn,
+    inTurn: (id, task) => withTabLease(`draft ${id}`, () => inTurn(task)),
     send,
     sendAll,
     sendAfterPause,
