@@ -1,6 +1,6 @@
 import { LIMITS } from '@marketplace/contract/limits';
 import { findReference, listingPath, ownShopPath, statusPicturePath } from '@marketplace/contract/references';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { showToast } from '../../contexts/toasts';
 import { useOwnListingsQuery } from '../../queries/ownListings';
 import { useSiteOrigin } from '../contact/useSiteOrigin';
@@ -21,7 +21,10 @@ export function useStatusScreen() {
   const shop = pages.items[0]?.shop;
   const [only] = chosen.length === 1 ? chosen : [];
   const caption = origin + (only ? listingPath(only) : shop ? ownShopPath(shop) : '');
-  const pictures = chosen.map(ref => ({ path: statusPicturePath(ref, language), name: `${ref}.jpg` }));
+  // The ticks answer the tap, and the downloads follow.
+  const downloaded = useDeferredValue(chosen);
+  const pictures = downloaded.map(ref => ({ path: statusPicturePath(ref, language), name: `${ref}.jpg` }));
+  const sharing = usePictureSharing(pictures, caption);
 
   function toggle(ref: string) {
     if (chosen.includes(ref)) setChosen(chosen.filter(other => other !== ref));
@@ -37,6 +40,6 @@ export function useStatusScreen() {
     clear: () => setChosen([]),
     latestCount: Math.min(max, pages.items.length),
     previewRef: chosen[0] ?? pages.items[0]?.ref,
-    sharing: usePictureSharing(pictures, caption),
+    sharing: { ...sharing, isReady: sharing.isReady && downloaded === chosen },
   };
 }
