@@ -1,4 +1,5 @@
 import { LISTS_COOKIE } from '@marketplace/contract/site/serverPage';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DESKTOP, expect, expectAccessible, shown, test } from './support/fixtures';
 import { holdBack } from './support/network';
 import { watchOutsideLinks } from './support/outsideLinks';
@@ -91,11 +92,14 @@ for (const [device, options] of Object.entries({ phone: {}, desktop: { ...DESKTO
 test('the app’s script is not asked for until the first photo is in', async ({ page, market }) => {
   const [{ id }] = (await market.guest.get('/feed')).items;
   const events = [];
-  page.on('requestfinished', request => request.url().includes('/media/') && events.push('photo'));
+  // So that the logo comes first.
+  await page.route('**/media/**', route => sleep(200).then(() => route.continue()));
+  page.on('response', response => response.url().includes('/media/') && events.push('photo'));
   page.on('request', request => request.resourceType() === 'script' && events.push('script'));
   await page.goto(`/item/${id}`);
   expect(events.indexOf('photo')).toBe(0);
   expect(events).toContain('script');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('a guest’s app starts with the replies that the page was drawn from', async ({ page, market }) => {

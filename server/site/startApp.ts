@@ -34,7 +34,7 @@ export const START_APP = `(function () {
     advice.hidden = false;
     return start();
   }
-  view.addEventListener('load', function (event) { if (event.target.tagName === 'IMG') requestAnimationFrame(start); }, true);
+  view.addEventListener('load', function (event) { if (event.target.matches('img[src*="/media/"]')) requestAnimationFrame(start); }, true);
   addEventListener('load', start);
   setTimeout(start, ${LONGEST_WAIT_MS});
   view.addEventListener('click', function (event) {
